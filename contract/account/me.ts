@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import {entitlementView} from '../billing/views.ts';
+import {endpoint} from '../common/endpoint.ts';
+import {serverEvent} from '../common/event.ts';
+import {LANGUAGES} from '../common/wording.ts';
+import {ownProfile} from '../profile/views.ts';
+
+const meView = z.object({
+  userId: z.string(),
+  email: z.string(),
+  role: z.enum(['member', 'moderator']),
+  language: z.enum(LANGUAGES),
+  profile: ownProfile.nullable(),
+  entitlement: entitlementView,
+  coins: z.number(),
+});
+export type Me = z.infer<typeof meView>;
+
+export const getMe = endpoint({
+  method: 'GET',
+  path: '/me',
+  summary: 'The account with its profile, entitlement and coins',
+  access: 'activeAccount',
+  response: meView,
+});
+
+export const setLanguage = endpoint({
+  method: 'PUT',
+  path: '/me/language',
+  summary: 'Choose the language of mail and notifications',
+  access: 'activeAccount',
+  body: z.object({language: z.enum(LANGUAGES)}),
+});
+
+/** Something in `GET /me` changed. */
+export const meChanged = serverEvent('me.changed', z.object({}));
+
+/** The server closes the sockets of that session, or of all of them when it is null. */
+export const sessionEnded = serverEvent(
+  'session.ended',
+  z.object({
+    sessionId: z.string().nullable(),
+    reason: z.enum(['signed_out', 'suspended', 'deleted']),
+  }),
+);

@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import {endpoint} from '../common/endpoint.ts';
+import {commonErrors, defineErrors} from '../common/errors.ts';
+import {obeys, text} from '../common/schemas.ts';
+import {cleanCode, cleanEmail, codeRule, emailRule} from './rules.ts';
+
+export const authErrors = defineErrors({
+  invalid_code: {
+    status: 400,
+    en: 'That code is wrong or has expired. Check it, or ask for a new one.',
+    pl: 'Kod jest nieprawidłowy albo wygasł. Sprawdź go lub poproś o nowy.',
+  },
+});
+
+export const email = z.string().overwrite(cleanEmail).check(obeys(emailRule));
+export const code = z.string().overwrite(cleanCode).check(obeys(codeRule));
+
+export const sessionView = z.object({
+  accessToken: z.string(),
+  /** Null when it was set as an HttpOnly cookie instead. */
+  refreshToken: z.string().nullable(),
+  userId: z.string(),
+});
+export type SessionView = z.infer<typeof sessionView>;
+
+export const newSessionOptions = z.object({
+  /** For browsers, where scripts must not be able to read the refresh token. */
+  useCookie: z.boolean().optional(),
+  deviceName: text({min: 0, max: 120}).optional(),
+});
+
+export const requestCode = endpoint({
+  method: 'POST',
+  path: '/auth/code',
+  summary: 'Mail a six-digit sign-in code, whether or not the address has an account',
+  access: 'public',
+  body: z.object({email}),
+  errors: [commonErrors.rate_limited],
+});
+
+export const signIn = endpoint({
+  method: 'POST',
+  path: '/auth/session',
+  summary: 'Exchange a code for a session, creating the account if it is new',
+  access: 'public',
+  body: newSessionOptions.extend({email, code}),
+  response: sessionView,
+  errors: [authErrors.invalid_code, commonErrors.rate_limited],
+});
+
+export const refreshSession = endpoint({
+  method: 'POST',
+  path: '/auth/refresh',
+  summary: 'Rotate the refresh token, taken from the body or else from the cookie',
+  access: 'public',
+  body: z.object({refreshToken: z.string().max(200).optional()}),
+  response: sessionView,
+  errors: [commonErrors.unauthorized],
+});
+
+export const signOut = endpoint({
+  method: 'DELETE',
+  path: '/auth/session',
+  summary: 'End this session',
+  access: 'anyAccount',
+});

@@ -1,0 +1,64 @@
+import * as z from 'zod';
+import type {ErrorKind} from './errors.ts';
+
+/**
+ * - `public`: anyone.
+ * - `anyAccount`: anyone signed in, even while suspended.
+ * - `activeAccount`: signed in and not suspended, with or without a profile.
+ * - `member`: an active account that has submitted a profile.
+ * - `moderator`: an active account with the moderator role.
+ */
+export type Access = 'public' | 'anyAccount' | 'activeAccount' | 'member' | 'moderator';
+
+export interface Endpoint {
+  readonly method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Under `/api`, with parameters in braces: `/members/{userId}`. */
+  readonly path: string;
+  readonly summary: string;
+  readonly access: Access;
+  readonly params?: z.ZodObject;
+  readonly query?: z.ZodObject;
+  readonly body?: z.ZodType;
+  /** Takes one multipart `file` instead of a JSON body. */
+  readonly upload?: true;
+  /** An allow-list: fields that it does not name are never sent. Without it, the answer is 204. */
+  readonly response?: z.ZodType;
+  /** The media type of a file that is sent instead of JSON. */
+  readonly produces?: string;
+  /** Refusals beyond those that follow from `access` and from invalid input. */
+  readonly errors?: readonly ErrorKind[];
+}
+
+export function endpoint<const E extends Endpoint>(description: E): E {
+  return description;
+}
+
+export type InputPart = 'params' | 'query' | 'body';
+
+/** What a client passes: `{params, query, body}`, each only where the endpoint has it. */
+export type InputOf<E extends Endpoint> = {
+  [Part in keyof E & InputPart]: z.input<E[Part]>;
+};
+
+export type OutputOf<E extends Endpoint> = E extends {response: z.ZodType}
+  ? z.output<E['response']>
+  : undefined;
+
+export const API_PREFIX = '/api';
+
+export function pathOf({path}: Endpoint, params: Record<string, unknown> = {}): string {
+  const fill = (_: string, name: string) => encodeURIComponent(String(params[name]));
+  return API_PREFIX + path.replace(/\{(\w+)\}/g, fill);
+}
+
+export const cursor = z.string().max(600);
+export const pageQuery = z.object({cursor: cursor.optional()});
+
+export function pageOf<Item extends z.ZodType>(item: Item) {
+  return z.object({items: z.array(item), nextCursor: z.string().nullable()});
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}

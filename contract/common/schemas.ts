@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import {cleanText, countRule, textRule, type Range} from './text.ts';
+import type {Rule} from './wording.ts';
+
+/** A schema check from a rule. The issue carries both wordings; the server picks one. */
+export function obeys<Value>(rule: Rule<Value>, field?: string) {
+  return z.superRefine<Value>((value, context) => {
+    const wording = rule(value);
+    if (!wording) return;
+    const path = field ? [field] : [];
+    context.addIssue({code: 'custom', path, message: wording.en, params: {wording}});
+  });
+}
+
+/** What a person typed: trimmed, in NFC and within its length. */
+export function text(length: Range) {
+  return z
+    .string()
+    .overwrite(cleanText)
+    .check(obeys(textRule(length)))
+    .meta({minLength: length.min, maxLength: length.max});
+}
+
+/** Distinct choices. One that is sent twice counts once. */
+export function choices<Choice extends z.ZodType>(choice: Choice, count: Range) {
+  return z
+    .array(choice)
+    .overwrite(items => [...new Set(items)])
+    .check(obeys<z.output<Choice>[]>(countRule(count)))
+    .meta({minItems: count.min, maxItems: count.max});
+}
+
+/** Ids are compared as strings, so one in upper case is lowered first. */
+export const id = z.uuid().toLowerCase();
+export const idParams = z.object({id});
+export const memberParams = z.object({userId: id});
+
+/** A moment in UTC, as responses give it. */
+export const instant = z.iso.datetime();

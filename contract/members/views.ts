@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import {GENDERS, GOALS, VALUES} from '../catalogue/ids.ts';
+import {photoView} from '../photos/views.ts';
+
+export const memberCard = z.object({
+  userId: z.string(),
+  displayName: z.string(),
+  gender: z.enum(GENDERS),
+  /** Null when the member hides it. */
+  age: z.number().nullable(),
+  city: z.string(),
+  goal: z.enum(GOALS),
+  score: z.number(),
+  sharedValues: z.array(z.enum(VALUES)),
+  photo: photoView.nullable(),
+  /** A Warsaw calendar day, `YYYY-MM-DD`; null when the member hides it. */
+  lastActiveOn: z.string().nullable(),
+  verified: z.boolean(),
+  /** True only where a boost put this card in its place. */
+  boosted: z.boolean(),
+});
+export type MemberCard = z.infer<typeof memberCard>;
+
+/** The other person in a conversation, date or list. Only `visible` carries a name or photo. */
+export const memberRef = z.object({
+  userId: z.string(),
+  state: z.enum(['visible', 'under_review', 'unavailable', 'deleted']),
+  displayName: z.string().nullable(),
+  gender: z.enum(GENDERS).nullable(),
+  photo: photoView.nullable(),
+});
+export type MemberRef = z.infer<typeof memberRef>;

@@ -1,0 +1,14 @@
+import * as z from 'zod';
+
+export const PHOTO_SIZES = ['thumb', 'card', 'full'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+export const photoView = z.object({
+  id: z.string(),
+  /** The largest size, uncropped. */
+  url: z.string(),
+  cardUrl: z.string(),
+  thumbUrl: z.string(),
+  blurhash: z.string(),
+});
+export type PhotoView = z.infer<typeof photoView>;

@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import {GENDERS, GOALS, INTERESTS, PROMPTS, VALUES} from '../catalogue/ids.ts';
+import {endpoint} from '../common/endpoint.ts';
+import {defineErrors} from '../common/errors.ts';
+import {choices, id, obeys, text} from '../common/schemas.ts';
+import {
+  AGE,
+  BIO_LENGTH,
+  INTEREST_COUNT,
+  NAME_LENGTH,
+  PHOTO_COUNT,
+  PROMPT_ANSWER_LENGTH,
+  PROMPTS_MAX,
+  VALUE_COUNT,
+} from './limits.ts';
+import {ageRangeRule} from './rules.ts';
+import {answersShape, ownProfile} from './views.ts';
+
+export const profileErrors = defineErrors({
+  profile_exists: {status: 409, en: 'You already have a profile.', pl: 'Masz już profil.'},
+});
+
+export const age = z.int().min(AGE.min).max(AGE.max);
+
+const profileFields = z.object({
+  displayName: text(NAME_LENGTH),
+  birthDate: z.iso.date(),
+  gender: z.enum(GENDERS),
+  seekingGender: choices(z.enum(GENDERS), {min: 1, max: GENDERS.length}),
+  cityId: z.string().max(20),
+  ageMin: age,
+  ageMax: age,
+  goal: z.enum(GOALS),
+  values: choices(z.enum(VALUES), VALUE_COUNT),
+  interests: choices(z.enum(INTERESTS), INTEREST_COUNT),
+  photoIds: choices(id, PHOTO_COUNT),
+  bio: text(BIO_LENGTH).nullish(),
+  prompts: z
+    .array(z.object({prompt: z.enum(PROMPTS), answer: text(PROMPT_ANSWER_LENGTH)}))
+    .max(PROMPTS_MAX)
+    .optional(),
+  ...z.object(answersShape).partial().shape,
+});
+
+export const submitProfile = endpoint({
+  method: 'POST',
+  path: '/profile',
+  summary: 'Submit the wizard: queues the profile for review and starts the trial',
+  access: 'activeAccount',
+  body: profileFields.extend({consent: z.literal(true)}).check(obeys(ageRangeRule, 'ageMax')),
+  response: ownProfile,
+  errors: [profileErrors.profile_exists],
+});
+export type ProfileSubmission = z.infer<typeof submitProfile.body>;

@@ -1,0 +1,9 @@
+export const NAME_LENGTH = {min: 2, max: 30};
+export const BIO_LENGTH = {min: 0, max: 1500};
+export const PROMPT_ANSWER_LENGTH = {min: 1, max: 200};
+export const PROMPTS_MAX = 3;
+export const VALUE_COUNT = {min: 3, max: 5};
+export const INTEREST_COUNT = {min: 1, max: 15};
+export const PHOTO_COUNT = {min: 1, max: 6};
+export const AGE = {min: 18, max: 120};
+export const DISTANCE_KM = {min: 10, max: 300};
