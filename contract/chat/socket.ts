@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import {API_PREFIX} from '../common/endpoint.ts';
+import {serverEvent} from '../common/event.ts';
+import {id} from '../common/schemas.ts';
+
+export const SOCKET_PATH = `${API_PREFIX}/socket`;
+export const MAX_FRAME_BYTES = 2048;
+
+/** An app pings this often, and either side gives up on a peer that stays silent much longer. */
+export const PING_EVERY_MS = 25_000;
+
+/** The token travels in a frame because URLs end up in logs. A later one renews the socket. */
+export const clientFrame = z.discriminatedUnion('type', [
+  z.object({type: z.literal('auth'), data: z.object({token: z.string()})}),
+  z.object({type: z.literal('ping')}),
+  z.object({type: z.literal('typing'), data: z.object({partnerId: id})}),
+]);
+export type ClientFrame = z.infer<typeof clientFrame>;
+
+/** Events flow from here on. Whatever happened earlier must be read from the API. */
+export const socketReady = serverEvent('socket.ready', z.object({}));
+export const socketPong = serverEvent('socket.pong', z.object({}));
+
+/** Why the server hangs up: 4000 plus the nearest HTTP status. An oversized frame gets 1009. */
+export const CLOSE_CODES = {
+  malformed_frame: 4400,
+  unauthorized: 4401,
+  timed_out: 4408,
+  suspended: 4423,
+  rate_limited: 4429,
+  try_again: 4503,
+} as const;
+export type CloseReason = keyof typeof CLOSE_CODES;

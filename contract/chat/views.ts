@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import {instant} from '../common/schemas.ts';
+import {memberRef} from '../members/views.ts';
+
+/** One line of a conversation: a text, a date card, or the event of closing or reopening it. */
+export const messageView = z.object({
+  id: z.string(),
+  conversationId: z.string(),
+  /** Counts from 1 within the conversation, with no gaps. */
+  seq: z.number(),
+  senderId: z.string(),
+  /** Only the sender receives it. */
+  clientId: z.string().nullable(),
+  kind: z.enum(['text', 'date', 'closed', 'reopened']),
+  text: z.string().nullable(),
+  dateId: z.string().nullable(),
+  /** Only the recipient receives it. */
+  warning: z.string().nullable(),
+  sentAt: instant,
+  readAt: instant.nullable(),
+});
+export type Message = z.infer<typeof messageView>;
+
+export const conversationView = z.object({
+  id: z.string(),
+  partner: memberRef,
+  lastMessage: messageView,
+  unread: z.number(),
+  /** How far each side has read. */
+  readSeq: z.number(),
+  partnerReadSeq: z.number(),
+  closedBy: z.string().nullable(),
+});
+export type Conversation = z.infer<typeof conversationView>;
+
+/** What a member should know before writing to someone. */
+export const threadView = z.object({
+  partner: memberRef,
+  /** Null until one of the two writes. */
+  conversation: conversationView.nullable(),
+  /** False while the partner can read but not answer. Null when they cannot be reached at all. */
+  partnerCanReply: z.boolean().nullable(),
+});
+export type ThreadView = z.infer<typeof threadView>;
+
+export const deliveryView = z.object({
+  /** Null when messages arrive over the service's own socket. */
+  tencent: z.object({sdkAppId: z.number(), userId: z.string(), userSig: z.string()}).nullable(),
+});
+export type DeliveryView = z.infer<typeof deliveryView>;
