@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import {endpoint, pageOf, pageQuery} from '../common/endpoint.ts';
+import {commonErrors} from '../common/errors.ts';
+import {instant, memberParams} from '../common/schemas.ts';
+import {memberRef} from '../members/views.ts';
+import {socialErrors} from './errors.ts';
+
+const blockedMember = z.object({member: memberRef, blockedAt: instant});
+export type BlockedMember = z.infer<typeof blockedMember>;
+
+export const blockMember = endpoint({
+  method: 'PUT',
+  path: '/blocks/{userId}',
+  summary: 'Hide two members from each other and end their dates, friendship and favourites',
+  access: 'member',
+  params: memberParams,
+  errors: [commonErrors.not_found, socialErrors.own_profile],
+});
+
+export const unblockMember = endpoint({
+  method: 'DELETE',
+  path: '/blocks/{userId}',
+  summary: 'Lift a block; nothing that it ended comes back',
+  access: 'member',
+  params: memberParams,
+});
+
+export const listBlocks = endpoint({
+  method: 'GET',
+  path: '/blocks',
+  summary: 'The members whom the caller blocked, latest first',
+  access: 'member',
+  query: pageQuery,
+  response: pageOf(blockedMember),
+});
