@@ -1,0 +1,12 @@
+import type {Language} from '#contract/common/wording';
+
+export interface Device {
+  /** The server's address without a trailing slash. Empty on the web, which the server serves. */
+  apiOrigin: string;
+  deviceLanguage(): Language;
+  /** For the list of signed-in devices: a model or a browser, never the owner's name for it. */
+  deviceName(): string;
+  installationId(): Promise<string>;
+  /** Null in a browser, where a page cannot open them. */
+  openSystemSettings: (() => Promise<void>) | null;
+}

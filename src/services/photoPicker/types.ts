@@ -1,0 +1,14 @@
+export type PhotoSource = 'library' | 'camera';
+
+export interface PickedPhoto {
+  /** Shows the photo while it uploads. */
+  uri: string;
+  /** What this platform's `FormData` takes as a file. */
+  file: Blob | {uri: string; name: string; type: string};
+}
+
+export type PickResult =
+  {status: 'picked'; photos: PickedPhoto[]} | {status: 'cancelled' | 'denied' | 'unavailable'};
+
+/** The camera gives one photo; the library gives up to `limit`, which is 1 unless set. */
+export type PickPhotos = (source: PhotoSource, options?: {limit?: number}) => Promise<PickResult>;

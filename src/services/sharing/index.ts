@@ -1,0 +1,8 @@
+import {Share} from 'react-native';
+import type {ShareLink} from './types';
+
+export const shareLink: ShareLink = async ({url, message}) => {
+  // Android ignores a separate `url`.
+  const {action} = await Share.share({message: `${message}\n${url}`});
+  return action === Share.dismissedAction ? 'cancelled' : 'shared';
+};
