@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import {endpoint, pageOf} from '../common/endpoint.ts';
+import {commonErrors, defineErrors} from '../common/errors.ts';
+import {idParams, text} from '../common/schemas.ts';
+import {searchFilters} from './filters.ts';
+
+export const SAVED_SEARCHES_MAX = 5;
+export const SEARCH_NAME_LENGTH = {min: 1, max: 40};
+
+export const savedSearchErrors = defineErrors({
+  saved_search_limit: {
+    status: 409,
+    en: `You can keep ${SAVED_SEARCHES_MAX} saved searches. Delete one to save another.`,
+    pl: `Możesz mieć ${SAVED_SEARCHES_MAX} zapisanych wyszukiwań. Usuń jedno, aby zapisać kolejne.`,
+  },
+});
+
+const savedSearch = z.object({
+  id: z.string(),
+  name: z.string(),
+  filters: searchFilters,
+  /** The name of the town in `filters.cityId`. */
+  city: z.string().nullable(),
+  /** Whether the member is told, at most once a day, when new members match. */
+  alert: z.boolean(),
+});
+export type SavedSearch = z.infer<typeof savedSearch>;
+
+const savedSearchFields = z.object({
+  name: text(SEARCH_NAME_LENGTH),
+  filters: searchFilters,
+  alert: z.boolean().optional(),
+});
+
+export const listSavedSearches = endpoint({
+  method: 'GET',
+  path: '/saved-searches',
+  summary: 'The saved searches, oldest first',
+  access: 'member',
+  response: pageOf(savedSearch),
+});
+
+export const saveSearch = endpoint({
+  method: 'POST',
+  path: '/saved-searches',
+  summary: 'Save a set of filters under a name',
+  access: 'member',
+  body: savedSearchFields,
+  response: savedSearch,
+  errors: [savedSearchErrors.saved_search_limit],
+});
+export type NewSavedSearch = z.infer<typeof saveSearch.body>;
+
+export const changeSavedSearch = endpoint({
+  method: 'PATCH',
+  path: '/saved-searches/{id}',
+  summary: 'Rename a saved search, replace its filters or switch its alert',
+  access: 'member',
+  params: idParams,
+  body: savedSearchFields.partial(),
+  response: savedSearch,
+  errors: [commonErrors.not_found],
+});
+
+export const deleteSavedSearch = endpoint({
+  method: 'DELETE',
+  path: '/saved-searches/{id}',
+  summary: 'Delete a saved search',
+  access: 'member',
+  params: idParams,
+  errors: [commonErrors.not_found],
+});
