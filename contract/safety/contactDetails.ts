@@ -6,7 +6,7 @@ export type ContactKind = (typeof CONTACT_KINDS)[number];
 export const OTHER_APPS = anyOf(
   'wh?at?s ?app?\\w*|[lw]atsap\\w*|telegram\\w*|viber\\w*|snap(?:chat\\w*|ie|a)|insta(?:gram\\w*)?',
   'messenger\\w*|skype\\w*|wechat|kik|hangouts?|google chat|gadu.gadu|discord\\w*',
-  '(?:on|to|via|na|przez|use) signal\\w*',
+  '(?:on|to|via|na|przez|use) signal\\w*|(?:your|my|on) snap',
 );
 
 // Endings that are also words (to, me, co, in) count only before a path, since people often

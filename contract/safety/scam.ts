@@ -16,18 +16,21 @@ export interface MessageContext {
 function paymentRequestIn(sentence: string, message: string): ScamWarning | null {
   const says = (pattern: RegExp) => pattern.test(sentence);
   const asks = says(phrases.HAND_OVER);
+  // The story, the sum and the request are often separate sentences.
+  const appeals = phrases.APPEAL.test(message) || phrases.HAND_OVER.test(message);
+  const hasPretext = phrases.PRETEXT.test(message);
   const needs = says(phrases.IN_NEED);
+  const wants = asks || needs || (appeals && hasPretext);
 
-  if (says(phrases.BLIK) && (asks || needs || says(phrases.CODE))) return 'blik';
-  if (says(phrases.BANK_CODE) && (asks || needs)) return 'blik';
-  if (says(phrases.GIFT_CARD) && (asks || needs)) return 'gift_card';
+  if (says(phrases.BLIK) && (wants || appeals)) return 'blik';
+  if (says(phrases.BANK_CODE) && (wants || appeals)) return 'blik';
+  if (says(phrases.GIFT_CARD) && (wants || says(phrases.APPEAL))) return 'gift_card';
   if (says(phrases.CRYPTO) && (asks || phrases.INVESTMENT_PITCH.test(message))) return 'crypto';
-  if (says(phrases.MONEY_REQUEST)) return 'money';
+  if (says(phrases.MONEY_REQUEST) || (says(phrases.EXPENSE) && appeals)) return 'money';
 
-  const namesMoney = says(phrases.MONEY) || says(phrases.CURRENCY_SIGN);
-  // The hard-luck story and the request are often two sentences.
-  const presses = phrases.URGENT.test(message) || phrases.HAND_OVER.test(message);
-  return namesMoney && (asks || (needs && presses)) ? 'money' : null;
+  if (!says(phrases.MONEY) && !says(phrases.CURRENCY_SIGN)) return null;
+  const points = [needs, appeals, hasPretext].filter(Boolean).length;
+  return asks || points >= 2 || phrases.PAY_FOR_ME.test(message) ? 'money' : null;
 }
 
 function pushesToAnotherApp(text: string, message: string, isEarly: boolean): boolean {
