@@ -27,6 +27,29 @@ export function scoreOf(overlap: Overlap): number {
   return Math.floor((2 * numerator + denominator) / (2 * denominator));
 }
 
+export type ScorePart = keyof typeof SCORE_WEIGHTS;
+
+/**
+ * The score as whole points per part. Rounding each part alone could miss the total by one, so
+ * all are rounded down and the points left over go to the largest remainders.
+ */
+export function scorePartsOf(overlap: Overlap): Record<ScorePart, number> {
+  const share = (part: ScorePart, shared: number, of: number) => {
+    const exact = (SCORE_WEIGHTS[part] * shared) / (of || 1);
+    return {part, whole: Math.floor(exact), remainder: exact % 1};
+  };
+  const shares = [
+    share('values', overlap.sharedValues, overlap.unionOfValues),
+    share('interests', overlap.sharedInterests, overlap.unionOfInterests),
+    share('goal', Number(overlap.sameGoal), 1),
+    share('views', overlap.matchedViews, overlap.viewsBothAnswered),
+  ].sort((a, b) => b.remainder - a.remainder);
+  const leftOver = scoreOf(overlap) - shares.reduce((sum, {whole}) => sum + whole, 0);
+  const parts = {values: 0, interests: 0, goal: 0, views: 0};
+  shares.forEach(({part, whole}, rank) => (parts[part] = whole + (rank < leftOver ? 1 : 0)));
+  return parts;
+}
+
 export interface Tastes {
   values: readonly string[];
   interests: readonly string[];

@@ -1,11 +1,12 @@
 import * as z from 'zod';
-import {GENDERS, GOALS, INTERESTS, PROMPTS, VALUES} from '../catalogue/ids.ts';
+import {GENDERS, GOALS, INTERESTS, PROMPTS, VALUES, type Prompt} from '../catalogue/ids.ts';
 import {endpoint} from '../common/endpoint.ts';
 import {defineErrors} from '../common/errors.ts';
 import {choices, id, obeys, text} from '../common/schemas.ts';
 import {
   AGE,
   BIO_LENGTH,
+  DISTANCE_KM,
   INTEREST_COUNT,
   NAME_LENGTH,
   PHOTO_COUNT,
@@ -13,7 +14,7 @@ import {
   PROMPTS_MAX,
   VALUE_COUNT,
 } from './limits.ts';
-import {ageRangeRule} from './rules.ts';
+import {ageRangeRule, nameRule, promptsRule} from './rules.ts';
 import {answersShape, ownProfile} from './views.ts';
 
 export const profileErrors = defineErrors({
@@ -23,7 +24,7 @@ export const profileErrors = defineErrors({
 export const age = z.int().min(AGE.min).max(AGE.max);
 
 const profileFields = z.object({
-  displayName: text(NAME_LENGTH),
+  displayName: text(NAME_LENGTH).check(obeys(nameRule)),
   birthDate: z.iso.date(),
   gender: z.enum(GENDERS),
   seekingGender: choices(z.enum(GENDERS), {min: 1, max: GENDERS.length}),
@@ -38,6 +39,7 @@ const profileFields = z.object({
   prompts: z
     .array(z.object({prompt: z.enum(PROMPTS), answer: text(PROMPT_ANSWER_LENGTH)}))
     .max(PROMPTS_MAX)
+    .check(obeys<{prompt: Prompt; answer: string}[]>(promptsRule))
     .optional(),
   ...z.object(answersShape).partial().shape,
 });
@@ -52,3 +54,24 @@ export const submitProfile = endpoint({
   errors: [profileErrors.profile_exists],
 });
 export type ProfileSubmission = z.infer<typeof submitProfile.body>;
+
+export const updateProfile = endpoint({
+  method: 'PATCH',
+  path: '/profile',
+  summary: 'Change any field: what others can read is reviewed first, the rest applies at once',
+  access: 'member',
+  body: profileFields
+    .extend({
+      maxDistanceKm: z.int().min(DISTANCE_KM.min).max(DISTANCE_KM.max).nullable(),
+      hideAge: z.boolean(),
+      hiddenFromSearch: z.boolean(),
+      paused: z.boolean(),
+      openToFriendship: z.boolean(),
+      incognito: z.boolean(),
+      hideLastActive: z.boolean(),
+      consent: z.literal(true),
+    })
+    .partial(),
+  response: ownProfile,
+});
+export type ProfileChanges = z.infer<typeof updateProfile.body>;

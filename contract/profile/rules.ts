@@ -25,3 +25,16 @@ export const ageRangeRule: Rule<{ageMin?: number; ageMax?: number}> = ({ageMin, 
         pl: 'Dolna granica wieku nie może być wyższa od górnej.',
       }
     : null;
+
+export const nameRule: Rule<string> = name =>
+  /\p{L}/u.test(name) && !/[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/u.test(name.trim())
+    ? null
+    : {
+        en: 'Write your name in letters, on one line.',
+        pl: 'Wpisz imię literami, w jednym wierszu.',
+      };
+
+export const promptsRule: Rule<readonly {prompt: string}[]> = answers =>
+  new Set(answers.map(answer => answer.prompt)).size === answers.length
+    ? null
+    : {en: 'Answer each prompt only once.', pl: 'Każde zdanie można dokończyć tylko raz.'};

@@ -1,0 +1,13 @@
+export const PHOTO_MAX_MEGABYTES = 30;
+export const PHOTO_MAX_BYTES = PHOTO_MAX_MEGABYTES * 1024 * 1024;
+export const PHOTO_MAX_MEGAPIXELS = 110;
+export const PHOTO_MAX_PIXELS = PHOTO_MAX_MEGAPIXELS * 1_000_000;
+/** The long edge of the largest size. A phone gains nothing by sending more. */
+export const PHOTO_FULL_EDGE = 1600;
+export const CARD_MAX_BYTES = 60_000;
+/** Width over height of the frame in which cards and the carousel show a photo. */
+export const PHOTO_ASPECT = 4 / 5;
+/** Uploads that no profile has used yet, per member. */
+export const UNUSED_PHOTOS_MAX = 30;
+/** Long enough to come back to an unfinished wizard. */
+export const UNUSED_PHOTO_DAYS = 7;

@@ -1,0 +1,86 @@
+import {encode as encodeBlurhash} from 'blurhash';
+import sharp, {type Sharp} from 'sharp';
+import {
+  CARD_MAX_BYTES,
+  PHOTO_ASPECT,
+  PHOTO_FULL_EDGE,
+  PHOTO_MAX_PIXELS,
+} from '#contract/photos/limits';
+import type {PhotoSize} from '#contract/photos/views';
+import type {ImageHeader} from './inspect.ts';
+import {perceptualHash, SAMPLE_EDGE} from './perceptualHash.ts';
+
+export const WORKER_URL = import.meta.url;
+
+export interface RenderTask extends ImageHeader {
+  bytes: Uint8Array;
+}
+
+export interface ProcessedImage {
+  files: Record<PhotoSize, Uint8Array>;
+  blurhash: string;
+  perceptualHash: bigint;
+}
+
+const THUMB_EDGE = 192;
+const EFFORT = 2;
+
+/** Tried in turn. The last one fits the budget even for pure noise. */
+const CARD_STEPS = [
+  {width: 640, quality: 72},
+  {width: 600, quality: 50},
+  {width: 480, quality: 42},
+  {width: 360, quality: 35},
+  {width: 200, quality: 30},
+];
+
+async function decode({bytes, isHeic, colourProfile}: RenderTask) {
+  // The HEIC decoder is large, and most workers never need it.
+  const input = isHeic ? await (await import('./heic.ts')).heicToPng(bytes, colourProfile) : bytes;
+  return sharp(input, {autoOrient: true, failOn: 'error', limitInputPixels: PHOTO_MAX_PIXELS})
+    .resize(PHOTO_FULL_EDGE, PHOTO_FULL_EDGE, {fit: 'inside', withoutEnlargement: true})
+    .flatten({background: '#ffffff'})
+    .toColourspace('srgb')
+    .raw({depth: 'uchar'})
+    .toBuffer({resolveWithObject: true});
+}
+
+async function cardOf(picture: Sharp): Promise<Buffer> {
+  let card: Buffer = Buffer.alloc(0);
+  for (const {width, quality} of CARD_STEPS) {
+    card = await picture
+      .clone()
+      .resize(width, width / PHOTO_ASPECT, {withoutEnlargement: true})
+      .webp({quality, effort: EFFORT})
+      .toBuffer();
+    if (card.length <= CARD_MAX_BYTES) break;
+  }
+  return card;
+}
+
+/** Runs in a worker. Every size is made from bare pixels, so no metadata can reach it. */
+export default async function render(task: RenderTask): Promise<ProcessedImage | null> {
+  const decoded = await decode(task).catch(() => null);
+  if (!decoded) return null;
+  const {width, height, channels} = decoded.info;
+  const picture = sharp(decoded.data, {raw: {width, height, channels}});
+
+  const full = await picture.clone().webp({quality: 80, effort: EFFORT}).toBuffer();
+  const card = await cardOf(picture);
+  // In a portrait the face is nearer the top.
+  const thumb = await sharp(card)
+    .resize(THUMB_EDGE, THUMB_EDGE, {position: 'top', withoutEnlargement: true})
+    .webp({quality: 75, effort: EFFORT})
+    .toBuffer();
+  const sample = await picture
+    .resize(SAMPLE_EDGE, SAMPLE_EDGE, {fit: 'fill'})
+    .ensureAlpha()
+    .raw()
+    .toBuffer();
+
+  return {
+    files: {full, card, thumb},
+    blurhash: encodeBlurhash(new Uint8ClampedArray(sample), SAMPLE_EDGE, SAMPLE_EDGE, 3, 4),
+    perceptualHash: perceptualHash(sample),
+  };
+}

@@ -1,0 +1,11 @@
+/** Private files by key, such as `selfies/<id>.webp`. Only the server ever reads them. */
+export interface MediaStore {
+  put(key: string, bytes: Uint8Array): Promise<void>;
+  /** Null when there is no such file. */
+  get(key: string): Promise<Buffer | null>;
+  /** Succeeds when the file is already gone, so a job can repeat it. */
+  remove(key: string): Promise<void>;
+  /** Every key, in no particular order. */
+  keys(): AsyncIterable<string>;
+  close(): void;
+}
