@@ -1,0 +1,143 @@
+import type {DiscoverOrder} from '#contract/discovery/endpoints';
+import type {MemberIndex} from './memberIndex.ts';
+import {kmBetween, townNumber} from './places.ts';
+import type {Matchable, Rows} from './rows.ts';
+import {NO_CEILING, Scorer} from './scorer.ts';
+import {Sieve, type Criteria} from './sieve.ts';
+import {FLAGS, union} from './traits.ts';
+
+export interface Viewer extends Matchable {
+  maxDistanceKm: number | null;
+  /** Members blocked in either direction. */
+  blocked: readonly string[];
+  /** Incognito members who let the viewer see them. */
+  acquaintances: readonly string[];
+}
+
+/** A member's place in a list: by rank, highest first, and then by id. */
+export interface Position {
+  rank: number;
+  userId: string;
+}
+
+export interface Ranking {
+  order: DiscoverOrder;
+  /** The Unix second at which boosts are judged; null where they do not apply. */
+  boostsAt: number | null;
+  after: Position | null;
+  limit: number;
+}
+
+const BOOST_KM = 50;
+/** Added to the rank of a boosted member, and larger than any score or Unix second. */
+const BOOST = 2 ** 32;
+
+export function isBoosted({rank}: Position): boolean {
+  return rank >= BOOST;
+}
+
+/** Scans refuse everyone incognito. The few who know the viewer are then looked up by id. */
+function sievesOf(criteria: Criteria): {scan: Sieve; lookUp: Sieve} {
+  const scan = new Sieve({...criteria, refused: union(criteria.refused, FLAGS.incognito)});
+  return {scan, lookUp: new Sieve(criteria, scan.reach)};
+}
+
+function rowsOf(index: MemberIndex, userIds: Iterable<string>) {
+  return [...userIds].flatMap(userId => index.find(userId) ?? []);
+}
+
+function hiddenFrom(viewer: Viewer): Set<string> {
+  return new Set([viewer.userId, ...viewer.blocked]);
+}
+
+/** The best `limit` positions offered so far that come after the previous page. */
+class Leaders {
+  readonly positions: Position[] = [];
+  /** A lower rank than this can no longer get in. */
+  floor = 0;
+  readonly #viewerId: string;
+  readonly #hidden: Set<string>;
+  readonly #after: Position | null;
+  readonly #limit: number;
+
+  constructor(viewer: Viewer, {after, limit}: Ranking) {
+    this.#viewerId = viewer.userId;
+    this.#hidden = hiddenFrom(viewer);
+    this.#after = after;
+    this.#limit = limit;
+  }
+
+  offer(rank: number, rows: Rows, row: number): void {
+    const after = this.#after;
+    if (rank < this.floor || (after && rank > after.rank)) return;
+    const offered = {rank, userId: rows.userId(row)};
+    if (this.#hidden.has(offered.userId) || (after && !this.#precedes(after, offered))) return;
+
+    const {positions} = this;
+    let place = positions.length;
+    while (place > 0 && this.#precedes(offered, positions[place - 1]!)) place--;
+    positions.splice(place, 0, offered);
+    if (positions.length > this.#limit) positions.pop();
+    if (positions.length === this.#limit) this.floor = positions.at(-1)!.rank;
+  }
+
+  /** Ties go round the ring of ids from the viewer's own, so no id wins them for everyone. */
+  #precedes(a: Position, b: Position): boolean {
+    if (a.rank !== b.rank) return a.rank > b.rank;
+    const [aWraps, bWraps] = [a.userId < this.#viewerId, b.userId < this.#viewerId];
+    return aWraps === bWraps ? a.userId < b.userId : bWraps;
+  }
+}
+
+/** One page, exactly as if every member had been scored and sorted. */
+export function rank(
+  index: MemberIndex,
+  viewer: Viewer,
+  criteria: Criteria,
+  ranking: Ranking,
+): Position[] {
+  const {scan, lookUp} = sievesOf(criteria);
+  const scorer = new Scorer(viewer);
+  const leaders = new Leaders(viewer, ranking);
+  const home = townNumber(viewer.cityId);
+  const byScore = ranking.order === 'best';
+  const boostsAt = ranking.boostsAt ?? Infinity;
+
+  const offer = (rows: Rows, row: number) => {
+    const merit = byScore ? scorer.score(rows, row) : rows.joinedAt(row);
+    const boosted = rows.boostedUntil(row) > boostsAt && kmBetween(home, rows.town(row)) <= BOOST_KM;
+    leaders.offer(boosted ? BOOST + merit : merit, rows, row);
+  };
+  const next = (rows: Rows, row: number) =>
+    byScore ? scorer.nextContender(rows, row, Math.min(leaders.floor, NO_CEILING)) : row;
+
+  for (const rows of index.candidates(scan)) {
+    for (let row = next(rows, 0); row < rows.length; row = next(rows, row + 1)) {
+      if (scan.admits(rows, row)) offer(rows, row);
+    }
+  }
+  for (const {rows, row} of rowsOf(index, viewer.acquaintances)) {
+    if (lookUp.admits(rows, row) && !scan.admits(rows, row)) offer(rows, row);
+  }
+  return leaders.positions;
+}
+
+/** How many members all the pages hold together. */
+export function count(index: MemberIndex, viewer: Viewer, criteria: Criteria): number {
+  const {scan, lookUp} = sievesOf(criteria);
+  let total = 0;
+  for (const rows of index.candidates(scan)) {
+    for (let row = 0; row < rows.length; row++) {
+      if (scan.admits(rows, row)) total++;
+    }
+  }
+  const hidden = hiddenFrom(viewer);
+  for (const {rows, row} of rowsOf(index, hidden)) {
+    if (scan.admits(rows, row)) total--;
+  }
+  const acquaintances = viewer.acquaintances.filter(userId => !hidden.has(userId));
+  for (const {rows, row} of rowsOf(index, acquaintances)) {
+    if (lookUp.admits(rows, row) && !scan.admits(rows, row)) total++;
+  }
+  return total;
+}

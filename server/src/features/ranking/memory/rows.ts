@@ -1,0 +1,159 @@
+import type {Answers, Gender, Goal} from '#contract/catalogue/ids';
+import {birthSpan} from './ages.ts';
+import {interestMask, VALUE_BITS, valueMask} from './masks.ts';
+import {townNumber} from './places.ts';
+import {answerTraits, FLAGS, NO_TRAITS, refusedTraits, union, type Preferences} from './traits.ts';
+
+/** What matching knows about a member. */
+export interface Matchable extends Answers, Preferences {
+  userId: string;
+  gender: Gender;
+  birthDate: string;
+  hideAge: boolean;
+  cityId: string;
+  goal: Goal;
+  values: readonly string[];
+  interests: readonly string[];
+  ageMin: number;
+  ageMax: number;
+}
+
+/** A member whom others can find, by their approved revision. Times are Unix seconds. */
+export interface Listing extends Matchable {
+  hasPhotos: boolean;
+  verified: boolean;
+  hiddenFromSearch: boolean;
+  openToFriendship: boolean;
+  incognito: boolean;
+  joinedAt: number;
+  boostedUntil: number | null;
+}
+
+// A row is spread over three arrays, so that each kind of scan reads only the words it needs.
+
+/** A summary word (value mask, then the two counts, then "was ever boosted") and the interests. */
+export const TASTE_WORDS = 5;
+export const INTEREST_COUNT_SHIFT = VALUE_BITS;
+const VALUE_COUNT_SHIFT = VALUE_BITS + 4;
+const EVER_BOOSTED = 1 << 31;
+
+export const FACT_WORDS = 8;
+export const TRAITS = 0;
+export const REFUSED = 2;
+export const BORN_EARLIEST = 4;
+export const BORN_LATEST = 5;
+/** The lowest age sought in the low byte and the highest in the next. */
+export const AGES_SOUGHT = 6;
+export const TOWN = 7;
+
+/** The id in four words, then two times. */
+const LABEL_WORDS = 6;
+const JOINED_AT = 4;
+const BOOSTED_UNTIL = 5;
+
+const GROWTH = 1.25;
+
+export type IdWords = readonly [number, number, number, number];
+
+export function idWords(userId: string): IdWords {
+  const hex = userId.replaceAll('-', '');
+  const word = (at: number) => parseInt(hex.slice(at, at + 8), 16) | 0;
+  return [word(0), word(8), word(16), word(24)];
+}
+
+const idBytes = Buffer.alloc(16);
+
+function resized(words: Int32Array, length: number): Int32Array {
+  const copy = new Int32Array(length);
+  copy.set(words.subarray(0, length));
+  return copy;
+}
+
+/** Members packed into typed arrays, in no particular order. */
+export class Rows {
+  length = 0;
+  tastes: Int32Array = new Int32Array(0);
+  facts: Int32Array = new Int32Array(0);
+  #labels: Int32Array = new Int32Array(0);
+
+  get bytes(): number {
+    return this.tastes.byteLength + this.facts.byteLength + this.#labels.byteLength;
+  }
+
+  add(member: Listing): void {
+    if (this.length === this.#capacity) this.#resize(Math.ceil(this.length * GROWTH) + 2);
+    const row = this.length++;
+    const summary =
+      valueMask(member.values) |
+      (member.interests.length << INTEREST_COUNT_SHIFT) |
+      (member.values.length << VALUE_COUNT_SHIFT) |
+      (member.boostedUntil === null ? 0 : EVER_BOOSTED);
+    const traits = union(
+      answerTraits(member),
+      member.hasPhotos ? NO_TRAITS : FLAGS.noPhotos,
+      member.verified ? NO_TRAITS : FLAGS.unverified,
+      member.openToFriendship ? NO_TRAITS : FLAGS.closedToFriendship,
+      member.hiddenFromSearch ? FLAGS.hiddenFromSearch : NO_TRAITS,
+      member.incognito ? FLAGS.incognito : NO_TRAITS,
+    );
+    const {earliest, latest} = birthSpan(member);
+    const sought = member.ageMin | (member.ageMax << 8);
+    const town = townNumber(member.cityId);
+    const facts = [...traits, ...refusedTraits(member), earliest, latest, sought, town];
+    const labels = [...idWords(member.userId), member.joinedAt, member.boostedUntil ?? 0];
+    this.tastes.set([summary, ...interestMask(member.interests)], row * TASTE_WORDS);
+    this.facts.set(facts, row * FACT_WORDS);
+    this.#labels.set(labels, row * LABEL_WORDS);
+  }
+
+  /** The last row takes the place of the removed one. */
+  remove(row: number): void {
+    const last = --this.length;
+    const fill = (words: Int32Array, width: number) =>
+      words.copyWithin(row * width, last * width, (last + 1) * width);
+    fill(this.tastes, TASTE_WORDS);
+    fill(this.facts, FACT_WORDS);
+    fill(this.#labels, LABEL_WORDS);
+    if (this.length * 2 < this.#capacity) this.#resize(this.length);
+  }
+
+  /** The member's row, or -1. */
+  find([a, b, c, d]: IdWords): number {
+    const labels = this.#labels;
+    for (let row = 0, at = 0; row < this.length; row++, at += LABEL_WORDS) {
+      if (labels[at] !== a) continue;
+      if (labels[at + 1] === b && labels[at + 2] === c && labels[at + 3] === d) return row;
+    }
+    return -1;
+  }
+
+  userId(row: number): string {
+    for (let word = 0; word < 4; word++) {
+      idBytes.writeInt32BE(this.#labels[row * LABEL_WORDS + word]!, word * 4);
+    }
+    const hex = idBytes.toString('hex');
+    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+  }
+
+  town(row: number): number {
+    return this.facts[row * FACT_WORDS + TOWN]!;
+  }
+
+  joinedAt(row: number): number {
+    return this.#labels[row * LABEL_WORDS + JOINED_AT]! >>> 0;
+  }
+
+  boostedUntil(row: number): number {
+    return this.#labels[row * LABEL_WORDS + BOOSTED_UNTIL]! >>> 0;
+  }
+
+  get #capacity(): number {
+    return this.facts.length / FACT_WORDS;
+  }
+
+  #resize(capacity: number): void {
+    this.tastes = resized(this.tastes, capacity * TASTE_WORDS);
+    this.facts = resized(this.facts, capacity * FACT_WORDS);
+    this.#labels = resized(this.#labels, capacity * LABEL_WORDS);
+  }
+}
