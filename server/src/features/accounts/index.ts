@@ -1,0 +1,2 @@
+export {lockMembers} from './lockMembers.ts';
+export {openAccount, roleOf} from './openAccount.ts';

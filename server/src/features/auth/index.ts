@@ -1,0 +1,2 @@
+export {authenticate} from './authenticate.ts';
+export {endSessions, openSession, refreshSession} from './sessions.ts';

@@ -1,0 +1,74 @@
+import type * as z from 'zod';
+import {sessionEnded} from '#contract/account/me';
+import {DAY_MS} from '#contract/common/calendar';
+import {commonErrors} from '#contract/common/errors';
+import {later} from '../../services/clock.ts';
+import type {Db} from '../../services/database/database.ts';
+import type {Deps} from '../../services/deps.ts';
+import {Refusal} from '../../services/refusal.ts';
+import {issueAccessToken} from './accessToken.ts';
+
+/** A session that has not been used for this long ends. */
+export const SESSION_IDLE_MS = 90 * DAY_MS;
+
+export interface Tokens {
+  userId: string;
+  accessToken: string;
+  refreshToken: string;
+}
+
+export async function openSession(db: Db, deps: Deps, userId: string, deviceName?: string): Promise<Tokens> {
+  const now = deps.clock.now();
+  const session = await db
+    .insertInto('sessions')
+    .values({userId, deviceName: deviceName || null, createdAt: now, refreshedAt: now})
+    .returning(['id', 'userId', 'generation'])
+    .executeTakeFirstOrThrow();
+  return tokensFor(deps, session);
+}
+
+/**
+ * Rotates the refresh token. The one just before the newest still yields the newest, so a lost
+ * response signs nobody out. An older one means that a copy is in use, and ends the session.
+ */
+export async function refreshSession(deps: Deps, refreshToken: string): Promise<Tokens> {
+  const [id = '', given = '', signature = ''] = refreshToken.split('.');
+  if (!deps.signer.verify('refresh-token', `${id}.${given}`, signature)) {
+    throw new Refusal(commonErrors.unauthorized);
+  }
+  const generation = Number(given);
+  const now = deps.clock.now();
+  const session = await deps.db
+    .updateTable('sessions')
+    .set(row => ({generation: row.fn('greatest', ['generation', row.val(generation + 1)]), refreshedAt: now}))
+    .where('id', '=', id)
+    .where('refreshedAt', '>', later(now, -SESSION_IDLE_MS))
+    .returning(['id', 'userId', 'generation'])
+    .executeTakeFirst();
+
+  if (session?.generation === generation + 1) return tokensFor(deps, session);
+  if (session) await endSessions(deps.db, deps, session.userId, {sessionId: id, reason: 'signed_out'});
+  throw new Refusal(commonErrors.unauthorized);
+}
+
+/** Ends one session, or all of the member's when `sessionId` is null. Tells whether any ended. */
+export async function endSessions(
+  db: Db,
+  {events}: Deps,
+  userId: string,
+  ending: z.infer<typeof sessionEnded.data>,
+): Promise<boolean> {
+  const own = db.deleteFrom('sessions').where('userId', '=', userId);
+  const {numDeletedRows} = await (ending.sessionId ? own.where('id', '=', ending.sessionId) : own).executeTakeFirst();
+  await events.publish(db, [userId], sessionEnded, ending);
+  return numDeletedRows > 0n;
+}
+
+async function tokensFor(deps: Deps, {id, userId, generation}: {id: string; userId: string; generation: number}): Promise<Tokens> {
+  const name = `${id}.${generation}`;
+  return {
+    userId,
+    accessToken: await issueAccessToken(deps, userId, id),
+    refreshToken: `${name}.${deps.signer.sign('refresh-token', name)}`,
+  };
+}

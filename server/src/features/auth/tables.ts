@@ -1,0 +1,15 @@
+import type {Generated} from 'kysely';
+
+declare module '../../services/database/database.ts' {
+  interface Tables {
+    sessions: {
+      id: Generated<string>;
+      userId: string;
+      /** How many times the refresh token has been rotated. */
+      generation: Generated<number>;
+      deviceName: string | null;
+      createdAt: Date;
+      refreshedAt: Date;
+    };
+  }
+}

@@ -1,0 +1,8 @@
+import {globSync} from 'node:fs';
+import type {Feature} from '../services/feature.ts';
+
+export const features: Feature[] = await Promise.all(
+  globSync('*/feature.ts', {cwd: import.meta.dirname})
+    .sort()
+    .map(async file => ((await import(`./${file}`)) as {feature: Feature}).feature),
+);

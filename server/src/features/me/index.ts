@@ -1,0 +1,1 @@
+export {changeLanguage, loadMe} from './me.ts';

@@ -1,0 +1,3 @@
+export {loadCards, loadViewer, type Viewer} from './cards.ts';
+export {loadMemberRefs} from './memberRefs.ts';
+export {memberState, requireVisible, stateOf, stateSeenBy, visibleTo, type MemberState} from './visibility.ts';

@@ -1,0 +1,62 @@
+import type {Generated, JSONColumnType} from 'kysely';
+import type {Gender, RejectionReason} from '#contract/catalogue/ids';
+import type {PromptAnswer, ReviewStatus, RevisionContent} from '#contract/profile/views';
+
+declare module '../../services/database/database.ts' {
+  interface Tables {
+    /** What needs review. Others see a profile's approved revision; its owner, the latest. */
+    profileRevisions: Omit<RevisionContent, 'prompts'> & {
+      id: Generated<string>;
+      userId: string;
+      reviewStatus: ReviewStatus;
+      rejectReason: RejectionReason | null;
+      createdAt: Date;
+      /** The town's centre. */
+      lat: number;
+      lng: number;
+      prompts: JSONColumnType<PromptAnswer[], string | undefined>;
+    };
+
+    /** What applies at once. */
+    profiles: {
+      userId: string;
+      latestRevisionId: string;
+      /** Null until the first approval, and again while taken down. */
+      approvedRevisionId: string | null;
+      seekingGender: Gender[];
+      ageMin: number;
+      ageMax: number;
+      maxDistanceKm: number | null;
+      hideAge: Generated<boolean>;
+      hiddenFromSearch: Generated<boolean>;
+      paused: Generated<boolean>;
+      openToFriendship: Generated<boolean>;
+      incognito: Generated<boolean>;
+      hideLastActive: Generated<boolean>;
+      consentedAt: Date;
+      createdAt: Date;
+      firstApprovedAt: Date | null;
+      takenDownAt: Date | null;
+      verifiedAt: Date | null;
+      boostedUntil: Date | null;
+    };
+
+    photos: {
+      id: Generated<string>;
+      userId: string;
+      /** Null while it is uploaded but not on the profile. The lowest approved one is the main. */
+      position: number | null;
+      reviewStatus: Generated<ReviewStatus>;
+      rejectReason: RejectionReason | null;
+      blurhash: string;
+      /** 64 characters, each `0` or `1`. */
+      perceptualHash: string;
+      createdAt: Date;
+    };
+
+    blocks: {ownerId: string; targetId: string; createdAt: Date};
+
+    /** The owner wrote to or befriended the target, who may therefore see them in incognito. */
+    acquaintances: {ownerId: string; targetId: string; via: 'wrote' | 'friend'};
+  }
+}

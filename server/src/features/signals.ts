@@ -1,0 +1,55 @@
+import type {Wording} from '#contract/common/wording';
+import type {Signal} from '../services/deps.ts';
+
+interface OfMember {
+  userId: string;
+}
+
+export const accountCreated: Signal<OfMember & {email: string}> = {name: 'account.created'};
+
+/** The wizard was submitted. `revisionSubmitted` follows. */
+export const profileSubmitted: Signal<OfMember> = {name: 'profile.submitted'};
+
+/** A revision awaits review. It replaces any earlier one of this member's that still did. */
+export const revisionSubmitted: Signal<OfMember & {revisionId: string}> = {name: 'revision.submitted'};
+
+export const revisionDecided: Signal<OfMember & {revisionId: string; approved: boolean}> = {name: 'revision.decided'};
+
+/** Photos were added to a profile or removed from it. */
+export const photosChanged: Signal<OfMember> = {name: 'photos.changed'};
+
+export const profileTakenDown: Signal<OfMember> = {name: 'profile.taken-down'};
+
+export const consentWithdrawn: Signal<OfMember> = {name: 'consent.withdrawn'};
+
+export const memberBlocked: Signal<{ownerId: string; targetId: string}> = {name: 'member.blocked'};
+
+export const memberSuspended: Signal<OfMember> = {name: 'member.suspended'};
+
+export const suspensionLifted: Signal<OfMember> = {name: 'suspension.lifted'};
+
+/** Comes before the member's rows are erased, while they can still be read. */
+export const memberDeleting: Signal<OfMember & {email: string}> = {name: 'member.deleting'};
+
+export const messageSent: Signal<{
+  senderId: string;
+  recipientId: string;
+  conversationId: string;
+  text: string;
+  /** The first entry of its conversation. */
+  opener: boolean;
+}> = {name: 'message.sent'};
+
+export interface Notification extends OfMember {
+  kind: 'messages' | 'dates' | 'friends' | 'reviews' | 'matches' | 'account';
+  /** The same key is pushed to a member only once. */
+  key: string;
+  /** Fixed text. `{name}` stands for the name of `aboutId`, which is filled in when it is sent. */
+  text: Wording;
+  /** Nothing is sent unless the recipient may see this member. */
+  aboutId?: string;
+  /** The deep link's path, such as `/dates`. */
+  link: string;
+}
+
+export const notificationRequested: Signal<Notification> = {name: 'notification.requested'};

@@ -1,0 +1,21 @@
+import {sql} from 'kysely';
+import {getHealth, getLiveness, getOpenApi} from '#contract/system/endpoints';
+import {openApiDocument} from '../services/http/openApi.ts';
+import {handle, type Route} from '../services/http/route.ts';
+import {VERSION} from '../services/version.ts';
+
+export function systemRoutes(others: Route[]): Route[] {
+  let document: string | undefined;
+  const routes: Route[] = [
+    handle(getLiveness, () => ({status: 'ok' as const})),
+    handle(getHealth, async ({deps}) => {
+      await sql`select 1`.execute(deps.db);
+      return {status: 'ok' as const};
+    }),
+    handle(getOpenApi, () => {
+      const endpoints = [...others, ...routes].map(route => route.endpoint);
+      return (document ??= JSON.stringify(openApiDocument(endpoints, VERSION)));
+    }),
+  ];
+  return routes;
+}

@@ -1,0 +1,20 @@
+import type {FastifyInstance} from 'fastify';
+import type {Deps, Job, Provider, Reaction} from './deps.ts';
+
+export interface ExportedFile {
+  /** Its path inside the archive. */
+  name: string;
+  read(): Promise<Buffer>;
+}
+
+/** Everything that a feature adds to a server besides its endpoints. */
+export interface Feature {
+  settings?: Provider<unknown>[];
+  jobs?: Job[];
+  reactions?: Reaction[];
+  /** Named sections of "Download my data". */
+  exportData?(deps: Deps, userId: string): Promise<Record<string, unknown>>;
+  exportFiles?(deps: Deps, userId: string): Promise<ExportedFile[]>;
+  /** Runs before the server listens. Clean up in `http.addHook('onClose')`. */
+  start?(deps: Deps, http: FastifyInstance): Promise<void> | void;
+}

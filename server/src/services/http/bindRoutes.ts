@@ -1,0 +1,42 @@
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import {API_PREFIX, type Access} from '#contract/common/endpoint';
+import {languageOf} from '#contract/common/wording';
+import type {Deps} from '../deps.ts';
+import {parseInput} from './parseInput.ts';
+import type {Call, Caller, Route} from './route.ts';
+
+export type Authenticate = (deps: Deps, token: string, access: Exclude<Access, 'public'>) => Promise<Caller>;
+
+export function bindRoutes(http: FastifyInstance, deps: Deps, routes: Route[], authenticate: Authenticate): void {
+  const callers = new WeakMap<FastifyRequest, Caller>();
+
+  for (const route of routes) {
+    const {method, path, access, params, query, body, response, produces} = route.endpoint;
+    http.route({
+      method,
+      url: API_PREFIX + path.replace(/\{(\w+)\}/g, ':$1'),
+      // Before the body is read, so that a stranger cannot make the server take an upload.
+      async onRequest(request, reply) {
+        reply.header('cache-control', 'no-store');
+        if (access === 'public') return;
+        const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+        callers.set(request, await authenticate(deps, token, access));
+      },
+      async handler(request, reply) {
+        const call = {
+          deps,
+          request,
+          reply,
+          caller: callers.get(request) ?? null,
+          language: languageOf(request.headers['accept-language']),
+          params: params && parseInput(params, request.params),
+          query: query && parseInput(query, request.query),
+          body: body && parseInput(body, request.body ?? {}),
+        };
+        const answer = await route.handler(call as Call<Route['endpoint']>);
+        if (response) return response.parse(answer);
+        return produces ? reply.type(produces).send(answer) : reply.code(204).send();
+      },
+    });
+  }
+}

@@ -1,0 +1,53 @@
+import {randomUUID} from 'node:crypto';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import Fastify, {type FastifyBaseLogger, type FastifyInstance} from 'fastify';
+import type {Deps} from '../deps.ts';
+import {answerError} from './answerError.ts';
+
+const JSON_BODY_MAX_BYTES = 128 * 1024;
+// Long enough for a 30 MB photo on a poor connection.
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
+const SILENCE_TIMEOUT_MS = 75_000;
+
+export async function createHttp({settings, log}: Deps): Promise<FastifyInstance> {
+  const http = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    genReqId: () => randomUUID(),
+    bodyLimit: JSON_BODY_MAX_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SILENCE_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: answerError,
+  });
+  http.setErrorHandler(answerError);
+  http.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
+
+  // Many clients declare JSON on every request, also on those with no body.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>('application/json', {parseAs: 'string'}, (request, body, done) =>
+    body === '' ? done(null) : void parseJson(request, body, done),
+  );
+
+  await http.register(cookie);
+  await http.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        imgSrc: ["'self'", 'blob:', 'data:', () => settings.publicUrl],
+        // react-native-web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    crossOriginResourcePolicy: {policy: settings.mode === 'demo' ? 'cross-origin' : 'same-origin'},
+  });
+  return http;
+}

@@ -1,0 +1,34 @@
+import {commonErrors, type ErrorKind} from '#contract/common/errors';
+import type {Wording} from '#contract/common/wording';
+
+export interface RefusalDetails {
+  /** Says more than the kind's own wording. */
+  wording?: Wording;
+  fields?: Record<string, Wording>;
+  retryAt?: Date;
+}
+
+/** An expected "no". Throwing it rolls the transaction back and answers `{code, message}`. */
+export class Refusal extends Error {
+  readonly kind: ErrorKind;
+  readonly details: RefusalDetails;
+
+  constructor(kind: ErrorKind, details: RefusalDetails = {}) {
+    super(kind.code);
+    this.kind = kind;
+    this.details = details;
+  }
+}
+
+/** Throws `invalid_input` for the field when a rule found a problem with it. */
+export function refuseField(field: string, problem: Wording | null): void {
+  if (problem) throw invalidField(field, problem);
+}
+
+export function invalidField(field: string, wording: Wording): Refusal {
+  return new Refusal(commonErrors.invalid_input, {wording, fields: {[field]: wording}});
+}
+
+export function notFound(): Refusal {
+  return new Refusal(commonErrors.not_found);
+}
