@@ -1,0 +1,75 @@
+import * as z from 'zod';
+import {endpoint, pageOf, pageQuery} from '../common/endpoint.ts';
+import {commonErrors} from '../common/errors.ts';
+import {id, memberParams, text} from '../common/schemas.ts';
+import {moderationErrors} from './errors.ts';
+import {sanctionFields} from './queue.ts';
+import {auditEntry, memberFile, memberSummary} from './views.ts';
+
+export const LOOKUP_LENGTH = {min: 2, max: 254};
+
+const memberErrors = [commonErrors.not_found, moderationErrors.own_case];
+const standingChange = {
+  access: 'moderator',
+  params: memberParams,
+  errors: [...memberErrors, moderationErrors.standing_changed],
+} as const;
+
+export const lookUpMembers = endpoint({
+  // Not a GET, so that names and addresses stay out of access logs.
+  method: 'POST',
+  path: '/moderation/lookup',
+  summary: 'Find members by the start of a name, a whole e-mail address, an id or a profile link',
+  access: 'moderator',
+  body: z.object({query: text(LOOKUP_LENGTH)}),
+  response: z.object({items: z.array(memberSummary)}),
+});
+
+export const getMemberFile = endpoint({
+  method: 'GET',
+  path: '/moderation/members/{userId}',
+  summary: 'A member’s profile, standing, signals and history',
+  access: 'moderator',
+  params: memberParams,
+  response: memberFile,
+  errors: memberErrors,
+});
+
+export const suspendMember = endpoint({
+  ...standingChange,
+  method: 'PUT',
+  path: '/moderation/members/{userId}/suspension',
+  summary: 'Suspend an account and end its sessions',
+  body: sanctionFields,
+});
+
+export const liftSuspension = endpoint({
+  ...standingChange,
+  method: 'DELETE',
+  path: '/moderation/members/{userId}/suspension',
+  summary: 'Lift a suspension',
+});
+
+export const takeDownMember = endpoint({
+  ...standingChange,
+  method: 'PUT',
+  path: '/moderation/members/{userId}/takedown',
+  summary: 'Hide a profile until a new revision is approved',
+  body: sanctionFields,
+});
+
+export const restoreMember = endpoint({
+  ...standingChange,
+  method: 'DELETE',
+  path: '/moderation/members/{userId}/takedown',
+  summary: 'Show a taken-down profile again',
+});
+
+export const getAuditLog = endpoint({
+  method: 'GET',
+  path: '/moderation/audit',
+  summary: 'Every decision, newest first',
+  access: 'moderator',
+  query: pageQuery.extend({userId: id.optional()}),
+  response: pageOf(auditEntry),
+});
