@@ -98,3 +98,18 @@ export const getDelivery = endpoint({
   response: deliveryView,
   errors: [commonErrors.service_unavailable],
 });
+
+export const tencentWebhook = endpoint({
+  method: 'POST',
+  path: '/webhooks/tencent',
+  summary: 'Signed by Tencent Cloud Chat. Refuses whatever a client tries to send by itself',
+  access: 'public',
+  query: z.object({
+    SdkAppid: z.string().max(20),
+    CallbackCommand: z.string().max(100),
+    Sign: z.string().max(64),
+    RequestTime: z.string().max(20),
+  }),
+  response: z.object({ActionStatus: z.literal('OK'), ErrorCode: z.number(), ErrorInfo: z.string()}),
+  errors: [chatErrors.invalid_webhook],
+});

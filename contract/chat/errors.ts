@@ -32,4 +32,9 @@ export const chatErrors = defineErrors({
     en: 'That request id was already used for something else.',
     pl: 'Ten identyfikator żądania został już użyty do czegoś innego.',
   },
+  invalid_webhook: {
+    status: 400,
+    en: 'The signature is wrong or too old.',
+    pl: 'Podpis jest nieprawidłowy albo nieaktualny.',
+  },
 });

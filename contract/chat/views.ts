@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {instant} from '../common/schemas.ts';
 import {memberRef} from '../members/views.ts';
+import {SCAM_WARNINGS} from '../safety/scam.ts';
 
 /** One line of a conversation: a text, a date card, or the event of closing or reopening it. */
 export const messageView = z.object({
@@ -15,7 +16,7 @@ export const messageView = z.object({
   text: z.string().nullable(),
   dateId: z.string().nullable(),
   /** Only the recipient receives it. */
-  warning: z.string().nullable(),
+  warning: z.enum(SCAM_WARNINGS).nullable(),
   sentAt: instant,
   readAt: instant.nullable(),
 });
@@ -24,12 +25,12 @@ export type Message = z.infer<typeof messageView>;
 export const conversationView = z.object({
   id: z.string(),
   partner: memberRef,
+  /** The conversation is closed for as long as this is of the kind `closed`. */
   lastMessage: messageView,
   unread: z.number(),
   /** How far each side has read. */
   readSeq: z.number(),
   partnerReadSeq: z.number(),
-  closedBy: z.string().nullable(),
 });
 export type Conversation = z.infer<typeof conversationView>;
 

@@ -1,0 +1,18 @@
+import {useEffect, useEffectEvent} from 'react';
+import {socketReady} from '#contract/chat/socket';
+import type {ServerEvent} from '#contract/common/event';
+import {socket} from '../services/socket';
+
+/** Calls the handler for each such event that arrives while the component is mounted. */
+export function useServerEvent<Data>(
+  event: ServerEvent<Data>,
+  handler: (data: Data) => void,
+): void {
+  const onEvent = useEffectEvent(handler);
+  useEffect(() => socket.on(event, data => onEvent(data)), [event]);
+}
+
+/** Events are not replayed: this calls the handler each time the socket connects. */
+export function useCatchUp(handler: () => void): void {
+  useServerEvent(socketReady, handler);
+}

@@ -1,0 +1,30 @@
+import {AppState} from 'react-native';
+import {SOCKET_PATH} from '#contract/chat/socket';
+import {isOnline, onConnectivityChange} from '../connectivity';
+import {accessToken, apiOrigin} from '../http';
+import {createSocketConnection} from './connection';
+
+export {backoffMs} from './backoff';
+export type {SocketConnection} from './connection';
+
+export const socket = createSocketConnection({
+  url: () => apiOrigin.replace(/^http/, 'ws') + SOCKET_PATH,
+  token: async refused => (await accessToken(refused)).data,
+});
+
+/**
+ * Keeps the socket open while the app is online and in front; otherwise pushes take over.
+ * Returns a way to stop.
+ */
+export function keepSocketOpen(): () => void {
+  const follow = () =>
+    isOnline() && AppState.currentState !== 'background' ? socket.start() : socket.stop();
+  const stopFollowingNetwork = onConnectivityChange(follow);
+  const appState = AppState.addEventListener('change', follow);
+  follow();
+  return () => {
+    stopFollowingNetwork();
+    appState.remove();
+    socket.stop();
+  };
+}
