@@ -61,7 +61,7 @@ export const acceptDate = endpoint({
   access: 'member',
   params: idParams,
   response: dateView,
-  errors: [...answerErrors, commonErrors.unavailable],
+  errors: answerErrors,
 });
 
 export const declineDate = endpoint({

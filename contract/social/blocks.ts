@@ -32,4 +32,5 @@ export const listBlocks = endpoint({
   access: 'member',
   query: pageQuery,
   response: pageOf(blockedMember),
+  errors: [commonErrors.invalid_cursor],
 });

@@ -38,4 +38,5 @@ export const listFavourites = endpoint({
   access: 'member',
   query: pageQuery,
   response: pageOf(memberCard),
+  errors: [commonErrors.invalid_cursor],
 });

@@ -38,6 +38,7 @@ export const listFriends = endpoint({
   access: 'member',
   query: pageQuery.extend({list: friendList.default('friends')}),
   response: pageOf(friendView),
+  errors: [commonErrors.invalid_cursor],
 });
 
 export const getFriendship = endpoint({

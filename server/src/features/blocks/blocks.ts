@@ -1,0 +1,61 @@
+import type {Page} from '#contract/common/endpoint';
+import type {BlockedMember} from '#contract/social/blocks';
+import {socialErrors} from '#contract/social/errors';
+import {pageByTime} from '../../services/database/pageByTime.ts';
+import type {Deps} from '../../services/deps.ts';
+import {notFound, Refusal} from '../../services/refusal.ts';
+import {lockMembers} from '../accounts/index.ts';
+import {loadMemberRefs} from '../members/index.ts';
+import {memberBlocked} from '../signals.ts';
+
+/** Works on anyone, visible or not: being blocked first must not prevent blocking back. */
+export async function block(deps: Deps, ownerId: string, targetId: string): Promise<void> {
+  if (ownerId === targetId) throw new Refusal(socialErrors.own_profile);
+  await deps.db.transaction().execute(async tx => {
+    // A proposal or friend request in flight lands before this and is undone, or sees the block.
+    await lockMembers(tx, ownerId, targetId);
+    const target = await tx
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', targetId)
+      .executeTakeFirst();
+    if (!target) throw notFound();
+
+    const added = await tx
+      .insertInto('blocks')
+      .values({ownerId, targetId, createdAt: deps.clock.now()})
+      .onConflict(conflict => conflict.doNothing())
+      .returning('targetId')
+      .executeTakeFirst();
+    if (added) await deps.emit(tx, memberBlocked, {ownerId, targetId});
+  });
+}
+
+export async function unblock({db}: Deps, ownerId: string, targetId: string): Promise<void> {
+  await db
+    .deleteFrom('blocks')
+    .where('ownerId', '=', ownerId)
+    .where('targetId', '=', targetId)
+    .execute();
+}
+
+export async function blockedMembers(
+  deps: Deps,
+  ownerId: string,
+  cursor?: string,
+): Promise<Page<BlockedMember>> {
+  const {items, nextCursor} = await pageByTime(
+    deps,
+    {list: `blocks ${ownerId}`, cursor},
+    deps.db
+      .selectFrom('blocks')
+      .select(['targetId as id', 'createdAt as at'])
+      .where('ownerId', '=', ownerId),
+  );
+  const ids = items.map(({id}) => id);
+  const refOf = await loadMemberRefs(deps.db, deps, ownerId, ids, {despiteOwnBlock: true});
+  return {
+    items: items.map(({id, at}) => ({member: refOf(id), blockedAt: at.toISOString()})),
+    nextCursor,
+  };
+}

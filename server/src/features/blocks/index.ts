@@ -1,0 +1,1 @@
+export {block, blockedMembers, unblock} from './blocks.ts';

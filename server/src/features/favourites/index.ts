@@ -1,0 +1,1 @@
+export {favour, favouriteCards, isFavourite, unfavour} from './favourites.ts';
