@@ -4,7 +4,7 @@
     android:viewportWidth="108"
     android:viewportHeight="108">
     <group android:translateX="0" android:translateY="0">
-        <path android:fillColor="#F0A3B8" android:pathData="M38 57L35.5 54.5A10.6 10.6 0 0 1 50.5 39.5L53 42Z" />
+        <path android:fillColor="#F0A3B8" android:pathData="M54 73L35.5 54.5A10.39 10.39 0 0 1 50.2 39.8L68.7 58.3Z" />
         <path android:fillColor="#FBF7F2" android:pathData="M54 73L39.3 58.3L57.8 39.8A10.39 10.39 0 0 1 72.5 54.5Z" />
     </group>
 </vector>
