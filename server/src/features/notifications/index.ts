@@ -1,0 +1,2 @@
+export {saveDevice} from './devices.ts';
+export {changeSettings, loadSettings} from './settings.ts';

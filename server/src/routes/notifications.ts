@@ -1,0 +1,15 @@
+import {
+  changeNotificationSettings,
+  getNotificationSettings,
+  registerDevice,
+} from '#contract/notifications/endpoints';
+import {changeSettings, loadSettings, saveDevice} from '../features/notifications/index.ts';
+import {handle} from '../services/http/route.ts';
+
+export const routes = [
+  handle(registerDevice, ({deps, caller, body}) => saveDevice(deps, caller, body)),
+  handle(getNotificationSettings, ({deps, caller}) => loadSettings(deps.db, caller.userId)),
+  handle(changeNotificationSettings, ({deps, caller, body}) =>
+    changeSettings(deps.db, caller.userId, body),
+  ),
+];

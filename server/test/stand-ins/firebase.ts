@@ -1,0 +1,88 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {Agent} from 'node:https';
+import {connect, type AddressInfo} from 'node:net';
+import {text} from 'node:stream/consumers';
+import type {Extension} from '../../src/server.ts';
+import {override} from '../../src/services/deps.ts';
+import {pushSender} from '../../src/services/firebase/index.ts';
+import {createFirebaseSender} from '../../src/services/firebase/sender.ts';
+
+const PROJECT = 'dating-service-test';
+const ACCESS_TOKEN = 'test-access-token';
+const PAYLOAD_MAX_BYTES = 4096;
+
+const HTTP_STATUS = {
+  INVALID_ARGUMENT: 400,
+  THIRD_PARTY_AUTH_ERROR: 401,
+  SENDER_ID_MISMATCH: 403,
+  UNREGISTERED: 404,
+  QUOTA_EXCEEDED: 429,
+  INTERNAL: 500,
+};
+type ErrorCode = keyof typeof HTTP_STATUS;
+
+/** A message of Cloud Messaging's HTTP v1 API, as far as we use it. */
+interface WireMessage {
+  token: string;
+  notification: {body: string};
+  data: Record<string, string>;
+  android: {ttl: string; notification: {tag: string}};
+  apns: {headers: Record<string, string>};
+}
+
+export interface FirebaseStandIn {
+  /** Points a server's firebase-admin at this stand-in. */
+  extension: Extension;
+  delivered: WireMessage[];
+  /** Tokens that are answered with an error. `*` stands for all of them. */
+  failures: Map<string, ErrorCode>;
+  sentencesFor(token: string): string[];
+  close(): Promise<void>;
+}
+
+/** Cloud Messaging has no emulator. This answers the real firebase-admin on the loopback. */
+export async function startFirebase(): Promise<FirebaseStandIn> {
+  const delivered: WireMessage[] = [];
+  const failures = new Map<string, ErrorCode>();
+
+  const server = createServer(async (request, response) => {
+    const body = await text(request);
+    const {message} = JSON.parse(body) as {message: WireMessage};
+    const wellFormed =
+      request.url === `/v1/projects/${PROJECT}/messages:send` &&
+      request.headers.authorization === `Bearer ${ACCESS_TOKEN}` &&
+      Buffer.byteLength(body) <= PAYLOAD_MAX_BYTES &&
+      Buffer.byteLength(message.apns.headers['apns-collapse-id'] ?? '') <= 64;
+    const errorCode = wellFormed
+      ? (failures.get(message.token) ?? failures.get('*'))
+      : 'INVALID_ARGUMENT';
+
+    const code = errorCode ? HTTP_STATUS[errorCode] : 200;
+    response.writeHead(code, {'content-type': 'application/json'});
+    if (errorCode) {
+      const details = [{'@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode}];
+      response.end(JSON.stringify({error: {code, message: errorCode, details}}));
+    } else {
+      response.end(
+        JSON.stringify({name: `projects/${PROJECT}/messages/${delivered.push(message)}`}),
+      );
+    }
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  // The library's host is fixed, so its connections are made for it.
+  const httpAgent = new Agent();
+  httpAgent.createConnection = () => connect((server.address() as AddressInfo).port, '127.0.0.1');
+  const credential = {getAccessToken: async () => ({access_token: ACCESS_TOKEN, expires_in: 3600})};
+  const sender = createFirebaseSender({projectId: PROJECT, credential, httpAgent});
+
+  return {
+    extension: {overrides: [override(pushSender, () => sender)]},
+    delivered,
+    failures,
+    sentencesFor: token =>
+      delivered.filter(push => push.token === token).map(push => push.notification.body),
+    close: () => server[Symbol.asyncDispose](),
+  };
+}
