@@ -55,9 +55,22 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   await migrate(database.db);
   await claimDatabase(database.db, settings.mode);
   const events = await startEvents(database);
-  const queue = await startQueue<Deps>(database, parts.flatMap(part => part.jobs ?? []), log);
+  const queue = await startQueue<Deps>(
+    database,
+    parts.flatMap(part => part.jobs ?? []),
+    log,
+  );
   const deps = assembleDeps(
-    {settings, db: database.db, clock, log, mailer, events, queue, signer: createSigner(settings.secret)},
+    {
+      settings,
+      db: database.db,
+      clock,
+      log,
+      mailer,
+      events,
+      queue,
+      signer: createSigner(settings.secret),
+    },
     parts.flatMap(part => part.reactions ?? []),
     extensions.flatMap(extension => extension.overrides ?? []),
   );

@@ -4,5 +4,7 @@ import type {Feature} from '../services/feature.ts';
 export const features: Feature[] = await Promise.all(
   globSync('*/feature.ts', {cwd: import.meta.dirname})
     .sort()
-    .map(async file => ((await import(`./${file}`)) as {feature: Feature}).feature),
+    .map(
+      async file => ((await import(/* @vite-ignore */ `./${file}`)) as {feature: Feature}).feature,
+    ),
 );

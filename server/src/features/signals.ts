@@ -11,9 +11,13 @@ export const accountCreated: Signal<OfMember & {email: string}> = {name: 'accoun
 export const profileSubmitted: Signal<OfMember> = {name: 'profile.submitted'};
 
 /** A revision awaits review. It replaces any earlier one of this member's that still did. */
-export const revisionSubmitted: Signal<OfMember & {revisionId: string}> = {name: 'revision.submitted'};
+export const revisionSubmitted: Signal<OfMember & {revisionId: string}> = {
+  name: 'revision.submitted',
+};
 
-export const revisionDecided: Signal<OfMember & {revisionId: string; approved: boolean}> = {name: 'revision.decided'};
+export const revisionDecided: Signal<OfMember & {revisionId: string; approved: boolean}> = {
+  name: 'revision.decided',
+};
 
 /** Photos were added to a profile or removed from it. */
 export const photosChanged: Signal<OfMember> = {name: 'photos.changed'};

@@ -6,6 +6,8 @@ import {handle, type Route} from '../services/http/route.ts';
 export function accountRoutes(_features: Feature[]): Route[] {
   return [
     handle(getMe, ({deps, caller}) => loadMe(deps, caller.userId)),
-    handle(setLanguage, ({deps, caller, body}) => changeLanguage(deps, caller.userId, body.language)),
+    handle(setLanguage, ({deps, caller, body}) =>
+      changeLanguage(deps, caller.userId, body.language),
+    ),
   ];
 }

@@ -7,7 +7,10 @@ import {systemRoutes} from './system.ts';
 const found = await Promise.all(
   globSync('*.ts', {cwd: import.meta.dirname, exclude: ['index.ts']})
     .sort()
-    .map(async file => ((await import(`./${file}`)) as {routes?: Route[]}).routes ?? []),
+    .map(
+      async file =>
+        ((await import(/* @vite-ignore */ `./${file}`)) as {routes?: Route[]}).routes ?? [],
+    ),
 );
 
 export function allRoutes(features: Feature[]): Route[] {

@@ -12,11 +12,13 @@ export function assembleDeps(
   const deps: Deps = {
     ...services,
     use<Value>(provider: Provider<Value>) {
-      if (!provided.has(provider)) provided.set(provider, (replacements.get(provider) ?? provider)(deps));
+      if (!provided.has(provider))
+        provided.set(provider, (replacements.get(provider) ?? provider)(deps));
       return provided.get(provider) as Value;
     },
     async emit(tx, signal, payload) {
-      for (const reaction of reactionsTo.get(signal.name) ?? []) await reaction.run(tx, deps, payload);
+      for (const reaction of reactionsTo.get(signal.name) ?? [])
+        await reaction.run(tx, deps, payload);
     },
   };
   return deps;

@@ -33,12 +33,17 @@ export interface Override {
 }
 
 /** Lets the demo or a test put something else in a provider's place. */
-export function override<Value>(provider: Provider<Value>, replacement: Provider<NoInfer<Value>>): Override {
+export function override<Value>(
+  provider: Provider<Value>,
+  replacement: Provider<NoInfer<Value>>,
+): Override {
   return {provider, replacement};
 }
 
 /** A feature's own environment variables. List it in the feature, so it is checked at start. */
-export function defineSettings<Schema extends z.ZodType>(schema: Schema): Provider<z.output<Schema>> {
+export function defineSettings<Schema extends z.ZodType>(
+  schema: Schema,
+): Provider<z.output<Schema>> {
   return deps => readSettings(schema, deps.settings.env);
 }
 
@@ -56,6 +61,9 @@ export interface Reaction<Payload = unknown> {
   run(tx: Tx, deps: Deps, payload: Payload): Promise<unknown>;
 }
 
-export function on<Payload>(signal: Signal<Payload>, run: Reaction<Payload>['run']): Reaction<Payload> {
+export function on<Payload>(
+  signal: Signal<Payload>,
+  run: Reaction<Payload>['run'],
+): Reaction<Payload> {
   return {signal, run};
 }

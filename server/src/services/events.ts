@@ -16,7 +16,11 @@ export interface Events {
 }
 
 /** `publish` as an expression, to share one round trip with other work. */
-export function publication<Data>(to: string[], event: ServerEvent<Data>, data: Data): RawBuilder<unknown> {
+export function publication<Data>(
+  to: string[],
+  event: ServerEvent<Data>,
+  data: Data,
+): RawBuilder<unknown> {
   const frame: EventFrame = {type: event.type, data: event.data.parse(data)};
   return sql`pg_notify(${EVENT_CHANNEL}, ${JSON.stringify({to, frame})})`;
 }

@@ -12,7 +12,11 @@ export function writeCursor(signer: Signer, list: string, position: unknown): st
   return `${payload}.${signer.sign('cursor', `${list}\n${payload}`)}`;
 }
 
-export function readCursor<Position>(signer: Signer, list: string, cursor: string | undefined): Position | undefined {
+export function readCursor<Position>(
+  signer: Signer,
+  list: string,
+  cursor: string | undefined,
+): Position | undefined {
   if (!cursor) return undefined;
   const [payload = '', signature = '', ...rest] = cursor.split('.');
   if (rest.length > 0 || !signer.verify('cursor', `${list}\n${payload}`, signature)) {
@@ -22,7 +26,13 @@ export function readCursor<Position>(signer: Signer, list: string, cursor: strin
 }
 
 /** Makes a page from a query that asked for one row more than `size`. */
-export function toPage<Row>(signer: Signer, list: string, rows: Row[], size: number, positionOf: (row: Row) => unknown): Page<Row> {
+export function toPage<Row>(
+  signer: Signer,
+  list: string,
+  rows: Row[],
+  size: number,
+  positionOf: (row: Row) => unknown,
+): Page<Row> {
   const items = rows.slice(0, size);
   const last = rows.length > size ? items.at(-1) : undefined;
   return {items, nextCursor: last ? writeCursor(signer, list, positionOf(last)) : null};

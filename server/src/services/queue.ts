@@ -21,7 +21,12 @@ export interface Queue<Context> {
 }
 
 // About two days of attempts, quick ones first.
-const RETRIED: QueueOptions = {retryLimit: 300, retryDelay: 2, retryBackoff: true, retryDelayMax: 600};
+const RETRIED: QueueOptions = {
+  retryLimit: 300,
+  retryDelay: 2,
+  retryBackoff: true,
+  retryDelayMax: 600,
+};
 // The schedule's next run is the retry.
 const SCHEDULED: QueueOptions = {retryLimit: 2, retryDelay: 20};
 // A job whose server died is handed to another once its heartbeat stops.
@@ -44,26 +49,34 @@ export async function startQueue<Context>(
 
   const existing = new Set((await boss.getQueues()).map(queue => queue.name));
   for (const {name, cron, options} of jobs.filter(job => !existing.has(job.name))) {
-    await boss.createQueue(name, {notify: true, ...EVERY_JOB, ...(cron ? SCHEDULED : RETRIED), ...options});
+    await boss.createQueue(name, {
+      notify: true,
+      ...EVERY_JOB,
+      ...(cron ? SCHEDULED : RETRIED),
+      ...options,
+    });
   }
 
   async function work(context: Context, job: JobOf<Context, object>): Promise<void> {
     if (job.cron) await boss.schedule(job.name, job.cron, {}, {tz: 'Europe/Warsaw'});
     const polling = {notifyPollingIntervalSeconds: 5, batchSize: 10, burstWhenBatchFull: true};
-    await boss.work<object>(job.name, {...polling, batchSize: job.cron ? 1 : polling.batchSize, perJobResults: true}, batch =>
-      Promise.all(
-        batch.map(async ({id, data}) => {
-          try {
-            await job.run(context, data);
-            // A finished job is not kept, because its data may point at a member who leaves.
-            await boss.deleteJob(job.name, id);
-            return {id, status: 'completed' as const};
-          } catch (err) {
-            log.warn({err, job: job.name}, 'job failed');
-            return {id, status: 'failed' as const, output: describeError(err)};
-          }
-        }),
-      ),
+    await boss.work<object>(
+      job.name,
+      {...polling, batchSize: job.cron ? 1 : polling.batchSize, perJobResults: true},
+      batch =>
+        Promise.all(
+          batch.map(async ({id, data}) => {
+            try {
+              await job.run(context, data);
+              // A finished job is not kept, because its data may point at a member who leaves.
+              await boss.deleteJob(job.name, id);
+              return {id, status: 'completed' as const};
+            } catch (err) {
+              log.warn({err, job: job.name}, 'job failed');
+              return {id, status: 'failed' as const, output: describeError(err)};
+            }
+          }),
+        ),
     );
   }
 

@@ -20,7 +20,11 @@ export interface RateLimit {
  * Counts one attempt by `subject` across all servers, and refuses it past the limit.
  * Call it before the transaction, so that a refused attempt still counts.
  */
-export async function limitRate({db, clock, signer}: Deps, limit: RateLimit, subject: string): Promise<void> {
+export async function limitRate(
+  {db, clock, signer}: Deps,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   const now = clock.now();
   const windowOver = sql`rate_limits.resets_at <= ${now}`;
   const {count, resetsAt} = await db

@@ -5,7 +5,10 @@ export type Environment = Readonly<Record<string, string | undefined>>;
 export class SettingsError extends Error {}
 
 /** Reads environment variables, naming every one that is missing or wrong. Empty means unset. */
-export function readSettings<Schema extends z.ZodType>(schema: Schema, env: Environment): z.output<Schema> {
+export function readSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  env: Environment,
+): z.output<Schema> {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()));
   const result = schema.safeParse(given, {
     error: issue => (issue.input === undefined ? 'is required' : undefined),
@@ -19,7 +22,12 @@ export function readSettings<Schema extends z.ZodType>(schema: Schema, env: Envi
 export const commaList = z
   .string()
   .default('')
-  .transform(list => list.split(',').map(item => item.trim().toLowerCase()).filter(Boolean));
+  .transform(list =>
+    list
+      .split(',')
+      .map(item => item.trim().toLowerCase())
+      .filter(Boolean),
+  );
 
 export const port = z.coerce.number().int().min(0).max(65535);
 

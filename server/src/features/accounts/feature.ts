@@ -8,7 +8,16 @@ export const feature: Feature = {
   async exportData({db}, userId) {
     const account = await db
       .selectFrom('users')
-      .select(['id', 'email', 'role', 'status', 'language', 'createdAt', 'installTrialStart', 'lastActiveAt'])
+      .select([
+        'id',
+        'email',
+        'role',
+        'status',
+        'language',
+        'createdAt',
+        'installTrialStart',
+        'lastActiveAt',
+      ])
       .where('id', '=', userId)
       .executeTakeFirstOrThrow();
     return {account};

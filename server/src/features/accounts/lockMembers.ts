@@ -6,5 +6,7 @@ import type {Tx} from '../../services/database/database.ts';
  * Lock everyone in one call: it takes them in a fixed order, which rules out deadlock.
  */
 export async function lockMembers(tx: Tx, ...userIds: string[]): Promise<void> {
-  await sql`select 1 from users where id = any(${userIds}) order by id for no key update`.execute(tx);
+  await sql`select 1 from users where id = any(${userIds}) order by id for no key update`.execute(
+    tx,
+  );
 }

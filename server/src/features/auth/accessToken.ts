@@ -17,7 +17,11 @@ function signingKey({signer}: Deps) {
   return crypto.subtle.importKey('raw', key, algorithm, false, ['sign', 'verify']);
 }
 
-export async function issueAccessToken(deps: Deps, userId: string, sessionId: string): Promise<string> {
+export async function issueAccessToken(
+  deps: Deps,
+  userId: string,
+  sessionId: string,
+): Promise<string> {
   const now = deps.clock.now();
   return new SignJWT({sid: sessionId})
     .setProtectedHeader({alg: 'HS256'})
@@ -29,11 +33,19 @@ export async function issueAccessToken(deps: Deps, userId: string, sessionId: st
 
 export async function readAccessToken(deps: Deps, token: string): Promise<AccessClaims | null> {
   try {
-    const {payload} = await jwtVerify<{sub: string; sid: string; exp: number}>(token, await deps.use(signingKey), {
-      algorithms: ['HS256'],
-      currentDate: deps.clock.now(),
-    });
-    return {userId: payload.sub, sessionId: payload.sid, tokenExpiresAt: new Date(payload.exp * 1000)};
+    const {payload} = await jwtVerify<{sub: string; sid: string; exp: number}>(
+      token,
+      await deps.use(signingKey),
+      {
+        algorithms: ['HS256'],
+        currentDate: deps.clock.now(),
+      },
+    );
+    return {
+      userId: payload.sub,
+      sessionId: payload.sid,
+      tokenExpiresAt: new Date(payload.exp * 1000),
+    };
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;

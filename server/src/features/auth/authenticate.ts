@@ -16,7 +16,11 @@ interface Standing {
 }
 
 /** Asks the database every time, so that signing out or a suspension takes effect at once. */
-export async function authenticate(deps: Deps, token: string, access: Exclude<Access, 'public'>): Promise<Caller> {
+export async function authenticate(
+  deps: Deps,
+  token: string,
+  access: Exclude<Access, 'public'>,
+): Promise<Caller> {
   const claims = await readAccessToken(deps, token);
   if (!claims) throw new Refusal(commonErrors.unauthorized);
 
@@ -27,9 +31,11 @@ export async function authenticate(deps: Deps, token: string, access: Exclude<Ac
     from users where id = ${claims.userId}`.execute(deps.db);
   const [user] = rows;
 
-  if (user?.status === 'suspended' && access !== 'anyAccount') throw new Refusal(commonErrors.suspended);
+  if (user?.status === 'suspended' && access !== 'anyAccount')
+    throw new Refusal(commonErrors.suspended);
   if (!user?.signedIn) throw new Refusal(commonErrors.unauthorized);
-  if (access === 'moderator' && user.role !== 'moderator') throw new Refusal(commonErrors.forbidden);
+  if (access === 'moderator' && user.role !== 'moderator')
+    throw new Refusal(commonErrors.forbidden);
   if (access === 'member' && !user.hasProfile) throw new Refusal(commonErrors.profile_required);
 
   await noteActivity(deps, claims.userId, user.lastActiveAt);

@@ -17,7 +17,12 @@ export interface Tokens {
   refreshToken: string;
 }
 
-export async function openSession(db: Db, deps: Deps, userId: string, deviceName?: string): Promise<Tokens> {
+export async function openSession(
+  db: Db,
+  deps: Deps,
+  userId: string,
+  deviceName?: string,
+): Promise<Tokens> {
   const now = deps.clock.now();
   const session = await db
     .insertInto('sessions')
@@ -40,14 +45,18 @@ export async function refreshSession(deps: Deps, refreshToken: string): Promise<
   const now = deps.clock.now();
   const session = await deps.db
     .updateTable('sessions')
-    .set(row => ({generation: row.fn('greatest', ['generation', row.val(generation + 1)]), refreshedAt: now}))
+    .set(row => ({
+      generation: row.fn('greatest', ['generation', row.val(generation + 1)]),
+      refreshedAt: now,
+    }))
     .where('id', '=', id)
     .where('refreshedAt', '>', later(now, -SESSION_IDLE_MS))
     .returning(['id', 'userId', 'generation'])
     .executeTakeFirst();
 
   if (session?.generation === generation + 1) return tokensFor(deps, session);
-  if (session) await endSessions(deps.db, deps, session.userId, {sessionId: id, reason: 'signed_out'});
+  if (session)
+    await endSessions(deps.db, deps, session.userId, {sessionId: id, reason: 'signed_out'});
   throw new Refusal(commonErrors.unauthorized);
 }
 
@@ -59,12 +68,17 @@ export async function endSessions(
   ending: z.infer<typeof sessionEnded.data>,
 ): Promise<boolean> {
   const own = db.deleteFrom('sessions').where('userId', '=', userId);
-  const {numDeletedRows} = await (ending.sessionId ? own.where('id', '=', ending.sessionId) : own).executeTakeFirst();
+  const {numDeletedRows} = await (
+    ending.sessionId ? own.where('id', '=', ending.sessionId) : own
+  ).executeTakeFirst();
   await events.publish(db, [userId], sessionEnded, ending);
   return numDeletedRows > 0n;
 }
 
-async function tokensFor(deps: Deps, {id, userId, generation}: {id: string; userId: string; generation: number}): Promise<Tokens> {
+async function tokensFor(
+  deps: Deps,
+  {id, userId, generation}: {id: string; userId: string; generation: number},
+): Promise<Tokens> {
   const name = `${id}.${generation}`;
   return {
     userId,

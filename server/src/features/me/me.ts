@@ -20,6 +20,10 @@ export async function loadMe(deps: Deps, userId: string): Promise<Me> {
   return {userId, ...user, profile, entitlement, coins};
 }
 
-export async function changeLanguage({db}: Deps, userId: string, language: Language): Promise<void> {
+export async function changeLanguage(
+  {db}: Deps,
+  userId: string,
+  language: Language,
+): Promise<void> {
   await db.updateTable('users').set({language}).where('id', '=', userId).execute();
 }

@@ -25,7 +25,12 @@ export function loadViewer(db: Db, userId: string): Promise<Viewer> {
 }
 
 /** Cards in the order of `memberIds`, leaving out anyone whom the viewer may not see. */
-export async function loadCards(db: Db, deps: Deps, viewer: Viewer, memberIds: string[]): Promise<MemberCard[]> {
+export async function loadCards(
+  db: Db,
+  deps: Deps,
+  viewer: Viewer,
+  memberIds: string[],
+): Promise<MemberCard[]> {
   const rows = await db
     .selectFrom('users')
     .innerJoin('profiles', 'profiles.userId', 'users.id')

@@ -1,3 +1,10 @@
 export {loadCards, loadViewer, type Viewer} from './cards.ts';
 export {loadMemberRefs} from './memberRefs.ts';
-export {memberState, requireVisible, stateOf, stateSeenBy, visibleTo, type MemberState} from './visibility.ts';
+export {
+  memberState,
+  requireVisible,
+  stateOf,
+  stateSeenBy,
+  visibleTo,
+  type MemberState,
+} from './visibility.ts';

@@ -20,7 +20,13 @@ export async function loadMemberRefs(
     .selectFrom('users')
     .leftJoin('profiles', 'profiles.userId', 'users.id')
     .leftJoin('profileRevisions', 'profileRevisions.id', 'profiles.approvedRevisionId')
-    .select(['users.id', 'displayName', 'gender', mainPhoto.as('photo'), stateSeenBy(viewerId, sight).as('state')])
+    .select([
+      'users.id',
+      'displayName',
+      'gender',
+      mainPhoto.as('photo'),
+      stateSeenBy(viewerId, sight).as('state'),
+    ])
     .where(sql<boolean>`users.id = any(${memberIds})`)
     .execute();
   const byId = new Map(rows.map(row => [row.id, row]));

@@ -46,11 +46,18 @@ export function stateOf(viewerId: Id, memberId: Id): RawBuilder<MemberState> {
     where users.id = ${memberId}), 'unavailable')`;
 }
 
-export async function memberState(db: Db, viewerId: string, memberId: string): Promise<MemberState> {
-  const {state} = await db.selectNoFrom(stateOf(viewerId, memberId).as('state')).executeTakeFirstOrThrow();
+export async function memberState(
+  db: Db,
+  viewerId: string,
+  memberId: string,
+): Promise<MemberState> {
+  const {state} = await db
+    .selectNoFrom(stateOf(viewerId, memberId).as('state'))
+    .executeTakeFirstOrThrow();
   return state;
 }
 
 export async function requireVisible(db: Db, viewerId: string, memberId: string): Promise<void> {
-  if ((await memberState(db, viewerId, memberId)) !== 'visible') throw new Refusal(commonErrors.unavailable);
+  if ((await memberState(db, viewerId, memberId)) !== 'visible')
+    throw new Refusal(commonErrors.unavailable);
 }

@@ -8,12 +8,28 @@ import {profileSubmitted, revisionSubmitted} from '../signals.ts';
 import {townById} from '../towns/index.ts';
 import {loadOwnProfile} from './ownProfile.ts';
 
-export function createProfile(deps: Deps, userId: string, submission: ProfileSubmission): Promise<OwnProfile> {
-  const {seekingGender, ageMin, ageMax, photoIds, consent: _, prompts = [], ...content} = submission;
+export function createProfile(
+  deps: Deps,
+  userId: string,
+  submission: ProfileSubmission,
+): Promise<OwnProfile> {
+  const {
+    seekingGender,
+    ageMin,
+    ageMax,
+    photoIds,
+    consent: _,
+    prompts = [],
+    ...content
+  } = submission;
   const now = deps.clock.now();
   refuseField('birthDate', birthDateRule(now)(content.birthDate));
   const town = townById(content.cityId);
-  if (!town) throw invalidField('cityId', {en: 'Choose a town from the list.', pl: 'Wybierz miejscowość z listy.'});
+  if (!town)
+    throw invalidField('cityId', {
+      en: 'Choose a town from the list.',
+      pl: 'Wybierz miejscowość z listy.',
+    });
 
   return deps.db.transaction().execute(async tx => {
     await lockMembers(tx, userId);
@@ -31,16 +47,29 @@ export function createProfile(deps: Deps, userId: string, submission: ProfileSub
     const revision = await tx
       .insertInto('profileRevisions')
       .values({
-        ...content, userId, city: town.name, lat: town.lat, lng: town.lng, bio: content.bio || null,
-        prompts: JSON.stringify(prompts), reviewStatus: 'pending_review', createdAt: now,
+        ...content,
+        userId,
+        city: town.name,
+        lat: town.lat,
+        lng: town.lng,
+        bio: content.bio || null,
+        prompts: JSON.stringify(prompts),
+        reviewStatus: 'pending_review',
+        createdAt: now,
       })
       .returning('id')
       .executeTakeFirstOrThrow();
     await tx
       .insertInto('profiles')
       .values({
-        userId, seekingGender, ageMin, ageMax, latestRevisionId: revision.id,
-        openToFriendship: content.goal === 'friendship', consentedAt: now, createdAt: now,
+        userId,
+        seekingGender,
+        ageMin,
+        ageMax,
+        latestRevisionId: revision.id,
+        openToFriendship: content.goal === 'friendship',
+        consentedAt: now,
+        createdAt: now,
       })
       .execute();
 

@@ -16,7 +16,11 @@ export interface RevisionDecision {
 }
 
 /** False, and nothing changes, if the revision was replaced or has already been decided. */
-export async function decideRevision(tx: Tx, deps: Deps, decision: RevisionDecision): Promise<boolean> {
+export async function decideRevision(
+  tx: Tx,
+  deps: Deps,
+  decision: RevisionDecision,
+): Promise<boolean> {
   const {userId, revisionId, rejectReason, rejectedPhotos = []} = decision;
   const approved = rejectReason === null;
   await lockMembers(tx, userId);
@@ -26,7 +30,11 @@ export async function decideRevision(tx: Tx, deps: Deps, decision: RevisionDecis
     .set({reviewStatus: approved ? 'approved' : 'rejected', rejectReason})
     .where('id', '=', revisionId)
     .where('reviewStatus', '=', 'pending_review')
-    .where('id', '=', tx.selectFrom('profiles').select('latestRevisionId').where('userId', '=', userId))
+    .where(
+      'id',
+      '=',
+      tx.selectFrom('profiles').select('latestRevisionId').where('userId', '=', userId),
+    )
     .executeTakeFirst();
   if (numUpdatedRows === 0n) return false;
 
@@ -36,7 +44,10 @@ export async function decideRevision(tx: Tx, deps: Deps, decision: RevisionDecis
     .where('position', 'is not', null)
     .where('reviewStatus', '=', 'pending_review');
   for (const {id, reason} of rejectedPhotos) {
-    await newPhotos.set({reviewStatus: 'rejected', rejectReason: reason}).where('id', '=', id).execute();
+    await newPhotos
+      .set({reviewStatus: 'rejected', rejectReason: reason})
+      .where('id', '=', id)
+      .execute();
   }
   if (approved) {
     await newPhotos.set({reviewStatus: 'approved'}).execute();

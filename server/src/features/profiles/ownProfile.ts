@@ -3,10 +3,22 @@ import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {presentPhoto} from '../photos/signedUrls.ts';
 
-export async function loadOwnProfile(db: Db, deps: Deps, userId: string): Promise<OwnProfile | null> {
-  const profile = await db.selectFrom('profiles').selectAll().where('userId', '=', userId).executeTakeFirst();
+export async function loadOwnProfile(
+  db: Db,
+  deps: Deps,
+  userId: string,
+): Promise<OwnProfile | null> {
+  const profile = await db
+    .selectFrom('profiles')
+    .selectAll()
+    .where('userId', '=', userId)
+    .executeTakeFirst();
   if (!profile) return null;
-  const revisions = await db.selectFrom('profileRevisions').selectAll().where('userId', '=', userId).execute();
+  const revisions = await db
+    .selectFrom('profileRevisions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .execute();
   const photos = await db
     .selectFrom('photos')
     .select(['id', 'blurhash', 'reviewStatus', 'rejectReason'])

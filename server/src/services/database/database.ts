@@ -14,7 +14,11 @@ export interface Database {
   readonly db: Db;
   readonly queueConnection: ConstructorOptions;
   /** Resolves to the function that stops listening. */
-  listen(channel: string, onMessage: (payload: string) => void, onReconnect: () => void): Promise<() => Promise<void>>;
+  listen(
+    channel: string,
+    onMessage: (payload: string) => void,
+    onReconnect: () => void,
+  ): Promise<() => Promise<void>>;
   close(): Promise<void>;
 }
 
@@ -26,4 +30,7 @@ const INT8 = 20;
 const DATE = 1082;
 
 /** The two drivers disagree about these types, so both are given the same parsers. */
-export const TYPE_PARSERS: Record<number, (text: string) => unknown> = {[INT8]: Number, [DATE]: String};
+export const TYPE_PARSERS: Record<number, (text: string) => unknown> = {
+  [INT8]: Number,
+  [DATE]: String,
+};

@@ -14,7 +14,11 @@ export async function listenOnPostgres(
   let stopped = false;
 
   async function connect(): Promise<void> {
-    const attempt = new pg.Client({connectionString: url, keepAlive: true, connectionTimeoutMillis: 5000});
+    const attempt = new pg.Client({
+      connectionString: url,
+      keepAlive: true,
+      connectionTimeoutMillis: 5000,
+    });
     client = attempt;
     attempt.on('error', () => void attempt.end());
     attempt.on('notification', ({payload = ''}) => onMessage(payload));

@@ -19,9 +19,15 @@ export async function migrate(db: Db): Promise<void> {
 
 /** The first server to use a database stamps it, so demo sign-in can never open real accounts. */
 export async function claimDatabase(db: Db, mode: Settings['mode']): Promise<void> {
-  await db.insertInto('installation').values({mode}).onConflict(conflict => conflict.doNothing()).execute();
+  await db
+    .insertInto('installation')
+    .values({mode})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
   const stamp = await db.selectFrom('installation').select('mode').executeTakeFirstOrThrow();
   if (stamp.mode !== mode) {
-    throw new SettingsError(`DATABASE_URL: this is a ${stamp.mode} database, which the ${mode} server will not open.`);
+    throw new SettingsError(
+      `DATABASE_URL: this is a ${stamp.mode} database, which the ${mode} server will not open.`,
+    );
   }
 }

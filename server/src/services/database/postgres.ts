@@ -21,12 +21,15 @@ export function openPostgres(url: string, log: Log, poolSize = 10): Database {
   });
   // Without listeners, a restart of PostgreSQL would end this process.
   pool.on('error', () => {});
-  pool.on('connect', client => client.on('error', err => log.warn({err}, 'database connection lost')));
+  pool.on('connect', client =>
+    client.on('error', err => log.warn({err}, 'database connection lost')),
+  );
 
   return {
     db: createDb(new PostgresDialect({pool: preparing(pool)})),
     queueConnection: {connectionString: url, max: 4},
-    listen: (channel, onMessage, onReconnect) => listenOnPostgres(url, channel, onMessage, onReconnect),
+    listen: (channel, onMessage, onReconnect) =>
+      listenOnPostgres(url, channel, onMessage, onReconnect),
     close: () => pool.end(),
   };
 }
@@ -47,7 +50,7 @@ function preparing(pool: pg.Pool): PostgresPool {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]) =>
         client.query({text, values, name: values.length > 0 ? nameOf(text) : undefined});
-      return {query, release: () => client.release()} as PostgresPoolClient;
+      return {query, release: () => client.release()} as unknown as PostgresPoolClient;
     },
   };
 }

@@ -6,9 +6,14 @@ import {Refusal} from '../refusal.ts';
 // The network's codes, then PostgreSQL's for a lost connection, a shutdown and a lost race.
 const PASSING_CODES = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|53300|57P0|40001|40P01)/;
 // node-postgres gives its own connection errors no code.
-const PASSING_MESSAGES = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
+const PASSING_MESSAGES =
+  /Connection terminated|not queryable|timeout exceeded when trying to connect/;
 
-export function answerError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
+export function answerError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
   const {kind, details} = error instanceof Refusal ? error : refusalFor(error);
   if (kind.status >= 500) request.log.error({err: error}, 'request failed');
 
@@ -17,7 +22,8 @@ export function answerError(error: FastifyError | Refusal, request: FastifyReque
   const body: ErrorBody = {
     code: kind.code,
     message: (details.wording ?? kind)[language],
-    fields: fields && Object.fromEntries(fields.map(([name, wording]) => [name, wording[language]])),
+    fields:
+      fields && Object.fromEntries(fields.map(([name, wording]) => [name, wording[language]])),
     retryAt: details.retryAt?.toISOString(),
   };
   if (details.retryAt) reply.header('retry-after', details.retryAt.toUTCString());

@@ -5,9 +5,18 @@ import type {Deps} from '../deps.ts';
 import {parseInput} from './parseInput.ts';
 import type {Call, Caller, Route} from './route.ts';
 
-export type Authenticate = (deps: Deps, token: string, access: Exclude<Access, 'public'>) => Promise<Caller>;
+export type Authenticate = (
+  deps: Deps,
+  token: string,
+  access: Exclude<Access, 'public'>,
+) => Promise<Caller>;
 
-export function bindRoutes(http: FastifyInstance, deps: Deps, routes: Route[], authenticate: Authenticate): void {
+export function bindRoutes(
+  http: FastifyInstance,
+  deps: Deps,
+  routes: Route[],
+  authenticate: Authenticate,
+): void {
   const callers = new WeakMap<FastifyRequest, Caller>();
 
   for (const route of routes) {

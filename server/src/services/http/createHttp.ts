@@ -28,8 +28,10 @@ export async function createHttp({settings, log}: Deps): Promise<FastifyInstance
 
   // Many clients declare JSON on every request, also on those with no body.
   const parseJson = http.getDefaultJsonParser('error', 'error');
-  http.addContentTypeParser<string>('application/json', {parseAs: 'string'}, (request, body, done) =>
-    body === '' ? done(null) : void parseJson(request, body, done),
+  http.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) => (body === '' ? done(null) : void parseJson(request, body, done)),
   );
 
   await http.register(cookie);

@@ -12,13 +12,21 @@ const ACCESS_ERRORS: Record<Access, ErrorKind[]> = {
   moderator: [unauthorized, suspended, forbidden],
 };
 
-const UPLOAD = {type: 'object', required: ['file'], properties: {file: {type: 'string', contentMediaType: 'image/*'}}};
+const UPLOAD = {
+  type: 'object',
+  required: ['file'],
+  properties: {file: {type: 'string', contentMediaType: 'image/*'}},
+};
 
 export function openApiDocument(endpoints: Endpoint[], version: string): Record<string, unknown> {
-  const paths = Object.entries(Object.groupBy(endpoints, ({path}) => path)).map(([path, group = []]) => [
-    path,
-    Object.fromEntries(group.map(endpoint => [endpoint.method.toLowerCase(), operation(endpoint)])),
-  ]);
+  const paths = Object.entries(Object.groupBy(endpoints, ({path}) => path)).map(
+    ([path, group = []]) => [
+      path,
+      Object.fromEntries(
+        group.map(endpoint => [endpoint.method.toLowerCase(), operation(endpoint)]),
+      ),
+    ],
+  );
   return {
     openapi: '3.1.0',
     info: {title: 'Dating Service', version},
@@ -58,11 +66,17 @@ function parameters(schema: z.ZodObject | undefined, place: 'path' | 'query'): o
 
 function success({response, produces}: Endpoint): object {
   if (response) return {200: {description: 'Done', content: json(jsonSchema(response, 'output'))}};
-  return produces ? {200: {description: 'A file', content: {[produces]: {}}}} : {204: {description: 'Done'}};
+  return produces
+    ? {200: {description: 'A file', content: {[produces]: {}}}}
+    : {204: {description: 'Done'}};
 }
 
 function refusals({access, errors = [], params, query, body}: Endpoint): object {
-  const kinds = new Set([...((params ?? query ?? body) ? [invalid_input] : []), ...ACCESS_ERRORS[access], ...errors]);
+  const kinds = new Set([
+    ...((params ?? query ?? body) ? [invalid_input] : []),
+    ...ACCESS_ERRORS[access],
+    ...errors,
+  ]);
   return Object.fromEntries(
     [...Map.groupBy(kinds, kind => kind.status)].map(([status, group]) => [
       status,

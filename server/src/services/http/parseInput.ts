@@ -7,13 +7,17 @@ const PROBLEMS_MAX = 10;
 const polish = z.locales.pl().localeError;
 
 /** Parses a request's part, or refuses it with each wrong field explained in both languages. */
-export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
 
   const inPolish = schema.safeParse(input, {error: polish}).error?.issues ?? [];
   const problems = result.error.issues.slice(0, PROBLEMS_MAX).map((issue, index) => {
-    const own = issue.code === 'custom' ? (issue.params?.wording as Wording | undefined) : undefined;
+    const own =
+      issue.code === 'custom' ? (issue.params?.wording as Wording | undefined) : undefined;
     const wording = own ?? {en: issue.message, pl: inPolish[index]?.message ?? issue.message};
     return {field: issue.path.join('.'), wording};
   });

@@ -13,12 +13,18 @@ export async function serveWebApp(http: FastifyInstance, root: string | undefine
       cacheControl: false,
       setHeaders(reply, file) {
         const fingerprinted = path.basename(path.dirname(file)) === 'assets';
-        reply.header('cache-control', fingerprinted ? 'public, max-age=31536000, immutable' : 'no-cache');
+        reply.header(
+          'cache-control',
+          fingerprinted ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
       },
     });
   }
   http.setNotFoundHandler((request, reply) => {
-    const isPage = request.method === 'GET' && !request.url.startsWith(`${API_PREFIX}/`) && !request.url.startsWith('/assets/');
+    const isPage =
+      request.method === 'GET' &&
+      !request.url.startsWith(`${API_PREFIX}/`) &&
+      !request.url.startsWith('/assets/');
     if (!root || !isPage) throw notFound();
     return reply.sendFile('index.html');
   });

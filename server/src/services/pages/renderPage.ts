@@ -3,25 +3,138 @@ import {languageOf, type Language} from '#contract/common/wording';
 import {html, type Html} from './html.ts';
 
 const STYLE = html`<style>
-  :root { color-scheme: light dark; --bg: #fbf7f2; --surface: #fff; --text: #2a1f21; --muted: #6b5d5f; --line: #e8ded5; --field: #94868a; --accent: #8e2c48; --on-accent: #fff; --good: #2f6b4f; --good-fill: #e6f0e9; --notice: #6a4708; --notice-fill: #fbebcb; --danger: #b3261e; }
-  @media (prefers-color-scheme: dark) { :root { --bg: #1a1517; --surface: #262022; --text: #f6eeea; --muted: #b5a6a8; --line: #3a3133; --field: #8a7b7e; --accent: #f0a3b8; --on-accent: #1a1517; --good: #9ad3b2; --good-fill: #20352a; --notice: #f3d28e; --notice-fill: #3b2e12; --danger: #ffb4ab; } }
-  * { box-sizing: border-box; }
-  body { margin: 0 auto; max-width: 42rem; padding: 20px; background: var(--bg); color: var(--text); font: 1rem/1.55 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
-  header { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 8px; }
-  header a, nav a { display: inline-block; padding: 10px 0; }
-  nav { display: flex; flex-wrap: wrap; gap: 0 20px; margin-top: 32px; border-top: 1px solid var(--line); }
-  h1, h2 { font-family: Fraunces, Georgia, serif; font-weight: 600; line-height: 1.2; }
-  a { color: var(--accent); }
-  .muted { color: var(--muted); }
-  .card, .good, .notice { margin: 16px 0; padding: 16px; border-radius: 18px; }
-  .card { background: var(--surface); border: 1px solid var(--line); }
-  .good { background: var(--good-fill); color: var(--good); }
-  .notice { background: var(--notice-fill); color: var(--notice); }
-  .error { color: var(--danger); }
-  label { display: block; margin-top: 16px; font-weight: 600; }
-  input:not([type='checkbox']), select, textarea, button { width: 100%; min-height: 48px; margin-top: 4px; padding: 12px; border: 1px solid var(--field); border-radius: 14px; background: var(--surface); color: inherit; font: inherit; }
-  input[type='checkbox'] { width: 24px; height: 24px; vertical-align: middle; }
-  button { margin-top: 20px; border: 0; background: var(--accent); color: var(--on-accent); font-weight: 600; cursor: pointer; }
+  :root {
+    color-scheme: light dark;
+    --bg: #fbf7f2;
+    --surface: #fff;
+    --text: #2a1f21;
+    --muted: #6b5d5f;
+    --line: #e8ded5;
+    --field: #94868a;
+    --accent: #8e2c48;
+    --on-accent: #fff;
+    --good: #2f6b4f;
+    --good-fill: #e6f0e9;
+    --notice: #6a4708;
+    --notice-fill: #fbebcb;
+    --danger: #b3261e;
+  }
+  @media (prefers-color-scheme: dark) {
+    :root {
+      --bg: #1a1517;
+      --surface: #262022;
+      --text: #f6eeea;
+      --muted: #b5a6a8;
+      --line: #3a3133;
+      --field: #8a7b7e;
+      --accent: #f0a3b8;
+      --on-accent: #1a1517;
+      --good: #9ad3b2;
+      --good-fill: #20352a;
+      --notice: #f3d28e;
+      --notice-fill: #3b2e12;
+      --danger: #ffb4ab;
+    }
+  }
+  * {
+    box-sizing: border-box;
+  }
+  body {
+    margin: 0 auto;
+    max-width: 42rem;
+    padding: 20px;
+    background: var(--bg);
+    color: var(--text);
+    font:
+      1rem/1.55 Inter,
+      system-ui,
+      sans-serif;
+    overflow-wrap: anywhere;
+  }
+  header {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
+    gap: 8px;
+  }
+  header a,
+  nav a {
+    display: inline-block;
+    padding: 10px 0;
+  }
+  nav {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0 20px;
+    margin-top: 32px;
+    border-top: 1px solid var(--line);
+  }
+  h1,
+  h2 {
+    font-family: Fraunces, Georgia, serif;
+    font-weight: 600;
+    line-height: 1.2;
+  }
+  a {
+    color: var(--accent);
+  }
+  .muted {
+    color: var(--muted);
+  }
+  .card,
+  .good,
+  .notice {
+    margin: 16px 0;
+    padding: 16px;
+    border-radius: 18px;
+  }
+  .card {
+    background: var(--surface);
+    border: 1px solid var(--line);
+  }
+  .good {
+    background: var(--good-fill);
+    color: var(--good);
+  }
+  .notice {
+    background: var(--notice-fill);
+    color: var(--notice);
+  }
+  .error {
+    color: var(--danger);
+  }
+  label {
+    display: block;
+    margin-top: 16px;
+    font-weight: 600;
+  }
+  input:not([type='checkbox']),
+  select,
+  textarea,
+  button {
+    width: 100%;
+    min-height: 48px;
+    margin-top: 4px;
+    padding: 12px;
+    border: 1px solid var(--field);
+    border-radius: 14px;
+    background: var(--surface);
+    color: inherit;
+    font: inherit;
+  }
+  input[type='checkbox'] {
+    width: 24px;
+    height: 24px;
+    vertical-align: middle;
+  }
+  button {
+    margin-top: 20px;
+    border: 0;
+    background: var(--accent);
+    color: var(--on-accent);
+    font-weight: 600;
+    cursor: pointer;
+  }
 </style>`;
 
 /** The language that `?lang=` asks for, or else the browser's. */
@@ -31,8 +144,12 @@ export function pageLanguage(request: FastifyRequest): Language {
 }
 
 /** A page for people without the app. Classes: `card`, `good`, `notice`, `muted`, `error`. */
-export function renderPage(reply: FastifyReply, page: {language: Language; title: string; body: Html}): FastifyReply {
-  const other = page.language === 'pl' ? {code: 'en', name: 'English'} : {code: 'pl', name: 'Polski'};
+export function renderPage(
+  reply: FastifyReply,
+  page: {language: Language; title: string; body: Html},
+): FastifyReply {
+  const other =
+    page.language === 'pl' ? {code: 'en', name: 'English'} : {code: 'pl', name: 'Polski'};
   const document = html`<!doctype html>
     <html lang="${page.language}">
       <head>
@@ -52,5 +169,8 @@ export function renderPage(reply: FastifyReply, page: {language: Language; title
         </main>
       </body>
     </html>`;
-  return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(document.markup);
+  return reply
+    .type('text/html; charset=utf-8')
+    .header('cache-control', 'no-store')
+    .send(document.markup);
 }

@@ -1,0 +1,1 @@
+export const openWorlds = new Set<{close(): Promise<void>}>();
