@@ -1,0 +1,76 @@
+import {randomUUID} from 'node:crypto';
+import {Environment} from '@apple/app-store-server-library';
+import type {ProductId} from '#contract/billing/products';
+import {createAuthority} from '../../demo/practiceStore/authority.ts';
+import {buy, type Transaction} from '../../demo/practiceStore/books.ts';
+import {
+  answerApi,
+  PRACTICE_APP,
+  signed,
+  simulatedEnvironment,
+  type Simulation,
+} from '../../demo/practiceStore/simulator.ts';
+import {createAppStore} from '../../src/services/appStore/appStore.ts';
+import type {EnvironmentName} from '../../src/services/appStore/environment.ts';
+
+interface Order {
+  quantity?: number;
+  /** The Apple account that pays; a new one unless given. */
+  appleId?: string;
+}
+
+/** The App Store in both environments: the practice store's books, plus notices and outages. */
+export async function startAppStore(now: () => Date) {
+  const authority = await createAuthority();
+  const control = {down: false};
+
+  function open(name: EnvironmentName) {
+    const simulation: Simulation = {name, authority, now, customers: new Map()};
+    const undelivered: string[] = [];
+
+    const environment = simulatedEnvironment(simulation, async (path, query) => {
+      if (control.down) return Response.json({errorCode: 5000001}, {status: 500});
+      if (!path.endsWith('/notifications/history')) return answerApi(simulation, path);
+      const index = Number(query.get('paginationToken') ?? 0);
+      return Response.json({
+        notificationHistory: undelivered.slice(index, index + 1).map(one => ({signedPayload: one})),
+        hasMore: index + 1 < undelivered.length,
+        paginationToken: String(index + 1),
+      });
+    });
+
+    async function notification(notificationType: string, transaction?: Transaction) {
+      const data = {
+        bundleId: PRACTICE_APP.bundleId,
+        appAppleId: name === Environment.PRODUCTION ? PRACTICE_APP.appAppleId : undefined,
+        environment: name,
+        signedTransactionInfo: transaction && (await signed(simulation, transaction)),
+      };
+      const payload = {notificationType, notificationUUID: randomUUID(), version: '2.0', data};
+      return {signedPayload: await authority.sign({...payload, signedDate: now().getTime()})};
+    }
+
+    return {
+      environment,
+      notification,
+      sign: (payload: object) => signed(simulation, payload),
+      async buy(productId: ProductId, accountId: string | undefined, order: Order = {}) {
+        const {quantity = 1, appleId = randomUUID()} = order;
+        const buyer = simulation.customers.get(appleId) ?? {transactions: []};
+        simulation.customers.set(appleId, buyer);
+        const appAccountToken = accountId?.toUpperCase();
+        const transaction = buy(buyer, {productId, appAccountToken, quantity}, now());
+        const token = await signed(simulation, transaction);
+        return {transaction, buyer, claim: {platform: 'ios' as const, productId, token}};
+      },
+      async failToDeliver(notificationType: string, transaction: Transaction) {
+        undelivered.push((await notification(notificationType, transaction)).signedPayload);
+      },
+    };
+  }
+
+  const production = open(Environment.PRODUCTION);
+  const sandbox = open(Environment.SANDBOX);
+  const store = createAppStore([production.environment, sandbox.environment]);
+  return {...production, sandbox, control, store};
+}

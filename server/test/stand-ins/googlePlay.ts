@@ -1,0 +1,130 @@
+import {randomUUID} from 'node:crypto';
+import {auth, type androidpublisher_v3 as Play} from '@googleapis/androidpublisher';
+import Fastify from 'fastify';
+import {createRemoteJWKSet, exportJWK, generateKeyPair, SignJWT, type JWTPayload} from 'jose';
+import type {PackId, PlanId} from '#contract/billing/products';
+import {DAY_MS} from '#contract/common/calendar';
+import {createGooglePlay} from '../../src/services/googlePlay/googlePlay.ts';
+
+const PACKAGE = 'example.dating';
+const ACCESS_TOKEN = 'play-access-token';
+const PUSH = {audience: 'https://dating.example/push', serviceAccount: 'push@project.example'};
+const PURCHASES = `/androidpublisher/v3/applications/${PACKAGE}/purchases`;
+
+/** The Play Developer API and Pub/Sub's signing keys, over HTTP on the loopback address. */
+export async function startGooglePlay(now: () => Date) {
+  const packs = new Map<string, Play.Schema$ProductPurchaseV2>();
+  const subscriptions = new Map<string, Play.Schema$SubscriptionPurchaseV2>();
+  const voided: Play.Schema$VoidedPurchase[] = [];
+  const control: {failWith: number | null} = {failWith: null};
+  const {publicKey, privateKey} = await generateKeyPair('RS256');
+
+  const server = Fastify({forceCloseConnections: true});
+  server.get('/certs', async () => ({keys: [{...(await exportJWK(publicKey)), kid: 'key'}]}));
+  server.all<{Params: {'*': string}; Querystring: {type?: string; token?: string}}>(
+    `${PURCHASES}/*`,
+    async ({params, query, headers}, reply) => {
+      const fail = (code: number, message: string) =>
+        reply.code(code).send({error: {code, message}});
+      if (control.failWith) return fail(control.failWith, 'Try again later.');
+      if (headers.authorization !== `Bearer ${ACCESS_TOKEN}`) return fail(401, 'No credentials.');
+
+      const path = params['*'].split('/');
+      if (path[0] === 'voidedpurchases') {
+        const listed = voided.filter(one => query.type === '1' || packs.has(one.purchaseToken!));
+        const index = Number(query.token ?? 0);
+        const nextPageToken = index + 1 < listed.length ? String(index + 1) : undefined;
+        return {voidedPurchases: listed.slice(index, index + 1), tokenPagination: {nextPageToken}};
+      }
+
+      const [token = '', action] = path.at(-1)!.split(':');
+      if (token === 'of-another-app') {
+        return fail(400, 'The purchase token does not match the package name.');
+      }
+      const pack = packs.get(token);
+      const subscription = subscriptions.get(token);
+      if (pack && path[0] === 'productsv2') return pack;
+      if (subscription && path[0] === 'subscriptionsv2') return subscription;
+      const packItem = pack?.productLineItem![0];
+      if (action === 'consume' && packItem && packItem.productId === path[1]) {
+        packItem.productOfferDetails!.consumptionState = 'CONSUMPTION_STATE_CONSUMED';
+        return reply.code(204).send();
+      }
+      if (action === 'acknowledge' && subscription?.lineItems![0]!.productId === path[1]) {
+        subscription!.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
+        return reply.code(204).send();
+      }
+      return fail(400, 'Invalid Value');
+    },
+  );
+  const rootUrl = await server.listen({host: '127.0.0.1', port: 0});
+
+  const client = new auth.OAuth2();
+  client.setCredentials({access_token: ACCESS_TOKEN});
+
+  return {
+    control,
+    voided,
+    close: () => server.close(),
+    store: createGooglePlay({
+      packageName: PACKAGE,
+      api: {rootUrl, auth: client},
+      push: {...PUSH, keys: createRemoteJWKSet(new URL('/certs', rootUrl))},
+    }),
+
+    buyPack(productId: PackId, accountId: string | undefined, quantity = 1) {
+      const token = randomUUID();
+      const offer = {
+        quantity,
+        refundableQuantity: quantity,
+        consumptionState: 'CONSUMPTION_STATE_YET_TO_BE_CONSUMED',
+      };
+      const purchase: Play.Schema$ProductPurchaseV2 = {
+        orderId: `GPA.${randomUUID()}`,
+        obfuscatedExternalAccountId: accountId,
+        purchaseStateContext: {purchaseState: 'PURCHASED'},
+        productLineItem: [{productId, productOfferDetails: offer}],
+      };
+      packs.set(token, purchase);
+      return {purchase, offer, token, claim: {platform: 'android' as const, productId, token}};
+    },
+
+    subscribe(productId: PlanId, accountId: string | undefined, days: number) {
+      const token = randomUUID();
+      const item: Play.Schema$SubscriptionPurchaseLineItem = {
+        productId,
+        expiryTime: new Date(now().getTime() + days * DAY_MS).toISOString(),
+        autoRenewingPlan: {autoRenewEnabled: true},
+        latestSuccessfulOrderId: `GPA.${randomUUID()}`,
+      };
+      const purchase: Play.Schema$SubscriptionPurchaseV2 = {
+        subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
+        acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
+        externalAccountIdentifiers: accountId
+          ? {obfuscatedExternalAccountId: accountId}
+          : undefined,
+        lineItems: [item],
+      };
+      subscriptions.set(token, purchase);
+      return {purchase, item, token, claim: {platform: 'android' as const, productId, token}};
+    },
+
+    /** A Pub/Sub push, as its body and its Authorization header. */
+    async push(notification: object, claims: JWTPayload = {}) {
+      const jwt = await new SignJWT({
+        iss: 'https://accounts.google.com',
+        aud: PUSH.audience,
+        email: PUSH.serviceAccount,
+        email_verified: true,
+        exp: Math.floor(now().getTime() / 1000) + 3600,
+        ...claims,
+      })
+        .setProtectedHeader({alg: 'RS256', kid: 'key'})
+        .sign(privateKey);
+      const content = {packageName: PACKAGE, eventTimeMillis: now().getTime(), ...notification};
+      const data = Buffer.from(JSON.stringify(content)).toString('base64');
+      const body = {message: {data, messageId: randomUUID()}, subscription: 'purchases'};
+      return {body, authorization: `Bearer ${jwt}`};
+    },
+  };
+}
