@@ -44,7 +44,8 @@ export function createGooglePlay({packageName, api, push}: Connection): GooglePl
   const options = {timeout: STORE_TIMEOUT_MS, retry: false};
   const {purchases} = androidpublisher({version: 'v3', ...options, ...api});
 
-  async function* voidedSince(since: Date, withSubscriptions: boolean) {
+  async function voidedSince(since: Date, withSubscriptions: boolean) {
+    const voided: Play.Schema$VoidedPurchase[] = [];
     let token: string | undefined;
     do {
       const page = await ask(
@@ -56,9 +57,10 @@ export function createGooglePlay({packageName, api, push}: Connection): GooglePl
           token,
         }),
       );
-      yield* page.voidedPurchases ?? [];
+      voided.push(...(page.voidedPurchases ?? []));
       token = page.tokenPagination?.nextPageToken ?? undefined;
     } while (token);
+    return voided;
   }
 
   return {
@@ -91,9 +93,9 @@ export function createGooglePlay({packageName, api, push}: Connection): GooglePl
     // The list does not say what kind each purchase is, so it is read with and without
     // subscriptions. The longer one goes first: a pack voided in between is then in both or neither.
     async *missedNotices(since): AsyncIterable<StoreNotice> {
-      const all = await Array.fromAsync(voidedSince(since, true));
-      const packs = await Array.fromAsync(voidedSince(since, false), pack => pack.purchaseToken);
-      const packTokens = new Set(packs);
+      const all = await voidedSince(since, true);
+      const packs = await voidedSince(since, false);
+      const packTokens = new Set(packs.map(pack => pack.purchaseToken));
       for (const {purchaseToken, orderId = null, voidedQuantity, voidedTimeMillis} of all) {
         if (!purchaseToken) continue;
         yield {
