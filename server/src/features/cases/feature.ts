@@ -1,0 +1,37 @@
+import {on} from '../../services/deps.ts';
+import type {Feature} from '../../services/feature.ts';
+import {consentWithdrawn, memberDeleting, revisionSubmitted} from '../signals.ts';
+import {openCase, withdrawCases} from './cases.ts';
+import {forgetCases, REPORT_KINDS} from './retention.ts';
+
+export const feature: Feature = {
+  jobs: [forgetCases],
+
+  reactions: [
+    // A new item for each revision, so that nobody approves what they did not see.
+    on(revisionSubmitted, async (tx, deps, {userId, revisionId}) => {
+      await withdrawCases(tx, deps, userId, ['profile']);
+      await openCase(tx, deps, {kind: 'profile', userId, revisionId});
+    }),
+    on(consentWithdrawn, (tx, deps, {userId}) => withdrawCases(tx, deps, userId, ['profile'])),
+    on(memberDeleting, (tx, _deps, {userId}) =>
+      tx
+        .deleteFrom('cases')
+        .where('userId', '=', userId)
+        .where('kind', 'not in', REPORT_KINDS)
+        .execute(),
+    ),
+  ],
+
+  async exportData({db}, userId) {
+    const moderationDecisions = await db
+      .selectFrom('auditLog')
+      .select(['at', 'action', 'reason'])
+      .where('userId', '=', userId)
+      // A dismissal's date could point at whoever made the report.
+      .where('action', '<>', 'dismissed')
+      .orderBy('id')
+      .execute();
+    return {moderationDecisions};
+  },
+};

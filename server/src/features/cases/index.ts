@@ -1,0 +1,3 @@
+export {audit} from './audit.ts';
+export {closeCase, openCase, withdrawCases, type Case} from './cases.ts';
+export {REPORT_KINDS, retentionCutoff} from './retention.ts';

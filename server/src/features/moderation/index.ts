@@ -1,0 +1,3 @@
+export {claim, release} from './claims.ts';
+export {approve, reject} from './decisions.ts';
+export {loadQueue} from './queue.ts';

@@ -1,0 +1,64 @@
+import {
+  noticeErrors,
+  noticesChanged,
+  type Notice,
+  type Restriction,
+} from '#contract/safety/notices';
+import type {Tx} from '../../services/database/database.ts';
+import type {Deps} from '../../services/deps.ts';
+import {notFound, Refusal} from '../../services/refusal.ts';
+import {lockMembers} from '../accounts/index.ts';
+import {closeCase, openCase} from '../cases/index.ts';
+import {noticesWithAppeals, presentNotice} from './readNotices.ts';
+
+export function fileAppeal(
+  deps: Deps,
+  userId: string,
+  noticeId: string,
+  text: string,
+): Promise<Notice> {
+  return deps.db.transaction().execute(async tx => {
+    await lockMembers(tx, userId);
+    const row = await noticesWithAppeals(tx)
+      .where('id', '=', noticeId)
+      .where('userId', '=', userId)
+      .executeTakeFirstOrThrow(notFound);
+    const notice = presentNotice(deps, row);
+    const isRetry = notice.appeal === 'pending' && row.appealText === text;
+    if (isRetry) return notice;
+    if (notice.appeal !== 'possible') throw new Refusal(noticeErrors.appeal_not_possible);
+
+    const caseId = await openCase(tx, deps, {kind: 'appeal', userId});
+    await tx.insertInto('appeals').values({noticeId, caseId, text}).execute();
+    return {...notice, appeal: 'pending'};
+  });
+}
+
+/** Records that a restriction no longer holds. An appeal against it has got what it asked for. */
+export async function withdrawRestriction(
+  tx: Tx,
+  deps: Deps,
+  userId: string,
+  kind: Restriction,
+): Promise<void> {
+  const notices = await tx
+    .updateTable('notices')
+    .set({withdrawnAt: deps.clock.now()})
+    .where('userId', '=', userId)
+    .where('kind', '=', kind)
+    .where('withdrawnAt', 'is', null)
+    .returning('id')
+    .execute();
+
+  for (const {id} of notices) {
+    const appeal = await tx
+      .updateTable('appeals')
+      .set({status: 'accepted'})
+      .where('noticeId', '=', id)
+      .where('status', '=', 'pending')
+      .returning('caseId')
+      .executeTakeFirst();
+    if (appeal?.caseId) await closeCase(tx, deps, appeal.caseId);
+    await deps.events.publish(tx, [userId], noticesChanged, {});
+  }
+}

@@ -1,0 +1,12 @@
+export {fileAppeal, withdrawRestriction} from './appeals.ts';
+export {
+  listNoticesOf,
+  markRead,
+  noticeInForce,
+  noticesWithAppeals,
+  presentNotice,
+  suspensionOf,
+  wasWarnedOf,
+  type NoticeRow,
+} from './readNotices.ts';
+export {sendNotice} from './sendNotice.ts';
