@@ -1,6 +1,6 @@
 import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
-import {consentWithdrawn, memberDeleting, revisionSubmitted} from '../signals.ts';
+import {consentWithdrawn, memberDeleting, revisionDecided, revisionSubmitted} from '../signals.ts';
 import {openCase, withdrawCases} from './cases.ts';
 import {forgetCases, REPORT_KINDS} from './retention.ts';
 
@@ -13,6 +13,7 @@ export const feature: Feature = {
       await withdrawCases(tx, deps, userId, ['profile']);
       await openCase(tx, deps, {kind: 'profile', userId, revisionId});
     }),
+    on(revisionDecided, (tx, deps, {userId}) => withdrawCases(tx, deps, userId, ['profile'])),
     on(consentWithdrawn, (tx, deps, {userId}) => withdrawCases(tx, deps, userId, ['profile'])),
     on(memberDeleting, (tx, _deps, {userId}) =>
       tx
