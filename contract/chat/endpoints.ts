@@ -12,6 +12,7 @@ const seq = z.int().min(0).max(2_000_000_000);
 export const writingErrors = [
   commonErrors.unavailable,
   chatErrors.profile_rejected,
+  chatErrors.profile_taken_down,
   chatErrors.conversation_closed,
   commonErrors.premium_required,
   chatErrors.links_not_allowed,

@@ -27,6 +27,11 @@ export const chatErrors = defineErrors({
     en: 'Correct your profile and send it for review again, and then you can write.',
     pl: 'Popraw profil i wyślij go ponownie do sprawdzenia, aby móc pisać.',
   },
+  profile_taken_down: {
+    status: 403,
+    en: 'You can write again once a moderator approves your corrected profile.',
+    pl: 'Pisanie będzie znów możliwe, gdy moderator zatwierdzi Twój poprawiony profil.',
+  },
   client_id_reused: {
     status: 409,
     en: 'That request id was already used for something else.',

@@ -1,2 +1,7 @@
 export {createTencentClient, isUnknownAccount, type TencentClient} from './client.ts';
-export {answerWebhook, isAuthenticWebhook} from './webhook.ts';
+export {
+  answerWebhook,
+  isAuthenticWebhook,
+  type WebhookAnswer,
+  type WebhookQuery,
+} from './webhook.ts';

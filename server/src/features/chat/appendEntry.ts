@@ -1,0 +1,143 @@
+import {sql} from 'kysely';
+import {chatErrors} from '#contract/chat/errors';
+import {NEW_CONVERSATIONS_PER_DAY} from '#contract/chat/rules';
+import type {Message} from '#contract/chat/views';
+import {DAY_MS} from '#contract/common/calendar';
+import {commonErrors} from '#contract/common/errors';
+import {containsLink} from '#contract/safety/contactDetails';
+import {scamWarningOf} from '#contract/safety/scam';
+import {later} from '../../services/clock.ts';
+import type {Tx} from '../../services/database/database.ts';
+import type {Deps} from '../../services/deps.ts';
+import {Refusal} from '../../services/refusal.ts';
+import {lockMembers} from '../accounts/index.ts';
+import {hasPremiumSql} from '../billing/index.ts';
+import {stateOf, type MemberState} from '../members/index.ts';
+import {canBeReached, pairOf, standingOf, type Standing} from './pair.ts';
+import {presentMessage} from './present.ts';
+import {writeMessage, type LockedConversation} from './writeMessage.ts';
+
+export interface Entry {
+  senderId: string;
+  recipientId: string;
+  clientId: string;
+  /** `typed` is whatever the sender wrote on the card, which is held to the rule on links. */
+  content: {kind: 'text'; text: string} | {kind: 'date'; dateId: string; typed: string[]};
+}
+
+export interface Appended {
+  message: Message;
+  /** The client id had been used already: this is the earlier message, and nothing was written. */
+  repeated: boolean;
+  /** The sender awaits their first approval, so the entry must cause no push or mail. */
+  quiet: boolean;
+}
+
+interface Facts {
+  conversation: LockedConversation | null;
+  recipient: MemberState;
+  standing: Standing | null;
+  premium: boolean;
+}
+
+async function lockAndRead(tx: Tx, {senderId, recipientId}: Entry, now: Date): Promise<Facts> {
+  const {memberA, memberB} = pairOf(senderId, recipientId);
+  type Row = Omit<Facts, 'conversation'> & (LockedConversation | {id: null});
+  const {rows} = await sql<Row>`
+    select locked.*, ${stateOf(senderId, recipientId)} as recipient,
+      ${standingOf(senderId)} as standing, ${hasPremiumSql(senderId, now)} as premium
+    from (select) as one_row left join (
+      select id, last_seq, last_message_at, closed_by from conversations
+      where member_a = ${memberA} and member_b = ${memberB} for no key update
+    ) as locked on true`.execute(tx);
+  const {recipient, standing, premium, ...locked} = rows[0] as Row;
+  return {recipient, standing, premium, conversation: locked.id === null ? null : locked};
+}
+
+/** In this order, so that nobody is offered Premium for something that it would not allow. */
+function refusalOf({senderId, recipientId, content}: Entry, facts: Facts): Refusal | null {
+  const {conversation, recipient, standing, premium} = facts;
+  if (senderId === recipientId || !canBeReached(recipient, conversation !== null)) {
+    return new Refusal(commonErrors.unavailable);
+  }
+  if (standing === null) return new Refusal(commonErrors.profile_required);
+  if (standing === 'rejected') return new Refusal(chatErrors.profile_rejected);
+  if (standing === 'taken_down') return new Refusal(chatErrors.profile_taken_down);
+  if (conversation?.closedBy) return new Refusal(chatErrors.conversation_closed);
+  if (!premium) return new Refusal(commonErrors.premium_required);
+
+  const typed = content.kind === 'text' ? [content.text] : content.typed;
+  const hasLink = standing === 'awaiting_approval' && typed.some(containsLink);
+  return hasLink ? new Refusal(chatErrors.links_not_allowed) : null;
+}
+
+async function startConversation(tx: Tx, {senderId, recipientId}: Entry, now: Date) {
+  const oldestCounted = await tx
+    .selectFrom('conversations')
+    .select('startedAt')
+    .where('startedBy', '=', senderId)
+    .where('startedAt', '>', later(now, -DAY_MS))
+    .orderBy('startedAt', 'desc')
+    .offset(NEW_CONVERSATIONS_PER_DAY - 1)
+    .limit(1)
+    .executeTakeFirst();
+  if (oldestCounted) {
+    const retryAt = later(oldestCounted.startedAt, DAY_MS);
+    throw new Refusal(chatErrors.conversation_limit, {retryAt});
+  }
+  return tx
+    .insertInto('conversations')
+    .values({
+      ...pairOf(senderId, recipientId),
+      startedBy: senderId,
+      startedAt: now,
+      lastMessageAt: now,
+    })
+    .returning(['id', 'lastSeq', 'lastMessageAt', 'closedBy'])
+    .executeTakeFirstOrThrow();
+}
+
+async function findEarlier(tx: Tx, {senderId, clientId, content}: Entry, {conversation}: Facts) {
+  const earlier = await tx
+    .selectFrom('messages')
+    .selectAll()
+    .where('senderId', '=', senderId)
+    .where('clientId', '=', clientId)
+    .executeTakeFirst();
+  const isSame = earlier?.conversationId === conversation?.id && earlier?.kind === content.kind;
+  return isSame ? earlier : undefined;
+}
+
+/** The one way into a conversation: checks a text or a date card, stores it and delivers it. */
+export async function appendEntry(tx: Tx, deps: Deps, entry: Entry): Promise<Appended> {
+  const {senderId, recipientId, clientId, content} = entry;
+  const now = deps.clock.now();
+
+  let facts = await lockAndRead(tx, entry, now);
+  if (!facts.conversation && !refusalOf(entry, facts)) {
+    // With no conversation to lock, first messages that cross or exceed the limit meet here.
+    await lockMembers(tx, senderId, recipientId);
+    facts = await lockAndRead(tx, entry, now);
+  }
+  const quiet = facts.standing !== 'approved';
+
+  const refusal = refusalOf(entry, facts);
+  if (!refusal) {
+    const conversation = facts.conversation ?? (await startConversation(tx, entry, now));
+    const context = {earlierMessages: conversation.lastSeq};
+    const stored = await writeMessage(tx, deps, conversation, {
+      senderId,
+      recipientId,
+      clientId,
+      ...(content.kind === 'text'
+        ? {...content, warning: scamWarningOf(content.text, context)}
+        : {kind: content.kind, dateId: content.dateId}),
+    });
+    if (stored) return {message: presentMessage(stored, senderId), repeated: false, quiet};
+  }
+
+  // A retry gets its first answer, even if the message would be refused by now.
+  const earlier = await findEarlier(tx, entry, facts);
+  if (!earlier) throw refusal ?? new Refusal(chatErrors.client_id_reused);
+  return {message: presentMessage(earlier, senderId), repeated: true, quiet};
+}

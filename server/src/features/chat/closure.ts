@@ -1,0 +1,31 @@
+import {randomUUID} from 'node:crypto';
+import {chatErrors} from '#contract/chat/errors';
+import {commonErrors} from '#contract/common/errors';
+import type {Deps} from '../../services/deps.ts';
+import {Refusal} from '../../services/refusal.ts';
+import {lockConversation} from './lockConversation.ts';
+import {canBeReached} from './pair.ts';
+import {writeMessage} from './writeMessage.ts';
+
+/** Free for everyone. It is an event in the conversation, so it is neither unread nor pushed. */
+export function changeClosure(
+  deps: Deps,
+  userId: string,
+  id: string,
+  kind: 'closed' | 'reopened',
+): Promise<void> {
+  return deps.db.transaction().execute(async tx => {
+    const conversation = await lockConversation(tx, userId, id);
+    const {partner, partnerId, closedBy} = conversation;
+    if (!canBeReached(partner, true)) throw new Refusal(commonErrors.unavailable);
+    if ((closedBy !== null) === (kind === 'closed')) return;
+    if (closedBy === partnerId) throw new Refusal(chatErrors.closed_by_partner);
+
+    await writeMessage(tx, deps, conversation, {
+      senderId: userId,
+      recipientId: partnerId,
+      clientId: randomUUID(),
+      kind,
+    });
+  });
+}

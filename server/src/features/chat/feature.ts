@@ -1,0 +1,74 @@
+import {sql} from 'kysely';
+import {conversationChanged} from '#contract/chat/events';
+import type {Tx} from '../../services/database/database.ts';
+import {on, type Deps, type Job} from '../../services/deps.ts';
+import type {Feature} from '../../services/feature.ts';
+import {
+  consentWithdrawn,
+  memberBlocked,
+  memberDeleting,
+  memberSuspended,
+  profileTakenDown,
+  revisionDecided,
+  suspensionLifted,
+} from '../signals.ts';
+import {delivery} from './delivery/index.ts';
+import {tencentSettings} from './delivery/settings.ts';
+import {tencentJobs} from './delivery/tencent.ts';
+import {messagesWrittenBy, partnersOf} from './history.ts';
+
+/** So many ids fit in one notification. */
+const RECIPIENTS_PER_EVENT = 150;
+
+async function tellPartners(tx: Tx, {events}: Deps, {userId}: {userId: string}) {
+  const partnerIds = (await partnersOf(tx, userId)).map(partner => partner.userId);
+  while (partnerIds.length > 0) {
+    const some = partnerIds.splice(0, RECIPIENTS_PER_EVENT);
+    await events.publish(tx, some, conversationChanged, {partnerId: userId});
+  }
+}
+
+/** Runs after the deletion commits, so that two members who leave at once cannot miss each other. */
+const forgetAbandoned: Job<{userId: string}> = {
+  name: 'conversations.forget',
+  async run({db}, {userId}) {
+    await sql`
+      delete from conversations where id in (
+        select side.id from conversation_sides side join users on users.id = side.partner_id
+        where side.user_id = ${userId} and users.status = 'deleted')`.execute(db);
+  },
+};
+
+export const feature: Feature = {
+  settings: [tencentSettings],
+  jobs: [forgetAbandoned, ...tencentJobs],
+
+  reactions: [
+    ...[revisionDecided, profileTakenDown, consentWithdrawn, suspensionLifted].map(signal =>
+      on<{userId: string}>(signal, tellPartners),
+    ),
+    on(memberBlocked, async (tx, {events}, {ownerId, targetId}) => {
+      await events.publish(tx, [ownerId], conversationChanged, {partnerId: targetId});
+      // Without a conversation, the event would tell a stranger who blocked them.
+      const hasConversation = await tx
+        .selectFrom('conversationSides')
+        .select('id')
+        .where('userId', '=', targetId)
+        .where('partnerId', '=', ownerId)
+        .executeTakeFirst();
+      if (!hasConversation) return;
+      await events.publish(tx, [targetId], conversationChanged, {partnerId: ownerId});
+    }),
+    on(memberSuspended, async (tx, deps, {userId}) => {
+      await tellPartners(tx, deps, {userId});
+      await deps.use(delivery).disconnect(tx, userId);
+    }),
+    on(memberDeleting, async (tx, deps, {userId}) => {
+      await tellPartners(tx, deps, {userId});
+      await deps.use(delivery).forget(tx, userId);
+      await deps.queue.enqueue(tx, forgetAbandoned, {userId});
+    }),
+  ],
+
+  exportData: async ({db}, userId) => ({messages: await messagesWrittenBy(db, userId)}),
+};

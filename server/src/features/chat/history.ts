@@ -1,0 +1,65 @@
+import type {Message} from '#contract/chat/views';
+import type {Db} from '../../services/database/database.ts';
+import {pairOf} from './pair.ts';
+
+export interface ConversationRecord {
+  conversationId: string;
+  /** Oldest first. */
+  messages: Pick<Message, 'seq' | 'senderId' | 'kind' | 'text' | 'dateId' | 'sentAt'>[];
+}
+
+/** The whole of a pair's conversation, also after a block or a deletion. */
+export async function conversationAsEvidence(
+  db: Db,
+  reporterId: string,
+  targetId: string,
+): Promise<ConversationRecord | null> {
+  const {memberA, memberB} = pairOf(reporterId, targetId);
+  const rows = await db
+    .selectFrom('conversations')
+    .innerJoin('messages', 'messages.conversationId', 'conversations.id')
+    .select(['conversationId', 'seq', 'senderId', 'kind', 'text', 'dateId', 'sentAt'])
+    .where('memberA', '=', memberA)
+    .where('memberB', '=', memberB)
+    .orderBy('seq')
+    .execute();
+  if (!rows[0]) return null;
+  return {
+    conversationId: rows[0].conversationId,
+    messages: rows.map(({seq, senderId, kind, text, dateId, sentAt}) => ({
+      seq,
+      senderId,
+      kind,
+      text,
+      dateId,
+      sentAt: sentAt.toISOString(),
+    })),
+  };
+}
+
+/** Everyone who shares a conversation with the member and has not left. */
+export function partnersOf(
+  db: Db,
+  userId: string,
+): Promise<{userId: string; conversationId: string}[]> {
+  return db
+    .selectFrom('conversationSides as side')
+    .innerJoin('users', 'users.id', 'side.partnerId')
+    .select(['side.partnerId as userId', 'side.id as conversationId'])
+    .where('side.userId', '=', userId)
+    .where('users.status', '<>', 'deleted')
+    .execute();
+}
+
+/** Only what the member wrote: their partners' words are the partners' own. */
+export function messagesWrittenBy(db: Db, userId: string): Promise<object[]> {
+  return db
+    .selectFrom('messages')
+    .innerJoin('conversationSides as side', 'side.id', 'messages.conversationId')
+    .select(['conversationId', 'partnerId as recipientId', 'kind', 'text', 'dateId', 'sentAt'])
+    .where('senderId', '=', userId)
+    .where('side.userId', '=', userId)
+    .orderBy('conversationId')
+    .orderBy('seq')
+    .execute();
+}

@@ -1,0 +1,21 @@
+import type {Message} from '#contract/chat/views';
+import type {StoredMessage} from './tables.ts';
+
+export function presentMessage(message: StoredMessage, viewerId: string): Message {
+  const {id, conversationId, seq, senderId, kind, text, dateId} = message;
+  const isOwn = senderId === viewerId;
+  return {
+    id,
+    conversationId,
+    seq,
+    senderId,
+    kind,
+    text,
+    dateId,
+    clientId: isOwn ? message.clientId : null,
+    // A scammer who saw the warning would learn which words to avoid.
+    warning: isOwn ? null : message.warning,
+    sentAt: message.sentAt.toISOString(),
+    readAt: message.readAt?.toISOString() ?? null,
+  };
+}

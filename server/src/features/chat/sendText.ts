@@ -1,0 +1,40 @@
+import type {Message} from '#contract/chat/views';
+import type {Deps} from '../../services/deps.ts';
+import {messageSent, notificationRequested} from '../signals.ts';
+import {appendEntry} from './appendEntry.ts';
+
+export function sendText(
+  deps: Deps,
+  senderId: string,
+  {recipientId, clientId, text}: {recipientId: string; clientId: string; text: string},
+): Promise<Message> {
+  return deps.db.transaction().execute(async tx => {
+    const {message, repeated, quiet} = await appendEntry(tx, deps, {
+      senderId,
+      recipientId,
+      clientId,
+      content: {kind: 'text', text},
+    });
+    if (repeated) return message;
+
+    const {id, conversationId, seq} = message;
+    await deps.emit(tx, messageSent, {
+      senderId,
+      recipientId,
+      conversationId,
+      text,
+      opener: seq === 1,
+    });
+    if (quiet) return message;
+
+    await deps.emit(tx, notificationRequested, {
+      userId: recipientId,
+      kind: 'messages',
+      key: `message:${id}`,
+      text: {en: '{name} sent you a message.', pl: '{name} pisze do Ciebie.'},
+      aboutId: senderId,
+      link: `/messages/${senderId}`,
+    });
+    return message;
+  });
+}

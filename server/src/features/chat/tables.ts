@@ -1,0 +1,46 @@
+import type {Generated} from 'kysely';
+import type {Message} from '#contract/chat/views';
+
+export interface StoredMessage extends Omit<Message, 'clientId' | 'sentAt' | 'readAt'> {
+  clientId: string;
+  sentAt: Date;
+  readAt: Date | null;
+}
+
+declare module '../../services/database/database.ts' {
+  interface Tables {
+    /** `memberA` is the lower id of the two. */
+    conversations: {
+      id: Generated<string>;
+      memberA: string;
+      memberB: string;
+      startedBy: string;
+      startedAt: Date;
+      closedBy: string | null;
+      lastSeq: Generated<number>;
+      lastMessageAt: Date;
+      readSeqA: Generated<number>;
+      readSeqB: Generated<number>;
+      unreadA: Generated<number>;
+      unreadB: Generated<number>;
+    };
+
+    /** A view: every conversation twice, once as each of its members sees it. */
+    conversationSides: {
+      id: string;
+      userId: string;
+      partnerId: string;
+      closedBy: string | null;
+      lastSeq: number;
+      lastMessageAt: Date;
+      readSeq: number;
+      partnerReadSeq: number;
+      unread: number;
+    };
+
+    messages: StoredMessage;
+
+    /** The members who have been imported into Tencent Cloud Chat and muted there. */
+    tencentAccounts: {userId: string};
+  }
+}
