@@ -5,7 +5,7 @@ import {createAuthority} from '../../demo/practiceStore/authority.ts';
 import {buy, type Transaction} from '../../demo/practiceStore/books.ts';
 import {
   answerApi,
-  PRACTICE_APP,
+  notification,
   signed,
   simulatedEnvironment,
   type Simulation,
@@ -39,20 +39,10 @@ export async function startAppStore(now: () => Date) {
       });
     });
 
-    async function notification(notificationType: string, transaction?: Transaction) {
-      const data = {
-        bundleId: PRACTICE_APP.bundleId,
-        appAppleId: name === Environment.PRODUCTION ? PRACTICE_APP.appAppleId : undefined,
-        environment: name,
-        signedTransactionInfo: transaction && (await signed(simulation, transaction)),
-      };
-      const payload = {notificationType, notificationUUID: randomUUID(), version: '2.0', data};
-      return {signedPayload: await authority.sign({...payload, signedDate: now().getTime()})};
-    }
-
     return {
       environment,
-      notification,
+      notification: (type: string, transaction?: Transaction) =>
+        notification(simulation, type, transaction),
       sign: (payload: object) => signed(simulation, payload),
       async buy(productId: ProductId, accountId: string | undefined, order: Order = {}) {
         const {quantity = 1, appleId = randomUUID()} = order;
@@ -64,7 +54,9 @@ export async function startAppStore(now: () => Date) {
         return {transaction, buyer, claim: {platform: 'ios' as const, productId, token}};
       },
       async failToDeliver(notificationType: string, transaction: Transaction) {
-        undelivered.push((await notification(notificationType, transaction)).signedPayload);
+        undelivered.push(
+          (await notification(simulation, notificationType, transaction)).signedPayload,
+        );
       },
     };
   }
