@@ -8,7 +8,7 @@ import {loadSettings} from './settings.ts';
 
 const KEYS_KEPT_MS = 30 * DAY_MS;
 
-const forgetPushes: Job = {
+export const forgetPushes: Job = {
   name: 'push.forget',
   cron: '35 3 * * *',
   async run({db, clock}) {

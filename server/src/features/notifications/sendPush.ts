@@ -60,7 +60,7 @@ export const sendPush: Job<PushRequest> = {
           {token: pushToken, body, data: {userId, link}, topic, expiresAt},
           now,
         );
-        if (outcome.status === 'refused') log.error({code: outcome.code}, 'push refused');
+        if (outcome.status === 'refused') log.warn({code: outcome.code}, 'push refused');
         if (outcome.status === 'dead_token') {
           await db.deleteFrom('deviceRegistrations').where('pushToken', '=', pushToken).execute();
         }
