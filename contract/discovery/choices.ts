@@ -18,3 +18,6 @@ export function shapeOfChoices<Shape extends Record<ChoiceField, z.ZodType>>(
 ): Shape {
   return Object.fromEntries(CHOICE_FIELDS.map(field => [field, schemaOf(CHOICES[field])])) as Shape;
 }
+
+/** Choices that tell of a member's faith or whom they seek, and are kept only with consent. */
+export const CONSENTED_CHOICES = ['gender', 'religion', 'faithPractice'];

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {endpoint, pageOf} from '../common/endpoint.ts';
 import {commonErrors} from '../common/errors.ts';
 import {serverEvent} from '../common/event.ts';
-import {idParams} from '../common/schemas.ts';
+import {memberParams} from '../common/schemas.ts';
 import {memberCard} from '../members/views.ts';
 
 export const INTRODUCTIONS_PER_DAY = 3;
@@ -11,7 +11,6 @@ const answer = z.enum(['interested', 'not_for_me']);
 export type IntroductionAnswer = z.infer<typeof answer>;
 
 const introduction = z.object({
-  id: z.string(),
   member: memberCard,
   /** The member's own answer. The other's is never sent. */
   answer: answer.nullable(),
@@ -30,10 +29,10 @@ export const listIntroductions = endpoint({
 
 export const answerIntroduction = endpoint({
   method: 'PUT',
-  path: '/introductions/{id}/answer',
+  path: '/introductions/{userId}/answer',
   summary: 'Say "interested" or "not for me". Only mutual interest is revealed',
   access: 'member',
-  params: idParams,
+  params: memberParams,
   body: z.object({answer}),
   response: introduction,
   errors: [commonErrors.not_found, commonErrors.unavailable],

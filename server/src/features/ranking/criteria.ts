@@ -1,32 +1,26 @@
 import {warsawDate} from '#contract/common/calendar';
 import {CHOICE_FIELDS} from '#contract/discovery/choices';
 import type {SearchRequest} from '#contract/discovery/endpoints';
-import {townById} from '../towns/index.ts';
+import {requireTown} from '../towns/requireTown.ts';
 import {ageAt, birthSpan, dateNumber} from './memory/ages.ts';
 import type {Area} from './memory/places.ts';
 import type {Matchable} from './memory/rows.ts';
 import type {Criteria} from './memory/sieve.ts';
 import {allBut, answerTraits, FLAGS, NO_TRAITS, refusedTraits, union} from './memory/traits.ts';
 
-type Seeker = Matchable & {maxDistanceKm: number | null};
-
-export const ANY_AGE = {min: 0, max: 200};
+const ANY_AGE = {min: 0, max: 200};
 
 export function todayAt(now: Date): number {
   return dateNumber(warsawDate(now));
 }
 
-function around(cityId: string, km: number): Area {
-  return {centre: townById(cityId)!, km};
-}
-
 /** Anyone within the member's own distance. */
-function nearby({cityId, maxDistanceKm}: Seeker, today: number): Criteria {
+function nearby({lat, lng, maxDistanceKm}: Matchable, today: number): Criteria {
   return {
     today,
     refused: NO_TRAITS,
     ages: ANY_AGE,
-    area: maxDistanceKm === null ? null : around(cityId, maxDistanceKm),
+    area: maxDistanceKm === null ? null : {centre: {lat, lng}, km: maxDistanceKm},
     values: [],
     interests: [],
     ownTraits: NO_TRAITS,
@@ -35,7 +29,7 @@ function nearby({cityId, maxDistanceKm}: Seeker, today: number): Criteria {
 }
 
 /** Gender, age and deal-breakers fit both ways. */
-export function discoverCriteria(seeker: Seeker, today: number): Criteria {
+export function discoverCriteria(seeker: Matchable, today: number): Criteria {
   const {earliest, latest} = birthSpan(seeker);
   return {
     ...nearby(seeker, today),
@@ -46,18 +40,17 @@ export function discoverCriteria(seeker: Seeker, today: number): Criteria {
   };
 }
 
-export function friendCriteria(seeker: Seeker, today: number): Criteria {
+export function friendCriteria(seeker: Matchable, today: number): Criteria {
   return {...nearby(seeker, today), refused: FLAGS.closedToFriendship};
 }
 
-function searchArea(seeker: Seeker, {cityId, distanceKm, origin}: SearchRequest): Area | null {
-  if (cityId !== undefined) return around(cityId, distanceKm ?? 0);
-  if (distanceKm === undefined) return null;
-  return origin ? {centre: origin, km: distanceKm} : around(seeker.cityId, distanceKm);
+function searchArea(seeker: Matchable, {cityId, distanceKm, origin}: SearchRequest): Area | null {
+  if (cityId !== undefined) return {centre: requireTown(cityId), km: distanceKm ?? 0};
+  return distanceKm === undefined ? null : {centre: origin ?? seeker, km: distanceKm};
 }
 
 /** Gender and deal-breakers fit both ways, and the filters stand in for the other preferences. */
-export function searchCriteria(seeker: Seeker, today: number, request: SearchRequest): Criteria {
+export function searchCriteria(seeker: Matchable, today: number, request: SearchRequest): Criteria {
   const unchosen = (['gender', ...CHOICE_FIELDS] as const).map(field => {
     const chosen = request[field] ?? [];
     return chosen.length > 0 ? allBut(field, chosen) : NO_TRAITS;

@@ -56,7 +56,7 @@ export class MemberIndex {
 
   /** The groups of rows that may hold someone whom the sieve admits. */
   candidates(sieve: Sieve): Rows[] {
-    const {cells} = sieve.reach;
+    const cells = sieve.reach?.cells;
     const nearby = cells ? [...cells].map(cell => this.#bucketsByCell.get(cell)) : [this.#buckets];
     const found: Rows[] = [];
     for (const buckets of nearby) {
@@ -87,7 +87,7 @@ export class MemberIndex {
     const {earliest, latest} = birthSpan(member);
     const bornFrom = earliest - (earliest % YEAR);
     const bornUntil = latest - (latest % YEAR) + YEAR - 1;
-    const cell = cellOf(townNumber(member.cityId));
+    const cell = cellOf(townNumber(member));
     const key = `${cell} ${member.gender} ${bornFrom} ${bornUntil}`;
     const known = this.#bucketNumbers.get(key);
     if (known !== undefined) return known;

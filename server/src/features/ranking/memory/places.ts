@@ -1,6 +1,4 @@
-import {allTowns} from '../../towns/index.ts';
-
-export interface Point {
+interface Point {
   lat: number;
   lng: number;
 }
@@ -10,7 +8,7 @@ export interface Area {
   km: number;
 }
 
-export const EARTH_RADIUS_KM = 6371;
+const EARTH_RADIUS_KM = 6371;
 
 function unitVector({lat, lng}: Point): [number, number, number] {
   const [latitude, longitude] = [(lat * Math.PI) / 180, (lng * Math.PI) / 180];
@@ -18,18 +16,24 @@ function unitVector({lat, lng}: Point): [number, number, number] {
   return [radius * Math.cos(longitude), radius * Math.sin(longitude), Math.sin(latitude)];
 }
 
-// Members stand at their town's centre, so distance is worked out per town and never per member.
-const towns = allTowns();
-const vectors = Float64Array.from(towns.flatMap(unitVector));
-const cells = Int32Array.from(
-  towns,
-  ({lat, lng}) => Math.floor(lat + 90) * 361 + Math.floor(lng + 180),
-);
-const numbers = new Map(towns.map((town, number) => [town.id, number]));
+export interface Home extends Point {
+  cityId: string;
+}
 
-export function townNumber(cityId: string): number {
-  const number = numbers.get(cityId);
-  if (number === undefined) throw new Error(`Town ${cityId} is missing from the list of towns`);
+// Members stand at their town's centre, so distance is worked out per town and never per member.
+// Towns are numbered as they are first met.
+const numbers = new Map<string, number>();
+const vectors: number[] = [];
+const cells: number[] = [];
+
+export function townNumber({cityId, lat, lng}: Home): number {
+  let number = numbers.get(cityId);
+  if (number === undefined) {
+    number = numbers.size;
+    numbers.set(cityId, number);
+    vectors.push(...unitVector({lat, lng}));
+    cells.push(Math.floor(lat + 90) * 361 + Math.floor(lng + 180));
+  }
   return number;
 }
 
@@ -55,18 +59,15 @@ export function kmBetween(from: number, to: number): number {
 export interface Reach {
   /** 1 at the number of each town inside the area. */
   towns: Uint8Array;
-  /** The cells with such a town; null for everywhere. */
-  cells: Set<number> | null;
+  /** The cells with such a town. */
+  cells: Set<number>;
 }
 
-const EVERYWHERE: Reach = {towns: new Uint8Array(towns.length).fill(1), cells: null};
-
-export function reachOf(area: Area | null): Reach {
-  if (!area) return EVERYWHERE;
+export function reachOf(area: Area): Reach {
   const [x, y, z] = unitVector(area.centre);
   const limit = (2 * Math.sin(area.km / (2 * EARTH_RADIUS_KM))) ** 2;
-  const reach = {towns: new Uint8Array(towns.length), cells: new Set<number>()};
-  for (let town = 0; town < towns.length; town++) {
+  const reach = {towns: new Uint8Array(cells.length), cells: new Set<number>()};
+  for (let town = 0; town < cells.length; town++) {
     if (squaredChord(town, x, y, z) > limit) continue;
     reach.towns[town] = 1;
     reach.cells.add(cellOf(town));

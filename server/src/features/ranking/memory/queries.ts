@@ -7,7 +7,6 @@ import {Sieve, type Criteria} from './sieve.ts';
 import {FLAGS, union} from './traits.ts';
 
 export interface Viewer extends Matchable {
-  maxDistanceKm: number | null;
   /** Members blocked in either direction. */
   blocked: readonly string[];
   /** Incognito members who let the viewer see them. */
@@ -99,13 +98,14 @@ export function rank(
   const {scan, lookUp} = sievesOf(criteria);
   const scorer = new Scorer(viewer);
   const leaders = new Leaders(viewer, ranking);
-  const home = townNumber(viewer.cityId);
+  const home = townNumber(viewer);
   const byScore = ranking.order === 'best';
   const boostsAt = ranking.boostsAt ?? Infinity;
 
   const offer = (rows: Rows, row: number) => {
     const merit = byScore ? scorer.score(rows, row) : rows.joinedAt(row);
-    const boosted = rows.boostedUntil(row) > boostsAt && kmBetween(home, rows.town(row)) <= BOOST_KM;
+    const boosted =
+      rows.boostedUntil(row) > boostsAt && kmBetween(home, rows.town(row)) <= BOOST_KM;
     leaders.offer(boosted ? BOOST + merit : merit, rows, row);
   };
   const next = (rows: Rows, row: number) =>

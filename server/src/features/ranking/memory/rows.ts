@@ -1,21 +1,21 @@
 import type {Answers, Gender, Goal} from '#contract/catalogue/ids';
 import {birthSpan} from './ages.ts';
 import {interestMask, VALUE_BITS, valueMask} from './masks.ts';
-import {townNumber} from './places.ts';
+import {townNumber, type Home} from './places.ts';
 import {answerTraits, FLAGS, NO_TRAITS, refusedTraits, union, type Preferences} from './traits.ts';
 
 /** What matching knows about a member. */
-export interface Matchable extends Answers, Preferences {
+export interface Matchable extends Answers, Home, Preferences {
   userId: string;
   gender: Gender;
   birthDate: string;
   hideAge: boolean;
-  cityId: string;
   goal: Goal;
   values: readonly string[];
   interests: readonly string[];
   ageMin: number;
   ageMax: number;
+  maxDistanceKm: number | null;
 }
 
 /** A member whom others can find, by their approved revision. Times are Unix seconds. */
@@ -98,7 +98,7 @@ export class Rows {
     );
     const {earliest, latest} = birthSpan(member);
     const sought = member.ageMin | (member.ageMax << 8);
-    const town = townNumber(member.cityId);
+    const town = townNumber(member);
     const facts = [...traits, ...refusedTraits(member), earliest, latest, sought, town];
     const labels = [...idWords(member.userId), member.joinedAt, member.boostedUntil ?? 0];
     this.tastes.set([summary, ...interestMask(member.interests)], row * TASTE_WORDS);

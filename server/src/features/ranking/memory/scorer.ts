@@ -62,14 +62,15 @@ function scoreOfLikeness(
 
 const ceilingTables = new Map<string, Uint8Array>();
 
-/** The best score at each likeness, reached when goal and views agree too. */
-function ceilingsFor(own: Counts): Uint8Array {
-  const key = `${own.values} ${own.interests}`;
+/** The best score at each likeness, reached when the goal and any views agree too. */
+function ceilingsFor(own: Counts, ownViews: number): Uint8Array {
+  const views = Math.min(ownViews, 1);
+  const key = `${own.values} ${own.interests} ${views}`;
   let table = ceilingTables.get(key);
   if (!table) {
     table = new Uint8Array(2 * BOOSTED_LIKENESS).fill(NO_CEILING);
     for (let likeness = 0; likeness < BOOSTED_LIKENESS; likeness++) {
-      table[likeness] = scoreOfLikeness(own, likeness, true, 1, 1);
+      table[likeness] = scoreOfLikeness(own, likeness, true, views, views);
     }
     ceilingTables.set(key, table);
   }
@@ -91,7 +92,7 @@ export class Scorer {
   constructor(viewer: Matchable) {
     this.#own = {values: viewer.values.length, interests: viewer.interests.length};
     this.#traits = answerTraits(viewer);
-    this.#ceilings = ceilingsFor(this.#own);
+    this.#ceilings = ceilingsFor(this.#own, countIn(ANY_VIEW, ...this.#traits));
     this.#values = valueMask(viewer.values);
     this.#interests = Int32Array.from(interestMask(viewer.interests));
   }

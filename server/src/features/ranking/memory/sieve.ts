@@ -32,7 +32,8 @@ export interface Criteria {
 
 /** Criteria turned into the numbers that a row is compared with. */
 export class Sieve {
-  readonly reach: Reach;
+  /** Null for everywhere. */
+  readonly reach: Reach | null;
   readonly #refusedLow: number;
   readonly #refusedHigh: number;
   readonly #ownLow: number;
@@ -44,7 +45,7 @@ export class Sieve {
   readonly #values: number;
   readonly #interests: InterestMask | null;
 
-  constructor(criteria: Criteria, reach: Reach = reachOf(criteria.area)) {
+  constructor(criteria: Criteria, reach = criteria.area && reachOf(criteria.area)) {
     this.reach = reach;
     [this.#refusedLow, this.#refusedHigh] = criteria.refused;
     [this.#ownLow, this.#ownHigh] = criteria.ownTraits;
@@ -74,7 +75,7 @@ export class Sieve {
     const sought = facts[at + AGES_SOUGHT]!;
     return (
       clash === 0 &&
-      this.reach.towns[facts[at + TOWN]!] === 1 &&
+      (this.reach === null || this.reach.towns[facts[at + TOWN]!] === 1) &&
       (sought & 0xff) <= this.#ownOldest &&
       sought >> 8 >= this.#ownYoungest &&
       this.allowsBirth(facts[at + BORN_EARLIEST]!, facts[at + BORN_LATEST]!) &&

@@ -1,0 +1,40 @@
+import type {DealBreakers, DealBreakersPreview} from '#contract/discovery/dealBreakers';
+import type {Db} from '../../services/database/database.ts';
+import type {Deps} from '../../services/deps.ts';
+import {count, discoverCriteria, liveIndex, todayAt} from '../ranking/index.ts';
+
+export async function loadDealBreakers(db: Db, userId: string): Promise<DealBreakers> {
+  const row = await db
+    .selectFrom('dealBreakers')
+    .select('rules')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row?.rules ?? {};
+}
+
+export async function saveDealBreakers(
+  db: Db,
+  userId: string,
+  dealBreakers: DealBreakers,
+): Promise<DealBreakers> {
+  const rules = JSON.stringify(dealBreakers);
+  await db
+    .insertInto('dealBreakers')
+    .values({userId, rules})
+    .onConflict(conflict => conflict.column('userId').doUpdateSet({rules}))
+    .execute();
+  return dealBreakers;
+}
+
+export async function countHidden(
+  deps: Deps,
+  userId: string,
+  proposed: DealBreakers,
+): Promise<DealBreakersPreview> {
+  const {index, viewer} = await deps.use(liveIndex).openFor(userId);
+  const today = todayAt(deps.clock.now());
+  const countWith = (dealBreakers: DealBreakers) =>
+    count(index, viewer, discoverCriteria({...viewer, dealBreakers}, today));
+  const total = countWith({});
+  return {total, hidden: total - countWith(proposed)};
+}

@@ -1,0 +1,1 @@
+export {countHidden, loadDealBreakers, saveDealBreakers} from './dealBreakers.ts';

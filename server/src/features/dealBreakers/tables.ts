@@ -1,0 +1,8 @@
+import type {JSONColumnType} from 'kysely';
+import type {DealBreakers} from '#contract/discovery/dealBreakers';
+
+declare module '../../services/database/database.ts' {
+  interface Tables {
+    dealBreakers: {userId: string; rules: JSONColumnType<DealBreakers>};
+  }
+}

@@ -1,0 +1,58 @@
+import type {OutputOf, Page} from '#contract/common/endpoint';
+import type {discover, DiscoverOrder, EmptyDiscover} from '#contract/discovery/endpoints';
+import type {MemberCard} from '#contract/members/views';
+import {AGE} from '#contract/profile/limits';
+import type {Deps} from '../../services/deps.ts';
+import {
+  count,
+  discoverCriteria,
+  friendCriteria,
+  liveIndex,
+  todayAt,
+  type MemberIndex,
+  type Viewer,
+} from '../ranking/index.ts';
+import {cardPage, type CardList} from './cardPage.ts';
+import {mostFruitful} from './mostFruitful.ts';
+
+const LIFTED = {
+  distance: {maxDistanceKm: null},
+  age: {ageMin: AGE.min, ageMax: AGE.max},
+  deal_breakers: {dealBreakers: {}},
+};
+
+/** Only the viewer's own settings are tried. Other members' preferences are never explained. */
+function explainEmpty(index: MemberIndex, viewer: Viewer, today: number): EmptyDiscover {
+  const countWith = (settings: Partial<Viewer>) =>
+    count(index, viewer, discoverCriteria({...viewer, ...settings}, today));
+  const withAll = countWith({...LIFTED.distance, ...LIFTED.age, ...LIFTED.deal_breakers});
+  if (withAll === 0) return {reason: 'nobody_yet', count: 0};
+
+  const reasons = Object.keys(LIFTED) as (keyof typeof LIFTED)[];
+  const single = mostFruitful(reasons.map(reason => ({reason, count: countWith(LIFTED[reason])})));
+  return single ?? {reason: 'several', count: withAll};
+}
+
+export async function discoverMembers(
+  deps: Deps,
+  userId: string,
+  {order = 'best', cursor}: {order?: DiscoverOrder; cursor?: string},
+): Promise<OutputOf<typeof discover>> {
+  const {index, viewer} = await deps.use(liveIndex).openFor(userId);
+  const criteria = (today: number) => discoverCriteria(viewer, today);
+  const list: CardList = {name: 'discover', order, withBoosts: true, criteria};
+  const page = await cardPage(deps, {index, viewer}, list, cursor);
+  const isEmpty = !cursor && page.items.length === 0;
+  return {...page, empty: isEmpty ? explainEmpty(index, viewer, todayAt(deps.clock.now())) : null};
+}
+
+export async function discoverFriends(
+  deps: Deps,
+  userId: string,
+  cursor: string | undefined,
+): Promise<Page<MemberCard>> {
+  const opened = await deps.use(liveIndex).openFor(userId);
+  const criteria = (today: number) => friendCriteria(opened.viewer, today);
+  const list: CardList = {name: 'friends', order: 'best', withBoosts: false, criteria};
+  return cardPage(deps, opened, list, cursor);
+}

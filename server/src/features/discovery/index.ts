@@ -1,0 +1,2 @@
+export {discoverFriends, discoverMembers} from './discover.ts';
+export {countMembers, searchMembers} from './search.ts';

@@ -1,0 +1,2 @@
+export {makeIntroductions} from './dailyJob.ts';
+export {loadIntroductions, recordAnswer} from './introductions.ts';

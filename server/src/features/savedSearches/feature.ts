@@ -1,0 +1,23 @@
+import {sql} from 'kysely';
+import {CONSENTED_CHOICES} from '#contract/discovery/choices';
+import {on} from '../../services/deps.ts';
+import type {Feature} from '../../services/feature.ts';
+import {consentWithdrawn} from '../signals.ts';
+import {sendSearchAlerts} from './alerts.ts';
+import {loadSavedSearches} from './savedSearches.ts';
+
+export const feature: Feature = {
+  jobs: [sendSearchAlerts],
+
+  reactions: [
+    on(consentWithdrawn, (tx, _deps, {userId}) =>
+      tx
+        .updateTable('savedSearches')
+        .set({filters: sql`filters - ${CONSENTED_CHOICES}::text[]`})
+        .where('userId', '=', userId)
+        .execute(),
+    ),
+  ],
+
+  exportData: async ({db}, userId) => ({savedSearches: await loadSavedSearches(db, userId)}),
+};

@@ -1,0 +1,6 @@
+export {
+  addSavedSearch,
+  loadSavedSearches,
+  removeSavedSearch,
+  updateSavedSearch,
+} from './savedSearches.ts';

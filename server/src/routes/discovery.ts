@@ -1,0 +1,51 @@
+import {
+  getDealBreakers,
+  previewDealBreakers,
+  setDealBreakers,
+} from '#contract/discovery/dealBreakers';
+import {countSearch, discover, findFriends, search} from '#contract/discovery/endpoints';
+import {
+  changeSavedSearch,
+  deleteSavedSearch,
+  listSavedSearches,
+  saveSearch,
+} from '#contract/discovery/savedSearches';
+import {countHidden, loadDealBreakers, saveDealBreakers} from '../features/dealBreakers/index.ts';
+import {
+  countMembers,
+  discoverFriends,
+  discoverMembers,
+  searchMembers,
+} from '../features/discovery/index.ts';
+import {
+  addSavedSearch,
+  loadSavedSearches,
+  removeSavedSearch,
+  updateSavedSearch,
+} from '../features/savedSearches/index.ts';
+import {handle} from '../services/http/route.ts';
+
+export const routes = [
+  handle(discover, ({deps, caller, query}) => discoverMembers(deps, caller.userId, query)),
+  handle(findFriends, ({deps, caller, query}) =>
+    discoverFriends(deps, caller.userId, query.cursor),
+  ),
+  handle(search, ({deps, caller, body}) => searchMembers(deps, caller.userId, body)),
+  handle(countSearch, ({deps, caller, body}) => countMembers(deps, caller.userId, body)),
+
+  handle(listSavedSearches, async ({deps, caller}) => ({
+    items: await loadSavedSearches(deps.db, caller.userId),
+    nextCursor: null,
+  })),
+  handle(saveSearch, ({deps, caller, body}) => addSavedSearch(deps, caller.userId, body)),
+  handle(changeSavedSearch, ({deps, caller, params, body}) =>
+    updateSavedSearch(deps, caller.userId, params.id, body),
+  ),
+  handle(deleteSavedSearch, ({deps, caller, params}) =>
+    removeSavedSearch(deps.db, caller.userId, params.id),
+  ),
+
+  handle(getDealBreakers, ({deps, caller}) => loadDealBreakers(deps.db, caller.userId)),
+  handle(setDealBreakers, ({deps, caller, body}) => saveDealBreakers(deps.db, caller.userId, body)),
+  handle(previewDealBreakers, ({deps, caller, body}) => countHidden(deps, caller.userId, body)),
+];
