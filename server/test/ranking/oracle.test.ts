@@ -107,7 +107,7 @@ test('every page of every list equals plain SQL while members change and have bi
   const world = await startWorld({now: '2027-12-28T20:00:00Z'});
   const members: Actor[] = [];
   const seeded = {numRuns: MEMBERS, unbiased: true};
-  for (const facts of fc.sample(profileFacts, seeded)) {
+  for (const facts of await fc.sample(profileFacts, seeded)) {
     const member = await world.member('Member', facts);
     if (members.push(member) % 8 !== 0) await world.approve(member);
     world.clock.advance({seconds: 0.4});
