@@ -1,0 +1,4 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: [['transform-inline-environment-variables', {include: ['API_URL', 'SENTRY_DSN']}]],
+};

@@ -1,0 +1,22 @@
+import {useEffect, type ReactNode} from 'react';
+import {Provider} from 'react-redux';
+import {PersistGate} from 'redux-persist/integration/react';
+import {UiProvider} from './components';
+import {Routes} from './routes';
+import {keepDataFresh} from './services/http';
+import {persistor, store} from './services/store';
+
+/** `children` lets an entry point mount something of its own inside the providers. */
+export function App({children}: {children?: ReactNode}): ReactNode {
+  useEffect(() => keepDataFresh(), []);
+  return (
+    <Provider store={store}>
+      <PersistGate persistor={persistor}>
+        <UiProvider>
+          <Routes />
+          {children}
+        </UiProvider>
+      </PersistGate>
+    </Provider>
+  );
+}

@@ -1,0 +1,97 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useRef, type ReactElement, type ReactNode} from 'react';
+import {RefreshControl, StyleSheet, View} from 'react-native';
+import type {ListState} from '../hooks';
+import {Banner} from './Banner';
+import {Column, Divider} from './layout';
+import {ErrorState, ListSkeleton, Spinner} from './states';
+import {useCommonTexts} from './texts';
+import {space, useColors} from './theme';
+
+interface PagedListProps<Item> {
+  list: ListState<Item>;
+  keyOf: (item: Item) => string;
+  /** Rows are recycled, so they keep no state of their own. Keep the function stable. */
+  renderItem: (item: Item) => ReactElement;
+  /** An `EmptyState`. */
+  empty: ReactNode;
+  /** Scrolls away with the list. */
+  header?: ReactNode;
+  /** Rows are divided by lines and cards by gaps. */
+  shape?: 'rows' | 'cards';
+}
+
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
+/** An endless list with its loading, empty, error and offline states. For `<Screen scroll={false}>`. */
+export function PagedList<Item>({
+  list,
+  keyOf,
+  renderItem,
+  empty,
+  header,
+  shape = 'rows',
+}: PagedListProps<Item>): ReactNode {
+  const t = useCommonTexts();
+  const colors = useColors();
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(scroller);
+  const {items, error, refresh} = list;
+
+  function whenEmpty() {
+    if (items) return empty;
+    return error ? <ErrorState error={error} onRetry={refresh} /> : <ListSkeleton shape={shape} />;
+  }
+
+  function footer() {
+    if (list.isLoadingMore) return <Spinner />;
+    // The screen's own banner already reports being offline.
+    if (!items || !error || error.code === 'offline') return null;
+    return (
+      <View style={styles.footer}>
+        <Banner
+          tone="danger"
+          message={error.message}
+          action={{label: t('retry'), onPress: refresh}}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={scroller}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({item}) => renderItem(item)}
+      ItemSeparatorComponent={shape === 'cards' ? Gap : Divider}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListEmptyComponent={<>{whenEmpty()}</>}
+      ListFooterComponent={footer()}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <RefreshControl
+          refreshing={list.isRefreshing}
+          onRefresh={refresh}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: space.edge, paddingBottom: space.xl},
+  header: {paddingBottom: space.md},
+  footer: {paddingTop: space.lg},
+  gap: {height: space.lg},
+});

@@ -1,0 +1,60 @@
+import {Image} from 'expo-image';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type {ReactNode} from 'react';
+import {StyleSheet, View, type ViewProps} from 'react-native';
+import type {PhotoSize, PhotoView} from '#contract/photos/views';
+import {useMediaUrl} from '../hooks';
+import {Icon} from './Icon';
+import {makeStyles} from './theme';
+
+const URL_FIELD = {thumb: 'thumbUrl', card: 'cardUrl', full: 'url'} as const;
+
+interface PhotoProps extends Pick<ViewProps, 'style'> {
+  /** Null draws a placeholder. */
+  photo: PhotoView | null;
+  size: PhotoSize;
+  /** Leave it out where a name beside the photo says the same. */
+  label?: string;
+  fit?: 'cover' | 'contain';
+}
+
+/** Fills the frame that `style` gives it. Cached by id, since its signed address changes. */
+export function Photo({photo, size, label, fit = 'cover', style}: PhotoProps): ReactNode {
+  const styles = useStyles();
+  const uri = useMediaUrl(photo?.[URL_FIELD[size]]);
+  return (
+    <View aria-hidden={!label} style={[styles.frame, fit === 'cover' && styles.filled, style]}>
+      {photo ? (
+        <Image
+          source={{uri, cacheKey: `${photo.id}-${size}`}}
+          recyclingKey={photo.id}
+          placeholder={{blurhash: photo.blurhash}}
+          contentFit={fit}
+          placeholderContentFit={fit}
+          cachePolicy="memory-disk"
+          accessible={!!label}
+          accessibilityLabel={label ?? ''}
+          draggable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon
+          icon={UserRound}
+          size={size === 'thumb' ? 22 : 72}
+          color="fieldBorder"
+          label={label}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Erases the photos that the device has cached. */
+export async function forgetPhotos(): Promise<void> {
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
+const useStyles = makeStyles(colors => ({
+  frame: {overflow: 'hidden', alignItems: 'center', justifyContent: 'center'},
+  filled: {backgroundColor: colors.neutralFill},
+}));

@@ -1,0 +1,41 @@
+export {Banner} from './Banner';
+export {Button, IconButton} from './Button';
+export {Badge, Chip, Tag} from './Chip';
+export {Icon, type Glyph} from './Icon';
+export {ChipGroup, RadioGroup, type Option} from './inputs/choices';
+export {DateTimePicker} from './inputs/dateTimePicker';
+export {Field, FieldError} from './inputs/Field';
+export {bind, FormError, type Binding} from './inputs/form';
+export {Select} from './inputs/Select';
+export {Slider} from './inputs/Slider';
+export {TextInput} from './inputs/TextInput';
+export {Checkbox, SwitchRow} from './inputs/toggles';
+export {Card, Column, Divider, Row, Section} from './layout';
+export {ListRow, RowGroup} from './ListRow';
+export {useActionSheet} from './overlays/actionSheet';
+export {useConfirm, useDiscardGuard} from './overlays/confirm';
+export {Sheet} from './overlays/Sheet';
+export {useToast} from './overlays/toast';
+export {PagedList} from './PagedList';
+export {forgetPhotos, Photo} from './Photo';
+export {ProgressBar} from './ProgressBar';
+export {BackButton} from './screen/Header';
+export {Screen} from './screen/Screen';
+export {SegmentedTabs} from './SegmentedTabs';
+export {EmptyState, ErrorState, ListSkeleton, Loaded, Skeleton, Spinner} from './states';
+export {Text} from './Text';
+export {useCommonTexts} from './texts';
+export {
+  COLUMN_WIDTH,
+  makeStyles,
+  radius,
+  space,
+  TOUCH_TARGET,
+  typography,
+  useColors,
+  useIsDark,
+  type ColorName,
+  type Tone,
+} from './theme';
+export {Touchable} from './Touchable';
+export {UiProvider} from './UiProvider';

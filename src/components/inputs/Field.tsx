@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type {ReactNode} from 'react';
+import {useAnnouncement} from '../../hooks';
+import {Icon} from '../Icon';
+import {Column, Row} from '../layout';
+import {Text} from '../Text';
+import {makeStyles, radius, space, typography} from '../theme';
+
+export interface FieldProps {
+  label: string;
+  /** Leaves the label to screen readers, where a heading or placeholder says the same. */
+  hideLabel?: boolean;
+  /** A short remark opposite the label, such as a count. */
+  aside?: string;
+  hint?: string;
+  error?: string;
+}
+
+export function FieldError({message}: {message: string | undefined}): ReactNode {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <Row role="alert" gap="xs">
+      <Icon icon={CircleAlert} size={16} color="danger" />
+      <Text variant="caption" color="danger" style={{flex: 1}}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** The label, hint and error around a control. */
+export function Field(props: FieldProps & {children: ReactNode}): ReactNode {
+  const {label, hideLabel, aside, hint, error, children} = props;
+  return (
+    <Column gap="sm">
+      {!hideLabel && (
+        <Row wrap justify="space-between" align="baseline">
+          <Text variant="bodyStrong">{label}</Text>
+          {!!aside && (
+            <Text variant="caption" color="muted">
+              {aside}
+            </Text>
+          )}
+        </Row>
+      )}
+      {children}
+      <FieldError message={error} />
+      {!!hint && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** The box that text inputs, selects and pickers share. */
+export const useBoxStyles = makeStyles(colors => ({
+  box: {
+    ...typography.body,
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+    color: colors.text,
+  },
+  invalid: {borderColor: colors.danger},
+  adornment: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    paddingHorizontal: space.lg,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+}));

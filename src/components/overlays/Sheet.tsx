@@ -1,0 +1,86 @@
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useReducedMotion} from '../../hooks';
+import {IconButton} from '../Button';
+import {Row} from '../layout';
+import {AboveKeyboard} from '../platform';
+import {Text} from '../Text';
+import {useCommonTexts} from '../texts';
+import {COLUMN_WIDTH, makeStyles, space} from '../theme';
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A panel over the bottom of the screen. The backdrop, Escape and Android's back close it. */
+export function Sheet({visible, title, onClose, footer, children}: SheetProps): ReactNode {
+  const t = useCommonTexts();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={reducedMotion ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <AboveKeyboard>
+        <View style={[styles.backdrop, {paddingTop: insets.top + space.xl}]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, {paddingBottom: insets.bottom}]}
+          >
+            <Row style={styles.header}>
+              <Text variant="name" level={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('close')} onPress={onClose} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </View>
+      </AboveKeyboard>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  backdrop: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: space.xl,
+    borderTopRightRadius: space.xl,
+    backgroundColor: colors.background,
+  },
+  header: {paddingLeft: space.edge, paddingRight: space.sm, paddingVertical: space.md},
+  title: {flex: 1},
+  content: {paddingHorizontal: space.edge, paddingBottom: space.edge, gap: space.edge},
+  footer: {
+    paddingHorizontal: space.edge,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -1,0 +1,34 @@
+import {createContext, use, useState} from 'react';
+import {ListRow, RowGroup} from '../../ListRow';
+import {Sheet} from '../Sheet';
+import type {ActionSheets, Menu} from './types';
+
+const MenuContext = createContext<(menu: Menu) => void>(() => {});
+
+export const MenuProvider: ActionSheets['MenuProvider'] = ({children}) => {
+  const [menu, setMenu] = useState<Menu>();
+  return (
+    <MenuContext value={setMenu}>
+      {children}
+      {menu && (
+        <Sheet visible title={menu.title} onClose={() => setMenu(undefined)}>
+          <RowGroup>
+            {menu.actions.map(({label, destructive, onPress}) => (
+              <ListRow
+                key={label}
+                title={label}
+                danger={destructive}
+                onPress={() => {
+                  setMenu(undefined);
+                  onPress();
+                }}
+              />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </MenuContext>
+  );
+};
+
+export const useActionSheet: ActionSheets['useActionSheet'] = () => use(MenuContext);

@@ -1,0 +1,24 @@
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardAvoidingView, KeyboardProvider} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {Wrapper} from './types';
+
+export const PlatformRoot: Wrapper = ({children}) => (
+  <GestureHandlerRootView style={styles.fill}>
+    <KeyboardProvider>{children}</KeyboardProvider>
+  </GestureHandlerRootView>
+);
+
+/** Shrinks to the room above the keyboard, which also covers the home bar's inset. */
+export const AboveKeyboard: Wrapper = ({children}) => (
+  <KeyboardAvoidingView
+    behavior="padding"
+    keyboardVerticalOffset={-useSafeAreaInsets().bottom}
+    style={styles.fill}
+  >
+    {children}
+  </KeyboardAvoidingView>
+);
+
+const styles = StyleSheet.create({fill: {flex: 1}});

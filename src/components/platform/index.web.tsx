@@ -1,0 +1,7 @@
+import {View} from 'react-native';
+import type {Wrapper} from './types';
+
+export const PlatformRoot: Wrapper = ({children}) => children;
+
+/** Browsers make room for the keyboard by themselves. */
+export const AboveKeyboard: Wrapper = ({children}) => <View style={{flex: 1}}>{children}</View>;

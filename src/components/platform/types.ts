@@ -1,0 +1,3 @@
+import type {ReactNode} from 'react';
+
+export type Wrapper = (props: {children: ReactNode}) => ReactNode;

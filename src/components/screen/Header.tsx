@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from '../Button';
+import {Row} from '../layout';
+import {Text} from '../Text';
+import {useCommonTexts} from '../texts';
+import {space} from '../theme';
+
+interface BackButtonProps {
+  onPress?: () => void;
+  variant?: 'plain' | 'raised';
+}
+
+export function BackButton({onPress, variant}: BackButtonProps): ReactNode {
+  const t = useCommonTexts();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      label={t('back')}
+      variant={variant}
+      onPress={onPress ?? navigation.goBack}
+    />
+  );
+}
+
+interface HeaderProps {
+  title: string;
+  /** Without it this is a first screen, and its title is large. */
+  onBack?: () => void;
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function Header({title, onBack, leading, actions}: HeaderProps): ReactNode {
+  return (
+    <Row wrap={!onBack} style={[styles.header, onBack && styles.withBack]}>
+      {onBack && <BackButton onPress={onBack} />}
+      {leading}
+      <View style={onBack ? styles.title : styles.largeTitle}>
+        <Text variant={onBack ? 'name' : 'title'} level={1} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+      </View>
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {minHeight: 64, paddingHorizontal: space.edge, paddingVertical: 10},
+  withBack: {paddingLeft: space.sm, paddingRight: space.md},
+  title: {flex: 1},
+  largeTitle: {flexGrow: 1, maxWidth: '100%'},
+});

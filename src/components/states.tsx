@@ -1,0 +1,134 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type {ReactNode} from 'react';
+import {ActivityIndicator, View, type ViewStyle} from 'react-native';
+import type {Query} from '../hooks';
+import {Button} from './Button';
+import {Icon, type Glyph} from './Icon';
+import {Column, Row} from './layout';
+import {Text} from './Text';
+import {useCommonTexts} from './texts';
+import {makeStyles, radius, space, useColors} from './theme';
+
+interface EmptyStateProps {
+  icon: Glyph;
+  title: string;
+  /** Says what to do next. */
+  message?: string;
+  action?: {label: string; onPress: () => unknown};
+  children?: ReactNode;
+}
+
+export function EmptyState({icon, title, message, action, children}: EmptyStateProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column align="center" style={styles.state}>
+      <View style={styles.arch}>
+        <Icon icon={icon} size={30} color="accent" />
+      </View>
+      <Text variant="name" level={2} center>
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="muted" center>
+          {message}
+        </Text>
+      )}
+      {action && <Button variant="secondary" {...action} style={styles.action} />}
+      {children}
+    </Column>
+  );
+}
+
+interface ErrorStateProps {
+  error: {code: string; message: string};
+  onRetry: () => void;
+}
+
+export function ErrorState({error, onRetry}: ErrorStateProps): ReactNode {
+  const t = useCommonTexts();
+  const action = {label: t('retry'), onPress: onRetry};
+  return error.code === 'offline' ? (
+    <EmptyState icon={WifiOff} title={t('notSaved')} message={t('notSavedHint')} action={action} />
+  ) : (
+    <EmptyState icon={CircleAlert} title={t('failed')} message={error.message} action={action} />
+  );
+}
+
+export function Spinner(): ReactNode {
+  const t = useCommonTexts();
+  const colors = useColors();
+  return (
+    <ActivityIndicator
+      aria-label={t('loading')}
+      color={colors.accent}
+      style={{padding: space.xl}}
+    />
+  );
+}
+
+/** A still block in the shape of what is loading. */
+export function Skeleton(shape: ViewStyle): ReactNode {
+  return <View style={[useStyles().skeleton, shape]} />;
+}
+
+/** Stands in for a list of rows or of photo cards. */
+export function ListSkeleton({shape = 'rows'}: {shape?: 'rows' | 'cards'}): ReactNode {
+  const t = useCommonTexts();
+  const lines = (
+    <Column gap="sm" grow={shape === 'rows'}>
+      <Skeleton width="45%" height={16} />
+      <Skeleton width="75%" height={12} />
+    </Column>
+  );
+  return (
+    <Column gap="xl" accessible role="progressbar" aria-label={t('loading')}>
+      {shape === 'cards' ? (
+        <Column>
+          <Skeleton aspectRatio={1} borderRadius={radius.card} />
+          {lines}
+        </Column>
+      ) : (
+        [1, 2, 3, 4].map(row => (
+          <Row key={row} gap="md">
+            <Skeleton width={52} height={52} borderRadius={radius.pill} />
+            {lines}
+          </Row>
+        ))
+      )}
+    </Column>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: Query<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, or else its loading, error or offline state. */
+export function Loaded<Data>({
+  query,
+  skeleton = <Spinner />,
+  children,
+}: LoadedProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+}
+
+const useStyles = makeStyles(colors => ({
+  state: {paddingVertical: space.xxl, paddingHorizontal: space.sm},
+  arch: {
+    width: 72,
+    height: 84,
+    paddingTop: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+    borderTopLeftRadius: 36,
+    borderTopRightRadius: 36,
+    backgroundColor: colors.accentFill,
+  },
+  action: {marginTop: space.sm},
+  skeleton: {borderRadius: space.sm, backgroundColor: colors.neutralFill},
+}));

@@ -1,0 +1,60 @@
+import Languages from 'lucide-react-native/icons/languages';
+import {createContext, use, type ReactNode} from 'react';
+import {Image, StyleSheet} from 'react-native';
+import couple from '../../../assets/images/welcome.png';
+import {Banner, Button, Column, Screen, space, Text} from '../../components';
+import {useLanguage, useNavigate} from '../../hooks';
+import {chooseLanguage} from '../../services/i18n';
+import {session} from '../../services/session';
+import {useTexts} from './texts';
+
+/** Lets an entry point add something under the two buttons. */
+export const WelcomeAddition = createContext<ReactNode>(null);
+
+const OTHER_LANGUAGE = {
+  en: {language: 'pl', name: 'Polski'},
+  pl: {language: 'en', name: 'English'},
+} as const;
+
+export function Welcome(): ReactNode {
+  const t = useTexts();
+  const navigate = useNavigate();
+  const other = OTHER_LANGUAGE[useLanguage()];
+  const expired = session.useValue(({expiredUserId}) => expiredUserId !== null);
+  return (
+    <Screen title={t('welcome')} header={null}>
+      <Column grow gap="none" style={styles.picture}>
+        <Button
+          variant="quiet"
+          compact
+          icon={Languages}
+          label={other.name}
+          onPress={() => chooseLanguage(other.language)}
+          style={styles.language}
+        />
+        <Image aria-hidden source={couple} resizeMode="contain" style={styles.couple} />
+      </Column>
+      <Column>
+        <Text variant="display" level={1} maxFontSizeMultiplier={1.5}>
+          {t('promise')}
+        </Text>
+        <Text color="muted">{t('purpose')}</Text>
+      </Column>
+      {expired && <Banner message={t('expired')} />}
+      <Column>
+        <Button label={t('createAccount')} onPress={() => navigate.open('CreateAccount')} />
+        <Button variant="secondary" label={t('signIn')} onPress={() => navigate.open('SignIn')} />
+        <Text variant="caption" color="muted" center>
+          {t('trial')}
+        </Text>
+      </Column>
+      {use(WelcomeAddition)}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {minHeight: 200},
+  language: {alignSelf: 'flex-end', marginRight: -space.md},
+  couple: {flex: 1, width: '100%', height: undefined},
+});

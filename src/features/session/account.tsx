@@ -1,0 +1,62 @@
+import {createContext, use, useEffect, type ReactNode} from 'react';
+import {getMe, setLanguage, type Me} from '#contract/account/me';
+import {forgetPhotos} from '../../components';
+import {useLanguage, useQuery, type Query} from '../../hooks';
+import {call, updateQueries} from '../../services/http';
+import {session} from '../../services/session';
+
+export type Account =
+  | {state: 'signedOut'}
+  | {state: 'suspended'}
+  | {state: 'loading'; query: Query<Me>}
+  | {state: 'active'; me: Me};
+
+const MeContext = createContext<Me | null>(null);
+
+/** The signed-in account, for screens that only an active account can open. */
+export function useMe(): Me {
+  const me = use(MeContext);
+  if (!me) throw new Error('useMe needs an active account');
+  return me;
+}
+
+/** Mail and notifications follow the language that the app is shown in. */
+function useLanguageOnServer(me: Me | undefined) {
+  const language = useLanguage();
+  const differs = me !== undefined && me.language !== language;
+  useEffect(() => {
+    if (!differs) return;
+    void call(setLanguage, {body: {language}}).then(({error}) => {
+      if (!error) updateQueries(getMe, current => ({...current, language}));
+    });
+  }, [differs, language]);
+}
+
+function useAccount(): Account {
+  const {userId, suspended} = session.useValue(state => state);
+  const query = useQuery(getMe, userId ? {} : null, {keep: 1});
+  const me = query.data?.userId === userId ? query.data : undefined;
+  useLanguageOnServer(me);
+
+  if (!userId) return {state: 'signedOut'};
+  if (suspended) return {state: 'suspended'};
+  return me ? {state: 'active', me} : {state: 'loading', query};
+}
+
+/** Follows who is signed in, and gives `useMe` its value. */
+export function AccountGate({children}: {children: (account: Account) => ReactNode}): ReactNode {
+  const account = useAccount();
+  useEffect(
+    () =>
+      session.watch(
+        ({userId}) => userId,
+        userId => userId ?? void forgetPhotos(),
+      ),
+    [],
+  );
+  return (
+    <MeContext value={account.state === 'active' ? account.me : null}>
+      {children(account)}
+    </MeContext>
+  );
+}

@@ -1,0 +1,4 @@
+export {AccountGate, useMe, type Account} from './account';
+export {SignIn} from './SignIn';
+export {openSession, useSignOut} from './signInOut';
+export {Welcome, WelcomeAddition} from './Welcome';

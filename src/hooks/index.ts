@@ -1,0 +1,13 @@
+export {useAnnouncement} from './useAnnouncement';
+export {useDebounced} from './useDebounced';
+export {useForeground} from './useForeground';
+export {useForm, type Form, type FormRules} from './useForm';
+export {useList, type List, type ListState} from './useList';
+export {useMediaUrl} from './useMediaUrl';
+export {useMutation, type Mutation} from './useMutation';
+export {useNavigate, type Navigate, type RouteParams} from './useNavigate';
+export {useOnline} from './useOnline';
+export {useQuery, type Query} from './useQuery';
+export {useReducedMotion} from './useReducedMotion';
+export {defineTexts, useFormats, useLanguage, useSay, type Translate} from './useTexts';
+export {useCatchUp, useServerEvent} from './useServerEvent';

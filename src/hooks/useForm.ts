@@ -1,0 +1,60 @@
+import {useFormik, yupToFormErrors, type FormikErrors, type FormikProps} from 'formik';
+import {mixed, object} from 'yup';
+import type {Wording} from '#contract/common/wording';
+import type {ApiError} from '../services/http';
+import {useSay} from './useTexts';
+
+/** The contract's `Rule`s by field. Each also gets all the values, to compare one with another. */
+export type FormRules<Values> = {
+  [Name in keyof Values]?: (value: Values[Name], values: Values) => Wording | null;
+};
+
+interface FormOptions<Values> {
+  initialValues: Values;
+  rules?: FormRules<Values>;
+  /** Return the server's refusal to have it shown by its field, or else by `FormError`. */
+  onSubmit: (values: Values) => Promise<ApiError | undefined | void> | void;
+}
+
+export type Form<Values> = FormikProps<Values>;
+
+export function useForm<Values extends object>({
+  initialValues,
+  rules = {},
+  onSubmit,
+}: FormOptions<Values>): Form<Values> {
+  const say = useSay();
+
+  function validate(values: Values): FormikErrors<Values> {
+    const fields = (Object.keys(rules) as (keyof Values)[]).map(name => [
+      name,
+      mixed()
+        .nullable()
+        .test((_, {createError}) => {
+          const wording = rules[name]?.(values[name], values);
+          return !wording || createError({message: () => say(wording)});
+        }),
+    ]);
+    try {
+      object(Object.fromEntries(fields)).validateSync(values, {abortEarly: false, strict: true});
+      return {};
+    } catch (invalid) {
+      return yupToFormErrors(invalid);
+    }
+  }
+
+  return useFormik<Values>({
+    initialValues,
+    validate,
+    // Values are checked as they change; checking again on blur would wipe the server's errors.
+    validateOnBlur: false,
+    async onSubmit(values, {setErrors, setStatus}) {
+      setStatus(undefined);
+      const refusal = await onSubmit(values);
+      if (!refusal) return;
+      const byField = Object.entries(refusal.fields ?? {}).filter(([name]) => name in values);
+      if (byField.length > 0) setErrors(Object.fromEntries(byField) as FormikErrors<Values>);
+      else setStatus(refusal.message);
+    },
+  });
+}

@@ -1,0 +1,68 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useMemo, useState} from 'react';
+import type {Endpoint, OutputOf} from '#contract/common/endpoint';
+import type {ApiError, ItemOf} from '../services/http';
+import {api, type ListRequest} from '../services/http/api';
+import {requestOf} from '../services/http/client';
+import {isRefusal, useKeptCopy} from './useKeptCopy';
+import type {ReadArgs} from './useQuery';
+
+const KEPT_PAGES = 3;
+
+/** What `PagedList` shows. */
+export interface ListState<Item> {
+  /** Undefined until the first page has arrived. */
+  items: Item[] | undefined;
+  error: ApiError | undefined;
+  isRefreshing: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+  /** Starts again from the first page. */
+  refresh: () => void;
+}
+
+export interface List<E extends Endpoint> extends ListState<ItemOf<E>> {
+  /** For what an answer carries beside its items. */
+  firstPage: OutputOf<E> | undefined;
+  isFetching: boolean;
+}
+
+function listRequestOf(endpoint: Endpoint, input: object | undefined): ListRequest {
+  const cursorIn = endpoint.body && !endpoint.query?.shape.cursor ? 'body' : 'query';
+  return {...requestOf(endpoint, input), cursorIn};
+}
+
+/** Reads an endpoint that answers `{items, nextCursor}`, page after page. */
+export function useList<E extends Endpoint>(
+  endpoint: E,
+  ...[input, {keep, holdPrevious} = {}]: ReadArgs<E>
+): List<E> {
+  const request = input === null ? null : listRequestOf(endpoint, input);
+  const result = api.useListInfiniteQuery(request ?? skipToken);
+  const [isRefreshing, setRefreshing] = useState(false);
+  const error = result.error as ApiError | undefined;
+  const refused = isRefusal(error);
+
+  const live = refused ? undefined : result.currentData?.pages;
+  const leadingPages = useMemo(() => live?.slice(0, KEPT_PAGES), [live]);
+  const copy = useKeptCopy(request, keep, leadingPages, refused);
+  const pages =
+    live ?? copy ?? (holdPrevious && result.isFetching ? result.data?.pages : undefined);
+
+  return {
+    items: useMemo(() => pages?.flatMap(page => page.items as ItemOf<E>[]), [pages]),
+    firstPage: pages?.[0] as OutputOf<E> | undefined,
+    error,
+    isFetching: result.isFetching,
+    isRefreshing,
+    isLoadingMore: result.isFetchingNextPage,
+    loadMore() {
+      if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
+    },
+    refresh() {
+      if (!request) return;
+      setRefreshing(true);
+      void result.refetch({refetchCachedPages: false}).then(() => setRefreshing(false));
+    },
+  };
+}

@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import {SignIn} from '../features/session';
+
+export default function SignInPage(): ReactNode {
+  return <SignIn intent="signIn" />;
+}

@@ -1,0 +1,90 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useEffect, useMemo, useState, type ReactNode} from 'react';
+import {useColors, useIsDark} from '../components';
+import {useReducedMotion} from '../hooks';
+import {backgrounds, screens, tabs} from './catalogue';
+import type {Standing} from './guards';
+import {linkingFor, stateOfLink, type PendingLink} from './links';
+import {TabBar} from './TabBar';
+
+const Stack = createStackNavigator();
+const BottomTabs = createBottomTabNavigator();
+
+const PRELOAD_AFTER_MS = 1_000;
+
+function Tabs() {
+  return (
+    <BottomTabs.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{headerShown: false}}
+    >
+      {tabs.map(({name, Component}) => (
+        <BottomTabs.Screen key={name} name={name} component={Component} />
+      ))}
+    </BottomTabs.Navigator>
+  );
+}
+
+function useNavigationTheme() {
+  const dark = useIsDark();
+  const {background, accent} = useColors();
+  return useMemo(
+    () => ({...DefaultTheme, dark, colors: {...DefaultTheme.colors, background, primary: accent}}),
+    [dark, background, accent],
+  );
+}
+
+/** Mounted afresh for each standing, so that no screen outlives the right to see it. */
+export function Navigator(props: {standing: Standing; link: PendingLink}): ReactNode {
+  const [standing] = useState(props.standing);
+  const {audiences, home} = standing;
+  const {url, clear} = props.link;
+  const [linked] = useState(() => (url ? stateOfLink(url, standing) : undefined));
+  const linking = useMemo(() => linkingFor(standing), [standing]);
+  const open = useMemo(() => screens.filter(({access}) => audiences.includes(access)), [audiences]);
+  const reducedMotion = useReducedMotion();
+
+  useEffect(() => {
+    if (linked || home === 'Tabs') clear();
+  }, [linked, home, clear]);
+
+  // Once the first screen has had its turn, the others load, so that no tap waits for code.
+  useEffect(() => {
+    const pages = home === 'Tabs' ? [...tabs, ...open] : open;
+    const preload = () => pages.forEach(page => page.preload().catch(() => {}));
+    const timer = setTimeout(preload, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [home, open]);
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={linked ?? {routes: [{name: home}]}}
+      theme={useNavigationTheme()}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          cardStyle: {flex: 1},
+          ...(reducedMotion && {animation: 'none'}),
+        }}
+      >
+        {home === 'Tabs' && <Stack.Screen name="Tabs" component={Tabs} />}
+        {open.map(({name, Component}) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={Component}
+            getId={({params}) => (params && 'userId' in params ? String(params.userId) : undefined)}
+          />
+        ))}
+      </Stack.Navigator>
+      {backgrounds.map(
+        ({access, component: Background}, index) =>
+          audiences.includes(access) && <Background key={index} />,
+      )}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,20 @@
+import type {Account} from '../features/session';
+import type {Audience} from './area';
+
+/** What an account can open, and where it starts. */
+export interface Standing {
+  audiences: Audience[];
+  home: 'Welcome' | 'Suspended' | 'Setup' | 'Moderation' | 'Tabs';
+}
+
+export function standingOf(account: Exclude<Account, {state: 'loading'}>): Standing {
+  if (account.state === 'signedOut') return {audiences: ['guest'], home: 'Welcome'};
+  if (account.state === 'suspended')
+    return {audiences: ['suspended', 'anyAccount'], home: 'Suspended'};
+
+  const moderates = account.me.role === 'moderator';
+  const audiences: Audience[] = ['anyAccount', 'activeAccount'];
+  if (moderates) audiences.push('moderator');
+  if (account.me.profile) return {audiences: [...audiences, 'member'], home: 'Tabs'};
+  return {audiences: [...audiences, 'newcomer'], home: moderates ? 'Moderation' : 'Setup'};
+}

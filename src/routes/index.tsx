@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Button, Loaded, makeStyles, space} from '../components';
+import {AccountGate, useSignOut, type Account} from '../features/session';
+import {standingOf} from './guards';
+import {usePendingLink} from './links';
+import {Navigator} from './Navigator';
+
+function Starting({query}: Extract<Account, {state: 'loading'}>) {
+  const styles = useStyles();
+  const {label, signOut} = useSignOut();
+  return (
+    <View style={styles.starting}>
+      <Loaded query={query}>{() => null}</Loaded>
+      {query.error && <Button variant="quiet" label={label} onPress={signOut} />}
+    </View>
+  );
+}
+
+function RoutesFor({account}: {account: Account}) {
+  const link = usePendingLink(account.state === 'signedOut');
+  if (account.state === 'loading') return <Starting {...account} />;
+  if (link.url === undefined) return null;
+
+  const standing = standingOf(account);
+  const userId = account.state === 'active' ? account.me.userId : null;
+  return <Navigator key={[userId, ...standing.audiences].join()} standing={standing} link={link} />;
+}
+
+export function Routes(): ReactNode {
+  return <AccountGate>{account => <RoutesFor account={account} />}</AccountGate>;
+}
+
+const useStyles = makeStyles(colors => ({
+  starting: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: space.edge,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,73 @@
+import axios, {isAxiosError, isCancel, type AxiosRequestConfig} from 'axios';
+import {commonErrors, errorBody} from '#contract/common/errors';
+import {reportServerAnswered} from '../connectivity';
+import {currentLanguage, say} from '../i18n';
+import {apiOrigin} from '../device';
+import type {ApiError, ApiRequest, CallOptions, Result} from './types';
+
+const TIMEOUT_MS = 10_000;
+
+export const http = axios.create({baseURL: apiOrigin, timeout: TIMEOUT_MS});
+
+const LOCAL_ERRORS = {
+  offline: {
+    en: 'No connection. Try again when you are back online.',
+    pl: 'Brak połączenia. Spróbuj ponownie, gdy wróci internet.',
+  },
+  cancelled: {en: 'Cancelled.', pl: 'Anulowano.'},
+};
+
+export function localError(code: keyof typeof LOCAL_ERRORS): ApiError {
+  return {status: 0, code, message: say(LOCAL_ERRORS[code])};
+}
+
+function errorOf(thrown: unknown): ApiError {
+  if (isCancel(thrown)) return localError('cancelled');
+  if (!isAxiosError(thrown)) throw thrown;
+  reportServerAnswered(thrown.response !== undefined);
+  if (!thrown.response) return localError('offline');
+
+  const {status, data} = thrown.response;
+  // A proxy in front of the server answers in words of its own.
+  const {service_unavailable: unexplained} = commonErrors;
+  const body = errorBody.safeParse(data).data ?? {
+    code: unexplained.code,
+    message: say(unexplained),
+  };
+  return {...body, status};
+}
+
+function uploadOf({file, onProgress}: CallOptions): AxiosRequestConfig {
+  if (!file) return {};
+  const data = new FormData();
+  data.append('file', file as Blob);
+  return {data, timeout: 0, onUploadProgress: ({progress}) => onProgress?.(progress ?? 0)};
+}
+
+/** One attempt at one request. */
+export async function transmit<Data>(
+  {method, url, query, body}: ApiRequest,
+  accessToken: string | null,
+  options: CallOptions = {},
+): Promise<Result<Data>> {
+  try {
+    const response = await http.request<Data>({
+      method,
+      url,
+      params: query,
+      data: body,
+      signal: options.signal,
+      headers: {
+        'Accept-Language': currentLanguage(),
+        Authorization: accessToken && `Bearer ${accessToken}`,
+        // axios would otherwise call an empty or multipart body a URL-encoded form.
+        'Content-Type': options.file ? 'multipart/form-data' : body ? 'application/json' : false,
+      },
+      ...uploadOf(options),
+    });
+    reportServerAnswered(true);
+    return {data: (response.status === 204 ? undefined : response.data) as Data};
+  } catch (thrown) {
+    return {error: errorOf(thrown)};
+  }
+}

@@ -1,0 +1,80 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {jwtDecode} from 'jwt-decode';
+import type {SessionView} from '#contract/auth/endpoints';
+import {
+  accountSuspended,
+  addSlice,
+  sessionClosed,
+  sessionStarted,
+  store,
+  type SessionEnd,
+} from '../store';
+import {forgetFiles} from '../files';
+import {tokenVault} from '../tokens';
+
+interface SessionState {
+  userId: string | null;
+  suspended: boolean;
+  /** The account whose session expired, and whose drafts are still on this device. */
+  expiredUserId: string | null;
+}
+
+const signedOut: SessionState = {userId: null, suspended: false, expiredUserId: null};
+
+export const session = addSlice(
+  createSlice({
+    name: 'session',
+    initialState: signedOut,
+    reducers: {reinstated: state => ({...state, suspended: false})},
+    extraReducers: builder =>
+      builder
+        .addCase(sessionStarted, (_, {payload}) => ({...signedOut, userId: payload.userId}))
+        .addCase(accountSuspended, state => ({...state, suspended: true}))
+        .addCase(sessionClosed, ({userId}, {payload}) => ({
+          ...signedOut,
+          expiredUserId: payload === 'expired' ? userId : null,
+        })),
+  }),
+  {lifetime: 'device'},
+);
+
+const RENEW_EARLY_MS = 30_000;
+let access: {token: string; renewAt: number} | null = null;
+
+/** The access token, unless it is about to expire. It is only ever held in memory. */
+export function freshAccessToken(): string | null {
+  return access && Date.now() < access.renewAt ? access.token : null;
+}
+
+/** Takes the tokens of a sign-in or a refresh. A change of account clears the last one's data. */
+export async function adoptSession({
+  accessToken,
+  refreshToken,
+  userId,
+}: SessionView): Promise<void> {
+  // The token's own lifetime is used, because the device's clock may be wrong.
+  const {exp, iat} = jwtDecode<{exp: number; iat: number}>(accessToken);
+  access = {token: accessToken, renewAt: Date.now() + (exp - iat) * 1000 - RENEW_EARLY_MS};
+  if (refreshToken) await tokenVault.write(refreshToken);
+
+  const before = session.get();
+  if (before.userId === userId) return;
+  store.dispatch(sessionStarted({userId, sameAccount: before.expiredUserId === userId}));
+}
+
+/** Forgets the session on this device, with everything that was kept for it. */
+export async function endSession(reason: SessionEnd): Promise<void> {
+  if (!session.get().userId) return;
+  access = null;
+  store.dispatch(sessionClosed(reason));
+  await Promise.all([tokenVault.clear(), forgetFiles()]);
+}
+
+export function markSuspended(): void {
+  const {userId, suspended} = session.get();
+  if (userId && !suspended) store.dispatch(accountSuspended());
+}
+
+export function markReinstated(): void {
+  if (session.get().suspended) session.actions.reinstated();
+}

@@ -1,0 +1,58 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../assets/fonts/web/Inter-Regular.woff2') format('woff2');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../assets/fonts/web/Inter-Medium.woff2') format('woff2');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../assets/fonts/web/Inter-SemiBold.woff2') format('woff2');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Fraunces-SemiBold;
+  src: url('../assets/fonts/web/Fraunces-SemiBold.woff2') format('woff2');
+  font-display: swap;
+}
+
+/* The ground and the focus ring are needed before the app's theme has loaded. */
+:root {
+  background: #fbf7f2;
+  --focus: #8e2c48;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    background: #1a1517;
+    --focus: #f0a3b8;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+:focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: -1px;
+}
