@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {coinErrors} from '../billing/errors.ts';
 import {writingErrors} from '../chat/endpoints.ts';
 import {endpoint, pageOf, pageQuery} from '../common/endpoint.ts';
 import {commonErrors} from '../common/errors.ts';
@@ -30,7 +31,7 @@ export const proposeDate = endpoint({
     counterTo: id.optional(),
   }),
   response: dateView,
-  errors: [...writingErrors, ...answerErrors, dateErrors.date_open],
+  errors: [...writingErrors, ...answerErrors, dateErrors.date_open, coinErrors.insufficient_coins],
 });
 export type DateProposal = z.infer<typeof proposeDate.body>;
 

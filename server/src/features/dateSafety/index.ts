@@ -1,0 +1,1 @@
+export {recordCheckIn, recordFeedback, share, stopSharing} from './arrangements.ts';

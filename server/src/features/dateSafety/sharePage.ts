@@ -1,0 +1,94 @@
+import type {FastifyReply, FastifyRequest} from 'fastify';
+import type {Language} from '#contract/common/wording';
+import {endOf} from '#contract/dates/machine';
+import {checkInState, shareExpiry} from '#contract/dates/safety';
+import type {Deps} from '../../services/deps.ts';
+import {html, type Html} from '../../services/pages/html.ts';
+import {pageLanguage, renderPage} from '../../services/pages/renderPage.ts';
+import {PAGE_TEXTS} from './pageTexts.ts';
+
+const REFRESH_SECONDS = 60;
+
+/** All that a trusted person learns. The date's status and the other member are never read. */
+interface SharedDate {
+  firstName: string;
+  place: string;
+  startsAt: Date;
+  timeZone: string;
+  checkedInAt: Date | null;
+}
+
+async function findSharedDate({db, clock}: Deps, token: string): Promise<SharedDate | null> {
+  if (!/^[\w-]+$/.test(token)) return null;
+  const row = await db
+    .selectFrom('dateSafety')
+    .innerJoin('dates', 'dates.id', 'dateSafety.dateId')
+    .innerJoin('profiles', 'profiles.userId', 'dateSafety.userId')
+    .innerJoin('profileRevisions', 'profileRevisions.id', 'profiles.latestRevisionId')
+    .select(['displayName', 'place', 'startsAt', 'shareTimeZone as timeZone', 'checkedInAt'])
+    .where('shareToken', '=', token)
+    .$narrowType<{timeZone: string}>()
+    .executeTakeFirst();
+  if (!row || clock.now() >= shareExpiry(row.startsAt)) return null;
+  const {displayName, ...shared} = row;
+  return {...shared, firstName: displayName.replace(/\s.*/s, '')};
+}
+
+function describe(date: SharedDate, language: Language, now: Date): Html {
+  const {firstName, startsAt, checkedInAt, timeZone} = date;
+  const texts = PAGE_TEXTS[language];
+  const format = new Intl.DateTimeFormat(texts.locale, {
+    timeZone,
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+    hour: '2-digit',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  });
+  const due = format.format(endOf(startsAt));
+  const [tone, heading, detail] = {
+    not_started: ['card', texts.notStarted, texts.expected(firstName, due)],
+    awaited: ['card', texts.awaited, texts.expected(firstName, due)],
+    safe: ['good', texts.safe(firstName), texts.checkedIn(format.format(checkedInAt ?? now))],
+    overdue: ['notice', texts.overdue, texts.missed(firstName, due)],
+  }[checkInState(startsAt, checkedInAt !== null, now)];
+
+  return html`<section class="${tone}" role="status">
+      <h2>${heading}</h2>
+      <p>${detail}</p>
+    </section>
+    <section class="card">
+      <p>
+        <span class="muted">${texts.when}</span><br /><strong>${format.format(startsAt)}</strong>
+      </p>
+      <p><span class="muted">${texts.where}</span><br /><strong>${date.place}</strong></p>
+    </section>
+    <p class="muted">${texts.about(format.format(shareExpiry(startsAt)))}</p>`;
+}
+
+export async function sendSharePage(
+  deps: Deps,
+  token: string,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  const language = pageLanguage(request);
+  const texts = PAGE_TEXTS[language];
+  const date = await findSharedDate(deps, token);
+  reply.header('x-robots-tag', 'noindex');
+  if (!date)
+    return renderPage(reply.code(404), {
+      language,
+      title: texts.goneTitle,
+      body: html`<p>${texts.gone}</p>`,
+    });
+
+  // A tab left open must not go on saying that all is as planned.
+  reply.header('refresh', REFRESH_SECONDS);
+  return renderPage(reply, {
+    language,
+    title: texts.title(date.firstName),
+    body: describe(date, language, deps.clock.now()),
+  });
+}

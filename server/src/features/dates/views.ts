@@ -1,0 +1,112 @@
+import {sql, type InferResult, type RawBuilder} from 'kysely';
+import type {Page} from '#contract/common/endpoint';
+import {DATE_LENGTH_MS, statusAt, type DateTab} from '#contract/dates/machine';
+import {shareExpiry} from '#contract/dates/safety';
+import type {DateSafety, DateView} from '#contract/dates/views';
+import type {MemberRef} from '#contract/members/views';
+import {later} from '../../services/clock.ts';
+import type {Db} from '../../services/database/database.ts';
+import {pageByTime} from '../../services/database/pageByTime.ts';
+import type {Deps} from '../../services/deps.ts';
+import {notFound} from '../../services/refusal.ts';
+import {loadMemberRefs} from '../members/index.ts';
+import {involves, partnerIn, roleIn} from './parties.ts';
+
+export const SHARE_PATH = '/share';
+
+const partnerWouldAgain = (userId: string) => sql<boolean>`exists (
+  select from date_safety where date_id = dates.id and user_id <> ${userId} and again offset 0)`;
+
+function datesOf(db: Db, userId: string) {
+  return db
+    .selectFrom('dates')
+    .leftJoin('dateSafety as own', join =>
+      join.onRef('own.dateId', '=', 'dates.id').on('own.userId', '=', userId),
+    )
+    .selectAll('dates')
+    .select(['startsAt as at', 'shareToken', 'checkedInAt', 'met', 'again'])
+    .select(partnerWouldAgain(userId).as('partnerWouldAgain'))
+    .where(involves(userId));
+}
+type Row = InferResult<ReturnType<typeof datesOf>>[number];
+
+/** `tabOf(statusAt(date, now))` as a filter, so that the database can page a tab. */
+export function underTab(tab: DateTab, now: Date): RawBuilder<boolean> {
+  switch (tab) {
+    case 'pending':
+      return sql`(status = 'proposed' and starts_at > ${now})`;
+    case 'upcoming':
+      return sql`(status = 'accepted' and starts_at > ${later(now, -DATE_LENGTH_MS)})`;
+    case 'past':
+      return sql`not (${underTab('pending', now)} or ${underTab('upcoming', now)})`;
+  }
+}
+
+export async function loadDate(db: Db, deps: Deps, userId: string, id: string): Promise<DateView> {
+  const row = await datesOf(db, userId)
+    .where('dates.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  const refOf = await loadMemberRefs(db, deps, userId, [partnerIn(row, userId)]);
+  return present(deps, userId, row, refOf);
+}
+
+export async function datePage(
+  deps: Deps,
+  userId: string,
+  {tab, cursor}: {tab?: DateTab; cursor?: string},
+): Promise<Page<DateView>> {
+  const all = datesOf(deps.db, userId);
+  const {items, nextCursor} = await pageByTime(
+    deps,
+    {
+      list: `dates ${tab} ${userId}`,
+      cursor,
+      earliestFirst: tab === 'pending' || tab === 'upcoming',
+    },
+    tab ? all.where(underTab(tab, deps.clock.now())) : all,
+  );
+  return {items: await presentAll(deps, userId, items), nextCursor};
+}
+
+export async function allDates(deps: Deps, userId: string): Promise<DateView[]> {
+  return presentAll(deps, userId, await datesOf(deps.db, userId).orderBy('startsAt').execute());
+}
+
+async function presentAll(deps: Deps, userId: string, rows: Row[]): Promise<DateView[]> {
+  const partnerIds = rows.map(row => partnerIn(row, userId));
+  const refOf = await loadMemberRefs(deps.db, deps, userId, partnerIds);
+  return rows.map(row => present(deps, userId, row, refOf));
+}
+
+function present(deps: Deps, userId: string, row: Row, refOf: (id: string) => MemberRef): DateView {
+  const partner = refOf(partnerIn(row, userId));
+  return {
+    id: row.id,
+    conversationId: row.conversationId,
+    partner,
+    role: roleIn(row, userId),
+    status: statusAt(row, deps.clock.now()),
+    startsAt: row.startsAt.toISOString(),
+    place: row.place,
+    note: row.note,
+    highlighted: row.highlighted,
+    safety: row.acceptedAt && presentSafety(deps, row, partner),
+  };
+}
+
+function presentSafety({settings, clock}: Deps, row: Row, partner: MemberRef): DateSafety {
+  const expiresAt = shareExpiry(row.startsAt);
+  const shared = row.shareToken !== null && expiresAt > clock.now();
+  const inTouch = partner.state === 'visible' || partner.state === 'under_review';
+  return {
+    share: shared
+      ? {
+          url: `${settings.publicUrl}${SHARE_PATH}/${row.shareToken}`,
+          expiresAt: expiresAt.toISOString(),
+        }
+      : null,
+    checkedInAt: row.checkedInAt?.toISOString() ?? null,
+    feedback: row.met === null ? null : {met: row.met, again: row.again === true},
+    mutualYes: row.again === true && row.partnerWouldAgain && inTouch,
+  };
+}
