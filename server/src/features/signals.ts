@@ -1,4 +1,5 @@
 import type {Wording} from '#contract/common/wording';
+import type {NotificationKind} from '#contract/notifications/kinds';
 import type {Signal} from '../services/deps.ts';
 
 interface OfMember {
@@ -6,6 +7,10 @@ interface OfMember {
 }
 
 export const accountCreated: Signal<OfMember & {email: string}> = {name: 'account.created'};
+
+export const emailChanged: Signal<OfMember & {email: string; previous: string}> = {
+  name: 'email.changed',
+};
 
 /** The wizard was submitted. `revisionSubmitted` follows. */
 export const profileSubmitted: Signal<OfMember> = {name: 'profile.submitted'};
@@ -45,7 +50,7 @@ export const messageSent: Signal<{
 }> = {name: 'message.sent'};
 
 export interface Notification extends OfMember {
-  kind: 'messages' | 'dates' | 'friends' | 'reviews' | 'matches' | 'account';
+  kind: NotificationKind;
   /** The same key is pushed to a member only once. */
   key: string;
   /** Fixed text. `{name}` stands for the name of `aboutId`, which is filled in when it is sent. */

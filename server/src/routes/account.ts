@@ -1,13 +1,48 @@
+import {
+  confirmEmailChange,
+  deleteMe,
+  endSession,
+  exportMe,
+  listSessions,
+  requestEmailChange,
+} from '#contract/account/endpoints';
 import {getMe, setLanguage} from '#contract/account/me';
-import {changeLanguage, loadMe} from '../features/me/index.ts';
+import {
+  changeEmail,
+  clearRefreshCookie,
+  sendCode,
+  signedInDevices,
+  signOutDevice,
+} from '../features/auth/index.ts';
+import {changeLanguage, deleteAccount, exportAccount, loadMe} from '../features/me/index.ts';
 import type {Feature} from '../services/feature.ts';
 import {handle, type Route} from '../services/http/route.ts';
 
-export function accountRoutes(_features: Feature[]): Route[] {
+export function accountRoutes(features: Feature[]): Route[] {
   return [
     handle(getMe, ({deps, caller}) => loadMe(deps, caller.userId)),
     handle(setLanguage, ({deps, caller, body}) =>
       changeLanguage(deps, caller.userId, body.language),
     ),
+    handle(listSessions, async ({deps, caller}) => ({
+      items: await signedInDevices(deps, caller),
+      nextCursor: null,
+    })),
+    handle(endSession, ({deps, caller, params}) => signOutDevice(deps, caller.userId, params.id)),
+    handle(requestEmailChange, ({deps, body, language, request}) =>
+      sendCode(deps, {...body, purpose: 'changeEmail', language}, request.ip),
+    ),
+    handle(confirmEmailChange, ({deps, caller, body, request}) =>
+      changeEmail(deps, caller.userId, body, request.ip),
+    ),
+    handle(exportMe, async ({deps, caller, reply}) => {
+      const archive = await exportAccount(deps, features, caller.userId);
+      reply.header('content-disposition', 'attachment; filename="my-data.zip"');
+      return archive;
+    }),
+    handle(deleteMe, async ({deps, caller, reply}) => {
+      await deleteAccount(deps, caller.userId);
+      clearRefreshCookie(reply);
+    }),
   ];
 }

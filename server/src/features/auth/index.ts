@@ -1,2 +1,7 @@
 export {authenticate} from './authenticate.ts';
+export {changeEmail} from './changeEmail.ts';
+export {forgetIdentity, proveAddress, sendCode} from './codes.ts';
+export {signedInDevices, signOutDevice} from './devices.ts';
+export {clearRefreshCookie, presentSession, refreshCookieOf} from './refreshCookie.ts';
 export {endSessions, openSession, refreshSession} from './sessions.ts';
+export {signInByCode} from './signIn.ts';

@@ -2,6 +2,9 @@ import type {Generated} from 'kysely';
 
 declare module '../../services/database/database.ts' {
   interface Tables {
+    authIdentities: {id: string; email: string};
+    authCodes: {identifier: string; createdAt: Date};
+    authSessions: {userId: string};
     sessions: {
       id: Generated<string>;
       userId: string;

@@ -1,0 +1,73 @@
+import * as z from 'zod';
+import {authErrors, code, email} from '../auth/endpoints.ts';
+import {endpoint, pageOf} from '../common/endpoint.ts';
+import {commonErrors, defineErrors} from '../common/errors.ts';
+import {idParams, instant} from '../common/schemas.ts';
+
+export const accountErrors = defineErrors({
+  email_taken: {
+    status: 409,
+    en: 'That address already has an account. Delete that account first, or use another address.',
+    pl: 'Ten adres ma już konto. Najpierw je usuń albo podaj inny adres.',
+  },
+});
+
+const signedInDevice = z.object({
+  id: z.string(),
+  name: z.string().nullable(),
+  signedInAt: instant,
+  lastUsedAt: instant,
+  current: z.boolean(),
+});
+export type SignedInDevice = z.infer<typeof signedInDevice>;
+
+export const listSessions = endpoint({
+  method: 'GET',
+  path: '/me/sessions',
+  summary: 'The devices that are signed in',
+  access: 'activeAccount',
+  response: pageOf(signedInDevice),
+});
+
+export const endSession = endpoint({
+  method: 'DELETE',
+  path: '/me/sessions/{id}',
+  summary: 'Sign a device out',
+  access: 'activeAccount',
+  params: idParams,
+  errors: [commonErrors.not_found],
+});
+
+export const requestEmailChange = endpoint({
+  method: 'POST',
+  path: '/me/email/code',
+  summary: 'Mail a code to the address that the account is to move to',
+  access: 'activeAccount',
+  body: z.object({email}),
+  errors: [commonErrors.rate_limited],
+});
+
+export const confirmEmailChange = endpoint({
+  method: 'PUT',
+  path: '/me/email',
+  summary: 'Move the account to the new address',
+  access: 'activeAccount',
+  body: z.object({email, code}),
+  errors: [authErrors.invalid_code, accountErrors.email_taken, commonErrors.rate_limited],
+});
+
+export const exportMe = endpoint({
+  method: 'GET',
+  path: '/me/export',
+  summary: 'All of the account’s data and photos, as a ZIP archive',
+  access: 'anyAccount',
+  produces: 'application/zip',
+  errors: [commonErrors.rate_limited],
+});
+
+export const deleteMe = endpoint({
+  method: 'DELETE',
+  path: '/me',
+  summary: 'Delete the account for good',
+  access: 'anyAccount',
+});

@@ -1,0 +1,94 @@
+import {authErrors} from '#contract/auth/endpoints';
+import {CODE_LIFETIME_MINUTES} from '#contract/auth/rules';
+import {DAY_MS, MINUTE_MS} from '#contract/common/calendar';
+import type {Language} from '#contract/common/wording';
+import {later} from '../../services/clock.ts';
+import type {Db} from '../../services/database/database.ts';
+import type {Deps, Job} from '../../services/deps.ts';
+import {limitRate, type RateLimit} from '../../services/rateLimit.ts';
+import {Refusal} from '../../services/refusal.ts';
+import {codeMail, type CodePurpose} from './codeMail.ts';
+import {identityProvider} from './identityProvider.ts';
+
+const TEN_MINUTES = 10 * MINUTE_MS;
+const CODES_PER_ADDRESS: RateLimit = {name: 'codes-per-address', max: 5, windowMs: TEN_MINUTES};
+const DAILY_CODES_PER_ADDRESS: RateLimit = {
+  name: 'daily-codes-per-address',
+  max: 20,
+  windowMs: DAY_MS,
+};
+// Mobile carriers put many people behind one IP address.
+const CODES_PER_IP: RateLimit = {name: 'codes-per-ip', max: 200, windowMs: TEN_MINUTES};
+const ATTEMPTS_PER_IP: RateLimit = {name: 'attempts-per-ip', max: 400, windowMs: TEN_MINUTES};
+
+interface CodeRequest {
+  email: string;
+  purpose: CodePurpose;
+  language: Language;
+}
+
+/** The code is made here rather than in the request, so that it never lies in the queue. */
+export const mailCode: Job<CodeRequest> = {
+  name: 'auth.mail-code',
+  // Nobody is still waiting for a code after a few minutes.
+  options: {retryLimit: 12, retryDelayMax: 45, deleteAfterSeconds: 60},
+  async run(deps, {email, purpose, language}) {
+    const provider = await deps.use(identityProvider);
+    await codesOf(deps.db, email).execute();
+    const code = await provider.createVerificationOTP({body: {email, type: 'sign-in'}});
+    await deps.db
+      .updateTable('authCodes')
+      .set({createdAt: deps.clock.now()})
+      .where('identifier', '=', identifierOf(email))
+      .execute();
+    await deps.mailer.send(codeMail(email, code, purpose, language));
+  },
+};
+
+/** Does the same work whether or not the address has an account. */
+export async function sendCode(deps: Deps, request: CodeRequest, ip: string): Promise<void> {
+  await limitRate(deps, CODES_PER_IP, ip);
+  await limitRate(deps, CODES_PER_ADDRESS, request.email);
+  await limitRate(deps, DAILY_CODES_PER_ADDRESS, request.email);
+  await deps.queue.enqueue(deps.db, mailCode, request);
+}
+
+/** Uses the code up, and resolves to the id of the sign-in identity of the address. */
+export async function proveAddress(
+  deps: Deps,
+  {email, code}: {email: string; code: string},
+  ip: string,
+): Promise<string> {
+  await limitRate(deps, ATTEMPTS_PER_IP, ip);
+  // better-auth reads the system's time, so expiry by our clock is applied first.
+  await codesOf(deps.db, email).where('createdAt', '<=', codeCutOff(deps)).execute();
+
+  const provider = await deps.use(identityProvider);
+  const {user} = await provider
+    .signInEmailOTP({body: {email, otp: code}})
+    .catch((error: {statusCode?: number}) => {
+      throw error.statusCode && error.statusCode < 500
+        ? new Refusal(authErrors.invalid_code)
+        : error;
+    });
+  // Our own sessions rotate their tokens; the one that better-auth opened is not needed.
+  await deps.db.deleteFrom('authSessions').where('userId', '=', user.id).execute();
+  return user.id;
+}
+
+export async function forgetIdentity(db: Db, email: string): Promise<void> {
+  await codesOf(db, email).execute();
+  await db.deleteFrom('authIdentities').where('email', '=', email).execute();
+}
+
+export function codeCutOff({clock}: Deps): Date {
+  return later(clock.now(), -CODE_LIFETIME_MINUTES * MINUTE_MS);
+}
+
+function codesOf(db: Db, email: string) {
+  return db.deleteFrom('authCodes').where('identifier', '=', identifierOf(email));
+}
+
+function identifierOf(email: string): string {
+  return `sign-in-otp-${email}`;
+}

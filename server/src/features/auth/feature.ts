@@ -1,0 +1,36 @@
+import {sql} from 'kysely';
+import {later} from '../../services/clock.ts';
+import {on, type Job} from '../../services/deps.ts';
+import type {Feature} from '../../services/feature.ts';
+import {memberDeleting} from '../signals.ts';
+import {tellPreviousAddress} from './changeEmail.ts';
+import {codeCutOff, forgetIdentity, mailCode} from './codes.ts';
+import {signedInDevices} from './devices.ts';
+import {endSessions, SESSION_IDLE_MS} from './sessions.ts';
+
+export const forgetExpiredSignIns: Job = {
+  name: 'auth.forget-expired',
+  cron: '17 * * * *',
+  async run(deps) {
+    const {db, clock} = deps;
+    await db.deleteFrom('authCodes').where('createdAt', '<=', codeCutOff(deps)).execute();
+    await db
+      .deleteFrom('sessions')
+      .where('refreshedAt', '<=', later(clock.now(), -SESSION_IDLE_MS))
+      .execute();
+  },
+};
+
+export const feature: Feature = {
+  jobs: [mailCode, tellPreviousAddress, forgetExpiredSignIns],
+  reactions: [
+    on(memberDeleting, async (tx, deps, {userId, email}) => {
+      await endSessions(tx, deps, userId, {sessionId: null, reason: 'deleted'});
+      await forgetIdentity(tx, email);
+      await sql`delete from pgboss.job where name = ${mailCode.name} and data ->> 'email' = ${email}`.execute(
+        tx,
+      );
+    }),
+  ],
+  exportData: async (deps, userId) => ({signedInDevices: await signedInDevices(deps, {userId})}),
+};

@@ -1,0 +1,17 @@
+import type {Language} from '#contract/common/wording';
+import type {Deps} from '../../services/deps.ts';
+import {openAccount} from '../accounts/index.ts';
+import {proveAddress} from './codes.ts';
+import {openSession, type Tokens} from './sessions.ts';
+
+export async function signInByCode(
+  deps: Deps,
+  attempt: {email: string; code: string; deviceName?: string},
+  {language, ip}: {language: Language; ip: string},
+): Promise<Tokens> {
+  const authSubject = await proveAddress(deps, attempt, ip);
+  return deps.db.transaction().execute(async tx => {
+    const userId = await openAccount(tx, deps, {email: attempt.email, language, authSubject});
+    return openSession(tx, deps, userId, attempt.deviceName);
+  });
+}

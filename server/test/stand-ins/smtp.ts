@@ -1,0 +1,35 @@
+import {once} from 'node:events';
+import {simpleParser} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
+
+/** A real SMTP server on loopback that keeps what it receives. It refuses mail while `down`. */
+export async function startSmtp() {
+  const state = {
+    down: false,
+    received: [] as {to: string; from: string; subject: string; text: string}[],
+  };
+  const server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onConnect: (_session, done) => done(state.down ? new Error('Try again later') : undefined),
+    onData(stream, {envelope}, done) {
+      void simpleParser(stream).then(({subject, text}) => {
+        state.received.push({
+          to: envelope.rcptTo[0].address,
+          from: envelope.mailFrom.address,
+          subject,
+          text,
+        });
+        done();
+      });
+    },
+  });
+  // A client that is killed in mid-conversation resets its connection.
+  server.on('error', () => {});
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return Object.assign(state, {
+    url: `smtp://127.0.0.1:${server.server.address().port}`,
+    close: () => new Promise(resolve => server.close(resolve)),
+  });
+}
