@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {endpoint, pageOf} from '../common/endpoint.ts';
 
-const ids = z.array(z.string());
+const ids = z.array(z.string()).readonly();
 
 export const getCatalogue = endpoint({
   method: 'GET',

@@ -7,7 +7,6 @@ export const PHOTO_FULL_EDGE = 1600;
 export const CARD_MAX_BYTES = 60_000;
 /** Width over height of the frame in which cards and the carousel show a photo. */
 export const PHOTO_ASPECT = 4 / 5;
-/** Uploads that no profile has used yet, per member. */
-export const UNUSED_PHOTOS_MAX = 30;
+export const UPLOADS_PER_DAY = 200;
 /** Long enough to come back to an unfinished wizard. */
 export const UNUSED_PHOTO_DAYS = 7;

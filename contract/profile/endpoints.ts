@@ -75,3 +75,11 @@ export const updateProfile = endpoint({
   response: ownProfile,
 });
 export type ProfileChanges = z.infer<typeof updateProfile.body>;
+
+export const withdrawConsent = endpoint({
+  method: 'DELETE',
+  path: '/profile/consent',
+  summary: 'Withdraw consent, which erases religion, faith in daily life and the gender sought',
+  access: 'member',
+  response: ownProfile,
+});

@@ -1,5 +1,5 @@
 import {ageOn, warsawDate} from '../common/calendar.ts';
-import type {Rule} from '../common/wording.ts';
+import type {Rule, Wording} from '../common/wording.ts';
 import {AGE} from './limits.ts';
 
 export function birthDateRule(now: Date): Rule<string> {
@@ -38,3 +38,13 @@ export const promptsRule: Rule<readonly {prompt: string}[]> = answers =>
   new Set(answers.map(answer => answer.prompt)).size === answers.length
     ? null
     : {en: 'Answer each prompt only once.', pl: 'Każde zdanie można dokończyć tylko raz.'};
+
+export const TOWN_NOT_CHOSEN: Wording = {
+  en: 'Choose a town from the list.',
+  pl: 'Wybierz miejscowość z listy.',
+};
+
+export const CONSENT_NEEDED: Wording = {
+  en: 'We need your consent to use your religion and the gender you seek.',
+  pl: 'Potrzebujemy Twojej zgody na użycie informacji o religii i poszukiwanej płci.',
+};

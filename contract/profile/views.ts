@@ -66,6 +66,8 @@ export const ownProfile = revisionContent.extend({
   openToFriendship: z.boolean(),
   incognito: z.boolean(),
   hideLastActive: z.boolean(),
+  /** When religion and the gender sought were consented to; null once withdrawn. */
+  consentedAt: instant.nullable(),
   verified: z.boolean(),
   boostedUntil: instant.nullable(),
 });

@@ -20,6 +20,9 @@ export const revisionSubmitted: Signal<OfMember & {revisionId: string}> = {
   name: 'revision.submitted',
 };
 
+/** The edit that awaited review was undone or taken down, so there is nothing left to decide. */
+export const revisionWithdrawn: Signal<OfMember> = {name: 'revision.withdrawn'};
+
 export const revisionDecided: Signal<OfMember & {revisionId: string; approved: boolean}> = {
   name: 'revision.decided',
 };

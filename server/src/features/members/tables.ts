@@ -33,7 +33,8 @@ declare module '../../services/database/database.ts' {
       openToFriendship: Generated<boolean>;
       incognito: Generated<boolean>;
       hideLastActive: Generated<boolean>;
-      consentedAt: Date;
+      /** When religion and the gender sought were consented to; null once withdrawn. */
+      consentedAt: Date | null;
       createdAt: Date;
       firstApprovedAt: Date | null;
       takenDownAt: Date | null;
@@ -48,6 +49,8 @@ declare module '../../services/database/database.ts' {
       position: number | null;
       reviewStatus: Generated<ReviewStatus>;
       rejectReason: RejectionReason | null;
+      /** It was among the approved photos when the member's selfie was accepted. */
+      vouchedFor: Generated<boolean>;
       blurhash: string;
       /** 64 characters, each `0` or `1`. */
       perceptualHash: string;

@@ -1,64 +1,30 @@
+import {meChanged} from '#contract/account/me';
+import {NO_ANSWERS} from '#contract/profile/content';
 import {profileErrors, type ProfileSubmission} from '#contract/profile/endpoints';
-import {birthDateRule} from '#contract/profile/rules';
 import type {OwnProfile} from '#contract/profile/views';
 import type {Deps} from '../../services/deps.ts';
-import {invalidField, notFound, Refusal, refuseField} from '../../services/refusal.ts';
+import {Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../accounts/index.ts';
-import {profileSubmitted, revisionSubmitted} from '../signals.ts';
-import {townById} from '../towns/index.ts';
-import {loadOwnProfile} from './ownProfile.ts';
+import {arrangePhotos} from '../photos/index.ts';
+import {photosChanged, profileSubmitted, revisionSubmitted} from '../signals.ts';
+import {findProfile, loadOwnProfile, required} from './ownProfile.ts';
+import {addRevision} from './revisions.ts';
 
 export function createProfile(
   deps: Deps,
   userId: string,
   submission: ProfileSubmission,
 ): Promise<OwnProfile> {
-  const {
-    seekingGender,
-    ageMin,
-    ageMax,
-    photoIds,
-    consent: _,
-    prompts = [],
-    ...content
-  } = submission;
+  const {seekingGender, ageMin, ageMax, photoIds, goal, bio, prompts = []} = submission;
+  const content = {...NO_ANSWERS, ...submission, bio: bio || null, prompts};
   const now = deps.clock.now();
-  refuseField('birthDate', birthDateRule(now)(content.birthDate));
-  const town = townById(content.cityId);
-  if (!town)
-    throw invalidField('cityId', {
-      en: 'Choose a town from the list.',
-      pl: 'Wybierz miejscowość z listy.',
-    });
 
   return deps.db.transaction().execute(async tx => {
     await lockMembers(tx, userId);
-    if (await loadOwnProfile(tx, deps, userId)) throw new Refusal(profileErrors.profile_exists);
+    if (await findProfile(tx, userId)) throw new Refusal(profileErrors.profile_exists);
 
-    for (const [position, id] of photoIds.entries()) {
-      await tx
-        .updateTable('photos')
-        .set({position})
-        .where('id', '=', id)
-        .where('userId', '=', userId)
-        .returning('id')
-        .executeTakeFirstOrThrow(notFound);
-    }
-    const revision = await tx
-      .insertInto('profileRevisions')
-      .values({
-        ...content,
-        userId,
-        city: town.name,
-        lat: town.lat,
-        lng: town.lng,
-        bio: content.bio || null,
-        prompts: JSON.stringify(prompts),
-        reviewStatus: 'pending_review',
-        createdAt: now,
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+    const revisionId = await addRevision(tx, deps, userId, content);
+    await arrangePhotos(tx, deps, userId, photoIds);
     await tx
       .insertInto('profiles')
       .values({
@@ -66,15 +32,17 @@ export function createProfile(
         seekingGender,
         ageMin,
         ageMax,
-        latestRevisionId: revision.id,
-        openToFriendship: content.goal === 'friendship',
+        latestRevisionId: revisionId,
+        openToFriendship: goal === 'friendship',
         consentedAt: now,
         createdAt: now,
       })
       .execute();
 
     await deps.emit(tx, profileSubmitted, {userId});
-    await deps.emit(tx, revisionSubmitted, {userId, revisionId: revision.id});
-    return (await loadOwnProfile(tx, deps, userId))!;
+    await deps.emit(tx, photosChanged, {userId});
+    await deps.emit(tx, revisionSubmitted, {userId, revisionId});
+    await deps.events.publish(tx, [userId], meChanged, {});
+    return required(await loadOwnProfile(tx, deps, userId));
   });
 }

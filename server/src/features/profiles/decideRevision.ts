@@ -5,6 +5,7 @@ import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {lockMembers} from '../accounts/index.ts';
 import {revisionDecided} from '../signals.ts';
+import {dropSupersededRevisions} from './revisions.ts';
 
 export interface RevisionDecision {
   userId: string;
@@ -13,6 +14,8 @@ export interface RevisionDecision {
   rejectReason: RejectionReason | null;
   /** Of its new photos. The rest are approved with the revision, or wait for the next one. */
   rejectedPhotos?: {id: string; reason: RejectionReason}[];
+  /** Decides again a revision that was rejected, instead of one that awaits review. */
+  onAppeal?: boolean;
 }
 
 /** False, and nothing changes, if the revision was replaced or has already been decided. */
@@ -21,7 +24,7 @@ export async function decideRevision(
   deps: Deps,
   decision: RevisionDecision,
 ): Promise<boolean> {
-  const {userId, revisionId, rejectReason, rejectedPhotos = []} = decision;
+  const {userId, revisionId, rejectReason, rejectedPhotos = [], onAppeal} = decision;
   const approved = rejectReason === null;
   await lockMembers(tx, userId);
 
@@ -29,7 +32,7 @@ export async function decideRevision(
     .updateTable('profileRevisions')
     .set({reviewStatus: approved ? 'approved' : 'rejected', rejectReason})
     .where('id', '=', revisionId)
-    .where('reviewStatus', '=', 'pending_review')
+    .where('reviewStatus', '=', onAppeal ? 'rejected' : 'pending_review')
     .where(
       'id',
       '=',
@@ -60,6 +63,7 @@ export async function decideRevision(
       })
       .where('userId', '=', userId)
       .execute();
+    await dropSupersededRevisions(tx, userId);
   }
 
   await deps.emit(tx, revisionDecided, {userId, revisionId, approved});

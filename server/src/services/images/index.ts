@@ -3,8 +3,7 @@ import {Piscina} from 'piscina';
 import {inspectImage, type ImageProblem} from './inspect.ts';
 import {WORKER_URL, type ProcessedImage, type RenderTask} from './render.ts';
 
-export type {ImageProblem, ProcessedImage};
-export const IMAGE_TYPE = 'image/webp';
+export type {ProcessedImage};
 
 // sharp borrows libuv's four threads, which files and token checks need too: leave them two.
 const workers = new Piscina<RenderTask, ProcessedImage | null>({
@@ -20,5 +19,5 @@ export async function processImage(
 ): Promise<ProcessedImage | {problem: ImageProblem}> {
   const header = await inspectImage(bytes);
   if ('problem' in header) return header;
-  return (await workers.run({bytes, ...header})) ?? {problem: 'damaged'};
+  return (await workers.run({bytes, ...header})) ?? {problem: 'damaged_image'};
 }

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import {PHOTO_MAX_PIXELS} from '#contract/photos/limits';
 
-export type ImageProblem = 'not_an_image' | 'too_many_pixels' | 'damaged';
+export type ImageProblem = 'not_an_image' | 'too_many_pixels' | 'damaged_image';
 
 export interface ImageHeader {
   isHeic: boolean;
@@ -21,7 +21,7 @@ export async function inspectImage(
   const metadata = await sharp(bytes, {limitInputPixels: false})
     .metadata()
     .catch(() => null);
-  if (!metadata) return {problem: 'damaged'};
+  if (!metadata) return {problem: 'damaged_image'};
   if (metadata.width * metadata.height > PHOTO_MAX_PIXELS) return {problem: 'too_many_pixels'};
   return {isHeic: metadata.compression === 'hevc', colourProfile: metadata.icc};
 }

@@ -23,6 +23,6 @@ export function folderStore(root: string): MediaStore {
         yield relative(root, join(entry.parentPath, entry.name)).replaceAll(sep, '/');
       }
     },
-    close() {},
+    async close() {},
   };
 }

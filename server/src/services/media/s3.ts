@@ -50,6 +50,6 @@ export function s3Store({bucket, region, endpoint, ...credentials}: S3Options): 
         yield* (page.Contents ?? []).flatMap(object => object.Key ?? []);
       }
     },
-    close: () => client.destroy(),
+    close: async () => client.destroy(),
   };
 }

@@ -7,5 +7,5 @@ export interface MediaStore {
   remove(key: string): Promise<void>;
   /** Every key, in no particular order. */
   keys(): AsyncIterable<string>;
-  close(): void;
+  close(): Promise<void>;
 }

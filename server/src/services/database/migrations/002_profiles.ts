@@ -46,7 +46,7 @@ export function up(db: Db): Promise<void> {
       open_to_friendship boolean not null default false,
       incognito boolean not null default false,
       hide_last_active boolean not null default false,
-      consented_at timestamptz not null,
+      consented_at timestamptz,
       created_at timestamptz not null,
       first_approved_at timestamptz,
       taken_down_at timestamptz,

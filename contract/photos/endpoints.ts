@@ -1,0 +1,58 @@
+import * as z from 'zod';
+import {endpoint, pageOf} from '../common/endpoint.ts';
+import {commonErrors, defineErrors} from '../common/errors.ts';
+import {id} from '../common/schemas.ts';
+import {PHOTO_MAX_MEGABYTES, PHOTO_MAX_MEGAPIXELS} from './limits.ts';
+import {PHOTO_SIZES, photoView} from './views.ts';
+
+export const photoErrors = defineErrors({
+  photo_too_large: {
+    status: 413,
+    en: `This file is over ${PHOTO_MAX_MEGABYTES} MB. Choose a smaller one.`,
+    pl: `Ten plik ma ponad ${PHOTO_MAX_MEGABYTES} MB. Wybierz mniejszy.`,
+  },
+  too_many_pixels: {
+    status: 413,
+    en: `This photo has over ${PHOTO_MAX_MEGAPIXELS} megapixels. Choose a smaller one.`,
+    pl: `To zdjęcie ma ponad ${PHOTO_MAX_MEGAPIXELS} megapikseli. Wybierz mniejsze.`,
+  },
+  not_an_image: {
+    status: 415,
+    en: 'This is not a photo that we can read. Use JPEG, PNG, WebP, AVIF or HEIC.',
+    pl: 'Nie potrafimy odczytać tego pliku. Użyj zdjęcia JPEG, PNG, WebP, AVIF lub HEIC.',
+  },
+  damaged_image: {
+    status: 400,
+    en: 'This photo is damaged or incomplete. Choose another.',
+    pl: 'To zdjęcie jest uszkodzone lub niekompletne. Wybierz inne.',
+  },
+});
+
+export const uploadPhoto = endpoint({
+  method: 'POST',
+  path: '/photos',
+  summary: 'Upload a photo, which a profile can then name in `photoIds`',
+  access: 'activeAccount',
+  upload: true,
+  response: photoView.extend({fileHandle: z.string()}),
+  errors: [...Object.values(photoErrors), commonErrors.rate_limited],
+});
+
+export const listUnusedPhotos = endpoint({
+  method: 'GET',
+  path: '/photos',
+  summary: 'Your uploads that are not on your profile yet, with fresh URLs',
+  access: 'activeAccount',
+  response: pageOf(photoView),
+});
+
+export const getPhotoFile = endpoint({
+  method: 'GET',
+  path: '/photos/{id}/{size}',
+  summary: 'One size of a photo. The signed URL is the permission',
+  access: 'public',
+  params: z.object({id, size: z.enum(PHOTO_SIZES)}),
+  query: z.object({expires: z.coerce.number().int(), signature: z.string().max(100)}),
+  produces: 'image/webp',
+  errors: [commonErrors.not_found],
+});

@@ -1,0 +1,51 @@
+import {ANSWER_FIELDS, type Answers} from '../catalogue/ids.ts';
+import type {RevisionContent} from './views.ts';
+
+const OPTIONAL_FIELDS = ['bio', ...ANSWER_FIELDS] as const;
+
+/** What a member writes and a moderator reviews. The town's name follows from `cityId`. */
+// prettier-ignore
+export const REVIEWED_FIELDS = [
+  'displayName', 'birthDate', 'gender', 'cityId', 'goal', 'values', 'interests', 'prompts',
+  ...OPTIONAL_FIELDS,
+] as const;
+export type ReviewedField = (typeof REVIEWED_FIELDS)[number];
+export type Content = Pick<RevisionContent, ReviewedField>;
+
+/** The answers that are kept only with explicit consent, like the gender sought. */
+export const CONSENTED_ANSWERS = ['religion', 'faithPractice'] as const;
+
+export function contentOf(source: Content): Content {
+  return Object.fromEntries(REVIEWED_FIELDS.map(field => [field, source[field]])) as Content;
+}
+
+/** The order in which values and interests were picked is not a change. */
+function comparable(content: Content, field: ReviewedField): string {
+  if (field === 'values' || field === 'interests') return [...content[field]].sort().join();
+  if (field === 'prompts') return JSON.stringify(content.prompts.map(p => [p.prompt, p.answer]));
+  return JSON.stringify(content[field]);
+}
+
+export function changedFields(before: Content, after: Content): ReviewedField[] {
+  return REVIEWED_FIELDS.filter(field => comparable(before, field) !== comparable(after, field));
+}
+
+/** `shown` without whatever `edited` leaves empty. Taking something away needs no review. */
+export function withRemovals(shown: Content, edited: Content): Content {
+  const answered = edited.prompts.map(({prompt}) => prompt);
+  const kept = {
+    ...contentOf(shown),
+    prompts: shown.prompts.filter(p => answered.includes(p.prompt)),
+  };
+  for (const field of OPTIONAL_FIELDS) if (edited[field] === null) kept[field] = null;
+  return kept;
+}
+
+/** The content with those of its fields replaced that `changes` names. An empty bio is none. */
+export function withChanges(content: Content, changes: Partial<Content>): Content {
+  const given = REVIEWED_FIELDS.filter(field => changes[field] !== undefined);
+  const edited = {...contentOf(content), ...Object.fromEntries(given.map(f => [f, changes[f]]))};
+  return {...edited, bio: edited.bio || null};
+}
+
+export const NO_ANSWERS = Object.fromEntries(ANSWER_FIELDS.map(field => [field, null])) as Answers;

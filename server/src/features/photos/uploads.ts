@@ -1,0 +1,99 @@
+import {DAY_MS} from '#contract/common/calendar';
+import {commonErrors} from '#contract/common/errors';
+import {photoErrors} from '#contract/photos/endpoints';
+import {UNUSED_PHOTO_DAYS, UPLOADS_PER_DAY} from '#contract/photos/limits';
+import {PHOTO_SIZES, type PhotoView} from '#contract/photos/views';
+import {later} from '../../services/clock.ts';
+import type {Deps, Job} from '../../services/deps.ts';
+import {processImage, type ProcessedImage} from '../../services/images/index.ts';
+import {mediaStore} from '../../services/media/index.ts';
+import type {RateLimit} from '../../services/rateLimit.ts';
+import {Refusal} from '../../services/refusal.ts';
+import {eraseLater, photoKey} from './files.ts';
+import {presentPhoto} from './signedUrls.ts';
+
+export const UPLOAD_RATE: RateLimit = {
+  name: 'photo-upload',
+  max: UPLOADS_PER_DAY,
+  windowMs: DAY_MS,
+};
+const SWEEP_BATCH = 200;
+
+export async function acceptImage(bytes: Uint8Array): Promise<ProcessedImage> {
+  const result = await processImage(bytes);
+  if ('problem' in result) throw new Refusal(photoErrors[result.problem]);
+  return result;
+}
+
+/** The row comes first, so that no crash leaves a file that nothing points to. */
+export async function storePhoto(
+  deps: Deps,
+  userId: string,
+  {files, blurhash, perceptualHash}: ProcessedImage,
+): Promise<PhotoView> {
+  const {db, clock} = deps;
+  const bits = BigInt.asUintN(64, perceptualHash).toString(2).padStart(64, '0');
+  const photo = await db
+    .insertInto('photos')
+    .values({userId, blurhash, perceptualHash: bits, createdAt: clock.now()})
+    .returning(['id', 'blurhash'])
+    .executeTakeFirstOrThrow();
+
+  const store = deps.use(mediaStore);
+  const writes = PHOTO_SIZES.map(size => store.put(photoKey(photo.id, size), files[size]));
+  try {
+    await Promise.all(writes);
+    // The account may have been deleted while the photo was being decoded or written.
+    await db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .where('status', '<>', 'deleted')
+      .executeTakeFirstOrThrow(() => new Refusal(commonErrors.unauthorized));
+  } catch (error) {
+    await Promise.allSettled(writes);
+    await db.transaction().execute(async tx => {
+      await tx.deleteFrom('photos').where('id', '=', photo.id).execute();
+      await eraseLater(tx, deps, [photo]);
+    });
+    throw error;
+  }
+  return presentPhoto(deps, photo);
+}
+
+export async function unusedPhotos(deps: Deps, userId: string): Promise<PhotoView[]> {
+  const photos = await deps.db
+    .selectFrom('photos')
+    .select(['id', 'blurhash'])
+    .where('userId', '=', userId)
+    .where('position', 'is', null)
+    .orderBy('createdAt')
+    .execute();
+  return photos.map(photo => presentPhoto(deps, photo));
+}
+
+function sweepBatch(deps: Deps, uploadedBefore: Date): Promise<number> {
+  return deps.db.transaction().execute(async tx => {
+    const stale = tx
+      .selectFrom('photos')
+      .select('id')
+      .where('position', 'is', null)
+      .where('createdAt', '<', uploadedBefore)
+      .limit(SWEEP_BATCH)
+      .forUpdate()
+      .skipLocked();
+    const swept = await tx.deleteFrom('photos').where('id', 'in', stale).returning('id').execute();
+    await eraseLater(tx, deps, swept);
+    return swept.length;
+  });
+}
+
+export const sweepUnusedPhotos: Job = {
+  name: 'photos.sweep-unused',
+  cron: '20 3 * * *',
+  async run(deps) {
+    const uploadedBefore = later(deps.clock.now(), -UNUSED_PHOTO_DAYS * DAY_MS);
+    let swept = SWEEP_BATCH;
+    while (swept >= SWEEP_BATCH) swept = await sweepBatch(deps, uploadedBefore);
+  },
+};

@@ -1,0 +1,92 @@
+import {meChanged} from '#contract/account/me';
+import type {RejectionReason} from '#contract/catalogue/ids';
+import type {Tx} from '../../services/database/database.ts';
+import type {Deps} from '../../services/deps.ts';
+import {lockMembers} from '../accounts/index.ts';
+import {profileTakenDown, revisionWithdrawn} from '../signals.ts';
+import {decideRevision} from './decideRevision.ts';
+import {findProfile} from './ownProfile.ts';
+
+/**
+ * Hides the profile and shows its owner the reason, until an edit is approved or it is restored.
+ * False if there is no profile, or it is already down.
+ */
+export async function takeDownProfile(
+  tx: Tx,
+  deps: Deps,
+  userId: string,
+  reason: RejectionReason,
+): Promise<boolean> {
+  await lockMembers(tx, userId);
+  const profile = await findProfile(tx, userId);
+  if (!profile || profile.takenDownAt) return false;
+
+  await tx
+    .updateTable('profileRevisions')
+    .set({reviewStatus: 'rejected', rejectReason: reason})
+    .where('id', '=', profile.id)
+    .execute();
+  await tx
+    .updateTable('profiles')
+    .set({approvedRevisionId: null, takenDownAt: deps.clock.now()})
+    .where('userId', '=', userId)
+    .execute();
+
+  if (profile.reviewStatus === 'pending_review') await deps.emit(tx, revisionWithdrawn, {userId});
+  await deps.emit(tx, profileTakenDown, {userId});
+  await deps.events.publish(tx, [userId], meChanged, {});
+  return true;
+}
+
+/** Approves the profile as it was taken down. False if it is up, or an edit now awaits review. */
+export async function restoreProfile(tx: Tx, deps: Deps, userId: string): Promise<boolean> {
+  await lockMembers(tx, userId);
+  const profile = await findProfile(tx, userId);
+  if (!profile?.takenDownAt) return false;
+  return decideRevision(tx, deps, {
+    userId,
+    revisionId: profile.id,
+    rejectReason: null,
+    onAppeal: true,
+  });
+}
+
+/** False if the member has removed the photo meanwhile. */
+export async function approveRejectedPhoto(
+  tx: Tx,
+  deps: Deps,
+  userId: string,
+  photoId: string,
+): Promise<boolean> {
+  await lockMembers(tx, userId);
+  const {numUpdatedRows} = await tx
+    .updateTable('photos')
+    .set({reviewStatus: 'approved', rejectReason: null})
+    .where('id', '=', photoId)
+    .where('userId', '=', userId)
+    .where('reviewStatus', '=', 'rejected')
+    .executeTakeFirst();
+  await deps.events.publish(tx, [userId], meChanged, {});
+  return numUpdatedRows > 0n;
+}
+
+export async function setVerified(
+  tx: Tx,
+  deps: Deps,
+  userId: string,
+  verified: boolean,
+): Promise<void> {
+  await lockMembers(tx, userId);
+  await tx
+    .updateTable('photos')
+    .set({vouchedFor: verified})
+    .where('userId', '=', userId)
+    .where('reviewStatus', '=', 'approved')
+    .execute();
+  await tx
+    .updateTable('profiles')
+    .set({verifiedAt: verified ? deps.clock.now() : null})
+    .where('userId', '=', userId)
+    .execute();
+  await deps.events.publish(tx, [userId], meChanged, {});
+}

@@ -1,0 +1,29 @@
+import {changedFields, withRemovals, type Content} from '#contract/profile/content';
+import type {ReviewStatus} from '#contract/profile/views';
+
+interface Current extends Content {
+  reviewStatus: ReviewStatus;
+  approved: Content | null;
+  photos: {id: string; reviewStatus: ReviewStatus}[];
+}
+
+/**
+ * - `none`: nothing that others could see was touched.
+ * - `back_to_approved`: after the removals, nothing is left for a moderator to look at.
+ * - `trim_pending`: things were only taken away, so the revision keeps its place in the queue.
+ * - `submit`: a new revision.
+ */
+export type EditPlan = 'none' | 'back_to_approved' | 'trim_pending' | 'submit';
+
+const differ = (a: Content, b: Content) => changedFields(a, b).length > 0;
+
+export function planEdit(current: Current, edited: Content, photoIds: string[]): EditPlan {
+  const kept = current.photos.filter(photo => photoIds.includes(photo.id));
+  if (photoIds.length > kept.length) return 'submit';
+  if (kept.length === current.photos.length && !differ(current, edited)) return 'none';
+
+  const addsTo = (content: Content) => differ(withRemovals(content, edited), edited);
+  const photoWaits = kept.some(photo => photo.reviewStatus === 'pending_review');
+  if (current.approved && !addsTo(current.approved) && !photoWaits) return 'back_to_approved';
+  return current.reviewStatus === 'pending_review' && !addsTo(current) ? 'trim_pending' : 'submit';
+}

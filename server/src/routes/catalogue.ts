@@ -1,0 +1,21 @@
+import {findCities, getCatalogue} from '#contract/catalogue/endpoints';
+import {INTERESTS, LIFE_PLANS, PROMPTS, RELIGIONS, SMOKING, VALUES} from '#contract/catalogue/ids';
+import {regionLabel, searchTowns} from '../features/towns/index.ts';
+import {handle} from '../services/http/route.ts';
+
+const catalogue = {
+  values: VALUES,
+  interests: INTERESTS,
+  religions: RELIGIONS,
+  smoking: SMOKING,
+  prompts: PROMPTS,
+  lifePlans: LIFE_PLANS,
+};
+
+export const routes = [
+  handle(getCatalogue, () => catalogue),
+  handle(findCities, ({query, language}) => ({
+    items: searchTowns(query.q ?? '').map(town => ({...town, region: regionLabel(town, language)})),
+    nextCursor: null,
+  })),
+];

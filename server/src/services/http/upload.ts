@@ -1,0 +1,62 @@
+import multipart from '@fastify/multipart';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import {commonErrors} from '#contract/common/errors';
+import {photoErrors} from '#contract/photos/endpoints';
+import {PHOTO_MAX_BYTES} from '#contract/photos/limits';
+import {invalidField, Refusal} from '../refusal.ts';
+
+const FRAMING_BYTES = 64 * 1024;
+const MEMORY_BUDGET_BYTES = 5 * PHOTO_MAX_BYTES;
+
+// Counted as bytes arrive, so a slow upload takes no more of the budget than it has sent.
+let bytesHeld = 0;
+
+export async function acceptUploads(http: FastifyInstance): Promise<void> {
+  await http.register(multipart, {
+    limits: {files: 1, fields: 5, fieldSize: 1024, fileSize: PHOTO_MAX_BYTES + 1},
+  });
+}
+
+function noFile(): Refusal {
+  return invalidField('file', {
+    en: 'Send one complete photo as the multipart field "file".',
+    pl: 'Prześlij jedno całe zdjęcie w polu „file” formularza multipart.',
+  });
+}
+
+async function* chunksOf(request: FastifyRequest): AsyncGenerator<Buffer> {
+  try {
+    const part = await request.file();
+    if (part?.fieldname !== 'file') throw noFile();
+    yield* part.file;
+  } catch {
+    // Whatever breaks the stream here is the sender's doing: bad framing, or a dropped connection.
+    throw noFile();
+  }
+}
+
+/** Reads the request's `file` into memory and keeps it counted there until `use` is done. */
+export async function withUpload<Result>(
+  request: FastifyRequest,
+  use: (bytes: Buffer) => Promise<Result>,
+): Promise<Result> {
+  const tooLarge = () => new Refusal(photoErrors.photo_too_large);
+  if (Number(request.headers['content-length']) > PHOTO_MAX_BYTES + FRAMING_BYTES) throw tooLarge();
+
+  const chunks: Buffer[] = [];
+  let size = 0;
+  try {
+    for await (const chunk of chunksOf(request)) {
+      size += chunk.length;
+      bytesHeld += chunk.length;
+      if (size > PHOTO_MAX_BYTES) throw tooLarge();
+      if (bytesHeld > MEMORY_BUDGET_BYTES) throw new Refusal(commonErrors.service_unavailable);
+      chunks.push(chunk);
+    }
+    return await use(Buffer.concat(chunks.splice(0)));
+  } finally {
+    bytesHeld -= size;
+    // Discards what is left of a refused body, so that the sender gets to read the answer.
+    request.raw.unpipe().resume();
+  }
+}
