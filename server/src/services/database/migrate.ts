@@ -14,7 +14,10 @@ export async function migrate(db: Db): Promise<void> {
     import: file => import(pathToFileURL(file).href),
   });
   const {error} = await new Migrator({db, provider}).migrateToLatest();
-  if (error) throw new Error('The database could not be migrated.', {cause: error});
+  if (error)
+    throw new Error('The database in DATABASE_URL could not be reached or migrated.', {
+      cause: error,
+    });
 }
 
 /** The first server to use a database stamps it, so demo sign-in can never open real accounts. */
