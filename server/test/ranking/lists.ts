@@ -13,7 +13,7 @@ export const TOWNS = {
   gdansk: '3099434',
 };
 
-export function pageOf(member: Client, list: List, cursor?: string) {
+export function pageOf(member: Pick<Client, 'call'>, list: List, cursor?: string) {
   if (typeof list === 'object') return member.call(search, {body: {...list, cursor}});
   if (list === 'friends') return member.call(findFriends, {query: {cursor}});
   return member.call(discover, {query: {order: list, cursor}});
@@ -29,12 +29,12 @@ export async function namesIn(member: Client, list: List = 'best'): Promise<stri
   return (await allPages(member, list)).map(card => card.displayName).sort();
 }
 
+export function plainCards(cards: MemberCard[]): PlainCard[] {
+  return cards.map(({userId, score, boosted}) => ({userId, score, boosted}));
+}
+
 export async function servedList(member: Client, list: List): Promise<PlainCard[]> {
-  return (await allPages(member, list)).map(({userId, score, boosted}) => ({
-    userId,
-    score,
-    boosted,
-  }));
+  return plainCards(await allPages(member, list));
 }
 
 export async function oracleList(world: World, userId: string, list: List): Promise<PlainCard[]> {
