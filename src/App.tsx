@@ -2,6 +2,7 @@ import {useEffect, type ReactNode} from 'react';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {UiProvider} from './components';
+import {CrashBoundary} from './features/crashes';
 import {Routes} from './routes';
 import {keepDataFresh} from './services/http';
 import {persistor, store} from './services/store';
@@ -13,7 +14,9 @@ export function App({children}: {children?: ReactNode}): ReactNode {
     <Provider store={store}>
       <PersistGate persistor={persistor}>
         <UiProvider>
-          <Routes />
+          <CrashBoundary around="app">
+            <Routes />
+          </CrashBoundary>
           {children}
         </UiProvider>
       </PersistGate>

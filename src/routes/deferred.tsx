@@ -1,6 +1,7 @@
 import {useEffect, useReducer, useState, type ComponentType, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {ErrorState, Screen, useCommonTexts} from '../components';
+import {CrashBoundary} from '../features/crashes';
 import type {PageLoader} from './area';
 
 export interface DeferredPage {
@@ -33,7 +34,13 @@ export function deferred(load: PageLoader<object>): DeferredPage {
       if (missing && !failed) preload().then(rerender, () => setFailed(true));
     }, [missing, failed]);
 
-    if (Page) return <Page {...route.params} />;
+    if (Page) {
+      return (
+        <CrashBoundary around="page">
+          <Page {...route.params} />
+        </CrashBoundary>
+      );
+    }
     return failed ? <LoadFailure onRetry={() => setFailed(false)} /> : <View />;
   }
 

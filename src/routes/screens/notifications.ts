@@ -1,3 +1,10 @@
+import {PushInvitation, PushReceiver, PushSignOut} from '../../features/notifications';
 import type {Area} from '../area';
 
-export const notifications: Area = {};
+export const notifications: Area = {
+  background: [
+    {access: 'guest', component: PushSignOut},
+    {access: 'activeAccount', component: PushReceiver},
+    {access: 'member', component: PushInvitation},
+  ],
+};

@@ -1,0 +1,2 @@
+/** As in a build without Firebase's files. */
+export const getApps = jest.fn((): unknown[] => []);

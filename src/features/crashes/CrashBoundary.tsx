@@ -1,0 +1,27 @@
+import {Component, type ReactNode} from 'react';
+import {reportError} from '../../services/crashReports';
+import {AppCrashed, PageCrashed} from './CrashNotice';
+
+interface Props {
+  /** Around a page, the way back and the tabs go on working. Around the app, it starts afresh. */
+  around: 'page' | 'app';
+  children: ReactNode;
+}
+
+export class CrashBoundary extends Component<Props, {crashed: boolean}> {
+  override state = {crashed: false};
+
+  static getDerivedStateFromError(): {crashed: boolean} {
+    return {crashed: true};
+  }
+
+  override componentDidCatch(error: unknown): void {
+    reportError(error);
+  }
+
+  override render(): ReactNode {
+    if (!this.state.crashed) return this.props.children;
+    const Notice = this.props.around === 'page' ? PageCrashed : AppCrashed;
+    return <Notice onRetry={() => this.setState({crashed: false})} />;
+  }
+}

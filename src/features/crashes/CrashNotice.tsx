@@ -1,0 +1,58 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type {ReactNode} from 'react';
+import {ScrollView} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {EmptyState, makeStyles, Screen, space} from '../../components';
+import {defineTexts, useAnnouncement} from '../../hooks';
+
+const useTexts = defineTexts('crashes', {
+  heading: {en: 'Sorry', pl: 'Przepraszamy'},
+  title: {en: 'Something went wrong', pl: 'Coś poszło nie tak'},
+  message: {
+    en: 'The fault is ours. Your profile and conversations are safe.',
+    pl: 'To błąd po naszej stronie. Twój profil i rozmowy są bezpieczne.',
+  },
+  retry: {en: 'Try again', pl: 'Spróbuj ponownie'},
+});
+
+interface Props {
+  onRetry: () => void;
+}
+
+function Notice({onRetry}: Props) {
+  const t = useTexts();
+  useAnnouncement(t('title'));
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      title={t('title')}
+      message={t('message')}
+      action={{label: t('retry'), onPress: onRetry}}
+    />
+  );
+}
+
+export function PageCrashed(props: Props): ReactNode {
+  const t = useTexts();
+  return (
+    <Screen title={t('heading')}>
+      <Notice {...props} />
+    </Screen>
+  );
+}
+
+export function AppCrashed(props: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Notice {...props} />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  content: {flexGrow: 1, justifyContent: 'center', padding: space.edge},
+}));

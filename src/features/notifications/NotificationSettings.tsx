@@ -1,0 +1,72 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type {ReactNode} from 'react';
+import {
+  changeNotificationSettings,
+  getNotificationSettings,
+} from '#contract/notifications/endpoints';
+import {NOTIFICATION_KINDS, type NotificationKind} from '#contract/notifications/kinds';
+import {Banner, Loaded, RowGroup, Section, SwitchRow, useToast} from '../../components';
+import {useOnline, useQuery} from '../../hooks';
+import {openSystemSettings} from '../../services/device';
+import {call, updateQueries} from '../../services/http';
+import {askPermission, usePushPermission} from './permission';
+import {useTexts} from './texts';
+
+function PermissionNotice() {
+  const t = useTexts();
+  const permission = usePushPermission();
+  if (permission === null || permission === 'granted') return null;
+
+  const actions = {
+    askable: {label: t('turnOn'), onPress: askPermission},
+    denied: openSystemSettings
+      ? {label: t('openSettings'), onPress: openSystemSettings}
+      : undefined,
+    unsupported: undefined,
+  };
+  return (
+    <Banner
+      tone={permission === 'unsupported' ? 'neutral' : 'notice'}
+      icon={BellOff}
+      message={t(permission)}
+      action={actions[permission]}
+    />
+  );
+}
+
+export function NotificationSettings(): ReactNode {
+  const t = useTexts();
+  const toast = useToast();
+  const online = useOnline();
+  const query = useQuery(getNotificationSettings, {}, {keep: 1});
+
+  async function change(kind: NotificationKind, wanted: boolean) {
+    const show = (value: boolean) =>
+      updateQueries(getNotificationSettings, settings => ({...settings, [kind]: value}));
+    show(wanted);
+    const {error} = await call(changeNotificationSettings, {body: {[kind]: wanted}});
+    show(error ? !wanted : wanted);
+    if (error) toast(error.message);
+  }
+
+  return (
+    <Section title={t('title')} hint={t('discreet')}>
+      <PermissionNotice />
+      <Loaded query={query}>
+        {settings => (
+          <RowGroup>
+            {NOTIFICATION_KINDS.map(kind => (
+              <SwitchRow
+                key={kind}
+                label={t(kind)}
+                value={settings[kind]}
+                disabled={!online}
+                onChange={wanted => change(kind, wanted)}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </Loaded>
+    </Section>
+  );
+}

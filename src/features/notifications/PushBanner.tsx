@@ -1,0 +1,47 @@
+import Bell from 'lucide-react-native/icons/bell';
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon, IconButton, makeStyles, radius, space, Text, Touchable} from '../../components';
+import {useAnnouncement} from '../../hooks';
+import {useTexts} from './texts';
+
+interface Props {
+  text: string;
+  onOpen: () => void;
+  onDismiss: () => void;
+}
+
+export function PushBanner({text, onOpen, onDismiss}: Props): ReactNode {
+  const t = useTexts();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(text);
+  return (
+    <View style={[styles.banner, {top: insets.top + space.sm}]}>
+      <Touchable onPress={onOpen} style={styles.main}>
+        <Icon icon={Bell} color="background" />
+        <Text variant="label" color="background" style={styles.text}>
+          {text}
+        </Text>
+      </Touchable>
+      <IconButton icon={X} color="background" label={t('dismiss')} onPress={onDismiss} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  banner: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+  },
+  main: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg},
+  text: {flex: 1},
+}));

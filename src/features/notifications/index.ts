@@ -1,0 +1,4 @@
+export {NotificationSettings} from './NotificationSettings';
+export {PushInvitation} from './PushInvitation';
+export {PushReceiver} from './PushReceiver';
+export {PushSignOut} from './registration';
