@@ -25,6 +25,15 @@ export const unblockMember = endpoint({
   params: memberParams,
 });
 
+export const getBlock = endpoint({
+  method: 'GET',
+  path: '/blocks/{userId}',
+  summary: 'Whether the caller blocked a member; never whether they were blocked',
+  access: 'member',
+  params: memberParams,
+  response: z.object({blocked: z.boolean()}),
+});
+
 export const listBlocks = endpoint({
   method: 'GET',
   path: '/blocks',

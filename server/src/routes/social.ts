@@ -1,4 +1,4 @@
-import {blockMember, listBlocks, unblockMember} from '#contract/social/blocks';
+import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/social/blocks';
 import {
   addFavourite,
   getFavourite,
@@ -13,7 +13,7 @@ import {
   listFriends,
   requestFriendship,
 } from '#contract/social/friends';
-import {block, blockedMembers, unblock} from '../features/blocks/index.ts';
+import {block, blockedMembers, hasBlocked, unblock} from '../features/blocks/index.ts';
 import {favour, favouriteCards, isFavourite, unfavour} from '../features/favourites/index.ts';
 import {
   acceptRequest,
@@ -27,6 +27,9 @@ import {handle} from '../services/http/route.ts';
 
 export const routes = [
   handle(listBlocks, ({deps, caller, query}) => blockedMembers(deps, caller.userId, query.cursor)),
+  handle(getBlock, async ({deps, caller, params}) => ({
+    blocked: await hasBlocked(deps, caller.userId, params.userId),
+  })),
   handle(blockMember, ({deps, caller, params}) => block(deps, caller.userId, params.userId)),
   handle(unblockMember, ({deps, caller, params}) => unblock(deps, caller.userId, params.userId)),
 

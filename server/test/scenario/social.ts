@@ -1,4 +1,4 @@
-import {blockMember, listBlocks, unblockMember} from '#contract/social/blocks';
+import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/social/blocks';
 import {
   addFavourite,
   getFavourite,
@@ -42,6 +42,7 @@ export const scenario: Scenario = {
   samples: [
     sample(listBlocks),
     sample(blockMember, anyone, ownSide),
+    sample(getBlock, after(blockMember), ownSide),
     sample(unblockMember, after(blockMember), ownSide),
     sample(listFavourites),
     sample(addFavourite, anyone, ownSide),

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
-import {blockMember, listBlocks, unblockMember} from '#contract/social/blocks';
+import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/social/blocks';
 import {
   addFavourite,
   getFavourite,
@@ -35,6 +35,8 @@ test('a block ends friendship and favourites both ways, and unblocking restores 
 
   expect((await ola.call(listBlocks)).items).toMatchObject([{member: {displayName: 'Jan'}}]);
   expect((await jan.call(listBlocks)).items).toEqual([]);
+  expect(await ola.call(getBlock, about(jan))).toEqual({blocked: true});
+  expect(await jan.call(getBlock, about(ola))).toEqual({blocked: false});
   await jan.call(unblockMember, about(ola));
   for (const [one, other] of pairs) {
     for (const endpoint of [addFavourite, requestFriendship, acceptFriendship]) {

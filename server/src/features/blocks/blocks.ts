@@ -39,6 +39,16 @@ export async function unblock({db}: Deps, ownerId: string, targetId: string): Pr
     .execute();
 }
 
+export async function hasBlocked({db}: Deps, ownerId: string, targetId: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('blocks')
+    .select('targetId')
+    .where('ownerId', '=', ownerId)
+    .where('targetId', '=', targetId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export async function blockedMembers(
   deps: Deps,
   ownerId: string,

@@ -1,1 +1,1 @@
-export {block, blockedMembers, unblock} from './blocks.ts';
+export {block, blockedMembers, hasBlocked, unblock} from './blocks.ts';

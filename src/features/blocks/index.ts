@@ -1,0 +1,2 @@
+export {refreshAfterBlock} from './useBlocking';
+export {useMemberMenu} from './useMemberMenu';

@@ -1,0 +1,46 @@
+import {getThread, listConversations} from '#contract/chat/endpoints';
+import {getDate, listDates} from '#contract/dates/endpoints';
+import {countSearch, discover, findFriends, search} from '#contract/discovery/endpoints';
+import {listIntroductions} from '#contract/introductions/endpoints';
+import {getMember} from '#contract/members/endpoints';
+import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/social/blocks';
+import {getFavourite, listFavourites} from '#contract/social/favourites';
+import {getFriendship, listFriends} from '#contract/social/friends';
+import {useConfirm, useToast} from '../../components';
+import {call, refresh} from '../../services/http';
+import {useTexts} from './texts';
+
+/** Reloads everything on which a member can appear. */
+export function refreshAfterBlock(): void {
+  refresh(discover, search, countSearch, findFriends, listIntroductions, getMember);
+  refresh(listConversations, getThread, listDates, getDate);
+  refresh(listBlocks, getBlock, listFavourites, getFavourite, listFriends, getFriendship);
+}
+
+const CHANGES = {
+  block: {endpoint: blockMember, done: 'blocked'},
+  unblock: {endpoint: unblockMember, done: 'unblocked'},
+} as const;
+
+/** Asks, then blocks or unblocks and says how it went. Resolves to whether it happened. */
+export function useBlocking(): (change: keyof typeof CHANGES, userId: string) => Promise<boolean> {
+  const t = useTexts();
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  return async (change, userId) => {
+    const confirmed = await confirm({
+      title: t(`${change}Title`),
+      message: t(`${change}Message`),
+      confirmLabel: t(change),
+      destructive: change === 'block',
+    });
+    if (!confirmed) return false;
+
+    const {endpoint, done} = CHANGES[change];
+    const {error} = await call(endpoint, {params: {userId}});
+    toast(error?.message ?? t(done));
+    if (!error) refreshAfterBlock();
+    return !error;
+  };
+}

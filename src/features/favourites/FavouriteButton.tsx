@@ -1,0 +1,47 @@
+import Star from 'lucide-react-native/icons/star';
+import {useState, type ReactNode} from 'react';
+import {
+  addFavourite,
+  getFavourite,
+  listFavourites,
+  removeFavourite,
+} from '#contract/social/favourites';
+import {IconButton, useToast} from '../../components';
+import {useQuery} from '../../hooks';
+import {call, refresh} from '../../services/http';
+import {useTexts} from './texts';
+
+export function FavouriteButton({userId}: {userId: string}): ReactNode {
+  const t = useTexts();
+  const toast = useToast();
+  const query = useQuery(getFavourite, {params: {userId}}, {keep: 30});
+  // The star answers the tap at once, and goes back if the server refuses.
+  const [wish, setWish] = useState<{
+    favourite: boolean;
+    over: typeof query.data;
+    saving: boolean;
+  }>();
+  const wished = wish && (wish.saving || wish.over === query.data);
+  const favourite = (wished ? wish : query.data)?.favourite ?? false;
+
+  async function toggle() {
+    if (wish?.saving) return;
+    const next = {favourite: !favourite, over: query.data};
+    setWish({...next, saving: true});
+    const {error} = await call(favourite ? removeFavourite : addFavourite, {params: {userId}});
+    setWish(error ? undefined : {...next, saving: false});
+    toast(error?.message ?? t(favourite ? 'removed' : 'added'));
+    if (!error) refresh(getFavourite, listFavourites);
+  }
+
+  return (
+    <IconButton
+      variant="raised"
+      icon={Star}
+      label={t(favourite ? 'remove' : 'add')}
+      color={favourite ? 'accent' : 'text'}
+      filled={favourite}
+      onPress={toggle}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type {ReactNode} from 'react';
+import {getFriendship} from '#contract/social/friends';
+import {IconButton, useActionSheet} from '../../components';
+import {useQuery} from '../../hooks';
+import {useTexts} from './texts';
+import {useFriendActions} from './useFriendActions';
+
+const ICONS = {
+  none: UserRoundPlus,
+  received: UserRoundPlus,
+  sent: Hourglass,
+  friends: UserRoundCheck,
+};
+
+export function FriendButton({userId}: {userId: string}): ReactNode {
+  const t = useTexts();
+  const showMenu = useActionSheet();
+  const {ask, on} = useFriendActions(userId);
+  const state = useQuery(getFriendship, {params: {userId}}, {keep: 30}).data?.state ?? 'none';
+  const label = t(`${state}Button`);
+  return (
+    <IconButton
+      variant={state === 'received' ? 'primary' : 'raised'}
+      icon={ICONS[state]}
+      label={label}
+      onPress={state === 'none' ? ask : () => showMenu({title: label, actions: on[state]})}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import {defineTexts} from '../../hooks';
+
+export const useTexts = defineTexts('friends', {
+  title: {en: 'Friends', pl: 'Znajomi'},
+  friends: {en: 'Friends', pl: 'Znajomi'},
+  received: {en: 'Requests', pl: 'Zaproszenia'},
+  sent: {en: 'Sent', pl: 'Wysłane'},
+
+  noneButton: {en: 'Add to friends', pl: 'Zaproś do znajomych'},
+  sentButton: {en: 'Friend request sent', pl: 'Zaproszenie wysłane'},
+  receivedButton: {en: 'Answer friend request', pl: 'Odpowiedz na zaproszenie'},
+  friendsButton: {en: 'You are friends', pl: 'Jesteście znajomymi'},
+
+  accept: {en: 'Accept', pl: 'Przyjmij'},
+  decline: {en: 'Decline', pl: 'Odrzuć'},
+  withdraw: {en: 'Withdraw request', pl: 'Wycofaj zaproszenie'},
+  remove: {en: 'Remove from friends', pl: 'Usuń ze znajomych'},
+  actionFor: {en: '{{action}}: {{name}}', pl: '{{action}}: {{name}}'},
+  options: {en: 'Options', pl: 'Opcje'},
+  removeTitle: {en: 'Remove from friends?', pl: 'Usunąć ze znajomych?'},
+  removeMessage: {
+    en: 'We will not notify them. Your conversation stays.',
+    pl: 'Ta osoba nie dostanie powiadomienia. Wasza rozmowa zostanie.',
+  },
+
+  asked: {en: 'Friend request sent.', pl: 'Zaproszenie wysłane.'},
+  nowFriends: {en: 'You are now friends.', pl: 'Jesteście teraz znajomymi.'},
+  declined: {
+    en: 'Declined. We will not tell them.',
+    pl: 'Odrzucono. Ta osoba się o tym nie dowie.',
+  },
+  withdrawn: {en: 'Request withdrawn.', pl: 'Zaproszenie wycofane.'},
+  removed: {en: 'Removed from friends.', pl: 'Usunięto ze znajomych.'},
+
+  friendsSince: {en: 'Friends since {{date}}', pl: 'Znajomi od {{date}}'},
+  receivedSince: {en: 'Asked on {{date}}', pl: 'Zaproszenie z {{date}}'},
+  sentSince: {en: 'Sent on {{date}}', pl: 'Wysłano {{date}}'},
+
+  friendsEmpty: {en: 'No friends here yet', pl: 'Nie masz tu jeszcze znajomych'},
+  friendsEmptyHint: {
+    en: 'Find people who share your values, and send a request from their profile.',
+    pl: 'Znajdź osoby o podobnych wartościach i wyślij zaproszenie z ich profilu.',
+  },
+  receivedEmpty: {en: 'No requests to answer', pl: 'Żadne zaproszenie nie czeka'},
+  receivedEmptyHint: {
+    en: 'Stay open to friendship so that others can find you.',
+    pl: 'Włącz otwartość na przyjaźń, aby inni mogli Cię znaleźć.',
+  },
+  sentEmpty: {en: 'No requests waiting', pl: 'Brak wysłanych zaproszeń'},
+  sentEmptyHint: {
+    en: 'A request that you send from a profile waits here for its answer.',
+    pl: 'Zaproszenie wysłane z czyjegoś profilu poczeka tu na odpowiedź.',
+  },
+
+  find: {en: 'Find friends', pl: 'Znajdź znajomych'},
+  findHint: {
+    en: 'People of any gender who share your values',
+    pl: 'Osoby dowolnej płci o podobnych wartościach',
+  },
+  open: {en: 'Open to friendship', pl: 'Otwartość na przyjaźń'},
+  openHint: {en: 'Others can see you in Find friends', pl: 'Inni zobaczą Cię, szukając znajomych'},
+});
