@@ -63,6 +63,7 @@ export const AUDIT_ACTIONS = [
   'selfie_approved',
   'selfie_rejected',
   'dismissed',
+  'report_upheld',
   'taken_down',
   'restored',
   'suspended',
@@ -127,7 +128,12 @@ const caseDetails = z.discriminatedUnion('kind', [
     approved: revisionContent.nullable(),
     photos: z.array(ownPhoto),
   }),
-  z.object({kind: z.literal('verification'), pose: z.enum(POSES), selfie: photoView}),
+  z.object({
+    kind: z.literal('verification'),
+    pose: z.enum(POSES),
+    /** A `data:` URL, so that the selfie has no address of its own and no cache keeps it. */
+    selfie: z.string(),
+  }),
   z.object({kind: z.literal('report'), reports: z.array(reportView)}),
   z.object({
     kind: z.literal('public_report'),

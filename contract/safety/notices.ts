@@ -48,7 +48,7 @@ export const noticeView = z.object({
   aboutUserId: z.string().nullable(),
   createdAt: instant,
   read: z.boolean(),
-  appeal: z.enum(['possible', 'pending', 'accepted', 'refused']).nullable(),
+  appeal: z.enum(['possible', 'pending', 'accepted', 'refused', 'lapsed']).nullable(),
 });
 export type Notice = z.infer<typeof noticeView>;
 

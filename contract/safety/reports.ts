@@ -7,7 +7,7 @@ import type {Rule} from '../common/wording.ts';
 import {REPORT_REASONS, type ReportReason} from './reasons.ts';
 
 export const REPORT_TEXT_LENGTH = {min: 0, max: 1000};
-export const REPORTS_PER_DAY = 20;
+export const REPORTS_PER_DAY = 30;
 
 export const reportTextRule: Rule<{reason?: ReportReason | null; text?: string}> = report =>
   report.reason === 'other' && !report.text?.trim()

@@ -1,6 +1,6 @@
 /** How many days each kind of safety record is kept. */
 export const RETENTION_DAYS = {
-  /** From the decision: reports with their evidence, and appeals. It outlasts the time to appeal. */
+  /** From the decision: reports with their evidence. It outlasts the time to appeal. */
   evidence: 365,
   /** Other decided queue items, which hold ids only. */
   routineCases: 30,

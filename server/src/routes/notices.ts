@@ -22,6 +22,6 @@ export const routes = [
   ),
   handle(getSuspension, ({deps, caller}) => suspensionOf(deps, caller.userId)),
   handle(getScamAlert, async ({deps, caller, params}) => ({
-    warned: await wasWarnedOf(deps, caller.userId, params.userId),
+    warned: await wasWarnedOf(deps.db, caller.userId, params.userId),
   })),
 ];

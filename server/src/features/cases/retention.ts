@@ -16,9 +16,8 @@ export const forgetCases: Job = {
   name: 'cases.forget',
   cron: '20 3 * * *',
   async run(deps) {
-    const closed = deps.db.deleteFrom('cases');
-    await closed.where('closedAt', '<', retentionCutoff(deps, 'evidence')).execute();
-    await closed
+    await deps.db
+      .deleteFrom('cases')
       .where('closedAt', '<', retentionCutoff(deps, 'routineCases'))
       .where('kind', 'not in', REPORT_KINDS)
       .execute();

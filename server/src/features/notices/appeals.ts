@@ -34,12 +34,15 @@ export function fileAppeal(
   });
 }
 
-/** Records that a restriction no longer holds. An appeal against it has got what it asked for. */
+/**
+ * Records that a restriction no longer holds, which settles any appeal against it: as `accepted`
+ * when a moderator undid it, as `lapsed` when the member's own changes overtook it.
+ */
 export async function withdrawRestriction(
   tx: Tx,
   deps: Deps,
-  userId: string,
-  kind: Restriction,
+  {userId, kind}: {userId: string; kind: Restriction},
+  status: 'accepted' | 'lapsed',
 ): Promise<void> {
   const notices = await tx
     .updateTable('notices')
@@ -53,7 +56,7 @@ export async function withdrawRestriction(
   for (const {id} of notices) {
     const appeal = await tx
       .updateTable('appeals')
-      .set({status: 'accepted'})
+      .set({status})
       .where('noticeId', '=', id)
       .where('status', '=', 'pending')
       .returning('caseId')

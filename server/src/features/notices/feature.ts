@@ -1,7 +1,9 @@
 import {sql} from 'kysely';
-import type {Job} from '../../services/deps.ts';
+import {on, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {retentionCutoff} from '../cases/index.ts';
+import {revisionDecided, revisionSubmitted} from '../signals.ts';
+import {withdrawRestriction} from './appeals.ts';
 import {noticesWithAppeals} from './readNotices.ts';
 import {mailNotice} from './sendNotice.ts';
 
@@ -22,6 +24,15 @@ const forgetNotices: Job = {
 
 export const feature: Feature = {
   jobs: [mailNotice, forgetNotices],
+
+  reactions: [
+    on(revisionSubmitted, (tx, deps, {userId}) =>
+      withdrawRestriction(tx, deps, {userId, kind: 'profile_rejected'}, 'lapsed'),
+    ),
+    on(revisionDecided, async (tx, deps, {userId, approved}) => {
+      if (approved) await withdrawRestriction(tx, deps, {userId, kind: 'taken_down'}, 'lapsed');
+    }),
+  ],
 
   async exportData({db}, userId) {
     const rows = await noticesWithAppeals(db)

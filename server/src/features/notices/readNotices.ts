@@ -92,17 +92,12 @@ export async function suspensionOf(deps: Deps, userId: string): Promise<Suspensi
   return {notice: row ? presentNotice(deps, row) : null, appealAnswer: row?.appealAnswer ?? null};
 }
 
-export async function wasWarnedOf(
-  {db}: Deps,
-  userId: string,
-  aboutUserId: string,
-): Promise<boolean> {
+export async function wasWarnedOf(db: Db, userId: string, aboutUserId: string): Promise<boolean> {
   const warning = await db
     .selectFrom('notices')
     .select('id')
     .where('aboutUserId', '=', aboutUserId)
     .where('userId', '=', userId)
-    .where('withdrawnAt', 'is', null)
     .executeTakeFirst();
   return warning !== undefined;
 }

@@ -26,7 +26,7 @@ declare module '../../services/database/database.ts' {
       noticeId: string;
       caseId: string | null;
       text: string;
-      status: Generated<'pending' | 'accepted' | 'refused'>;
+      status: Generated<'pending' | 'accepted' | 'refused' | 'lapsed'>;
       answer: string | null;
     };
   }

@@ -17,6 +17,7 @@ declare module '../../services/database/database.ts' {
       text: string | null;
       createdAt: Date;
       profile: JSONColumnType<RevisionContent | null, string | null>;
+      photos: JSONColumnType<{id: string; blurhash: string}[]>;
       messages: JSONColumnType<EvidenceMessage[]>;
     };
 

@@ -71,7 +71,7 @@ export function up(db: Db): Promise<void> {
       notice_id uuid primary key references notices on delete cascade,
       case_id uuid unique references cases on delete set null,
       text text not null,
-      status text not null default 'pending' check (status in ('pending', 'accepted', 'refused')),
+      status text not null default 'pending' check (status in ('pending', 'accepted', 'refused', 'lapsed')),
       answer text
     )`,
 
@@ -84,6 +84,7 @@ export function up(db: Db): Promise<void> {
       text text,
       created_at timestamptz not null,
       profile jsonb,
+      photos jsonb not null,
       messages jsonb not null,
       unique (reporter_id, client_id)
     )`,
@@ -104,7 +105,7 @@ export function up(db: Db): Promise<void> {
       address_hash text not null,
       suspended_for text,
       left_at timestamptz not null,
-      successor_id uuid references users on delete set null
+      successor_id uuid ${OUTLIVES_MEMBER}
     )`,
     `create index on former_members (address_hash)`,
     `create index on former_members (successor_id)`,
@@ -117,6 +118,26 @@ export function up(db: Db): Promise<void> {
     )`,
     `create index on former_blocks (owner_id)`,
 
+    `create table verifications (
+      user_id uuid primary key references users on delete cascade,
+      id uuid not null,
+      pose text not null,
+      expires_at timestamptz not null,
+      selfie bytea,
+      sent_at timestamptz,
+      refused_for text
+    )`,
+
+    `create table openers (
+      user_id uuid not null references users on delete cascade,
+      text_hash text not null,
+      sent_at timestamptz not null
+    )`,
+    `create index on openers (user_id, text_hash)`,
+
+    ...['1 for 21', '22 for 21', '43 for 22'].map(
+      bits => `create index on photos ((substring(perceptual_hash from ${bits})::integer))`,
+    ),
     `create index on profile_revisions (lower(display_name) text_pattern_ops)`,
   ]);
 }

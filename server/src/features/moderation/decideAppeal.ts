@@ -1,0 +1,64 @@
+import type {Wording} from '#contract/common/wording';
+import {invalidField} from '../../services/refusal.ts';
+import {audit} from '../cases/index.ts';
+import {
+  noticesWithAppeals,
+  sendNotice,
+  withdrawRestriction,
+  type NoticeRow,
+} from '../notices/index.ts';
+import {approveRejectedPhoto, decideRevision} from '../profiles/index.ts';
+import {lift, restore} from '../sanctions/index.ts';
+import type {Deciding} from './claims.ts';
+
+const ANSWER_NEEDED: Wording = {
+  en: 'Tell the member why the decision stands.',
+  pl: 'Wyjaśnij tej osobie, dlaczego decyzja zostaje podtrzymana.',
+};
+
+async function undo(
+  {tx, deps, moderatorId}: Deciding,
+  {id, kind, userId, subjectId}: NoticeRow,
+): Promise<void> {
+  if (kind === 'suspended') await lift(tx, deps, {userId, moderatorId});
+  if (kind === 'taken_down') await restore(tx, deps, {userId, moderatorId});
+  if (kind === 'profile_rejected') {
+    await withdrawRestriction(tx, deps, {userId, kind}, 'accepted');
+    await decideRevision(tx, deps, {
+      userId,
+      revisionId: subjectId!,
+      rejectReason: null,
+      onAppeal: true,
+    });
+  }
+  if (kind === 'photo_rejected') {
+    await tx
+      .updateTable('notices')
+      .set({withdrawnAt: deps.clock.now()})
+      .where('id', '=', id)
+      .execute();
+    await approveRejectedPhoto(tx, deps, userId, subjectId!);
+  }
+}
+
+export async function decideAppeal(
+  deciding: Deciding,
+  status: 'accepted' | 'refused',
+  note?: string,
+): Promise<void> {
+  if (status === 'refused' && !note) throw invalidField('note', ANSWER_NEEDED);
+  const {tx, deps, moderatorId, item} = deciding;
+  const notice = await noticesWithAppeals(tx)
+    .where('appeals.caseId', '=', item.id)
+    .executeTakeFirstOrThrow();
+  const act = {userId: notice.userId, moderatorId};
+
+  await tx
+    .updateTable('appeals')
+    .set({status, answer: note ?? null})
+    .where('noticeId', '=', notice.id)
+    .execute();
+  await audit(tx, deps, {...act, action: `appeal_${status}`});
+  if (status === 'accepted') await undo(deciding, notice);
+  await sendNotice(tx, deps, {...act, kind: `appeal_${status}`, note});
+}

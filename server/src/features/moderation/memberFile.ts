@@ -1,0 +1,100 @@
+import {sql} from 'kysely';
+import {moderationErrors} from '#contract/moderation/errors';
+import type {MemberFile, MemberSummary} from '#contract/moderation/views';
+import type {OwnProfile} from '#contract/profile/views';
+import type {Db} from '../../services/database/database.ts';
+import type {Deps} from '../../services/deps.ts';
+import {notFound, Refusal} from '../../services/refusal.ts';
+import {memberIdIn, REPORT_KINDS} from '../cases/index.ts';
+import {loadOwnProfile} from '../profiles/index.ts';
+import {accountsOf} from '../sanctions/index.ts';
+import {warningSignsOf} from '../warningSigns/index.ts';
+import {auditEntries} from './auditLog.ts';
+
+const LOOKUP_LIMIT = 20;
+const HISTORY_LIMIT = 10;
+
+const standing = sql<MemberSummary['standing']>`case
+  when users.status = 'deleted' and exists (
+    select from former_members where user_id = users.id and suspended_for is not null) then 'suspended'
+  when users.status <> 'active' then users.status
+  when profiles.user_id is null then 'no_profile'
+  when profiles.taken_down_at is not null then 'taken_down'
+  when profiles.approved_revision_id is null then 'unapproved'
+  else 'approved' end`;
+
+const summaries = (db: Db) =>
+  db
+    .selectFrom('users')
+    .leftJoin('profiles', 'profiles.userId', 'users.id')
+    .leftJoin('profileRevisions', 'profileRevisions.id', 'profiles.latestRevisionId')
+    .select([
+      'users.id as userId',
+      'displayName',
+      'city',
+      'users.createdAt',
+      standing.as('standing'),
+    ]);
+
+export async function lookUp(
+  {db}: Deps,
+  moderatorId: string,
+  query: string,
+): Promise<MemberSummary[]> {
+  const id = memberIdIn(query);
+  const byName = sql<boolean>`users.id = any(array(
+    select user_id from profile_revisions
+    where lower(display_name) ~>=~ lower(${query}) and lower(display_name) ~<~ lower(${query}) || chr(1114111)
+    order by lower(display_name) using ~<~ limit ${LOOKUP_LIMIT}))`;
+  const byAddress = sql<boolean>`email = ${query.toLowerCase()}`;
+  const rows = await summaries(db)
+    .where(query.includes('@') ? byAddress : id ? sql<boolean>`users.id = ${id}` : byName)
+    .where('users.id', '<>', moderatorId)
+    .orderBy('displayName')
+    .execute();
+  return rows.map(row => ({...row, joinedAt: row.createdAt.toISOString()}));
+}
+
+async function countReports(db: Db, accounts: string[]): Promise<number> {
+  const {count} = await db
+    .selectFrom('cases')
+    .leftJoin('reports', 'reports.caseId', 'cases.id')
+    .select(({fn}) => fn.countAll<number>().as('count'))
+    .where('userId', 'in', accounts)
+    .where('kind', 'in', REPORT_KINDS)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** The file, and beside it the profile as its owner has it, with whatever awaits review. */
+export async function loadMemberFile(
+  deps: Deps,
+  moderatorId: string,
+  userId: string,
+): Promise<{file: MemberFile; latest: OwnProfile | null}> {
+  if (userId === moderatorId) throw new Refusal(moderationErrors.own_case);
+  const {db} = deps;
+  const [summary, latest, accounts] = await Promise.all([
+    summaries(db).where('users.id', '=', userId).executeTakeFirstOrThrow(notFound),
+    loadOwnProfile(db, deps, userId),
+    accountsOf(db, userId),
+  ]);
+  const [signals, timesReported, history] = await Promise.all([
+    warningSignsOf(deps, userId, latest),
+    countReports(db, accounts),
+    auditEntries(db, {accounts, limit: HISTORY_LIMIT}),
+  ]);
+  if (accounts.length > 1) signals.push({kind: 'rejoined'});
+
+  const file = {
+    ...summary,
+    joinedAt: summary.createdAt.toISOString(),
+    verified: latest?.verified ?? false,
+    profile: latest?.approved ?? latest,
+    photos: latest?.photos ?? [],
+    signals,
+    timesReported,
+    history,
+  };
+  return {file, latest};
+}

@@ -1,0 +1,45 @@
+import {moderationErrors} from '#contract/moderation/errors';
+import type {Tx} from '../../services/database/database.ts';
+import type {Deps} from '../../services/deps.ts';
+import {notFound, Refusal} from '../../services/refusal.ts';
+import {sendNotice} from '../notices/index.ts';
+import {
+  currentAccountOf,
+  lift,
+  restore,
+  suspend,
+  takeDown,
+  type Act,
+  type Sanction,
+} from '../sanctions/index.ts';
+
+/** Locks the account that the member uses now, which a moderator's own never is. */
+export async function lockSubject(tx: Tx, {userId, moderatorId}: Act): Promise<string> {
+  const current = await currentAccountOf(tx, userId);
+  if (current === moderatorId) throw new Refusal(moderationErrors.own_case);
+  await tx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', current)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+  return current;
+}
+
+function changeStanding<Change extends Act>(
+  change: (tx: Tx, deps: Deps, act: Change) => Promise<boolean>,
+  announcement?: 'suspension_lifted' | 'profile_restored',
+) {
+  return (deps: Deps, act: Change): Promise<void> =>
+    deps.db.transaction().execute(async tx => {
+      const userId = await lockSubject(tx, act);
+      if (!(await change(tx, deps, {...act, userId})))
+        throw new Refusal(moderationErrors.standing_changed);
+      if (announcement) await sendNotice(tx, deps, {userId, kind: announcement});
+    });
+}
+
+export const suspendAccount = changeStanding<Sanction>(suspend);
+export const liftAccount = changeStanding(lift, 'suspension_lifted');
+export const takeDownAccount = changeStanding<Sanction>(takeDown);
+export const restoreAccount = changeStanding(restore, 'profile_restored');

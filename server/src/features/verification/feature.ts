@@ -1,0 +1,50 @@
+import {on, type Job} from '../../services/deps.ts';
+import type {Feature} from '../../services/feature.ts';
+import {lockMembers} from '../accounts/index.ts';
+import {retentionCutoff} from '../cases/index.ts';
+import {consentWithdrawn, memberSuspended, profileTakenDown} from '../signals.ts';
+import {discardSelfie} from './review.ts';
+
+const forgetSelfies: Job = {
+  name: 'selfies.forget',
+  cron: '40 3 * * *',
+  async run(deps) {
+    const stale = await deps.db
+      .selectFrom('verifications')
+      .select('userId')
+      .where('expiresAt', '<', retentionCutoff(deps, 'undecidedSelfie'))
+      .execute();
+    for (const attempt of stale) {
+      await deps.db.transaction().execute(async tx => {
+        await lockMembers(tx, attempt.userId);
+        await discardSelfie(tx, deps, attempt);
+      });
+    }
+  },
+};
+
+export const feature: Feature = {
+  jobs: [forgetSelfies],
+  reactions: [memberSuspended, profileTakenDown, consentWithdrawn].map(signal =>
+    on(signal, discardSelfie),
+  ),
+
+  async exportData({db}, userId) {
+    const attempt = await db
+      .selectFrom('verifications')
+      .select(['pose', 'sentAt', 'refusedFor'])
+      .where('userId', '=', userId)
+      .executeTakeFirst();
+    return {verification: attempt ?? null};
+  },
+
+  async exportFiles({db}, userId) {
+    const attempt = await db
+      .selectFrom('verifications')
+      .select('selfie')
+      .where('userId', '=', userId)
+      .executeTakeFirst();
+    const selfie = attempt?.selfie;
+    return selfie ? [{name: 'selfie.webp', read: () => Promise.resolve(Buffer.from(selfie))}] : [];
+  },
+};

@@ -1,0 +1,2 @@
+export {drawPoseFor, receiveSelfie, verificationOf} from './attempts.ts';
+export {decideSelfie, selfieToReview} from './review.ts';

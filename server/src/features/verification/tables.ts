@@ -1,0 +1,18 @@
+import type {SelfieReason} from '#contract/safety/reasons';
+import type {Pose} from '#contract/safety/verification';
+
+declare module '../../services/database/database.ts' {
+  interface Tables {
+    /** A member's latest attempt. */
+    verifications: {
+      userId: string;
+      id: string;
+      pose: Pose;
+      expiresAt: Date;
+      /** Here rather than in the media store, so that it goes in the decision's own transaction. */
+      selfie: Uint8Array | null;
+      sentAt: Date | null;
+      refusedFor: SelfieReason | null;
+    };
+  }
+}
