@@ -1,9 +1,11 @@
 import * as z from 'zod';
+import {REJECTION_REASONS} from '../catalogue/ids.ts';
 import {endpoint, pageOf, pageQuery} from '../common/endpoint.ts';
 import {commonErrors} from '../common/errors.ts';
 import {id, memberParams, text} from '../common/schemas.ts';
+import {SUSPENSION_REASONS} from '../safety/reasons.ts';
 import {moderationErrors} from './errors.ts';
-import {sanctionFields} from './queue.ts';
+import {note} from './queue.ts';
 import {auditEntry, memberFile, memberSummary} from './views.ts';
 
 export const LOOKUP_LENGTH = {min: 2, max: 254};
@@ -40,7 +42,7 @@ export const suspendMember = endpoint({
   method: 'PUT',
   path: '/moderation/members/{userId}/suspension',
   summary: 'Suspend an account and end its sessions',
-  body: sanctionFields,
+  body: z.object({reason: z.enum(SUSPENSION_REASONS), note}),
 });
 
 export const liftSuspension = endpoint({
@@ -55,7 +57,7 @@ export const takeDownMember = endpoint({
   method: 'PUT',
   path: '/moderation/members/{userId}/takedown',
   summary: 'Hide a profile until a new revision is approved',
-  body: sanctionFields,
+  body: z.object({reason: z.enum(REJECTION_REASONS), note}),
 });
 
 export const restoreMember = endpoint({

@@ -13,8 +13,8 @@ export const REPORT_LABELS: Record<ReportReason, Wording> = {
   other: {en: 'Something else', pl: 'Coś innego'},
 };
 
-/** Why an account is suspended or a profile taken down. */
-export const SANCTION_REASONS = [
+/** A profile is taken down for the same reasons as it is rejected; these are for the account. */
+export const SUSPENSION_REASONS = [
   'scam',
   'impersonation',
   'harassment',
@@ -23,12 +23,14 @@ export const SANCTION_REASONS = [
   'advertising',
   'illegal_content',
 ] as const;
-export type SanctionReason = (typeof SANCTION_REASONS)[number];
+export type SuspensionReason = (typeof SUSPENSION_REASONS)[number];
 
 export const SELFIE_REASONS = ['wrong_pose', 'no_clear_face', 'different_person'] as const;
 export type SelfieReason = (typeof SELFIE_REASONS)[number];
 
-export const REASONS = [...new Set([...REJECTION_REASONS, ...SANCTION_REASONS, ...SELFIE_REASONS])];
+export const REASONS = [
+  ...new Set([...REJECTION_REASONS, ...SUSPENSION_REASONS, ...SELFIE_REASONS]),
+];
 export type Reason = (typeof REASONS)[number];
 
 export const REASON_LABELS: Record<Reason, Wording> = {

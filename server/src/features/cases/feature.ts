@@ -1,8 +1,19 @@
-import {on} from '../../services/deps.ts';
+import type {Tx} from '../../services/database/database.ts';
+import {on, type Deps} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
-import {consentWithdrawn, memberDeleting, revisionDecided, revisionSubmitted} from '../signals.ts';
+import {
+  consentWithdrawn,
+  memberDeleting,
+  revisionDecided,
+  revisionSubmitted,
+  revisionWithdrawn,
+} from '../signals.ts';
 import {openCase, withdrawCases} from './cases.ts';
 import {forgetCases, REPORT_KINDS} from './retention.ts';
+
+function withdrawProfileCase(tx: Tx, deps: Deps, {userId}: {userId: string}): Promise<void> {
+  return withdrawCases(tx, deps, userId, ['profile']);
+}
 
 export const feature: Feature = {
   jobs: [forgetCases],
@@ -10,11 +21,12 @@ export const feature: Feature = {
   reactions: [
     // A new item for each revision, so that nobody approves what they did not see.
     on(revisionSubmitted, async (tx, deps, {userId, revisionId}) => {
-      await withdrawCases(tx, deps, userId, ['profile']);
+      await withdrawProfileCase(tx, deps, {userId});
       await openCase(tx, deps, {kind: 'profile', userId, revisionId});
     }),
-    on(revisionDecided, (tx, deps, {userId}) => withdrawCases(tx, deps, userId, ['profile'])),
-    on(consentWithdrawn, (tx, deps, {userId}) => withdrawCases(tx, deps, userId, ['profile'])),
+    on(revisionDecided, withdrawProfileCase),
+    on(revisionWithdrawn, withdrawProfileCase),
+    on(consentWithdrawn, withdrawProfileCase),
     on(memberDeleting, (tx, _deps, {userId}) =>
       tx
         .deleteFrom('cases')

@@ -4,7 +4,7 @@ import {audit} from '../cases/index.ts';
 import {
   noticesWithAppeals,
   sendNotice,
-  withdrawRestriction,
+  withdrawRestrictions,
   type NoticeRow,
 } from '../notices/index.ts';
 import {approveRejectedPhoto, decideRevision} from '../profiles/index.ts';
@@ -23,7 +23,7 @@ async function undo(
   if (kind === 'suspended') await lift(tx, deps, {userId, moderatorId});
   if (kind === 'taken_down') await restore(tx, deps, {userId, moderatorId});
   if (kind === 'profile_rejected') {
-    await withdrawRestriction(tx, deps, {userId, kind}, 'accepted');
+    await withdrawRestrictions(tx, deps, userId, [kind], 'accepted');
     await decideRevision(tx, deps, {
       userId,
       revisionId: subjectId!,

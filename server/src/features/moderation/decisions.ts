@@ -1,7 +1,7 @@
 import {REJECTION_REASONS} from '#contract/catalogue/ids';
 import {moderationErrors} from '#contract/moderation/errors';
 import type {Approval, CaseSanction, Rejection} from '#contract/moderation/queue';
-import {SELFIE_REASONS, type Reason} from '#contract/safety/reasons';
+import {SELFIE_REASONS, SUSPENSION_REASONS, type Reason} from '#contract/safety/reasons';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {audit, type Case} from '../cases/index.ts';
@@ -97,10 +97,14 @@ export function sanction(
     if (!item.userId) await tx.updateTable('cases').set({userId}).where('id', '=', id).execute();
     await answerReporters(tx, deps, item, {upheld: true, reportsSeen});
 
-    const act = {userId, moderatorId, reason, note, afterReport: isReport(item)};
-    if (await (action === 'suspend' ? suspend : takeDown)(tx, deps, act)) return;
+    const act = {userId, moderatorId, note, afterReport: isReport(item)};
+    const changed =
+      action === 'suspend'
+        ? await suspend(tx, deps, {...act, reason: oneOf(SUSPENSION_REASONS, reason)})
+        : await takeDown(tx, deps, {...act, reason: oneOf(REJECTION_REASONS, reason)});
+    if (changed) return;
     // A report is rightly upheld against someone who is already restricted, or gone.
     if (!isReport(item)) throw new Refusal(moderationErrors.standing_changed);
-    await audit(tx, deps, {...act, action: 'report_upheld'});
+    await audit(tx, deps, {...act, reason, action: 'report_upheld'});
   });
 }

@@ -3,15 +3,7 @@ import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {sendNotice} from '../notices/index.ts';
-import {
-  currentAccountOf,
-  lift,
-  restore,
-  suspend,
-  takeDown,
-  type Act,
-  type Sanction,
-} from '../sanctions/index.ts';
+import {currentAccountOf, lift, restore, suspend, takeDown, type Act} from '../sanctions/index.ts';
 
 /** Locks the account that the member uses now, which a moderator's own never is. */
 export async function lockSubject(tx: Tx, {userId, moderatorId}: Act): Promise<string> {
@@ -39,7 +31,7 @@ function changeStanding<Change extends Act>(
     });
 }
 
-export const suspendAccount = changeStanding<Sanction>(suspend);
+export const suspendAccount = changeStanding(suspend);
 export const liftAccount = changeStanding(lift, 'suspension_lifted');
-export const takeDownAccount = changeStanding<Sanction>(takeDown);
+export const takeDownAccount = changeStanding(takeDown);
 export const restoreAccount = changeStanding(restore, 'profile_restored');

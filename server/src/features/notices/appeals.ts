@@ -35,20 +35,21 @@ export function fileAppeal(
 }
 
 /**
- * Records that a restriction no longer holds, which settles any appeal against it: as `accepted`
- * when a moderator undid it, as `lapsed` when the member's own changes overtook it.
+ * Records that restrictions no longer hold, which settles any appeal against them: as `accepted`
+ * when a moderator undid them, as `lapsed` when the member's own changes overtook them.
  */
-export async function withdrawRestriction(
+export async function withdrawRestrictions(
   tx: Tx,
   deps: Deps,
-  {userId, kind}: {userId: string; kind: Restriction},
+  userId: string,
+  kinds: Restriction[],
   status: 'accepted' | 'lapsed',
 ): Promise<void> {
   const notices = await tx
     .updateTable('notices')
     .set({withdrawnAt: deps.clock.now()})
     .where('userId', '=', userId)
-    .where('kind', '=', kind)
+    .where('kind', 'in', kinds)
     .where('withdrawnAt', 'is', null)
     .returning('id')
     .execute();

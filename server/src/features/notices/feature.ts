@@ -2,8 +2,8 @@ import {sql} from 'kysely';
 import {on, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {retentionCutoff} from '../cases/index.ts';
-import {revisionDecided, revisionSubmitted} from '../signals.ts';
-import {withdrawRestriction} from './appeals.ts';
+import {revisionSubmitted} from '../signals.ts';
+import {withdrawRestrictions} from './appeals.ts';
 import {noticesWithAppeals} from './readNotices.ts';
 import {mailNotice} from './sendNotice.ts';
 
@@ -26,11 +26,9 @@ export const feature: Feature = {
   jobs: [mailNotice, forgetNotices],
 
   reactions: [
-    on(revisionSubmitted, (tx, deps, {userId}) =>
-      withdrawRestriction(tx, deps, {userId, kind: 'profile_rejected'}, 'lapsed'),
-    ),
-    on(revisionDecided, async (tx, deps, {userId, approved}) => {
-      if (approved) await withdrawRestriction(tx, deps, {userId, kind: 'taken_down'}, 'lapsed');
+    // The revision that these were about is gone, so there is nothing left to appeal for.
+    on(revisionSubmitted, async (tx, deps, {userId}) => {
+      await withdrawRestrictions(tx, deps, userId, ['profile_rejected', 'taken_down'], 'lapsed');
     }),
   ],
 

@@ -1,4 +1,4 @@
-export {fileAppeal, withdrawRestriction} from './appeals.ts';
+export {fileAppeal, withdrawRestrictions} from './appeals.ts';
 export {
   listNoticesOf,
   markRead,

@@ -17,7 +17,9 @@ export async function freezeProfile(tx: Tx, userId: string): Promise<FrozenProfi
   const row = await tx
     .selectFrom('profiles')
     .innerJoin('profileRevisions', join =>
-      join.on(sql`profile_revisions.id = coalesce(approved_revision_id, latest_revision_id)`),
+      join.on(
+        sql<boolean>`profile_revisions.id = coalesce(approved_revision_id, latest_revision_id)`,
+      ),
     )
     .selectAll('profileRevisions')
     .select(

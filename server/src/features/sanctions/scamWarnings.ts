@@ -18,7 +18,7 @@ export const warnPartners: Job<{userId: string}> = {
   name: 'sanctions.warn-partners',
   async run(deps, {userId}) {
     for (const aboutUserId of await accountsOf(deps.db, userId)) {
-      for (const partnerId of await partnersOf(deps.db, aboutUserId)) {
+      for (const {userId: partnerId} of await partnersOf(deps.db, aboutUserId)) {
         await deps.db.transaction().execute(async tx => {
           await lockMembers(tx, userId, partnerId);
           if (!(await isSuspended(tx, userId)) || (await wasWarnedOf(tx, partnerId, aboutUserId)))

@@ -1,9 +1,9 @@
-import type {SanctionReason} from '#contract/safety/reasons';
+import type {SuspensionReason} from '#contract/safety/reasons';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {endSessions} from '../auth/index.ts';
 import {audit, openCase, withdrawCases} from '../cases/index.ts';
-import {sendNotice, withdrawRestriction} from '../notices/index.ts';
+import {sendNotice, withdrawRestrictions} from '../notices/index.ts';
 import {memberSuspended, suspensionLifted} from '../signals.ts';
 import {accountsOf} from './formerMembers.ts';
 import {warnPartners, withdrawScamWarnings} from './scamWarnings.ts';
@@ -14,8 +14,8 @@ export interface Act {
   moderatorId: string;
 }
 
-export interface Sanction extends Act {
-  reason: SanctionReason;
+export interface Sanction<Why = SuspensionReason> extends Act {
+  reason: Why;
   note?: string;
   afterReport?: boolean;
 }
@@ -69,7 +69,7 @@ export async function lift(tx: Tx, deps: Deps, {userId, moderatorId}: Act): Prom
   await withdrawScamWarnings(tx, accounts);
   if (present.numUpdatedRows === 0n) return true;
 
-  await withdrawRestriction(tx, deps, {userId, kind: 'suspended'}, 'accepted');
+  await withdrawRestrictions(tx, deps, userId, ['suspended'], 'accepted');
   await requeuePendingRevision(tx, deps, userId);
   await deps.emit(tx, suspensionLifted, {userId});
   return true;

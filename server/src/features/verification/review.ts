@@ -3,7 +3,6 @@ import type {SelfieReason} from '#contract/safety/reasons';
 import type {Pose} from '#contract/safety/verification';
 import type {Db, Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
-import {IMAGE_TYPE} from '../../services/images/index.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {audit, withdrawCases} from '../cases/index.ts';
 import {sendNotice} from '../notices/index.ts';
@@ -22,7 +21,7 @@ export async function selfieToReview(
   if (!row?.selfie) throw new Refusal(moderationErrors.already_decided);
   return {
     pose: row.pose,
-    selfie: `data:${IMAGE_TYPE};base64,${Buffer.from(row.selfie).toString('base64')}`,
+    selfie: `data:image/webp;base64,${Buffer.from(row.selfie).toString('base64')}`,
   };
 }
 
