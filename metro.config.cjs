@@ -1,6 +1,6 @@
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
-const {withSentryConfig} = require('@sentry/react-native/metro');
+const {withSentryFeedbackResolver, withSentryResolver} = require('@sentry/react-native/metro');
 const escapeRegExp = require('lodash/escapeRegExp');
 
 const NOT_THE_APP = ['.data', '.toolchain', 'dist', 'ios', 'android'];
@@ -15,4 +15,6 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
   },
 });
 
-module.exports = withSentryConfig(config, {includeWebReplay: false, includeWebFeedback: false});
+// These leave out two parts of Sentry that are for browsers. Its whole `withSentryConfig` would
+// also write the bundle with Expo's version of Metro rather than React Native's.
+module.exports = withSentryFeedbackResolver(withSentryResolver(config, false), false);
