@@ -51,6 +51,9 @@ export const LIFE_PLANS = {
   faithPractice: ['central', 'important', 'occasional', 'none'],
 } as const;
 
+export const VIEW_FIELDS = Object.keys(VIEWS) as (keyof typeof VIEWS)[];
+export const LIFE_PLAN_FIELDS = Object.keys(LIFE_PLANS) as (keyof typeof LIFE_PLANS)[];
+
 export const OPTIONAL_ANSWERS = {...VIEWS, ...LIFE_PLANS};
 export type AnswerField = keyof typeof OPTIONAL_ANSWERS;
 export const ANSWER_FIELDS = Object.keys(OPTIONAL_ANSWERS) as AnswerField[];

@@ -5,7 +5,9 @@ declare module '../../hooks/useNavigate' {
     Setup: undefined;
     Member: {userId: string};
     MyProfile: undefined;
-    EditProfile: undefined;
+    /** Without a part, all of the profile. */
+    EditProfile:
+      {part?: 'photos' | 'about' | 'story' | 'seeking' | 'tastes' | 'views' | 'plans'} | undefined;
   }
 }
 

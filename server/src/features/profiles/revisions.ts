@@ -1,10 +1,10 @@
 import {sql} from 'kysely';
-import {birthDateRule, TOWN_NOT_CHOSEN} from '#contract/profile/rules';
+import {birthDateRule} from '#contract/profile/rules';
 import {contentOf, type Content} from '#contract/profile/content';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
-import {invalidField, refuseField} from '../../services/refusal.ts';
-import {townById} from '../towns/index.ts';
+import {refuseField} from '../../services/refusal.ts';
+import {requireTown} from '../towns/index.ts';
 
 function columnsOf(content: Content) {
   return {...contentOf(content), prompts: JSON.stringify(content.prompts)};
@@ -19,8 +19,7 @@ export async function addRevision(
 ): Promise<string> {
   const now = deps.clock.now();
   refuseField('birthDate', birthDateRule(now)(content.birthDate));
-  const town = townById(content.cityId);
-  if (!town) throw invalidField('cityId', TOWN_NOT_CHOSEN);
+  const town = requireTown(content.cityId);
 
   const place = {city: town.name, lat: town.lat, lng: town.lng};
   const {id} = await tx

@@ -1,7 +1,7 @@
 import {warsawDate} from '#contract/common/calendar';
 import {CHOICE_FIELDS} from '#contract/discovery/choices';
 import type {SearchRequest} from '#contract/discovery/endpoints';
-import {requireTown} from '../towns/requireTown.ts';
+import {requireTown} from '../towns/index.ts';
 import {ageAt, birthSpan, dateNumber} from './memory/ages.ts';
 import type {Area} from './memory/places.ts';
 import type {Matchable} from './memory/rows.ts';

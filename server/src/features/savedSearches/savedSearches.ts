@@ -11,7 +11,7 @@ import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../accounts/index.ts';
 import {townById} from '../towns/index.ts';
-import {requireTown} from '../towns/requireTown.ts';
+import {requireTown} from '../towns/index.ts';
 
 const COLUMNS = ['id', 'name', 'filters', 'alertFrom'] as const;
 

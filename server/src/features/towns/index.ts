@@ -1,4 +1,6 @@
 import type {Language} from '#contract/common/wording';
+import {TOWN_NOT_CHOSEN} from '#contract/profile/rules';
+import {invalidField} from '../../services/refusal.ts';
 import {searchKey} from './searchKey.ts';
 import list from './towns.json' with {type: 'json'};
 
@@ -37,6 +39,12 @@ const byId = new Map(towns.map(town => [town.id, town]));
 
 export function townById(id: string): Town | undefined {
   return byId.get(id);
+}
+
+export function requireTown(cityId: string): Town {
+  const town = byId.get(cityId);
+  if (!town) throw invalidField('cityId', TOWN_NOT_CHOSEN);
+  return town;
 }
 
 /** Poland first and then the world, each from the most populous down. */

@@ -1,0 +1,34 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import type {MemberCard} from '#contract/members/views';
+import {Column, Icon, Row, Text} from '../../components';
+import {useTexts} from './texts';
+
+interface MemberHeadingProps {
+  member: Pick<MemberCard, 'displayName' | 'age' | 'verified'>;
+  facts: (string | null)[];
+  /** Makes the name a large heading of this level. */
+  level?: 1 | 2;
+}
+
+/** "Jan, 36" with the badge, over a line of facts. */
+export function MemberHeading({member, facts, level}: MemberHeadingProps): ReactNode {
+  const t = useTexts();
+  const {displayName, age, verified} = member;
+  return (
+    <Column gap="none">
+      <Row>
+        <Text variant={level ? 'title' : 'name'} level={level} style={styles.name}>
+          {age === null ? displayName : `${displayName}, ${age}`}
+        </Text>
+        {verified && <Icon icon={BadgeCheck} size={20} color="shared" label={t('verified')} />}
+      </Row>
+      <Text variant="caption" color="muted">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({name: {flexShrink: 1}});

@@ -1,0 +1,5 @@
+export {MemberAvatar} from './MemberAvatar';
+export {MemberCardView} from './MemberCardView';
+export {MemberHeading} from './MemberHeading';
+export {useLabel} from './useLabel';
+export {useActivity, useMemberName} from './wording';

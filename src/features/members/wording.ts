@@ -1,0 +1,31 @@
+import {useCallback} from 'react';
+import {DAY_MS, warsawDate} from '#contract/common/calendar';
+import type {MemberCard, MemberRef} from '#contract/members/views';
+import {useTexts} from './texts';
+
+const RECENT_DAYS = 31;
+
+/** A member's name, or what stands for it when they cannot be seen. */
+export function useMemberName(): (member: Pick<MemberRef, 'state' | 'displayName'>) => string {
+  const t = useTexts();
+  return useCallback(
+    ({state, displayName}) => (state === 'visible' ? (displayName ?? '') : t(state)),
+    [t],
+  );
+}
+
+function daysSince(day: string): number {
+  return (Date.parse(warsawDate(new Date())) - Date.parse(day)) / DAY_MS;
+}
+
+/** "active yesterday", or null for a member who hides it. */
+export function useActivity({
+  lastActiveOn,
+  gender,
+}: Pick<MemberCard, 'lastActiveOn' | 'gender'>): string | null {
+  const t = useTexts();
+  if (!lastActiveOn) return null;
+  const count = daysSince(lastActiveOn);
+  const days = count <= 0 ? 'today' : count === 1 ? 'yesterday' : 'daysAgo';
+  return t('active', {gender, when: t(count > RECENT_DAYS ? 'longAgo' : days, {count})});
+}

@@ -1,0 +1,96 @@
+import Search from 'lucide-react-native/icons/search';
+import {useState, type ReactNode} from 'react';
+import {
+  INTEREST_GROUPS,
+  INTERESTS,
+  type Interest,
+  type InterestGroup,
+} from '#contract/catalogue/ids';
+import {INTEREST_GROUP_LABELS, INTEREST_LABELS} from '#contract/catalogue/interestLabels';
+import {foldText} from '#contract/common/text';
+import {INTEREST_COUNT} from '#contract/profile/limits';
+import {Button, ChipGroup, Column, Text, TextInput} from '../../../components';
+import {useSay} from '../../../hooks';
+import {useTexts} from './texts';
+
+interface InterestPickerProps {
+  value: readonly Interest[];
+  onChange: (interests: Interest[]) => void;
+  max?: number;
+  error?: string;
+}
+
+const GROUPS = Object.keys(INTEREST_GROUPS) as InterestGroup[];
+// prettier-ignore
+const COMMON: Interest[] = [
+  'mountains', 'cooking', 'books', 'cycling', 'travelling', 'theatre', 'gardening', 'dogs', 'dancing',
+];
+
+const keyOf = (text: string) => foldText(text).replace(/[\s-]+/g, '');
+
+/** Either language finds an interest, with or without diacritics. */
+function interestsMatching(typed: string): Interest[] {
+  const key = keyOf(typed);
+  return INTERESTS.filter(interest => {
+    const {en, pl} = INTEREST_LABELS[interest];
+    return keyOf(en).includes(key) || keyOf(pl).includes(key);
+  });
+}
+
+export function InterestPicker({
+  value,
+  onChange,
+  max = INTEREST_COUNT.max,
+  error,
+}: InterestPickerProps): ReactNode {
+  const t = useTexts();
+  const say = useSay();
+  const [typed, setTyped] = useState('');
+  const [browsing, setBrowsing] = useState(false);
+  // A chip stays in its place when it is unticked, so that a slip can be undone.
+  const [offered, setOffered] = useState(() => [...new Set([...value, ...COMMON])]);
+  const shortList = [...new Set([...offered, ...value])];
+  const matches = typed.trim() ? interestsMatching(typed) : null;
+
+  function chips(label: string, interests: readonly Interest[], hideLabel = false) {
+    const options = interests.map(id => ({value: id, label: say(INTEREST_LABELS[id])}));
+    function change(chosen: Interest[]) {
+      setOffered(shortList);
+      setTyped('');
+      onChange(chosen);
+    }
+    return <ChipGroup key={label} {...{label, hideLabel, options, value, max}} onChange={change} />;
+  }
+
+  return (
+    <Column>
+      <TextInput
+        label={t('interests')}
+        aria-label={t('findInterest')}
+        aside={t('chosenOfMax', {chosen: value.length, max})}
+        placeholder={t('findInterest')}
+        icon={Search}
+        value={typed}
+        onChange={setTyped}
+        error={error}
+        autoCorrect={false}
+      />
+      {matches?.length === 0 && (
+        <Text role="status" variant="caption" color="muted">
+          {t('noInterest')}
+        </Text>
+      )}
+      {browsing && !matches?.length
+        ? GROUPS.map(group => chips(say(INTEREST_GROUP_LABELS[group]), INTEREST_GROUPS[group]))
+        : chips(t('interests'), matches?.length ? matches : shortList, true)}
+      {!matches?.length && (
+        <Button
+          variant="quiet"
+          label={t(browsing ? 'fewerInterests' : 'allInterests')}
+          aria-expanded={browsing}
+          onPress={() => setBrowsing(!browsing)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,77 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import {useState, type ReactNode} from 'react';
+import {Keyboard, View} from 'react-native';
+import {CITY_QUERY_MAX, findCities, type City} from '#contract/catalogue/endpoints';
+import {Column, FieldError, ListRow, RowGroup, Text, TextInput} from '../../../components';
+import {useDebounced, useQuery} from '../../../hooks';
+import {useTexts} from './texts';
+
+export type Town = Pick<City, 'id' | 'name'>;
+
+interface TownFieldProps {
+  label: string;
+  value: Town | null;
+  /** Gets null as soon as the text is no longer a chosen town. */
+  onChange: (town: Town | null) => void;
+  placeholder?: string;
+  hint?: string;
+  error?: string;
+}
+
+const TYPING_PAUSE_MS = 150;
+
+export function TownField({value, onChange, placeholder, ...field}: TownFieldProps): ReactNode {
+  const t = useTexts();
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
+  const searching = !value && q !== '';
+  const towns = useQuery(findCities, searching ? {query: {q}} : null, {holdPrevious: true});
+  const found = searching ? towns.data?.items : undefined;
+  const upToDate = q === typed.trim() && !towns.isFetching;
+
+  function choose({id, name}: Town) {
+    setTyped('');
+    onChange({id, name});
+    Keyboard.dismiss();
+  }
+
+  return (
+    <Column gap="sm">
+      <TextInput
+        {...field}
+        hint={found ? undefined : field.hint}
+        icon={MapPin}
+        placeholder={placeholder ?? t('townPlaceholder')}
+        value={value?.name ?? typed}
+        onChange={text => {
+          setTyped(text);
+          if (value) onChange(null);
+        }}
+        onSubmitEditing={() => upToDate && found?.[0] && choose(found[0])}
+        maxLength={CITY_QUERY_MAX}
+        autoCorrect={false}
+        autoComplete="off"
+      />
+      {searching && <FieldError message={towns.error?.message} />}
+      {found?.length === 0 && (
+        <Text role="status" variant="caption" color="muted">
+          {t('noTown')}
+        </Text>
+      )}
+      {!!found?.length && (
+        <View role="group" aria-label={t('townSuggestions')}>
+          <RowGroup>
+            {found.map(town => (
+              <ListRow
+                key={town.id}
+                title={town.name}
+                subtitle={town.region}
+                onPress={() => choose(town)}
+              />
+            ))}
+          </RowGroup>
+        </View>
+      )}
+    </Column>
+  );
+}

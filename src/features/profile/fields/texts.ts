@@ -1,0 +1,19 @@
+import {defineTexts} from '../../../hooks';
+
+export const useTexts = defineTexts('profileFields', {
+  townPlaceholder: {en: 'Start typing its name', pl: 'Zacznij wpisywać nazwę'},
+  townSuggestions: {en: 'Matching towns', pl: 'Pasujące miejscowości'},
+  noTown: {
+    en: 'No town by that name. Check the spelling, or try the nearest larger one.',
+    pl: 'Nie znamy takiej miejscowości. Sprawdź pisownię albo wpisz najbliższą większą.',
+  },
+  interests: {en: 'Interests', pl: 'Zainteresowania'},
+  chosenOfMax: {en: '{{chosen}} chosen · up to {{max}}', pl: 'Wybrano {{chosen}} · do {{max}}'},
+  findInterest: {en: 'Find an interest', pl: 'Znajdź zainteresowanie'},
+  noInterest: {
+    en: 'Nothing by that name. Browse the list for something close.',
+    pl: 'Nie mamy takiej pozycji. Poszukaj na liście czegoś podobnego.',
+  },
+  allInterests: {en: 'Browse all interests', pl: 'Przejrzyj wszystkie'},
+  fewerInterests: {en: 'Show fewer', pl: 'Pokaż mniej'},
+});
