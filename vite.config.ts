@@ -1,15 +1,45 @@
 import {resolve} from 'node:path';
-import {defineConfig} from 'vite';
+import {defineConfig, type Plugin} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
 
 const here = (path: string) => resolve(import.meta.dirname, path);
+
+/**
+ * Importing one thing from an index must not pull its neighbours into the first load. What a module
+ * of these layers does on import, such as adding its texts, only matters to those who use it.
+ */
+const LOADED_ON_USE = /\/(contract|src\/(components|features|hooks))\//;
+
+const splitByUse: Plugin = {
+  name: 'split-by-use',
+  enforce: 'post',
+  configResolved({build}) {
+    // The React Native plugin treats every module as having effects, whatever its package declares.
+    build.rolldownOptions.treeshake = true;
+  },
+  transform: {
+    filter: {id: {include: LOADED_ON_USE, exclude: /node_modules/}},
+    handler: () => ({moduleSideEffects: false}),
+  },
+};
 
 /** The mode `demo` swaps the entry point, so the production build holds nothing of the demo. */
 export default defineConfig(({mode}) => ({
   root: here('web'),
   logLevel: 'warn',
-  plugins: [rnw({babel: {plugins: ['react-native-worklets/plugin']}})],
-  resolve: {alias: mode === 'demo' ? {'/main.tsx': here('web/demo/main.tsx')} : {}},
+  plugins: [
+    rnw({
+      // Babel is slow, and only code with worklets needs it.
+      babel: id =>
+        /reanimated|worklets|gesture-handler|[cC]arousel/.test(id)
+          ? {plugins: ['react-native-worklets/plugin']}
+          : {},
+    }),
+    splitByUse,
+  ],
+  resolve: {
+    alias: mode === 'demo' ? [{find: '/main.tsx', replacement: here('web/demo/main.tsx')}] : [],
+  },
   build: {
     outDir: here(mode === 'demo' ? 'dist/web-demo' : 'dist/web'),
     emptyOutDir: true,

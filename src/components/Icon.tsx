@@ -23,11 +23,12 @@ export function Icon({
   label,
 }: IconProps): ReactNode {
   const ink = useColors()[color];
+  const look = {size, color: ink, fill: filled ? ink : 'none', strokeWidth: 1.9};
   return (
     <View
       {...(label ? {accessible: true, role: 'img', 'aria-label': label} : {'aria-hidden': true})}
     >
-      <Shape size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={1.9} />
+      <Shape {...look} />
     </View>
   );
 }

@@ -1,0 +1,88 @@
+import {AxiosError, type AxiosResponse, type InternalAxiosRequestConfig} from 'axios';
+import {API_PREFIX, type Endpoint, type OutputOf} from '#contract/common/endpoint';
+import {commonErrors, type ErrorKind} from '#contract/common/errors';
+import {http} from '../../src/services/http/transport';
+
+export interface SeenRequest {
+  url: string;
+  query?: Record<string, unknown>;
+  body?: Record<string, unknown>;
+  headers: Record<string, unknown>;
+  timeout?: number;
+}
+
+class Refusal {
+  constructor(readonly kind: ErrorKind | null) {}
+}
+
+/** Answer with this to have the server refuse. */
+export const refuse = (kind: ErrorKind): Refusal => new Refusal(kind);
+/** Answer with this to have no response arrive. */
+export const NO_RESPONSE = new Refusal(null);
+
+type Answer<E extends Endpoint> = OutputOf<E> | Refusal;
+
+interface Route {
+  endpoint: Endpoint;
+  answer: (request: SeenRequest) => unknown;
+  seen: SeenRequest[];
+}
+
+let routes: Route[] = [];
+
+/** Answers an endpoint in place of the server, and returns a list that fills with its requests. */
+export function serve<E extends Endpoint>(
+  endpoint: E,
+  answer: Answer<E> | ((request: SeenRequest) => Answer<E> | Promise<Answer<E>>),
+): SeenRequest[] {
+  const seen: SeenRequest[] = [];
+  routes.unshift({
+    endpoint,
+    seen,
+    answer: typeof answer === 'function' ? (answer as Route['answer']) : () => answer,
+  });
+  return seen;
+}
+
+function routeFor({method, url = ''}: InternalAxiosRequestConfig) {
+  return routes.find(({endpoint}) => {
+    const pattern = new RegExp(`^${API_PREFIX}${endpoint.path.replace(/\{\w+\}/g, '[^/]+')}$`);
+    return endpoint.method === method?.toUpperCase() && pattern.test(url);
+  });
+}
+
+async function respond(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  const {url = '', params: query, data, headers, timeout} = config;
+  const request = {
+    url,
+    query,
+    body: typeof data === 'string' ? JSON.parse(data) : data,
+    headers: {...headers},
+    timeout,
+  };
+  const route = routeFor(config);
+  route?.seen.push(request);
+  const answer = route ? await route.answer(request) : refuse(commonErrors.not_found);
+  const response = (status: number, body: unknown) => ({
+    status,
+    data: body,
+    statusText: '',
+    headers: {},
+    config,
+  });
+
+  if (!(answer instanceof Refusal)) {
+    // Parsing holds a test's made-up answer to the contract.
+    const schema = route?.endpoint.response;
+    return schema ? response(200, schema.parse(answer)) : response(204, '');
+  }
+  const {kind} = answer;
+  const refusal = kind ? response(kind.status, {code: kind.code, message: kind.en}) : undefined;
+  throw new AxiosError('Refused', undefined, config, undefined, refusal);
+}
+
+/** Forgets all answers. An endpoint without one answers 404. */
+export function resetApi(): void {
+  routes = [];
+  http.defaults.adapter = respond;
+}

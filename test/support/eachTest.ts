@@ -1,0 +1,41 @@
+import {cleanup, configure} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+import {reportServerAnswered} from '../../src/services/connectivity';
+import {chooseLanguage} from '../../src/services/i18n';
+import {endSession} from '../../src/services/session';
+import {persistor, sessionClosed, store} from '../../src/services/store';
+import {resetApi} from './api';
+
+// A page is compiled when a test first opens it.
+configure({asyncUtilTimeout: 15_000});
+
+/** The app's socket, which never connects here. */
+class SilentSocket {
+  addEventListener() {}
+  send() {}
+  close() {}
+}
+Object.assign(globalThis, {WebSocket: SilentSocket});
+
+beforeAll(
+  () =>
+    new Promise<void>(resolve => {
+      const resolveOnceLoaded = () => persistor.getState().bootstrapped && resolve();
+      persistor.subscribe(resolveOnceLoaded);
+      resolveOnceLoaded();
+    }),
+);
+
+beforeEach(() => {
+  Object.assign(AppState, {currentState: 'active'});
+  resetApi();
+  reportServerAnswered(true);
+  chooseLanguage('en');
+});
+
+afterEach(async () => {
+  await cleanup();
+  await endSession('signed_out');
+  store.dispatch(sessionClosed('signed_out'));
+  await persistor.flush();
+});
