@@ -31,7 +31,10 @@ export async function makeBundle(platform: Platform): Promise<string> {
   const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, String(value)]);
   await run(process.execPath, ['node_modules/react-native/cli.js', 'bundle', ...flags], {API_URL});
 
-  const {sources} = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as {sources: string[]};
+  const {sections} = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as {
+    sections: {map: {sources: string[]}}[];
+  };
+  const sources = sections.flatMap(({map}) => map.sources);
   const files = sources.filter(file => file.startsWith(ROOT)).map(file => relative(ROOT, file));
   const strays = files.filter(file =>
     file.startsWith('node_modules/')
