@@ -44,6 +44,16 @@ function uploadOf({file, onProgress}: CallOptions): AxiosRequestConfig {
   return {data, timeout: 0, onUploadProgress: ({progress}) => onProgress?.(progress ?? 0)};
 }
 
+const DOWNLOAD: AxiosRequestConfig = {
+  responseType: 'arraybuffer',
+  timeout: 0,
+  // A refusal is JSON even where a file was asked for.
+  transformResponse: (bytes: ArrayBuffer, headers) =>
+    String(headers['content-type']).includes('json')
+      ? (JSON.parse(new TextDecoder().decode(bytes)) as unknown)
+      : bytes,
+};
+
 /** One attempt at one request. */
 export async function transmit<Data>(
   {method, url, query, body}: ApiRequest,
@@ -64,6 +74,7 @@ export async function transmit<Data>(
         'Content-Type': options.file ? 'multipart/form-data' : body ? 'application/json' : false,
       },
       ...uploadOf(options),
+      ...(options.binary && DOWNLOAD),
     });
     reportServerAnswered(true);
     return {data: (response.status === 204 ? undefined : response.data) as Data};

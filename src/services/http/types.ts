@@ -37,4 +37,6 @@ export interface CallOptions {
   /** The share of the upload that is done, from 0 to 1. */
   onProgress?: (share: number) => void;
   signal?: AbortSignal;
+  /** For a download: the answer is bytes, and may take as long as it needs. */
+  binary?: boolean;
 }

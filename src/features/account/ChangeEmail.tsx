@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {confirmEmailChange, requestEmailChange} from '#contract/account/endpoints';
+import {getMe} from '#contract/account/me';
+import {useToast} from '../../components';
+import {useMutation, useNavigate} from '../../hooks';
+import {call} from '../../services/http';
+import {AddressProof, useMe} from '../session';
+import {useTexts} from './texts';
+
+export function ChangeEmail(): ReactNode {
+  const t = useTexts();
+  const toast = useToast();
+  const {back} = useNavigate();
+  const me = useMe();
+  const confirmation = useMutation(confirmEmailChange, {refreshes: [getMe]});
+
+  async function submitCode(body: {email: string; code: string}) {
+    const {error} = await confirmation.run({body});
+    if (error) return error;
+    toast(t('emailChanged'));
+    back();
+  }
+
+  return (
+    <AddressProof
+      title={t('changeEmail')}
+      heading={t('askNewEmail')}
+      explanation={t('whyNewEmail', {email: me.email})}
+      sendCode={async email => (await call(requestEmailChange, {body: {email}})).error}
+      submitCode={submitCode}
+    />
+  );
+}

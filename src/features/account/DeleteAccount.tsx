@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {deleteMe} from '#contract/account/endpoints';
+import {DELETION_WARNINGS} from '#contract/account/farewell';
+import {Button, Card, Screen, Text, useConfirm, useToast} from '../../components';
+import {useMutation, useNavigate, useSay} from '../../hooks';
+import {endSession} from '../../services/session';
+import {ExportDataButton} from './ExportDataButton';
+import {useTexts} from './texts';
+
+/** Leads to the screen that says what deleting means. */
+export function DeleteAccountButton(): ReactNode {
+  const t = useTexts();
+  const {open} = useNavigate();
+  return (
+    <Button variant="danger" label={t('deleteAccount')} onPress={() => open('DeleteAccount')} />
+  );
+}
+
+export function DeleteAccount(): ReactNode {
+  const t = useTexts();
+  const say = useSay();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const deletion = useMutation(deleteMe);
+
+  async function deleteAccount() {
+    const question = {
+      title: t('deleteQuestion'),
+      message: t('deleteIsFinal'),
+      confirmLabel: t('deleteForGood'),
+    };
+    if (!(await confirm({...question, destructive: true}))) return;
+    const {error} = await deletion.run();
+    // The socket may bring the news first, which ends the session and cancels this call.
+    if (error && error.code !== 'cancelled') return toast(error.message);
+    await endSession('signed_out');
+    toast(t('deleted'));
+  }
+
+  return (
+    <Screen
+      title={t('deleteAccount')}
+      footer={
+        <Button
+          variant="danger"
+          label={t('deleteAccount')}
+          busy={deletion.isRunning}
+          onPress={deleteAccount}
+        />
+      }
+    >
+      <Text variant="title" level={2}>
+        {t('beforeYouGo')}
+      </Text>
+      <Card>
+        {DELETION_WARNINGS.map(warning => (
+          <Text key={warning.en}>{say(warning)}</Text>
+        ))}
+      </Card>
+      <Text color="muted">{t('ratherPause')}</Text>
+      <ExportDataButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import type {Endpoint} from '#contract/common/endpoint';
+import {handOverFile} from '../files';
+import {requestOf, send} from './client';
+import type {ApiError, InputArgs} from './types';
+
+/** Fetches an endpoint's file and hands it to the share sheet, or to the browser's downloads. */
+export async function download<E extends Endpoint & {produces: string}>(
+  name: string,
+  endpoint: E,
+  ...[input]: InputArgs<E>
+): Promise<ApiError | undefined> {
+  const {data, error} = await send<ArrayBuffer>(requestOf(endpoint, input), {binary: true});
+  if (data) await handOverFile({name, mediaType: endpoint.produces, content: data});
+  return error;
+}
