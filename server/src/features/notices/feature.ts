@@ -7,7 +7,7 @@ import {withdrawRestrictions} from './appeals.ts';
 import {noticesWithAppeals} from './readNotices.ts';
 import {mailNotice} from './sendNotice.ts';
 
-const forgetNotices: Job = {
+export const forgetNotices: Job = {
   name: 'notices.forget',
   cron: '25 3 * * *',
   async run(deps) {

@@ -4,7 +4,7 @@ import {REPORT_KINDS, retentionCutoff} from '../cases/index.ts';
 import {releasePhotos} from '../photos/index.ts';
 import {mailSender} from './publicReports.ts';
 
-const forgetEvidence: Job = {
+export const forgetEvidence: Job = {
   name: 'reports.forget',
   cron: '15 3 * * *',
   async run(deps) {

@@ -5,7 +5,7 @@ import {retentionCutoff} from '../cases/index.ts';
 import {consentWithdrawn, memberSuspended, profileTakenDown} from '../signals.ts';
 import {discardSelfie} from './review.ts';
 
-const forgetSelfies: Job = {
+export const forgetSelfies: Job = {
   name: 'selfies.forget',
   cron: '40 3 * * *',
   async run(deps) {
