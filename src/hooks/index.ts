@@ -6,6 +6,7 @@ export {useList, type List, type ListState} from './useList';
 export {useMediaUrl} from './useMediaUrl';
 export {useMutation, type Mutation} from './useMutation';
 export {useNavigate, type Navigate, type RouteParams} from './useNavigate';
+export {useNow} from './useNow';
 export {useOnline} from './useOnline';
 export {useQuery, type Query} from './useQuery';
 export {useReducedMotion} from './useReducedMotion';

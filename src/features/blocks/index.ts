@@ -1,2 +1,3 @@
+export {BlockedMembers} from './BlockedMembers';
 export {refreshAfterBlock} from './useBlocking';
 export {useMemberMenu} from './useMemberMenu';

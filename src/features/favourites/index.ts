@@ -1,1 +1,2 @@
 export {FavouriteButton} from './FavouriteButton';
+export {Favourites} from './Favourites';

@@ -1,1 +1,2 @@
 export {FriendButton} from './FriendButton';
+export {Friends} from './Friends';

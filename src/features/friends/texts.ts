@@ -15,7 +15,6 @@ export const useTexts = defineTexts('friends', {
   decline: {en: 'Decline', pl: 'Odrzuć'},
   withdraw: {en: 'Withdraw request', pl: 'Wycofaj zaproszenie'},
   remove: {en: 'Remove from friends', pl: 'Usuń ze znajomych'},
-  actionFor: {en: '{{action}}: {{name}}', pl: '{{action}}: {{name}}'},
   options: {en: 'Options', pl: 'Opcje'},
   removeTitle: {en: 'Remove from friends?', pl: 'Usunąć ze znajomych?'},
   removeMessage: {
@@ -57,6 +56,4 @@ export const useTexts = defineTexts('friends', {
     en: 'People of any gender who share your values',
     pl: 'Osoby dowolnej płci o podobnych wartościach',
   },
-  open: {en: 'Open to friendship', pl: 'Otwartość na przyjaźń'},
-  openHint: {en: 'Others can see you in Find friends', pl: 'Inni zobaczą Cię, szukając znajomych'},
 });

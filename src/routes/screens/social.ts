@@ -1,3 +1,4 @@
+import {FriendUpdates} from '../../features/friends/FriendUpdates';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
@@ -8,4 +9,15 @@ declare module '../../hooks/useNavigate' {
   }
 }
 
-export const social: Area = {};
+export const social: Area = {
+  screens: {
+    Friends: {path: 'friends', access: 'member', page: () => import('../../pages/FriendsPage')},
+    Favourites: {
+      path: 'favourites',
+      access: 'member',
+      page: () => import('../../pages/FavouritesPage'),
+    },
+    Blocked: {path: 'blocked', access: 'member', page: () => import('../../pages/BlockedPage')},
+  },
+  background: [{access: 'member', component: FriendUpdates}],
+};

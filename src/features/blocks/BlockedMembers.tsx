@@ -1,0 +1,52 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type {ReactNode} from 'react';
+import {listBlocks, type BlockedMember} from '#contract/social/blocks';
+import {Button, EmptyState, ListRow, PagedList, Screen} from '../../components';
+import {useFormats, useList, useOnline} from '../../hooks';
+import {MemberAvatar, useMemberName} from '../members';
+import {useTexts} from './texts';
+import {useBlocking} from './useBlocking';
+
+function BlockedRow({member, blockedAt}: BlockedMember) {
+  const t = useTexts();
+  const {date} = useFormats();
+  const online = useOnline();
+  const change = useBlocking();
+  const name = useMemberName()(member);
+  return (
+    <ListRow
+      flush
+      leading={<MemberAvatar member={member} />}
+      title={name}
+      subtitle={t('since', {date: date(blockedAt)})}
+      actions={
+        <Button
+          compact
+          variant="secondary"
+          label={t('unblock')}
+          aria-label={t('unblockNamed', {name})}
+          disabled={!online}
+          onPress={() => change('unblock', member.userId)}
+        />
+      }
+    />
+  );
+}
+
+const renderRow = (blocked: BlockedMember) => <BlockedRow {...blocked} />;
+
+export function BlockedMembers(): ReactNode {
+  const t = useTexts();
+  return (
+    <Screen title={t('title')} scroll={false}>
+      <PagedList
+        list={useList(listBlocks, {}, {keep: 1})}
+        keyOf={({member}) => member.userId}
+        renderItem={renderRow}
+        empty={
+          <EmptyState icon={ShieldCheck} title={t('emptyTitle')} message={t('emptyMessage')} />
+        }
+      />
+    </Screen>
+  );
+}

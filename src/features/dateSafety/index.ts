@@ -1,0 +1,1 @@
+export {DateSafety} from './DateSafety';

@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {hasPremium} from '#contract/billing/rules';
+import type {DateView} from '#contract/dates/views';
+import {Button, Column, Row} from '../../components';
+import {useNavigate, useOnline} from '../../hooks';
+import {useMe} from '../session';
+import type {Standing} from './standing';
+import {useTexts} from './texts';
+import {useAnswers} from './useAnswers';
+
+/** The buttons of an open proposal: the recipient's three answers, or the proposer's way out. */
+export function DateAnswers({date, standing}: {date: DateView; standing: Standing}): ReactNode {
+  const t = useTexts();
+  const {open} = useNavigate();
+  const {entitlement} = useMe();
+  const {answer, sending} = useAnswers(date.id);
+  const disabled = !useOnline();
+  const does = (action: Parameters<typeof answer>[0]) => ({
+    disabled,
+    busy: sending === action,
+    onPress: () => answer(action),
+  });
+
+  function counter() {
+    if (!hasPremium(entitlement, new Date())) return open('Premium');
+    open('ProposeDate', {userId: date.partner.userId, counterTo: date.id});
+  }
+
+  if (standing.status !== 'proposed') return null;
+  if (!standing.can('accept'))
+    return <Button compact variant="quiet" label={t('withdraw')} {...does('cancel')} />;
+  return (
+    <Column gap="xs">
+      <Row wrap>
+        <Button compact label={t('accept')} style={styles.half} {...does('accept')} />
+        <Button
+          compact
+          variant="secondary"
+          label={t('decline')}
+          style={styles.half}
+          {...does('decline')}
+        />
+      </Row>
+      <Button compact variant="quiet" label={t('counter')} disabled={disabled} onPress={counter} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({half: {flexGrow: 1, minWidth: '45%'}});

@@ -1,0 +1,76 @@
+import type {ReactNode} from 'react';
+import type {DateView} from '#contract/dates/views';
+import {Button, Card, Divider, makeStyles, Skeleton, Text, useCommonTexts} from '../../components';
+import {useNavigate, useNow} from '../../hooks';
+import {DateAnswers} from './DateAnswers';
+import {useDate} from './dateCache';
+import {DateSummary} from './DateSummary';
+import {standingOf, type Standing} from './standing';
+import {useTexts} from './texts';
+
+/** Names the way to the date's own page by what waits there. */
+function nextStep({safety}: DateView, {status, started}: Standing) {
+  if (!safety) return null;
+  if (started && safety.share && !safety.checkedInAt) return 'checkIn';
+  return status === 'done' && !safety.feedback ? 'howWasIt' : 'details';
+}
+
+interface DateCardViewProps {
+  date: DateView;
+  /** Above the date, where the screen does not already say who it is with. */
+  partner?: ReactNode;
+  /** False on the date's own page. */
+  leadsOn?: boolean;
+}
+
+export function DateCardView({date, partner, leadsOn = true}: DateCardViewProps): ReactNode {
+  const t = useTexts();
+  const styles = useStyles();
+  const {open} = useNavigate();
+  const standing = standingOf(date, useNow());
+  const step = leadsOn && nextStep(date, standing);
+  return (
+    <Card
+      role="group"
+      aria-label={`${t('date')}: ${date.place}`}
+      style={date.highlighted && standing.status === 'proposed' && styles.highlighted}
+    >
+      {partner}
+      {!!partner && <Divider />}
+      <DateSummary date={date} standing={standing} />
+      <DateAnswers key={date.id} date={date} standing={standing} />
+      {step && (
+        <Button
+          compact
+          variant="secondary"
+          label={t(step)}
+          onPress={() => open('Date', {dateId: date.id})}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** A proposal inside a conversation. */
+export function DateCard({dateId}: {dateId: string}): ReactNode {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const {data, error, refetch} = useDate(dateId);
+  if (data) return <DateCardView date={data} />;
+  return error ? (
+    <Card>
+      <Text color="muted">{t('notLoaded')}</Text>
+      <Button compact variant="secondary" label={common('retry')} onPress={refetch} />
+    </Card>
+  ) : (
+    <Card accessible role="progressbar" aria-label={common('loading')}>
+      <Skeleton width="50%" height={14} />
+      <Skeleton width="85%" height={24} />
+      <Skeleton width="65%" height={16} />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  highlighted: {borderColor: colors.accent, borderWidth: 2},
+}));

@@ -1,0 +1,72 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import {useState, type ReactNode} from 'react';
+import {getDateCalendar} from '#contract/dates/endpoints';
+import type {DateView} from '#contract/dates/views';
+import {Button, Loaded, Screen, useToast} from '../../components';
+import {useNow, useOnline} from '../../hooks';
+import {download} from '../../services/http';
+import {useDate} from './dateCache';
+import {DateCardView} from './DateCard';
+import {PartnerRow} from './PartnerRow';
+import {standingOf} from './standing';
+import {useTexts} from './texts';
+import {useAnswers} from './useAnswers';
+
+function Details({date, children}: {date: DateView; children: ReactNode}) {
+  const t = useTexts();
+  const toast = useToast();
+  const disabled = !useOnline();
+  const {answer, sending} = useAnswers(date.id);
+  const [downloading, setDownloading] = useState(false);
+  const {status, can} = standingOf(date, useNow());
+  const liesAhead = status === 'accepted' && can('cancel');
+
+  async function addToCalendar() {
+    setDownloading(true);
+    const error = await download(`${t('date')}.ics`, getDateCalendar, {params: {id: date.id}});
+    setDownloading(false);
+    if (error) toast(error.message);
+  }
+
+  return (
+    <>
+      <DateCardView date={date} partner={<PartnerRow partner={date.partner} />} leadsOn={false} />
+      {liesAhead && (
+        <Button
+          variant="secondary"
+          icon={CalendarPlus}
+          label={t('calendar')}
+          disabled={disabled}
+          busy={downloading}
+          onPress={addToCalendar}
+        />
+      )}
+      {children}
+      {liesAhead && (
+        <Button
+          variant="danger"
+          label={t('cancel')}
+          disabled={disabled}
+          busy={sending === 'cancel'}
+          onPress={() => answer('cancel')}
+        />
+      )}
+    </>
+  );
+}
+
+interface DateDetailsProps {
+  dateId: string;
+  /** What other features add under the date. */
+  children: (date: DateView) => ReactNode;
+}
+
+export function DateDetails({dateId, children}: DateDetailsProps): ReactNode {
+  return (
+    <Screen title={useTexts()('date')}>
+      <Loaded query={useDate(dateId)}>
+        {date => <Details date={date}>{children(date)}</Details>}
+      </Loaded>
+    </Screen>
+  );
+}

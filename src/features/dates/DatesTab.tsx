@@ -1,0 +1,46 @@
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import {useState, type ReactNode} from 'react';
+import {DATE_TABS, type DateTab} from '#contract/dates/machine';
+import type {DateView} from '#contract/dates/views';
+import {EmptyState, PagedList, Screen, SegmentedTabs} from '../../components';
+import {useNavigate} from '../../hooks';
+import {useDates} from './dateCache';
+import {DateCardView} from './DateCard';
+import {useProposalsToAnswer} from './live';
+import {PartnerRow} from './PartnerRow';
+import {useTexts} from './texts';
+
+const renderDate = (date: DateView) => (
+  <DateCardView date={date} partner={<PartnerRow partner={date.partner} />} />
+);
+
+export function DatesTab(): ReactNode {
+  const t = useTexts();
+  const {openTab} = useNavigate();
+  const toAnswer = useProposalsToAnswer();
+  const [tab, setTab] = useState<DateTab>(toAnswer > 0 ? 'pending' : 'upcoming');
+  const options = DATE_TABS.map(value => ({
+    value,
+    label: t(value),
+    count: value === 'pending' ? toAnswer : 0,
+  }));
+  return (
+    <Screen title={t('title')} scroll={false}>
+      <PagedList
+        shape="cards"
+        list={useDates(tab)}
+        keyOf={({id}) => id}
+        renderItem={renderDate}
+        header={<SegmentedTabs options={options} value={tab} onChange={setTab} />}
+        empty={
+          <EmptyState
+            icon={CalendarHeart}
+            title={t(`${tab}Empty`)}
+            message={t(`${tab}EmptyHint`)}
+            action={{label: t('openMessages'), onPress: () => openTab('Messages')}}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,143 @@
+import Gem from 'lucide-react-native/icons/gem';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type {ReactNode} from 'react';
+import {COIN_COSTS, hasPremium} from '#contract/billing/rules';
+import {getThread} from '#contract/chat/endpoints';
+import {dateErrors} from '#contract/dates/errors';
+import {NOTE_LENGTH} from '#contract/dates/rules';
+import type {DateView} from '#contract/dates/views';
+import {
+  Banner,
+  bind,
+  Button,
+  Column,
+  DateTimePicker,
+  FieldError,
+  FormError,
+  ListRow,
+  Loaded,
+  Screen,
+  SwitchRow,
+  TextInput,
+  useDiscardGuard,
+  type Binding,
+} from '../../components';
+import {useFormats, useNavigate, useNow, useOnline, useQuery, useSay} from '../../hooks';
+import {MemberAvatar, useMemberName} from '../members';
+import {useMe} from '../session';
+import {useDate, useDates} from './dateCache';
+import {useTexts} from './texts';
+import {useProposalForm} from './useProposalForm';
+
+interface FormProps {
+  userId: string;
+  countered?: DateView;
+}
+
+/** Who it is for, and whatever would make the server refuse, said before anything is typed. */
+function Recipient({userId, countered}: FormProps) {
+  const t = useTexts();
+  const say = useSay();
+  const nameOf = useMemberName();
+  const {open} = useNavigate();
+  const {dayAndTime} = useFormats();
+  const premium = hasPremium(useMe().entitlement, useNow());
+  const partner = useQuery(getThread, {params: {userId}}).data?.partner;
+  const waiting = useDates('pending').items?.find(date => date.partner.userId === userId);
+  return (
+    <Column gap="sm">
+      <ListRow
+        flush
+        leading={partner && <MemberAvatar member={partner} size={32} />}
+        title={partner ? nameOf(partner) : ''}
+        subtitle={countered && t('insteadOf', {when: dayAndTime(countered.startsAt)})}
+      />
+      {!premium && (
+        <Banner
+          icon={Gem}
+          message={t('needsPremium')}
+          action={{label: t('seePremium'), onPress: () => open('Premium')}}
+        />
+      )}
+      {waiting && !countered && (
+        <Banner
+          icon={Hourglass}
+          message={say(dateErrors.date_open)}
+          action={{label: t('seeProposal'), onPress: () => open('Date', {dateId: waiting.id})}}
+        />
+      )}
+    </Column>
+  );
+}
+
+function Highlight({error, ...toggle}: Binding<boolean>) {
+  const t = useTexts();
+  const {open} = useNavigate();
+  const {coins} = useMe();
+  const cost = COIN_COSTS.highlight_date;
+  return (
+    <Column gap="sm">
+      <SwitchRow
+        flush
+        label={t('highlight')}
+        hint={t('highlightHint', {cost, coins})}
+        {...toggle}
+      />
+      <FieldError message={error} />
+      {toggle.value && coins < cost && (
+        <Button compact variant="secondary" label={t('getCoins')} onPress={() => open('Premium')} />
+      )}
+    </Column>
+  );
+}
+
+function ProposalForm({userId, countered}: FormProps) {
+  const t = useTexts();
+  const online = useOnline();
+  const now = useNow();
+  const form = useProposalForm(userId, countered);
+  useDiscardGuard(form.dirty && !form.isSubmitting);
+  const {error: startError, ...start} = bind(form, 'startsAt');
+
+  return (
+    <Screen
+      title={t(countered ? 'counter' : 'propose')}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button
+            label={t('send')}
+            disabled={!online}
+            busy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <Recipient userId={userId} countered={countered} />
+      <DateTimePicker mode="date" label={t('day')} minimum={now} {...start} />
+      <DateTimePicker mode="time" label={t('time')} error={startError} {...start} />
+      <TextInput label={t('place')} hint={t('placeHint')} {...bind(form, 'place')} />
+      <TextInput
+        label={t('note')}
+        multiline
+        limit={NOTE_LENGTH.max}
+        style={{minHeight: 84}}
+        {...bind(form, 'note')}
+      />
+      <Highlight {...bind(form, 'highlighted')} />
+    </Screen>
+  );
+}
+
+export function ProposeDate({userId, counterTo}: {userId: string; counterTo?: string}): ReactNode {
+  const t = useTexts();
+  const countered = useDate(counterTo);
+  if (!counterTo || countered.data)
+    return <ProposalForm userId={userId} countered={countered.data} />;
+  return (
+    <Screen title={t('counter')}>
+      <Loaded query={countered}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import {getDate, listDates} from '#contract/dates/endpoints';
+import type {DateTab} from '#contract/dates/machine';
+import type {DateView} from '#contract/dates/views';
+import {useList, useQuery, type List, type Query} from '../../hooks';
+import {refresh, updateLists, updateQueries} from '../../services/http';
+
+const KEPT_TABS = 3;
+const KEPT_DATES = 60;
+
+export function useDates(tab: DateTab | null): List<typeof listDates> {
+  return useList(listDates, tab && {query: {tab}}, {keep: KEPT_TABS});
+}
+
+/** Offline, a date that was never opened by itself is still found on the kept tabs. */
+export function useDate(id: string | undefined): Query<DateView> {
+  const query = useQuery(getDate, id ? {params: {id}} : null, {keep: KEPT_DATES});
+  const stranded = !query.data && query.error?.code === 'offline';
+  const listed = [
+    useDates(stranded ? 'upcoming' : null),
+    useDates(stranded ? 'pending' : null),
+    useDates(stranded ? 'past' : null),
+  ].flatMap(({items}) => items ?? []);
+  return {...query, data: query.data ?? listed.find(date => date.id === id)};
+}
+
+export function refreshDates(): void {
+  refresh(listDates, getDate);
+}
+
+/** Shows the server's answer at once, wherever that date is on screen. */
+export function showDate(fresh: DateView): void {
+  const replace = (date: DateView) => (date.id === fresh.id ? fresh : date);
+  updateQueries(getDate, replace);
+  updateLists(listDates, dates => dates.map(replace));
+  refresh(listDates);
+}

@@ -1,0 +1,6 @@
+export {showDate} from './dateCache';
+export {DateCard} from './DateCard';
+export {DateDetails} from './DateDetails';
+export {DatesTab} from './DatesTab';
+export {ProposeDate} from './ProposeDate';
+export {standingOf} from './standing';

@@ -1,0 +1,87 @@
+import {defineTexts} from '../../hooks';
+
+export const useTexts = defineTexts('dates', {
+  title: {en: 'Dates', pl: 'Randki'},
+  date: {en: 'Date', pl: 'Randka'},
+  upcoming: {en: 'Upcoming', pl: 'Umówione'},
+  pending: {en: 'Pending', pl: 'Oczekujące'},
+  past: {en: 'Past', pl: 'Minione'},
+
+  upcomingEmpty: {en: 'Nothing planned yet', pl: 'Na razie nic w planach'},
+  upcomingEmptyHint: {
+    en: 'When a conversation is going well, propose a date from it. Accepted dates show here.',
+    pl: 'Gdy rozmowa się klei, zaproponuj w niej randkę. Potwierdzone spotkania zobaczysz tutaj.',
+  },
+  pendingEmpty: {en: 'No proposals waiting', pl: 'Żadna propozycja nie czeka'},
+  pendingEmptyHint: {
+    en: 'Proposals that you send or receive wait here for an answer.',
+    pl: 'Wysłane i otrzymane propozycje czekają tu na odpowiedź.',
+  },
+  pastEmpty: {en: 'No past dates', pl: 'Brak minionych randek'},
+  pastEmptyHint: {
+    en: 'Dates that are over, declined or cancelled are kept here.',
+    pl: 'Trafią tu randki zakończone, odrzucone i odwołane.',
+  },
+  openMessages: {en: 'Open Messages', pl: 'Przejdź do wiadomości'},
+
+  theyPropose: {en: '{{name}} proposes a date', pl: '{{name}} proponuje randkę'},
+  invitation: {en: 'A date proposal for you', pl: 'Propozycja randki dla Ciebie'},
+  proposed: {en: 'Waiting for an answer', pl: 'Czeka na odpowiedź'},
+  accepted: {en: 'It’s a date', pl: 'Randka potwierdzona'},
+  underWay: {en: 'Happening now', pl: 'Randka trwa'},
+  declined: {en: 'Declined', pl: 'Propozycja odrzucona'},
+  countered: {en: 'Another time was suggested', pl: 'Zaproponowano inny termin'},
+  cancelled: {en: 'Cancelled', pl: 'Odwołana'},
+  lapsed: {en: 'Not answered in time', pl: 'Termin minął bez odpowiedzi'},
+  done: {en: 'Date over', pl: 'Randka zakończona'},
+  highlighted: {en: 'Highlighted', pl: 'Wyróżniona'},
+  mutualYes: {en: 'You would both meet again', pl: 'Chcecie spotkać się ponownie'},
+  linkActive: {en: 'Shared with a trusted person', pl: 'Udostępniona zaufanej osobie'},
+
+  accept: {en: 'Accept', pl: 'Przyjmij'},
+  decline: {en: 'Decline', pl: 'Odrzuć'},
+  counter: {en: 'Suggest another time', pl: 'Zaproponuj inny termin'},
+  cancel: {en: 'Cancel date', pl: 'Odwołaj randkę'},
+  withdraw: {en: 'Cancel proposal', pl: 'Wycofaj propozycję'},
+  details: {en: 'Details and safety', pl: 'Szczegóły i bezpieczeństwo'},
+  checkIn: {en: 'Check in', pl: 'Daj znać, że wszystko dobrze'},
+  howWasIt: {en: 'How did it go?', pl: 'Jak było?'},
+  calendar: {en: 'Add to calendar', pl: 'Dodaj do kalendarza'},
+  conversation: {en: 'Open conversation', pl: 'Otwórz rozmowę'},
+  back: {en: 'Go back', pl: 'Wróć'},
+  declineTitle: {en: 'Decline this proposal?', pl: 'Odrzucić tę propozycję?'},
+  declineMessage: {
+    en: 'You do not owe anyone a reason. If only the time is wrong, you can suggest another.',
+    pl: 'Nie musisz podawać powodu. Jeśli nie pasuje Ci tylko termin, możesz zaproponować inny.',
+  },
+  cancelTitle: {en: 'Cancel this date?', pl: 'Odwołać tę randkę?'},
+  cancelMessage: {
+    en: 'We will let the other person know. This cannot be undone.',
+    pl: 'Damy znać drugiej osobie. Tego nie można cofnąć.',
+  },
+  notLoaded: {en: 'This date could not be loaded.', pl: 'Nie udało się wczytać tej randki.'},
+
+  propose: {en: 'Propose a date', pl: 'Zaproponuj randkę'},
+  insteadOf: {en: 'Instead of {{when}}', pl: 'Poprzedni termin: {{when}}'},
+  day: {en: 'Day', pl: 'Dzień'},
+  time: {en: 'Time', pl: 'Godzina'},
+  place: {en: 'Place', pl: 'Miejsce'},
+  placeHint: {
+    en: 'For a first date, choose somewhere public that is easy to leave, such as a café.',
+    pl: 'Na pierwszą randkę wybierz miejsce publiczne, z którego łatwo wyjść, np. kawiarnię.',
+  },
+  note: {en: 'Note (optional)', pl: 'Dopisek (opcjonalnie)'},
+  highlight: {en: 'Highlight this proposal', pl: 'Wyróżnij tę propozycję'},
+  highlightHint: {
+    en: 'It stands out in the conversation. Costs {{cost}} coins; you have {{coins}}.',
+    pl: 'Będzie bardziej widoczna w rozmowie. Koszt w monetach: {{cost}}. Masz: {{coins}}.',
+  },
+  getCoins: {en: 'Get coins', pl: 'Kup monety'},
+  send: {en: 'Send proposal', pl: 'Wyślij propozycję'},
+  needsPremium: {
+    en: 'Proposing a date needs Premium. Accepting and declining are always free.',
+    pl: 'Do proponowania randek potrzebujesz Premium. Przyjmowanie i odrzucanie jest zawsze bezpłatne.',
+  },
+  seePremium: {en: 'See Premium', pl: 'Zobacz Premium'},
+  seeProposal: {en: 'See that proposal', pl: 'Zobacz tę propozycję'},
+});

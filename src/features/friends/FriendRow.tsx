@@ -1,0 +1,64 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {FriendList, FriendView} from '#contract/social/friends';
+import {Button, IconButton, ListRow, Row, space, useActionSheet} from '../../components';
+import {useFormats, useNavigate, useOnline} from '../../hooks';
+import {MemberAvatar, useMemberName} from '../members';
+import {useTexts} from './texts';
+import {useFriendActions} from './useFriendActions';
+
+export function FriendRow({member, since, list}: FriendView & {list: FriendList}): ReactNode {
+  const t = useTexts();
+  const {date} = useFormats();
+  const {open} = useNavigate();
+  const showMenu = useActionSheet();
+  const disabled = !useOnline();
+  const {userId} = member;
+  const name = useMemberName()(member);
+  const actions = useFriendActions(userId).on[list];
+  const awaitsAnswer = list === 'received';
+
+  return (
+    <View>
+      <ListRow
+        flush
+        leading={<MemberAvatar member={member} />}
+        title={name}
+        subtitle={t(`${list}Since`, {date: date(since)})}
+        onPress={member.state === 'visible' ? () => open('Member', {userId}) : undefined}
+        actions={
+          awaitsAnswer ? undefined : (
+            <IconButton
+              icon={Ellipsis}
+              label={`${t('options')}: ${name}`}
+              disabled={disabled}
+              onPress={() => showMenu({title: name, actions})}
+            />
+          )
+        }
+      />
+      {awaitsAnswer && (
+        <Row wrap style={styles.answers}>
+          {actions.map(({label, onPress}, index) => (
+            <Button
+              key={label}
+              compact
+              variant={index === 0 ? 'primary' : 'secondary'}
+              label={label}
+              aria-label={`${label}: ${name}`}
+              disabled={disabled}
+              onPress={onPress}
+              style={styles.answer}
+            />
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: {paddingBottom: space.lg},
+  answer: {flexGrow: 1, minWidth: '45%'},
+});

@@ -1,0 +1,58 @@
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import {useCallback, useState, type ReactNode} from 'react';
+import {listFriends, type FriendList, type FriendView} from '#contract/social/friends';
+import {EmptyState, ListRow, PagedList, RowGroup, Screen, SegmentedTabs} from '../../components';
+import {useList, useNavigate} from '../../hooks';
+import {ProfileSwitch} from '../profile';
+import {FriendRow} from './FriendRow';
+import {useTexts} from './texts';
+
+const LISTS: FriendList[] = ['friends', 'received', 'sent'];
+
+function useFriends(list: FriendList) {
+  return useList(listFriends, {query: {list}}, {keep: LISTS.length});
+}
+
+export function Friends(): ReactNode {
+  const t = useTexts();
+  const {open} = useNavigate();
+  const requests = useFriends('received').items?.length ?? 0;
+  const [list, setList] = useState<FriendList>('friends');
+  const options = LISTS.map(value => ({
+    value,
+    label: t(value),
+    count: value === 'received' ? requests : 0,
+  }));
+  const renderRow = useCallback(
+    (friend: FriendView) => <FriendRow {...friend} list={list} />,
+    [list],
+  );
+
+  return (
+    <Screen title={t('title')} scroll={false}>
+      <PagedList
+        list={useFriends(list)}
+        keyOf={({member}) => member.userId}
+        renderItem={renderRow}
+        header={
+          <>
+            <RowGroup>
+              <ListRow
+                icon={UserRoundSearch}
+                title={t('find')}
+                subtitle={t('findHint')}
+                onPress={() => open('FindFriends')}
+              />
+              <ProfileSwitch name="openToFriendship" />
+            </RowGroup>
+            <SegmentedTabs options={options} value={list} onChange={setList} />
+          </>
+        }
+        empty={
+          <EmptyState icon={UsersRound} title={t(`${list}Empty`)} message={t(`${list}EmptyHint`)} />
+        }
+      />
+    </Screen>
+  );
+}
