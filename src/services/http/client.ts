@@ -32,6 +32,11 @@ export function requestOf(endpoint: Endpoint, input: object = {}): ApiRequest {
   };
 }
 
+/** A suspension ends the session too, but its notice stays on screen until the member moves on. */
+async function expireSession(): Promise<void> {
+  if (!session.get().suspended) await endSession('expired');
+}
+
 async function rotateTokens(): Promise<Result<string>> {
   const {userId} = session.get();
   if (!userId) return {error: localError('cancelled')};
@@ -41,7 +46,7 @@ async function rotateTokens(): Promise<Result<string>> {
 
   if (error) {
     // Only a refusal ends the session. After a lost response the same token is tried again.
-    if (error.status === unauthorized.status) await endSession('expired');
+    if (error.status === unauthorized.status) await expireSession();
     if (error.status === suspended.status) markSuspended();
     return {error};
   }
@@ -79,7 +84,7 @@ export async function send<Data>(
     if (!result.error && request.route === routeOf(getMe)) markReinstated();
     if (result.error?.status === unauthorized.status) {
       if (!refused) return attempt(token.data);
-      await endSession('expired');
+      await expireSession();
     }
     return result;
   }

@@ -1,10 +1,18 @@
 import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
-import {accountCreated, memberDeleting} from '../signals.ts';
-import {forgetFormerMembers, recogniseReturner, rememberLeaver} from './formerMembers.ts';
+import {accountCreated, emailChanged, memberDeleting} from '../signals.ts';
+import {forgetFormerMembers, rememberLeaver, rememberOldAddress} from './formerMembers.ts';
 import {warnPartners} from './scamWarnings.ts';
+import {recogniseReturner} from './suspension.ts';
 
 export const feature: Feature = {
   jobs: [warnPartners, forgetFormerMembers],
-  reactions: [on(memberDeleting, rememberLeaver), on(accountCreated, recogniseReturner)],
+  reactions: [
+    on(memberDeleting, rememberLeaver),
+    on(accountCreated, recogniseReturner),
+    on(emailChanged, async (tx, deps, {userId, email, previous}) => {
+      await rememberOldAddress(tx, deps, {userId, email: previous});
+      await recogniseReturner(tx, deps, {userId, email});
+    }),
+  ],
 };

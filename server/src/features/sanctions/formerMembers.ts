@@ -1,10 +1,11 @@
 import {sql} from 'kysely';
+import type {Reason} from '#contract/safety/reasons';
 import type {Db, Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
-import {audit, REPORT_KINDS, retentionCutoff} from '../cases/index.ts';
-import {noticeInForce, sendNotice} from '../notices/index.ts';
+import {REPORT_KINDS, retentionCutoff} from '../cases/index.ts';
+import {noticeInForce} from '../notices/index.ts';
 
-interface Account {
+export interface Account {
   userId: string;
   email: string;
 }
@@ -40,11 +41,8 @@ export async function accountsOf(db: Db, userId: string): Promise<string[]> {
   return [userId, ...earlier.map(former => former.userId)];
 }
 
-/** Keeps what a leaving member must not shed. Of anyone with nothing against them, keeps nothing. */
-export async function rememberLeaver(tx: Tx, deps: Deps, {userId, email}: Account): Promise<void> {
-  const accounts = await accountsOf(tx, userId);
-  const suspension = await noticeInForce(tx, userId, 'suspended');
-  const blocks = tx.selectFrom('blocks').where('targetId', '=', userId);
+async function isBlockedOrReported(tx: Tx, accounts: string[]): Promise<boolean> {
+  const blocks = tx.selectFrom('blocks').where('targetId', 'in', accounts);
   const reports = tx
     .selectFrom('cases')
     .where('userId', 'in', accounts)
@@ -52,63 +50,89 @@ export async function rememberLeaver(tx: Tx, deps: Deps, {userId, email}: Accoun
   const {flagged} = await tx
     .selectNoFrom(({or, exists}) => or([exists(blocks), exists(reports)]).as('flagged'))
     .executeTakeFirstOrThrow();
+  return Boolean(flagged);
+}
 
-  // The earlier accounts' blocks passed to this one, and some may have been undone since.
-  await tx.deleteFrom('formerBlocks').where('formerId', 'in', accounts).execute();
-  if (!suspension && !flagged) return;
-
-  const record = {
-    addressHash: addressHashOf(deps, email),
-    suspendedFor: suspension?.reason ?? null,
-  };
-  await tx.updateTable('formerMembers').set(record).where('successorId', '=', userId).execute();
+async function keepAddress(tx: Tx, deps: Deps, {userId, email}: Account): Promise<void> {
   await tx
-    .insertInto('formerMembers')
-    .values({...record, userId, leftAt: deps.clock.now()})
-    .execute();
-  await tx
-    .insertInto('formerBlocks')
-    .columns(['formerId', 'ownerId', 'createdAt'])
-    .expression(blocks.select(['targetId', 'ownerId', 'createdAt']))
+    .insertInto('pastAddresses')
+    .values({userId, addressHash: addressHashOf(deps, email)})
+    .onConflict(conflict => conflict.doNothing())
     .execute();
 }
 
-/** Gives a new account the blocks and any suspension of those that had its address before. */
-export async function recogniseReturner(
+/** Keeps what a leaving member must not shed. Of anyone with nothing against them, keeps nothing. */
+export async function rememberLeaver(tx: Tx, deps: Deps, {userId, email}: Account): Promise<void> {
+  const accounts = await accountsOf(tx, userId);
+  const suspendedFor = (await noticeInForce(tx, userId, 'suspended'))?.reason ?? null;
+  if (!suspendedFor && !(await isBlockedOrReported(tx, accounts))) {
+    await tx.deleteFrom('formerMembers').where('userId', 'in', accounts).execute();
+    await tx.deleteFrom('pastAddresses').where('userId', 'in', accounts).execute();
+    return;
+  }
+
+  await keepAddress(tx, deps, {userId, email});
+  await tx
+    .insertInto('formerMembers')
+    .values({userId, suspendedFor, leftAt: deps.clock.now()})
+    .execute();
+  // The earlier accounts' blocks passed to this one, and some may have been undone since.
+  await tx.deleteFrom('formerBlocks').where('formerId', 'in', accounts).execute();
+  await tx
+    .insertInto('formerBlocks')
+    .columns(['formerId', 'ownerId', 'createdAt'])
+    .expression(
+      tx
+        .selectFrom('blocks')
+        .select(['targetId', 'ownerId', 'createdAt'])
+        .where('targetId', '=', userId),
+    )
+    .execute();
+}
+
+/** Changing address first and leaving afterwards must not clear the old one. */
+export async function rememberOldAddress(tx: Tx, deps: Deps, account: Account): Promise<void> {
+  if (await isBlockedOrReported(tx, await accountsOf(tx, account.userId)))
+    await keepAddress(tx, deps, account);
+}
+
+/**
+ * Makes an account the successor of those that left its address, and gives it their blocks.
+ * Resolves to the reason for which one of them is suspended, if any is.
+ */
+export async function inheritFromAddress(
   tx: Tx,
   deps: Deps,
   {userId, email}: Account,
-): Promise<void> {
-  const earlier = await tx
-    .updateTable('formerMembers')
-    .set({successorId: userId})
-    .where('addressHash', '=', addressHashOf(deps, email))
-    .returning(['userId', 'suspendedFor'])
-    .execute();
-  if (earlier.length === 0) return;
+): Promise<Reason | null> {
+  const {rows: earlier} = await sql<{userId: string; suspendedFor: Reason | null}>`
+    update former_members set successor_id = ${userId}
+    from (
+      select coalesce(successor_id, user_id) as newest
+      from past_addresses left join former_members using (user_id)
+      where address_hash = ${addressHashOf(deps, email)}) person
+    where (user_id = newest or successor_id = newest) and successor_id is distinct from ${userId}
+    returning user_id, suspended_for`.execute(tx);
+  if (earlier.length === 0) return null;
 
   await sql`
     insert into blocks (owner_id, target_id, created_at)
     select owner_id, ${userId}, created_at from former_blocks
-    where former_id = any(${earlier.map(former => former.userId)})
+    where former_id = any(${earlier.map(former => former.userId)}) and owner_id <> ${userId}
     on conflict do nothing`.execute(tx);
-
-  const reason = earlier.find(former => former.suspendedFor)?.suspendedFor;
-  if (!reason) return;
-  await tx.updateTable('users').set({status: 'suspended'}).where('id', '=', userId).execute();
-  await audit(tx, deps, {action: 'suspension_carried_over', moderatorId: null, userId, reason});
-  await sendNotice(tx, deps, {userId, kind: 'suspended', reason});
+  return earlier.find(former => former.suspendedFor)?.suspendedFor ?? null;
 }
 
 export const forgetFormerMembers: Job = {
   name: 'former-members.forget',
   cron: '30 3 * * *',
   async run(deps) {
-    const formers = deps.db.deleteFrom('formerMembers');
-    await formers.where('leftAt', '<', retentionCutoff(deps, 'suspendedFormerMember')).execute();
-    await formers
-      .where('leftAt', '<', retentionCutoff(deps, 'formerMember'))
-      .where('suspendedFor', 'is', null)
-      .execute();
+    await sql`
+      with forgotten as (
+        delete from former_members
+        where left_at < ${retentionCutoff(deps, 'suspendedFormerMember')}
+          or (left_at < ${retentionCutoff(deps, 'formerMember')} and suspended_for is null)
+        returning user_id)
+      delete from past_addresses where user_id in (select user_id from forgotten)`.execute(deps.db);
   },
 };

@@ -1,11 +1,11 @@
-import type {SuspensionReason} from '#contract/safety/reasons';
+import type {Reason, SuspensionReason} from '#contract/safety/reasons';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {endSessions} from '../auth/index.ts';
 import {audit, openCase, withdrawCases} from '../cases/index.ts';
 import {sendNotice, withdrawRestrictions} from '../notices/index.ts';
 import {memberSuspended, suspensionLifted} from '../signals.ts';
-import {accountsOf} from './formerMembers.ts';
+import {accountsOf, inheritFromAddress, type Account} from './formerMembers.ts';
 import {warnPartners, withdrawScamWarnings} from './scamWarnings.ts';
 
 /** The caller has locked the member. */
@@ -20,32 +20,53 @@ export interface Sanction<Why = SuspensionReason> extends Act {
   afterReport?: boolean;
 }
 
-/** False if the account already is suspended. One that was deleted is barred from coming back. */
-export async function suspend(tx: Tx, deps: Deps, sanction: Sanction): Promise<boolean> {
-  const {userId, reason} = sanction;
-  const present = await tx
+/** Shuts an active account out at once, and tells its owner. False for any other account. */
+async function shutOut(
+  tx: Tx,
+  deps: Deps,
+  notice: {userId: string; reason: Reason},
+): Promise<boolean> {
+  const {userId} = notice;
+  const {numUpdatedRows} = await tx
     .updateTable('users')
     .set({status: 'suspended'})
     .where('id', '=', userId)
     .where('status', '=', 'active')
     .executeTakeFirst();
-  const former = await tx
+  if (numUpdatedRows === 0n) return false;
+
+  await endSessions(tx, deps, userId, {sessionId: null, reason: 'suspended'});
+  await withdrawCases(tx, deps, userId, ['profile', 'signal']);
+  await deps.emit(tx, memberSuspended, {userId});
+  await sendNotice(tx, deps, {...notice, kind: 'suspended'});
+  return true;
+}
+
+async function barReturn(tx: Tx, {userId, reason}: Sanction): Promise<boolean> {
+  const {numUpdatedRows} = await tx
     .updateTable('formerMembers')
     .set({suspendedFor: reason})
     .where('userId', '=', userId)
     .where('suspendedFor', 'is', null)
     .executeTakeFirst();
-  if (present.numUpdatedRows + former.numUpdatedRows === 0n) return false;
+  return numUpdatedRows > 0n;
+}
 
+/** False if the account already is suspended. One that was deleted is barred from coming back. */
+export async function suspend(tx: Tx, deps: Deps, sanction: Sanction): Promise<boolean> {
+  if (!(await shutOut(tx, deps, sanction)) && !(await barReturn(tx, sanction))) return false;
   await audit(tx, deps, {...sanction, action: 'suspended'});
-  if (reason === 'scam') await deps.queue.enqueue(tx, warnPartners, {userId});
-  if (present.numUpdatedRows === 0n) return true;
-
-  await endSessions(tx, deps, userId, {sessionId: null, reason: 'suspended'});
-  await withdrawCases(tx, deps, userId, ['profile', 'signal']);
-  await deps.emit(tx, memberSuspended, {userId});
-  await sendNotice(tx, deps, {...sanction, kind: 'suspended'});
+  if (sanction.reason === 'scam')
+    await deps.queue.enqueue(tx, warnPartners, {userId: sanction.userId});
   return true;
+}
+
+/** An account that takes the address of a deleted one takes its blocks and its suspension too. */
+export async function recogniseReturner(tx: Tx, deps: Deps, account: Account): Promise<void> {
+  const {userId} = account;
+  const reason = await inheritFromAddress(tx, deps, account);
+  if (!reason || !(await shutOut(tx, deps, {userId, reason}))) return;
+  await audit(tx, deps, {action: 'suspension_carried_over', moderatorId: null, userId, reason});
 }
 
 /** False if the account is not suspended. The caller tells the member. */

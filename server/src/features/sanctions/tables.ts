@@ -5,12 +5,14 @@ declare module '../../services/database/database.ts' {
     /** Deleted accounts that had been suspended, reported or blocked. */
     formerMembers: {
       userId: string;
-      addressHash: string;
       suspendedFor: Reason | null;
       leftAt: Date;
       /** The newest account that was opened with the same address. */
       successorId: string | null;
     };
+
+    /** Keyed hashes of the addresses that such a member left, by deleting or by changing them. */
+    pastAddresses: {addressHash: string; userId: string};
 
     formerBlocks: {formerId: string; ownerId: string; createdAt: Date};
   }

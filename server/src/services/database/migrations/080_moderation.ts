@@ -102,13 +102,18 @@ export function up(db: Db): Promise<void> {
 
     `create table former_members (
       user_id uuid primary key ${OUTLIVES_MEMBER},
-      address_hash text not null,
       suspended_for text,
       left_at timestamptz not null,
       successor_id uuid ${OUTLIVES_MEMBER}
     )`,
-    `create index on former_members (address_hash)`,
     `create index on former_members (successor_id)`,
+
+    `create table past_addresses (
+      address_hash text not null,
+      user_id uuid not null ${OUTLIVES_MEMBER},
+      primary key (address_hash, user_id)
+    )`,
+    `create index on past_addresses (user_id)`,
 
     `create table former_blocks (
       former_id uuid not null references former_members on delete cascade,
