@@ -1,5 +1,4 @@
 import {DAY_MS, HOUR_MS} from '../common/calendar.ts';
-import type {EntitlementView} from './views.ts';
 
 export const TRIAL_DAYS = 30;
 export const TRIAL_NOTICE_DAYS = 3;
@@ -8,14 +7,13 @@ export const COIN_COSTS = {boost: 20, highlight_date: 10} as const;
 export type SpendReason = keyof typeof COIN_COSTS;
 
 export const BOOST_MS = HOUR_MS;
+export const BOOST_KM = 50;
 
-type Term = Pick<EntitlementView, 'tier' | 'expiresAt'>;
-
-export function hasPremium({tier, expiresAt}: Term, now: Date): boolean {
-  return tier !== 'free' && expiresAt !== null && new Date(expiresAt) > now;
-}
-
-/** Rounded up: the last hour of a trial is still "1 day left". */
-export function daysLeft(end: string, now: Date): number {
-  return Math.max(0, Math.ceil((Date.parse(end) - now.getTime()) / DAY_MS));
+/**
+ * For a trial that the server says is running. Rounded up, so its last hour is still one day, and
+ * kept in range, because a phone's clock may be a little off.
+ */
+export function trialDaysLeft(end: string, now: Date): number {
+  const days = Math.ceil((Date.parse(end) - now.getTime()) / DAY_MS);
+  return Math.min(TRIAL_DAYS, Math.max(1, days));
 }

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {deleteAccount} from '#contract/account/endpoints';
+import {deleteMe} from '#contract/account/endpoints';
 import {forgetOldRecords} from '../../src/features/billing/reconcile.ts';
 import {coinsOf, entitlementOf, startMarket, verify} from './market.ts';
 
@@ -15,7 +15,7 @@ test('a subscription moves only after its owner is deleted; coins never do', asy
   for (const purchase of [plan, ...packs]) await verify(first, purchase);
   await expect(verify(second, plan)).rejects.toMatchObject({code: 'wrong_account'});
 
-  await first.call(deleteAccount);
+  await first.call(deleteMe);
   await appleSays('DID_CHANGE_RENEWAL_STATUS', plan.transaction);
   expect(
     JSON.stringify(await world.db.selectFrom('purchases').selectAll().execute()),

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {daysLeft} from '#contract/billing/rules';
+import {trialDaysLeft} from '#contract/billing/rules';
 import {requirePremium} from '../../src/features/billing/index.ts';
 import {noticeEndingTrials} from '../../src/features/billing/trial.ts';
 import {
@@ -30,9 +30,9 @@ test('the trial starts with the wizard, lasts thirty days and is given once', as
   });
 
   world.clock.advance({seconds: 1});
-  expect(daysLeft(end, world.clock.now())).toBe(30);
+  expect(trialDaysLeft(end, world.clock.now())).toBe(30);
   world.clock.set('2027-04-04T09:59:59Z');
-  expect(daysLeft(end, world.clock.now())).toBe(1);
+  expect(trialDaysLeft(end, world.clock.now())).toBe(1);
   await check();
 
   world.clock.set(end);

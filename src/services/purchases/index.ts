@@ -92,7 +92,6 @@ async function playPlanRequest(sku: PlanId): Promise<RequestSubscriptionAndroidP
 }
 
 const shop: Shop = {
-  name: ios ? 'appStore' : 'googlePlay',
   platform: ios ? 'ios' : 'android',
   subscriptions,
 

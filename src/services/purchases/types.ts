@@ -1,4 +1,5 @@
 import type {ProductId, StorePlatform} from '#contract/billing/products';
+import type {Wording} from '#contract/common/wording';
 
 export interface Price {
   /** As the store words it for this customer. */
@@ -22,8 +23,9 @@ export type ShopEvent =
   | {type: 'pending' | 'cancelled' | 'alreadyOwned' | 'failed'};
 
 export interface Shop {
-  name: 'appStore' | 'googlePlay' | 'practice';
   platform: StorePlatform;
+  /** A shop that is not the platform's own store says so on the screen. */
+  standIn?: Record<'name' | 'title' | 'explanation', Wording>;
   /** Every outcome comes here, including that of a purchase approved days later. */
   listen(listener: (event: ShopEvent) => void): () => void;
   /** Leaves out what the store does not sell to this customer. */
@@ -34,7 +36,7 @@ export interface Shop {
   subscriptions(): Promise<StorePurchase[]>;
   /** Brings this device up to date with the store account. It may ask for a password. */
   restore(): Promise<void>;
-  manageSubscription(productId?: ProductId): Promise<void>;
+  manageSubscription(productId: ProductId): Promise<void>;
 }
 
 /** Null where nothing can be bought. */

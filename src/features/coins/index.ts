@@ -1,0 +1,2 @@
+export {CoinHistory} from './CoinHistory';
+export {Coins} from './Coins';

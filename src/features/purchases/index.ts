@@ -1,0 +1,9 @@
+export {buy, useCheckout} from './checkout';
+export {CheckoutNotice, useCheckoutNews} from './CheckoutNotice';
+export {ManageButton} from './ManageButton';
+export {PriceList} from './PriceList';
+export {PurchaseCourier} from './PurchaseCourier';
+export {ShopActions} from './ShopActions';
+export {ShopNote} from './ShopNote';
+export {useStoreName} from './texts';
+export {usePrices, type PriceQuery} from './usePrices';

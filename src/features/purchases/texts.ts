@@ -1,0 +1,62 @@
+import type {StorePlatform} from '#contract/billing/products';
+import {defineTexts, useSay} from '../../hooks';
+import {getShop} from '../../services/purchases';
+
+export const useTexts = defineTexts('purchases', {
+  coinsAdded: {
+    en: 'Thank you. Your coins have been added.',
+    pl: 'Dziękujemy. Monety są już na Twoim koncie.',
+  },
+  subscribed: {
+    en: 'Thank you. Your subscription is active.',
+    pl: 'Dziękujemy. Twoja subskrypcja jest aktywna.',
+  },
+  restored: {
+    en: 'Your Premium subscription is active on this device.',
+    pl: 'Subskrypcja Premium działa na tym urządzeniu.',
+  },
+  nothingToRestore: {
+    en: 'This store account has no active subscription. Coins stay with your account and need no restoring.',
+    pl: 'Na tym koncie w sklepie nie ma aktywnej subskrypcji. Monety są przypisane do Twojego konta i nie trzeba ich przywracać.',
+  },
+  pending: {
+    en: 'The store is waiting for your payment. Your purchase will arrive by itself once it goes through.',
+    pl: 'Sklep czeka na płatność. Gdy tylko ją potwierdzi, zakup sam pojawi się na Twoim koncie.',
+  },
+  delayed: {
+    en: 'We could not confirm your purchase yet. It is safe and we will keep trying, so do not buy it again.',
+    pl: 'Nie udało się jeszcze potwierdzić zakupu. Nic nie przepadnie, będziemy próbować dalej. Nie kupuj ponownie.',
+  },
+  failed: {
+    en: 'The store could not complete this. Try again in a moment.',
+    pl: 'Sklep nie mógł tego dokończyć. Spróbuj ponownie za chwilę.',
+  },
+  confirming: {en: 'Confirming your purchase…', pl: 'Potwierdzamy zakup…'},
+  noPrices: {en: 'The store’s prices did not load.', pl: 'Nie udało się wczytać cen ze sklepu.'},
+  phoneOnly: {
+    en: 'Purchases are made in the phone app',
+    pl: 'Zakupów dokonasz w aplikacji na telefon',
+  },
+  phoneOnlyHint: {
+    en: 'Sign in there with the same address. Whatever you buy works here too.',
+    pl: 'Zaloguj się w niej tym samym adresem. Wszystko, co kupisz, zadziała także tutaj.',
+  },
+  restore: {en: 'Restore purchases', pl: 'Przywróć zakupy'},
+  manage: {en: 'Manage subscription', pl: 'Zarządzaj subskrypcją'},
+  terms: {en: 'Terms', pl: 'Regulamin'},
+  privacy: {en: 'Privacy policy', pl: 'Polityka prywatności'},
+});
+
+const STORE_NAMES = {
+  ios: {en: 'the App Store', pl: 'App Store'},
+  android: {en: 'Google Play', pl: 'Google Play'},
+};
+
+/** Fits after "in" and "w". */
+export function useStoreName(platform: StorePlatform): string {
+  const say = useSay();
+  const shop = getShop();
+  return shop?.platform === platform && shop.standIn
+    ? say(shop.standIn.name)
+    : say(STORE_NAMES[platform]);
+}
