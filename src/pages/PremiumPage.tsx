@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
 import {Screen} from '../components';
 import {Coins} from '../features/coins';
+import {LegalLinks} from '../features/legal';
 import {PlanPicker, PremiumCard, usePremiumTexts} from '../features/premium';
 import {
   CheckoutNotice,
-  ShopActions,
+  RestoreButton,
   ShopNote,
   useCheckoutNews,
   usePrices,
@@ -20,7 +21,8 @@ export default function PremiumPage(): ReactNode {
       <ShopNote />
       <PlanPicker prices={prices} />
       <Coins prices={prices} />
-      <ShopActions />
+      <RestoreButton />
+      <LegalLinks pages={['terms', 'privacy']} />
     </Screen>
   );
 }

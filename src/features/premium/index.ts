@@ -1,4 +1,3 @@
-export {BillingFarewell} from './BillingFarewell';
 export {ExpiryWatch} from './ExpiryWatch';
 export {PlanPicker} from './PlanPicker';
 export {PremiumCard} from './PremiumCard';

@@ -73,17 +73,4 @@ export const useTexts = defineTexts('premium', {
     en: 'Renews automatically at {{price}} for {{plan}} until you cancel in {{store}}, at least 24 hours before the period ends. You keep Premium for the time that you paid for.',
     pl: 'Subskrypcja odnawia się automatycznie w cenie {{price}} za {{plan}}, dopóki nie anulujesz jej w {{store}}, najpóźniej 24 godziny przed końcem okresu. Premium zachowujesz do końca opłaconego czasu.',
   },
-  billingContinues: {en: 'Store billing continues', pl: 'Sklep nadal będzie pobierać opłaty'},
-  cancelFirst: {
-    en: 'Deleting your account does not cancel your subscription. Cancel it in {{store}} first.',
-    pl: 'Usunięcie konta nie anuluje subskrypcji. Najpierw anuluj ją w {{store}}.',
-  },
-  coinsLost: {
-    en: {one: 'You will lose your {{count}} coin.', other: 'You will lose your {{count}} coins.'},
-    pl: {
-      one: 'Stracisz {{count}} monetę.',
-      few: 'Stracisz {{count}} monety.',
-      many: 'Stracisz {{count}} monet.',
-    },
-  },
 });

@@ -3,7 +3,7 @@ export {CheckoutNotice, useCheckoutNews} from './CheckoutNotice';
 export {ManageButton} from './ManageButton';
 export {PriceList} from './PriceList';
 export {PurchaseCourier} from './PurchaseCourier';
-export {ShopActions} from './ShopActions';
+export {RestoreButton} from './RestoreButton';
 export {ShopNote} from './ShopNote';
 export {useStoreName} from './texts';
 export {usePrices, type PriceQuery} from './usePrices';

@@ -43,8 +43,6 @@ export const useTexts = defineTexts('purchases', {
   },
   restore: {en: 'Restore purchases', pl: 'Przywróć zakupy'},
   manage: {en: 'Manage subscription', pl: 'Zarządzaj subskrypcją'},
-  terms: {en: 'Terms', pl: 'Regulamin'},
-  privacy: {en: 'Privacy policy', pl: 'Polityka prywatności'},
 });
 
 const STORE_NAMES = {
