@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {warsawDate} from '#contract/common/calendar';
 import type {Tx} from '../../services/database/database.ts';
-import type {Job} from '../../services/deps.ts';
+import type {Deps, Job} from '../../services/deps.ts';
 import {todayAt} from '../ranking/index.ts';
 import {pairUp} from './pairUp.ts';
 import {loadCandidates, planPools, ROUND_CELL_DEGREES, takePool} from './pools.ts';
@@ -58,10 +58,10 @@ export async function takeStep(tx: Tx, now: Date): Promise<boolean> {
   return true;
 }
 
-/** The first run after midnight does the day's work. Later ones finish whatever was cut short. */
 export const makeIntroductions: Job = {
   name: 'introductions.make',
-  cron: '1 * * * *',
+  cron: '1 0 * * *',
+  options: {retryLimit: 200, retryDelay: 5, retryBackoff: true, retryDelayMax: 300},
   async run({db, clock, queue}) {
     for (let steps = 0; steps < STEPS_PER_JOB; steps++) {
       if (!(await db.transaction().execute(tx => takeStep(tx, clock.now())))) return;
@@ -70,3 +70,10 @@ export const makeIntroductions: Job = {
     await queue.enqueue(db, makeIntroductions, {});
   },
 };
+
+/** Makes up for a midnight at which no server was running. */
+export async function catchUpOnToday({db, clock, queue}: Deps): Promise<void> {
+  const progress = await db.selectFrom('introductionProgress').select('day').executeTakeFirst();
+  if (progress && progress.day < warsawDate(clock.now()))
+    await queue.enqueue(db, makeIntroductions, {});
+}

@@ -1,14 +1,17 @@
 import type {Feature} from '../../services/feature.ts';
-import {makeIntroductions} from './dailyJob.ts';
+import {catchUpOnToday, makeIntroductions} from './dailyJob.ts';
 import {forgetAnswers, seenBy} from './introductions.ts';
 
 export const feature: Feature = {
   jobs: [makeIntroductions, forgetAnswers],
+  start: catchUpOnToday,
 
   async exportData({db}, userId) {
     const introductions = await seenBy(db, userId)
       .select(['day', 'memberId', 'answer', 'mutual'])
+      // In the order of storage, a row would move when the other member answers.
       .orderBy('day')
+      .orderBy('memberId')
       .execute();
     return {introductions};
   },

@@ -1,0 +1,190 @@
+import {expect, test} from 'vitest';
+import {countSearch, search, type SearchRequest} from '#contract/discovery/endpoints';
+import {
+  changeSavedSearch,
+  deleteSavedSearch,
+  listSavedSearches,
+  saveSearch,
+} from '#contract/discovery/savedSearches';
+import {updateProfile, withdrawConsent} from '#contract/profile/endpoints';
+import {blockMember} from '#contract/social/blocks';
+import {sendSearchAlerts} from '../../src/features/savedSearches/alerts.ts';
+import {notificationLog} from '../support/notifications.ts';
+import {startWorld} from '../support/world.ts';
+import {namesIn, TOWNS} from './lists.ts';
+
+test('filters apply together, any choice within one, and an empty result says what to widen', async () => {
+  const world = await startWorld();
+  const ola = await world.member('Ola', {seekingGender: ['man'], ageMax: 20});
+  await world.approvedMember('Jan', {interests: ['jazz'], relocation: 'anywhere', ageMin: 60});
+  await world.approvedMember('Adam', {interests: ['chess'], cityId: TOWNS.wieliczka});
+  await world.approvedMember('Igor', {interests: ['chess'], cityId: TOWNS.gdansk});
+  await world.approvedMember('Seeks men', {seekingGender: ['man']});
+  await world.approvedMember('Ewa');
+  const sopot = {lat: 54.4416, lng: 18.5601};
+
+  expect(await namesIn(ola, {})).toEqual(['Adam', 'Igor', 'Jan']);
+  expect(await namesIn(ola, {gender: ['woman']})).toEqual([]);
+  expect(await namesIn(ola, {interests: ['jazz', 'chess'], distanceKm: 20})).toEqual([
+    'Adam',
+    'Jan',
+  ]);
+  expect(await namesIn(ola, {cityId: TOWNS.wieliczka})).toEqual(['Adam']);
+  expect(await namesIn(ola, {relocation: ['anywhere'], values: []})).toEqual(['Jan']);
+  expect(await namesIn(ola, {origin: sopot, distanceKm: 20})).toEqual(['Igor']);
+  expect(world.logs.join()).not.toContain(String(sopot.lat));
+
+  const countOf = (body: SearchRequest) => ola.call(countSearch, {body});
+  expect(await countOf({interests: ['chess']})).toEqual({count: 2, widen: null});
+  expect(await countOf({interests: ['chess'], relocation: ['anywhere']})).toEqual({
+    count: 0,
+    widen: {filter: 'relocation', count: 2},
+  });
+  expect(await countOf({verified: true, ageMin: 80})).toEqual({count: 0, widen: null});
+});
+
+test('bad filters are refused by field', async () => {
+  const world = await startWorld();
+  const ola = await world.member('Ola');
+  for (const [field, filters] of Object.entries({
+    ageMax: {ageMin: 40, ageMax: 30},
+    ageMin: {ageMin: 17},
+    cityId: {cityId: 'atlantis'},
+    distanceKm: {distanceKm: 9},
+    'values.0': {values: ['money']},
+  })) {
+    for (const [endpoint, body] of [
+      [search, filters],
+      [countSearch, filters],
+      [saveSearch, {name: 'Bad', filters}],
+    ] as const) {
+      const response = await ola.send(endpoint, {body});
+      expect(response.statusCode).toBe(400);
+      expect(Object.keys(response.json().fields).join()).toContain(field);
+    }
+  }
+  expect((await ola.call(listSavedSearches)).items).toEqual([]);
+});
+
+test('no series of searches tells apart two hidden ages in one band', async () => {
+  const world = await startWorld();
+  const ola = await world.member('Ola');
+  for (const [name, birthDate] of [
+    ['First', '1990-01-01'],
+    ['Middle', '1992-06-15'],
+    ['Last', '1994-12-31'],
+  ] as const) {
+    const member = await world.approvedMember(name, {birthDate});
+    await member.call(updateProfile, {body: {hideAge: true}});
+  }
+  const everyone = ['First', 'Last', 'Middle'];
+
+  // Every age range is a union of single ages, so these are all the questions that there are.
+  for (const [moment, youngest] of [
+    ['2027-06-14T12:00:00Z', 32],
+    ['2027-06-15T12:00:00Z', 32],
+    ['2027-12-31T22:59:00Z', 32],
+    ['2027-12-31T23:00:00Z', 33],
+  ] as const) {
+    world.clock.set(moment);
+    for (let age = 30; age <= 40; age++) {
+      const expected = age >= youngest && age <= youngest + 5 ? everyone : [];
+      const body = {ageMin: age, ageMax: age};
+      await ola.call(updateProfile, {body});
+      expect(await namesIn(ola, body)).toEqual(expected);
+      expect(await namesIn(ola, 'best')).toEqual(expected);
+      expect((await ola.call(countSearch, {body})).count).toBe(expected.length);
+    }
+  }
+});
+
+test('closing in on a member from any side finds only the centre of their town', async () => {
+  const world = await startWorld();
+  const [ola, jan] = [await world.member('Ola'), await world.approvedMember('Jan')];
+  await jan.call(search, {body: {origin: {lat: 50.0912, lng: 20.0345}, distanceKm: 10}});
+
+  /** How far the origin can move from inside the town before he drops out of a 10 km search. */
+  async function edge(axis: 'lat' | 'lng', direction: number) {
+    const start = {lat: 50.08, lng: 19.99};
+    let [inside, outside] = [start[axis], start[axis] + direction * 0.4];
+    for (let step = 0; step < 12; step++) {
+      const probe = (inside + outside) / 2;
+      const {count} = await ola.call(countSearch, {
+        body: {origin: {...start, [axis]: probe}, distanceKm: 10},
+      });
+      [inside, outside] = count > 0 ? [probe, outside] : [inside, probe];
+    }
+    return inside;
+  }
+  const centre = async (axis: 'lat' | 'lng') =>
+    ((await edge(axis, 1)) + (await edge(axis, -1))) / 2;
+
+  expect(await centre('lat')).toBeCloseTo(50.0614, 3);
+  expect(await centre('lng')).toBeCloseTo(19.9366, 3);
+});
+
+test('five searches can be saved, renamed and deleted, by their owner alone', async () => {
+  const world = await startWorld();
+  const [ola, jan] = [await world.member('Ola'), await world.member('Jan')];
+  const filters: SearchRequest = {cityId: TOWNS.gdansk, religion: ['catholic'], gender: ['man']};
+  const save = (name: string) =>
+    ola.call(saveSearch, {
+      body: {name, filters: {...filters, origin: {lat: 1, lng: 2}} as SearchRequest},
+    });
+  const first = await save(' One ');
+  expect(first).toEqual({id: first.id, name: 'One', filters, city: 'Gdańsk', alert: false});
+  for (const name of ['Two', 'Three', 'Four', 'Five']) await save(name);
+  await expect(save('Six')).rejects.toMatchObject({status: 409, code: 'saved_search_limit'});
+
+  const params = {id: first.id};
+  await expect(jan.call(deleteSavedSearch, {params})).rejects.toMatchObject({status: 404});
+  await ola.call(changeSavedSearch, {params, body: {alert: true}});
+  expect(await ola.call(changeSavedSearch, {params, body: {name: 'Seaside'}})).toEqual({
+    ...first,
+    name: 'Seaside',
+    alert: true,
+  });
+  await ola.call(deleteSavedSearch, {params});
+  await save('Six');
+
+  await ola.call(withdrawConsent);
+  const {items} = await ola.call(listSavedSearches);
+  expect(items.map(saved => saved.name)).toEqual(['Two', 'Three', 'Four', 'Five', 'Six']);
+  expect(items[0]?.filters).toEqual({cityId: TOWNS.gdansk});
+});
+
+test('an alert tells of each newcomer once, at most daily, and never of a birthday', async () => {
+  const log = notificationLog();
+  const world = await startWorld({extensions: [log.extension]});
+  const [ola, ewa] = [await world.member('Ola'), await world.member('Ewa')];
+  const old = await world.approvedMember('Here before');
+  await world.approvedMember('Turns thirty', {birthDate: '1997-03-02'});
+  world.clock.advance({minutes: 5});
+  const body = {name: 'Nearby', filters: {distanceKm: 20, ageMin: 30}};
+  const {id} = await ola.call(saveSearch, {body: {...body, alert: true}});
+  await ewa.call(saveSearch, {body});
+  const alertsAfter = async (hours: number) => {
+    world.clock.advance({hours});
+    await world.run(sendSearchAlerts);
+    return log.textsFor(ola).filter(text => text.includes('saved search')).length;
+  };
+
+  await old.call(updateProfile, {body: {bio: 'Edited'}});
+  await world.approve(old);
+  await world.approvedMember('Far', {cityId: TOWNS.gdansk});
+  await (await world.approvedMember('Blocks')).call(blockMember, {params: {userId: ola.id}});
+  await (await world.approvedMember('Hides')).call(updateProfile, {body: {hiddenFromSearch: true}});
+  expect(await alertsAfter(30)).toBe(0);
+
+  await world.approvedMember('Jan');
+  expect(await alertsAfter(1)).toBe(1);
+  await world.approvedMember('Adam');
+  expect(await alertsAfter(23)).toBe(1);
+  expect(await alertsAfter(1)).toBe(2);
+  expect(await alertsAfter(48)).toBe(2);
+
+  await ola.call(changeSavedSearch, {params: {id}, body: {alert: false}});
+  await world.approvedMember('Igor');
+  expect(await alertsAfter(1)).toBe(2);
+  expect(log.textsFor(ewa)).toEqual([]);
+});
