@@ -1,6 +1,12 @@
 import {getLocales} from 'expo-localization';
 import {Linking} from 'react-native';
-import {getModel, getSystemName, getSystemVersion, getUniqueId} from 'react-native-device-info';
+import {
+  getBundleId,
+  getModel,
+  getSystemName,
+  getSystemVersion,
+  getUniqueId,
+} from 'react-native-device-info';
 import {languageOf} from '#contract/common/wording';
 import {buildSettings} from './buildSettings';
 import type {Device} from './types';
@@ -18,5 +24,7 @@ export const deviceName: Device['deviceName'] = () =>
   `${getModel()}, ${getSystemName()} ${getSystemVersion()}`;
 
 export const installationId: Device['installationId'] = () => getUniqueId();
+
+export const appId: Device['appId'] = () => getBundleId();
 
 export const openSystemSettings: Device['openSystemSettings'] = () => Linking.openSettings();

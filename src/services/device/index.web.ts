@@ -37,4 +37,6 @@ export const installationId: Device['installationId'] = async () => {
   return id;
 };
 
+export const appId: Device['appId'] = () => null;
+
 export const openSystemSettings: Device['openSystemSettings'] = null;

@@ -7,6 +7,8 @@ export interface Device {
   /** For the list of signed-in devices: a model or a browser, never the owner's name for it. */
   deviceName(): string;
   installationId(): Promise<string>;
+  /** The bundle id or package name. A browser has none. */
+  appId(): string | null;
   /** Null in a browser, where a page cannot open them. */
   openSystemSettings: (() => Promise<void>) | null;
 }

@@ -1,5 +1,4 @@
 import {Platform} from 'react-native';
-import {getBundleId} from 'react-native-device-info';
 import {
   deepLinkToSubscriptions,
   ErrorCode,
@@ -16,6 +15,7 @@ import {
   type RequestSubscriptionAndroidProps,
 } from 'react-native-iap';
 import {isPlan, PACK_IDS, PLAN_IDS, type PlanId} from '#contract/billing/products';
+import {appId} from '../device';
 import {basePlanOffer, priceOf} from './offers';
 import type {GetShop, Shop, ShopEvent, StorePurchase} from './types';
 
@@ -135,7 +135,7 @@ const shop: Shop = {
 
   async manageSubscription(skuAndroid) {
     await connect();
-    await deepLinkToSubscriptions({skuAndroid, packageNameAndroid: getBundleId()});
+    await deepLinkToSubscriptions({skuAndroid, packageNameAndroid: appId()});
   },
 };
 
