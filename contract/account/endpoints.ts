@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {authErrors, code, email} from '../auth/endpoints.ts';
+import {addressProof, authErrors, email} from '../auth/endpoints.ts';
 import {endpoint, pageOf} from '../common/endpoint.ts';
 import {commonErrors, defineErrors} from '../common/errors.ts';
 import {idParams, instant} from '../common/schemas.ts';
@@ -52,7 +52,7 @@ export const confirmEmailChange = endpoint({
   path: '/me/email',
   summary: 'Move the account to the new address',
   access: 'activeAccount',
-  body: z.object({email, code}),
+  body: addressProof,
   errors: [authErrors.invalid_code, accountErrors.email_taken, commonErrors.rate_limited],
 });
 

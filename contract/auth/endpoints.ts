@@ -13,7 +13,8 @@ export const authErrors = defineErrors({
 });
 
 export const email = z.string().overwrite(cleanEmail).check(obeys(emailRule));
-export const code = z.string().overwrite(cleanCode).check(obeys(codeRule));
+const code = z.string().overwrite(cleanCode).check(obeys(codeRule));
+export const addressProof = z.object({email, code});
 
 export const sessionView = z.object({
   accessToken: z.string(),
@@ -43,7 +44,7 @@ export const signIn = endpoint({
   path: '/auth/session',
   summary: 'Exchange a code for a session, creating the account if it is new',
   access: 'public',
-  body: newSessionOptions.extend({email, code}),
+  body: addressProof.extend(newSessionOptions.shape),
   response: sessionView,
   errors: [authErrors.invalid_code, commonErrors.rate_limited],
 });

@@ -5,7 +5,6 @@ import {openPostgres} from './services/database/postgres.ts';
 import {createLog} from './services/log.ts';
 import {smtpMailer} from './services/mail.ts';
 import {
-  port,
   postgresUrl,
   readSettings,
   sharedSettings,
@@ -35,7 +34,6 @@ const productionSettings = sharedSettings.extend({
     ),
   HOST: z.string().default('0.0.0.0'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).max(200).default(10),
-  METRICS_PORT: port.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

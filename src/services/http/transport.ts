@@ -44,6 +44,9 @@ function uploadOf({file, onProgress}: CallOptions): AxiosRequestConfig {
   return {data, timeout: 0, onUploadProgress: ({progress}) => onProgress?.(progress ?? 0)};
 }
 
+// Expo's runtime supplies it on phones, which React Native's types do not know.
+declare const TextDecoder: new () => {decode(bytes: ArrayBuffer): string};
+
 const DOWNLOAD: AxiosRequestConfig = {
   responseType: 'arraybuffer',
   timeout: 0,
