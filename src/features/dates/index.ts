@@ -4,3 +4,4 @@ export {DateDetails} from './DateDetails';
 export {DatesTab} from './DatesTab';
 export {ProposeDate} from './ProposeDate';
 export {standingOf} from './standing';
+export {DateUpdates, useProposalsToAnswer} from './live';

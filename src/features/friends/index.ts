@@ -1,2 +1,3 @@
 export {FriendButton} from './FriendButton';
 export {Friends} from './Friends';
+export {FriendUpdates} from './FriendUpdates';

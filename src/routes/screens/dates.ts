@@ -1,4 +1,4 @@
-import {DateUpdates, useProposalsToAnswer} from '../../features/dates/live';
+import {DateUpdates, useProposalsToAnswer} from '../../features/dates';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {

@@ -1,4 +1,4 @@
-import {FriendUpdates} from '../../features/friends/FriendUpdates';
+import {FriendUpdates} from '../../features/friends';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {

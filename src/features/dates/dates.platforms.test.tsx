@@ -1,0 +1,59 @@
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {coinErrors} from '#contract/billing/errors';
+import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
+import {listDates, proposeDate} from '#contract/dates/endpoints';
+import type {DateView} from '#contract/dates/views';
+import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
+import {JAN_ID} from '../../../test/support/fixtures';
+import {renderApp} from '../../../test/support/render';
+import {reportServerAnswered} from '../../services/connectivity';
+
+function proposalAt(place: string, startsInMs: number): DateView {
+  return {
+    id: place,
+    conversationId: 'conversation',
+    partner: {userId: JAN_ID, state: 'visible', displayName: 'Jan', gender: 'man', photo: null},
+    role: 'recipient',
+    status: 'proposed',
+    startsAt: new Date(Date.now() + startsInMs).toISOString(),
+    place,
+    note: null,
+    highlighted: false,
+    safety: null,
+  };
+}
+
+test('the native picker sets the day, and a retry after a timeout is the same proposal', async () => {
+  const answers = [NO_RESPONSE, refuse(coinErrors.insufficient_coins)];
+  const sent = serve(proposeDate, () => answers.shift() ?? NO_RESPONSE);
+  await renderApp({path: `propose/${JAN_ID}`});
+  const user = userEvent.setup();
+  const send = () => user.press(screen.getByRole('button', {name: 'Send proposal'}));
+  const picked = new Date(Date.now() + 5 * DAY_MS);
+
+  await user.press(await screen.findByRole('button', {name: /^Day: /}));
+  await fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, picked);
+  await user.paste(screen.getByLabelText('Place'), 'The tea room');
+  await user.press(screen.getByRole('switch'));
+  await send();
+  await screen.findByText(/No connection/);
+  expect(screen.getByRole('button', {name: 'Send proposal'})).toBeDisabled();
+
+  await act(async () => reportServerAnswered(true));
+  await send();
+  await screen.findByText('Not enough coins');
+  expect(screen.getByLabelText('Place')).toHaveDisplayValue('The tea room');
+  expect(sent[0]?.body).toMatchObject({startsAt: picked.toISOString(), highlighted: true});
+  expect(sent[1]?.body).toEqual(sent[0]?.body);
+});
+
+test('a proposal whose start has passed since it was loaded offers no answer', async () => {
+  const items = [proposalAt('The park', -HOUR_MS), proposalAt('The tea room', HOUR_MS)];
+  serve(listDates, ({query}) => ({items: query?.tab === 'pending' ? items : [], nextCursor: null}));
+  await renderApp({path: 'dates'});
+
+  await userEvent.press(await screen.findByRole('tab', {name: /Pending/}));
+
+  await screen.findByText('Not answered in time');
+  expect(screen.getAllByRole('button', {name: 'Accept'})).toHaveLength(1);
+});
