@@ -21,11 +21,11 @@ export const friendErrors = defineErrors({
   },
 });
 
-const friendList = z.enum(['friends', 'received', 'sent']);
-export type FriendList = z.infer<typeof friendList>;
+export const FRIEND_LISTS = ['friends', 'received', 'sent'] as const;
+export type FriendList = (typeof FRIEND_LISTS)[number];
 
 /** A request that was declined is still `sent` to the member who made it. */
-const friendship = z.object({state: z.enum([...friendList.options, 'none'])});
+const friendship = z.object({state: z.enum([...FRIEND_LISTS, 'none'])});
 export type Friendship = z.infer<typeof friendship>;
 
 const friendView = z.object({member: memberRef, since: instant});
@@ -36,7 +36,7 @@ export const listFriends = endpoint({
   path: '/friends',
   summary: 'Friends, or the requests received or sent, latest first',
   access: 'member',
-  query: pageQuery.extend({list: friendList.default('friends')}),
+  query: pageQuery.extend({list: z.enum(FRIEND_LISTS).default('friends')}),
   response: pageOf(friendView),
   errors: [commonErrors.invalid_cursor],
 });

@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {hasPremium} from '#contract/billing/rules';
 import type {DateView} from '#contract/dates/views';
 import {Button, Column, Row} from '../../components';
 import {useNavigate, useOnline} from '../../hooks';
-import {useMe} from '../session';
+import {usePremium} from '../premium';
 import type {Standing} from './standing';
 import {useTexts} from './texts';
 import {useAnswers} from './useAnswers';
@@ -13,7 +12,7 @@ import {useAnswers} from './useAnswers';
 export function DateAnswers({date, standing}: {date: DateView; standing: Standing}): ReactNode {
   const t = useTexts();
   const {open} = useNavigate();
-  const {entitlement} = useMe();
+  const {isPremium} = usePremium();
   const {answer, sending} = useAnswers(date.id);
   const disabled = !useOnline();
   const does = (action: Parameters<typeof answer>[0]) => ({
@@ -23,7 +22,7 @@ export function DateAnswers({date, standing}: {date: DateView; standing: Standin
   });
 
   function counter() {
-    if (!hasPremium(entitlement, new Date())) return open('Premium');
+    if (!isPremium) return open('Premium');
     open('ProposeDate', {userId: date.partner.userId, counterTo: date.id});
   }
 

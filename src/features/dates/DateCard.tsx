@@ -10,7 +10,7 @@ import {useTexts} from './texts';
 
 /** Names the way to the date's own page by what waits there. */
 function nextStep({safety}: DateView, {status, started}: Standing) {
-  if (!safety) return null;
+  if (!safety || (status === 'cancelled' && !safety.share)) return null;
   if (started && safety.share && !safety.checkedInAt) return 'checkIn';
   return status === 'done' && !safety.feedback ? 'howWasIt' : 'details';
 }

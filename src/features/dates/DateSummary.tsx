@@ -8,12 +8,15 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import upperFirst from 'lodash/upperFirst';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {DAY_MS} from '#contract/common/calendar';
 import {tabOf, type DateStatus} from '#contract/dates/machine';
 import type {DateView} from '#contract/dates/views';
 import {Column, Icon, Row, Tag, Text, type ColorName, type Glyph} from '../../components';
-import {useFormats} from '../../hooks';
+import {useFormats, useNow} from '../../hooks';
 import type {Standing} from './standing';
 import {useTexts} from './texts';
+
+const SHOW_YEAR_AFTER_MS = 90 * DAY_MS;
 
 const LOOKS: Record<DateStatus, {icon: Glyph; color: ColorName}> = {
   proposed: {icon: CalendarHeart, color: 'accent'},
@@ -27,10 +30,11 @@ const LOOKS: Record<DateStatus, {icon: Glyph; color: ColorName}> = {
 
 export function DateSummary({date, standing}: {date: DateView; standing: Standing}): ReactNode {
   const t = useTexts();
-  const {dayAndTime} = useFormats();
+  const formats = useFormats();
   const {status, started} = standing;
   const {icon, color} = LOOKS[status];
   const ink = tabOf(status) === 'past' && status !== 'done' ? 'muted' : 'text';
+  const isLongAgo = useNow().getTime() - Date.parse(date.startsAt) > SHOW_YEAR_AFTER_MS;
   const name = date.partner.displayName;
   const tags = [
     date.highlighted &&
@@ -54,7 +58,7 @@ export function DateSummary({date, standing}: {date: DateView; standing: Standin
         </Text>
       </Row>
       <Text variant="name" color={ink}>
-        {upperFirst(dayAndTime(date.startsAt))}
+        {upperFirst(isLongAgo ? formats.date(date.startsAt) : formats.dayAndTime(date.startsAt))}
       </Text>
       <Text color={ink}>{date.place}</Text>
       {!!date.note && (

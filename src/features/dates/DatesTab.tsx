@@ -18,7 +18,8 @@ export function DatesTab(): ReactNode {
   const t = useTexts();
   const {openTab} = useNavigate();
   const toAnswer = useProposalsToAnswer();
-  const [tab, setTab] = useState<DateTab>(toAnswer > 0 ? 'pending' : 'upcoming');
+  const [chosen, setTab] = useState<DateTab>();
+  const tab = chosen ?? (toAnswer > 0 ? 'pending' : 'upcoming');
   const options = DATE_TABS.map(value => ({
     value,
     label: t(value),

@@ -1,7 +1,7 @@
 import Gem from 'lucide-react-native/icons/gem';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type {ReactNode} from 'react';
-import {COIN_COSTS, hasPremium} from '#contract/billing/rules';
+import {COIN_COSTS} from '#contract/billing/rules';
 import {getThread} from '#contract/chat/endpoints';
 import {dateErrors} from '#contract/dates/errors';
 import {NOTE_LENGTH} from '#contract/dates/rules';
@@ -24,6 +24,7 @@ import {
 } from '../../components';
 import {useFormats, useNavigate, useNow, useOnline, useQuery, useSay} from '../../hooks';
 import {MemberAvatar, useMemberName} from '../members';
+import {usePremium} from '../premium';
 import {useMe} from '../session';
 import {useDate, useDates} from './dateCache';
 import {useTexts} from './texts';
@@ -41,7 +42,7 @@ function Recipient({userId, countered}: FormProps) {
   const nameOf = useMemberName();
   const {open} = useNavigate();
   const {dayAndTime} = useFormats();
-  const premium = hasPremium(useMe().entitlement, useNow());
+  const {isPremium} = usePremium();
   const partner = useQuery(getThread, {params: {userId}}).data?.partner;
   const waiting = useDates('pending').items?.find(date => date.partner.userId === userId);
   return (
@@ -52,7 +53,7 @@ function Recipient({userId, countered}: FormProps) {
         title={partner ? nameOf(partner) : ''}
         subtitle={countered && t('insteadOf', {when: dayAndTime(countered.startsAt)})}
       />
-      {!premium && (
+      {!isPremium && (
         <Banner
           icon={Gem}
           message={t('needsPremium')}

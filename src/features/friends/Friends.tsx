@@ -1,25 +1,21 @@
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import {useCallback, useState, type ReactNode} from 'react';
-import {listFriends, type FriendList, type FriendView} from '#contract/social/friends';
+import {FRIEND_LISTS, type FriendList, type FriendView} from '#contract/social/friends';
 import {EmptyState, ListRow, PagedList, RowGroup, Screen, SegmentedTabs} from '../../components';
-import {useList, useNavigate} from '../../hooks';
+import {useNavigate} from '../../hooks';
 import {ProfileSwitch} from '../profile';
 import {FriendRow} from './FriendRow';
+import {useFriendRequestCount, useFriends} from './live';
 import {useTexts} from './texts';
-
-const LISTS: FriendList[] = ['friends', 'received', 'sent'];
-
-function useFriends(list: FriendList) {
-  return useList(listFriends, {query: {list}}, {keep: LISTS.length});
-}
 
 export function Friends(): ReactNode {
   const t = useTexts();
   const {open} = useNavigate();
-  const requests = useFriends('received').items?.length ?? 0;
-  const [list, setList] = useState<FriendList>('friends');
-  const options = LISTS.map(value => ({
+  const requests = useFriendRequestCount();
+  const [chosen, setList] = useState<FriendList>();
+  const list = chosen ?? (requests > 0 ? 'received' : 'friends');
+  const options = FRIEND_LISTS.map(value => ({
     value,
     label: t(value),
     count: value === 'received' ? requests : 0,

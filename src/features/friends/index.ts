@@ -1,3 +1,3 @@
 export {FriendButton} from './FriendButton';
 export {Friends} from './Friends';
-export {FriendUpdates} from './FriendUpdates';
+export {FriendUpdates, useFriendRequestCount} from './live';

@@ -2,13 +2,12 @@ import {
   acceptFriendship,
   declineFriendship,
   endFriendship,
-  getFriendship,
-  listFriends,
   requestFriendship,
   type FriendList,
 } from '#contract/social/friends';
 import {useConfirm, useToast} from '../../components';
-import {call, refresh, type ApiError} from '../../services/http';
+import {call, type ApiError} from '../../services/http';
+import {refreshFriends} from './live';
 import {useTexts} from './texts';
 
 interface FriendAction {
@@ -31,7 +30,7 @@ export function useFriendActions(userId: string): FriendActions {
 
   function report({error}: {error?: ApiError}, done: Parameters<typeof t>[0]) {
     toast(error?.message ?? t(done));
-    refresh(getFriendship, listFriends);
+    refreshFriends();
   }
 
   async function ask() {
