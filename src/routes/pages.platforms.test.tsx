@@ -1,0 +1,108 @@
+import type {NavigationProp, ParamListBase} from '@react-navigation/native';
+import {captureException} from '@sentry/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
+import {BackHandler, Platform, StyleSheet, type ViewStyle} from 'react-native';
+import {initialWindowMetrics} from 'react-native-safe-area-context';
+import {getMe, type Me} from '#contract/account/me';
+import {commonErrors} from '#contract/common/errors';
+import {refuse, serve} from '../../test/support/api';
+import {JAN_ID, meOf, ownProfileOf} from '../../test/support/fixtures';
+import {leaveAndReturn, pressAndroidBack} from '../../test/support/phone';
+import {renderApp} from '../../test/support/render';
+import {serveSamples} from '../../test/support/sampleApi';
+import * as menu from '../features/me/MeMenu';
+import type {Audience} from './area';
+import {screens, tabs} from './catalogue';
+
+const INSETS = {top: 47, bottom: 33, left: 0, right: 0};
+Object.assign(initialWindowMetrics ?? {}, {insets: INSETS});
+
+const onAndroid = Platform.OS === 'android';
+// Between them, the two runs show every page in both languages.
+const language = onAndroid ? 'pl' : 'en';
+
+const ACCOUNTS: Record<Audience, Me | null> = {
+  guest: null,
+  newcomer: meOf({language, profile: null}),
+  suspended: meOf({language}),
+  anyAccount: meOf({language}),
+  activeAccount: meOf({language}),
+  member: meOf({language}),
+  moderator: meOf({language, role: 'moderator'}),
+};
+
+const pages = [...tabs.map(tab => ({...tab, access: 'member' as const})), ...screens];
+
+const complaints = jest.spyOn(console, 'error');
+const exitApp = jest.spyOn(BackHandler, 'exitApp');
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  serveSamples();
+});
+
+type Element = ReturnType<typeof screen.getByRole>;
+
+function paddingsAround(element: Element | null, side: 'paddingTop' | 'paddingBottom'): unknown[] {
+  if (!element) return [];
+  const style = StyleSheet.flatten(element.props.style) as ViewStyle | undefined;
+  return [style?.[side], ...paddingsAround(element.parent, side)];
+}
+
+test.each(pages.map(page => [page.name, page] as const))(
+  '%s opens from its link inside the safe area, and survives the background',
+  async (_, page) => {
+    const rendered = jest.spyOn(page, 'Component');
+    await page.preload();
+    await renderApp({
+      me: ACCOUNTS[page.access],
+      path: page.path.replace(/\/:\w+\?/g, '').replace(/:\w+/g, JAN_ID),
+    });
+    if (page.access === 'suspended') serve(getMe, refuse(commonErrors.suspended));
+    await leaveAndReturn();
+
+    const [props] = rendered.mock.lastCall ?? [];
+    const {navigation} = props as unknown as {navigation: NavigationProp<ParamListBase>};
+    expect(navigation.isFocused()).toBe(true);
+    expect(captureException).not.toHaveBeenCalled();
+    expect(complaints).not.toHaveBeenCalled();
+
+    const [heading = null] = screen.getAllByRole('heading');
+    const [lowest = heading] = tabs.some(({name}) => name === page.name)
+      ? screen.getAllByRole('tab').reverse()
+      : [];
+    expect(paddingsAround(heading, 'paddingTop')).toContain(INSETS.top);
+    expect(paddingsAround(lowest, 'paddingBottom')).toContain(INSETS.bottom);
+
+    if (!onAndroid) return;
+    const isHome = !navigation.canGoBack();
+    await pressAndroidBack();
+    expect(exitApp).toHaveBeenCalledTimes(isHome ? 1 : 0);
+    expect(navigation.isFocused()).toBe(isHome);
+  },
+);
+
+test('what is on screen is loaded again on a return from the background', async () => {
+  await renderApp({path: 'me'});
+  const requests = serve(getMe, meOf({profile: ownProfileOf({displayName: 'Aleksandra'})}));
+  await leaveAndReturn();
+  expect(requests).not.toEqual([]);
+  expect(await screen.findByText(/Aleksandra/)).toBeOnTheScreen();
+});
+
+test('a page that crashes is reported, leaves the tabs working, and can be tried again', async () => {
+  const fault = new Error('A fault in the page');
+  complaints.mockImplementation(() => undefined);
+  const broken = jest.spyOn(menu, 'MeMenu').mockImplementation(() => {
+    throw fault;
+  });
+  await renderApp({path: 'me'});
+
+  await screen.findByText('Something went wrong');
+  expect(captureException).toHaveBeenCalledWith(fault);
+  expect(screen.getByRole('tab', {name: 'Me'})).toBeEnabled();
+
+  broken.mockRestore();
+  await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  expect(await screen.findByRole('heading', {name: 'Me'})).toBeOnTheScreen();
+});

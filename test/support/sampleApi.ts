@@ -1,0 +1,65 @@
+import * as z from 'zod';
+import type {Endpoint} from '#contract/common/endpoint';
+import {serve} from './api';
+import {JAN_ID, photo} from './fixtures';
+
+type Schema = z.core.JSONSchema.JSONSchema;
+
+const {globSync} = jest.requireActual<{globSync(pattern: string, options: object): string[]}>(
+  'node:fs',
+);
+
+const isEndpoint = (value: unknown): value is Endpoint =>
+  typeof value === 'object' && value !== null && 'method' in value && 'access' in value;
+
+const endpoints = globSync('contract/**/*.ts', {exclude: ['**/*.test.ts']})
+  .flatMap(file => Object.values(jest.requireActual<object>(`../../${file}`)))
+  .filter(isEndpoint);
+
+function sampleText(field: string, format?: string): string {
+  if (format === 'date-time' || field.endsWith('At')) return '2099-03-01T10:00:00.000Z';
+  if (format === 'date' || /(On|Date)$/.test(field)) return '1992-06-15';
+  if (format === 'uuid' || /(^id|Id)$/.test(field)) return JAN_ID;
+  return field === 'blurhash' ? photo.blurhash : `Sample ${field}`;
+}
+
+/** The fullest value that a schema allows: nothing optional is left out, and no list is empty. */
+function sampleOf(schema: Schema, field = ''): unknown {
+  if (field === 'nextCursor') return null;
+  const variant = (schema.anyOf ?? schema.oneOf)?.[0];
+  if (variant) return sampleOf(variant, field);
+  if ('const' in schema) return schema.const;
+  if (schema.enum) return schema.enum[0];
+
+  switch ([schema.type].flat()[0]) {
+    case 'object': {
+      const names = Object.keys(schema.properties ?? {}).concat(schema.required ?? []);
+      const schemaOf = (name: string) =>
+        (schema.properties?.[name] ?? schema.additionalProperties) as Schema;
+      return Object.fromEntries(names.map(name => [name, sampleOf(schemaOf(name), name)]));
+    }
+    case 'array':
+      return [sampleOf(schema.items as Schema, field)];
+    case 'string':
+      return sampleText(field, schema.format);
+    case 'boolean':
+      return true;
+    case 'null':
+      return null;
+    default:
+      return 2;
+  }
+}
+
+// Fixed paths go last, so that they are matched before paths with a parameter in the same place.
+const answers = endpoints
+  .sort((a, b) => Number(b.path.includes('{')) - Number(a.path.includes('{')))
+  .map(endpoint => ({
+    endpoint,
+    answer: endpoint.response && sampleOf(z.toJSONSchema(endpoint.response)),
+  }));
+
+/** Answers every endpoint of the contract with data made from its response schema. */
+export function serveSamples(): void {
+  for (const {endpoint, answer} of answers) serve(endpoint, answer as undefined);
+}
