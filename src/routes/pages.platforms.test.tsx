@@ -31,7 +31,7 @@ const ACCOUNTS: Record<Audience, Me | null> = {
   moderator: meOf({language, role: 'moderator'}),
 };
 
-const pages = [...tabs.map(tab => ({...tab, access: 'member' as const})), ...screens];
+const pages = [...tabs, ...screens];
 
 const complaints = jest.spyOn(console, 'error');
 const exitApp = jest.spyOn(BackHandler, 'exitApp');
@@ -52,13 +52,14 @@ function paddingsAround(element: Element | null, side: 'paddingTop' | 'paddingBo
 test.each(pages.map(page => [page.name, page] as const))(
   '%s opens from its link inside the safe area, and survives the background',
   async (_, page) => {
+    const access = 'access' in page ? page.access : 'member';
     const rendered = jest.spyOn(page, 'Component');
     await page.preload();
     await renderApp({
-      me: ACCOUNTS[page.access],
+      me: ACCOUNTS[access],
       path: page.path.replace(/\/:\w+\?/g, '').replace(/:\w+/g, JAN_ID),
     });
-    if (page.access === 'suspended') serve(getMe, refuse(commonErrors.suspended));
+    if (access === 'suspended') serve(getMe, refuse(commonErrors.suspended));
     await leaveAndReturn();
 
     const [props] = rendered.mock.lastCall ?? [];
@@ -68,9 +69,7 @@ test.each(pages.map(page => [page.name, page] as const))(
     expect(complaints).not.toHaveBeenCalled();
 
     const [heading = null] = screen.getAllByRole('heading');
-    const [lowest = heading] = tabs.some(({name}) => name === page.name)
-      ? screen.getAllByRole('tab').reverse()
-      : [];
+    const [lowest = heading] = 'access' in page ? [] : screen.getAllByRole('tab').reverse();
     expect(paddingsAround(heading, 'paddingTop')).toContain(INSETS.top);
     expect(paddingsAround(lowest, 'paddingBottom')).toContain(INSETS.bottom);
 
