@@ -46,5 +46,6 @@ jest.mock('expo-image', () => ({
 jest.mock('expo-modules-core', () => ({uuid: {v4: jest.requireActual('node:crypto').randomUUID}}));
 
 // On Android the date picker looks for its native modules as it is imported.
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
+}

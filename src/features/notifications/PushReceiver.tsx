@@ -36,7 +36,7 @@ export function PushReceiver(): ReactNode {
   useEffect(
     () =>
       listenToPush({
-        onAddress: register,
+        onAddress: address => void register(address),
         onOpen: push => onOpen(push),
         onArrive: push => onArrive(push),
       }),
