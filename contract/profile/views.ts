@@ -38,6 +38,8 @@ export const publicContent = z.object({
   ...answersShape,
 });
 
+export type PublicContent = z.infer<typeof publicContent>;
+
 /** Everything that a moderator reviews. */
 export const revisionContent = publicContent.extend({birthDate: z.string(), cityId: z.string()});
 export type RevisionContent = z.infer<typeof revisionContent>;

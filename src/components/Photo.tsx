@@ -16,19 +16,26 @@ interface PhotoProps extends Pick<ViewProps, 'style'> {
   /** Leave it out where a name beside the photo says the same. */
   label?: string;
   fit?: 'cover' | 'contain';
+  /** A smaller size that is likely on the device already, shown until this one has loaded. */
+  cachedAs?: PhotoSize;
 }
 
 /** Fills the frame that `style` gives it. Cached by id, since its signed address changes. */
-export function Photo({photo, size, label, fit = 'cover', style}: PhotoProps): ReactNode {
+export function Photo({photo, size, label, fit = 'cover', cachedAs, style}: PhotoProps): ReactNode {
   const styles = useStyles();
   const uri = useMediaUrl(photo?.[URL_FIELD[size]]);
+  const cachedUri = useMediaUrl(cachedAs && photo?.[URL_FIELD[cachedAs]]);
   return (
     <View aria-hidden={!label} style={[styles.frame, fit === 'cover' && styles.filled, style]}>
       {photo ? (
         <Image
           source={{uri, cacheKey: `${photo.id}-${size}`}}
           recyclingKey={photo.id}
-          placeholder={{blurhash: photo.blurhash}}
+          placeholder={
+            cachedAs
+              ? {uri: cachedUri, cacheKey: `${photo.id}-${cachedAs}`}
+              : {blurhash: photo.blurhash}
+          }
           contentFit={fit}
           placeholderContentFit={fit}
           cachePolicy="memory-disk"

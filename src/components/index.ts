@@ -18,6 +18,7 @@ export {Sheet} from './overlays/Sheet';
 export {useToast} from './overlays/toast';
 export {PagedList} from './PagedList';
 export {forgetPhotos, Photo} from './Photo';
+export {useHardwareBack} from './platform';
 export {ProgressBar} from './ProgressBar';
 export {BackButton} from './screen/Header';
 export {Screen} from './screen/Screen';

@@ -1,8 +1,10 @@
-import {StyleSheet} from 'react-native';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {BackHandler, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView, KeyboardProvider} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {Wrapper} from './types';
+import type {UseHardwareBack, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => (
   <GestureHandlerRootView style={styles.fill}>
@@ -20,5 +22,16 @@ export const AboveKeyboard: Wrapper = ({children}) => (
     {children}
   </KeyboardAvoidingView>
 );
+
+export const useHardwareBack: UseHardwareBack = onBack =>
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack?.();
+        return onBack !== null;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 
 const styles = StyleSheet.create({fill: {flex: 1}});

@@ -1,7 +1,10 @@
 import {View} from 'react-native';
-import type {Wrapper} from './types';
+import type {UseHardwareBack, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => children;
 
 /** Browsers make room for the keyboard by themselves. */
 export const AboveKeyboard: Wrapper = ({children}) => <View style={{flex: 1}}>{children}</View>;
+
+/** A browser's back button belongs to its history. */
+export const useHardwareBack: UseHardwareBack = () => {};

@@ -10,11 +10,12 @@ import {adoptProfile, useProfile} from './useProfile';
 export function ConsentBanner(): ReactNode {
   const t = useTexts();
   const {open} = useNavigate();
-  if (useProfile().seekingGender.length > 0) return null;
+  const {seekingGender, consentedAt} = useProfile();
+  if (seekingGender.length > 0) return null;
   return (
     <Banner
       icon={ShieldOff}
-      title={t('consentWithdrawn')}
+      title={consentedAt ? undefined : t('consentWithdrawn')}
       message={t('consentWithdrawnHint')}
       action={{label: t('consentAgain'), onPress: () => open('EditProfile', {part: 'seeking'})}}
     />

@@ -1,3 +1,4 @@
+import type {ProfilePart} from '../../features/profileEditing';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
@@ -6,9 +7,23 @@ declare module '../../hooks/useNavigate' {
     Member: {userId: string};
     MyProfile: undefined;
     /** Without a part, all of the profile. */
-    EditProfile:
-      {part?: 'photos' | 'about' | 'story' | 'seeking' | 'tastes' | 'views' | 'plans'} | undefined;
+    EditProfile: {part?: ProfilePart} | undefined;
   }
 }
 
-export const profile: Area = {};
+export const profile: Area = {
+  screens: {
+    Setup: {path: 'setup', access: 'newcomer', page: () => import('../../pages/SetupPage')},
+    Member: {
+      path: 'members/:userId',
+      access: 'member',
+      page: () => import('../../pages/MemberPage'),
+    },
+    MyProfile: {path: 'profile', access: 'member', page: () => import('../../pages/MyProfilePage')},
+    EditProfile: {
+      path: 'profile/edit',
+      access: 'member',
+      page: () => import('../../pages/EditProfilePage'),
+    },
+  },
+};

@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import {EditProfile, type ProfilePart} from '../features/profileEditing';
+
+export default function EditProfilePage({part}: {part?: ProfilePart}): ReactNode {
+  return <EditProfile part={part} />;
+}

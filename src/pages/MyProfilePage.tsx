@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import {MyProfile} from '../features/profileEditing';
+
+export default function MyProfilePage(): ReactNode {
+  return <MyProfile />;
+}
