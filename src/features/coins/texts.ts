@@ -23,7 +23,7 @@ export const useTexts = defineTexts('coins', {
       many: 'Po zwrocie zakupu brakuje {{count}} monet. Następny pakiet najpierw pokryje ten brak, a do tego czasu nie możesz wydawać monet.',
     },
   },
-  buyPack: {en: 'Buy {{coins}} for {{price}}', pl: 'Kup {{coins}} za {{price}}'},
+  buyPack: {en: 'Buy {{coins}}, {{price}}', pl: 'Kup {{coins}}, {{price}}'},
   unit: {en: 'coins', pl: 'monet'},
   boostTitle: {en: 'Boost your profile', pl: 'Promuj swój profil'},
   boostHint: {

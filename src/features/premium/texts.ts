@@ -27,7 +27,7 @@ export const useTexts = defineTexts('premium', {
   },
   active: {en: 'Premium is active', pl: 'Premium jest aktywne'},
   renews: {
-    en: 'Your plan of {{plan}} renews on {{date}}.',
+    en: 'Your plan ({{plan}}) renews on {{date}}.',
     pl: 'Twój plan na {{plan}} odnowi się {{date}}.',
   },
   changes: {

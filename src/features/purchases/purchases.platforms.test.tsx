@@ -33,7 +33,7 @@ function subscribed(facts: Partial<SubscriptionView> = {}): EntitlementView {
 async function openPremium(entitlement = trial) {
   serve(getCoins, {coins: 0, shortfall: 0, items: [], nextCursor: null});
   await renderApp({path: 'premium', me: meOf({entitlement})});
-  await screen.findByRole('button', {name: 'Buy 50 coins for €2.99'});
+  await screen.findByRole('button', {name: 'Buy 50 coins, €2.99'});
 }
 
 const press = (name: string | RegExp) => user.press(screen.getByRole('button', {name}));
