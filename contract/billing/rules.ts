@@ -22,3 +22,6 @@ export function trialDaysLeft(end: string, now: Date): number {
   const days = Math.ceil((Date.parse(end) - now.getTime()) / DAY_MS);
   return Math.min(TRIAL_DAYS, Math.max(1, days));
 }
+
+/** How long a purchase record outlives its deleted owner, from when its store last spoke of it. */
+export const UNLINKED_PURCHASE_DAYS = 400;

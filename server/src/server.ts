@@ -85,7 +85,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   try {
     for (const ownSettings of parts.flatMap(part => part.settings ?? [])) deps.use(ownSettings);
     for (const part of parts) await part.start?.(deps, http);
-    bindRoutes(http, deps, routes, authenticate);
+    await bindRoutes(http, deps, routes, authenticate);
     await serveWebApp(http, webRoot);
     await http.ready();
   } catch (error) {

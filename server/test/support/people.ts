@@ -1,12 +1,16 @@
 import {randomBytes, randomUUID} from 'node:crypto';
+import {PHOTO_SIZES} from '#contract/photos/views';
 import {submitProfile, type ProfileSubmission} from '#contract/profile/endpoints';
 import type {Language} from '#contract/common/wording';
 import {openAccount} from '../../src/features/accounts/index.ts';
+import {photoKey} from '../../src/features/photos/index.ts';
+import {mediaStore} from '../../src/services/media/index.ts';
 import {decideRevision} from '../../src/features/profiles/index.ts';
 import type {Server} from '../../src/server.ts';
 import {signedInActor, type Actor} from '../../inProcess/actor.ts';
 
 export const MODERATOR_EMAILS = [1, 2, 3].map(number => `moderator${number}@example.test`);
+const PIXEL = Buffer.from('UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4HAA==', 'base64');
 export const KRAKOW = '3094802';
 
 export type Facts = Partial<ProfileSubmission> & {language?: Language};
@@ -44,7 +48,7 @@ export function people(server: () => Server) {
     return signedInActor(server, {id, email});
   }
 
-  /** A photo's row with no files behind it, which is quick. Upload one where the image matters. */
+  /** A one-pixel photo that skips the image pipeline, which is quick. Upload one where the image matters. */
   async function photoRow(userId: string): Promise<string> {
     const {db, clock} = server().deps;
     const perceptualHash = randomBytes(8).readBigUInt64BE().toString(2).padStart(64, '0');

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {UNLINKED_PURCHASE_DAYS} from '#contract/billing/rules';
 import {PLATFORMS} from '#contract/billing/products';
 import {DAY_MS} from '#contract/common/calendar';
 import {later} from '../../services/clock.ts';
@@ -12,7 +13,7 @@ const BATCH = 200;
 const LOOK_BACK_MS = 29 * DAY_MS;
 const KEEP_NOTICES_MS = 45 * DAY_MS;
 /** Longer than the longest plan, so that a deleted member's subscription can still be moved. */
-const KEEP_UNLINKED_MS = 400 * DAY_MS;
+const KEEP_UNLINKED_MS = UNLINKED_PURCHASE_DAYS * DAY_MS;
 
 function enqueueDueBatch(deps: Deps, now: Date): Promise<number> {
   return deps.db.transaction().execute(async tx => {

@@ -2,6 +2,7 @@ import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {API_PREFIX, type Access} from '#contract/common/endpoint';
 import {languageOf} from '#contract/common/wording';
 import type {Deps} from '../deps.ts';
+import {floodGuard} from './floodGuard.ts';
 import {parseInput} from './parseInput.ts';
 import type {Call, Caller, Route} from './route.ts';
 
@@ -11,13 +12,14 @@ export type Authenticate = (
   access: Exclude<Access, 'public'>,
 ) => Promise<Caller>;
 
-export function bindRoutes(
+export async function bindRoutes(
   http: FastifyInstance,
   deps: Deps,
   routes: Route[],
   authenticate: Authenticate,
-): void {
+): Promise<void> {
   const callers = new WeakMap<FastifyRequest, Caller>();
+  const guardAgainstFloods = await floodGuard(http, deps, request => callers.get(request)?.userId);
 
   for (const route of routes) {
     const {method, path, access, params, query, body, response, produces} = route.endpoint;
@@ -31,6 +33,7 @@ export function bindRoutes(
         const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
         callers.set(request, await authenticate(deps, token, access));
       },
+      preParsing: guardAgainstFloods,
       async handler(request, reply) {
         const call = {
           deps,
