@@ -1,5 +1,4 @@
 import {DAY_MS, HOUR_MS} from '../common/calendar.ts';
-import type {EntitlementView} from './views.ts';
 
 export const TRIAL_DAYS = 30;
 export const TRIAL_NOTICE_DAYS = 3;
@@ -9,10 +8,6 @@ export type SpendReason = keyof typeof COIN_COSTS;
 
 export const BOOST_MS = HOUR_MS;
 export const BOOST_KM = 50;
-
-export function hasPremium({tier, expiresAt}: EntitlementView, now: Date): boolean {
-  return tier !== 'free' && expiresAt !== null && new Date(expiresAt) > now;
-}
 
 /**
  * For a trial that the server says is running. Rounded up, so its last hour is still one day, and
