@@ -6,6 +6,7 @@ export {ChipGroup, RadioGroup, type Option} from './inputs/choices';
 export {DateTimePicker} from './inputs/dateTimePicker';
 export {Field, FieldError} from './inputs/Field';
 export {bind, FormError, type Binding} from './inputs/form';
+export {growingInput} from './inputs/growingInput';
 export {Select} from './inputs/Select';
 export {Slider} from './inputs/Slider';
 export {TextInput} from './inputs/TextInput';

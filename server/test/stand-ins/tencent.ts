@@ -1,4 +1,5 @@
 import {createHash, createHmac} from 'node:crypto';
+import {EventEmitter} from 'node:events';
 import {inflateSync} from 'node:zlib';
 import Fastify from 'fastify';
 
@@ -58,7 +59,7 @@ function checkUserSig(userSig: string, accountId: string): number {
   return endsAt * 1000 < Date.now() ? 70001 : 0;
 }
 
-export function signedWebhookQuery(command: string, at: Date): Record<string, string> {
+export function signedWebhookQuery(command: string, at: Date) {
   const RequestTime = String(Math.floor(at.getTime() / 1000));
   const Sign = createHash('sha256').update(`${WEBHOOK_TOKEN}${RequestTime}`).digest('hex');
   return {SdkAppid: String(SDK_APP_ID), CallbackCommand: command, RequestTime, Sign};
@@ -204,4 +205,21 @@ export class TencentStandIn {
     // As in the real service, a hook that fails lets the message through.
     return response.ok && ((await response.json()) as Answer).ErrorCode !== 0;
   }
+}
+
+/** Stands for `@tencentcloud/chat`, whose wire protocol is closed. */
+export function sdkOn(standIn: TencentStandIn) {
+  const handlers = new EventEmitter();
+  const device: SdkListener = (event, data) => handlers.emit(event, {data});
+  return {
+    on: (event: string, handler: (event: {data?: unknown}) => void) =>
+      void handlers.on(event, handler),
+    login({userID, userSig}: {userID: string; userSig: string}) {
+      const code = standIn.login(userID, userSig, device);
+      if (code !== 0) return Promise.reject(new Error(`Login failed with ${code}`));
+      setImmediate(() => device('sdkStateReady', undefined));
+      return Promise.resolve();
+    },
+    destroy: () => Promise.resolve(standIn.logout(device)),
+  };
 }

@@ -3,7 +3,12 @@ import {listConversations, listMessages, sendMessage} from '#contract/chat/endpo
 import type {Conversation, Message} from '#contract/chat/views';
 import type {Client} from '../../inProcess/client.ts';
 
-export function say(from: Client, to: {id: string}, text: string, clientId: string = randomUUID()): Promise<Message> {
+export function say(
+  from: Client,
+  to: {id: string},
+  text: string,
+  clientId: string = randomUUID(),
+): Promise<Message> {
   return from.call(sendMessage, {body: {recipientId: to.id, clientId, text}});
 }
 

@@ -1,3 +1,5 @@
+import {ChatSession, useUnreadConversations} from '../../features/chat';
+import {LiveAccount} from '../../features/live';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
@@ -6,4 +8,19 @@ declare module '../../hooks/useNavigate' {
   }
 }
 
-export const chat: Area = {};
+export const chat: Area = {
+  screens: {
+    Conversation: {
+      path: 'messages/:userId',
+      access: 'member',
+      page: () => import('../../pages/ConversationPage'),
+    },
+  },
+  tabs: {
+    Messages: {page: () => import('../../pages/MessagesPage'), useBadge: useUnreadConversations},
+  },
+  background: [
+    {access: 'activeAccount', component: LiveAccount},
+    {access: 'member', component: ChatSession},
+  ],
+};

@@ -3,6 +3,7 @@ import {conversationChanged} from '#contract/chat/events';
 import type {Tx} from '../../services/database/database.ts';
 import {on, type Deps, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
+import {tencentSettings} from '../../services/tencent/index.ts';
 import {
   consentWithdrawn,
   memberBlocked,
@@ -13,7 +14,6 @@ import {
   suspensionLifted,
 } from '../signals.ts';
 import {delivery} from './delivery/index.ts';
-import {tencentSettings} from './delivery/settings.ts';
 import {tencentJobs} from './delivery/tencent.ts';
 import {messagesWrittenBy, partnersOf} from './history.ts';
 

@@ -3,6 +3,7 @@ import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import Fastify, {type FastifyBaseLogger, type FastifyInstance} from 'fastify';
 import type {Deps} from '../deps.ts';
+import {TENCENT_SOURCES, tencentSettings} from '../tencent/index.ts';
 import {answerError} from './answerError.ts';
 
 const JSON_BODY_MAX_BYTES = 128 * 1024;
@@ -10,7 +11,8 @@ const JSON_BODY_MAX_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 const SILENCE_TIMEOUT_MS = 75_000;
 
-export async function createHttp({settings, log}: Deps): Promise<FastifyInstance> {
+export async function createHttp(deps: Deps): Promise<FastifyInstance> {
+  const {settings, log} = deps;
   const http = Fastify({
     loggerInstance: log as FastifyBaseLogger,
     genReqId: () => randomUUID(),
@@ -34,12 +36,15 @@ export async function createHttp({settings, log}: Deps): Promise<FastifyInstance
     (request, body, done) => (body === '' ? done(null) : void parseJson(request, body, done)),
   );
 
+  const forTencent = (sources: string) => () => (deps.use(tencentSettings) ? sources : '');
   await http.register(cookie);
   await http.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
+        connectSrc: ["'self'", 'blob:', forTencent(TENCENT_SOURCES.connect)],
+        workerSrc: ["'self'", forTencent(TENCENT_SOURCES.worker)],
         imgSrc: ["'self'", 'blob:', 'data:', () => settings.publicUrl],
         // react-native-web writes its styles into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],

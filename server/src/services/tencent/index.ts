@@ -5,3 +5,4 @@ export {
   type WebhookAnswer,
   type WebhookQuery,
 } from './webhook.ts';
+export {TENCENT_SOURCES, tencentSettings} from './settings.ts';

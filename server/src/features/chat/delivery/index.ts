@@ -4,11 +4,11 @@ import {Refusal} from '../../../services/refusal.ts';
 import {
   answerWebhook,
   isAuthenticWebhook,
+  tencentSettings,
   type WebhookAnswer,
   type WebhookQuery,
 } from '../../../services/tencent/index.ts';
 import type {Delivery} from './port.ts';
-import {tencentSettings} from './settings.ts';
 import {socketDelivery} from './socket.ts';
 import {tencentClient, tencentDelivery} from './tencent.ts';
 

@@ -4,10 +4,10 @@ import {Refusal} from '../../../services/refusal.ts';
 import {
   createTencentClient,
   isUnknownAccount,
+  tencentSettings,
   type TencentClient,
 } from '../../../services/tencent/index.ts';
 import type {Delivery} from './port.ts';
-import {tencentSettings} from './settings.ts';
 
 /** Null also for a job that was queued before Tencent was switched off, which then does nothing. */
 export const tencentClient: Provider<TencentClient | null> = deps => {

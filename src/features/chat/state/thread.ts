@@ -1,0 +1,90 @@
+import type {Conversation, Message} from '#contract/chat/views';
+import type {MemberRef} from '#contract/members/views';
+
+/** Everything that the app knows about writing with one member. */
+export interface Thread {
+  partner: MemberRef;
+  partnerCanReply: boolean | null;
+  conversation: Omit<Conversation, 'partner'> | null;
+  /** Whether it is among the loaded pages of the Messages list. */
+  listed: boolean;
+  /** Always an unbroken run, oldest first, so nothing is ever shown out of order. */
+  messages: Message[];
+  /** The newest message that was on screen here. The server hears of it when it can. */
+  seenSeq: number;
+}
+
+export function emptyThread(partner: MemberRef): Thread {
+  return {
+    partner,
+    partnerCanReply: null,
+    conversation: null,
+    listed: false,
+    messages: [],
+    seenSeq: 0,
+  };
+}
+
+export function newestSeq({messages}: Thread): number {
+  return messages[messages.length - 1]?.seq ?? 0;
+}
+
+export function oldestSeq({messages}: Thread): number {
+  return messages[0]?.seq ?? 0;
+}
+
+/** Whether the server is known to hold newer messages than the thread shows. */
+export function isBehind(thread: Thread): boolean {
+  return newestSeq(thread) < (thread.conversation?.lastMessage.seq ?? 0);
+}
+
+/** Joins two unbroken runs, or gives null if there would be a gap between them. */
+export function joinRuns(held: Message[], run: Message[]): Message[] | null {
+  const [first, last] = [held[0], held[held.length - 1]];
+  const [runFirst, runLast] = [run[0], run[run.length - 1]];
+  if (!first || !last) return run;
+  if (!runFirst || !runLast) return held;
+  if (runFirst.seq > last.seq + 1 || runLast.seq < first.seq - 1) return null;
+  const older = run.filter(message => message.seq < first.seq);
+  const newer = run.filter(message => message.seq > last.seq);
+  return older.length + newer.length === 0 ? held : [...older, ...held, ...newer];
+}
+
+/** Closing and reopening are events: nobody has to read or answer them. */
+export function isWritten({kind}: Message): boolean {
+  return kind === 'text' || kind === 'date';
+}
+
+/** Counted here when every unread message is at hand, since the server's figure may be older. */
+export function unreadCount(thread: Thread): number {
+  const {conversation, messages, partner, seenSeq} = thread;
+  if (!conversation) return 0;
+  const readSeq = Math.max(conversation.readSeq, seenSeq);
+  if (readSeq >= conversation.lastMessage.seq) return 0;
+  if (isBehind(thread) || oldestSeq(thread) > readSeq + 1) return conversation.unread;
+  return messages.filter(
+    message => message.seq > readSeq && message.senderId === partner.userId && isWritten(message),
+  ).length;
+}
+
+export function isReachable({state}: MemberRef): boolean {
+  return state === 'visible' || state === 'under_review';
+}
+
+export function isYourTurn({conversation, partner}: Thread): boolean {
+  if (!conversation || !isReachable(partner)) return false;
+  const {lastMessage} = conversation;
+  return isWritten(lastMessage) && lastMessage.senderId === partner.userId;
+}
+
+export function closedBy({conversation}: Thread): string | null {
+  return conversation?.lastMessage.kind === 'closed' ? conversation.lastMessage.senderId : null;
+}
+
+export function newestFirst(threads: Record<string, Thread>): Thread[] {
+  const lastActivity = ({conversation}: Thread) =>
+    Date.parse(conversation?.lastMessage.sentAt ?? '');
+  return Object.values(threads)
+    .filter(thread => thread.listed)
+    .sort((a, b) => lastActivity(b) - lastActivity(a));
+}

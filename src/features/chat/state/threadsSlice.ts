@@ -1,0 +1,111 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {listConversations} from '#contract/chat/endpoints';
+import {MESSAGES_PER_PAGE} from '#contract/chat/rules';
+import type {Message, ThreadView} from '#contract/chat/views';
+import type {OutputOf} from '#contract/common/endpoint';
+import {mergeConversation, mergeMessage, mergePage} from './merge';
+import {emptyThread, newestFirst, unreadCount, type Thread} from './thread';
+
+const KEPT_THREADS = 40;
+
+export interface ThreadsState {
+  byPartner: Record<string, Thread>;
+  /** Null until the list has been loaded once. */
+  list: {nextCursor: string | null; unreadPartnerIds: string[]} | null;
+}
+
+export type About<Payload = unknown> = PayloadAction<{partnerId: string} & Payload>;
+type ListPage = OutputOf<typeof listConversations>;
+
+function mergeListPage(state: ThreadsState, {items, nextCursor, unreadPartnerIds}: ListPage) {
+  for (const conversation of items) {
+    const {partner} = conversation;
+    const thread = (state.byPartner[partner.userId] ??= emptyThread(partner));
+    mergeConversation(thread, conversation);
+    thread.listed = true;
+  }
+  state.list = {nextCursor, unreadPartnerIds};
+}
+
+const initialState: ThreadsState = {byPartner: {}, list: null};
+
+export const threadsSlice = createSlice({
+  name: 'chatThreads',
+  initialState,
+  reducers: {
+    restored: (_, {payload}: PayloadAction<ThreadsState>) => payload,
+
+    /** `asOf` holds each thread's last number when the request left, to spare newer arrivals. */
+    listRefreshed(state, {payload}: PayloadAction<{page: ListPage; asOf: Record<string, number>}>) {
+      for (const [partnerId, thread] of Object.entries(state.byPartner)) {
+        if (thread.conversation?.lastMessage.seq === payload.asOf[partnerId]) thread.listed = false;
+      }
+      mergeListPage(state, payload.page);
+    },
+    listExtended(state, {payload}: PayloadAction<ListPage>) {
+      mergeListPage(state, payload);
+    },
+    threadLoaded(state, {payload}: PayloadAction<ThreadView>) {
+      const {partner, partnerCanReply, conversation} = payload;
+      const thread = (state.byPartner[partner.userId] ??= emptyThread(partner));
+      Object.assign(thread, {partner, partnerCanReply});
+      if (conversation) mergeConversation(thread, conversation);
+    },
+    pageLoaded(state, {payload: {partnerId, page}}: About<{page: Message[]}>) {
+      const thread = state.byPartner[partnerId];
+      if (thread) mergePage(thread, page);
+    },
+    messageArrived(state, {payload: {partnerId, message}}: About<{message: Message}>) {
+      const thread = state.byPartner[partnerId];
+      if (!thread) return;
+      if (message.seq > (thread.conversation?.lastMessage.seq ?? 0)) thread.listed = true;
+      mergeMessage(thread, message);
+    },
+    seen(state, {payload: {partnerId, seq}}: About<{seq: number}>) {
+      const thread = state.byPartner[partnerId];
+      if (thread) thread.seenSeq = Math.max(thread.seenSeq, seq);
+    },
+    readAdvanced(state, {payload}: About<{readerId: string; seq: number; unread: number}>) {
+      const {partnerId, readerId, seq, unread} = payload;
+      const conversation = state.byPartner[partnerId]?.conversation;
+      if (readerId === partnerId) {
+        if (conversation) conversation.partnerReadSeq = Math.max(conversation.partnerReadSeq, seq);
+        return;
+      }
+      if (conversation && seq > conversation.readSeq) {
+        Object.assign(conversation, {readSeq: seq, unread});
+      }
+      if (state.list && unread === 0) {
+        state.list.unreadPartnerIds = state.list.unreadPartnerIds.filter(id => id !== partnerId);
+      }
+    },
+    left(state, {payload: {partnerId}}: About) {
+      const thread = state.byPartner[partnerId];
+      if (thread) thread.messages = thread.messages.slice(-MESSAGES_PER_PAGE);
+    },
+  },
+});
+
+/** The part that is written to the device, for reading offline. */
+export function worthKeeping({byPartner, list}: ThreadsState): ThreadsState {
+  const kept = newestFirst(byPartner)
+    .slice(0, KEPT_THREADS)
+    .map((thread): [string, Thread] => [
+      thread.partner.userId,
+      {...thread, messages: thread.messages.slice(-MESSAGES_PER_PAGE)},
+    ]);
+  return {byPartner: Object.fromEntries(kept), list: list && {...list, nextCursor: null}};
+}
+
+export function unreadConversations({byPartner, list}: ThreadsState): number {
+  const loaded = Object.values(byPartner).filter(
+    thread => thread.listed && unreadCount(thread) > 0,
+  );
+  const onLaterPages = list?.unreadPartnerIds.filter(partnerId => {
+    const thread = byPartner[partnerId];
+    return (
+      !thread || (!thread.listed && thread.seenSeq < (thread.conversation?.lastMessage.seq ?? 0))
+    );
+  });
+  return loaded.length + (onLaterPages?.length ?? 0);
+}

@@ -1,0 +1,138 @@
+import {closeConversation, getDelivery, reopenConversation} from '#contract/chat/endpoints';
+import {
+  conversationChanged,
+  conversationRead,
+  messageAdded,
+  partnerTyping,
+} from '#contract/chat/events';
+import {socketReady} from '#contract/chat/socket';
+import {linkToTencent, type TencentLink} from '../../../services/tencent';
+import type {ChatPorts} from './ports';
+import {createReader, type Reader} from './reader';
+import {createSender, type Sender} from './sender';
+import {createTasks} from './tasks';
+
+const SAY_TYPING_EVERY_MS = 3_000;
+const SHOW_TYPING_FOR_MS = 5_000;
+
+export interface Chat
+  extends
+    Sender,
+    Pick<Reader, 'refreshList' | 'extendList' | 'refreshThread' | 'loadOlder' | 'markSeen'> {
+  /** Follows the socket, and Tencent Cloud Chat if it is in use. Returns a way to stop. */
+  start(): () => void;
+  /** Takes Tencent's connection back from another device. */
+  reclaimDelivery(): void;
+  /** Reads whatever may have been missed. */
+  catchUp(): Promise<void>;
+  /** Keeps a conversation fresh while it is shown. Returns a way to leave it. */
+  enter(partnerId: string): () => void;
+  type(partnerId: string, text: string): void;
+  /** Puts a text in the composer, after whatever is already there. */
+  suggest(partnerId: string, text: string): void;
+  dismissSetback(partnerId: string): void;
+  setClosed(partnerId: string, closed: boolean): Promise<void>;
+}
+
+export function createChat(ports: ChatPorts): Chat {
+  const {call, socket, threads, writing, live} = ports;
+  const tasks = createTasks(ports);
+  const reader = createReader(ports, tasks);
+  const shown: string[] = [];
+  const typingTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  let tencent: TencentLink | undefined;
+  let saidTyping = {partnerId: '', at: 0};
+
+  function showTyping(partnerId: string, typing: boolean) {
+    clearTimeout(typingTimers.get(partnerId));
+    const lastSeq = threads.get().byPartner[partnerId]?.conversation?.lastMessage.seq ?? 0;
+    live.actions.typingChanged({partnerId, after: typing ? lastSeq : null});
+    if (!typing) return;
+    const timer = setTimeout(() => showTyping(partnerId, false), SHOW_TYPING_FOR_MS);
+    typingTimers.set(partnerId, timer);
+  }
+
+  function dismissSetback(partnerId: string) {
+    live.actions.setbackChanged({partnerId, error: null});
+  }
+
+  async function load(partnerId: string) {
+    await Promise.all([reader.refreshThread(partnerId), reader.fillHistory(partnerId)]);
+    await reader.fillHistory(partnerId);
+  }
+
+  async function catchUp() {
+    await Promise.all([reader.refreshList(), ...shown.map(load)]);
+  }
+
+  return {
+    ...reader,
+    ...createSender(ports, reader),
+    catchUp,
+    dismissSetback,
+    reclaimDelivery: () => tencent?.reconnect(),
+
+    start() {
+      writing.actions.interrupted();
+      const link = linkToTencent({
+        fetchDelivery: async () => (await call(getDelivery, {})).data,
+        loadSdk: ports.loadTencentSdk,
+        onActivity: () => void catchUp(),
+        onStatus: live.actions.deliveryChanged,
+        retryDelayMs: ports.retryDelayMs,
+      });
+      tencent = link;
+      const subscriptions = [
+        socket.on(socketReady, () => void catchUp()),
+        socket.on(messageAdded, ({partnerId, message}) => reader.receive(partnerId, message)),
+        socket.on(conversationRead, threads.actions.readAdvanced),
+        socket.on(partnerTyping, ({partnerId}) => showTyping(partnerId, true)),
+        socket.on(conversationChanged, ({partnerId}) => {
+          void reader.refreshList();
+          if (shown.includes(partnerId)) void load(partnerId);
+        }),
+      ];
+      return () => {
+        for (const unsubscribe of subscriptions) unsubscribe();
+        for (const partnerId of typingTimers.keys()) showTyping(partnerId, false);
+        link.stop();
+        tasks.cancelAll();
+      };
+    },
+
+    enter(partnerId) {
+      shown.push(partnerId);
+      void load(partnerId);
+      return () => {
+        shown.splice(shown.indexOf(partnerId), 1);
+        if (!shown.includes(partnerId)) threads.actions.left({partnerId});
+        dismissSetback(partnerId);
+      };
+    },
+
+    type(partnerId, text) {
+      writing.actions.typed({partnerId, text});
+      dismissSetback(partnerId);
+      const now = Date.now();
+      const isNews =
+        saidTyping.partnerId !== partnerId || now - saidTyping.at > SAY_TYPING_EVERY_MS;
+      if (!isNews || text === '' || !threads.get().byPartner[partnerId]?.conversation) return;
+      saidTyping = {partnerId, at: now};
+      socket.send({type: 'typing', data: {partnerId}});
+    },
+
+    suggest(partnerId, text) {
+      const draft = writing.get().drafts[partnerId]?.text;
+      if (draft?.includes(text)) return;
+      writing.actions.typed({partnerId, text: draft ? `${draft}\n${text}` : text});
+    },
+
+    async setClosed(partnerId, closed) {
+      const id = threads.get().byPartner[partnerId]?.conversation?.id;
+      if (!id) return;
+      const {error} = await call(closed ? closeConversation : reopenConversation, {params: {id}});
+      live.actions.setbackChanged({partnerId, error: error ?? null});
+      await reader.refreshThread(partnerId);
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export {LiveAccount} from './LiveAccount';

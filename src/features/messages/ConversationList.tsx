@@ -1,0 +1,34 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type {ReactNode} from 'react';
+import {EmptyState, PagedList, Screen} from '../../components';
+import {useNavigate} from '../../hooks';
+import {useConversationList, type Thread} from '../chat';
+import {ConversationRow} from './ConversationRow';
+import {useTexts} from './texts';
+
+const keyOf = ({partner}: Thread) => partner.userId;
+const renderItem = (thread: Thread) => <ConversationRow thread={thread} />;
+
+export function ConversationList(): ReactNode {
+  const t = useTexts();
+  const navigate = useNavigate();
+  const list = useConversationList();
+  const action = {label: t('openDiscover'), onPress: () => navigate.openTab('Discover')};
+  return (
+    <Screen title={t('title')} scroll={false}>
+      <PagedList
+        list={list}
+        keyOf={keyOf}
+        renderItem={renderItem}
+        empty={
+          <EmptyState
+            icon={MessageCircle}
+            title={t('noneTitle')}
+            message={t('noneHint')}
+            action={action}
+          />
+        }
+      />
+    </Screen>
+  );
+}
