@@ -58,8 +58,14 @@ export function people(server: () => Server) {
       perceptualHash,
       createdAt: clock.now(),
     };
-    return (await db.insertInto('photos').values(photo).returning('id').executeTakeFirstOrThrow())
-      .id;
+    const {id} = await db
+      .insertInto('photos')
+      .values(photo)
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    const store = server().deps.use(mediaStore);
+    await Promise.all(PHOTO_SIZES.map(size => store.put(photoKey(id, size), PIXEL)));
+    return id;
   }
 
   /** Submits the wizard for an account, which is then under review and on trial. */
