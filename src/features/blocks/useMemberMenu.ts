@@ -1,6 +1,7 @@
 import {getBlock} from '#contract/social/blocks';
 import {useActionSheet} from '../../components';
-import {useNavigate, useQuery} from '../../hooks';
+import {useNavigate, useOnline} from '../../hooks';
+import {call} from '../../services/http';
 import {useTexts} from './texts';
 import {useBlocking} from './useBlocking';
 
@@ -22,19 +23,20 @@ export function useMemberMenu({
   conversationId,
   actions = [],
   onBlocked,
-}: MemberMenu): () => void {
+}: MemberMenu): () => Promise<void> {
   const t = useTexts();
   const {open} = useNavigate();
   const showMenu = useActionSheet();
   const change = useBlocking();
-  const blocked = useQuery(getBlock, displayName === null ? {params: {userId}} : null).data
-    ?.blocked;
+  const online = useOnline();
 
   async function block() {
     if (await change('block', userId)) onBlocked?.();
   }
 
-  return () =>
+  return async () => {
+    const mayBeBlocked = displayName === null && online;
+    const blocked = mayBeBlocked && (await call(getBlock, {params: {userId}})).data?.blocked;
     showMenu({
       title: displayName ?? t('thisMember'),
       actions: [
@@ -45,4 +47,5 @@ export function useMemberMenu({
           : {label: t('block'), onPress: block, destructive: true},
       ],
     });
+  };
 }

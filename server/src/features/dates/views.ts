@@ -10,23 +10,28 @@ import {pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound} from '../../services/refusal.ts';
 import {loadMemberRefs} from '../members/index.ts';
-import {involves, partnerIn, roleIn} from './parties.ts';
+import {partnerIn, roleIn} from './parties.ts';
+import type {DateRow} from './tables.ts';
 
 export const SHARE_PATH = '/share';
 
 const partnerWouldAgain = (userId: string) => sql<boolean>`exists (
   select from date_safety where date_id = dates.id and user_id <> ${userId} and again offset 0)`;
 
+// Once for each member: two index ranges merge in order, where `or` would sort all of them.
+const byMember = sql<DateRow & {memberId: string}>`(
+  select proposer_id as member_id, * from dates union all select recipient_id, * from dates)`;
+
 function datesOf(db: Db, userId: string) {
   return db
-    .selectFrom('dates')
+    .selectFrom(byMember.as('dates'))
     .leftJoin('dateSafety as own', join =>
       join.onRef('own.dateId', '=', 'dates.id').on('own.userId', '=', userId),
     )
     .selectAll('dates')
     .select(['startsAt as at', 'shareToken', 'checkedInAt', 'met', 'again'])
     .select(partnerWouldAgain(userId).as('partnerWouldAgain'))
-    .where(involves(userId));
+    .where('memberId', '=', userId);
 }
 type Row = InferResult<ReturnType<typeof datesOf>>[number];
 

@@ -21,8 +21,8 @@ export function up(db: Db): Promise<void> {
     )`,
     `create unique index on dates (conversation_id) where status = 'proposed'`,
     `create index on dates (conversation_id)`,
-    `create index on dates (proposer_id, starts_at)`,
-    `create index on dates (recipient_id, starts_at)`,
+    `create index on dates (proposer_id, starts_at, id)`,
+    `create index on dates (recipient_id, starts_at, id)`,
     `create index on dates (remind_at) where remind_at is not null`,
 
     `create table date_safety (
