@@ -24,6 +24,7 @@ export async function loadListings(
   condition: RawBuilder<unknown>,
   limit: number | null = null,
 ): Promise<Listing[]> {
+  // `offset 0` keeps the joins index probes. A merge join would read `users` from its start.
   const {rows} = await sql<{listings: Listing[] | null}>`
     select json_agg(listing) as listings from (
       select ${matchable}, incognito, verified_at is not null as verified,
@@ -32,9 +33,9 @@ export async function loadListings(
         ceil(date_part('epoch', boosted_until)) as "boostedUntil",
         exists (select from photos where user_id = profiles.user_id
           and position is not null and review_status = 'approved' offset 0) as "hasPhotos"
-      from profiles
-      join users on users.id = profiles.user_id
-      join profile_revisions on profile_revisions.id = profiles.approved_revision_id
+      from profiles,
+        lateral (select status from users where id = profiles.user_id offset 0) users,
+        lateral (select * from profile_revisions where id = approved_revision_id offset 0) revision
       where ${isListed} and ${condition}
       order by profiles.user_id limit ${limit}
     ) listing`.execute(db);
