@@ -16,6 +16,9 @@ const endpoints = globSync('contract/**/*.ts', {exclude: ['**/*.test.ts']})
   .flatMap(file => Object.values(jest.requireActual<object>(`../../${file}`)))
   .filter(isEndpoint);
 
+/** A cursor would page for ever, and credentials would start Tencent's real SDK. */
+const LEFT_NULL = ['nextCursor', 'tencent'];
+
 function sampleText(field: string, format?: string): string {
   if (format === 'date-time' || field.endsWith('At')) return '2099-03-01T10:00:00.000Z';
   if (format === 'date' || /(On|Date)$/.test(field)) return '1992-06-15';
@@ -25,7 +28,7 @@ function sampleText(field: string, format?: string): string {
 
 /** The fullest value that a schema allows: nothing optional is left out, and no list is empty. */
 function sampleOf(schema: Schema, field = ''): unknown {
-  if (field === 'nextCursor') return null;
+  if (LEFT_NULL.includes(field)) return null;
   const variant = (schema.anyOf ?? schema.oneOf)?.[0];
   if (variant) return sampleOf(variant, field);
   if ('const' in schema) return schema.const;
