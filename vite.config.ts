@@ -1,5 +1,6 @@
 import {resolve} from 'node:path';
 import {defineConfig, type Plugin} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
 import {rnw} from 'vite-plugin-rnw';
 
 const here = (path: string) => resolve(import.meta.dirname, path);
@@ -36,6 +37,14 @@ export default defineConfig(({mode}) => ({
           : {},
     }),
     splitByUse,
+    VitePWA({
+      strategies: 'injectManifest',
+      srcDir: 'worker',
+      filename: 'serviceWorker.ts',
+      injectRegister: 'script-defer',
+      manifest: false,
+      injectManifest: {globPatterns: ['**/*.{html,js,css,woff2,png,svg}'], rollupFormat: 'iife'},
+    }),
   ],
   resolve: {
     alias: mode === 'demo' ? [{find: '/main.tsx', replacement: here('web/demo/main.tsx')}] : [],

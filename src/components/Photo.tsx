@@ -56,11 +56,6 @@ export function Photo({photo, size, label, fit = 'cover', cachedAs, style}: Phot
   );
 }
 
-/** Erases the photos that the device has cached. */
-export async function forgetPhotos(): Promise<void> {
-  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-}
-
 const useStyles = makeStyles(colors => ({
   frame: {overflow: 'hidden', alignItems: 'center', justifyContent: 'center'},
   filled: {backgroundColor: colors.neutralFill},

@@ -18,8 +18,9 @@ export {useConfirm, useDiscardGuard} from './overlays/confirm';
 export {Sheet} from './overlays/Sheet';
 export {useToast} from './overlays/toast';
 export {PagedList} from './PagedList';
-export {forgetPhotos, Photo} from './Photo';
 export {useHardwareBack} from './platform';
+export {Photo} from './Photo';
+export {forgetPhotos} from './photoCache';
 export {ProgressBar} from './ProgressBar';
 export {BackButton} from './screen/Header';
 export {Screen} from './screen/Screen';
@@ -41,3 +42,4 @@ export {
 } from './theme';
 export {Touchable} from './Touchable';
 export {UiProvider} from './UiProvider';
+export {RefreshButton} from './RefreshButton';

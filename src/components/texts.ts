@@ -7,6 +7,7 @@ export const useCommonTexts = defineTexts('common', {
   done: {en: 'Done', pl: 'Gotowe'},
   save: {en: 'Save', pl: 'Zapisz'},
   retry: {en: 'Try again', pl: 'Spróbuj ponownie'},
+  refresh: {en: 'Refresh', pl: 'Odśwież'},
   loading: {en: 'Loading', pl: 'Wczytywanie'},
   choose: {en: 'Choose', pl: 'Wybierz'},
   offline: {en: 'Offline', pl: 'Offline'},

@@ -1,6 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import type {Endpoint, OutputOf} from '#contract/common/endpoint';
+import {commonErrors} from '#contract/common/errors';
 import type {ApiError, ItemOf} from '../services/http';
 import {api, type ListRequest} from '../services/http/api';
 import {requestOf} from '../services/http/client';
@@ -49,10 +50,17 @@ export function useList<E extends Endpoint>(
   const pages =
     live ?? copy ?? (holdPrevious && result.isFetching ? result.data?.pages : undefined);
 
+  // A cursor lapses with time, or when what the list is ordered by changes.
+  const {refetch} = result;
+  const lapsed = error?.code === commonErrors.invalid_cursor.code;
+  useEffect(() => {
+    if (lapsed) void refetch({refetchCachedPages: false});
+  }, [lapsed, refetch]);
+
   return {
     items: useMemo(() => pages?.flatMap(page => page.items as ItemOf<E>[]), [pages]),
     firstPage: pages?.[0] as OutputOf<E> | undefined,
-    error,
+    error: lapsed ? undefined : error,
     isFetching: result.isFetching,
     isRefreshing,
     isLoadingMore: result.isFetchingNextPage,

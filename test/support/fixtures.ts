@@ -96,6 +96,7 @@ export function cardOf(facts: Partial<MemberCard> = {}): MemberCard {
 
 /** Tokens that can be told apart by their serial number. */
 export function sessionOf(userId: string, serial = 1): SessionView {
-  const claims = btoa(JSON.stringify({iat: 0, exp: 900}));
+  // {"iat":0,"exp":900}
+  const claims = 'eyJpYXQiOjAsImV4cCI6OTAwfQ';
   return {userId, accessToken: `header.${claims}.${serial}`, refreshToken: `refresh-${serial}`};
 }

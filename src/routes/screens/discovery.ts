@@ -1,10 +1,35 @@
+import {RankingUpdates} from '../../features/discover';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
   interface RouteParams {
     FindFriends: undefined;
     DealBreakers: undefined;
+    SavedSearches: undefined;
   }
 }
 
-export const discovery: Area = {};
+export const discovery: Area = {
+  tabs: {
+    Discover: {page: () => import('../../pages/DiscoverPage')},
+    Search: {page: () => import('../../pages/SearchPage')},
+  },
+  screens: {
+    FindFriends: {
+      path: 'find-friends',
+      access: 'member',
+      page: () => import('../../pages/FindFriendsPage'),
+    },
+    DealBreakers: {
+      path: 'deal-breakers',
+      access: 'member',
+      page: () => import('../../pages/DealBreakersPage'),
+    },
+    SavedSearches: {
+      path: 'saved-searches',
+      access: 'member',
+      page: () => import('../../pages/SavedSearchesPage'),
+    },
+  },
+  background: [{access: 'member', component: RankingUpdates}],
+};

@@ -1,0 +1,112 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type {ReactNode} from 'react';
+import {CHOICE_FIELDS} from '#contract/discovery/choices';
+import {
+  dealBreakers,
+  getDealBreakers,
+  previewDealBreakers,
+  setDealBreakers,
+  type DealBreakers,
+} from '#contract/discovery/dealBreakers';
+import {
+  Banner,
+  Button,
+  Column,
+  FormError,
+  Loaded,
+  Screen,
+  Text,
+  useCommonTexts,
+  useDiscardGuard,
+  useToast,
+} from '../../components';
+import {useDebounced, useForm, useFormats, useMutation, useQuery} from '../../hooks';
+import {updateQueries} from '../../services/http';
+import {RANKINGS} from '../discover';
+import {Question} from './Question';
+import {useTexts} from './texts';
+
+const isComplete = (draft: DealBreakers) => dealBreakers.safeParse(draft).success;
+
+/** How many members the choices would hide, before they are saved. */
+function Effect({draft}: {draft: DealBreakers}) {
+  const t = useTexts();
+  const {number} = useFormats();
+  const body = useDebounced(draft);
+  const {data} = useQuery(previewDealBreakers, isComplete(body) ? {body} : null, {
+    holdPrevious: true,
+  });
+
+  function sentence() {
+    if (!isComplete(draft)) return t('chooseOne');
+    if (!data) return null;
+    const {hidden, total} = data;
+    return hidden === 0
+      ? t('hidesNobody')
+      : t('hides', {count: total, hidden: number(hidden), total: number(total)});
+  }
+  return (
+    <Text role="status" variant="captionStrong" center>
+      {sentence()}
+    </Text>
+  );
+}
+
+function Editor({saved}: {saved: DealBreakers}) {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const toast = useToast();
+  const saving = useMutation(setDealBreakers, {refreshes: RANKINGS});
+  const form = useForm({
+    initialValues: saved,
+    async onSubmit(body) {
+      const {data, error} = await saving.run({body});
+      if (error) return {...error, fields: undefined};
+      updateQueries(getDealBreakers, () => data);
+      form.resetForm({values: data});
+      toast(t('saved'));
+    },
+  });
+  useDiscardGuard(form.dirty);
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Effect draft={form.values} />
+      <Button
+        label={common('save')}
+        busy={form.isSubmitting}
+        disabled={!form.dirty || !isComplete(form.values)}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('title')} footer={footer}>
+      <Text color="muted">{t('intro')}</Text>
+      <Banner tone="shared" icon={Lock} message={t('private')} />
+      <Column>
+        {CHOICE_FIELDS.map(field => (
+          <Question
+            key={field}
+            field={field}
+            value={form.values[field]}
+            onChange={value => void form.setFieldValue(field, value)}
+          />
+        ))}
+      </Column>
+    </Screen>
+  );
+}
+
+export function DealBreakersForm(): ReactNode {
+  const t = useTexts();
+  const query = useQuery(getDealBreakers);
+  // Starts afresh if another device changed them, so that saving cannot undo that unseen.
+  if (query.data) return <Editor key={JSON.stringify(query.data)} saved={query.data} />;
+  return (
+    <Screen title={t('title')}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import {defineTexts} from '../../hooks';
+
+export const useTexts = defineTexts('dealBreakers', {
+  title: {en: 'Deal-breakers', pl: 'Warunki konieczne'},
+  intro: {
+    en: 'Mark the answers that you accept. Anyone else disappears from your Discover and Search, and you from theirs.',
+    pl: 'Zaznacz odpowiedzi, które akceptujesz. Pozostałych osób nie zobaczysz w Odkrywaj ani w wyszukiwarce, a one nie zobaczą Ciebie.',
+  },
+  private: {
+    en: 'Nobody else can see these choices.',
+    pl: 'Tych ustawień nie widzi nikt poza Tobą.',
+  },
+  anyAnswer: {en: 'Any answer is fine', pl: 'Bez znaczenia'},
+  onlyThese: {en: 'Only these answers', pl: 'Tylko te odpowiedzi'},
+  unanswered: {en: 'Also people who have not answered', pl: 'Także osoby, które nie odpowiedziały'},
+  chooseOne: {en: 'Choose at least one answer.', pl: 'Wybierz co najmniej jedną odpowiedź.'},
+  hides: {
+    en: {
+      one: 'This hides {{hidden}} of {{total}} person in Discover.',
+      other: 'This hides {{hidden}} of {{total}} people in Discover.',
+    },
+    pl: {
+      one: 'Ukryjesz {{hidden}} z {{total}} osoby w Odkrywaj.',
+      few: 'Ukryjesz {{hidden}} z {{total}} osób w Odkrywaj.',
+      many: 'Ukryjesz {{hidden}} z {{total}} osób w Odkrywaj.',
+    },
+  },
+  hidesNobody: {en: 'This hides nobody.', pl: 'Nikogo nie ukrywasz.'},
+  saved: {en: 'Deal-breakers saved.', pl: 'Warunki zapisane.'},
+});

@@ -1,0 +1,69 @@
+import isEqual from 'lodash/isEqual';
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Compass from 'lucide-react-native/icons/compass';
+import type {ReactNode} from 'react';
+import type {EmptyDiscover} from '#contract/discovery/endpoints';
+import {listSavedSearches, saveSearch} from '#contract/discovery/savedSearches';
+import {Banner, Button, Column, EmptyState, useToast} from '../../components';
+import {useMutation, useNavigate, useQuery} from '../../hooks';
+import {useProfile} from '../profile';
+import {useTexts} from './texts';
+
+/** Saves Discover's own preferences as a search with its alert on. */
+function AlertOffer() {
+  const t = useTexts();
+  const toast = useToast();
+  const {ageMin, ageMax, maxDistanceKm} = useProfile();
+  const filters = {ageMin, ageMax, ...(maxDistanceKm && {distanceKm: maxDistanceKm})};
+  const saved = useQuery(listSavedSearches, {}, {keep: 1});
+  const saving = useMutation(saveSearch, {refreshes: [listSavedSearches]});
+
+  async function turnOn() {
+    const {error} = await saving.run({body: {name: t('alertName'), filters, alert: true}});
+    if (error) toast(error.message);
+  }
+
+  if (!saved.data) return null;
+  if (saved.data.items.some(search => search.alert && isEqual(search.filters, filters))) {
+    return <Banner tone="shared" icon={BellRing} message={t('alertOn')} />;
+  }
+  return (
+    <Button
+      icon={Bell}
+      label={t('askAlert')}
+      busy={saving.isRunning || saved.isFetching}
+      onPress={turnOn}
+    />
+  );
+}
+
+interface NobodyToShowProps {
+  why: EmptyDiscover;
+  onChangePreferences: () => void;
+}
+
+/** Names the member's own setting that hides everyone, or admits that there is nobody. */
+export function NobodyToShow({
+  why: {reason, count},
+  onChangePreferences,
+}: NobodyToShowProps): ReactNode {
+  const t = useTexts();
+  const {open} = useNavigate();
+  const fixes = {
+    distance: onChangePreferences,
+    several: onChangePreferences,
+    age: () => open('EditProfile', {part: 'seeking'}),
+    deal_breakers: () => open('DealBreakers'),
+  };
+  return (
+    <EmptyState icon={Compass} title={t(`empty_${reason}`)} message={t(`why_${reason}`, {count})}>
+      <Column style={{alignSelf: 'stretch'}}>
+        <AlertOffer />
+        {reason !== 'nobody_yet' && (
+          <Button variant="secondary" label={t(`fix_${reason}`)} onPress={fixes[reason]} />
+        )}
+      </Column>
+    </EmptyState>
+  );
+}

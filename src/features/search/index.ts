@@ -1,0 +1,3 @@
+export {SavedSearches} from './SavedSearches';
+export {Search} from './Search';
+export {useFilterWording} from './wording';

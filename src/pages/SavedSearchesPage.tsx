@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import {SavedSearches} from '../features/search';
+
+export default function SavedSearchesPage(): ReactNode {
+  return <SavedSearches />;
+}
