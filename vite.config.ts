@@ -28,6 +28,8 @@ const splitByUse: Plugin = {
 export default defineConfig(({mode}) => ({
   root: here('web'),
   logLevel: 'warn',
+  // As in Metro, the default import of a compiled CommonJS library is its `exports.default`.
+  legacy: {inconsistentCjsInterop: true},
   plugins: [
     rnw({
       // Babel is slow, and only code with worklets needs it.
@@ -43,7 +45,11 @@ export default defineConfig(({mode}) => ({
       filename: 'serviceWorker.ts',
       injectRegister: 'script-defer',
       manifest: false,
-      injectManifest: {globPatterns: ['**/*.{html,js,css,woff2,png,svg}'], rollupFormat: 'iife'},
+      injectManifest: {
+        globPatterns: ['**/*.{html,js,css,woff2,png,svg}'],
+        rollupFormat: 'iife',
+        buildPlugins: {vite: [{name: 'quiet', config: () => ({logLevel: 'warn'})}]},
+      },
     }),
   ],
   resolve: {

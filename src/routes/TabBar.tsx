@@ -24,7 +24,7 @@ const useTexts = defineTexts('tabs', {
   Messages: {en: 'Messages', pl: 'Wiadomości'},
   Dates: {en: 'Dates', pl: 'Randki'},
   Me: {en: 'Me', pl: 'Ja'},
-  withNews: {en: '{{tab}}, {{number}} new', pl: '{{tab}}, nowe: {{number}}'},
+  withNews: {en: '{{tab}}, {{number}} new', pl: '{{tab}}, {{number}} do sprawdzenia'},
 });
 
 interface TabProps {
@@ -50,14 +50,14 @@ function Tab({tab: {name, useBadge = () => 0}, selected, onPress}: TabProps) {
     >
       <View style={[styles.icon, selected && styles.selected]}>
         <Icon icon={ICONS[name]} color={color} />
-        <View style={styles.badge}>
-          <Badge count={count} />
-        </View>
       </View>
       {/* Five labels cannot grow on a narrow phone; iOS magnifies one on a long press. */}
       <Text variant="tiny" color={color} allowFontScaling={false} style={styles.label}>
         {t(name)}
       </Text>
+      <View style={styles.badge}>
+        <Badge count={count} />
+      </View>
     </Touchable>
   );
 }
@@ -91,6 +91,6 @@ const useStyles = makeStyles(colors => ({
   tab: {flexGrow: 1, flexBasis: 0, minWidth: 56, alignItems: 'center', gap: 2, paddingVertical: 6},
   icon: {paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: space.lg},
   selected: {backgroundColor: colors.accentFill},
-  badge: {position: 'absolute', top: -4, left: 30},
+  badge: {position: 'absolute', top: 2, left: '54%'},
   label: {fontSize: 11, lineHeight: 16},
 }));

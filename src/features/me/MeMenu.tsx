@@ -12,6 +12,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {OwnProfile} from '#contract/profile/views';
 import {
+  Badge,
   Card,
   Column,
   Icon,
@@ -24,6 +25,7 @@ import {
   Text,
 } from '../../components';
 import {useNavigate} from '../../hooks';
+import {useFriendRequestCount} from '../friends';
 import {useMe} from '../session';
 import {useTexts} from './texts';
 
@@ -61,6 +63,7 @@ export function MeMenu(): ReactNode {
   const t = useTexts();
   const {open} = useNavigate();
   const {profile, role} = useMe();
+  const requests = useFriendRequestCount();
   return (
     <Screen title={t('title')}>
       {profile && <ProfileCard profile={profile} />}
@@ -70,7 +73,12 @@ export function MeMenu(): ReactNode {
         </RowGroup>
       )}
       <RowGroup>
-        <ListRow icon={UsersRound} title={t('friends')} onPress={() => open('Friends')} />
+        <ListRow
+          icon={UsersRound}
+          title={t('friends')}
+          detail={<Badge count={requests} />}
+          onPress={() => open('Friends')}
+        />
         <ListRow
           icon={UserRoundSearch}
           title={t('findFriends')}

@@ -1,3 +1,4 @@
+import {useFriendRequestCount} from '../../features/friends';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
@@ -17,5 +18,5 @@ export const session: Area = {
       page: () => import('../../pages/CreateAccountPage'),
     },
   },
-  tabs: {Me: {page: () => import('../../pages/MePage')}},
+  tabs: {Me: {page: () => import('../../pages/MePage'), useBadge: useFriendRequestCount}},
 };

@@ -1,0 +1,20 @@
+import type {Locator, Page} from '@playwright/test';
+
+export const GDANSK = '3099434';
+
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', {name, exact: true});
+}
+
+/** The names on the mounted member cards, from the top. Recycled cards are in no order in the page. */
+export function cardNames(page: Page): Promise<string[]> {
+  return page
+    .getByTestId('member-card')
+    .filter({visible: true})
+    .evaluateAll(cards =>
+      cards
+        .filter(card => !card.closest('[aria-hidden=true]'))
+        .toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map(card => card.textContent.split(',')[0]!),
+    );
+}
