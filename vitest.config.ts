@@ -1,17 +1,23 @@
 import {defineConfig} from 'vitest/config';
 
-const onPostgres = Boolean(process.env.TEST_POSTGRES_URL);
+const INSTALL_TESTS = 'server/**/*.install.test.ts';
+const POSTGRES_TESTS = 'server/**/*.postgres.test.ts';
 
-export default defineConfig({
+export default defineConfig(({mode}) => ({
   test: {
-    include: ['{contract,server,scripts,bench}/**/*.test.ts'],
-    exclude: onPostgres ? [] : ['**/*.postgres.test.ts'],
+    include:
+      mode === 'install' ? [INSTALL_TESTS] : ['{contract,server,scripts,bench}/**/*.test.ts'],
+    exclude: [
+      ...(mode === 'install' ? [] : [INSTALL_TESTS]),
+      ...(process.env.TEST_POSTGRES_URL ? [] : [POSTGRES_TESTS]),
+    ],
     setupFiles: ['server/test/support/setup.ts'],
     // A worker keeps its migrated database from one file to the next.
     isolate: false,
+    maxWorkers: '100%',
     // Bad input that makes memory grow fails the run, as does a hang.
     execArgv: ['--max-old-space-size=768'],
-    testTimeout: 120_000,
+    testTimeout: mode === 'install' ? 600_000 : 120_000,
     hookTimeout: 120_000,
   },
-});
+}));

@@ -15,8 +15,8 @@ export async function placesHolding(db: Db, texts: string[]): Promise<string[]> 
   const places = [];
   for (const table of await tableNames(db)) {
     const {rows} = await sql<{key: string}>`
-      select distinct key from ${sql.raw(table)} as found, jsonb_each_text(to_jsonb(found))
-      where value ilike any(${patterns})`.execute(db);
+      select distinct field.key from ${sql.raw(table)} as found, jsonb_each_text(to_jsonb(found)) as field
+      where field.value ilike any(${patterns})`.execute(db);
     places.push(...rows.map(({key}) => `${table}.${key}`));
   }
   return places.sort();

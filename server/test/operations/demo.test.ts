@@ -1,0 +1,49 @@
+import {expect, test} from 'vitest';
+import {FROM_SOURCE, scratchFolder, startCommand} from '../support/command.ts';
+import {apiOf, doMainJob, MODERATOR, printedCodes} from '../support/mainJob.ts';
+
+const RUNNING = /running at (http:\/\/127\.0\.0\.1:\d+)/;
+
+test('the demo takes real sign-ups, holds its folder alone, and keeps everything through a crash', async () => {
+  const env = {
+    DATA_DIR: scratchFolder(),
+    PORT: '0',
+    DEMO_MEMBERS: '2',
+    MODERATOR_EMAILS: MODERATOR,
+  };
+  const demo = startCommand([...FROM_SOURCE, 'demo'], env);
+  const {leon, conversationId} = await doMainJob(await demo.printed(RUNNING), printedCodes(demo));
+
+  const second = startCommand([...FROM_SOURCE, 'demo'], env);
+  expect(await second.exited).toBe(1);
+  expect(second.output()).toContain('is in use by another demo');
+
+  await demo.stop('SIGKILL');
+  const restarted = startCommand([...FROM_SOURCE, 'demo'], env);
+  const url = await restarted.printed(RUNNING);
+  const messages = await apiOf(url, leon.accessToken)(
+    'GET',
+    `/conversations/${conversationId}/messages`,
+  );
+  expect(messages.items).toMatchObject([{text: 'Hello'}]);
+
+  const ola = await apiOf(url)('POST', '/demo/session', {persona: 'ola'});
+  const {items} = await apiOf(url, ola.accessToken)('GET', '/discover');
+  expect(items.map(card => card.displayName).sort()).toEqual(['Hania', 'Jan', 'Leon']);
+  expect(await restarted.stop()).toBe(0);
+});
+
+test('production names every setting that is missing or weak', async () => {
+  const refused = startCommand([...FROM_SOURCE, 'serve'], {
+    SECRET: 'secret',
+    PUBLIC_URL: 'http://dating.example',
+  });
+
+  expect(await refused.exited).toBe(1);
+  expect(refused.output().split('\n').slice(1, -1)).toEqual([
+    'DATABASE_URL: is required',
+    'SMTP_URL: is required',
+    'PUBLIC_URL: must be https, except on loopback',
+    expect.stringContaining('SECRET: is weak'),
+  ]);
+});
