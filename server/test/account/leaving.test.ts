@@ -56,7 +56,9 @@ test('a member who used every feature takes their data, leaves, and only what mu
   expect(
     left.filter(place => !kept.includes(place) && !kept.includes(place.replace(/\.\w+$/, ''))),
   ).toEqual([]);
-  console.log(left, Object.keys(JSON.parse(exported)));
+  expect(await placesHolding(world.db, [marks.secret, HERO.birthDate])).toEqual([
+    'reports.profile',
+  ]);
   expect(await placesHolding(world.db, [hero.email])).toEqual([]);
 
   // Only a photo that a report froze as evidence is still in the store.
