@@ -25,7 +25,7 @@ export function Packs({prices}: {prices: Prices}): ReactNode {
         return (
           <Touchable
             key={packId}
-            aria-label={t('buyPack', {coins: t('coins', {count}), price})}
+            accessibilityHint={t('opensStore')}
             aria-busy={busy}
             disabled={!online}
             onPress={() => buy(packId, userId)}

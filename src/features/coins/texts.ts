@@ -23,7 +23,10 @@ export const useTexts = defineTexts('coins', {
       many: 'Po zwrocie zakupu brakuje {{count}} monet. Następny pakiet najpierw pokryje ten brak, a do tego czasu nie możesz wydawać monet.',
     },
   },
-  buyPack: {en: 'Buy {{coins}}, {{price}}', pl: 'Kup {{coins}}, {{price}}'},
+  opensStore: {
+    en: 'Opens the store to buy this pack',
+    pl: 'Otwiera sklep, w którym kupisz ten pakiet',
+  },
   unit: {en: 'coins', pl: 'monet'},
   boostTitle: {en: 'Boost your profile', pl: 'Promuj swój profil'},
   boostHint: {

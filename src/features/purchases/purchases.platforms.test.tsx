@@ -33,7 +33,7 @@ function subscribed(facts: Partial<SubscriptionView> = {}): EntitlementView {
 async function openPremium(entitlement = trial) {
   serve(getCoins, {coins: 0, shortfall: 0, items: [], nextCursor: null});
   await renderApp({path: 'premium', me: meOf({entitlement})});
-  await screen.findByRole('button', {name: 'Buy 50 coins, €2.99'});
+  await screen.findByRole('button', {name: /^50 coins €2.99/});
 }
 
 const press = (name: string | RegExp) => user.press(screen.getByRole('button', {name}));
@@ -51,7 +51,7 @@ test('a pack is bound to the account, waits while pending and is finished only o
   const claims = serve(verifyPurchase, {entitlement: trial, coins: 50});
   await openPremium();
 
-  await press(/Buy 50 coins/);
+  await press(/^50 coins/);
   expect(iap.requestPurchase).toHaveBeenLastCalledWith({
     type: 'in-app',
     request: Platform.select<object>({
@@ -62,11 +62,11 @@ test('a pack is bound to the account, waits while pending and is finished only o
   await store.fail(ErrorCode.UserCancelled);
   expect(screen.queryByText(/could not complete/)).toBeNull();
 
-  await press(/Buy 50 coins/);
+  await press(/^50 coins/);
   await store.fail(ErrorCode.NetworkError);
   expect(screen.getByText(/could not complete/)).toBeOnTheScreen();
 
-  await press(/Buy 50 coins/);
+  await press(/^50 coins/);
   if (platform === 'ios') await store.fail(ErrorCode.DeferredPayment);
   else await store.report(purchaseOf('coins_50', {purchaseState: 'pending'}));
   expect(screen.getByText(/waiting for your payment/)).toBeOnTheScreen();
