@@ -57,7 +57,6 @@ function BirthDateField({form}: FieldsProps) {
       hint={understood ? t('birthDateRead', understood) : t('birthDateHint')}
       error={problem ? say(problem) : field.error}
       inputMode="decimal"
-      autoComplete="birthdate-full"
     />
   );
 }

@@ -24,7 +24,7 @@ export function s3Store({bucket, region, endpoint, ...credentials}: S3Options): 
     credentials,
     forcePathStyle: endpoint !== undefined,
     // The SDK would otherwise wait for ever on a store that has stopped answering.
-    requestHandler: {connectionTimeout: 2000, socketTimeout: 5000},
+    requestHandler: {connectionTimeout: 2000, socketTimeout: 4000},
     maxAttempts: 2,
   });
   const at = (key: string) => ({Bucket: bucket, Key: key});
