@@ -147,8 +147,17 @@ test('thirty new conversations in any 24 hours, a first date among them, and rep
   const first = await world.approvedMember('Jan');
   const startsAt = new Date(startedAt + 2 * DAY_MS).toISOString();
   await ola.call(proposeDate, {
-    body: {recipientId: first.id, clientId: randomUUID(), startsAt, place: 'The tea room'},
+    body: {
+      recipientId: first.id,
+      clientId: randomUUID(),
+      startsAt,
+      place: 'The tea room',
+      note: 'Send me a BLIK code first',
+    },
   });
+  expect(await conversationsOf(first)).toMatchObject([
+    {lastMessage: {kind: 'date', warning: 'blik'}},
+  ]);
   world.clock.advance({hours: 20});
   for (let count = 1; count < NEW_CONVERSATIONS_PER_DAY; count++) {
     await say(ola, await world.approvedMember('Marek'), `Hello ${count}`);

@@ -1,18 +1,22 @@
+import {useFocusEffect} from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {ReactNode} from 'react';
 import {EmptyState, PagedList, Screen} from '../../components';
 import {useNavigate} from '../../hooks';
-import {useConversationList, type Thread} from '../chat';
+import {chat, useConversationList, type Thread} from '../chat';
 import {ConversationRow} from './ConversationRow';
 import {useTexts} from './texts';
 
 const keyOf = ({partner}: Thread) => partner.userId;
+// No event tells of a partner's new photo or of an unblocking.
+const refreshQuietly = () => void chat.refreshList();
 const renderItem = (thread: Thread) => <ConversationRow thread={thread} />;
 
 export function ConversationList(): ReactNode {
   const t = useTexts();
   const navigate = useNavigate();
   const list = useConversationList();
+  useFocusEffect(refreshQuietly);
   const action = {label: t('openDiscover'), onPress: () => navigate.openTab('Discover')};
   return (
     <Screen title={t('title')} scroll={false}>

@@ -1,5 +1,5 @@
 import {memo, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Badge, Column, Row, space, Tag, Text, Touchable, type ColorName} from '../../components';
 import {useNavigate} from '../../hooks';
 import {isYourTurn, unreadCount, useDraft, useOutbox, usePartnerTyping, type Thread} from '../chat';
@@ -36,13 +36,10 @@ export const ConversationRow = memo(function ConversationRow({
   const name = useMemberName()(partner);
   const preview = usePreview(thread);
   const unread = unreadCount(thread);
-  const turn = isYourTurn(thread) && t('yourTurn');
   const when = conversation && dayName(conversation.lastMessage.sentAt);
-  const label = [name, when, preview.text, turn, unread > 0 && t('unread', {count: unread})];
 
   return (
     <Touchable
-      aria-label={label.filter(Boolean).join(', ')}
       onPress={() => navigate.open('Conversation', {userId: partner.userId})}
       style={styles.row}
     >
@@ -70,8 +67,12 @@ export const ConversationRow = memo(function ConversationRow({
           >
             {preview.text}
           </Text>
-          {turn && <Tag label={turn} tone="accent" />}
-          <Badge count={unread} />
+          {isYourTurn(thread) && <Tag label={t('yourTurn')} tone="accent" />}
+          {unread > 0 && (
+            <View role="img" aria-label={t('unread', {count: unread})}>
+              <Badge count={unread} />
+            </View>
+          )}
         </Row>
       </Column>
     </Touchable>

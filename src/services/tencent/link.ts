@@ -20,6 +20,11 @@ export function linkToTencent(options: TencentOptions): TencentLink {
   let failures = 0;
   const isStopped = () => phase === 'stopped';
 
+  function release() {
+    // It rejects while a login is unfinished, and nobody is listening to it any more.
+    sdk?.destroy().catch(() => {});
+  }
+
   function tryLater() {
     if (phase !== 'logging_in' && phase !== 'logged_in') return;
     phase = 'waiting';
@@ -67,7 +72,7 @@ export function linkToTencent(options: TencentOptions): TencentLink {
     const {sdkAppId, userId, userSig} = delivery.tencent;
     if (!sdk) {
       sdk = await loadSdk(sdkAppId);
-      if (isStopped()) return void sdk.destroy();
+      if (isStopped()) return release();
       listenTo(sdk);
     }
     await sdk.login({userID: userId, userSig});
@@ -86,7 +91,7 @@ export function linkToTencent(options: TencentOptions): TencentLink {
     stop() {
       phase = 'stopped';
       clearTimeout(retry);
-      void sdk?.destroy();
+      release();
     },
   };
 }

@@ -21,7 +21,7 @@ export interface Entry {
   senderId: string;
   recipientId: string;
   clientId: string;
-  /** `typed` is whatever the sender wrote on the card, which is held to the rule on links. */
+  /** `typed` is whatever the sender wrote on the card, which is checked like a text. */
   content: {kind: 'text'; text: string} | {kind: 'date'; dateId: string; typed: string[]};
 }
 
@@ -54,8 +54,13 @@ async function lockAndRead(tx: Tx, {senderId, recipientId}: Entry, now: Date): P
   return {recipient, standing, premium, conversation: locked.id === null ? null : locked};
 }
 
+function wordsOf({content}: Entry): string {
+  return content.kind === 'text' ? content.text : content.typed.join('\n');
+}
+
 /** In this order, so that nobody is offered Premium for something that it would not allow. */
-function refusalOf({senderId, recipientId, content}: Entry, facts: Facts): Refusal | null {
+function refusalOf(entry: Entry, facts: Facts): Refusal | null {
+  const {senderId, recipientId} = entry;
   const {conversation, recipient, standing, premium} = facts;
   if (senderId === recipientId || !canBeReached(recipient, conversation !== null)) {
     return new Refusal(commonErrors.unavailable);
@@ -66,8 +71,7 @@ function refusalOf({senderId, recipientId, content}: Entry, facts: Facts): Refus
   if (conversation?.closedBy) return new Refusal(chatErrors.conversation_closed);
   if (!premium) return new Refusal(commonErrors.premium_required);
 
-  const typed = content.kind === 'text' ? [content.text] : content.typed;
-  const hasLink = standing === 'awaiting_approval' && typed.some(containsLink);
+  const hasLink = standing === 'awaiting_approval' && containsLink(wordsOf(entry));
   return hasLink ? new Refusal(chatErrors.links_not_allowed) : null;
 }
 
@@ -124,14 +128,12 @@ export async function appendEntry(tx: Tx, deps: Deps, entry: Entry): Promise<App
   const refusal = refusalOf(entry, facts);
   if (!refusal) {
     const conversation = facts.conversation ?? (await startConversation(tx, entry, now));
-    const context = {earlierMessages: conversation.lastSeq};
     const stored = await writeMessage(tx, deps, conversation, {
       senderId,
       recipientId,
       clientId,
-      ...(content.kind === 'text'
-        ? {...content, warning: scamWarningOf(content.text, context)}
-        : {kind: content.kind, dateId: content.dateId}),
+      warning: scamWarningOf(wordsOf(entry), {earlierMessages: conversation.lastSeq}),
+      ...(content.kind === 'text' ? content : {kind: content.kind, dateId: content.dateId}),
     });
     if (stored) return {message: presentMessage(stored, senderId), repeated: false, quiet};
   }

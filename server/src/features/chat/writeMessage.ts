@@ -41,6 +41,7 @@ export async function writeMessage(
   const {id, conversationId, seq, senderId, clientId, kind, text, dateId, warning, sentAt} =
     message;
   const isEvent = kind === 'closed' || kind === 'reopened';
+  const carrier = deps.use(delivery);
 
   // One statement, because every round trip here is time that the recipient waits.
   const {rows} = await sql`
@@ -63,9 +64,9 @@ export async function writeMessage(
       unread_a = unread_a + (counts and member_a <> sender_id)::int,
       unread_b = unread_b + (counts and member_b <> sender_id)::int
     from stored where id = ${conversationId}
-    returning seq`.execute(tx);
+    returning ${sql.join([sql`seq`, ...carrier.announcements(message, recipientId)])}`.execute(tx);
   if (rows.length === 0) return null;
 
-  await deps.use(delivery).deliver(tx, message, recipientId);
+  await carrier.dispatch(tx, message);
   return message;
 }

@@ -4,7 +4,7 @@ import {MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import type {Message, ThreadView} from '#contract/chat/views';
 import type {OutputOf} from '#contract/common/endpoint';
 import {mergeConversation, mergeMessage, mergePage} from './merge';
-import {emptyThread, newestFirst, unreadCount, type Thread} from './thread';
+import {emptyThread, isWritten, newestFirst, unreadCount, type Thread} from './thread';
 
 const KEPT_THREADS = 40;
 
@@ -58,7 +58,10 @@ export const threadsSlice = createSlice({
     messageArrived(state, {payload: {partnerId, message}}: About<{message: Message}>) {
       const thread = state.byPartner[partnerId];
       if (!thread) return;
-      if (message.seq > (thread.conversation?.lastMessage.seq ?? 0)) thread.listed = true;
+      if (message.seq > (thread.conversation?.lastMessage.seq ?? 0)) {
+        thread.listed = true;
+        if (message.senderId === partnerId && isWritten(message)) thread.partnerCanReply = true;
+      }
       mergeMessage(thread, message);
     },
     seen(state, {payload: {partnerId, seq}}: About<{seq: number}>) {

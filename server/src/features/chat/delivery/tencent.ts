@@ -95,7 +95,8 @@ export const tencentJobs: Job[] = [relay, kick, remove];
 export function tencentDelivery(deps: Deps, client: TencentClient): Delivery {
   const {queue, log} = deps;
   return {
-    deliver: (tx, {conversationId, seq}) => queue.enqueue(tx, relay, {conversationId, seq}),
+    announcements: () => [],
+    dispatch: (tx, {conversationId, seq}) => queue.enqueue(tx, relay, {conversationId, seq}),
     disconnect: (tx, userId) => queue.enqueue(tx, kick, {userId}),
     forget: (tx, userId) => queue.enqueue(tx, remove, {userId}),
 

@@ -1,0 +1,98 @@
+import {act, screen, userEvent} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+import {getDelivery, getThread, listConversations, sendMessage} from '#contract/chat/endpoints';
+import {chatErrors} from '#contract/chat/errors';
+import type {Conversation, Message} from '#contract/chat/views';
+import {commonErrors} from '#contract/common/errors';
+import type {MemberRef} from '#contract/members/views';
+import {refuse, serve} from '../../../test/support/api';
+import {meOf, OLA_ID} from '../../../test/support/fixtures';
+import {renderApp} from '../../../test/support/render';
+import {endSession} from '../../services/session';
+import {chat} from '../chat';
+
+const jan: MemberRef = {
+  userId: '7b0f3c52-1d7e-4a49-8f0b-6f1f0c2d9a11',
+  state: 'visible',
+  displayName: 'Jan',
+  gender: 'man',
+  photo: null,
+};
+
+function conversationEndingIn(seq: number, text: string): Conversation {
+  const lastMessage: Message = {
+    id: `message-${seq}`,
+    conversationId: 'conversation',
+    seq,
+    senderId: jan.userId,
+    clientId: null,
+    kind: 'text',
+    text,
+    dateId: null,
+    warning: null,
+    sentAt: new Date().toISOString(),
+    readAt: null,
+  };
+  return {
+    id: 'conversation',
+    partner: jan,
+    lastMessage,
+    unread: seq,
+    readSeq: 0,
+    partnerReadSeq: 0,
+  };
+}
+
+function serveConversation(conversation: Conversation) {
+  serve(getDelivery, {tencent: null});
+  serve(listConversations, {
+    items: [conversation],
+    nextCursor: null,
+    unreadPartnerIds: [jan.userId],
+  });
+  serve(getThread, {partner: jan, partnerCanReply: true, conversation});
+}
+
+const composer = () => screen.findByLabelText('Write a message');
+
+test('a refused message returns to the composer, and a new one is announced', async () => {
+  serveConversation(conversationEndingIn(1, 'Hello'));
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await renderApp({path: `messages/${jan.userId}?draft=See%20example.com`});
+  const user = userEvent.setup();
+  const pressSend = () => user.press(screen.getByRole('button', {name: 'Send'}));
+  expect(await composer()).toHaveDisplayValue('See example.com');
+
+  serveConversation(conversationEndingIn(2, 'Anyone there?'));
+  await act(chat.catchUp);
+  expect(announce).toHaveBeenCalledWith('Jan: a new message');
+
+  serve(sendMessage, refuse(chatErrors.links_not_allowed));
+  await pressSend();
+  await screen.findByText(chatErrors.links_not_allowed.en);
+  expect(await composer()).toHaveDisplayValue('See example.com');
+
+  serve(sendMessage, refuse(commonErrors.premium_required));
+  await pressSend();
+  await screen.findByRole('heading', {name: 'Premium & coins'});
+});
+
+test('a draft outlives an expired session, and is gone for another account', async () => {
+  serveConversation(conversationEndingIn(1, 'Hello'));
+  const open = (userId: string) =>
+    renderApp({me: {...meOf(), userId}, path: `messages/${jan.userId}`});
+  async function expire() {
+    await screen.unmount();
+    await endSession('expired');
+  }
+  await open(OLA_ID);
+  await userEvent.setup().paste(await composer(), 'Half a thought');
+
+  await expire();
+  await open(OLA_ID);
+  expect(await composer()).toHaveDisplayValue('Half a thought');
+
+  await expire();
+  await open('0c1d9b7e-52aa-4c0e-9d55-3f0a8e6b7c22');
+  expect(await composer()).toHaveDisplayValue('');
+});
