@@ -69,7 +69,7 @@ test('check 8: a date for yesterday is rejected, and one for tomorrow is pending
     'LOCATION:The boulevards',
   );
   await press(janPage, 'Cancel date');
-  await janPage.getByRole('alertdialog').getByRole('button', {name: 'Cancel date'}).click();
+  await janPage.getByRole('dialog').getByRole('button', {name: 'Cancel date'}).click();
   await expect(cardAt(olaPage, 'The boulevards')).toContainText('Cancelled');
 });
 
@@ -123,7 +123,7 @@ test('a trusted person follows a date, and only a mutual yes is revealed afterwa
   await expect(trusted.getByRole('status')).toContainText('Ola checked in');
 
   await press(olaPage, 'Stop sharing');
-  await olaPage.getByRole('alertdialog').getByRole('button', {name: 'Stop sharing'}).click();
+  await olaPage.getByRole('dialog').getByRole('button', {name: 'Stop sharing'}).click();
   await expect(olaPage.getByText('You checked in at')).toBeHidden();
   await trusted.reload();
   await expect(trusted.getByRole('heading')).toHaveText('This link does not work');

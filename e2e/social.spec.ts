@@ -4,7 +4,7 @@ import {expect, expectAccessible, expectNothingClipped, test} from './support/te
 
 const press = (page: Page, name: string) => page.getByRole('button', {name, exact: true}).click();
 const confirm = (page: Page, name: string) =>
-  page.getByRole('alertdialog').getByRole('button', {name}).click();
+  page.getByRole('dialog').getByRole('button', {name}).click();
 
 async function expectSearchToFind(page: Page, names: string[]) {
   await page.goto('/search');
@@ -29,7 +29,7 @@ test('check 9: after a block each leaves the other’s Search, and a send is ref
   await expect(olaSees).toHaveCount(2);
 
   await olaSees.filter({hasText: 'Jan'}).click();
-  await press(olaPage, 'More');
+  await press(olaPage, 'Report or block');
   await press(olaPage, 'Block');
   await confirm(olaPage, 'Block');
   await expect(olaSees).toHaveText([/Ewa/]);
@@ -44,7 +44,7 @@ test('check 9: after a block each leaves the other’s Search, and a send is ref
   await expectAccessible(olaPage);
   await expectNothingClipped(olaPage);
   await olaPage.goto(`/messages/${jan.id}`);
-  await press(olaPage, 'More');
+  await press(olaPage, 'More options');
   await press(olaPage, 'Unblock');
   await confirm(olaPage, 'Unblock');
   await expect(olaPage.getByRole('heading', {name: 'Jan'})).toBeVisible();
