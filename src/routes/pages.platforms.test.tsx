@@ -1,7 +1,9 @@
 import type {NavigationProp, ParamListBase} from '@react-navigation/native';
 import {captureException} from '@sentry/react-native';
 import {screen, userEvent} from '@testing-library/react-native';
-import {BackHandler, Platform, StyleSheet, type ViewStyle} from 'react-native';
+import {BackHandler, Linking, Platform, StyleSheet, type ViewStyle} from 'react-native';
+import {launchImageLibrary} from 'react-native-image-picker';
+import {request} from 'react-native-permissions';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
 import {getMe, type Me} from '#contract/account/me';
 import {commonErrors} from '#contract/common/errors';
@@ -87,6 +89,27 @@ test('what is on screen is loaded again on a return from the background', async 
   await leaveAndReturn();
   expect(requests).not.toEqual([]);
   expect(await screen.findByText(/Aleksandra/)).toBeOnTheScreen();
+});
+
+test('denied photo access is explained, with a way to the settings', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValueOnce({errorCode: 'permission'});
+  await renderApp({path: 'profile/edit?part=photos'});
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Choose photos'}));
+  await screen.findByText('We cannot open your photos');
+  await userEvent.press(screen.getByRole('button', {name: 'Open settings'}));
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test("with location denied, Search hides distance and uses the profile's town", async () => {
+  jest.mocked(request).mockResolvedValueOnce('blocked');
+  await renderApp({path: 'search'});
+
+  await userEvent.press(await screen.findByRole('button', {name: /^Filters/}));
+  await userEvent.press(await screen.findByRole('radio', {name: 'Near me'}));
+  await screen.findByText(/Location is turned off/);
+  expect(screen.getByDisplayValue('Kraków')).toBeOnTheScreen();
+  expect(screen.queryByText(/\d km/)).toBeNull();
 });
 
 test('a page that crashes is reported, leaves the tabs working, and can be tried again', async () => {
