@@ -122,7 +122,7 @@ test('a page that crashes is reported, leaves the tabs working, and can be tried
 
   await screen.findByText('Something went wrong');
   expect(captureException).toHaveBeenCalledWith(fault);
-  expect(screen.getByRole('tab', {name: 'Me'})).toBeEnabled();
+  expect(screen.getByRole('tab', {name: /^Me\b/})).toBeEnabled();
 
   broken.mockRestore();
   await userEvent.press(screen.getByRole('button', {name: 'Try again'}));

@@ -50,7 +50,7 @@ function sampleOf(schema: Schema, field = ''): unknown {
     case 'null':
       return null;
     default:
-      return 2;
+      return Math.max(2, schema.minimum ?? 0);
   }
 }
 

@@ -61,7 +61,7 @@ test('it asks once, in Messages; a refusal is explained, and a change of mind is
   expect(screen.queryByText('Shall we let you know?')).toBeNull();
   expect(firebase.getToken).not.toHaveBeenCalled();
 
-  await press('Me', 'tab');
+  await press(/^Me\b/, 'tab');
   await press(/Settings/);
   await press('Open phone settings');
   expect(Linking.openSettings).toHaveBeenCalled();
