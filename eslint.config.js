@@ -19,7 +19,7 @@ const INTL = [
 ];
 
 export default defineConfig(
-  {ignores: ['dist', '.toolchain', '.data', 'test-results', 'ios', 'android']},
+  {ignores: ['dist', '.toolchain', '.tools', '.data', 'test-results', 'ios', 'android']},
   js.configs.recommended,
   tseslint.configs.recommended,
   {
