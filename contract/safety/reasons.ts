@@ -1,6 +1,6 @@
 import {REJECTION_REASONS} from '../catalogue/ids.ts';
 import {REJECTION_LABELS} from '../catalogue/labels.ts';
-import type {Wording} from '../common/wording.ts';
+import type {Rule, Wording} from '../common/wording.ts';
 
 export const REPORT_REASONS = ['fake', 'offensive', 'scam', 'underage', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
@@ -46,3 +46,6 @@ export const REASON_LABELS: Record<Reason, Wording> = {
     pl: 'Selfie nie pasuje do zdjęć w profilu',
   },
 };
+
+export const reasonRule: Rule<string | null> = reason =>
+  reason ? null : {en: 'Choose a reason.', pl: 'Wybierz powód.'};

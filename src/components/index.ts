@@ -7,6 +7,7 @@ export {DateTimePicker} from './inputs/dateTimePicker';
 export {Field, FieldError} from './inputs/Field';
 export {bind, FormError, type Binding} from './inputs/form';
 export {growingInput} from './inputs/growingInput';
+export {RadioList} from './inputs/RadioList';
 export {Select} from './inputs/Select';
 export {Slider} from './inputs/Slider';
 export {TextInput} from './inputs/TextInput';

@@ -1,0 +1,124 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import Settings from 'lucide-react-native/icons/settings';
+import {useState, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {
+  Column,
+  EmptyState,
+  IconButton,
+  makeStyles,
+  Screen,
+  SegmentedTabs,
+  space,
+} from '../../components';
+import {useNavigate} from '../../hooks';
+import {useMe} from '../session';
+import {CasePane} from './case/CasePane';
+import {AuditLog} from './members/History';
+import {LookUp} from './members/LookUp';
+import {Failures} from './queue/Failures';
+import {QueueList} from './queue/QueueList';
+import {useQueue, useQueueReloading} from './queue/useQueue';
+import {useReview} from './queue/useReview';
+import {ShortcutHelp, useIsWide} from './shortcuts';
+import {useTexts} from './texts';
+
+const SECTIONS = ['queue', 'members', 'log'] as const;
+const LIST_WIDTH = 380;
+const READING_WIDTH = 720;
+
+/** The queue beside its open item. */
+function WideQueue({tabs}: {tabs: ReactNode}) {
+  const t = useTexts();
+  const styles = useStyles();
+  const queue = useQueue();
+  const review = useReview(queue.items);
+  const idle = (
+    <Column style={styles.content}>
+      <Failures onOpen={review.open} />
+      {review.upcomingIds.length > 0 && (
+        <EmptyState
+          icon={Inbox}
+          title={t('idleTitle')}
+          message={t('idleMessage')}
+          action={{label: t('start'), onPress: review.skip}}
+        />
+      )}
+    </Column>
+  );
+  return (
+    <View style={styles.panes}>
+      <View style={styles.list}>
+        {tabs}
+        <QueueList queue={queue} openId={review.id} onOpen={review.open} />
+      </View>
+      <CasePane review={review} idle={idle} />
+    </View>
+  );
+}
+
+function NarrowQueue() {
+  const {open} = useNavigate();
+  const onOpen = (id: string) => open('ModerationCase', {id});
+  return (
+    <QueueList queue={useQueue()} onOpen={onOpen}>
+      <Failures onOpen={onOpen} />
+    </QueueList>
+  );
+}
+
+export function Desk(): ReactNode {
+  const t = useTexts();
+  const styles = useStyles();
+  const {open} = useNavigate();
+  const {profile} = useMe();
+  const wide = useIsWide();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('queue');
+  useQueueReloading();
+
+  const tabs = (
+    <View style={[styles.tabs, wide && styles.tabsOfList]}>
+      <SegmentedTabs
+        options={SECTIONS.map(value => ({value, label: t(value)}))}
+        value={section}
+        onChange={setSection}
+      />
+    </View>
+  );
+  const actions = (
+    <>
+      {wide && <ShortcutHelp />}
+      {!profile && (
+        <IconButton icon={Settings} label={t('settings')} onPress={() => open('Settings')} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={t('title')} actions={actions} scroll={false} wide>
+      {section === 'queue' && wide ? (
+        <WideQueue tabs={tabs} />
+      ) : (
+        <View style={styles.single}>
+          {tabs}
+          {section === 'queue' && <NarrowQueue />}
+          {section === 'log' && <AuditLog />}
+          {section === 'members' && (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <LookUp onPick={userId => open('ModerationMember', {userId})} />
+            </ScrollView>
+          )}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  panes: {flex: 1, flexDirection: 'row'},
+  list: {width: LIST_WIDTH, borderRightWidth: 1, borderRightColor: colors.divider},
+  single: {flex: 1, maxWidth: READING_WIDTH},
+  tabs: {paddingHorizontal: space.edge, paddingBottom: space.md},
+  tabsOfList: {maxWidth: LIST_WIDTH},
+  content: {paddingHorizontal: space.edge, paddingBottom: space.xl, gap: space.edge},
+}));

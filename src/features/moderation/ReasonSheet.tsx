@@ -1,0 +1,107 @@
+import type {ReactNode} from 'react';
+import {textRule} from '#contract/common/text';
+import {NOTE_LENGTH} from '#contract/moderation/queue';
+import {REASON_LABELS, reasonRule, type Reason} from '#contract/safety/reasons';
+import {
+  bind,
+  Button,
+  FormError,
+  RadioList,
+  Sheet,
+  Tag,
+  Text,
+  TextInput,
+  useCommonTexts,
+  useConfirm,
+} from '../../components';
+import {useForm, useSay} from '../../hooks';
+import type {ApiError} from '../../services/http';
+import {useShortcuts, useShowsKeys} from './shortcuts';
+import {useTexts} from './texts';
+
+export interface Grounds<Why> {
+  reason: Why;
+  note: string;
+}
+
+interface ReasonSheetProps<Why> {
+  action: 'reject' | 'rejectPhoto' | 'refuse' | 'suspend' | 'take_down';
+  /** Empty for a decision that is explained in words alone. */
+  reasons: readonly Why[];
+  onSubmit: (grounds: Grounds<Why>) => Promise<ApiError | undefined> | undefined;
+  onClose: () => void;
+}
+
+/** Asks for the grounds of a decision against a member, which also confirms it. */
+export function ReasonSheet<Why extends Reason>({
+  action,
+  reasons,
+  onSubmit,
+  onClose,
+}: ReasonSheetProps<Why>): ReactNode {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const say = useSay();
+  const confirm = useConfirm();
+  const showsKeys = useShowsKeys();
+  const listed = reasons.length > 0;
+  const form = useForm({
+    initialValues: {reason: null as Why | null, note: ''},
+    rules: {
+      reason: listed ? reasonRule : undefined,
+      note: textRule({...NOTE_LENGTH, min: listed ? 0 : 1}),
+    },
+    async onSubmit({reason, note}) {
+      const error = await onSubmit({reason: reason as Why, note});
+      if (!error) onClose();
+      return error;
+    },
+  });
+  const reason = bind(form, 'reason');
+  useShortcuts(
+    {
+      ...Object.fromEntries(
+        reasons.map((value, index) => [index + 1, () => reason.onChange(value)]),
+      ),
+      submit: () => form.isSubmitting || form.submitForm(),
+    },
+    {inSheet: true},
+  );
+
+  async function close() {
+    const question = {
+      title: common('discardTitle'),
+      confirmLabel: common('discard'),
+      cancelLabel: common('keepEditing'),
+    };
+    if (!form.values.note || (await confirm({...question, destructive: true}))) onClose();
+  }
+
+  const options = reasons.map((value, index) => ({
+    value,
+    label: say(REASON_LABELS[value]),
+    detail: showsKeys && <Tag label={String(index + 1)} />,
+  }));
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button label={t(action)} busy={form.isSubmitting} onPress={form.submitForm} />
+    </>
+  );
+  return (
+    <Sheet visible title={t(action)} onClose={close} footer={footer}>
+      <Text color="muted">{t(`${action}Hint`)}</Text>
+      {listed && <RadioList label={t('reason')} hideLabel options={options} {...reason} />}
+      {action !== 'rejectPhoto' && (
+        <TextInput
+          label={t('note')}
+          aside={listed ? t('optional') : undefined}
+          hint={t('noteHint')}
+          multiline
+          limit={NOTE_LENGTH.max}
+          {...bind(form, 'note')}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,145 @@
+import {Image} from 'expo-image';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import type {CaseDetails, CaseView} from '#contract/moderation/views';
+import {REPORT_LABELS} from '#contract/safety/reasons';
+import {statementOf} from '#contract/safety/statements';
+import {POSE_LABELS} from '#contract/safety/verification';
+import {Banner, Card, Column, radius, Row, Section, Text} from '../../../components';
+import {useLanguage, useSay} from '../../../hooks';
+import {Photos, type Verdicts} from './Photos';
+import {Fact, Revision} from './ProfileFacts';
+import {Reports} from './Reports';
+import {useCaseTexts} from './texts';
+
+type Details<Kind> = Extract<CaseDetails, {kind: Kind}>;
+
+function Selfie({pose, selfie, member}: Details<'verification'> & Pick<CaseView, 'member'>) {
+  const t = useCaseTexts();
+  const say = useSay();
+  return (
+    <Row wrap gap="edge" align="flex-start">
+      <Column style={styles.half}>
+        <Section title={t('poseAsked')} hint={say(POSE_LABELS[pose])}>
+          <Image
+            source={{uri: selfie}}
+            accessibilityLabel={t('selfie')}
+            contentFit="contain"
+            cachePolicy="none"
+            style={styles.selfie}
+          />
+        </Section>
+      </Column>
+      <Column style={styles.half}>
+        <Section title={t('compareWith')}>
+          <Photos
+            photos={member?.photos.filter(photo => photo.reviewStatus === 'approved') ?? []}
+          />
+        </Section>
+      </Column>
+    </Row>
+  );
+}
+
+function PublicReport({reason, location, explanation, senderName}: Details<'public_report'>) {
+  const t = useCaseTexts();
+  const say = useSay();
+  return (
+    <Card>
+      <Text variant="heading" level={2}>
+        {say(REPORT_LABELS[reason])}
+      </Text>
+      <Fact wide label={t('location')}>
+        {location}
+      </Fact>
+      <Fact wide label={t('explanation')}>
+        {explanation}
+      </Fact>
+      <Fact wide label={t('sender')}>
+        {senderName ?? t('anonymous')}
+      </Fact>
+    </Card>
+  );
+}
+
+function Appeal({text, notice, decidedByYou, submitted, photos, reports}: Details<'appeal'>) {
+  const t = useCaseTexts();
+  const {title, facts} = statementOf(notice, useLanguage());
+  return (
+    <>
+      {decidedByYou && <Banner message={t('decidedByYou')} />}
+      <Card>
+        <Fact wide label={t('appealText')}>
+          {text}
+        </Fact>
+      </Card>
+      <Card>
+        <Fact wide label={t('decision')}>
+          {title}
+        </Fact>
+        {facts.map(fact => (
+          <Fact key={fact.label} wide label={fact.label}>
+            {fact.text}
+          </Fact>
+        ))}
+      </Card>
+      <Reports reports={reports} />
+      <Photos photos={photos} />
+      {submitted && <Revision submitted={submitted} approved={null} />}
+    </>
+  );
+}
+
+export function CurrentProfile({member}: Pick<CaseView, 'member'>): ReactNode {
+  if (!member?.profile) return null;
+  return (
+    <>
+      <Photos photos={member.photos} />
+      <Revision submitted={member.profile} approved={null} />
+    </>
+  );
+}
+
+interface CaseBodyProps extends Pick<CaseView, 'details' | 'member'> {
+  verdicts: Verdicts;
+  onTogglePhoto: (photoId: string) => void;
+}
+
+/** What there is to judge in an item of each kind. */
+export function CaseBody({details, member, verdicts, onTogglePhoto}: CaseBodyProps): ReactNode {
+  const t = useCaseTexts();
+  switch (details.kind) {
+    case 'profile':
+      return (
+        <>
+          <Photos photos={details.photos} verdicts={verdicts} onToggle={onTogglePhoto} />
+          <Revision {...details} />
+        </>
+      );
+    case 'verification':
+      return <Selfie {...details} member={member} />;
+    case 'report':
+      return <Reports reports={details.reports} />;
+    case 'appeal':
+      return <Appeal {...details} />;
+    case 'public_report':
+      return (
+        <>
+          <PublicReport {...details} />
+          <CurrentProfile member={member} />
+        </>
+      );
+    case 'signal':
+      return (
+        <>
+          <Banner tone="neutral" message={t('signalOnly')} />
+          <CurrentProfile member={member} />
+        </>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  half: {flexGrow: 1, flexShrink: 1, flexBasis: 240},
+  selfie: {width: '100%', maxWidth: 320, aspectRatio: 4 / 5, borderRadius: radius.control},
+});

@@ -1,0 +1,143 @@
+import Lock from 'lucide-react-native/icons/lock';
+import {useState, type ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {REJECTION_REASONS} from '#contract/catalogue/ids';
+import {moderationErrors} from '#contract/moderation/errors';
+import {getMemberFile} from '#contract/moderation/members';
+import {getCase} from '#contract/moderation/queue';
+import type {CaseView} from '#contract/moderation/views';
+import {Banner, Button, Column, Loaded, Photo, Row, Section, space} from '../../../components';
+import {useAnnouncement, useQuery} from '../../../hooks';
+import {History} from '../members/History';
+import {LookUp} from '../members/LookUp';
+import {MemberHeading, Signals} from '../members/MemberHeading';
+import {Failures} from '../queue/Failures';
+import type {Review} from '../queue/useReview';
+import {ReasonSheet} from '../ReasonSheet';
+import {useShortcuts} from '../shortcuts';
+import {useTexts} from '../texts';
+import {CaseBody} from './CaseBody';
+import {Decisions} from './Decisions';
+import type {Verdicts} from './Photos';
+import {useCaseTexts} from './texts';
+
+/** Reads an upcoming item and draws its photos out of sight, so that it opens with no wait. */
+function Preload({id}: {id: string}) {
+  const {data} = useQuery(getCase, {params: {id}});
+  return data?.member?.photos.map(photo => (
+    <Photo key={photo.id} photo={photo} size="full" style={styles.unseen} />
+  ));
+}
+
+function OpenCase({view, review}: {view: CaseView; review: Review}) {
+  const t = useTexts();
+  const words = useCaseTexts();
+  const {details} = view;
+  const [verdicts, setVerdicts] = useState<Verdicts>({});
+  const [askingAbout, setAskingAbout] = useState<string>();
+  const [foundId, setFoundId] = useState<string>();
+  const found = useQuery(getMemberFile, foundId ? {params: {userId: foundId}} : null).data;
+  const member = view.member ?? found ?? null;
+  useAnnouncement(member?.displayName ?? undefined);
+
+  function togglePhoto(photoId: string) {
+    if (verdicts[photoId]) setVerdicts({...verdicts, [photoId]: undefined});
+    else setAskingAbout(photoId);
+  }
+  const photos = details.kind === 'profile' ? details.photos : [];
+  useShortcuts(
+    Object.fromEntries(
+      photos.map(({id, reviewStatus}, index) => [
+        index + 1,
+        reviewStatus === 'pending_review' ? () => togglePhoto(id) : undefined,
+      ]),
+    ),
+  );
+
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Failures onOpen={review.open} />
+        {!!review.claimRefusal && (
+          <Banner
+            icon={Lock}
+            message={review.claimRefusal}
+            action={{label: t('skip'), onPress: review.skip}}
+          />
+        )}
+        {member && <MemberHeading member={member} linked />}
+        {member && <Signals member={member} />}
+        <CaseBody
+          details={details}
+          member={member}
+          verdicts={verdicts}
+          onTogglePhoto={togglePhoto}
+        />
+        {found && (
+          <Row>
+            <Button
+              compact
+              variant="secondary"
+              label={words('someoneElse')}
+              onPress={() => setFoundId(undefined)}
+            />
+          </Row>
+        )}
+        {member ? (
+          <History member={member} />
+        ) : (
+          <Section title={words('whoIsIt')} hint={words('whoIsItHint')}>
+            <LookUp onPick={setFoundId} />
+          </Section>
+        )}
+      </ScrollView>
+      <Decisions {...view} member={member} verdicts={verdicts} review={review} />
+      {askingAbout && (
+        <ReasonSheet
+          action="rejectPhoto"
+          reasons={REJECTION_REASONS}
+          onSubmit={({reason}) => void setVerdicts({...verdicts, [askingAbout]: reason})}
+          onClose={() => setAskingAbout(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+function Case({id, review}: {id: string; review: Review}) {
+  const t = useTexts();
+  const query = useQuery(getCase, {params: {id}});
+  if (query.error?.code === moderationErrors.already_decided.code) {
+    return (
+      <Column style={styles.content}>
+        <Banner
+          message={query.error.message}
+          action={{label: t('nextItem'), onPress: review.skip}}
+        />
+      </Column>
+    );
+  }
+  return <Loaded query={query}>{view => <OpenCase view={view} review={review} />}</Loaded>;
+}
+
+export function CasePane({review, idle}: {review: Review; idle: ReactNode}): ReactNode {
+  return (
+    <View style={styles.pane}>
+      {review.id ? <Case key={review.id} id={review.id} review={review} /> : idle}
+      {review.upcomingIds.map(id => (
+        <Preload key={id} id={id} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: {flex: 1},
+  content: {
+    paddingHorizontal: space.edge,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+    gap: space.edge,
+  },
+  unseen: {position: 'absolute', top: 0, width: 1, height: 1, opacity: 0},
+});

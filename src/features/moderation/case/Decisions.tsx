@@ -1,0 +1,139 @@
+import {useState, type ReactNode} from 'react';
+import {REJECTION_REASONS} from '#contract/catalogue/ids';
+import {moderationErrors} from '#contract/moderation/errors';
+import {
+  approveCase,
+  dismissCase,
+  getCase,
+  rejectCase,
+  sanctionCase,
+} from '#contract/moderation/queue';
+import type {CaseKind, CaseView} from '#contract/moderation/views';
+import {SELFIE_REASONS, SUSPENSION_REASONS, type Reason} from '#contract/safety/reasons';
+import {Button, makeStyles, Row, space} from '../../../components';
+import {useOnline} from '../../../hooks';
+import {call, refresh} from '../../../services/http';
+import type {Review} from '../queue/useReview';
+import {ReasonSheet, type Grounds} from '../ReasonSheet';
+import {KEYS, useShortcuts, useShowsKeys} from '../shortcuts';
+import {useTexts} from '../texts';
+import type {Verdicts} from './Photos';
+
+type Clearing = 'approve' | 'accept' | 'dismiss';
+type Adverse = 'reject' | 'refuse' | 'take_down' | 'suspend';
+
+const AGAINST_MEMBER: [Clearing, ...Adverse[]] = ['dismiss', 'take_down', 'suspend'];
+const CHOICES: Record<CaseKind, [Clearing, ...Adverse[]]> = {
+  profile: ['approve', 'reject', 'suspend'],
+  verification: ['approve', 'reject', 'suspend'],
+  appeal: ['accept', 'refuse'],
+  report: AGAINST_MEMBER,
+  public_report: AGAINST_MEMBER,
+  signal: AGAINST_MEMBER,
+};
+const KEY_OF = {...KEYS, accept: KEYS.approve, refuse: KEYS.reject};
+
+function reasonsFor(action: Adverse, kind: CaseKind): readonly Reason[] {
+  if (action === 'refuse') return [];
+  if (action === 'suspend') return SUSPENSION_REASONS;
+  return action === 'reject' && kind === 'verification' ? SELFIE_REASONS : REJECTION_REASONS;
+}
+
+interface DecisionsProps extends CaseView {
+  verdicts: Verdicts;
+  review: Review;
+}
+
+/** The bar under an item. What clears a member takes one press; what goes against them asks why. */
+export function Decisions({id, details, member, verdicts, review}: DecisionsProps): ReactNode {
+  const t = useTexts();
+  const styles = useStyles();
+  const showsKeys = useShowsKeys();
+  const locked = !useOnline() || review.claimRefusal !== undefined;
+  const [asking, setAsking] = useState<Adverse>();
+  const [clearing, ...adverse] = CHOICES[details.kind];
+  const params = {id};
+  const rejectedPhotos = Object.entries(verdicts).flatMap(([photoId, reason]) =>
+    reason ? {photoId, reason} : [],
+  );
+  const reportsSeen = details.kind === 'report' ? details.reports.length : undefined;
+
+  function clear() {
+    review.decideAtOnce(member?.displayName ?? t('noName'), () =>
+      clearing === 'dismiss'
+        ? call(dismissCase, {params, body: {reportsSeen}})
+        : call(approveCase, {params, body: {rejectedPhotos}}),
+    );
+  }
+
+  async function decideAgainst(action: Adverse, {reason, note}: Grounds<Reason>) {
+    const error = await review.decide(() =>
+      action === 'reject' || action === 'refuse'
+        ? call(rejectCase, {params, body: {reason: reason ?? undefined, note, rejectedPhotos}})
+        : call(sanctionCase, {
+            params,
+            body: {action, reason, note, reportsSeen, userId: member?.userId},
+          }),
+    );
+    if (error?.code === moderationErrors.new_reports.code) refresh(getCase);
+    return error;
+  }
+
+  const without = rejectedPhotos.length;
+  const buttons = [
+    {
+      action: clearing,
+      label: without ? t('approveWithout', {count: without}) : t(clearing),
+      onPress: clear,
+      disabled: locked,
+    },
+    ...adverse.map(action => ({
+      action,
+      label: t(action),
+      onPress: () => setAsking(action),
+      disabled: locked || !member,
+    })),
+  ];
+  useShortcuts(
+    Object.fromEntries(
+      buttons
+        .filter(button => !button.disabled)
+        .map(({action, onPress}) => [KEY_OF[action], onPress]),
+    ),
+  );
+
+  return (
+    <Row wrap style={styles.bar}>
+      {buttons.map(({action, label, ...button}) => (
+        <Button
+          key={action}
+          {...button}
+          compact={!showsKeys}
+          aria-label={label}
+          label={showsKeys ? `${label} (${KEY_OF[action].toUpperCase()})` : label}
+          variant={action === clearing ? 'primary' : action === 'suspend' ? 'danger' : 'secondary'}
+          style={showsKeys ? styles.roomy : styles.shared}
+        />
+      ))}
+      {asking && (
+        <ReasonSheet
+          action={asking}
+          reasons={reasonsFor(asking, details.kind)}
+          onSubmit={grounds => decideAgainst(asking, grounds)}
+          onClose={() => setAsking(undefined)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  bar: {
+    paddingHorizontal: space.edge,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  shared: {flexGrow: 1},
+  roomy: {minWidth: 160},
+}));

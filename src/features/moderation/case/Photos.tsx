@@ -1,0 +1,105 @@
+import {useState, type ReactNode} from 'react';
+import type {RejectionReason} from '#contract/catalogue/ids';
+import {REJECTION_LABELS} from '#contract/catalogue/labels';
+import type {PhotoView} from '#contract/photos/views';
+import type {OwnPhoto} from '#contract/profile/views';
+import {
+  Button,
+  Column,
+  makeStyles,
+  Photo,
+  radius,
+  Row,
+  Sheet,
+  space,
+  Tag,
+  Text,
+  Touchable,
+} from '../../../components';
+import {useSay} from '../../../hooks';
+import {useShortcuts} from '../shortcuts';
+import {useCaseTexts} from './texts';
+
+const TONES = {pending_review: 'notice', approved: 'shared', rejected: 'danger'} as const;
+
+/** The new photos that the moderator means to reject, with why. */
+export type Verdicts = Record<string, RejectionReason | undefined>;
+
+function Enlarged({photo, label, onClose}: {photo: PhotoView; label: string; onClose: () => void}) {
+  const styles = useStyles();
+  useShortcuts({}, {inSheet: true});
+  return (
+    <Sheet visible title={label} onClose={onClose}>
+      <Photo photo={photo} size="full" fit="contain" label={label} style={styles.frame} />
+    </Sheet>
+  );
+}
+
+interface PhotosProps {
+  photos: (PhotoView & Partial<OwnPhoto>)[];
+  verdicts?: Verdicts;
+  onToggle?: (photoId: string) => void;
+}
+
+/** Whole and uncropped, because an edge can hold what is wrong with a photo. */
+export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNode {
+  const t = useCaseTexts();
+  const say = useSay();
+  const styles = useStyles();
+  const [enlargedId, setEnlargedId] = useState<string>();
+  if (photos.length === 0) return null;
+
+  return (
+    <Row wrap gap="md" align="flex-start">
+      {photos.map((photo, index) => {
+        const number = index + 1;
+        const reason = verdicts[photo.id] ?? photo.rejectReason;
+        const status = reason ? 'rejected' : photo.reviewStatus;
+        return (
+          <Column key={photo.id} gap="xs" style={styles.tile}>
+            <Touchable aria-label={t('enlarge', {number})} onPress={() => setEnlargedId(photo.id)}>
+              <Photo photo={photo} size="full" fit="contain" style={styles.frame} />
+            </Touchable>
+            {status && (
+              <Row style={styles.status}>
+                <Tag label={t(status)} tone={TONES[status]} />
+              </Row>
+            )}
+            {reason && (
+              <Text variant="caption" color="danger">
+                {say(REJECTION_LABELS[reason])}
+              </Text>
+            )}
+            {onToggle && photo.reviewStatus === 'pending_review' && (
+              <Button
+                compact
+                variant="quiet"
+                label={t(reason ? 'keepPhoto' : 'rejectPhoto', {number})}
+                onPress={() => onToggle(photo.id)}
+              />
+            )}
+            {enlargedId === photo.id && (
+              <Enlarged
+                photo={photo}
+                label={t('photo', {number})}
+                onClose={() => setEnlargedId(undefined)}
+              />
+            )}
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  tile: {flexGrow: 1, flexBasis: 150, maxWidth: 200},
+  frame: {aspectRatio: 4 / 5, borderRadius: radius.control, backgroundColor: colors.neutralFill},
+  status: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    right: space.sm,
+    pointerEvents: 'none',
+  },
+}));

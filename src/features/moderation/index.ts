@@ -1,0 +1,3 @@
+export {CaseScreen} from './CaseScreen';
+export {Desk} from './Desk';
+export {MemberFileScreen, MemberHistory} from './members/MemberFileScreen';

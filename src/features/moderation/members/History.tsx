@@ -1,0 +1,58 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type {ReactNode} from 'react';
+import {getAuditLog} from '#contract/moderation/members';
+import type {AuditEntry, MemberFile} from '#contract/moderation/views';
+import {REASON_LABELS} from '#contract/safety/reasons';
+import {EmptyState, ListRow, PagedList, RowGroup, Section} from '../../../components';
+import {useFormats, useList, useNavigate, useSay} from '../../../hooks';
+import {useActionTexts, useMemberTexts} from './texts';
+
+function Entry({entry, flush, named}: {entry: AuditEntry; flush?: boolean; named?: boolean}) {
+  const t = useMemberTexts();
+  const actionText = useActionTexts();
+  const say = useSay();
+  const formats = useFormats();
+  const {open} = useNavigate();
+  const {action, reason, at, userId, displayName, moderatorId, moderatorEmail} = entry;
+  const by = moderatorEmail ?? t(moderatorId ? 'formerModerator' : 'automatic');
+  const when = `${formats.date(at)}, ${formats.time(at)} · ${by}`;
+  return (
+    <ListRow
+      flush={flush}
+      title={named && displayName ? `${actionText(action)}: ${displayName}` : actionText(action)}
+      subtitle={reason ? `${say(REASON_LABELS[reason])}\n${when}` : when}
+      onPress={named && userId ? () => open('ModerationMember', {userId}) : undefined}
+    />
+  );
+}
+
+export function History({member: {userId, history}}: {member: MemberFile}): ReactNode {
+  const t = useMemberTexts();
+  const {open} = useNavigate();
+  if (history.length === 0) return null;
+  return (
+    <Section title={t('history')}>
+      <RowGroup>
+        {history.map(entry => (
+          <Entry key={entry.id} entry={entry} />
+        ))}
+        <ListRow title={t('wholeHistory')} onPress={() => open('ModerationHistory', {userId})} />
+      </RowGroup>
+    </Section>
+  );
+}
+
+/** Every decision, or those about one member. */
+export function AuditLog({userId}: {userId?: string}): ReactNode {
+  const t = useMemberTexts();
+  return (
+    <PagedList
+      list={useList(getAuditLog, {query: {userId}})}
+      keyOf={entry => entry.id}
+      renderItem={entry => <Entry entry={entry} flush named={!userId} />}
+      empty={
+        <EmptyState icon={ScrollText} title={t('logEmptyTitle')} message={t('logEmptyMessage')} />
+      }
+    />
+  );
+}

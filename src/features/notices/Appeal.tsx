@@ -1,0 +1,57 @@
+import type {ReactNode} from 'react';
+import {textRule} from '#contract/common/text';
+import {APPEAL_LENGTH, appealNotice, getSuspension, listNotices} from '#contract/safety/notices';
+import {
+  bind,
+  Button,
+  FormError,
+  Screen,
+  Text,
+  TextInput,
+  useDiscardGuard,
+  useToast,
+} from '../../components';
+import {useForm, useMutation, useNavigate, useOnline} from '../../hooks';
+import {useTexts} from './texts';
+
+export function Appeal({noticeId}: {noticeId: string}): ReactNode {
+  const t = useTexts();
+  const toast = useToast();
+  const online = useOnline();
+  const {back} = useNavigate();
+  const appeal = useMutation(appealNotice, {refreshes: [listNotices, getSuspension]});
+  const form = useForm({
+    initialValues: {text: ''},
+    rules: {text: textRule(APPEAL_LENGTH)},
+    async onSubmit(body) {
+      const {error} = await appeal.run({params: {id: noticeId}, body});
+      if (error) return error;
+      toast(t('appealSent'));
+      back();
+    },
+  });
+  useDiscardGuard(form.dirty && !form.isSubmitting);
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button
+        label={t('appealSend')}
+        busy={form.isSubmitting}
+        disabled={!online}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('appealTitle')} footer={footer}>
+      <Text color="muted">{t('appealIntro')}</Text>
+      <TextInput
+        label={t('appealText')}
+        multiline
+        limit={APPEAL_LENGTH.max}
+        {...bind(form, 'text')}
+      />
+    </Screen>
+  );
+}

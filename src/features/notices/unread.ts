@@ -1,0 +1,14 @@
+import {listNotices, noticesChanged} from '#contract/safety/notices';
+import {useList, useServerEvent} from '../../hooks';
+import {refresh} from '../../services/http';
+
+export function useUnreadNotices(): number {
+  const {items = []} = useList(listNotices, {}, {keep: 1});
+  return items.filter(notice => !notice.read).length;
+}
+
+/** Keeps the list and its badge current while the app is open. */
+export function NoticeUpdates(): null {
+  useServerEvent(noticesChanged, () => refresh(listNotices));
+  return null;
+}

@@ -1,0 +1,128 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import {useState, type ReactNode} from 'react';
+import {textRule} from '#contract/common/text';
+import {
+  REPORT_LABELS,
+  REPORT_REASONS,
+  reasonRule,
+  type ReportReason,
+} from '#contract/safety/reasons';
+import {REPORT_TEXT_LENGTH, reportMember, reportTextRule} from '#contract/safety/reports';
+import {getBlock} from '#contract/social/blocks';
+import {
+  Banner,
+  bind,
+  Button,
+  EmptyState,
+  FormError,
+  RadioList,
+  Screen,
+  Text,
+  TextInput,
+  useDiscardGuard,
+} from '../../components';
+import {useAnnouncement, useForm, useNavigate, useOnline, useQuery, useSay} from '../../hooks';
+import {call} from '../../services/http';
+import {randomId} from '../../services/ids';
+import {useBlocking} from '../blocks';
+import {useTexts} from './texts';
+
+export interface ReportProps {
+  userId: string;
+  conversationId?: string;
+}
+
+function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () => void}) {
+  const t = useTexts();
+  const say = useSay();
+  const online = useOnline();
+  const [clientId] = useState(randomId);
+  const form = useForm({
+    initialValues: {reason: null as ReportReason | null, text: ''},
+    rules: {
+      reason: reasonRule,
+      text: (text, values) => textRule(REPORT_TEXT_LENGTH)(text) ?? reportTextRule(values),
+    },
+    async onSubmit({reason, text}) {
+      const {error} = await call(reportMember, {
+        body: {userId, conversationId, clientId, reason: reason!, text},
+      });
+      if (!error) onSent();
+      return error;
+    },
+  });
+  useDiscardGuard(form.values.text !== '' && !form.isSubmitting);
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <Button
+        label={t('send')}
+        busy={form.isSubmitting}
+        disabled={!online}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('title')} footer={footer}>
+      <Text color="muted">{t('anonymous')}</Text>
+      <RadioList
+        label={t('reason')}
+        options={REPORT_REASONS.map(value => ({value, label: say(REPORT_LABELS[value])}))}
+        {...bind(form, 'reason')}
+      />
+      <TextInput
+        label={t('details')}
+        aside={form.values.reason === 'other' ? undefined : t('optional')}
+        multiline
+        limit={REPORT_TEXT_LENGTH.max}
+        {...bind(form, 'text')}
+      />
+      <Banner
+        tone="neutral"
+        icon={EyeOff}
+        message={t(conversationId ? 'sharesConversation' : 'sharesProfile')}
+      />
+      <Text variant="caption" color="muted">
+        {t('danger')}
+      </Text>
+    </Screen>
+  );
+}
+
+function ReportSent({userId}: {userId: string}) {
+  const t = useTexts();
+  const {back} = useNavigate();
+  const changeBlock = useBlocking();
+  const blocked = useQuery(getBlock, {params: {userId}}).data?.blocked;
+  useAnnouncement(t('sentTitle'));
+
+  const footer = (
+    <>
+      {!blocked && (
+        <Button variant="danger" label={t('block')} onPress={() => changeBlock('block', userId)} />
+      )}
+      <Button label={t('done')} onPress={back} />
+    </>
+  );
+  return (
+    <Screen title={t('title')} footer={footer}>
+      <EmptyState
+        icon={ShieldCheck}
+        title={t('sentTitle')}
+        message={t(blocked ? 'sentMessageBlocked' : 'sentMessage')}
+      />
+    </Screen>
+  );
+}
+
+export function Report(props: ReportProps): ReactNode {
+  const [sent, setSent] = useState(false);
+  return sent ? (
+    <ReportSent userId={props.userId} />
+  ) : (
+    <ReportForm {...props} onSent={() => setSent(true)} />
+  );
+}

@@ -1,0 +1,2 @@
+export {ScamSuspensionWarning} from './ScamSuspensionWarning';
+export {ScamWarning} from './ScamWarning';

@@ -1,0 +1,38 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ImageIcon from 'lucide-react-native/icons/image';
+import type {ReactNode} from 'react';
+import {noticesChanged} from '#contract/safety/notices';
+import {getVerification} from '#contract/safety/verification';
+import {EmptyState, Loaded, Screen} from '../../components';
+import {useQuery, useServerEvent} from '../../hooks';
+import {Introduction} from './Introduction';
+import {Posing} from './Posing';
+import {useTexts} from './texts';
+
+const ICONS = {needs_photo: ImageIcon, pending: Hourglass, verified: BadgeCheck};
+
+export function Verification(): ReactNode {
+  const t = useTexts();
+  const verification = useQuery(getVerification);
+  useServerEvent(noticesChanged, verification.refetch);
+  const view = verification.data;
+
+  if (view?.status === 'open') return <Introduction lastRefusal={view.lastRefusal} />;
+  if (view?.status === 'posing') return <Posing key={view.id} {...view} />;
+  return (
+    <Screen title={t('title')}>
+      <Loaded query={verification}>
+        {() =>
+          view && (
+            <EmptyState
+              icon={ICONS[view.status]}
+              title={t(view.status)}
+              message={t(`${view.status}Message`)}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

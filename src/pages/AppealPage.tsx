@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import {Appeal} from '../features/notices';
+
+export default function AppealPage(props: {noticeId: string}): ReactNode {
+  return <Appeal {...props} />;
+}

@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import {MemberFileScreen} from '../features/moderation';
+
+export default function ModerationMemberPage(props: {userId: string}): ReactNode {
+  return <MemberFileScreen {...props} />;
+}

@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import {Desk} from '../features/moderation';
+
+export default function ModerationPage(): ReactNode {
+  return <Desk />;
+}

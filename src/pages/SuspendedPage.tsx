@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import {Suspension} from '../features/notices';
+
+export default function SuspendedPage(): ReactNode {
+  return <Suspension />;
+}

@@ -1,0 +1,3 @@
+import type {Keyboard} from './types';
+
+export const keyboard: Keyboard = {hasKeys: false, listen: () => () => undefined};
