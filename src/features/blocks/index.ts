@@ -1,3 +1,3 @@
 export {BlockedMembers} from './BlockedMembers';
-export {refreshAfterBlock} from './useBlocking';
+export {useBlocking} from './useBlocking';
 export {useMemberMenu} from './useMemberMenu';

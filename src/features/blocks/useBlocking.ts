@@ -11,7 +11,7 @@ import {call, refresh} from '../../services/http';
 import {useTexts} from './texts';
 
 /** Reloads everything on which a member can appear. */
-export function refreshAfterBlock(): void {
+function refreshAfterBlock(): void {
   refresh(discover, search, countSearch, findFriends, listIntroductions, getMember);
   refresh(listConversations, getThread, listDates, getDate);
   refresh(listBlocks, getBlock, listFavourites, getFavourite, listFriends, getFriendship);
