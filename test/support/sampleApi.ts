@@ -44,7 +44,7 @@ function sampleOf(schema: Schema, field = ''): unknown {
     case 'array':
       return [sampleOf(schema.items as Schema, field)];
     case 'string':
-      return sampleText(field, schema.format);
+      return sampleText(field, schema.format).slice(0, schema.maxLength);
     case 'boolean':
       return true;
     case 'null':
