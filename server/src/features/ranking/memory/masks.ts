@@ -42,7 +42,3 @@ export function nibbleCounts(word: number): number {
 export function sumOfNibbles(nibbles: number): number {
   return Math.imul(nibbles, 0x11111111) >>> 28;
 }
-
-export function bitCount(word: number): number {
-  return sumOfNibbles(nibbleCounts(word));
-}

@@ -1,14 +1,14 @@
-import {birthSpan, YEAR} from './ages.ts';
+import {bandOf, type BirthSpan} from './ages.ts';
+import {idWords, type IdWords} from './ids.ts';
 import {cellOf, townNumber} from './places.ts';
-import {idWords, Rows, type IdWords, type Listing} from './rows.ts';
+import {Rows, type Listing} from './rows.ts';
 import type {Sieve} from './sieve.ts';
 import {traitOf, type Traits} from './traits.ts';
 
-/** The members of one gender and one birth year, or one band of years, in one map cell. */
-interface Bucket {
+/** The members of one gender and one band of birth years in one map cell. */
+interface Bucket extends BirthSpan {
+  number: number;
   gender: Traits;
-  bornFrom: number;
-  bornUntil: number;
   rows: Rows;
 }
 
@@ -17,7 +17,6 @@ const SHARDS = 4096;
 /** Every listed member, arranged so that a query reads only the buckets that can match. */
 export class MemberIndex {
   readonly #buckets: Bucket[] = [];
-  readonly #bucketNumbers = new Map<string, number>();
   readonly #bucketsByCell = new Map<number, Bucket[]>();
 
   /**
@@ -60,8 +59,8 @@ export class MemberIndex {
     const nearby = cells ? [...cells].map(cell => this.#bucketsByCell.get(cell)) : [this.#buckets];
     const found: Rows[] = [];
     for (const buckets of nearby) {
-      for (const {gender, bornFrom, bornUntil, rows} of buckets ?? []) {
-        if (sieve.allowsBirth(bornFrom, bornUntil) && !sieve.refuses(gender)) found.push(rows);
+      for (const {gender, earliest, latest, rows} of buckets ?? []) {
+        if (sieve.allowsBirth(earliest, latest) && !sieve.refuses(gender)) found.push(rows);
       }
     }
     return found;
@@ -84,19 +83,18 @@ export class MemberIndex {
   }
 
   #bucketNumber(member: Listing): number {
-    const {earliest, latest} = birthSpan(member);
-    const bornFrom = earliest - (earliest % YEAR);
-    const bornUntil = latest - (latest % YEAR) + YEAR - 1;
-    const cell = cellOf(townNumber(member));
-    const key = `${cell} ${member.gender} ${bornFrom} ${bornUntil}`;
-    const known = this.#bucketNumbers.get(key);
-    if (known !== undefined) return known;
-
     const gender = traitOf('gender', member.gender);
-    const bucket = {gender, bornFrom, bornUntil, rows: new Rows()};
-    const number = this.#buckets.push(bucket) - 1;
-    this.#bucketNumbers.set(key, number);
-    this.#bucketsByCell.set(cell, [...(this.#bucketsByCell.get(cell) ?? []), bucket]);
-    return number;
+    const {earliest, latest} = bandOf(member.birthDate);
+    const cell = cellOf(townNumber(member));
+    const neighbours = this.#bucketsByCell.get(cell) ?? [];
+    const known = neighbours.find(
+      bucket => bucket.gender === gender && bucket.earliest === earliest,
+    );
+    if (known) return known.number;
+
+    const bucket = {number: this.#buckets.length, gender, earliest, latest, rows: new Rows()};
+    this.#buckets.push(bucket);
+    this.#bucketsByCell.set(cell, [...neighbours, bucket]);
+    return bucket.number;
   }
 }

@@ -9,6 +9,8 @@ export interface Area {
 }
 
 const EARTH_RADIUS_KM = 6371;
+/** In degrees: about 28 km each way in Poland. */
+const CELL = {lat: 0.25, lng: 0.4};
 
 function unitVector({lat, lng}: Point): [number, number, number] {
   const [latitude, longitude] = [(lat * Math.PI) / 180, (lng * Math.PI) / 180];
@@ -32,12 +34,12 @@ export function townNumber({cityId, lat, lng}: Home): number {
     number = numbers.size;
     numbers.set(cityId, number);
     vectors.push(...unitVector({lat, lng}));
-    cells.push(Math.floor(lat + 90) * 361 + Math.floor(lng + 180));
+    cells.push(Math.floor((lat + 90) / CELL.lat) * 1000 + Math.floor((lng + 180) / CELL.lng));
   }
   return number;
 }
 
-/** The map cell, one degree each way, that a town lies in. */
+/** The map cell that a town lies in. */
 export function cellOf(town: number): number {
   return cells[town]!;
 }

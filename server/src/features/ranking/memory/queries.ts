@@ -1,8 +1,9 @@
+import {BOOST_KM} from '#contract/billing/rules';
 import type {DiscoverOrder} from '#contract/discovery/endpoints';
 import type {MemberIndex} from './memberIndex.ts';
 import {kmBetween, townNumber} from './places.ts';
 import type {Matchable, Rows} from './rows.ts';
-import {NO_CEILING, Scorer} from './scorer.ts';
+import {Scorer} from './scorer.ts';
 import {Sieve, type Criteria} from './sieve.ts';
 import {FLAGS, union} from './traits.ts';
 
@@ -27,9 +28,9 @@ export interface Ranking {
   limit: number;
 }
 
-const BOOST_KM = 50;
 /** Added to the rank of a boosted member, and larger than any score or Unix second. */
 const BOOST = 2 ** 32;
+const ABOVE_ANY_SCORE = 200;
 
 export function isBoosted({rank}: Position): boolean {
   return rank >= BOOST;
@@ -102,22 +103,29 @@ export function rank(
   const byScore = ranking.order === 'best';
   const boostsAt = ranking.boostsAt ?? Infinity;
 
-  const offer = (rows: Rows, row: number) => {
+  const hasBoost = (rows: Rows, row: number) =>
+    rows.boostedUntil(row) > boostsAt && kmBetween(home, rows.town(row)) <= BOOST_KM;
+  const offer = (rows: Rows, row: number, boosted: boolean) => {
     const merit = byScore ? scorer.score(rows, row) : rows.joinedAt(row);
-    const boosted =
-      rows.boostedUntil(row) > boostsAt && kmBetween(home, rows.town(row)) <= BOOST_KM;
     leaders.offer(boosted ? BOOST + merit : merit, rows, row);
   };
-  const next = (rows: Rows, row: number) =>
-    byScore ? scorer.nextContender(rows, row, Math.min(leaders.floor, NO_CEILING)) : row;
+  const highestScore = Math.min(ranking.after?.rank ?? BOOST, ABOVE_ANY_SCORE);
+  const next = (rows: Rows, start: number) =>
+    byScore
+      ? scorer.nextContender(rows, start, Math.min(leaders.floor, ABOVE_ANY_SCORE), highestScore)
+      : rows.nextJoinedSince(start, leaders.floor);
 
   for (const rows of index.candidates(scan)) {
+    const mayHoldBoost = rows.lastBoostEnd > boostsAt;
+    for (let row = 0; mayHoldBoost && row < rows.length; row++) {
+      if (hasBoost(rows, row) && scan.admits(rows, row)) offer(rows, row, true);
+    }
     for (let row = next(rows, 0); row < rows.length; row = next(rows, row + 1)) {
-      if (scan.admits(rows, row)) offer(rows, row);
+      if (scan.admits(rows, row) && !(mayHoldBoost && hasBoost(rows, row))) offer(rows, row, false);
     }
   }
   for (const {rows, row} of rowsOf(index, viewer.acquaintances)) {
-    if (lookUp.admits(rows, row) && !scan.admits(rows, row)) offer(rows, row);
+    if (lookUp.admits(rows, row) && !scan.admits(rows, row)) offer(rows, row, hasBoost(rows, row));
   }
   return leaders.positions;
 }

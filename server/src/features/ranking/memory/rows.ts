@@ -1,6 +1,8 @@
 import type {Answers, Gender, Goal} from '#contract/catalogue/ids';
 import {birthSpan} from './ages.ts';
+import {idAt, idWords, type IdWords} from './ids.ts';
 import {interestMask, VALUE_BITS, valueMask} from './masks.ts';
+import {outlookOf} from './outlooks.ts';
 import {townNumber, type Home} from './places.ts';
 import {answerTraits, FLAGS, NO_TRAITS, refusedTraits, union, type Preferences} from './traits.ts';
 
@@ -31,12 +33,14 @@ export interface Listing extends Matchable {
 
 // A row is spread over three arrays, so that each kind of scan reads only the words it needs.
 
-/** A summary word (value mask, then the two counts, then "was ever boosted") and the interests. */
-export const TASTE_WORDS = 5;
+/** All that the score needs. The first word holds the values, and above them two counts. */
+export const TASTE_WORDS = 6;
+export const OUTLOOK = 1;
+export const INTERESTS = 2;
 export const INTEREST_COUNT_SHIFT = VALUE_BITS;
 const VALUE_COUNT_SHIFT = VALUE_BITS + 4;
-const EVER_BOOSTED = 1 << 31;
 
+/** What decides whether two members fit. */
 export const FACT_WORDS = 8;
 export const TRAITS = 0;
 export const REFUSED = 2;
@@ -53,15 +57,9 @@ const BOOSTED_UNTIL = 5;
 
 const GROWTH = 1.25;
 
-export type IdWords = readonly [number, number, number, number];
-
-export function idWords(userId: string): IdWords {
-  const hex = userId.replaceAll('-', '');
-  const word = (at: number) => parseInt(hex.slice(at, at + 8), 16) | 0;
-  return [word(0), word(8), word(16), word(24)];
+function write(words: Int32Array, at: number, values: readonly number[]): void {
+  for (let place = 0; place < values.length; place++) words[at + place] = values[place]!;
 }
-
-const idBytes = Buffer.alloc(16);
 
 function resized(words: Int32Array, length: number): Int32Array {
   const copy = new Int32Array(length);
@@ -72,6 +70,8 @@ function resized(words: Int32Array, length: number): Int32Array {
 /** Members packed into typed arrays, in no particular order. */
 export class Rows {
   length = 0;
+  /** No boost here lasts beyond this. */
+  lastBoostEnd = 0;
   tastes: Int32Array = new Int32Array(0);
   facts: Int32Array = new Int32Array(0);
   #labels: Int32Array = new Int32Array(0);
@@ -86,8 +86,7 @@ export class Rows {
     const summary =
       valueMask(member.values) |
       (member.interests.length << INTEREST_COUNT_SHIFT) |
-      (member.values.length << VALUE_COUNT_SHIFT) |
-      (member.boostedUntil === null ? 0 : EVER_BOOSTED);
+      (member.values.length << VALUE_COUNT_SHIFT);
     const traits = union(
       answerTraits(member),
       member.hasPhotos ? NO_TRAITS : FLAGS.noPhotos,
@@ -99,11 +98,16 @@ export class Rows {
     const {earliest, latest} = birthSpan(member);
     const sought = member.ageMin | (member.ageMax << 8);
     const town = townNumber(member);
-    const facts = [...traits, ...refusedTraits(member), earliest, latest, sought, town];
-    const labels = [...idWords(member.userId), member.joinedAt, member.boostedUntil ?? 0];
-    this.tastes.set([summary, ...interestMask(member.interests)], row * TASTE_WORDS);
-    this.facts.set(facts, row * FACT_WORDS);
-    this.#labels.set(labels, row * LABEL_WORDS);
+    const refused = refusedTraits(member);
+
+    write(this.tastes, row * TASTE_WORDS, [summary, outlookOf(member)]);
+    write(this.tastes, row * TASTE_WORDS + INTERESTS, interestMask(member.interests));
+    write(this.facts, row * FACT_WORDS + TRAITS, traits);
+    write(this.facts, row * FACT_WORDS + REFUSED, refused);
+    write(this.facts, row * FACT_WORDS + BORN_EARLIEST, [earliest, latest, sought, town]);
+    write(this.#labels, row * LABEL_WORDS, idWords(member.userId));
+    write(this.#labels, row * LABEL_WORDS + JOINED_AT, [member.joinedAt, member.boostedUntil ?? 0]);
+    this.lastBoostEnd = Math.max(this.lastBoostEnd, member.boostedUntil ?? 0);
   }
 
   /** The last row takes the place of the removed one. */
@@ -128,11 +132,7 @@ export class Rows {
   }
 
   userId(row: number): string {
-    for (let word = 0; word < 4; word++) {
-      idBytes.writeInt32BE(this.#labels[row * LABEL_WORDS + word]!, word * 4);
-    }
-    const hex = idBytes.toString('hex');
-    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+    return idAt(this.#labels, row * LABEL_WORDS);
   }
 
   town(row: number): number {
@@ -141,6 +141,13 @@ export class Rows {
 
   joinedAt(row: number): number {
     return this.#labels[row * LABEL_WORDS + JOINED_AT]! >>> 0;
+  }
+
+  /** The first row from `start` of someone who joined at that second or later, or else `length`. */
+  nextJoinedSince(start: number, second: number): number {
+    let row = start;
+    while (row < this.length && this.joinedAt(row) < second) row++;
+    return row;
   }
 
   boostedUntil(row: number): number {

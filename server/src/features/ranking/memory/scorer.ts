@@ -1,139 +1,135 @@
-import {scoreOf} from '#contract/members/score';
+import {scoreOf, type Tastes} from '#contract/members/score';
 import {
-  bitCount,
   interestMask,
   MOST_INTERESTS,
   MOST_VALUES,
   nibbleCounts,
   sumOfNibbles,
   valueMask,
+  type InterestMask,
 } from './masks.ts';
-import {
-  FACT_WORDS,
-  INTEREST_COUNT_SHIFT,
-  TASTE_WORDS,
-  TRAITS,
-  type Matchable,
-  type Rows,
-} from './rows.ts';
-import {
-  answerTraits,
-  ANY_GOAL,
-  ANY_VIEW,
-  UNANSWERED_VIEWS,
-  VIEW_COUNT,
-  type Traits,
-} from './traits.ts';
+import {agreementOf, outlookOf, OUTLOOKS} from './outlooks.ts';
+import {INTEREST_COUNT_SHIFT, INTERESTS, OUTLOOK, TASTE_WORDS, type Rows} from './rows.ts';
 
-// A "likeness" is a pair's values and interests in 15 bits, from the top: whether the member was
-// ever boosted (1), their count of values (3) and of interests (4), then the shared counts (3, 4).
+// A likeness is a pair's values and interests in 14 bits. From the top: how many values (3) and
+// interests (4) the member has, then how many of each are shared (3, 4).
 const COUNT_BITS = 7;
-const BOOSTED_LIKENESS = 1 << (2 * COUNT_BITS);
+const LIKENESSES = 1 << (2 * COUNT_BITS);
 
-/** Above every score, so that a member who may be boosted is never passed over. */
-export const NO_CEILING = 0xff;
-
-interface Counts {
-  values: number;
-  interests: number;
+/** Takes the viewer's masks word by word, so that they stay in registers through a scan. */
+function likenessAt(
+  tastes: Int32Array,
+  at: number,
+  values: number,
+  a: number,
+  b: number,
+  c: number,
+  d: number,
+): number {
+  const summary = tastes[at]!;
+  const interestNibbles =
+    nibbleCounts(tastes[at + INTERESTS]! & a) +
+    nibbleCounts(tastes[at + INTERESTS + 1]! & b) +
+    nibbleCounts(tastes[at + INTERESTS + 2]! & c) +
+    nibbleCounts(tastes[at + INTERESTS + 3]! & d);
+  return (
+    ((summary >> INTEREST_COUNT_SHIFT) << COUNT_BITS) |
+    (sumOfNibbles(nibbleCounts(summary & values)) << 4) |
+    sumOfNibbles(interestNibbles | 0)
+  );
 }
 
-function scoreOfLikeness(
-  own: Counts,
+function scoreWith(
+  ownValues: number,
+  ownInterests: number,
   likeness: number,
-  sameGoal: boolean,
-  matchedViews: number,
-  viewsBothAnswered: number,
+  agreement: number,
 ): number {
   const sharedInterests = likeness & MOST_INTERESTS;
   const sharedValues = (likeness >> 4) & MOST_VALUES;
-  const interests = (likeness >> COUNT_BITS) & MOST_INTERESTS;
-  const values = (likeness >> (COUNT_BITS + 4)) & MOST_VALUES;
   return scoreOf({
     sharedValues,
-    unionOfValues: own.values + values - sharedValues,
+    unionOfValues: ownValues + (likeness >> (COUNT_BITS + 4)) - sharedValues,
     sharedInterests,
-    unionOfInterests: own.interests + interests - sharedInterests,
-    sameGoal,
-    matchedViews,
-    viewsBothAnswered,
+    unionOfInterests: ownInterests + ((likeness >> COUNT_BITS) & MOST_INTERESTS) - sharedInterests,
+    sameGoal: agreement >> 4 === 1,
+    matchedViews: (agreement >> 2) & 3,
+    viewsBothAnswered: agreement & 3,
   });
 }
 
-const ceilingTables = new Map<string, Uint8Array>();
-
-/** The best score at each likeness, reached when the goal and any views agree too. */
-function ceilingsFor(own: Counts, ownViews: number): Uint8Array {
-  const views = Math.min(ownViews, 1);
-  const key = `${own.values} ${own.interests} ${views}`;
-  let table = ceilingTables.get(key);
-  if (!table) {
-    table = new Uint8Array(2 * BOOSTED_LIKENESS).fill(NO_CEILING);
-    for (let likeness = 0; likeness < BOOSTED_LIKENESS; likeness++) {
-      table[likeness] = scoreOfLikeness(own, likeness, true, views, views);
-    }
-    ceilingTables.set(key, table);
-  }
-  return table;
+function table(length: number, entryAt: (place: number) => number): Uint8Array {
+  const entries = new Uint8Array(length);
+  for (let place = 0; place < length; place++) entries[place] = entryAt(place);
+  return entries;
 }
 
-function countIn(mask: Traits, low: number, high: number): number {
-  return bitCount(low & mask[0]) + bitCount(high & mask[1]);
+// Each table is made once, for all viewers with the same two counts or the same outlook.
+const likenessTables: Uint8Array[] = [];
+const outlookTables: {agreements: Uint8Array; points: Uint8Array}[] = [];
+
+function likenessPoints(values: number, interests: number): Uint8Array {
+  return (likenessTables[(values << 4) | interests] ??= table(LIKENESSES, likeness =>
+    scoreWith(values, interests, likeness, 0),
+  ));
+}
+
+function outlookTablesFor(own: number) {
+  if (!outlookTables[own]) {
+    const agreements = table(OUTLOOKS, other => agreementOf(own, other));
+    outlookTables[own] = {
+      agreements,
+      points: agreements.map(agreement => scoreWith(0, 0, 0, agreement)),
+    };
+  }
+  return outlookTables[own];
 }
 
 /** Scores rows for one viewer. */
 export class Scorer {
-  readonly #own: Counts;
-  readonly #traits: Traits;
-  readonly #ceilings: Uint8Array;
+  readonly #valueCount: number;
+  readonly #interestCount: number;
   readonly #values: number;
-  readonly #interests: Int32Array;
+  readonly #interests: InterestMask;
+  readonly #likenessPoints: Uint8Array;
+  readonly #outlooks: {agreements: Uint8Array; points: Uint8Array};
 
-  constructor(viewer: Matchable) {
-    this.#own = {values: viewer.values.length, interests: viewer.interests.length};
-    this.#traits = answerTraits(viewer);
-    this.#ceilings = ceilingsFor(this.#own, countIn(ANY_VIEW, ...this.#traits));
+  constructor(viewer: Tastes) {
+    this.#valueCount = viewer.values.length;
+    this.#interestCount = viewer.interests.length;
     this.#values = valueMask(viewer.values);
-    this.#interests = Int32Array.from(interestMask(viewer.interests));
+    this.#interests = interestMask(viewer.interests);
+    this.#likenessPoints = likenessPoints(this.#valueCount, this.#interestCount);
+    this.#outlooks = outlookTablesFor(outlookOf(viewer));
   }
 
-  score({tastes, facts}: Rows, row: number): number {
-    const [ownLow, ownHigh] = this.#traits;
-    const low = facts[row * FACT_WORDS + TRAITS]!;
-    const high = facts[row * FACT_WORDS + TRAITS + 1]!;
-    return scoreOfLikeness(
-      this.#own,
-      this.#likeness(tastes, row),
-      countIn(ANY_GOAL, low & ownLow, high & ownHigh) > 0,
-      countIn(ANY_VIEW, low & ownLow, high & ownHigh),
-      VIEW_COUNT - countIn(UNANSWERED_VIEWS, low | ownLow, high | ownHigh),
-    );
+  score({tastes}: Rows, row: number): number {
+    const mask = this.#interests;
+    const at = row * TASTE_WORDS;
+    const likeness = likenessAt(tastes, at, this.#values, mask[0], mask[1], mask[2], mask[3]);
+    const agreement = this.#outlooks.agreements[tastes[at + OUTLOOK]!]!;
+    return scoreWith(this.#valueCount, this.#interestCount, likeness, agreement);
   }
 
   /**
-   * The first row from `start` that could score `floor` or more, or `rows.length`. This loop is
-   * where ranking spends its time: it reads 20 bytes a member and passes over nearly all of them.
+   * The first row from `start` that may score from `least` to `most`, or else `rows.length`. Ranking
+   * spends its time in this loop. The score's two halves are looked up, each already rounded, so
+   * their sum is at most one point off.
    */
-  nextContender({tastes, length}: Rows, start: number, floor: number): number {
-    const ceilings = this.#ceilings;
-    let row = start;
-    while (row < length && ceilings[this.#likeness(tastes, row)]! < floor) row++;
-    return row;
-  }
-
-  #likeness(tastes: Int32Array, row: number): number {
-    const at = row * TASTE_WORDS;
-    const own = this.#interests;
-    const summary = tastes[at]!;
-    const interestNibbles =
-      nibbleCounts(tastes[at + 1]! & own[0]!) +
-      nibbleCounts(tastes[at + 2]! & own[1]!) +
-      nibbleCounts(tastes[at + 3]! & own[2]!) +
-      nibbleCounts(tastes[at + 4]! & own[3]!);
-    return (
-      ((summary >>> INTEREST_COUNT_SHIFT) << COUNT_BITS) |
-      (bitCount(summary & this.#values) << 4) |
-      sumOfNibbles(interestNibbles)
-    );
+  nextContender({tastes, length}: Rows, start: number, least: number, most: number): number {
+    const likenessPoints = this.#likenessPoints;
+    const outlookPoints = this.#outlooks.points;
+    const values = this.#values;
+    const mask = this.#interests;
+    const a = mask[0];
+    const b = mask[1];
+    const c = mask[2];
+    const d = mask[3];
+    for (let row = start, at = start * TASTE_WORDS; row < length; row++, at += TASTE_WORDS) {
+      const likeness = likenessAt(tastes, at, values, a, b, c, d);
+      const estimate = likenessPoints[likeness]! + outlookPoints[tastes[at + OUTLOOK]!]!;
+      if (estimate + 1 >= least && estimate - 1 <= most) return row;
+    }
+    return length;
   }
 }

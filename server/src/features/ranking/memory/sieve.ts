@@ -7,6 +7,7 @@ import {
   BORN_EARLIEST,
   BORN_LATEST,
   FACT_WORDS,
+  INTERESTS,
   REFUSED,
   TASTE_WORDS,
   TOWN,
@@ -88,10 +89,10 @@ export class Sieve {
     const wanted = this.#interests;
     if (!wanted) return true;
     const shared =
-      (tastes[at + 1]! & wanted[0]) |
-      (tastes[at + 2]! & wanted[1]) |
-      (tastes[at + 3]! & wanted[2]) |
-      (tastes[at + 4]! & wanted[3]);
+      (tastes[at + INTERESTS]! & wanted[0]) |
+      (tastes[at + INTERESTS + 1]! & wanted[1]) |
+      (tastes[at + INTERESTS + 2]! & wanted[2]) |
+      (tastes[at + INTERESTS + 3]! & wanted[3]);
     return shared !== 0;
   }
 }

@@ -1,4 +1,4 @@
-import {GENDERS, VIEWS, type Answers, type Gender, type Goal} from '#contract/catalogue/ids';
+import {GENDERS, type Answers, type Gender, type Goal} from '#contract/catalogue/ids';
 import {CHOICE_FIELDS, CHOICES, type ChoiceField} from '#contract/discovery/choices';
 import type {DealBreakers} from '#contract/discovery/dealBreakers';
 
@@ -19,10 +19,6 @@ export function union(...sets: Traits[]): Traits {
     high |= set[1];
   }
   return [low, high];
-}
-
-export function without(set: Traits, removed: Traits): Traits {
-  return [set[0] & ~removed[0], set[1] & ~removed[1]];
 }
 
 let bitsUsed = 0;
@@ -57,24 +53,23 @@ export function traitOf(field: Field, answer: Answer): Traits {
   return traitsByField[field].get(answer) ?? NO_TRAITS;
 }
 
-function anyOf(field: Field, answers: readonly Answer[]): Traits {
-  return union(...answers.map(answer => traitOf(field, answer)));
-}
-
 /** Refuses every answer to one question but these; `null` stands for leaving it unanswered. */
 export function allBut(field: Field, accepted: readonly Answer[]): Traits {
-  return without(union(...traitsByField[field].values()), anyOf(field, accepted));
+  let refused = NO_TRAITS;
+  for (const [answer, trait] of traitsByField[field]) {
+    if (!accepted.includes(answer)) refused = union(refused, trait);
+  }
+  return refused;
 }
 
-const viewFields = Object.keys(VIEWS) as (keyof typeof VIEWS)[];
-export const ANY_GOAL = anyOf('goal', CHOICES.goal);
-export const ANY_VIEW = union(...viewFields.map(field => anyOf(field, VIEWS[field])));
-export const UNANSWERED_VIEWS = union(...viewFields.map(field => traitOf(field, null)));
-export const VIEW_COUNT = viewFields.length;
-
 export function answerTraits(member: Answers & {gender: Gender; goal: Goal}): Traits {
-  const answers = CHOICE_FIELDS.map(field => traitOf(field, member[field]));
-  return union(traitOf('gender', member.gender), ...answers);
+  let [low, high] = traitOf('gender', member.gender);
+  for (const field of CHOICE_FIELDS) {
+    const trait = traitOf(field, member[field]);
+    low |= trait[0];
+    high |= trait[1];
+  }
+  return [low, high];
 }
 
 export interface Preferences {

@@ -1,0 +1,22 @@
+export type IdWords = readonly [number, number, number, number];
+
+const DASH = 45;
+const bytes = Buffer.alloc(16);
+
+/** A UUID as four 32-bit words, parsed by hand because loading does it a million times. */
+export function idWords(userId: string): IdWords {
+  const words: [number, number, number, number] = [0, 0, 0, 0];
+  for (let at = 0, digits = 0; at < userId.length; at++) {
+    const code = userId.charCodeAt(at);
+    if (code === DASH) continue;
+    const word = digits++ >> 3;
+    words[word] = (words[word]! << 4) | ((code & 15) + (code >> 6) * 9);
+  }
+  return words;
+}
+
+export function idAt(words: Int32Array, at: number): string {
+  for (let word = 0; word < 4; word++) bytes.writeInt32BE(words[at + word]!, word * 4);
+  const hex = bytes.toString('hex');
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+}
