@@ -3,11 +3,10 @@ import type {Page} from '@playwright/test';
 import {DAY_MS, HOUR_MS, warsawDate} from '#contract/common/calendar';
 import {blockMember} from '#contract/social/blocks';
 import {acceptedDate} from '../server/test/support/dating.ts';
+import {button} from './support/screens.ts';
 import {expect, expectAccessible, expectNothingClipped, test} from './support/test.ts';
 
 const inDays = (days: number) => warsawDate(new Date(Date.now() + days * DAY_MS));
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true}).click();
 const cardAt = (page: Page, place: string) => page.getByRole('group', {name: `Date: ${place}`});
 
 test('check 8: a date for yesterday is rejected, and one for tomorrow is pending for both', async ({
@@ -23,11 +22,11 @@ test('check 8: a date for yesterday is rejected, and one for tomorrow is pending
   await olaPage.getByRole('tab', {name: 'Pending'}).click();
   await expect(olaPage.getByText('No proposals waiting')).toBeVisible();
 
-  await press(janPage, 'Propose date');
+  await button(janPage, 'Propose date').click();
   await janPage.getByLabel('Day', {exact: true}).fill(inDays(-1));
   await janPage.getByLabel('Time', {exact: true}).fill('16:00');
   await janPage.getByLabel('Place').fill('The tea room');
-  await press(janPage, 'Send proposal');
+  await button(janPage, 'Send proposal').click();
   await expect(janPage.getByText('A date cannot start in the past.')).toBeVisible();
   await expect(janPage.getByLabel('Place')).toHaveValue('The tea room');
   expect(await world.db.selectFrom('dates').select('id').execute()).toEqual([]);
@@ -35,7 +34,7 @@ test('check 8: a date for yesterday is rejected, and one for tomorrow is pending
   await expectNothingClipped(janPage);
 
   await janPage.getByLabel('Day', {exact: true}).fill(inDays(1));
-  await press(janPage, 'Send proposal');
+  await button(janPage, 'Send proposal').click();
   await expect(janPage).toHaveURL(`/messages/${ola.id}`);
   await expect(cardAt(janPage, 'The tea room')).toContainText('Waiting for an answer');
 
@@ -47,28 +46,28 @@ test('check 8: a date for yesterday is rejected, and one for tomorrow is pending
   await janPage.getByRole('tab', {name: 'Pending'}).click();
   await expect(cardAt(janPage, 'The tea room')).toContainText('16:00');
 
-  await press(olaPage, 'Suggest another time');
+  await button(olaPage, 'Suggest another time').click();
   await expect(olaPage.getByLabel('Place')).toHaveValue('The tea room');
   await olaPage.getByLabel('Place').fill('The boulevards');
-  await press(olaPage, 'Send proposal');
+  await button(olaPage, 'Send proposal').click();
   await expect(cardAt(olaPage, 'The tea room')).toContainText('Another time was suggested');
-  await press(janPage, 'Accept');
+  await button(janPage, 'Accept').click();
   await expect(cardAt(olaPage, 'The boulevards')).toContainText('It’s a date');
 
   await janPage.getByRole('tab', {name: 'Upcoming'}).click();
   await expect(cardAt(janPage, 'The boulevards')).toBeVisible();
   await janPage.context().setOffline(true);
-  await press(janPage, 'Details and safety');
+  await button(janPage, 'Details and safety').click();
   await expect(cardAt(janPage, 'The boulevards')).toBeVisible();
   await expect(janPage.getByRole('button', {name: 'Cancel date'})).toBeDisabled();
   await janPage.context().setOffline(false);
 
   const downloaded = janPage.waitForEvent('download');
-  await press(janPage, 'Add to calendar');
+  await button(janPage, 'Add to calendar').click();
   expect(await readFile(await (await downloaded).path(), 'utf8')).toContain(
     'LOCATION:The boulevards',
   );
-  await press(janPage, 'Cancel date');
+  await button(janPage, 'Cancel date').click();
   await janPage.getByRole('dialog').getByRole('button', {name: 'Cancel date'}).click();
   await expect(cardAt(olaPage, 'The boulevards')).toContainText('Cancelled');
 });
@@ -85,7 +84,7 @@ test('a trusted person follows a date, and only a mutual yes is revealed afterwa
   const olaPage = await openAs(ola, {path, permissions: ['clipboard-read', 'clipboard-write']});
 
   await expect(olaPage.getByText('Meet and stay somewhere public')).toBeVisible();
-  await press(olaPage, 'Share this date');
+  await button(olaPage, 'Share this date').click();
   await expect(olaPage.getByText('Link copied')).toBeVisible();
   await expectAccessible(olaPage);
   await expectNothingClipped(olaPage);
@@ -100,7 +99,7 @@ test('a trusted person follows a date, and only a mutual yes is revealed afterwa
   await expectAccessible(trusted);
   await olaPage.clock.setSystemTime(Date.now() + 6 * HOUR_MS);
   await olaPage.reload();
-  await press(olaPage, 'I’m safe');
+  await button(olaPage, 'I’m safe').click();
   await expect(olaPage.getByText('You checked in at')).toBeVisible();
 
   const janPage = await openAs(jan, {path});
@@ -108,7 +107,7 @@ test('a trusted person follows a date, and only a mutual yes is revealed afterwa
     for (const name of ['Did you meet?', 'Would you meet again?']) {
       await page.getByRole('radiogroup', {name}).getByRole('radio', {name: 'Yes'}).click();
     }
-    await press(page, 'Save my answer');
+    await button(page, 'Save my answer').click();
   }
   await sayYes(olaPage);
   await expect(olaPage.getByText('If they say so too')).toBeVisible();
@@ -122,7 +121,7 @@ test('a trusted person follows a date, and only a mutual yes is revealed afterwa
   await trusted.reload();
   await expect(trusted.getByRole('status')).toContainText('Ola checked in');
 
-  await press(olaPage, 'Stop sharing');
+  await button(olaPage, 'Stop sharing').click();
   await olaPage.getByRole('dialog').getByRole('button', {name: 'Stop sharing'}).click();
   await expect(olaPage.getByText('You checked in at')).toBeHidden();
   await trusted.reload();

@@ -1,17 +1,13 @@
 import type {Page} from '@playwright/test';
 import {say} from '../server/test/support/chat.ts';
+import {button, cardNames} from './support/screens.ts';
 import {expect, expectAccessible, expectNothingClipped, test} from './support/test.ts';
 
-const press = (page: Page, name: string) => page.getByRole('button', {name, exact: true}).click();
 const confirm = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', {name}).click();
 
-async function expectSearchToFind(page: Page, names: string[]) {
-  await page.goto('/search');
-  await expect(page.getByTestId('member-card')).toHaveCount(names.length);
-  for (const name of names)
-    await expect(page.getByTestId('member-card').filter({hasText: name})).toBeVisible();
-}
+const expectCards = (page: Page, names: string[]) =>
+  expect.poll(async () => (await cardNames(page)).toSorted()).toEqual(names);
 
 test('check 9: after a block each leaves the other’s Search, and a send is refused', async ({
   world,
@@ -25,30 +21,31 @@ test('check 9: after a block each leaves the other’s Search, and a send is ref
     openAs(ola, {path: '/search'}),
     openAs(jan, {path: `/messages/${ola.id}`}),
   ]);
-  const olaSees = olaPage.getByTestId('member-card');
-  await expect(olaSees).toHaveCount(2);
+  await expectCards(olaPage, ['Ewa', 'Jan']);
 
-  await olaSees.filter({hasText: 'Jan'}).click();
-  await press(olaPage, 'Report or block');
-  await press(olaPage, 'Block');
+  await button(olaPage, /^Jan, /).click();
+  await button(olaPage, 'Report or block').click();
+  await button(olaPage, 'Block').click();
   await confirm(olaPage, 'Block');
-  await expect(olaSees).toHaveText([/Ewa/]);
+  await expectCards(olaPage, ['Ewa']);
 
   await janPage.getByRole('textbox').fill('Are you there?');
-  await press(janPage, 'Send');
+  await button(janPage, 'Send').click();
   await expect(janPage.getByText('This member is unavailable.')).toBeVisible();
-  await expectSearchToFind(janPage, ['Ewa']);
+  await janPage.goto('/search');
+  await expectCards(janPage, ['Ewa']);
 
   await olaPage.goto('/blocked');
   await expect(olaPage.getByText('Jan', {exact: true})).toBeVisible();
   await expectAccessible(olaPage);
   await expectNothingClipped(olaPage);
   await olaPage.goto(`/messages/${jan.id}`);
-  await press(olaPage, 'More options');
-  await press(olaPage, 'Unblock');
+  await button(olaPage, 'More options').click();
+  await button(olaPage, 'Unblock').click();
   await confirm(olaPage, 'Unblock');
   await expect(olaPage.getByRole('heading', {name: 'Jan'})).toBeVisible();
-  await expectSearchToFind(janPage, ['Ewa', 'Ola']);
+  await janPage.goto('/search');
+  await expectCards(janPage, ['Ewa', 'Ola']);
 });
 
 test('a favourite is kept, and a friend request is answered live', async ({world, openAs}) => {
@@ -60,24 +57,24 @@ test('a favourite is kept, and a friend request is answered live', async ({world
   ]);
   await expect(olaPage.getByText('No friends here yet')).toBeVisible();
 
-  await press(janPage, 'Add to favourites');
-  await press(janPage, 'Add to friends');
+  await button(janPage, 'Add to favourites').click();
+  await button(janPage, 'Add to friends').click();
   await expect(olaPage.getByRole('button', {name: 'Accept: Jan'})).toBeVisible();
   await expectAccessible(olaPage);
   await expectNothingClipped(olaPage);
-  await press(olaPage, 'Accept: Jan');
+  await button(olaPage, 'Accept: Jan').click();
   await expect(janPage.getByRole('button', {name: 'You are friends'})).toBeVisible();
 
-  await press(olaPage, 'Options: Jan');
-  await press(olaPage, 'Remove from friends');
+  await button(olaPage, 'Options: Jan').click();
+  await button(olaPage, 'Remove from friends').click();
   await confirm(olaPage, 'Remove from friends');
   await expect(janPage.getByRole('button', {name: 'Add to friends'})).toBeVisible();
 
   await janPage.goto('/favourites');
-  await expect(janPage.getByTestId('member-card')).toContainText('Ola');
+  await expectCards(janPage, ['Ola']);
   await expectAccessible(janPage);
-  await janPage.getByTestId('member-card').click();
-  await press(janPage, 'Remove from favourites');
-  await press(janPage, 'Back');
+  await button(janPage, /^Ola, /).click();
+  await button(janPage, 'Remove from favourites').click();
+  await button(janPage, 'Back').click();
   await expect(janPage.getByText('No favourites yet')).toBeVisible();
 });

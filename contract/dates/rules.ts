@@ -4,8 +4,8 @@ import type {Rule} from '../common/wording.ts';
 
 export const PLACE_LENGTH: Range = {min: 3, max: 120};
 export const NOTE_LENGTH: Range = {min: 0, max: 300};
-export const MIN_NOTICE_MS = HOUR_MS;
-export const MAX_NOTICE_MS = 366 * DAY_MS;
+const MIN_NOTICE_MS = HOUR_MS;
+const MAX_NOTICE_MS = 366 * DAY_MS;
 
 export function startRule(now: Date): Rule<Date> {
   return startsAt => {

@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {deleteMe} from '#contract/account/endpoints';
 import {cancelDate, getDate} from '#contract/dates/endpoints';
 import {checkIn, giveDateFeedback, shareDate, stopSharingDate} from '#contract/dates/safety';
 import {blockMember} from '#contract/social/blocks';
@@ -66,18 +67,22 @@ test('the page shows first name, place, time and check-in state, and nothing els
   expect(world.logs.join('')).not.toContain(url.split('/').at(-1));
 });
 
-test('the other member cannot silence the page by cancelling or blocking', async () => {
+test('the other member cannot silence the page by cancelling, blocking or leaving', async () => {
   const {world, ola, jan, date, link} = await planned();
   const url = await link(ola);
 
   await jan.call(cancelDate, date);
   await jan.call(stopSharingDate, date);
   await jan.call(blockMember, {params: {userId: ola.id}});
+  await jan.call(deleteMe);
   world.clock.set('2027-03-02T18:00:00Z');
 
   expect((await open(url)).text).toContain('The check-in is overdue');
   await ola.call(checkIn, date);
   expect((await open(url)).text).toContain('Ola checked in');
+
+  await ola.call(deleteMe);
+  expect((await open(url)).status).toBe(404);
 });
 
 test('revoked, expired and guessed links all get the same empty page', async () => {

@@ -1,4 +1,3 @@
-import {getThread, listConversations} from '#contract/chat/endpoints';
 import {getDate, listDates} from '#contract/dates/endpoints';
 import {countSearch, discover, findFriends, search} from '#contract/discovery/endpoints';
 import {listIntroductions} from '#contract/introductions/endpoints';
@@ -10,10 +9,10 @@ import {useConfirm, useToast} from '../../components';
 import {call, refresh} from '../../services/http';
 import {useTexts} from './texts';
 
-/** Reloads everything on which a member can appear. */
+/** Reloads everything on which a member can appear. Conversations follow the server's event. */
 function refreshAfterBlock(): void {
   refresh(discover, search, countSearch, findFriends, listIntroductions, getMember);
-  refresh(listConversations, getThread, listDates, getDate);
+  refresh(listDates, getDate);
   refresh(listBlocks, getBlock, listFavourites, getFavourite, listFriends, getFriendship);
 }
 

@@ -1,3 +1,4 @@
+import {conversationChanged} from '#contract/chat/events';
 import type {Page} from '#contract/common/endpoint';
 import type {BlockedMember} from '#contract/social/blocks';
 import {socialErrors} from '#contract/social/errors';
@@ -31,12 +32,17 @@ export async function block(deps: Deps, ownerId: string, targetId: string): Prom
   });
 }
 
-export async function unblock({db}: Deps, ownerId: string, targetId: string): Promise<void> {
+export async function unblock(
+  {db, events}: Deps,
+  ownerId: string,
+  targetId: string,
+): Promise<void> {
   await db
     .deleteFrom('blocks')
     .where('ownerId', '=', ownerId)
     .where('targetId', '=', targetId)
     .execute();
+  await events.publish(db, [ownerId], conversationChanged, {partnerId: targetId});
 }
 
 export async function hasBlocked({db}: Deps, ownerId: string, targetId: string): Promise<boolean> {
