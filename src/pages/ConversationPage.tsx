@@ -1,12 +1,19 @@
 import {useMemo, type ReactNode} from 'react';
 import {DateCard} from '../features/dates';
 import {Conversation, type Inserts} from '../features/messages';
-import type {RouteParams} from '../hooks';
+import {ScamWarning} from '../features/safety';
+import {useNavigate, type RouteParams} from '../hooks';
 
 export default function ConversationPage({userId, draft}: RouteParams['Conversation']): ReactNode {
+  const {open} = useNavigate();
   const inserts = useMemo<Inserts>(
-    () => ({date: dateId => <DateCard key={dateId} dateId={dateId} />}),
-    [],
+    () => ({
+      date: dateId => <DateCard key={dateId} dateId={dateId} />,
+      warning: (warning, conversationId) => (
+        <ScamWarning warning={warning} onReport={() => open('Report', {userId, conversationId})} />
+      ),
+    }),
+    [open, userId],
   );
   return <Conversation key={userId} userId={userId} draft={draft} inserts={inserts} />;
 }

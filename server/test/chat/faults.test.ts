@@ -82,14 +82,16 @@ function flawOnScreen(app: ChatApp, partner: Actor): string | null {
 }
 
 const plans = await fc.sample(
-  fc.record({
-    fates: fc.array(fc.constantFrom(...FATES), {minLength: 200, maxLength: 200}),
-    steps: fc.array(
-      fc.oneof({weight: 9, arbitrary: fc.constantFrom(0, 1, 2)}, fc.constantFrom(...MISHAPS)),
-      {minLength: STEPS, maxLength: STEPS},
-    ),
-  }),
-  {numRuns: Number(process.env.FAULT_RUNS ?? 2), unbiased: true},
+  fc.noBias(
+    fc.record({
+      fates: fc.array(fc.constantFrom(...FATES), {minLength: 200, maxLength: 200}),
+      steps: fc.array(
+        fc.oneof({weight: 9, arbitrary: fc.constantFrom(0, 1, 2)}, fc.constantFrom(...MISHAPS)),
+        {minLength: STEPS, maxLength: STEPS},
+      ),
+    }),
+  ),
+  {numRuns: Number(process.env.FAULT_RUNS ?? 2)},
 );
 
 test.each(plans)(

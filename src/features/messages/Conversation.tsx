@@ -16,6 +16,7 @@ import {useNavigate} from '../../hooks';
 import {useMemberMenu} from '../blocks';
 import {chat, closedBy, isReachable, useOutbox, useThread, type Thread} from '../chat';
 import {MemberAvatar, useMemberName} from '../members';
+import {ScamSuspensionWarning} from '../safety';
 import {Activity} from './Activity';
 import {Composer} from './Composer';
 import {History} from './History';
@@ -27,8 +28,6 @@ interface ConversationProps {
   userId: string;
   /** A text to put in the composer, such as a conversation starter. */
   draft?: string;
-  /** Stands above the messages. */
-  notice?: ReactNode;
   inserts: Inserts;
 }
 
@@ -86,7 +85,7 @@ function Messages({thread, inserts}: {thread: Thread; inserts: Inserts}) {
   );
 }
 
-export function Conversation({userId, draft, notice, inserts}: ConversationProps): ReactNode {
+export function Conversation({userId, draft, inserts}: ConversationProps): ReactNode {
   const t = useTexts();
   const nameOf = useMemberName();
   const navigation = useNavigation<{setParams(params: {draft: undefined}): void}>();
@@ -116,10 +115,14 @@ export function Conversation({userId, draft, notice, inserts}: ConversationProps
       title={nameOf(thread.partner)}
       leading={<Portrait thread={thread} />}
       actions={<Menu thread={thread} />}
-      footer={<Composer thread={thread} />}
+      footer={
+        <>
+          {!isReachable(thread.partner) && <ScamSuspensionWarning userId={userId} />}
+          <Composer thread={thread} />
+        </>
+      }
       scroll={false}
     >
-      {notice}
       <Messages thread={thread} inserts={inserts} />
       <Activity thread={thread} />
     </Screen>

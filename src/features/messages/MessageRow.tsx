@@ -14,7 +14,7 @@ import {useTexts} from './texts';
 /** What other features show inside a conversation. Keep the object stable. */
 export interface Inserts {
   date: (dateId: string) => ReactNode;
-  warning?: (warning: ScamWarning) => ReactNode;
+  warning: (warning: ScamWarning, conversationId: string) => ReactNode;
 }
 
 interface MessageRowProps {
@@ -65,7 +65,9 @@ function Written({message, partner, endsRun, isRead, inserts}: MessageRowProps) 
         <Bubble text={text} author={isOwn ? t('you') : name} isOwn={isOwn} hasTail={endsRun} />
       )}
       {dateId && <View style={styles.insert}>{inserts.date(dateId)}</View>}
-      {warning && <View style={styles.insert}>{inserts.warning?.(warning)}</View>}
+      {warning && (
+        <View style={styles.insert}>{inserts.warning(warning, message.conversationId)}</View>
+      )}
       {endsRun && (
         <Text variant="tiny" color="muted">
           {isOwn ? `${time} · ${t(isRead ? 'read' : 'sent')}` : time}

@@ -5,7 +5,6 @@ import {accessToken, apiOrigin} from '../http';
 import {createSocketConnection} from './connection';
 
 export {backoffMs} from './backoff';
-export type {SocketConnection} from './connection';
 
 export const socket = createSocketConnection({
   url: () => apiOrigin.replace(/^http/, 'ws') + SOCKET_PATH,

@@ -1,7 +1,6 @@
 import type {TencentSdk} from './types';
 
-export {linkToTencent} from './link';
-export type {TencentLink, TencentSdk, TencentStatus} from './types';
+export type {TencentStatus} from './types';
 
 export async function loadTencentSdk(sdkAppId: number): Promise<TencentSdk> {
   const {createSdk} = await import('./tencentSdk');

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {ApiError} from '../../../services/http';
-import type {TencentStatus} from '../../../services/tencent';
+import type {ApiError} from '../../../services/http/types';
+import type {TencentStatus} from '../../../services/tencent/types';
 import type {About} from './threadsSlice';
 
 /** What is true only of this moment. */

@@ -6,7 +6,8 @@ import {
   partnerTyping,
 } from '#contract/chat/events';
 import {socketReady} from '#contract/chat/socket';
-import {linkToTencent, type TencentLink} from '../../../services/tencent';
+import {linkToTencent} from '../../../services/tencent/link';
+import type {TencentLink} from '../../../services/tencent/types';
 import type {ChatPorts} from './ports';
 import {createReader, type Reader} from './reader';
 import {createSender, type Sender} from './sender';

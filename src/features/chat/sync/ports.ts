@@ -1,7 +1,7 @@
 import type {Endpoint, OutputOf} from '#contract/common/endpoint';
-import type {ApiError, Input, Result} from '../../../services/http';
-import type {SocketConnection} from '../../../services/socket';
-import type {TencentSdk} from '../../../services/tencent';
+import type {ApiError, Input, Result} from '../../../services/http/types';
+import type {SocketConnection} from '../../../services/socket/connection';
+import type {TencentSdk} from '../../../services/tencent/types';
 import type {liveSlice, LiveState} from '../state/liveSlice';
 import type {threadsSlice, ThreadsState} from '../state/threadsSlice';
 import type {writingSlice, WritingState} from '../state/writingSlice';

@@ -1,6 +1,6 @@
 import {sendMessage} from '#contract/chat/endpoints';
 import {cleanText} from '#contract/common/text';
-import type {ApiError} from '../../../services/http';
+import type {ApiError} from '../../../services/http/types';
 import {isSending} from '../state/writingSlice';
 import {isInconclusive, type ChatPorts} from './ports';
 import type {Reader} from './reader';

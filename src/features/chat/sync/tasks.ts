@@ -1,4 +1,4 @@
-import type {ApiError} from '../../../services/http';
+import type {ApiError} from '../../../services/http/types';
 import {isInconclusive, type ChatPorts} from './ports';
 
 /** Gives the error that stopped it, if one did. */
