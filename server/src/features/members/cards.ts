@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import type {Goal, Value} from '#contract/catalogue/ids';
 import {ageOn, warsawDate} from '#contract/common/calendar';
 import {overlapOf, scoreOf, sharedItems, type Tastes} from '#contract/members/score';
 import type {MemberCard} from '#contract/members/views';
@@ -24,6 +25,16 @@ export function loadViewer(db: Db, userId: string): Promise<Viewer> {
     .executeTakeFirstOrThrow();
 }
 
+interface CardRow extends Tastes, Pick<MemberCard, 'displayName' | 'gender' | 'city' | 'verified'> {
+  id: string;
+  goal: Goal;
+  values: Value[];
+  /** Null where the member hides them. */
+  birthDate: string | null;
+  lastActiveAt: string | null;
+  photo: {id: string; blurhash: string} | null;
+}
+
 /** Cards in the order of `memberIds`, leaving out anyone whom the viewer may not see. */
 export async function loadCards(
   db: Db,
@@ -31,16 +42,20 @@ export async function loadCards(
   viewer: Viewer,
   memberIds: string[],
 ): Promise<MemberCard[]> {
-  const rows = await db
-    .selectFrom('users')
-    .innerJoin('profiles', 'profiles.userId', 'users.id')
-    .innerJoin('profileRevisions', 'profileRevisions.id', 'profiles.approvedRevisionId')
-    .select(['users.id', 'displayName', 'gender', 'birthDate', 'city', ...TASTES])
-    .select(['hideAge', 'hideLastActive', 'lastActiveAt', 'verifiedAt', mainPhoto.as('photo')])
-    .where(sql<boolean>`users.id = any(${memberIds})`)
-    .where(visibleTo(viewer.userId))
-    .execute();
-  const byId = new Map(rows.map(row => [row.id, row]));
+  // One JSON value, which costs Node far less than twenty rows that hold arrays.
+  const {rows} = await sql<{cards: CardRow[] | null}>`
+    select json_agg(card) as cards from (
+      select users.id, display_name as "displayName", gender, city, "values", interests, goal,
+        religion, children_wanted as "childrenWanted", smoking,
+        case when not hide_age then birth_date end as "birthDate",
+        case when not hide_last_active then last_active_at end as "lastActiveAt",
+        verified_at is not null as verified, ${mainPhoto} as photo
+      from users
+      join profiles on profiles.user_id = users.id
+      join profile_revisions on profile_revisions.id = profiles.approved_revision_id
+      where users.id = any(${memberIds}) and ${visibleTo(viewer.userId)}
+    ) card`.execute(db);
+  const byId = new Map(rows[0]?.cards?.map(row => [row.id, row]));
   const today = warsawDate(deps.clock.now());
 
   return memberIds.flatMap(userId => {
@@ -50,14 +65,14 @@ export async function loadCards(
       userId,
       displayName: row.displayName,
       gender: row.gender,
-      age: row.hideAge ? null : ageOn(row.birthDate, today),
+      age: row.birthDate === null ? null : ageOn(row.birthDate, today),
       city: row.city,
       goal: row.goal,
       score: scoreOf(overlapOf(viewer, row)),
       sharedValues: sharedItems(viewer.values, row.values),
       photo: row.photo && presentPhoto(deps, row.photo),
-      lastActiveOn: row.hideLastActive ? null : warsawDate(row.lastActiveAt),
-      verified: row.verifiedAt !== null,
+      lastActiveOn: row.lastActiveAt && warsawDate(new Date(row.lastActiveAt)),
+      verified: row.verified,
       boosted: false,
     };
   });
