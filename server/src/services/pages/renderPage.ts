@@ -121,6 +121,7 @@ const STYLE = html`<style>
     background: var(--surface);
     color: inherit;
     font: inherit;
+    font-weight: 400;
   }
   input[type='checkbox'] {
     width: 24px;
