@@ -56,4 +56,3 @@ export const purchaseErrors = defineErrors({
     pl: 'Nie możemy teraz połączyć się ze sklepem. Twój zakup nie przepadnie, spróbujemy ponownie.',
   },
 });
-export type PurchaseErrorCode = keyof typeof purchaseErrors;

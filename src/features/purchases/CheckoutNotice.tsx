@@ -2,9 +2,17 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
 import {useEffect, type ReactNode} from 'react';
-import {View} from 'react-native';
-import {Banner, type Glyph, type Tone} from '../../components';
+import {
+  Banner,
+  Column,
+  IconButton,
+  Row,
+  useCommonTexts,
+  type Glyph,
+  type Tone,
+} from '../../components';
 import {useAnnouncement} from '../../hooks';
 import {useCheckout} from './checkout';
 import {checkout, type Outcome} from './state';
@@ -31,20 +39,26 @@ interface News {
   message: string;
 }
 
-/** How the latest purchase went. It stays until the next one, or until the screen is left. */
+/** How the latest purchase went. It stays until it is closed, or the screen is. */
 export function useCheckoutNews(): News | null {
   const t = useTexts();
   const {step, outcome} = useCheckout();
-  useEffect(() => () => void checkout.actions.left(), []);
+  useEffect(() => () => void checkout.actions.dismissed(), []);
   const news = step === 'confirming' ? {kind: step} : outcome;
   return news && {kind: news.kind, message: news.kind === 'refused' ? news.message : t(news.kind)};
 }
 
 export function CheckoutNotice({kind, message}: News): ReactNode {
+  const t = useCommonTexts();
   useAnnouncement(message);
   return (
-    <View role="status">
-      <Banner {...LOOKS[kind]} message={message} />
-    </View>
+    <Row align="flex-start" gap="xs">
+      <Column grow role="status">
+        <Banner {...LOOKS[kind]} message={message} />
+      </Column>
+      {kind !== 'confirming' && (
+        <IconButton icon={X} label={t('close')} onPress={checkout.actions.dismissed} />
+      )}
+    </Row>
   );
 }

@@ -47,7 +47,7 @@ export const checkout = addSlice(
         state.outcome = outcome;
         if (outcome?.kind !== 'pending' && outcome?.kind !== 'delayed') state.productId = null;
       },
-      left: ({owed}): Checkout => ({...initialState, owed}),
+      dismissed: ({owed}): Checkout => ({...initialState, owed}),
       owes(state, {payload: owed}: PayloadAction<boolean>) {
         state.owed = owed;
       },
