@@ -4,6 +4,7 @@ import {resolve} from 'node:path';
 import {promisify} from 'node:util';
 import {gzip} from 'node:zlib';
 import {build} from 'vite';
+import {refuseStrayCode} from './refuseStrayCode.ts';
 
 const VARIANTS = ['production', 'demo'];
 const requested = process.argv.length > 2 ? process.argv.slice(2) : VARIANTS;
@@ -27,7 +28,11 @@ async function precompress(folder: string) {
 
 for (const mode of requested) {
   const started = performance.now();
-  await build({configFile: resolve(import.meta.dirname, '../vite.config.ts'), mode});
+  await build({
+    configFile: resolve(import.meta.dirname, '../vite.config.ts'),
+    mode,
+    plugins: [refuseStrayCode(mode)],
+  });
   await precompress(resolve(import.meta.dirname, '../dist', mode === 'demo' ? 'web-demo' : 'web'));
   console.log(
     `Built the ${mode} web app in ${((performance.now() - started) / 1000).toFixed(1)} s`,

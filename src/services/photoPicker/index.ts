@@ -7,7 +7,7 @@ import {
 import {requestCameraAccess} from '../permissions';
 import type {PickPhotos, PickResult} from './types';
 
-export type {PhotoSource, PickedPhoto, PickResult} from './types';
+export type {PhotoSource, PickedPhoto} from './types';
 
 const SCALED_DOWN: OptionsCommon = {
   mediaType: 'photo',

@@ -1,6 +1,6 @@
 import type {PickPhotos} from './types';
 
-export type {PhotoSource, PickedPhoto, PickResult} from './types';
+export type {PhotoSource, PickedPhoto} from './types';
 
 export const pickPhotos: PickPhotos = (source, {limit = 1} = {}) =>
   new Promise(resolve => {

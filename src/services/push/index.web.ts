@@ -8,7 +8,8 @@ export const startPush: PushService['startPush'] = () => undefined;
 export const checkPushPermission: PushService['checkPushPermission'] = () =>
   Promise.resolve('unsupported');
 
-export const requestPushPermission: PushService['requestPushPermission'] = checkPushPermission;
+export const requestPushPermission: PushService['requestPushPermission'] = () =>
+  checkPushPermission();
 
 export const getPushAddress: PushService['getPushAddress'] = () =>
   Promise.reject(new Error('A browser has no push address.'));
