@@ -24,6 +24,18 @@ const splitByUse: Plugin = {
   },
 };
 
+const LIGHTER_ENTRIES = [
+  // The compiled slider is CommonJS, and so would keep all of react-native-web in the first load.
+  {
+    find: /^@react-native-community\/slider$/,
+    replacement: '@react-native-community/slider/src/Slider.tsx',
+  },
+  // Icons take the whole of this library, but need only its shapes.
+  {find: /^react-native-svg$/, replacement: 'react-native-svg/lib/module/elements.web.js'},
+];
+
+const DEMO_ENTRY = {find: '/main.tsx', replacement: here('web/demo/main.tsx')};
+
 /** The mode `demo` swaps the entry point, so the production build holds nothing of the demo. */
 export default defineConfig(({mode}) => ({
   root: here('web'),
@@ -52,12 +64,11 @@ export default defineConfig(({mode}) => ({
       },
     }),
   ],
-  resolve: {
-    alias: mode === 'demo' ? [{find: '/main.tsx', replacement: here('web/demo/main.tsx')}] : [],
-  },
+  resolve: {alias: [...LIGHTER_ENTRIES, ...(mode === 'demo' ? [DEMO_ENTRY] : [])]},
   build: {
     outDir: here(mode === 'demo' ? 'dist/web-demo' : 'dist/web'),
     emptyOutDir: true,
+    manifest: true,
     assetsInlineLimit: 0,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1500,

@@ -1,3 +1,4 @@
+import './zodWithoutEval';
 import {App} from '../src/App';
 import {mount} from './mount';
 

@@ -1,26 +1,4 @@
-@font-face {
-  font-family: Inter-Regular;
-  src: url('../assets/fonts/web/Inter-Regular.woff2') format('woff2');
-  font-display: swap;
-}
-
-@font-face {
-  font-family: Inter-Medium;
-  src: url('../assets/fonts/web/Inter-Medium.woff2') format('woff2');
-  font-display: swap;
-}
-
-@font-face {
-  font-family: Inter-SemiBold;
-  src: url('../assets/fonts/web/Inter-SemiBold.woff2') format('woff2');
-  font-display: swap;
-}
-
-@font-face {
-  font-family: Fraunces-SemiBold;
-  src: url('../assets/fonts/web/Fraunces-SemiBold.woff2') format('woff2');
-  font-display: swap;
-}
+@import '../assets/fonts/web/fonts.css';
 
 /* The ground and the focus ring are needed before the app's theme has loaded. */
 :root {

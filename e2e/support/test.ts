@@ -8,8 +8,9 @@ import {
 } from '@playwright/test';
 import {startWorld, type World, type WorldOptions} from '../../server/test/support/world.ts';
 import {PHONE} from './browser.ts';
+import {signIn} from './signIn.ts';
 
-export {expect};
+export {expect, signIn};
 export {expectAccessible, expectNothingClipped} from './checks.ts';
 
 /** Playwright's context options, such as `locale: 'pl-PL'`, `colorScheme` or `viewport`. */
@@ -26,22 +27,6 @@ interface Fixtures {
   visit: (options?: DeviceOptions) => Promise<Page>;
   /** Opens the app on a device of its own and signs in there with a mailed code. */
   openAs: (person: {email: string}, options?: DeviceOptions) => Promise<Page>;
-}
-
-/** Goes from Welcome to whatever follows sign-in, in either language. */
-export async function signIn(page: Page, world: World, email: string): Promise<void> {
-  const mailed = () => world.mails.filter(mail => mail.to === email);
-  const earlier = mailed().length;
-  await page.getByRole('button', {name: /^(Sign in|Zaloguj się)$/}).click();
-  const address = page.getByRole('textbox', {name: /e-mail/i});
-  await address.fill(email);
-  await address.press('Enter');
-  await expect.poll(() => mailed().length, {intervals: [20]}).toBeGreaterThan(earlier);
-
-  const code = page.getByRole('textbox', {name: /code|kod/});
-  await code.fill(/\b\d{6}\b/.exec(mailed().at(-1)!.text)![0]);
-  await code.press('Enter');
-  await expect(code).toBeHidden();
 }
 
 export const test = base.extend<Fixtures>({

@@ -1,6 +1,9 @@
 import type {ReactNode} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import {typography, useColors, type ColorName, type TextVariant} from './theme';
+import {TITLE_MAX_SCALE} from './theme/font/types';
+
+const TITLES: TextVariant[] = ['display', 'title', 'name'];
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,6 +26,7 @@ export function Text({
   return (
     <NativeText
       {...heading}
+      maxFontSizeMultiplier={TITLES.includes(variant) ? TITLE_MAX_SCALE : undefined}
       {...props}
       style={[
         typography[variant],

@@ -19,7 +19,7 @@ export {useConfirm, useDiscardGuard} from './overlays/confirm';
 export {Sheet} from './overlays/Sheet';
 export {useToast} from './overlays/toast';
 export {PagedList} from './PagedList';
-export {useHardwareBack} from './platform';
+export {TabScene, useHardwareBack} from './platform';
 export {Photo} from './Photo';
 export {forgetPhotos} from './photoCache';
 export {ProgressBar} from './ProgressBar';

@@ -2,7 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useEffect, useMemo, useState, type ReactNode} from 'react';
-import {useColors, useIsDark} from '../components';
+import {TabScene, useColors, useIsDark} from '../components';
 import {useReducedMotion} from '../hooks';
 import {backgrounds, screens, tabs} from './catalogue';
 import type {Standing} from './guards';
@@ -18,6 +18,7 @@ function Tabs() {
   return (
     <BottomTabs.Navigator
       tabBar={props => <TabBar {...props} />}
+      screenLayout={({children}) => <TabScene>{children}</TabScene>}
       screenOptions={{headerShown: false}}
     >
       {tabs.map(({name, Component}) => (

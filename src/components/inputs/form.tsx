@@ -1,4 +1,3 @@
-import {getIn} from 'formik';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
 import {useAnnouncement, type Form} from '../../hooks';
@@ -18,8 +17,8 @@ export function bind<Values, Name extends keyof Values & string>(
   form: Form<Values>,
   name: Name,
 ): Binding<Values[Name]> {
-  const error: unknown = getIn(form.errors, name);
-  const shown = form.submitCount > 0 || getIn(form.touched, name) !== undefined;
+  const error: unknown = form.errors[name];
+  const shown = form.submitCount > 0 || form.touched[name] !== undefined;
   return {
     value: form.values[name],
     onChange: value => void form.setFieldValue(name, value),

@@ -34,4 +34,6 @@ export const useHardwareBack: UseHardwareBack = onBack =>
     }, [onBack]),
   );
 
+export const TabScene: Wrapper = ({children}) => children;
+
 const styles = StyleSheet.create({fill: {flex: 1}});

@@ -1,4 +1,5 @@
-import {View} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
+import {View, type ViewStyle} from 'react-native';
 import type {UseHardwareBack, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => children;
@@ -8,3 +9,10 @@ export const AboveKeyboard: Wrapper = ({children}) => <View style={{flex: 1}}>{c
 
 /** A browser's back button belongs to its history. */
 export const useHardwareBack: UseHardwareBack = () => {};
+
+/** A tab behind another would otherwise still take the keyboard's focus. */
+export const TabScene: Wrapper = ({children}) => (
+  <View style={{flex: 1, visibility: useIsFocused() ? undefined : 'hidden'} as ViewStyle}>
+    {children}
+  </View>
+);

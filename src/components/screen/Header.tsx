@@ -40,7 +40,7 @@ export function Header({title, onBack, leading, actions}: HeaderProps): ReactNod
       {onBack && <BackButton onPress={onBack} />}
       {leading}
       <View style={onBack ? styles.title : styles.largeTitle}>
-        <Text variant={onBack ? 'name' : 'title'} level={1} maxFontSizeMultiplier={1.5}>
+        <Text variant={onBack ? 'name' : 'title'} level={1}>
           {title}
         </Text>
       </View>

@@ -1,8 +1,8 @@
-import isEqual from 'lodash/isEqual';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Compass from 'lucide-react-native/icons/compass';
 import type {ReactNode} from 'react';
+import {shallowEqual} from 'react-redux';
 import type {EmptyDiscover} from '#contract/discovery/endpoints';
 import {listSavedSearches, saveSearch} from '#contract/discovery/savedSearches';
 import {Banner, Button, Column, EmptyState, useToast} from '../../components';
@@ -25,7 +25,7 @@ function AlertOffer() {
   }
 
   if (!saved.data) return null;
-  if (saved.data.items.some(search => search.alert && isEqual(search.filters, filters))) {
+  if (saved.data.items.some(search => search.alert && shallowEqual(search.filters, filters))) {
     return <Banner tone="shared" icon={BellRing} message={t('alertOn')} />;
   }
   return (

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {SOUGHT_GENDER_LABELS} from '#contract/catalogue/labels';
 import {
   Button,
@@ -9,7 +9,7 @@ import {
   SwitchRow,
   useCommonTexts,
 } from '../../components';
-import {useForm, useNavigate, useSay} from '../../hooks';
+import {useNavigate, useSay} from '../../hooks';
 import {saveProfile, useProfile} from '../profile';
 import {DistanceSlider, USUAL_DISTANCE_KM} from './DistanceSlider';
 import {useTexts} from './texts';
@@ -20,17 +20,16 @@ export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
   const say = useSay();
   const {open} = useNavigate();
   const {maxDistanceKm, city, ageMin, ageMax, seekingGender} = useProfile();
-  const form = useForm({
-    initialValues: {maxDistanceKm},
-    async onSubmit(changes) {
-      const {error} = await saveProfile(changes);
-      if (!error) onClose();
-      return error;
-    },
-  });
-  const km = form.values.maxDistanceKm;
-  const setKm = (value: number | null) => void form.setValues({maxDistanceKm: value});
+  const [km, setKm] = useState(maxDistanceKm);
+  const [saving, setSaving] = useState<{busy: boolean; status?: string}>({busy: false});
   const sought = seekingGender.map(gender => say(SOUGHT_GENDER_LABELS[gender])).join(', ');
+
+  async function save() {
+    setSaving({busy: true});
+    const {error} = await saveProfile({maxDistanceKm: km});
+    if (error) setSaving({busy: false, status: error.message});
+    else onClose();
+  }
 
   function leaveFor(...destination: Parameters<typeof open>) {
     onClose();
@@ -42,7 +41,7 @@ export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
       visible
       title={t('preferences')}
       onClose={onClose}
-      footer={<Button label={common('save')} busy={form.isSubmitting} onPress={form.submitForm} />}
+      footer={<Button label={common('save')} busy={saving.busy} onPress={save} />}
     >
       <SwitchRow
         flush
@@ -64,7 +63,7 @@ export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
           onPress={() => leaveFor('DealBreakers')}
         />
       </RowGroup>
-      <FormError form={form} />
+      <FormError form={saving} />
     </Sheet>
   );
 }

@@ -35,7 +35,7 @@ export function Welcome(): ReactNode {
         <Image aria-hidden source={couple} resizeMode="contain" style={styles.couple} />
       </Column>
       <Column>
-        <Text variant="display" level={1} maxFontSizeMultiplier={1.5}>
+        <Text variant="display" level={1}>
           {t('promise')}
         </Text>
         <Text color="muted">{t('purpose')}</Text>

@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './pluralRules';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';

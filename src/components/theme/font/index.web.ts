@@ -1,10 +1,15 @@
-import type {Font} from './types';
+import {TITLE_MAX_SCALE, type Font} from './types';
 
-// In rem, text follows the browser's text size as it follows the system's on a phone.
-const rem = (points: number) => `${points / 16}rem` as unknown as number;
-
-export const font: Font = (face, size, lineHeight) => ({
-  fontFamily: `${face}, system-ui, sans-serif`,
-  fontSize: rem(size),
-  lineHeight: rem(lineHeight),
-});
+export const font: Font = (face, size, lineHeight) => {
+  // In rem, text follows the browser's text size as it follows the system's on a phone.
+  function scaled(points: number) {
+    const rem = `${points / 16}rem`;
+    const css = face === 'Fraunces-SemiBold' ? `min(${rem}, ${points * TITLE_MAX_SCALE}px)` : rem;
+    return css as unknown as number;
+  }
+  return {
+    fontFamily: `${face}, system-ui, sans-serif`,
+    fontSize: scaled(size),
+    lineHeight: scaled(lineHeight),
+  };
+};

@@ -1,0 +1,9 @@
+/* Written by scripts/subset-fonts.ts. */
+@font-face {font-family: Inter-Regular; src: url('./Inter-Regular-extended.woff2'); font-display: swap; unicode-range: U+a0-17f;}
+@font-face {font-family: Inter-Regular; src: url('./Inter-Regular.woff2'); font-display: swap; unicode-range: U+20-7e, U+104, U+106, U+118, U+141, U+143, U+d3, U+15a, U+179, U+17b, U+105, U+107, U+119, U+142, U+144, U+f3, U+15b, U+17a, U+17c, U+a0, U+b7, U+2013, U+2014, U+2018, U+2019, U+201c, U+201d, U+201e, U+2026, U+2022, U+20ac;}
+@font-face {font-family: Inter-Medium; src: url('./Inter-Medium-extended.woff2'); font-display: swap; unicode-range: U+a0-17f;}
+@font-face {font-family: Inter-Medium; src: url('./Inter-Medium.woff2'); font-display: swap; unicode-range: U+20-7e, U+104, U+106, U+118, U+141, U+143, U+d3, U+15a, U+179, U+17b, U+105, U+107, U+119, U+142, U+144, U+f3, U+15b, U+17a, U+17c, U+a0, U+b7, U+2013, U+2014, U+2018, U+2019, U+201c, U+201d, U+201e, U+2026, U+2022, U+20ac;}
+@font-face {font-family: Inter-SemiBold; src: url('./Inter-SemiBold-extended.woff2'); font-display: swap; unicode-range: U+a0-17f;}
+@font-face {font-family: Inter-SemiBold; src: url('./Inter-SemiBold.woff2'); font-display: swap; unicode-range: U+20-7e, U+104, U+106, U+118, U+141, U+143, U+d3, U+15a, U+179, U+17b, U+105, U+107, U+119, U+142, U+144, U+f3, U+15b, U+17a, U+17c, U+a0, U+b7, U+2013, U+2014, U+2018, U+2019, U+201c, U+201d, U+201e, U+2026, U+2022, U+20ac;}
+@font-face {font-family: Fraunces-SemiBold; src: url('./Fraunces-SemiBold-extended.woff2'); font-display: swap; unicode-range: U+a0-17f;}
+@font-face {font-family: Fraunces-SemiBold; src: url('./Fraunces-SemiBold.woff2'); font-display: swap; unicode-range: U+20-7e, U+104, U+106, U+118, U+141, U+143, U+d3, U+15a, U+179, U+17b, U+105, U+107, U+119, U+142, U+144, U+f3, U+15b, U+17a, U+17c, U+a0, U+b7, U+2013, U+2014, U+2018, U+2019, U+201c, U+201d, U+201e, U+2026, U+2022, U+20ac;}
