@@ -63,7 +63,7 @@ test('an empty Discover says why and offers an alert; a deal-breaker hides both 
 
   await page.getByRole('tab', {name: 'Me', exact: true}).click();
   await button(page, 'Deal-breakers').click();
-  await page.getByRole('switch', {name: 'Wanting children'}).click();
+  await page.getByRole('switch', {name: 'Children in the future'}).click();
   await expect(page.getByText('This hides 1 of 1 person in Discover.')).toBeVisible();
   await expectAccessible(page);
   await expectNothingClipped(page);

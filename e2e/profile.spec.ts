@@ -144,13 +144,19 @@ test('life plans are invited and reviewed, and then explain the match', async ({
   await expect(shown(his, 'Ola: Within two years')).toBeVisible();
   await expect(shown(his, 'You: Do not want children')).toBeVisible();
   await expect(his.getByRole('progressbar', {name: 'Views: 0 of 15 points'})).toBeVisible();
-  await expectUsable(his);
 
-  await button(his, 'Next photo').click();
+  await button(his, 'Enlarge photo 1 of 2').hover();
+  await his.mouse.down();
+  await his.mouse.move(5, 200, {steps: 8});
+  await his.mouse.up();
   await button(his, 'Enlarge photo 2 of 2').click();
   await expect(his.getByRole('dialog').getByRole('img', {name: 'Photo 2 of 2'})).toBeVisible();
   await expectAccessible(his);
+  await his.getByRole('dialog').getByRole('button', {name: 'Previous photo'}).click();
+  await expect(his.getByRole('img', {name: 'Photo 1 of 2'})).toBeVisible();
   await button(his, 'Close').click();
+  await expect(his.getByRole('dialog')).toBeHidden();
+  await expectUsable(his);
 
   const starter =
     'Something we have in common: mountains. Which trail would you happily walk again?';

@@ -3,10 +3,10 @@ import type {Label} from './labels.ts';
 
 export const ANSWER_FIELD_LABELS: Record<AnswerField, Label> = {
   religion: {en: 'Religion', pl: 'Religia'},
-  childrenWanted: {en: 'Wanting children', pl: 'Dzieci w przyszłości'},
+  childrenWanted: {en: 'Children in the future', pl: 'Dzieci w przyszłości'},
   smoking: {en: 'Smoking', pl: 'Palenie'},
   maritalStatus: {en: 'Marital status', pl: 'Stan cywilny'},
-  hasChildren: {en: 'Having children', pl: 'Dzieci obecnie'},
+  hasChildren: {en: 'Children now', pl: 'Dzieci obecnie'},
   marriageTiming: {en: 'Hoping to marry', pl: 'Plany na ślub'},
   relocation: {en: 'Willing to move', pl: 'Przeprowadzka'},
   faithPractice: {en: 'Faith in daily life', pl: 'Wiara na co dzień'},

@@ -25,6 +25,7 @@ export {forgetPhotos} from './photoCache';
 export {ProgressBar} from './ProgressBar';
 export {BackButton} from './screen/Header';
 export {Screen} from './screen/Screen';
+export {useBringToTop} from './ScrollArea';
 export {SegmentedTabs} from './SegmentedTabs';
 export {EmptyState, ErrorState, ListSkeleton, Loaded, Skeleton, Spinner} from './states';
 export {Text} from './Text';

@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../../hooks';
 import {IconButton} from '../Button';
 import {Row} from '../layout';
 import {AboveKeyboard} from '../platform';
+import {ScrollArea} from '../ScrollArea';
 import {Text} from '../Text';
 import {useCommonTexts} from '../texts';
 import {COLUMN_WIDTH, makeStyles, space} from '../theme';
@@ -47,9 +48,7 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps): 
               </Text>
               <IconButton icon={X} label={t('close')} onPress={onClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
             {!!footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </View>

@@ -1,9 +1,10 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigation, useNavigationState, useRoute} from '@react-navigation/native';
 import {use, useEffect, type ReactNode, type Ref} from 'react';
-import {ScrollView, View, type ScrollViewInstance} from 'react-native';
+import {View, type ScrollViewInstance} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AboveKeyboard} from '../platform';
+import {ScrollArea} from '../ScrollArea';
 import {COLUMN_WIDTH, makeStyles, space} from '../theme';
 import {Header} from './Header';
 import {OfflineBanner} from './OfflineBanner';
@@ -57,13 +58,12 @@ export function Screen(props: ScreenProps): ReactNode {
         <View style={[styles.column, !wide && styles.narrow]}>
           {header === undefined ? <Header {...{title, onBack, leading, actions}} /> : header}
           {scroll ? (
-            <ScrollView
+            <ScrollArea
               ref={props.scrollRef}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, !flush && styles.padded]}
             >
               {children}
-            </ScrollView>
+            </ScrollArea>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}

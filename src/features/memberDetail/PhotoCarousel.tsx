@@ -35,7 +35,7 @@ function swipeSideways(gesture: CarouselPanGesture) {
 interface PagerProps {
   photos: PhotoView[];
   startAt?: number;
-  onSwipe?: () => void;
+  onMoving?: (moving: boolean) => void;
   renderPhoto: (
     photo: PhotoView,
     place: {number: number; total: number},
@@ -44,7 +44,7 @@ interface PagerProps {
 }
 
 /** Fills its parent. The two arrows do all that swiping does. */
-function Pager({photos, startAt = 0, onSwipe, renderPhoto}: PagerProps) {
+function Pager({photos, startAt = 0, onMoving, renderPhoto}: PagerProps) {
   const t = useTexts();
   const styles = useStyles();
   const animated = !useReducedMotion();
@@ -73,8 +73,11 @@ function Pager({photos, startAt = 0, onSwipe, renderPhoto}: PagerProps) {
           renderWindowSize={3}
           style={{position: 'absolute', width: frame.width, height: frame.height}}
           onConfigurePanGesture={swipeSideways}
-          onScrollStart={onSwipe}
-          onSnapToItem={setIndex}
+          onScrollStart={() => onMoving?.(true)}
+          onSnapToItem={settled => {
+            setIndex(settled);
+            onMoving?.(false);
+          }}
           renderItem={({item, index: at}) => (
             <View aria-hidden={at !== index} style={styles.fill}>
               {renderPhoto(item, {number: at + 1, total}, at === index)}
@@ -163,7 +166,7 @@ export function PhotoCarousel({photos}: {photos: PhotoView[]}): ReactNode {
   const t = useTexts();
   const [enlarged, setEnlarged] = useState<number | null>(null);
   // With a mouse, letting go after a drag is also a click.
-  const swiped = useRef(false);
+  const swiping = useRef(false);
   if (photos.length === 0)
     return <Photo photo={null} size="card" label={t('noPhoto')} style={StyleSheet.absoluteFill} />;
   return (
@@ -171,14 +174,14 @@ export function PhotoCarousel({photos}: {photos: PhotoView[]}): ReactNode {
       <Pager
         key={photos.map(photo => photo.id).join()}
         photos={photos}
-        onSwipe={() => (swiped.current = true)}
+        onMoving={moving => (swiping.current = moving)}
         renderPhoto={(photo, place, shown) => (
           <Pressable
             role="button"
             aria-label={t('enlarge', place)}
             tabIndex={shown ? 0 : -1}
-            onPressIn={() => (swiped.current = false)}
-            onPress={() => swiped.current || setEnlarged(place.number - 1)}
+
+            onPress={() => swiping.current || setEnlarged(place.number - 1)}
             style={StyleSheet.absoluteFill}
           >
             <Photo

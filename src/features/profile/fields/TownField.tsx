@@ -1,8 +1,16 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import {useState, type ReactNode} from 'react';
-import {Keyboard, View} from 'react-native';
+import {useRef, useState, type ReactNode} from 'react';
+import {Keyboard, View, type ViewInstance} from 'react-native';
 import {CITY_QUERY_MAX, findCities, type City} from '#contract/catalogue/endpoints';
-import {Column, FieldError, ListRow, RowGroup, Text, TextInput} from '../../../components';
+import {
+  FieldError,
+  ListRow,
+  RowGroup,
+  space,
+  Text,
+  TextInput,
+  useBringToTop,
+} from '../../../components';
 import {useDebounced, useQuery} from '../../../hooks';
 import {useTexts} from './texts';
 
@@ -22,6 +30,8 @@ const TYPING_PAUSE_MS = 150;
 
 export function TownField({value, onChange, placeholder, ...field}: TownFieldProps): ReactNode {
   const t = useTexts();
+  const bringToTop = useBringToTop();
+  const frame = useRef<ViewInstance>(null);
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
   const searching = !value && q !== '';
@@ -36,7 +46,7 @@ export function TownField({value, onChange, placeholder, ...field}: TownFieldPro
   }
 
   return (
-    <Column gap="sm">
+    <View ref={frame} style={{gap: space.sm}}>
       <TextInput
         {...field}
         hint={found ? undefined : field.hint}
@@ -59,7 +69,11 @@ export function TownField({value, onChange, placeholder, ...field}: TownFieldPro
         </Text>
       )}
       {!!found?.length && (
-        <View role="group" aria-label={t('townSuggestions')}>
+        <View
+          role="group"
+          aria-label={t('townSuggestions')}
+          onLayout={() => bringToTop(frame.current)}
+        >
           <RowGroup>
             {found.map(town => (
               <ListRow
@@ -72,6 +86,6 @@ export function TownField({value, onChange, placeholder, ...field}: TownFieldPro
           </RowGroup>
         </View>
       )}
-    </Column>
+    </View>
   );
 }

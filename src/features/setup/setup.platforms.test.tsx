@@ -1,0 +1,45 @@
+import {screen, userEvent} from '@testing-library/react-native';
+import {Linking, Platform} from 'react-native';
+import {launchImageLibrary} from 'react-native-image-picker';
+import {listUnusedPhotos, uploadPhoto} from '#contract/photos/endpoints';
+import {NO_RESPONSE, serve} from '../../../test/support/api';
+import {meOf, OLA_ID, photo, sessionOf} from '../../../test/support/fixtures';
+import {pressAndroidBack} from '../../../test/support/phone';
+import {renderApp} from '../../../test/support/render';
+import {adoptSession} from '../../services/session';
+import {EMPTY_DRAFT} from '../profileForm';
+import {progress} from './progress';
+
+jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
+
+const user = userEvent.setup();
+const press = async (name: string) => user.press(await screen.findByRole('button', {name}));
+
+test('the photo step explains denied access, retries an upload and steps back', async () => {
+  const expired = {...photo, id: 'expired'};
+  serve(listUnusedPhotos, {items: [photo], nextCursor: null});
+  await adoptSession(sessionOf(OLA_ID));
+  progress.actions.saved({step: 3, draft: {...EMPTY_DRAFT, photos: [expired, photo]}});
+  await renderApp({me: meOf({profile: null})});
+  const photoIds = () => progress.get().draft.photos.map(({id}) => id);
+
+  jest.mocked(launchImageLibrary).mockResolvedValueOnce({errorCode: 'permission'});
+  await press('Choose photos');
+  expect(await screen.findByText(/A profile needs at least one photo/)).toBeOnTheScreen();
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(photoIds()).toEqual([photo.id]);
+
+  jest.mocked(launchImageLibrary).mockResolvedValueOnce({assets: [{uri: 'file:///me.jpg'}]});
+  serve(uploadPhoto, NO_RESPONSE);
+  await press('Choose photos');
+  await screen.findByText('Photo 2 was not added');
+  const uploads = serve(uploadPhoto, {...photo, id: 'new', fileHandle: 'new'});
+  await press('Try again');
+  await screen.findByRole('button', {name: 'Photo 2'});
+  expect(uploads).toMatchObject([{timeout: 0}]);
+  expect(photoIds()).toEqual([photo.id, 'new']);
+
+  await (Platform.OS === 'android' ? pressAndroidBack() : press('Back'));
+  expect(await screen.findByText('Step 3 of 4')).toBeOnTheScreen();
+});
