@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Discover} from '../features/discover';
+import {Introductions} from '../features/introductions';
 import {PremiumStatus} from '../features/premium';
 import {ConsentBanner, ReviewBanner} from '../features/profile';
 
@@ -9,6 +10,7 @@ export default function DiscoverPage(): ReactNode {
       <ConsentBanner />
       <ReviewBanner />
       <PremiumStatus />
+      <Introductions />
     </Discover>
   );
 }

@@ -11,11 +11,11 @@ export interface Candidate {
 
 export type Pair = [userId: string, userId: string];
 
-const KM_PER_POINT = 10;
+const KM_PER_POINT = 20;
 const FARTHEST_KM = 300;
-const IDLE_DAYS_PER_POINT = 3;
+const IDLE_DAYS_PER_POINT = 5;
 
-/** The score, less up to 30 points for distance and a point for every three days either was away. */
+/** The score, less up to 15 points for distance and a point for every five days either was away. */
 function appeal(score: number, km: number, idleDays: number): number {
   return score - Math.min(km, FARTHEST_KM) / KM_PER_POINT - idleDays / IDLE_DAYS_PER_POINT;
 }

@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {DAY_MS, warsawDate} from '#contract/common/calendar';
 import {INTRODUCTIONS_PER_DAY} from '#contract/introductions/endpoints';
 import {later} from '../../services/clock.ts';
@@ -14,6 +14,11 @@ export const ROUND_CELL_DEGREES = [0.5, 2, 360];
 
 const AGE_SHUFFLE_DAYS = 3000;
 const AWAY_MS = 30 * DAY_MS;
+
+/** For a query with `users` and `profiles` in scope. */
+export function takesPart(now: Date): RawBuilder<boolean> {
+  return sql`${isListed} and not incognito and last_active_at > ${later(now, -AWAY_MS)}`;
+}
 
 /**
  * Lines members up by map cell and then roughly by age, and cuts the line into pools. The ages are
@@ -33,7 +38,7 @@ export async function planPools(tx: Tx, now: Date, cellDegrees: number): Promise
       from profiles
       join users on users.id = profiles.user_id
       join profile_revisions on profile_revisions.id = profiles.approved_revision_id
-      where ${isListed} and not incognito and last_active_at > ${later(now, -AWAY_MS)}
+      where ${takesPart(now)}
         and not exists (select from sated where member_id = users.id)
     )
     insert into introduction_pools (number, member_ids)

@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+import type {Introduction} from '#contract/introductions/endpoints';
+import {Card, Column, makeStyles, space, Text} from '../../components';
+import {MemberAvatar} from '../members';
+import {useTexts} from './texts';
+
+interface IntroductionTileProps {
+  introduction: Introduction;
+  onPress: () => void;
+}
+
+export function IntroductionTile({introduction, onPress}: IntroductionTileProps): ReactNode {
+  const t = useTexts();
+  const styles = useStyles();
+  const {member, answer, mutual} = introduction;
+  const state = answer && t(mutual ? 'mutual' : 'answered');
+  return (
+    <Card testID="introduction" onPress={onPress} style={[styles.tile, mutual && styles.mutual]}>
+      <MemberAvatar member={member} size={56} />
+      <Column gap="none" align="center" style={styles.words}>
+        <Text variant="captionStrong" numberOfLines={1}>
+          {member.displayName}
+        </Text>
+        <Text variant="tiny" color={answer && !mutual ? 'accent' : 'shared'} center>
+          {state ?? t('inCommon', {score: member.score})}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: 88,
+    maxWidth: 180,
+    alignItems: 'center',
+    padding: space.sm,
+    gap: space.xs,
+  },
+  mutual: {backgroundColor: colors.sharedFill, borderColor: colors.shared},
+  words: {maxWidth: '100%'},
+}));

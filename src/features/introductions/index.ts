@@ -1,0 +1,1 @@
+export {Introductions} from './Introductions';
