@@ -1,8 +1,13 @@
-import {globSync} from 'node:fs';
 import type {Story} from '../cast.ts';
+import {story as billing} from './billing.ts';
+import {story as chat} from './chat.ts';
+import {story as dates} from './dates.ts';
+import {story as introductions} from './introductions.ts';
+import {story as moderation} from './moderation.ts';
+import {story as social} from './social.ts';
 
-export const stories: Story[] = await Promise.all(
-  globSync('*.ts', {cwd: import.meta.dirname, exclude: ['index.ts']})
-    .sort()
-    .map(async file => ((await import(/* @vite-ignore */ `./${file}`)) as {story: Story}).story),
-);
+/** These need only the one-tap members. */
+export const personaStories: Story[] = [billing];
+
+/** These also cast the members from around Kraków. */
+export const crowdStories: Story[] = [chat, dates, introductions, moderation, social];

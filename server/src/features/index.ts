@@ -1,10 +1,55 @@
-import {globSync} from 'node:fs';
 import type {Feature} from '../services/feature.ts';
+import {feature as accounts} from './accounts/feature.ts';
+import {feature as auth} from './auth/feature.ts';
+import {feature as billing} from './billing/feature.ts';
+import {feature as blocks} from './blocks/feature.ts';
+import {feature as cases} from './cases/feature.ts';
+import {feature as chat} from './chat/feature.ts';
+import {feature as dateSafety} from './dateSafety/feature.ts';
+import {feature as dates} from './dates/feature.ts';
+import {feature as dealBreakers} from './dealBreakers/feature.ts';
+import {feature as favourites} from './favourites/feature.ts';
+import {feature as friends} from './friends/feature.ts';
+import {feature as introductions} from './introductions/feature.ts';
+import {feature as metrics} from './metrics/feature.ts';
+import {feature as notices} from './notices/feature.ts';
+import {feature as notifications} from './notifications/feature.ts';
+import {feature as photos} from './photos/feature.ts';
+import {feature as profiles} from './profiles/feature.ts';
+import {feature as publicPages} from './publicPages/feature.ts';
+import {feature as ranking} from './ranking/feature.ts';
+import {feature as reports} from './reports/feature.ts';
+import {feature as sanctions} from './sanctions/feature.ts';
+import {feature as savedSearches} from './savedSearches/feature.ts';
+import {feature as socket} from './socket/feature.ts';
+import {feature as verification} from './verification/feature.ts';
+import {feature as warningSigns} from './warningSigns/feature.ts';
 
-export const features: Feature[] = await Promise.all(
-  globSync('*/feature.ts', {cwd: import.meta.dirname})
-    .sort()
-    .map(
-      async file => ((await import(/* @vite-ignore */ `./${file}`)) as {feature: Feature}).feature,
-    ),
-);
+/** Reactions to one signal run in this order. */
+export const features: Feature[] = [
+  accounts,
+  auth,
+  billing,
+  blocks,
+  cases,
+  chat,
+  dateSafety,
+  dates,
+  dealBreakers,
+  favourites,
+  friends,
+  introductions,
+  metrics,
+  notices,
+  notifications,
+  photos,
+  profiles,
+  publicPages,
+  ranking,
+  reports,
+  sanctions,
+  savedSearches,
+  socket,
+  verification,
+  warningSigns,
+];

@@ -1,19 +1,39 @@
-import {globSync} from 'node:fs';
 import type {Feature} from '../services/feature.ts';
 import type {Route} from '../services/http/route.ts';
 import {accountRoutes} from './account.ts';
+import {routes as auth} from './auth.ts';
+import {routes as billing} from './billing.ts';
+import {routes as catalogue} from './catalogue.ts';
+import {routes as chat} from './chat.ts';
+import {routes as dates} from './dates.ts';
+import {routes as discovery} from './discovery.ts';
+import {routes as introductions} from './introductions.ts';
+import {routes as moderation} from './moderation.ts';
+import {routes as notices} from './notices.ts';
+import {routes as notifications} from './notifications.ts';
+import {routes as photos} from './photos.ts';
+import {routes as profile} from './profile.ts';
+import {routes as safety} from './safety.ts';
+import {routes as social} from './social.ts';
 import {systemRoutes} from './system.ts';
 
-const found = await Promise.all(
-  globSync('*.ts', {cwd: import.meta.dirname, exclude: ['index.ts']})
-    .sort()
-    .map(
-      async file =>
-        ((await import(/* @vite-ignore */ `./${file}`)) as {routes?: Route[]}).routes ?? [],
-    ),
-);
-
 export function allRoutes(features: Feature[]): Route[] {
-  const routes = [...found.flat(), ...accountRoutes(features)];
+  const routes = [
+    accountRoutes(features),
+    auth,
+    billing,
+    catalogue,
+    chat,
+    dates,
+    discovery,
+    introductions,
+    moderation,
+    notices,
+    notifications,
+    photos,
+    profile,
+    safety,
+    social,
+  ].flat();
   return [...routes, ...systemRoutes(routes)];
 }

@@ -1,4 +1,5 @@
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
+import {startDemo} from '../../demo/demo.ts';
 import {FROM_SOURCE, scratchFolder, startCommand} from '../support/command.ts';
 import {apiOf, doMainJob, MODERATOR, printedCodes} from '../support/mainJob.ts';
 
@@ -46,4 +47,23 @@ test('production names every setting that is missing or weak', async () => {
     'PUBLIC_URL: must be https, except on loopback',
     expect.stringContaining('SECRET: is weak'),
   ]);
+});
+
+test('the demo’s stories play through, and its one-tap members are as they are described', async () => {
+  const demo = await startDemo(
+    {DATA_DIR: scratchFolder(), PORT: '0', DEMO_MEMBERS: '60'},
+    {print() {}},
+  );
+  onTestFinished(() => demo.stop());
+  async function read(persona, path) {
+    const {accessToken} = await apiOf(demo.url)('POST', '/demo/session', {persona});
+    return apiOf(demo.url, accessToken)('GET', path);
+  }
+
+  expect((await read('ola', '/discover')).items[0]).toMatchObject({displayName: 'Jan'});
+  expect((await read('jan', '/discover')).items[0]).toMatchObject({displayName: 'Ola'});
+  expect(await read('ola', '/me')).toMatchObject({entitlement: {tier: 'trial'}});
+  expect(await read('ewa', '/me')).toMatchObject({entitlement: {tier: 'free'}});
+  expect(await read('piotr', '/me')).toMatchObject({coins: 15});
+  expect((await read('moderator', '/moderation/queue')).items).not.toEqual([]);
 });
