@@ -26,6 +26,7 @@ import {
 } from '../../components';
 import {useNavigate} from '../../hooks';
 import {useFriendRequestCount} from '../friends';
+import {useUnreadNotices} from '../notices';
 import {useMe} from '../session';
 import {useTexts} from './texts';
 
@@ -63,6 +64,7 @@ export function MeMenu(): ReactNode {
   const t = useTexts();
   const {open} = useNavigate();
   const {profile, role} = useMe();
+  const notices = useUnreadNotices();
   const requests = useFriendRequestCount();
   return (
     <Screen title={t('title')}>
@@ -98,7 +100,12 @@ export function MeMenu(): ReactNode {
         <ListRow icon={Gem} title={t('premium')} onPress={() => open('Premium')} />
       </RowGroup>
       <RowGroup>
-        <ListRow icon={Bell} title={t('notices')} onPress={() => open('Notices')} />
+        <ListRow
+          icon={Bell}
+          title={t('notices')}
+          detail={<Badge count={notices} />}
+          onPress={() => open('Notices')}
+        />
         <ListRow icon={Settings} title={t('settings')} onPress={() => open('Settings')} />
       </RowGroup>
     </Screen>

@@ -1,1 +1,2 @@
 export {MeMenu} from './MeMenu';
+export {useWaitingCount} from './useWaitingCount';

@@ -18,6 +18,7 @@ export function Bubble({text, author, isOwn, hasTail, isFailed}: BubbleProps): R
   return (
     <View
       role="group"
+      testID="message"
       aria-label={author}
       accessible
       accessibilityValue={{text}}

@@ -11,9 +11,6 @@ import {useTexts} from './texts';
 type Mode = 'anywhere' | 'town' | 'device';
 type Locating = 'idle' | 'locating' | 'denied' | 'unavailable';
 
-// About a kilometre. Members are placed at their town's centre, so more would add nothing.
-const coarse = (degrees: number) => Math.round(degrees * 100) / 100;
-
 /** Also notices a refusal made earlier or in the system's settings. */
 function useLocating() {
   const [state, setState] = useState<Locating>('idle');
@@ -52,7 +49,7 @@ export function PlaceFilter(): ReactNode {
     const result = await locate();
     setLocating(result.status === 'found' ? 'idle' : result.status);
     if (result.status === 'found') {
-      placed({distanceKm: radius, origin: {lat: coarse(result.lat), lng: coarse(result.lng)}});
+      placed({distanceKm: radius, origin: {lat: result.lat, lng: result.lng}});
     } else {
       searchAround(ownTown, result.status === 'denied' ? undefined : radius);
     }

@@ -1,4 +1,4 @@
-import {useFriendRequestCount} from '../../features/friends';
+import {useWaitingCount} from '../../features/me';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
@@ -18,5 +18,5 @@ export const session: Area = {
       page: () => import('../../pages/CreateAccountPage'),
     },
   },
-  tabs: {Me: {page: () => import('../../pages/MePage'), useBadge: useFriendRequestCount}},
+  tabs: {Me: {page: () => import('../../pages/MePage'), useBadge: useWaitingCount}},
 };
