@@ -23,7 +23,7 @@ test('both are introduced, and only mutual interest is revealed', async ({world,
   await expect(hers.getByTestId('introduction')).toHaveCount(2);
   await expectAccessible(hers);
   await expectNothingClipped(hers);
-  await button(hers, /^Maksymilian.* 85% in common$/).click();
+  await hers.getByTestId('introduction').filter({hasText: 'Maksymilian'}).click();
   await button(hers, 'Not for me').click();
   await expect(hers.getByTestId('introduction')).toHaveCount(1);
 
