@@ -56,7 +56,7 @@ test('a moderator works through the queue by keyboard, with no wait between item
 
   await expect(page.getByText('The profile seems to contain: a phone number.')).toBeVisible();
   await page.keyboard.press('r');
-  await expect(heading(page, 'Reject')).toBeVisible();
+  await expect(heading(page, 'Reject: Ewa')).toBeVisible();
   await page.keyboard.press('5');
   await page.getByRole('textbox', {name: 'Words for the member'}).pressSequentially('as 1 said');
   await page.keyboard.press('Control+Enter');

@@ -16,7 +16,7 @@ import {
   rejectCase,
   releaseCase,
 } from '#contract/moderation/queue';
-import {updateProfile} from '#contract/profile/endpoints';
+import {updateProfile, withdrawConsent} from '#contract/profile/endpoints';
 import {reportMember} from '#contract/safety/reports';
 import {forgetCases} from '../../src/features/cases/retention.ts';
 import {itemOf, noticesOf, queueOf, readCase} from '../support/moderation.ts';
@@ -100,6 +100,8 @@ test('a decision names one revision, shown beside the approved one, and the firs
   expect((await ola.call(getMe)).profile?.approved?.bio).toBe('Never seen');
 
   await ola.call(updateProfile, {body: {displayName: 'Aleksandra'}});
+  await ola.call(withdrawConsent);
+  expect(await queueOf(moderator)).toEqual(['profile Aleksandra']);
   await ola.call(updateProfile, {body: {displayName: 'Ola'}});
   expect(await queueOf(moderator)).toEqual([]);
 });

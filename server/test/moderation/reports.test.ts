@@ -20,7 +20,11 @@ test('a report freezes the profile and that one conversation, for a year after t
   const account = await world.account();
   const photo = await account.call(uploadPhoto, {file: await picture(1).toBuffer()});
   const jan = await world.approve(
-    await world.submit(account, 'Jan', {bio: 'As it was', photoIds: [photo.id]}),
+    await world.submit(account, 'Jan', {
+      bio: 'As it was',
+      religion: 'catholic',
+      photoIds: [photo.id],
+    }),
   );
   const {conversationId} = await say(jan, ola, 'Something nasty');
   await say(ola, jan, 'Stop');
@@ -52,7 +56,7 @@ test('a report freezes the profile and that one conversation, for a year after t
   const view = await readCase(moderator, params, 'report');
   expect(view.details.reports).toMatchObject([
     {
-      profile: {displayName: 'Jan', bio: 'As it was'},
+      profile: {displayName: 'Jan', bio: 'As it was', religion: null},
       messages: [
         {fromReported: true, text: 'Something nasty'},
         {fromReported: false, text: 'Stop'},

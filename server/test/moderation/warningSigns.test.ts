@@ -39,7 +39,7 @@ test('a reused photo and contact details are pointed out, and nothing else happe
   expect((await moderator.call(getMemberFile, {params: {userId: ewa.id}})).signals).toEqual([]);
 });
 
-test('the photo look-up finds every hash within five bits, and none beyond eight', async () => {
+test('the photo look-up finds every hash within five bits, and none beyond', async () => {
   const world = await startWorld();
   const [ola, jan] = [await world.member('Ola'), await world.member('Jan')];
   const setHash = ({id}: {id: string}, bits: boolean[]) =>
@@ -55,7 +55,7 @@ test('the photo look-up finds every hash within five bits, and none beyond eight
   await fc.assert(
     fc.asyncProperty(
       hash,
-      fc.oneof(flips(0, 5), flips(5, 5), flips(9, 10)),
+      fc.oneof(flips(0, 5), flips(5, 5), flips(6, 7)),
       async (bits, flipped) => {
         await setHash(ola, bits);
         await setHash(

@@ -7,6 +7,7 @@ import {
   EmptyState,
   IconButton,
   makeStyles,
+  Row,
   Screen,
   SegmentedTabs,
   space,
@@ -17,14 +18,14 @@ import {CasePane} from './case/CasePane';
 import {AuditLog} from './members/History';
 import {LookUp} from './members/LookUp';
 import {Failures} from './queue/Failures';
-import {QueueList} from './queue/QueueList';
+import {KindFilter, QueueList} from './queue/QueueList';
 import {useQueue, useQueueReloading} from './queue/useQueue';
 import {useReview} from './queue/useReview';
 import {ShortcutHelp, useIsWide} from './shortcuts';
 import {useTexts} from './texts';
 
 const SECTIONS = ['queue', 'members', 'log'] as const;
-const LIST_WIDTH = 380;
+const LIST_WIDTH = 360;
 const READING_WIDTH = 720;
 
 /** The queue beside its open item. */
@@ -47,23 +48,34 @@ function WideQueue({tabs}: {tabs: ReactNode}) {
     </Column>
   );
   return (
-    <View style={styles.panes}>
-      <View style={styles.list}>
+    <>
+      <Row gap="none" align="flex-start">
         {tabs}
-        <QueueList queue={queue} openId={review.id} onOpen={review.open} />
+        <Column grow>
+          <KindFilter queue={queue} />
+        </Column>
+      </Row>
+      <View style={styles.panes}>
+        <View style={styles.list}>
+          <QueueList queue={queue} openId={review.id} onOpen={review.open} />
+        </View>
+        <CasePane review={review} idle={idle} />
       </View>
-      <CasePane review={review} idle={idle} />
-    </View>
+    </>
   );
 }
 
 function NarrowQueue() {
   const {open} = useNavigate();
+  const queue = useQueue();
   const onOpen = (id: string) => open('ModerationCase', {id});
   return (
-    <QueueList queue={useQueue()} onOpen={onOpen}>
-      <Failures onOpen={onOpen} />
-    </QueueList>
+    <>
+      <KindFilter queue={queue} />
+      <QueueList queue={queue} onOpen={onOpen}>
+        <Failures onOpen={onOpen} />
+      </QueueList>
+    </>
   );
 }
 
@@ -115,10 +127,15 @@ export function Desk(): ReactNode {
 }
 
 const useStyles = makeStyles(colors => ({
-  panes: {flex: 1, flexDirection: 'row'},
-  list: {width: LIST_WIDTH, borderRightWidth: 1, borderRightColor: colors.divider},
+  panes: {flex: 1, flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.divider},
+  list: {
+    width: LIST_WIDTH,
+    paddingTop: space.md,
+    borderRightWidth: 1,
+    borderRightColor: colors.divider,
+  },
   single: {flex: 1, maxWidth: READING_WIDTH},
   tabs: {paddingHorizontal: space.edge, paddingBottom: space.md},
-  tabsOfList: {maxWidth: LIST_WIDTH},
+  tabsOfList: {width: LIST_WIDTH},
   content: {paddingHorizontal: space.edge, paddingBottom: space.xl, gap: space.edge},
 }));

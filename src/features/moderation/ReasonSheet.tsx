@@ -26,6 +26,8 @@ export interface Grounds<Why> {
 
 interface ReasonSheetProps<Why> {
   action: 'reject' | 'rejectPhoto' | 'refuse' | 'suspend' | 'take_down';
+  /** Whom it is about. */
+  name?: string | null;
   /** Empty for a decision that is explained in words alone. */
   reasons: readonly Why[];
   onSubmit: (grounds: Grounds<Why>) => Promise<ApiError | undefined> | undefined;
@@ -35,6 +37,7 @@ interface ReasonSheetProps<Why> {
 /** Asks for the grounds of a decision against a member, which also confirms it. */
 export function ReasonSheet<Why extends Reason>({
   action,
+  name,
   reasons,
   onSubmit,
   onClose,
@@ -89,7 +92,12 @@ export function ReasonSheet<Why extends Reason>({
     </>
   );
   return (
-    <Sheet visible title={t(action)} onClose={close} footer={footer}>
+    <Sheet
+      visible
+      title={name ? `${t(action)}: ${name}` : t(action)}
+      onClose={close}
+      footer={footer}
+    >
       <Text color="muted">{t(`${action}Hint`)}</Text>
       {listed && <RadioList label={t('reason')} hideLabel options={options} {...reason} />}
       {action !== 'rejectPhoto' && (

@@ -7,7 +7,7 @@ export const useTexts = defineTexts('moderation', {
   members: {en: 'Members', pl: 'Użytkownicy'},
   log: {en: 'Audit log', pl: 'Dziennik'},
   settings: {en: 'Settings', pl: 'Ustawienia'},
-  noName: {en: 'No profile', pl: 'Bez profilu'},
+  noName: {en: 'No name', pl: 'Bez imienia'},
 
   all: {en: 'All', pl: 'Wszystkie'},
   show: {en: 'Show', pl: 'Pokaż'},
@@ -18,8 +18,8 @@ export const useTexts = defineTexts('moderation', {
   appeal: {en: 'Appeals', pl: 'Odwołania'},
   signal: {en: 'Signals', pl: 'Sygnały'},
   profileItem: {en: 'New profile', pl: 'Nowy profil'},
-  editItem: {en: 'Changed profile or photos', pl: 'Zmiana profilu lub zdjęć'},
-  verificationItem: {en: 'Selfie to compare', pl: 'Selfie do porównania'},
+  editItem: {en: 'Profile change', pl: 'Zmiana w profilu'},
+  verificationItem: {en: 'Selfie to compare', pl: 'Weryfikacja'},
   reportItem: {
     en: {one: '{{count}} report', other: '{{count}} reports'},
     pl: {one: '{{count}} zgłoszenie', few: '{{count}} zgłoszenia', many: '{{count}} zgłoszeń'},

@@ -1,13 +1,7 @@
 import type {Tx} from '../../services/database/database.ts';
 import {on, type Deps} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
-import {
-  consentWithdrawn,
-  memberDeleting,
-  revisionDecided,
-  revisionSubmitted,
-  revisionWithdrawn,
-} from '../signals.ts';
+import {memberDeleting, revisionDecided, revisionSubmitted, revisionWithdrawn} from '../signals.ts';
 import {openCase, withdrawCases} from './cases.ts';
 import {forgetCases, REPORT_KINDS} from './retention.ts';
 
@@ -26,7 +20,6 @@ export const feature: Feature = {
     }),
     on(revisionDecided, withdrawProfileCase),
     on(revisionWithdrawn, withdrawProfileCase),
-    on(consentWithdrawn, withdrawProfileCase),
     on(memberDeleting, (tx, _deps, {userId}) =>
       tx
         .deleteFrom('cases')

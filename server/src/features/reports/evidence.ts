@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {EvidenceMessage, ReportView} from '#contract/moderation/views';
+import {CONSENTED_ANSWERS} from '#contract/profile/content';
 import {revisionContent, type RevisionContent} from '#contract/profile/views';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
@@ -30,9 +31,10 @@ export async function freezeProfile(tx: Tx, userId: string): Promise<FrozenProfi
     )
     .where('profiles.userId', '=', userId)
     .executeTakeFirst();
-  return row
-    ? {profile: revisionContent.parse(row), photos: row.photos}
-    : {profile: null, photos: []};
+  if (!row) return {profile: null, photos: []};
+  // Evidence outlives consent, so it never holds the answers that need it.
+  const withheld = Object.fromEntries(CONSENTED_ANSWERS.map(field => [field, null]));
+  return {profile: revisionContent.parse({...row, ...withheld}), photos: row.photos};
 }
 
 /** The only way in which a message ever reaches a moderator. */

@@ -2,7 +2,7 @@ import {on, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {lockMembers} from '../accounts/index.ts';
 import {retentionCutoff} from '../cases/index.ts';
-import {consentWithdrawn, memberSuspended, profileTakenDown} from '../signals.ts';
+import {memberSuspended, profileTakenDown} from '../signals.ts';
 import {discardSelfie} from './review.ts';
 
 export const forgetSelfies: Job = {
@@ -25,9 +25,7 @@ export const forgetSelfies: Job = {
 
 export const feature: Feature = {
   jobs: [forgetSelfies],
-  reactions: [memberSuspended, profileTakenDown, consentWithdrawn].map(signal =>
-    on(signal, discardSelfie),
-  ),
+  reactions: [memberSuspended, profileTakenDown].map(signal => on(signal, discardSelfie)),
 
   async exportData({db}, userId) {
     const attempt = await db

@@ -7,7 +7,7 @@ const PARTS = [
   {start: 21, length: 21},
   {start: 42, length: 22},
 ];
-const MAX_DISTANCE = 8;
+const MAX_DISTANCE = 5;
 const MATCHES_PER_PHOTO = 3;
 
 export interface SimilarPhoto {
@@ -19,8 +19,7 @@ export interface SimilarPhoto {
 
 /**
  * Other accounts' photos that nearly match this member's. Hashes that differ in at most five bits
- * differ in at most one within some part, so 67 index probes a photo find all of those, and some
- * that lie a little further.
+ * differ in at most one within some part, so 67 index probes a photo find them all.
  */
 export async function similarPhotos(db: Db, userId: string): Promise<SimilarPhoto[]> {
   const probes = PARTS.map(({start, length}) => {

@@ -14,30 +14,37 @@ import {useCaseTexts} from './texts';
 
 type Details<Kind> = Extract<CaseDetails, {kind: Kind}>;
 
+/** Two columns where there is room, so that an item can be judged without scrolling. */
+function Beside({children: [first, second]}: {children: [ReactNode, ReactNode]}) {
+  return (
+    <Row wrap gap="edge" align="flex-start">
+      <Column style={styles.first}>{first}</Column>
+      <Column gap="edge" style={styles.second}>
+        {second}
+      </Column>
+    </Row>
+  );
+}
+
 function Selfie({pose, selfie, member}: Details<'verification'> & Pick<CaseView, 'member'>) {
   const t = useCaseTexts();
   const say = useSay();
   return (
-    <Row wrap gap="edge" align="flex-start">
-      <Column style={styles.half}>
-        <Section title={t('poseAsked')} hint={say(POSE_LABELS[pose])}>
-          <Image
-            source={{uri: selfie}}
-            accessibilityLabel={t('selfie')}
-            contentFit="contain"
-            cachePolicy="none"
-            style={styles.selfie}
-          />
-        </Section>
-      </Column>
-      <Column style={styles.half}>
-        <Section title={t('compareWith')}>
-          <Photos
-            photos={member?.photos.filter(photo => photo.reviewStatus === 'approved') ?? []}
-          />
-        </Section>
-      </Column>
-    </Row>
+    <Beside>
+      <Section title={t('poseAsked')} hint={say(POSE_LABELS[pose])}>
+        <Image
+          source={{uri: selfie}}
+          accessibilityLabel={t('selfie')}
+          contentFit="contain"
+          cachePolicy="none"
+          style={styles.selfie}
+        />
+      </Section>
+
+      <Section title={t('compareWith')}>
+        <Photos photos={member?.photos.filter(photo => photo.reviewStatus === 'approved') ?? []} />
+      </Section>
+    </Beside>
   );
 }
 
@@ -84,8 +91,10 @@ function Appeal({text, notice, decidedByYou, submitted, photos, reports}: Detail
         ))}
       </Card>
       <Reports reports={reports} />
-      <Photos photos={photos} />
-      {submitted && <Revision submitted={submitted} approved={null} />}
+      <Beside>
+        <Photos photos={photos} />
+        {submitted && <Revision submitted={submitted} approved={null} />}
+      </Beside>
     </>
   );
 }
@@ -93,10 +102,10 @@ function Appeal({text, notice, decidedByYou, submitted, photos, reports}: Detail
 export function CurrentProfile({member}: Pick<CaseView, 'member'>): ReactNode {
   if (!member?.profile) return null;
   return (
-    <>
+    <Beside>
       <Photos photos={member.photos} />
       <Revision submitted={member.profile} approved={null} />
-    </>
+    </Beside>
   );
 }
 
@@ -111,10 +120,10 @@ export function CaseBody({details, member, verdicts, onTogglePhoto}: CaseBodyPro
   switch (details.kind) {
     case 'profile':
       return (
-        <>
+        <Beside>
           <Photos photos={details.photos} verdicts={verdicts} onToggle={onTogglePhoto} />
           <Revision {...details} />
-        </>
+        </Beside>
       );
     case 'verification':
       return <Selfie {...details} member={member} />;
@@ -140,6 +149,7 @@ export function CaseBody({details, member, verdicts, onTogglePhoto}: CaseBodyPro
 }
 
 const styles = StyleSheet.create({
-  half: {flexGrow: 1, flexShrink: 1, flexBasis: 240},
+  first: {flexGrow: 1, flexShrink: 1, flexBasis: 340},
+  second: {flexGrow: 2, flexShrink: 1, flexBasis: 400},
   selfie: {width: '100%', maxWidth: 320, aspectRatio: 4 / 5, borderRadius: radius.control},
 });

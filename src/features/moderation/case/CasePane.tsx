@@ -10,7 +10,8 @@ import {Banner, Button, Column, Loaded, Photo, Row, Section, space} from '../../
 import {useAnnouncement, useQuery} from '../../../hooks';
 import {History} from '../members/History';
 import {LookUp} from '../members/LookUp';
-import {MemberHeading, Signals} from '../members/MemberHeading';
+import {MemberHeading} from '../members/MemberHeading';
+import {Signals} from '../members/Signals';
 import {Failures} from '../queue/Failures';
 import type {Review} from '../queue/useReview';
 import {ReasonSheet} from '../ReasonSheet';
@@ -135,7 +136,7 @@ const styles = StyleSheet.create({
   pane: {flex: 1},
   content: {
     paddingHorizontal: space.edge,
-    paddingTop: space.xs,
+    paddingTop: space.md,
     paddingBottom: space.xl,
     gap: space.edge,
   },

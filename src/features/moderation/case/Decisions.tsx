@@ -31,6 +31,8 @@ const CHOICES: Record<CaseKind, [Clearing, ...Adverse[]]> = {
   public_report: AGAINST_MEMBER,
   signal: AGAINST_MEMBER,
 };
+/** Only an ordinary approval is made to look like the expected answer. */
+const VARIANTS: Record<string, 'primary' | 'danger'> = {approve: 'primary', suspend: 'danger'};
 const KEY_OF = {...KEYS, accept: KEYS.approve, refuse: KEYS.reject};
 
 function reasonsFor(action: Adverse, kind: CaseKind): readonly Reason[] {
@@ -111,13 +113,14 @@ export function Decisions({id, details, member, verdicts, review}: DecisionsProp
           compact={!showsKeys}
           aria-label={label}
           label={showsKeys ? `${label} (${KEY_OF[action].toUpperCase()})` : label}
-          variant={action === clearing ? 'primary' : action === 'suspend' ? 'danger' : 'secondary'}
+          variant={VARIANTS[action] ?? 'secondary'}
           style={showsKeys ? styles.roomy : styles.shared}
         />
       ))}
       {asking && (
         <ReasonSheet
           action={asking}
+          name={member?.displayName}
           reasons={reasonsFor(asking, details.kind)}
           onSubmit={grounds => decideAgainst(asking, grounds)}
           onClose={() => setAsking(undefined)}

@@ -93,7 +93,7 @@ export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNod
 }
 
 const useStyles = makeStyles(colors => ({
-  tile: {flexGrow: 1, flexBasis: 150, maxWidth: 200},
+  tile: {flexGrow: 1, flexBasis: 150, maxWidth: 240},
   frame: {aspectRatio: 4 / 5, borderRadius: radius.control, backgroundColor: colors.neutralFill},
   status: {
     position: 'absolute',

@@ -19,7 +19,8 @@ import {CurrentProfile} from '../case/CaseBody';
 import {ReasonSheet} from '../ReasonSheet';
 import {useTexts} from '../texts';
 import {AuditLog, History} from './History';
-import {MemberHeading, Signals} from './MemberHeading';
+import {MemberHeading} from './MemberHeading';
+import {Signals} from './Signals';
 import {useMemberTexts} from './texts';
 
 const UNDOING = {lift: liftSuspension, restore: restoreMember};
@@ -30,7 +31,7 @@ async function changed(request: Promise<Result<unknown>>) {
   return error;
 }
 
-function StandingActions({userId, standing}: MemberFile) {
+function StandingActions({userId, displayName, standing}: MemberFile) {
   const t = useMemberTexts();
   const deskTexts = useTexts();
   const confirm = useConfirm();
@@ -77,6 +78,7 @@ function StandingActions({userId, standing}: MemberFile) {
       {asking === 'suspend' && (
         <ReasonSheet
           action={asking}
+          name={displayName}
           reasons={SUSPENSION_REASONS}
           onClose={onClose}
           onSubmit={body => changed(call(suspendMember, {params, body}))}
@@ -85,6 +87,7 @@ function StandingActions({userId, standing}: MemberFile) {
       {asking === 'take_down' && (
         <ReasonSheet
           action={asking}
+          name={displayName}
           reasons={REJECTION_REASONS}
           onClose={onClose}
           onSubmit={body => changed(call(takeDownMember, {params, body}))}

@@ -1,9 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Radar from 'lucide-react-native/icons/radar';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import type {MemberFile, MemberSummary, Signal} from '#contract/moderation/views';
-import {Banner, Button, Column, Photo, Row, space, Tag, Text} from '../../../components';
+import type {MemberFile, MemberSummary} from '#contract/moderation/views';
+import {Button, Column, Row, Tag, Text} from '../../../components';
 import {useFormats, useNavigate} from '../../../hooks';
 import {useTexts} from '../texts';
 import {useMemberTexts} from './texts';
@@ -59,56 +57,3 @@ export function MemberHeading({member, linked}: {member: MemberFile; linked?: bo
     </Column>
   );
 }
-
-function SignalBanner({signal, member}: {signal: Signal; member: MemberFile}) {
-  const t = useMemberTexts();
-  const {open} = useNavigate();
-  switch (signal.kind) {
-    case 'similar_photo':
-      return (
-        <Banner
-          icon={Radar}
-          title={t(signal.kind, {
-            number: member.photos.findIndex(({id}) => id === signal.photoId) + 1,
-          })}
-          action={{
-            label: t('otherAccount'),
-            onPress: () => open('ModerationMember', {userId: signal.otherUserId}),
-          }}
-        >
-          <Photo
-            photo={signal.otherPhoto}
-            size="card"
-            label={t('otherPhoto')}
-            style={styles.other}
-          />
-        </Banner>
-      );
-    case 'pasted_opener':
-      return <Banner icon={Radar} title={t(signal.kind, {count: signal.recipients})} />;
-    case 'contact_details':
-      return (
-        <Banner
-          icon={Radar}
-          title={t(signal.kind, {found: signal.found.map(kind => t(kind)).join(', ')})}
-        />
-      );
-    case 'rejoined':
-      return <Banner icon={Radar} title={t(signal.kind)} />;
-  }
-}
-
-export function Signals({member}: {member: MemberFile}): ReactNode {
-  if (member.signals.length === 0) return null;
-  return (
-    <Column gap="sm">
-      {member.signals.map((signal, index) => (
-        <SignalBanner key={index} signal={signal} member={member} />
-      ))}
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  other: {width: 72, height: 90, marginTop: space.xs, borderRadius: space.sm},
-});

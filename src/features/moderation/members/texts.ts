@@ -16,11 +16,13 @@ export const useMemberTexts = defineTexts('moderationMember', {
   },
 
   similar_photo: {
-    en: 'Photo {{number}} nearly matches one on another account.',
-    pl: 'Zdjęcie {{number}} jest niemal takie samo jak na innym koncie.',
+    en: 'A photo nearly matches one on another account. Choose a pair to open that account.',
+    pl: 'Zdjęcie jest niemal takie samo jak na innym koncie. Wybierz parę, aby je otworzyć.',
   },
-  otherAccount: {en: 'Open the other account', pl: 'Otwórz tamto konto'},
-  otherPhoto: {en: 'The other account’s photo', pl: 'Zdjęcie z tamtego konta'},
+  otherAccount: {
+    en: 'Open the account with a match for photo {{number}}',
+    pl: 'Otwórz konto ze zdjęciem podobnym do zdjęcia {{number}}',
+  },
   pasted_opener: {
     en: 'Sent the same first message to {{count}} people within a week.',
     pl: 'Ta sama pierwsza wiadomość trafiła w ciągu tygodnia do {{count}} osób.',

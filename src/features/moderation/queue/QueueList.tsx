@@ -6,7 +6,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '#contract/common/calendar';
 import type {QueueView} from '#contract/moderation/queue';
 import {CASE_KINDS, type QueueItem} from '#contract/moderation/views';
@@ -78,13 +78,13 @@ function QueueRow({
       </View>
       <Column gap="xs" grow>
         <Row wrap justify="space-between" align="baseline" gap="xs">
-          <Text variant="bodyStrong">{item.displayName ?? t('noName')}</Text>
+          <Text variant="bodyStrong">{item.displayName ?? what}</Text>
           <Text variant="caption" color="muted">
             {ageOf(item.openedAt)}
           </Text>
         </Row>
         <Text variant="caption" color="muted">
-          {[what, ...why].join(' · ')}
+          {[item.displayName && what, ...why].filter(Boolean).join(' · ')}
         </Text>
         {(urgent || item.claimedByOther) && (
           <Row wrap gap="xs">
@@ -97,33 +97,40 @@ function QueueRow({
   );
 }
 
-function Summary({counts, oldestOpenedAt}: QueueView) {
+/** The count of each kind of item, which also filters the list. */
+export function KindFilter({queue: {firstPage}}: {queue: Queue}): ReactNode {
   const t = useTexts();
-  const ageOf = useAge();
+  const styles = useStyles();
   const chosen = desk.useValue(state => state.kind);
-  const total = CASE_KINDS.reduce((sum, kind) => sum + counts[kind], 0);
-  const kinds = CASE_KINDS.filter(kind => counts[kind] > 0 || kind === chosen);
+  const kinds = CASE_KINDS.filter(kind => firstPage?.counts[kind] || kind === chosen);
   if (kinds.length === 0) return null;
 
   return (
-    <>
-      {oldestOpenedAt && (
-        <Text variant="captionStrong" color="muted">
-          {t('summary', {total, age: ageOf(oldestOpenedAt)})}
-        </Text>
-      )}
-      <Row wrap gap="xs" role="radiogroup" aria-label={t('show')}>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filter}>
+      <Row role="radiogroup" aria-label={t('show')} style={styles.chips}>
         {[null, ...kinds].map(kind => (
           <Chip
             key={kind}
             role="radio"
-            label={kind ? `${t(kind)} ${counts[kind]}` : t('all')}
+            label={kind ? `${t(kind)} · ${firstPage?.counts[kind] ?? 0}` : t('all')}
             selected={kind === chosen}
             onPress={() => desk.actions.filtered(kind)}
           />
         ))}
       </Row>
-    </>
+    </ScrollView>
+  );
+}
+
+function Summary({counts, oldestOpenedAt}: QueueView) {
+  const t = useTexts();
+  const ageOf = useAge();
+  if (!oldestOpenedAt) return null;
+  const total = CASE_KINDS.reduce((sum, kind) => sum + counts[kind], 0);
+  return (
+    <Text variant="captionStrong" color="muted">
+      {t('summary', {total, age: ageOf(oldestOpenedAt)})}
+    </Text>
   );
 }
 
@@ -162,6 +169,8 @@ const useStyles = makeStyles(colors => ({
     marginVertical: space.xs,
     borderRadius: radius.control,
   },
+  filter: {flexGrow: 0},
+  chips: {paddingHorizontal: space.edge, paddingBottom: space.md},
   open: {backgroundColor: colors.accentFill},
   disc: {
     width: 40,
