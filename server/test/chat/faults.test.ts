@@ -4,7 +4,7 @@ import {setTimeout as pause} from 'node:timers/promises';
 import * as fc from 'fast-check';
 import {expect, onTestFinished, test} from 'vitest';
 import type {Actor} from '../../inProcess/actor.ts';
-import {conversationsOf, historyOf} from '../support/chat.ts';
+import {conversationsOf, historyOf, say} from '../support/chat.ts';
 import {OFFLINE, openChatApp, type ChatApp, type ChatAppOptions} from '../support/chatApp.ts';
 import {startWorld} from '../support/world.ts';
 
@@ -154,6 +154,13 @@ test.each(plans)(
     const unsent = () =>
       devices.filter(device => device.insist() || device.app.outbox(device.partner).length > 0);
     await expect.poll(() => unsent().length, PATIENCE).toBe(0);
+    expect(flaws).toEqual([]);
+
+    // No later message will show this gap, so only reconnecting can close it.
+    await Promise.all(devices.map(({app}) => app.chat.catchUp()));
+    wire.swallow();
+    await say(jan, ola, 'The last word');
+    wire.cut();
 
     const [conversation] = await conversationsOf(ola);
     const stored = (await historyOf(ola, conversation!.id)).map(({text}) => text!);
