@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {getMe} from '#contract/account/me';
 import {updateProfile} from '#contract/profile/endpoints';
+import {decideRevision} from '../server/src/features/profiles/index.ts';
 import {portrait, upload} from '../server/test/support/photos.ts';
 import {expect, expectAccessible, expectNothingClipped, test} from './support/test.ts';
 
@@ -201,4 +202,54 @@ test('a member hides her last active day, and then goes incognito', async ({worl
     await his.reload();
     await expect(his.getByRole('heading', {name: /^Ola/})).toBeVisible({timeout: 2000});
   }).toPass();
+});
+
+test('in Polish and at full length: fix a rejected profile, then withdraw consent', async ({
+  world,
+  openAs,
+}) => {
+  const ola = await world.account();
+  const photoIds = [(await upload(ola)).id, (await upload(ola)).id, (await upload(ola)).id];
+  const longest = {cityId: '762863', bio: 'Ż'.repeat(1500), religion: 'other_christian'} as const;
+  await world.submit(ola, `${'W'.repeat(29)}a`, {...longest, photoIds});
+  await world.db.transaction().execute(async tx => {
+    const {id} = await tx.selectFrom('profileRevisions').select('id').executeTakeFirstOrThrow();
+    await decideRevision(tx, world.deps, {
+      userId: ola.id,
+      revisionId: id,
+      rejectReason: 'no_clear_face',
+    });
+  });
+  const page = await openAs(ola, {path: '/profile', locale: 'pl-PL', colorScheme: 'dark'});
+  await expect(shown(page, 'Powód: Twarz nie jest wyraźnie widoczna.')).toBeVisible();
+  await expectNothingClipped(page);
+  await page.getByRole('tab', {name: 'Co widzą inni'}).click();
+  await expectNothingClipped(page);
+  await page.getByRole('tab', {name: 'Moje odpowiedzi'}).click();
+
+  await button(page, 'Popraw i wyślij ponownie').click();
+  await expect(page.getByRole('heading', {name: 'Edytuj profil'})).toBeVisible();
+  await expectUsable(page);
+  await button(page, /^Zdjęcie 3/).click();
+  await button(page, 'Ustaw jako główne').click();
+  await expect(button(page, 'Ustaw jako główne')).toBeHidden();
+  await button(page, /^Zdjęcie 2/).click();
+  await button(page, 'Usuń').click();
+  await page.getByRole('alertdialog').getByRole('button', {name: 'Usuń'}).click();
+  await button(page, 'Zapisz').click();
+  await expect(shown(page, 'Twój profil czeka na sprawdzenie.')).toBeVisible();
+  expect((await ola.call(getMe)).profile?.photos.map(({id}) => id)).toEqual([
+    photoIds[2],
+    photoIds[1],
+  ]);
+
+  await page.goto('/settings');
+  await button(page, 'Wycofaj zgodę').click();
+  await page.getByRole('alertdialog').getByRole('button', {name: 'Wycofaj zgodę'}).click();
+  await button(page, 'Wybierz, kogo szukasz').click();
+  await tick(page, 'Mężczyźni');
+  await page.getByRole('checkbox', {name: /^Wyrażam zgodę/}).click();
+  await button(page, 'Zapisz').click();
+  await expect(button(page, 'Wycofaj zgodę')).toBeVisible();
+  expect((await ola.call(getMe)).profile).toMatchObject({religion: null, seekingGender: ['man']});
 });

@@ -36,7 +36,7 @@ export const RELIGIONS = [
   'catholic', 'orthodox', 'protestant', 'other_christian', 'jewish', 'muslim', 'buddhist', 'hindu',
   'spiritual', 'agnostic', 'atheist', 'other',
 ] as const;
-export const CHILDREN_WANTED = ['yes', 'no', 'maybe'] as const;
+const CHILDREN_WANTED = ['yes', 'no', 'maybe'] as const;
 export const SMOKING = ['never', 'sometimes', 'regularly'] as const;
 
 /** The optional answers that count in the score. */

@@ -24,10 +24,10 @@ const BringToTopContext = createContext<BringToTop>(() => {});
 export function ScrollArea({
   ref,
   ...props
-}: ScrollViewProps & {ref?: Ref<ScrollViewInstance | null>}): ReactNode {
+}: ScrollViewProps & {ref?: Ref<ScrollViewInstance>}): ReactNode {
   const scroll = useRef<ScrollViewInstance>(null);
   const animated = !useReducedMotion();
-  useImperativeHandle(ref, () => scroll.current, []);
+  useImperativeHandle(ref, () => scroll.current as ScrollViewInstance, []);
   const bringToTop = useCallback<BringToTop>(
     target => {
       const content = scroll.current?.getInnerViewRef();

@@ -3,7 +3,12 @@ import {getMe} from '#contract/account/me';
 import {getMember} from '#contract/members/endpoints';
 import {updateProfile, withdrawConsent, type ProfileChanges} from '#contract/profile/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
-import {decideRevision, setVerified, takeDownProfile} from '../../src/features/profiles/index.ts';
+import {
+  decideRevision,
+  restoreProfile,
+  setVerified,
+  takeDownProfile,
+} from '../../src/features/profiles/index.ts';
 import {startWorld, type World} from '../support/world.ts';
 
 const edit = (member: Actor, body: ProfileChanges) => member.call(updateProfile, {body});
@@ -245,4 +250,33 @@ test('a profile gives away nothing private, and hidden ones all look alike', asy
   });
   await world.approve(takenDown);
   await seenBy(jan, takenDown);
+});
+
+test('restoring a profile publishes nothing that a moderator has not approved', async () => {
+  const world = await startWorld();
+  const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  const takeDown = () =>
+    world.db.transaction().execute(tx => takeDownProfile(tx, world.deps, ola.id, 'advertising'));
+  const restore = () =>
+    world.db.transaction().execute(tx => restoreProfile(tx, world.deps, ola.id));
+  const before = await seenBy(jan, ola);
+
+  await edit(ola, {
+    bio: 'Unread',
+    photoIds: [...(await photoIdsOf(ola)), await world.photoRow(ola.id)],
+  });
+  await takeDown();
+  expect(await restore()).toBe(true);
+  expect(await seenBy(jan, ola)).toEqual(before);
+  expect((await ola.call(getMe)).profile).toMatchObject({
+    bio: 'Unread',
+    reviewStatus: 'pending_review',
+  });
+
+  await takeDown();
+  world.clock.advance({hours: 1});
+  await edit(ola, {bio: 'Rude'});
+  await reject(world, ola, await latestRevisionId(world, ola));
+  expect(await restore()).toBe(false);
+  await expect(seenBy(jan, ola)).rejects.toMatchObject({code: 'unavailable'});
 });

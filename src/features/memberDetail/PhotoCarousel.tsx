@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {Modal, Pressable, StyleSheet, View, type LayoutRectangle} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -35,55 +35,78 @@ function swipeSideways(gesture: CarouselPanGesture) {
 interface PagerProps {
   photos: PhotoView[];
   startAt?: number;
-  onMoving?: (moving: boolean) => void;
-  renderPhoto: (
-    photo: PhotoView,
-    place: {number: number; total: number},
-    shown: boolean,
-  ) => ReactElement;
+  /** With it, photos fill the frame and can be tapped. Without it, all of each is shown. */
+  onEnlarge?: (index: number) => void;
 }
 
 /** Fills its parent. The two arrows do all that swiping does. */
-function Pager({photos, startAt = 0, onMoving, renderPhoto}: PagerProps) {
+function Pager({photos, startAt = 0, onEnlarge}: PagerProps) {
   const t = useTexts();
   const styles = useStyles();
   const animated = !useReducedMotion();
   const carousel = useRef<CarouselRef>(null);
+  // With a mouse, letting go after a drag is also a click.
+  const moving = useRef(false);
   const [frame, setFrame] = useState<LayoutRectangle>();
   const [index, setIndex] = useState(startAt);
   const total = photos.length;
+  const place = {number: index + 1, total};
 
   function show(next: number) {
     setIndex(next);
     carousel.current?.scrollTo({index: next, animated});
   }
 
+  const slides = frame && (
+    <Carousel
+      ref={carousel}
+      data={photos}
+      defaultIndex={startAt}
+      loop={false}
+      scrollEnabled={total > 1}
+      renderWindowSize={2}
+      style={{width: frame.width, height: frame.height}}
+      onConfigurePanGesture={swipeSideways}
+      onScrollStart={() => (moving.current = true)}
+      onSnapToItem={settled => {
+        moving.current = false;
+        setIndex(settled);
+      }}
+      renderItem={({item, index: at}) => (
+        <Photo
+          photo={item}
+          size="full"
+          fit={onEnlarge ? 'cover' : 'contain'}
+          cachedAs={onEnlarge && at === 0 ? 'card' : undefined}
+          style={styles.fill}
+        />
+      )}
+    />
+  );
+
   return (
     <View
       style={styles.fill}
-      onLayout={({nativeEvent}) => nativeEvent.layout.width > 0 && setFrame(nativeEvent.layout)}
+      onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setFrame(layout)}
     >
-      {frame && (
-        <Carousel
-          ref={carousel}
-          data={photos}
-          defaultIndex={startAt}
-          loop={false}
-          scrollEnabled={total > 1}
-          renderWindowSize={3}
-          style={{position: 'absolute', width: frame.width, height: frame.height}}
-          onConfigurePanGesture={swipeSideways}
-          onScrollStart={() => onMoving?.(true)}
-          onSnapToItem={settled => {
-            setIndex(settled);
-            onMoving?.(false);
-          }}
-          renderItem={({item, index: at}) => (
-            <View aria-hidden={at !== index} style={styles.fill}>
-              {renderPhoto(item, {number: at + 1, total}, at === index)}
-            </View>
-          )}
-        />
+      {onEnlarge ? (
+        <Pressable
+          role="button"
+          aria-label={t('enlarge', place)}
+          onPress={() => moving.current || onEnlarge(index)}
+          style={StyleSheet.absoluteFill}
+        >
+          {slides}
+        </Pressable>
+      ) : (
+        <View
+          accessible
+          role="img"
+          aria-label={t('photoOf', place)}
+          style={StyleSheet.absoluteFill}
+        >
+          {slides}
+        </View>
       )}
       {total > 1 && (
         <Row gap="none" style={styles.controls}>
@@ -142,19 +165,7 @@ function EnlargedPhotos({
             onPress={onClose}
             style={styles.close}
           />
-          <Pager
-            photos={photos}
-            startAt={startAt}
-            renderPhoto={(photo, place) => (
-              <Photo
-                photo={photo}
-                size="full"
-                fit="contain"
-                label={t('photoOf', place)}
-                style={styles.fill}
-              />
-            )}
-          />
+          <Pager photos={photos} startAt={startAt} />
         </View>
       </GestureHandlerRootView>
     </Modal>
@@ -165,34 +176,11 @@ function EnlargedPhotos({
 export function PhotoCarousel({photos}: {photos: PhotoView[]}): ReactNode {
   const t = useTexts();
   const [enlarged, setEnlarged] = useState<number | null>(null);
-  // With a mouse, letting go after a drag is also a click.
-  const swiping = useRef(false);
   if (photos.length === 0)
     return <Photo photo={null} size="card" label={t('noPhoto')} style={StyleSheet.absoluteFill} />;
   return (
     <>
-      <Pager
-        key={photos.map(photo => photo.id).join()}
-        photos={photos}
-        onMoving={moving => (swiping.current = moving)}
-        renderPhoto={(photo, place, shown) => (
-          <Pressable
-            role="button"
-            aria-label={t('enlarge', place)}
-            tabIndex={shown ? 0 : -1}
-
-            onPress={() => swiping.current || setEnlarged(place.number - 1)}
-            style={StyleSheet.absoluteFill}
-          >
-            <Photo
-              photo={photo}
-              size="full"
-              cachedAs={place.number === 1 ? 'card' : undefined}
-              style={StyleSheet.absoluteFill}
-            />
-          </Pressable>
-        )}
-      />
+      <Pager key={photos.map(photo => photo.id).join()} photos={photos} onEnlarge={setEnlarged} />
       {enlarged !== null && (
         <EnlargedPhotos photos={photos} startAt={enlarged} onClose={() => setEnlarged(null)} />
       )}

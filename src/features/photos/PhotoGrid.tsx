@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import {useState, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {REJECTION_LABELS} from '#contract/catalogue/labels';
 import {photoErrors} from '#contract/photos/endpoints';
@@ -62,23 +62,26 @@ function usePhotoMenu(photos: GridPhoto[], onChange: (photos: GridPhoto[]) => vo
   const t = useTexts();
   const showMenu = useActionSheet();
   const confirm = useConfirm();
+  // An upload may finish while the menu is open.
+  const latest = useRef(photos);
+  useEffect(() => void (latest.current = photos), [photos]);
 
   return (photo: GridPhoto, index: number) => {
-    const others = photos.filter(other => other !== photo);
+    const others = () => latest.current.filter(other => other.id !== photo.id);
     const move = (label: string, to: number) => ({
       label,
-      onPress: () => onChange([...others.slice(0, to), photo, ...others.slice(to)]),
+      onPress: () => onChange([...others().slice(0, to), photo, ...others().slice(to)]),
     });
     async function remove() {
       if (await confirm({title: t('removeTitle'), confirmLabel: t('remove'), destructive: true}))
-        onChange(others);
+        onChange(others());
     }
     showMenu({
       title: t('photo', {number: index + 1}),
       actions: [
         ...(index > 0 ? [move(t('makeMain'), 0)] : []),
         ...(index > 1 ? [move(t('moveEarlier'), index - 1)] : []),
-        ...(index < others.length ? [move(t('moveLater'), index + 1)] : []),
+        ...(index < photos.length - 1 ? [move(t('moveLater'), index + 1)] : []),
         {label: t('remove'), onPress: remove, destructive: true},
       ],
     });

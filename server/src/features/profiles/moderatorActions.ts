@@ -3,9 +3,10 @@ import type {RejectionReason} from '#contract/catalogue/ids';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {lockMembers} from '../accounts/index.ts';
-import {profileTakenDown, revisionWithdrawn} from '../signals.ts';
+import {profileTakenDown, revisionSubmitted, revisionWithdrawn} from '../signals.ts';
 import {decideRevision} from './decideRevision.ts';
 import {findProfile} from './ownProfile.ts';
+import {addRevision, dropSupersededRevisions} from './revisions.ts';
 
 /**
  * Hides the profile and shows its owner the reason, until an edit is approved or it is restored.
@@ -38,17 +39,41 @@ export async function takeDownProfile(
   return true;
 }
 
-/** Approves the profile as it was taken down. False if it is up, or an edit now awaits review. */
+/**
+ * Puts back what others saw before the take-down. Whatever had not been approved by then returns to
+ * the queue instead. False if the profile is up, or its owner has edited it since.
+ */
 export async function restoreProfile(tx: Tx, deps: Deps, userId: string): Promise<boolean> {
   await lockMembers(tx, userId);
   const profile = await findProfile(tx, userId);
-  if (!profile?.takenDownAt) return false;
-  return decideRevision(tx, deps, {
-    userId,
-    revisionId: profile.id,
-    rejectReason: null,
-    onAppeal: true,
-  });
+  if (!profile?.takenDownAt || profile.reviewStatus !== 'rejected') return false;
+  if (profile.createdAt > profile.takenDownAt) return false;
+
+  const shownBefore = await tx
+    .selectFrom('profileRevisions')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('reviewStatus', '=', 'approved')
+    .executeTakeFirst();
+  if (!shownBefore && profile.firstApprovedAt) {
+    return decideRevision(tx, deps, {
+      userId,
+      revisionId: profile.id,
+      rejectReason: null,
+      onAppeal: true,
+    });
+  }
+
+  const revisionId = await addRevision(tx, deps, userId, profile);
+  await tx
+    .updateTable('profiles')
+    .set({latestRevisionId: revisionId, approvedRevisionId: shownBefore?.id, takenDownAt: null})
+    .where('userId', '=', userId)
+    .execute();
+  await dropSupersededRevisions(tx, userId);
+  await deps.emit(tx, revisionSubmitted, {userId, revisionId});
+  await deps.events.publish(tx, [userId], meChanged, {});
+  return true;
 }
 
 /** False if the member has removed the photo meanwhile. */

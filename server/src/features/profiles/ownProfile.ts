@@ -11,7 +11,7 @@ const placedPhotos = sql<Pick<OwnPhoto, 'id' | 'blurhash' | 'reviewStatus' | 're
     'reviewStatus', review_status, 'rejectReason', reject_reason) order by position), '[]')
   from photos where user_id = profiles.user_id and position is not null)`;
 
-/** The profile's row merged with its latest revision, and the approved revision beside it. */
+/** The profile's row under its latest revision, whose `id` and `createdAt` win, and the approved one. */
 export async function findProfile(db: Db, userId: string) {
   const rows = await db
     .selectFrom('profiles')
