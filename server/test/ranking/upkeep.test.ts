@@ -5,6 +5,7 @@ import {deleteMe} from '#contract/account/endpoints';
 import {countSearch} from '#contract/discovery/endpoints';
 import {trimChangeLog} from '../../src/features/ranking/changeLog.ts';
 import {liveIndex, loadListings, MemberIndex} from '../../src/features/ranking/index.ts';
+import {idString} from '../../src/features/ranking/memory/ids.ts';
 import {startWorld} from '../support/world.ts';
 import {namesIn} from './lists.ts';
 
@@ -57,6 +58,8 @@ test('the index does not grow under churn', async () => {
   }
   expect(index.size).toBe(2000);
   expect(index.bytes).toBeLessThan(bytesAtFirst * 1.3);
-  const found = present.map(userId => index.find(userId)).map(at => at?.rows.userId(at.row));
+  const found = present
+    .map(userId => index.find(userId))
+    .map(at => at && idString(at.rows.id(at.row)));
   expect(found).toEqual(present);
 });

@@ -15,8 +15,15 @@ export function idWords(userId: string): IdWords {
   return words;
 }
 
-export function idAt(words: Int32Array, at: number): string {
-  for (let word = 0; word < 4; word++) bytes.writeInt32BE(words[at + word]!, word * 4);
+export function idString(id: IdWords): string {
+  for (let word = 0; word < 4; word++) bytes.writeInt32BE(id[word]!, word * 4);
   const hex = bytes.toString('hex');
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+}
+
+/** Orders ids as their strings, and as PostgreSQL does. */
+export function compareIds(a: IdWords, b: IdWords): number {
+  let word = 0;
+  while (word < 3 && a[word] === b[word]) word++;
+  return (a[word]! >>> 0) - (b[word]! >>> 0);
 }

@@ -1,5 +1,6 @@
 import {BOOST_KM} from '#contract/billing/rules';
 import type {DiscoverOrder} from '#contract/discovery/endpoints';
+import {Leaders, type Position, type Window} from './leaders.ts';
 import type {MemberIndex} from './memberIndex.ts';
 import {kmBetween, townNumber} from './places.ts';
 import type {Matchable, Rows} from './rows.ts';
@@ -14,18 +15,10 @@ export interface Viewer extends Matchable {
   acquaintances: readonly string[];
 }
 
-/** A member's place in a list: by rank, highest first, and then by id. */
-export interface Position {
-  rank: number;
-  userId: string;
-}
-
-export interface Ranking {
+interface Ranking extends Window {
   order: DiscoverOrder;
   /** The Unix second at which boosts are judged; null where they do not apply. */
   boostsAt: number | null;
-  after: Position | null;
-  limit: number;
 }
 
 /** Added to the rank of a boosted member, and larger than any score or Unix second. */
@@ -50,45 +43,6 @@ function hiddenFrom(viewer: Viewer): Set<string> {
   return new Set([viewer.userId, ...viewer.blocked]);
 }
 
-/** The best `limit` positions offered so far that come after the previous page. */
-class Leaders {
-  readonly positions: Position[] = [];
-  /** A lower rank than this can no longer get in. */
-  floor = 0;
-  readonly #viewerId: string;
-  readonly #hidden: Set<string>;
-  readonly #after: Position | null;
-  readonly #limit: number;
-
-  constructor(viewer: Viewer, {after, limit}: Ranking) {
-    this.#viewerId = viewer.userId;
-    this.#hidden = hiddenFrom(viewer);
-    this.#after = after;
-    this.#limit = limit;
-  }
-
-  offer(rank: number, rows: Rows, row: number): void {
-    const after = this.#after;
-    if (rank < this.floor || (after && rank > after.rank)) return;
-    const offered = {rank, userId: rows.userId(row)};
-    if (this.#hidden.has(offered.userId) || (after && !this.#precedes(after, offered))) return;
-
-    const {positions} = this;
-    let place = positions.length;
-    while (place > 0 && this.#precedes(offered, positions[place - 1]!)) place--;
-    positions.splice(place, 0, offered);
-    if (positions.length > this.#limit) positions.pop();
-    if (positions.length === this.#limit) this.floor = positions.at(-1)!.rank;
-  }
-
-  /** Ties go round the ring of ids from the viewer's own, so no id wins them for everyone. */
-  #precedes(a: Position, b: Position): boolean {
-    if (a.rank !== b.rank) return a.rank > b.rank;
-    const [aWraps, bWraps] = [a.userId < this.#viewerId, b.userId < this.#viewerId];
-    return aWraps === bWraps ? a.userId < b.userId : bWraps;
-  }
-}
-
 /** One page, exactly as if every member had been scored and sorted. */
 export function rank(
   index: MemberIndex,
@@ -98,7 +52,7 @@ export function rank(
 ): Position[] {
   const {scan, lookUp} = sievesOf(criteria);
   const scorer = new Scorer(viewer);
-  const leaders = new Leaders(viewer, ranking);
+  const leaders = new Leaders(viewer.userId, hiddenFrom(viewer), ranking);
   const home = townNumber(viewer);
   const byScore = ranking.order === 'best';
   const boostsAt = ranking.boostsAt ?? Infinity;

@@ -1,6 +1,6 @@
 import type {Answers, Gender, Goal} from '#contract/catalogue/ids';
 import {birthSpan} from './ages.ts';
-import {idAt, idWords, type IdWords} from './ids.ts';
+import {idWords, type IdWords} from './ids.ts';
 import {interestMask, VALUE_BITS, valueMask} from './masks.ts';
 import {outlookOf} from './outlooks.ts';
 import {townNumber, type Home} from './places.ts';
@@ -131,8 +131,10 @@ export class Rows {
     return -1;
   }
 
-  userId(row: number): string {
-    return idAt(this.#labels, row * LABEL_WORDS);
+  id(row: number): IdWords {
+    const labels = this.#labels;
+    const at = row * LABEL_WORDS;
+    return [labels[at]!, labels[at + 1]!, labels[at + 2]!, labels[at + 3]!];
   }
 
   town(row: number): number {
