@@ -2,6 +2,21 @@ import {listSavedSearches} from '#contract/discovery/savedSearches';
 import {expect, expectAccessible, expectNothingClipped, test} from './support/test.ts';
 import {button, cardNames, GDANSK} from './support/screens.ts';
 
+test('check 3: an approved profile is in Discover after one refresh', async ({world, openAs}) => {
+  await world.member('Jan');
+  const page = await openAs(await world.approvedMember('Ola'));
+  await expect(page.getByText('Nobody to show you yet')).toBeVisible();
+
+  const desk = await openAs(await world.moderator());
+  await desk.getByTestId('queue-item').filter({hasText: 'Jan'}).click();
+  const approval = desk.waitForResponse(/\/approve$/);
+  await desk.getByRole('button', {name: 'Approve'}).click();
+  expect((await approval).ok()).toBe(true);
+
+  await button(page, 'Refresh').click();
+  await expect.poll(() => cardNames(page)).toEqual(['Jan']);
+});
+
 test('Discover orders by match or by newness, keeps to a distance, and pages without end', async ({
   world,
   openAs,

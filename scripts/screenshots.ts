@@ -69,7 +69,7 @@ await press(ola, /^Close$/);
 await openTab(ola, /^Dates/);
 await shoot(ola, 'dates');
 await openTab(ola, /^Messages/);
-await press(ola, /^Jan/);
+await press(ola, /bakery/);
 await shoot(ola, 'conversation');
 
 await shoot(await enterAs(/^Jan/, {locale: 'pl-PL', colorScheme: 'dark'}), 'discover-dark-polish');
@@ -78,4 +78,5 @@ const desk = await enterAs(/^Moderator/, {
   viewport: {width: 1280, height: 800},
   deviceScaleFactor: 1,
 });
+await desk.getByTestId('queue-item').first().click();
 await shoot(desk, 'moderation');
