@@ -22,7 +22,7 @@ function paymentRequestIn(sentence: string, message: string): ScamWarning | null
   const needs = says(phrases.IN_NEED);
   const wants = asks || needs || (appeals && hasPretext);
 
-  if (says(phrases.BLIK) && (wants || appeals)) return 'blik';
+  if (says(phrases.BLIK) && (wants || appeals || says(phrases.READERS_BLIK))) return 'blik';
   if (says(phrases.BANK_CODE) && (wants || appeals)) return 'blik';
   if (says(phrases.GIFT_CARD) && (wants || says(phrases.APPEAL))) return 'gift_card';
   if (says(phrases.CRYPTO) && (asks || phrases.INVESTMENT_PITCH.test(message))) return 'crypto';

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {Reason, SuspensionReason} from '#contract/safety/reasons';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
@@ -24,7 +25,7 @@ export interface Sanction<Why = SuspensionReason> extends Act {
 async function shutOut(
   tx: Tx,
   deps: Deps,
-  notice: {userId: string; reason: Reason},
+  notice: Partial<Sanction<Reason>> & {userId: string},
 ): Promise<boolean> {
   const {userId} = notice;
   const {numUpdatedRows} = await tx
@@ -42,19 +43,20 @@ async function shutOut(
   return true;
 }
 
-async function barReturn(tx: Tx, {userId, reason}: Sanction): Promise<boolean> {
-  const {numUpdatedRows} = await tx
-    .updateTable('formerMembers')
-    .set({suspendedFor: reason})
-    .where('userId', '=', userId)
-    .where('suspendedFor', 'is', null)
-    .executeTakeFirst();
-  return numUpdatedRows > 0n;
+async function suspendDeleted(tx: Tx, {clock}: Deps, {userId, reason}: Sanction): Promise<boolean> {
+  const {rows} = await sql`
+    insert into former_members (user_id, suspended_for, left_at)
+    select id, ${reason}, ${clock.now()} from users where id = ${userId} and status = 'deleted'
+    on conflict (user_id) do update set suspended_for = excluded.suspended_for
+      where former_members.suspended_for is null
+    returning user_id`.execute(tx);
+  return rows.length > 0;
 }
 
-/** False if the account already is suspended. One that was deleted is barred from coming back. */
+/** False if the account already is suspended. A deleted one is barred, if its address was kept. */
 export async function suspend(tx: Tx, deps: Deps, sanction: Sanction): Promise<boolean> {
-  if (!(await shutOut(tx, deps, sanction)) && !(await barReturn(tx, sanction))) return false;
+  if (!(await shutOut(tx, deps, sanction)) && !(await suspendDeleted(tx, deps, sanction)))
+    return false;
   await audit(tx, deps, {...sanction, action: 'suspended'});
   if (sanction.reason === 'scam')
     await deps.queue.enqueue(tx, warnPartners, {userId: sanction.userId});

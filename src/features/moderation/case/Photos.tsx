@@ -50,7 +50,7 @@ export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNod
   if (photos.length === 0) return null;
 
   return (
-    <Row wrap gap="md" align="flex-start">
+    <Row wrap gap="sm" align="flex-start">
       {photos.map((photo, index) => {
         const number = index + 1;
         const reason = verdicts[photo.id] ?? photo.rejectReason;
@@ -93,7 +93,7 @@ export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNod
 }
 
 const useStyles = makeStyles(colors => ({
-  tile: {flexGrow: 1, flexBasis: 150, maxWidth: 240},
+  tile: {width: '48%', maxWidth: 220},
   frame: {aspectRatio: 4 / 5, borderRadius: radius.control, backgroundColor: colors.neutralFill},
   status: {
     position: 'absolute',
