@@ -54,6 +54,8 @@ function Tab({tab: {name, useBadge = () => 0}, selected, onPress}: TabProps) {
       {/* Five labels cannot grow on a narrow phone; iOS magnifies one on a long press. */}
       <Text variant="tiny" color={color} allowFontScaling={false} style={styles.label}>
         {t(name)}
+        {/* Keeps the name and the count two words for voice control. */}
+        {count > 0 && ' '}
       </Text>
       <View style={styles.badge}>
         <Badge count={count} />

@@ -1,6 +1,6 @@
 import {bindActionCreators, type ActionCreatorsMapObject, type Reducer} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
-import {shelve, stateOn, type Lifetime, type ShelvedSlice} from './shelves';
+import {shelve, stateOn, type Lifetime, type ShelvedSlice, type Upgrade} from './shelves';
 import {store, type RootState} from './store';
 
 interface Slice<State, Actions> {
@@ -22,15 +22,24 @@ export interface StoredSlice<State, Actions> {
   watch: <Value>(select: (state: State) => Value, listener: (value: Value) => void) => () => void;
 }
 
-/** Adds a slice to the store. Raise `version` when its shape changes: older state is dropped. */
+/**
+ * When a slice's shape changes, a copy of server data raises its `version`, which drops what was
+ * stored. What only this device has is never dropped: it adds a function to its `upgrades`.
+ */
+type Keeping =
+  | {lifetime: Extract<Lifetime, 'memory' | 'session'>; version?: number; upgrades?: never}
+  | {lifetime: Extract<Lifetime, 'account' | 'device'>; version?: never; upgrades?: Upgrade[]};
+
+/** Adds a slice to the store. */
 export function addSlice<State, Actions extends ActionCreatorsMapObject>(
   slice: Slice<State, Actions>,
-  {lifetime, version = 1}: {lifetime: Lifetime; version?: number},
+  {lifetime, upgrades = [], version = upgrades.length + 1}: Keeping,
 ): StoredSlice<State, Actions> {
   const shelved: ShelvedSlice = {
     name: slice.name,
     lifetime,
     version,
+    upgrades,
     initial: slice.getInitialState(),
     reduce: (state, action) => slice.reducer(state as State, action),
   };

@@ -13,10 +13,14 @@ export type Lifetime = 'memory' | 'session' | 'account' | 'device';
 /** The slices of one lifetime. It also carries the state of slices whose code is not loaded yet. */
 export type Shelf = Record<string, {version: number; state: unknown} | undefined>;
 
+/** Turns the state that one version wrote into the next version's. */
+export type Upgrade = (older: never) => unknown;
+
 export interface ShelvedSlice {
   name: string;
   lifetime: Lifetime;
   version: number;
+  upgrades: Upgrade[];
   initial: unknown;
   reduce: (state: unknown, action: UnknownAction) => unknown;
 }
@@ -27,10 +31,22 @@ export function shelve(slice: ShelvedSlice): void {
   slices.set(slice.name, slice);
 }
 
-/** State that another version of the slice wrote is ignored. */
-export function stateOn(shelf: Shelf, {name, version, initial}: ShelvedSlice): unknown {
+// Selectors need the same value each time, and the shelf keeps the old one until the next change.
+const upgraded = new WeakMap<object, unknown>();
+
+/** State that another version of the slice wrote is upgraded if it can be, and otherwise ignored. */
+export function stateOn(shelf: Shelf, {name, version, upgrades, initial}: ShelvedSlice): unknown {
   const stored = shelf[name];
-  return stored?.version === version ? stored.state : initial;
+  if (stored?.version === version) return stored.state;
+  if (!stored || stored.version > upgrades.length) return initial;
+  if (!upgraded.has(stored)) {
+    const steps = upgrades.slice(stored.version - 1);
+    upgraded.set(
+      stored,
+      steps.reduce((state, step) => step(state as never), stored.state),
+    );
+  }
+  return upgraded.get(stored);
 }
 
 function ends(lifetime: Lifetime, action: UnknownAction): boolean {
