@@ -25,6 +25,7 @@ export interface ChatAppOptions {
   network?: (request: () => Promise<Result<unknown>>) => Promise<Result<unknown>>;
   /** What an earlier run left on the device. */
   stored?: Stored;
+  retryDelayMs?: (failures: number) => number;
 }
 
 interface Stored {
@@ -32,7 +33,9 @@ interface Stored {
   writing: ReturnType<typeof writingSlice.reducer>;
 }
 
-async function request(url: string, member: Actor, endpoint: Endpoint, input: AnyInput) {
+type SignedIn = Pick<Actor, 'accessToken'>;
+
+async function request(url: string, member: SignedIn, endpoint: Endpoint, input: AnyInput) {
   const query = new URLSearchParams(input.query as Record<string, string>);
   try {
     const response = await fetch(`${url}${pathOf(endpoint, input.params)}?${query}`, {
@@ -50,12 +53,19 @@ async function request(url: string, member: Actor, endpoint: Endpoint, input: An
   }
 }
 
-export type ChatApp = ReturnType<typeof openChatApp>;
+export type ChatApp = ReturnType<typeof startChatApp>;
+
+/** A chat app that closes with the test. */
+export function openChatApp(member: Actor, options: ChatAppOptions): ChatApp {
+  const app = startChatApp(member, options);
+  onTestFinished(() => void app.close());
+  return app;
+}
 
 /** The app's own chat logic and socket client, without its screens, on real connections. */
-export function openChatApp(member: Actor, options: ChatAppOptions) {
+export function startChatApp(member: SignedIn, options: ChatAppOptions) {
   const {url, socketUrl = url, tencent, stored, network = send => send()} = options;
-  const retryDelayMs = () => 20;
+  const {retryDelayMs = () => 20} = options;
   const store = configureStore({
     reducer: {
       threads: threadsSlice.reducer,
@@ -103,7 +113,6 @@ export function openChatApp(member: Actor, options: ChatAppOptions) {
     const {threads, writing} = store.getState();
     return JSON.parse(JSON.stringify({threads: worthKeeping(threads), writing})) as Stored;
   }
-  onTestFinished(() => void close());
 
   const thread = ({id}: {id: string}) => store.getState().threads.byPartner[id];
   return {

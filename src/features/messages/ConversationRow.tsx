@@ -82,5 +82,5 @@ export const ConversationRow = memo(function ConversationRow({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md},
   tight: {rowGap: 2},
-  shrinking: {flexGrow: 1, flexBasis: 96},
+  shrinking: {flexGrow: 1, flexBasis: 120},
 });

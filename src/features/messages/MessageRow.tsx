@@ -113,7 +113,7 @@ export function OutgoingRow({
       <Bubble text={text} author={t('you')} isOwn hasTail isFailed={isFailed} />
       {isFailed ? (
         <Row wrap gap="none" justify="flex-end" style={styles.actions}>
-          <Text role="alert" variant="captionStrong" color="danger" style={styles.failure}>
+          <Text role="alert" variant="caption" color="danger" style={styles.failure}>
             {t(status)}
           </Text>
           <Button

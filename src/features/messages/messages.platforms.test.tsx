@@ -1,4 +1,4 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {getDelivery, getThread, listConversations, sendMessage} from '#contract/chat/endpoints';
 import {chatErrors} from '#contract/chat/errors';
@@ -95,4 +95,23 @@ test('a draft outlives an expired session, and is gone for another account', asy
   await expire();
   await open('0c1d9b7e-52aa-4c0e-9d55-3f0a8e6b7c22');
   expect(await composer()).toHaveDisplayValue('');
+});
+
+test("Tencent's SDK logs in when the server says so, and losing it disables the composer", async () => {
+  const {create} = jest.requireMock<{default: {create: jest.Mock}}>('@tencentcloud/chat').default;
+  expect(create).not.toHaveBeenCalled();
+  serveConversation(conversationEndingIn(1, 'Hello'));
+  serve(getDelivery, {tencent: {sdkAppId: 7, userId: 'ola', userSig: 'signed'}});
+  await renderApp({path: `messages/${jan.userId}?draft=Kept`});
+
+  await waitFor(() => expect(create).toHaveBeenCalledWith({SDKAppID: 7}));
+  const sdk = create.mock.results[0]?.value as Record<'login' | 'on', jest.Mock>;
+  expect(sdk.login).toHaveBeenCalledWith({userID: 'ola', userSig: 'signed'});
+  const handlers = new Map(sdk.on.mock.calls as [string, (event: {data: object}) => void][]);
+  await act(() => {
+    handlers.get('sdkStateReady')?.({data: {}});
+    handlers.get('netStateChange')?.({data: {state: 'disconnected'}});
+  });
+  expect(await composer()).toHaveDisplayValue('Kept');
+  expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
 });
