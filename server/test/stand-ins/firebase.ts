@@ -34,11 +34,22 @@ interface WireMessage {
 export interface FirebaseStandIn {
   /** Points a server's firebase-admin at this stand-in. */
   extension: Extension;
+  port: number;
   delivered: WireMessage[];
   /** Tokens that are answered with an error. `*` stands for all of them. */
   failures: Map<string, ErrorCode>;
   sentencesFor(token: string): string[];
   close(): Promise<void>;
+}
+
+/** Points a server's firebase-admin at a stand-in, which may be in another process. */
+export function firebaseOn(port: number): Extension {
+  // The library's host is fixed, so its connections are made for it.
+  const httpAgent = new Agent();
+  httpAgent.createConnection = () => connect(port, '127.0.0.1');
+  const credential = {getAccessToken: async () => ({access_token: ACCESS_TOKEN, expires_in: 3600})};
+  const sender = createFirebaseSender({projectId: PROJECT, credential, httpAgent});
+  return {overrides: [override(pushSender, () => sender)]};
 }
 
 /** Cloud Messaging has no emulator. This answers the real firebase-admin on the loopback. */
@@ -47,7 +58,9 @@ export async function startFirebase(): Promise<FirebaseStandIn> {
   const failures = new Map<string, ErrorCode>();
 
   const server = createServer(async (request, response) => {
-    const body = await text(request);
+    // A server that is killed may leave its request unfinished.
+    const body = await text(request).catch(() => null);
+    if (body === null) return;
     const {message} = JSON.parse(body) as {message: WireMessage};
     const wellFormed =
       request.url === `/v1/projects/${PROJECT}/messages:send` &&
@@ -71,14 +84,10 @@ export async function startFirebase(): Promise<FirebaseStandIn> {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  // The library's host is fixed, so its connections are made for it.
-  const httpAgent = new Agent();
-  httpAgent.createConnection = () => connect((server.address() as AddressInfo).port, '127.0.0.1');
-  const credential = {getAccessToken: async () => ({access_token: ACCESS_TOKEN, expires_in: 3600})};
-  const sender = createFirebaseSender({projectId: PROJECT, credential, httpAgent});
-
+  const {port} = server.address() as AddressInfo;
   return {
-    extension: {overrides: [override(pushSender, () => sender)]},
+    port,
+    extension: firebaseOn(port),
     delivered,
     failures,
     sentencesFor: token =>
