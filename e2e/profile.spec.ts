@@ -235,7 +235,10 @@ test('in Polish and at full length: fix a rejected profile, then withdraw consen
   await expect(button(page, 'Ustaw jako główne')).toBeHidden();
   await button(page, /^Zdjęcie 2/).click();
   await button(page, 'Usuń').click();
-  await page.getByRole('alertdialog').getByRole('button', {name: 'Usuń'}).click();
+  await page
+    .getByRole('dialog', {name: 'Usunąć to zdjęcie?'})
+    .getByRole('button', {name: 'Usuń'})
+    .click();
   await button(page, 'Zapisz').click();
   await expect(shown(page, 'Twój profil czeka na sprawdzenie.')).toBeVisible();
   expect((await ola.call(getMe)).profile?.photos.map(({id}) => id)).toEqual([
@@ -245,7 +248,7 @@ test('in Polish and at full length: fix a rejected profile, then withdraw consen
 
   await page.goto('/settings');
   await button(page, 'Wycofaj zgodę').click();
-  await page.getByRole('alertdialog').getByRole('button', {name: 'Wycofaj zgodę'}).click();
+  await page.getByRole('dialog').getByRole('button', {name: 'Wycofaj zgodę'}).click();
   await button(page, 'Wybierz, kogo szukasz').click();
   await tick(page, 'Mężczyźni');
   await page.getByRole('checkbox', {name: /^Wyrażam zgodę/}).click();
