@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, {type Sharp} from 'sharp';
 import {suspendMember} from '#contract/moderation/members';
 import {getCase, getQueue} from '#contract/moderation/queue';
 import type {CaseDetails, CaseKind, CaseView} from '#contract/moderation/views';
@@ -55,7 +55,7 @@ export async function suspended(
 }
 
 /** A small picture of soft blobs, a different one for each seed. */
-export function picture(seed: number): sharp.Sharp {
+export function picture(seed: number): Sharp {
   const pixels = Buffer.from(
     Array.from({length: 8 * 8 * 3}, (_, at) => Math.abs(Math.sin(seed * 997 + at * at)) * 255),
   );
