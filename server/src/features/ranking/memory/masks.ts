@@ -1,12 +1,12 @@
 import {INTERESTS, VALUES} from '#contract/catalogue/ids';
 import {INTEREST_COUNT, VALUE_COUNT} from '#contract/profile/limits';
+import {TASTE} from './layout.ts';
 
-export const VALUE_BITS = 24;
 export const MOST_VALUES = 7;
 export const MOST_INTERESTS = 15;
 
 if (
-  VALUES.length > VALUE_BITS ||
+  VALUES.length > TASTE.INTEREST_COUNT_SHIFT ||
   INTERESTS.length > 128 ||
   VALUE_COUNT.max > MOST_VALUES ||
   INTEREST_COUNT.max > MOST_INTERESTS
@@ -30,15 +30,4 @@ export function interestMask(interests: readonly string[]): InterestMask {
     mask[bit >> 5]! |= 1 << (bit & 31);
   }
   return mask;
-}
-
-/** Each group of four bits replaced by how many of them are set. */
-export function nibbleCounts(word: number): number {
-  const pairs = (word - ((word >>> 1) & 0x55555555)) | 0;
-  return ((pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333)) | 0;
-}
-
-/** Adds up the groups of four bits. The total must be below 16, as every count here is. */
-export function sumOfNibbles(nibbles: number): number {
-  return Math.imul(nibbles, 0x11111111) >>> 28;
 }

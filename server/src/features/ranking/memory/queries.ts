@@ -23,7 +23,6 @@ interface Ranking extends Window {
 
 /** Added to the rank of a boosted member, and larger than any score or Unix second. */
 const BOOST = 2 ** 32;
-const ABOVE_ANY_SCORE = 200;
 
 export function isBoosted({rank}: Position): boolean {
   return rank >= BOOST;
@@ -63,20 +62,18 @@ export function rank(
     const merit = byScore ? scorer.score(rows, row) : rows.joinedAt(row);
     leaders.offer(boosted ? BOOST + merit : merit, rows, row);
   };
-  const highestScore = Math.min(ranking.after?.rank ?? BOOST, ABOVE_ANY_SCORE);
-  const next = (rows: Rows, start: number) =>
-    byScore
-      ? scorer.nextContender(rows, start, Math.min(leaders.floor, ABOVE_ANY_SCORE), highestScore)
-      : rows.nextJoinedSince(start, leaders.floor);
+  const highest = ranking.after?.rank ?? Infinity;
 
   for (const rows of index.candidates(scan)) {
     const mayHoldBoost = rows.lastBoostEnd > boostsAt;
     for (let row = 0; mayHoldBoost && row < rows.length; row++) {
       if (hasBoost(rows, row) && scan.admits(rows, row)) offer(rows, row, true);
     }
-    for (let row = next(rows, 0); row < rows.length; row = next(rows, row + 1)) {
+    const consider = (row: number) => {
       if (scan.admits(rows, row) && !(mayHoldBoost && hasBoost(rows, row))) offer(rows, row, false);
-    }
+    };
+    if (byScore) scorer.forEachContender(rows, leaders, highest, consider);
+    else rows.forEachJoinedSince(leaders, consider);
   }
   for (const {rows, row} of rowsOf(index, viewer.acquaintances)) {
     if (lookUp.admits(rows, row) && !scan.admits(rows, row)) offer(rows, row, hasBoost(rows, row));

@@ -1,7 +1,8 @@
 import type {Answers, Gender, Goal} from '#contract/catalogue/ids';
 import {birthSpan} from './ages.ts';
 import {idWords, type IdWords} from './ids.ts';
-import {interestMask, VALUE_BITS, valueMask} from './masks.ts';
+import {FACT, LABEL, TASTE} from './layout.ts';
+import {interestMask, valueMask} from './masks.ts';
 import {outlookOf} from './outlooks.ts';
 import {townNumber, type Home} from './places.ts';
 import {answerTraits, FLAGS, NO_TRAITS, refusedTraits, union, type Preferences} from './traits.ts';
@@ -31,30 +32,7 @@ export interface Listing extends Matchable {
   boostedUntil: number | null;
 }
 
-// A row is spread over three arrays, so that each kind of scan reads only the words it needs.
-
-/** All that the score needs. The first word holds the values, and above them two counts. */
-export const TASTE_WORDS = 6;
-export const OUTLOOK = 1;
-export const INTERESTS = 2;
-export const INTEREST_COUNT_SHIFT = VALUE_BITS;
-const VALUE_COUNT_SHIFT = VALUE_BITS + 4;
-
-/** What decides whether two members fit. */
-export const FACT_WORDS = 8;
-export const TRAITS = 0;
-export const REFUSED = 2;
-export const BORN_EARLIEST = 4;
-export const BORN_LATEST = 5;
-/** The lowest age sought in the low byte and the highest in the next. */
-export const AGES_SOUGHT = 6;
-export const TOWN = 7;
-
-/** The id in four words, then two times. */
-const LABEL_WORDS = 6;
-const JOINED_AT = 4;
-const BOOSTED_UNTIL = 5;
-
+const {WORDS: LABEL_WORDS, JOINED_AT, BOOSTED_UNTIL} = LABEL;
 const GROWTH = 1.25;
 
 function write(words: Int32Array, at: number, values: readonly number[]): void {
@@ -85,8 +63,8 @@ export class Rows {
     const row = this.length++;
     const summary =
       valueMask(member.values) |
-      (member.interests.length << INTEREST_COUNT_SHIFT) |
-      (member.values.length << VALUE_COUNT_SHIFT);
+      (member.interests.length << TASTE.INTEREST_COUNT_SHIFT) |
+      (member.values.length << TASTE.VALUE_COUNT_SHIFT);
     const traits = union(
       answerTraits(member),
       member.hasPhotos ? NO_TRAITS : FLAGS.noPhotos,
@@ -100,11 +78,11 @@ export class Rows {
     const town = townNumber(member);
     const refused = refusedTraits(member);
 
-    write(this.tastes, row * TASTE_WORDS, [summary, outlookOf(member)]);
-    write(this.tastes, row * TASTE_WORDS + INTERESTS, interestMask(member.interests));
-    write(this.facts, row * FACT_WORDS + TRAITS, traits);
-    write(this.facts, row * FACT_WORDS + REFUSED, refused);
-    write(this.facts, row * FACT_WORDS + BORN_EARLIEST, [earliest, latest, sought, town]);
+    write(this.tastes, row * TASTE.WORDS, [summary, outlookOf(member)]);
+    write(this.tastes, row * TASTE.WORDS + TASTE.INTERESTS, interestMask(member.interests));
+    write(this.facts, row * FACT.WORDS + FACT.TRAITS, traits);
+    write(this.facts, row * FACT.WORDS + FACT.REFUSED, refused);
+    write(this.facts, row * FACT.WORDS + FACT.BORN_EARLIEST, [earliest, latest, sought, town]);
     write(this.#labels, row * LABEL_WORDS, idWords(member.userId));
     write(this.#labels, row * LABEL_WORDS + JOINED_AT, [member.joinedAt, member.boostedUntil ?? 0]);
     this.lastBoostEnd = Math.max(this.lastBoostEnd, member.boostedUntil ?? 0);
@@ -115,8 +93,8 @@ export class Rows {
     const last = --this.length;
     const fill = (words: Int32Array, width: number) =>
       words.copyWithin(row * width, last * width, (last + 1) * width);
-    fill(this.tastes, TASTE_WORDS);
-    fill(this.facts, FACT_WORDS);
+    fill(this.tastes, TASTE.WORDS);
+    fill(this.facts, FACT.WORDS);
     fill(this.#labels, LABEL_WORDS);
     if (this.length * 2 < this.#capacity) this.#resize(this.length);
   }
@@ -138,18 +116,18 @@ export class Rows {
   }
 
   town(row: number): number {
-    return this.facts[row * FACT_WORDS + TOWN]!;
+    return this.facts[row * FACT.WORDS + FACT.TOWN]!;
   }
 
   joinedAt(row: number): number {
     return this.#labels[row * LABEL_WORDS + JOINED_AT]! >>> 0;
   }
 
-  /** The first row from `start` of someone who joined at that second or later, or else `length`. */
-  nextJoinedSince(start: number, second: number): number {
-    let row = start;
-    while (row < this.length && this.joinedAt(row) < second) row++;
-    return row;
+  /** Visits those who joined at the second `range.floor`, which may rise meanwhile, or later. */
+  forEachJoinedSince(range: {floor: number}, visit: (row: number) => void): void {
+    for (let row = 0; row < this.length; row++) {
+      if (this.joinedAt(row) >= range.floor) visit(row);
+    }
   }
 
   boostedUntil(row: number): number {
@@ -157,12 +135,12 @@ export class Rows {
   }
 
   get #capacity(): number {
-    return this.facts.length / FACT_WORDS;
+    return this.facts.length / FACT.WORDS;
   }
 
   #resize(capacity: number): void {
-    this.tastes = resized(this.tastes, capacity * TASTE_WORDS);
-    this.facts = resized(this.facts, capacity * FACT_WORDS);
+    this.tastes = resized(this.tastes, capacity * TASTE.WORDS);
+    this.facts = resized(this.facts, capacity * FACT.WORDS);
     this.#labels = resized(this.#labels, capacity * LABEL_WORDS);
   }
 }

@@ -1,20 +1,13 @@
 import type {Range} from '#contract/common/text';
 import {YEAR} from './ages.ts';
+import {FACT, TASTE} from './layout.ts';
 import {interestMask, valueMask, type InterestMask} from './masks.ts';
 import {reachOf, type Area, type Reach} from './places.ts';
-import {
-  AGES_SOUGHT,
-  BORN_EARLIEST,
-  BORN_LATEST,
-  FACT_WORDS,
-  INTERESTS,
-  REFUSED,
-  TASTE_WORDS,
-  TOWN,
-  TRAITS,
-  type Rows,
-} from './rows.ts';
+import type {Rows} from './rows.ts';
 import type {Traits} from './traits.ts';
+
+const {WORDS: FACT_WORDS, TRAITS, REFUSED, BORN_EARLIEST, BORN_LATEST, AGES_SOUGHT, TOWN} = FACT;
+const {WORDS: TASTE_WORDS, INTERESTS} = TASTE;
 
 /** Who is wanted. Discover, Search, Find friends, alerts and introductions differ only in this. */
 export interface Criteria {

@@ -28,6 +28,7 @@ export function up(db: Db): Promise<void> {
     )`,
     `create index on saved_searches (user_id)`,
     `create index on profiles (first_approved_at)`,
+    `create index on photos (user_id, position) include (id, blurhash) where ${isShown('photos')}`,
     `create index on profiles (user_id) where incognito`,
 
     `create table ranking_changes (
