@@ -62,6 +62,7 @@ export function Navigator(props: {standing: Standing; link: PendingLink}): React
   return (
     <NavigationContainer
       linking={linking}
+      documentTitle={{enabled: false}}
       initialState={linked ?? {routes: [{name: home}]}}
       theme={useNavigationTheme()}
     >

@@ -94,5 +94,6 @@ const useStyles = makeStyles(colors => ({
   icon: {paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: space.lg},
   selected: {backgroundColor: colors.accentFill},
   badge: {position: 'absolute', top: 2, left: '54%'},
-  label: {fontSize: 11, lineHeight: 16},
+  // Wider than a tab on the narrowest phones, where "Wiadomości" would otherwise wrap.
+  label: {fontSize: 11, lineHeight: 16, width: 76, maxWidth: 76, textAlign: 'center'},
 }));

@@ -1,4 +1,4 @@
-import {useEffect, useReducer, useState, type ComponentType, type ReactNode} from 'react';
+import {memo, useEffect, useReducer, useState, type ComponentType, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {ErrorState, Screen, useCommonTexts} from '../components';
 import {CrashBoundary} from '../features/crashes';
@@ -23,7 +23,9 @@ export function deferred(load: PageLoader<object>): DeferredPage {
   let Page: ComponentType<object> | undefined;
 
   async function preload() {
-    Page ??= (await load()).default;
+    const loaded = await load();
+    // The navigator renders all its screens again on every navigation.
+    Page ??= memo(loaded.default);
   }
 
   function Component({route}: {route: {params?: object}}): ReactNode {

@@ -1,6 +1,7 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {View, type ViewStyle} from 'react-native';
-import type {UseHardwareBack, Wrapper} from './types';
+import type {UseHardwareBack, UseWindowTitle, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => children;
 
@@ -16,3 +17,10 @@ export const TabScene: Wrapper = ({children}) => (
     {children}
   </View>
 );
+
+export const useWindowTitle: UseWindowTitle = title =>
+  useFocusEffect(
+    useCallback(() => {
+      document.title = title;
+    }, [title]),
+  );

@@ -1,9 +1,9 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigation, useNavigationState, useRoute} from '@react-navigation/native';
-import {use, useEffect, type ReactNode, type Ref} from 'react';
+import {use, type ReactNode, type Ref} from 'react';
 import {View, type ScrollViewInstance} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AboveKeyboard} from '../platform';
+import {AboveKeyboard, useWindowTitle} from '../platform';
 import {ScrollArea} from '../ScrollArea';
 import {COLUMN_WIDTH, makeStyles, space} from '../theme';
 import {Header} from './Header';
@@ -49,7 +49,7 @@ export function Screen(props: ScreenProps): ReactNode {
     paddingBottom: aboveTabs ? 0 : insets.bottom,
   };
 
-  useEffect(() => navigation.setOptions({title}), [navigation, title]);
+  useWindowTitle(title);
 
   return (
     <AboveKeyboard>
