@@ -30,7 +30,7 @@ export async function loadListings(
       select ${matchable}, incognito, verified_at is not null as verified,
         hidden_from_search as "hiddenFromSearch", open_to_friendship as "openToFriendship",
         floor(date_part('epoch', first_approved_at)) as "joinedAt",
-        ceil(date_part('epoch', boosted_until)) as "boostedUntil",
+        floor(date_part('epoch', boosted_until)) as "boostedUntil",
         exists (select from photos where user_id = profiles.user_id
           and position is not null and review_status = 'approved' offset 0) as "hasPhotos"
       from profiles,
