@@ -1,0 +1,33 @@
+import {sql} from 'kysely';
+import {expect, test} from 'vitest';
+import {deleteMe} from '#contract/account/endpoints';
+import {memberDeleting} from '../../src/features/signals.ts';
+import {on} from '../../src/services/deps.ts';
+import {historyOf, say} from '../support/chat.ts';
+import {startWorld} from '../support/world.ts';
+
+test('a reply that meets its recipient’s deletion is told to try again, and then why not', async () => {
+  const [deleting, mayFinish] = [Promise.withResolvers<void>(), Promise.withResolvers<void>()];
+  const pause = on(memberDeleting, () => {
+    deleting.resolve();
+    return mayFinish.promise;
+  });
+  const world = await startWorld({extensions: [{features: [{reactions: [pause]}]}]});
+  const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  const {conversationId} = await say(ola, jan, 'Hello');
+  const waiting = sql`select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+
+  const deletion = ola.call(deleteMe);
+  await deleting.promise;
+  const reply = say(jan, ola, 'Hi').catch((error: unknown) => error);
+  await expect
+    .poll(async () => (await waiting.execute(world.db)).rows, {timeout: 10_000})
+    .toHaveLength(1);
+  mayFinish.resolve();
+  await deletion;
+
+  expect(await reply).toMatchObject({status: 503});
+  await expect(say(jan, ola, 'Hi')).rejects.toMatchObject({code: 'unavailable'});
+  expect(await historyOf(jan, conversationId)).toHaveLength(1);
+});
