@@ -1,3 +1,4 @@
+import './services/smallHeap.ts';
 import * as z from 'zod';
 import {buildServer, type Extension} from './server.ts';
 import {systemClock} from './services/clock.ts';
