@@ -1,3 +1,4 @@
+import TencentCloudChat from '@tencentcloud/chat';
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {getDelivery, getThread, listConversations, sendMessage} from '#contract/chat/endpoints';
@@ -98,7 +99,7 @@ test('a draft outlives an expired session, and is gone for another account', asy
 });
 
 test("Tencent's SDK logs in when the server says so, and losing it disables the composer", async () => {
-  const {create} = jest.requireMock<{default: {create: jest.Mock}}>('@tencentcloud/chat').default;
+  const create = jest.mocked(TencentCloudChat.create);
   expect(create).not.toHaveBeenCalled();
   serveConversation(conversationEndingIn(1, 'Hello'));
   serve(getDelivery, {tencent: {sdkAppId: 7, userId: 'ola', userSig: 'signed'}});
