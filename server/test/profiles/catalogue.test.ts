@@ -16,6 +16,12 @@ test('towns are found as people type them, and namesakes can be told apart', asy
     'Krako\u0301w': 'Kraków',
     'zielona-g': 'Zielona Góra',
     Londyn: 'London',
+    bielskobiala: 'Bielsko-Biała',
+    'Gorzów Wlkp.': 'Gorzów Wielkopolski',
+    'Środa wlkp': 'Środa Wielkopolska',
+    'Nakło n. Notecią': 'Nakło nad Notecią',
+    'Kraków, Poland': 'Kraków',
+    'Berlin Niemcy': 'Berlin',
   };
   for (const [typed, name] of Object.entries(expected))
     expect((await find(typed))[0]?.name, typed).toBe(name);
@@ -28,6 +34,7 @@ test('towns are found as people type them, and namesakes can be told apart', asy
     name: 'Berlin',
     region: 'Niemcy',
   });
+  expect((await find('Osiek, woj. świętokrzyskie'))[0]?.region).toBe('świętokrzyskie');
   expect(await find("qqq'; --")).toEqual([]);
 
   const {values, interests} = await stranger.call(getCatalogue);

@@ -20,17 +20,25 @@ export interface Town {
 interface Entry {
   town: Town;
   key: string;
+  /** The key without its spaces. */
+  joinedKey: string;
   /** Other spellings and city districts, each between bars. */
   otherKeys: string;
 }
 
 const SUGGESTIONS = 10;
+const REGION_WORDS_MAX = 3;
 
 function entryOf(row: string): Entry {
   const [id = '', name = '', country = '', region = '', lat, lng, population, key = '', others] =
     row.split(';');
   const figures = {lat: Number(lat), lng: Number(lng), population: Number(population)};
-  return {town: {id, name, country, region, ...figures}, key, otherKeys: `|${others}|`};
+  return {
+    town: {id, name, country, region, ...figures},
+    key,
+    joinedKey: key.replaceAll(' ', ''),
+    otherKeys: `|${others}|`,
+  };
 }
 
 const entries = list.towns.map(entryOf);
@@ -55,19 +63,19 @@ export function allTowns(): readonly Town[] {
 /** How strongly a match counts against a town's population; 0 for no match. */
 function matcher(key: string): (entry: Entry) => number {
   const [laterWord, otherStart, otherWhole] = [` ${key}`, `|${key}`, `|${key}|`];
+  const joined = key.replaceAll(' ', '');
   return entry => {
     if (entry.key.startsWith(key)) return entry.key === key ? 1000 : 1;
     if (entry.otherKeys.includes(otherStart)) {
       return entry.otherKeys.includes(otherWhole) ? 0.5 : 0.002;
     }
+    if (entry.joinedKey.startsWith(joined)) return 0.2;
     return entry.key.includes(laterWord) ? 0.1 : 0;
   };
 }
 
-/** The likeliest towns for what has been typed so far, with Poland well ahead of the world. */
-export function searchTowns(typed: string): Town[] {
-  const key = searchKey(typed);
-  if (!key) return towns.slice(0, SUGGESTIONS);
+/** The likeliest first, with Poland well ahead of the world. */
+function townsNamed(key: string): Town[] {
   const strengthOf = matcher(key);
   const matches = [];
   for (const entry of entries) {
@@ -77,8 +85,32 @@ export function searchTowns(typed: string): Town[] {
     const weight = strength * Math.max(town.population, 500) * (town.country === 'PL' ? 200 : 1);
     matches.push({town, weight});
   }
-  matches.sort((a, b) => b.weight - a.weight);
-  return matches.slice(0, SUGGESTIONS).map(match => match.town);
+  return matches.sort((a, b) => b.weight - a.weight).map(match => match.town);
+}
+
+function liesIn({country, region}: Town, words: string[]): boolean {
+  const names = [region, country, countryNames.en.of(country), countryNames.pl.of(country)];
+  const place = ` ${searchKey(names.join(' '))}`;
+  return words.every(word => place.includes(` ${word}`));
+}
+
+/** The likeliest towns for what has been typed so far, which may end in a region or country. */
+export function searchTowns(typed: string): Town[] {
+  const words = searchKey(typed)
+    .replace(/ wlkp\b/, ' wielkopolsk')
+    .replace(/ n /, ' nad ')
+    .replace(/ woj(ewodztwo)?\b/, '')
+    .split(' ');
+  if (!words[0]) return towns.slice(0, SUGGESTIONS);
+
+  const shortest = Math.max(1, words.length - REGION_WORDS_MAX);
+  for (let length = words.length; length >= shortest; length--) {
+    const region = words.slice(length);
+    const named = townsNamed(words.slice(0, length).join(' '));
+    const found = region.length > 0 ? named.filter(town => liesIn(town, region)) : named;
+    if (found.length > 0) return found.slice(0, SUGGESTIONS);
+  }
+  return [];
 }
 
 const countryNames = {
