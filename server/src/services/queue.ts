@@ -1,5 +1,7 @@
-import {fromKysely, PgBoss, type QueueOptions} from 'pg-boss';
+import {CompiledQuery} from 'kysely';
+import {PgBoss, type QueueOptions} from 'pg-boss';
 import type {Database, Db} from './database/database.ts';
+import {pipelined} from './database/pipelined.ts';
 import {describeError, type Log} from './log.ts';
 
 export interface JobOf<Context, Data extends object> {
@@ -84,7 +86,9 @@ export async function startQueue<Context>(
     boss,
     jobs,
     async enqueue(db, job, data) {
-      await boss.send(job.name, data, {db: fromKysely(db)});
+      const executeSql = (text: string, values?: unknown[]) =>
+        pipelined(db, CompiledQuery.raw(text, values)).then(() => ({rows: []}));
+      await boss.insert(job.name, [{data}], {db: {executeSql}});
     },
     async startWorkers(context) {
       for (const job of jobs) await work(context, job);

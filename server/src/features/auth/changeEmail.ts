@@ -1,6 +1,7 @@
 import {accountErrors} from '#contract/account/endpoints';
 import {meChanged} from '#contract/account/me';
 import type {Language, Wording} from '#contract/common/wording';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {lockMembers, roleOf} from '../accounts/index.ts';
@@ -38,28 +39,26 @@ export async function changeEmail(
 
   await deps.db.transaction().execute(async tx => {
     await lockMembers(tx, userId);
-    const holder = await tx
+    const accounts = await tx
       .selectFrom('users')
-      .select('id')
-      .where('email', '=', email)
-      .executeTakeFirst();
-    if (holder?.id === userId) return;
-    if (holder) throw new Refusal(accountErrors.email_taken);
-
-    const previous = await tx
-      .selectFrom('users')
-      .select(['email', 'language'])
-      .where('id', '=', userId)
+      .select(['id', 'email', 'language'])
+      .where(row => row('id', '=', userId).or('email', '=', email))
       .$narrowType<{email: string}>()
-      .executeTakeFirstOrThrow();
-    await tx
-      .updateTable('users')
-      .set({email, authSubject, role: roleOf(deps, email)})
-      .where('id', '=', userId)
       .execute();
-    await forgetIdentity(tx, previous.email);
-    await deps.emit(tx, emailChanged, {userId, email, previous: previous.email});
-    await deps.queue.enqueue(tx, tellPreviousAddress, previous);
+    if (accounts.length > 1) throw new Refusal(accountErrors.email_taken);
+    const {email: previous, language} = accounts.find(({id}) => id === userId)!;
+    if (previous === email) return;
+
+    await pipelined(
+      tx,
+      tx
+        .updateTable('users')
+        .set({email, authSubject, role: roleOf(deps, email)})
+        .where('id', '=', userId),
+    );
+    await forgetIdentity(tx, previous);
+    await deps.emit(tx, emailChanged, {userId, email, previous});
+    await deps.queue.enqueue(tx, tellPreviousAddress, {email: previous, language});
     await deps.events.publish(tx, [userId], meChanged, {});
   });
 }

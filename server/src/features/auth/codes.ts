@@ -4,6 +4,7 @@ import {DAY_MS, MINUTE_MS} from '#contract/common/calendar';
 import type {Language} from '#contract/common/wording';
 import {later} from '../../services/clock.ts';
 import type {Db} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {limitRate, type RateLimit} from '../../services/rateLimit.ts';
 import {Refusal} from '../../services/refusal.ts';
@@ -77,8 +78,8 @@ export async function proveAddress(
 }
 
 export async function forgetIdentity(db: Db, email: string): Promise<void> {
-  await codesOf(db, email).execute();
-  await db.deleteFrom('authIdentities').where('email', '=', email).execute();
+  await pipelined(db, codesOf(db, email));
+  await pipelined(db, db.deleteFrom('authIdentities').where('email', '=', email));
 }
 
 export function codeCutOff({clock}: Deps): Date {

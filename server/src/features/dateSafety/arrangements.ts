@@ -7,6 +7,7 @@ import {shareExpiry} from '#contract/dates/safety';
 import type {DateFeedback, DateView} from '#contract/dates/views';
 import {later} from '../../services/clock.ts';
 import type {Tables, Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {loadDate, lockDate, notifyOfDate, partnerIn, type DateRow} from '../dates/index.ts';
@@ -44,11 +45,13 @@ function arrange(
       .executeTakeFirst();
 
     async function save(change: Arrangements): Promise<void> {
-      await tx
-        .insertInto('dateSafety')
-        .values({...change, dateId, userId})
-        .onConflict(conflict => conflict.columns(['dateId', 'userId']).doUpdateSet(change))
-        .execute();
+      await pipelined(
+        tx,
+        tx
+          .insertInto('dateSafety')
+          .values({...change, dateId, userId})
+          .onConflict(conflict => conflict.columns(['dateId', 'userId']).doUpdateSet(change)),
+      );
       // Only to the caller's own devices: even a bare event would tell the partner something.
       await deps.events.publish(tx, [userId], dateChanged, {id: dateId});
     }

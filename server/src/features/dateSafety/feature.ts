@@ -1,3 +1,4 @@
+import {pipelined} from '../../services/database/pipelined.ts';
 import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {SHARE_PATH} from '../dates/index.ts';
@@ -12,7 +13,14 @@ export const feature: Feature = {
   reactions: [
     // A suspended member can neither check in nor revoke, so the page would raise a false alarm.
     on(memberSuspended, (tx, _, {userId}) =>
-      tx.updateTable('dateSafety').set(NOT_SHARED).where('userId', '=', userId).execute(),
+      pipelined(
+        tx,
+        tx
+          .updateTable('dateSafety')
+          .set(NOT_SHARED)
+          .where('userId', '=', userId)
+          .where('shareToken', 'is not', null),
+      ),
     ),
   ],
 

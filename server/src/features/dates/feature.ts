@@ -2,11 +2,12 @@ import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {memberBlocked, memberDeleting, memberSuspended, profileTakenDown} from '../signals.ts';
 import {severDates} from './moves.ts';
+import {tellOfSevering} from './notices.ts';
 import {remindOfDates} from './reminders.ts';
 import {allDates} from './views.ts';
 
 export const feature: Feature = {
-  jobs: [remindOfDates],
+  jobs: [remindOfDates, tellOfSevering],
 
   reactions: [
     on(memberBlocked, (tx, deps, {ownerId, targetId}) => severDates(tx, deps, ownerId, targetId)),

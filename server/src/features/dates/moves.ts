@@ -1,11 +1,13 @@
+import {sql} from 'kysely';
 import {dateChanged} from '#contract/dates/endpoints';
 import {dateErrors} from '#contract/dates/errors';
 import {transition, type DateAction} from '#contract/dates/machine';
 import type {DateView} from '#contract/dates/views';
 import type {Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {notifyOfDate} from './notices.ts';
+import {notifyOfDate, tellOfSevering} from './notices.ts';
 import {involves, lockDate, partnerIn, roleIn} from './parties.ts';
 import {reminderTime} from './reminders.ts';
 import type {DateRow} from './tables.ts';
@@ -14,35 +16,59 @@ import {loadDate, underTab} from './views.ts';
 const NOTICE_OF = {accept: 'accepted', decline: 'declined', cancel: 'cancelled'} as const;
 
 interface Move {
-  /** Locked by the caller. */
-  date: DateRow;
   action: DateAction;
   userId: string;
   now: Date;
 }
 
-/** Applies the state machine and tells both members' apps. False if it had already happened. */
+/**
+ * Applies the state machine to dates that the caller has locked, and tells their members' apps.
+ * False if it had already happened.
+ */
 export async function applyMove(
   tx: Tx,
   {events}: Deps,
-  {date, action, userId, now}: Move,
+  dates: DateRow[],
+  {action, userId, now}: Move,
 ): Promise<boolean> {
-  const result = transition(date, action, roleIn(date, userId), now);
-  if (result.outcome === 'refused') throw new Refusal(dateErrors[result.reason]);
-  if (result.outcome === 'repeated') return false;
+  const moved = dates.flatMap(date => {
+    const result = transition(date, action, roleIn(date, userId), now);
+    if (result.outcome === 'refused') throw new Refusal(dateErrors[result.reason]);
+    return result.outcome === 'moved' ? {...date, status: result.status} : [];
+  });
+  if (!moved[0]) return false;
 
-  const {status} = result;
-  await tx
-    .updateTable('dates')
-    .set(
-      status === 'accepted'
-        ? {status, acceptedAt: now, remindAt: reminderTime(date.startsAt, now)}
-        : {status, remindAt: null},
-    )
-    .where('id', '=', date.id)
-    .execute();
-  await events.publish(tx, [date.proposerId, date.recipientId], dateChanged, {id: date.id});
+  // An action leads to one status, and dates are accepted one at a time.
+  const {status, startsAt} = moved[0];
+  const change =
+    status === 'accepted'
+      ? {status, acceptedAt: now, remindAt: reminderTime(startsAt, now)}
+      : {status, remindAt: null};
+  const ids = moved.map(({id}) => id);
+  await pipelined(
+    tx,
+    tx
+      .updateTable('dates')
+      .set(change)
+      .where(sql<boolean>`id = any(${ids})`),
+  );
+  await events.publishEach(
+    tx,
+    dateChanged,
+    moved.map(({id, proposerId, recipientId}) => ({to: [proposerId, recipientId], data: {id}})),
+  );
   return true;
+}
+
+/** Accepting answers the proposer as a message would, so they can see a member in incognito. */
+function revealAccepter(tx: Tx, {recipientId, proposerId}: DateRow): Promise<void> {
+  return pipelined(
+    tx,
+    tx
+      .insertInto('acquaintances')
+      .values({ownerId: recipientId, targetId: proposerId, via: 'wrote'})
+      .onConflict(conflict => conflict.doNothing()),
+  );
 }
 
 export function answerDate(
@@ -53,7 +79,8 @@ export function answerDate(
 ): Promise<DateView> {
   return deps.db.transaction().execute(async tx => {
     const date = await lockDate(tx, userId, id);
-    if (await applyMove(tx, deps, {date, action, userId, now: deps.clock.now()})) {
+    if (await applyMove(tx, deps, [date], {action, userId, now: deps.clock.now()})) {
+      if (action === 'accept') await revealAccepter(tx, date);
       await notifyOfDate(tx, deps, {
         notice: NOTICE_OF[action],
         dateId: id,
@@ -82,15 +109,11 @@ export async function severDates(
     .forNoKeyUpdate()
     .execute();
 
-  for (const date of dates) {
-    await applyMove(tx, deps, {date, action: 'sever', userId, now});
-    // Nobody should travel for nothing. But once it has started, the two may be sitting together.
-    if (date.status === 'accepted' && date.startsAt > now) {
-      await notifyOfDate(tx, deps, {
-        notice: 'severed',
-        dateId: date.id,
-        userId: partnerIn(date, userId),
-      });
-    }
-  }
+  await applyMove(tx, deps, dates, {action: 'sever', userId, now});
+
+  // Nobody should travel for nothing. But once it has started, the two may be sitting together.
+  const toTell = dates
+    .filter(date => date.status === 'accepted' && date.startsAt > now)
+    .map(date => ({dateId: date.id, userId: partnerIn(date, userId)}));
+  if (toTell.length > 0) await deps.queue.enqueue(tx, tellOfSevering, {toTell});
 }

@@ -1,6 +1,6 @@
 import type {Wording} from '#contract/common/wording';
 import type {Tx} from '../../services/database/database.ts';
-import type {Deps} from '../../services/deps.ts';
+import type {Deps, Job} from '../../services/deps.ts';
 import {notificationRequested} from '../signals.ts';
 
 // Never the place or the note: a notification shows on a locked screen.
@@ -49,3 +49,12 @@ export function notifyOfDate(
     link: `/dates/${dateId}`,
   });
 }
+
+/** A job, so that a suspension does not wait for a push to each of many partners. */
+export const tellOfSevering: Job<{toTell: Pick<Notice, 'dateId' | 'userId'>[]}> = {
+  name: 'dates.tell-of-severing',
+  run: (deps, {toTell}) =>
+    deps.db.transaction().execute(async tx => {
+      for (const one of toTell) await notifyOfDate(tx, deps, {...one, notice: 'severed'});
+    }),
+};

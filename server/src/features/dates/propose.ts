@@ -5,6 +5,7 @@ import {statusAt} from '#contract/dates/machine';
 import {startRule} from '#contract/dates/rules';
 import type {DateView} from '#contract/dates/views';
 import type {Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal, refuseField} from '../../services/refusal.ts';
 import {lockMembers} from '../accounts/index.ts';
@@ -39,16 +40,16 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
     if (counterTo) {
       const date = await lockDate(tx, proposerId, counterTo);
       if (date.conversationId !== conversationId) throw notFound();
-      await applyMove(tx, deps, {date, action: 'counter', userId: proposerId, now});
+      await applyMove(tx, deps, [date], {action: 'counter', userId: proposerId, now});
     } else {
       await makeRoom(tx, conversationId, now);
     }
     if (highlighted)
       await spendCoins(tx, deps, {userId: proposerId, clientId, reason: 'highlight_date'});
 
-    await tx
-      .insertInto('dates')
-      .values({
+    await pipelined(
+      tx,
+      tx.insertInto('dates').values({
         id,
         conversationId,
         proposerId,
@@ -59,8 +60,8 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
         note,
         highlighted,
         createdAt: now,
-      })
-      .execute();
+      }),
+    );
     await deps.events.publish(tx, [proposerId, recipientId], dateChanged, {id});
     await notifyOfDate(tx, deps, {
       notice: counterTo ? 'countered' : 'proposed',

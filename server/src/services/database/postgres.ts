@@ -1,10 +1,9 @@
-import {PostgresDialect, type PostgresPool, type PostgresPoolClient} from 'kysely';
+import {PostgresDialect} from 'kysely';
 import pg from 'pg';
 import type {Log} from '../log.ts';
+import {connectionsOf} from './connections.ts';
 import {createDb, TYPE_PARSERS, type Database} from './database.ts';
 import {listenOnPostgres} from './listen.ts';
-
-const PREPARED_STATEMENTS_MAX = 600;
 
 export function openPostgres(url: string, log: Log, poolSize = 10): Database {
   const types = new pg.TypeOverrides();
@@ -14,6 +13,7 @@ export function openPostgres(url: string, log: Log, poolSize = 10): Database {
     connectionString: url,
     types,
     max: poolSize,
+    pipeline: true,
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 600_000,
     // Compiling costs more than any of our queries take to run.
@@ -26,31 +26,10 @@ export function openPostgres(url: string, log: Log, poolSize = 10): Database {
   );
 
   return {
-    db: createDb(new PostgresDialect({pool: preparing(pool)})),
+    db: createDb(new PostgresDialect({pool: connectionsOf(pool)})),
     queueConnection: {connectionString: url, max: 4},
     listen: (channel, onMessage, onReconnect) =>
       listenOnPostgres(url, channel, onMessage, onReconnect),
     close: () => pool.end(),
-  };
-}
-
-/** Names each statement, so that a connection plans it once: planning is most of a short query. */
-function preparing(pool: pg.Pool): PostgresPool {
-  const names = new Map<string, string>();
-
-  function nameOf(text: string): string | undefined {
-    if (!names.has(text) && names.size < PREPARED_STATEMENTS_MAX) names.set(text, `s${names.size}`);
-    return names.get(text);
-  }
-
-  return {
-    options: pool.options,
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]) =>
-        client.query({text, values, name: values.length > 0 ? nameOf(text) : undefined});
-      return {query, release: () => client.release()} as unknown as PostgresPoolClient;
-    },
   };
 }

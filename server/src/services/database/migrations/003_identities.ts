@@ -24,7 +24,8 @@ export function up(db: Db): Promise<void> {
     )`,
     `create index on auth_codes (identifier)`,
 
-    `create table auth_sessions (
+    // A row is deleted as soon as it is made, so signing in need not wait for the disk for it.
+    `create unlogged table auth_sessions (
       id text primary key,
       user_id text not null references auth_identities on delete cascade,
       token text not null,
@@ -34,5 +35,6 @@ export function up(db: Db): Promise<void> {
       created_at timestamptz not null,
       updated_at timestamptz not null
     )`,
+    `create index on auth_sessions (user_id)`,
   ]);
 }
