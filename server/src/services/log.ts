@@ -1,5 +1,5 @@
 import {pino, type DestinationStream, type Logger} from 'pino';
-import type {FastifyRequest} from 'fastify';
+import {LogController, type FastifyReply, type FastifyRequest} from 'fastify';
 
 export type Log = Logger;
 
@@ -18,6 +18,17 @@ export function createLog(level: string, destination?: DestinationStream): Log {
     },
     destination,
   );
+}
+
+/** Fastify would also write a line when a request arrives. */
+export class OneLinePerRequest extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(err: Error | null, req: FastifyRequest, res: FastifyReply): void {
+    const facts = {req, res, responseTime: res.elapsedTime};
+    if (err) req.log.error({...facts, err}, 'request errored');
+    else req.log.info(facts, 'request completed');
+  }
 }
 
 /** Databases and mail servers quote the offending data in errors, so quotes and addresses go. */

@@ -1,9 +1,11 @@
 import {errors, jwtVerify, SignJWT} from 'jose';
+import {LRUCache} from 'lru-cache';
 import {MINUTE_MS} from '#contract/common/calendar';
 import {later} from '../../services/clock.ts';
 import type {Deps} from '../../services/deps.ts';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const TOKENS_REMEMBERED = 10_000;
 
 export interface AccessClaims {
   userId: string;
@@ -31,7 +33,19 @@ export async function issueAccessToken(
     .sign(await deps.use(signingKey));
 }
 
+/** Checking a signature is a trip to the thread pool, and an app sends one token many times. */
+const verifiedTokens = () => new LRUCache<string, AccessClaims>({max: TOKENS_REMEMBERED});
+
 export async function readAccessToken(deps: Deps, token: string): Promise<AccessClaims | null> {
+  const verified = deps.use(verifiedTokens);
+  const known = verified.get(token);
+  if (known) return known.tokenExpiresAt > deps.clock.now() ? known : null;
+  const claims = await verify(deps, token);
+  if (claims) verified.set(token, claims);
+  return claims;
+}
+
+async function verify(deps: Deps, token: string): Promise<AccessClaims | null> {
   try {
     const {payload} = await jwtVerify<{sub: string; sid: string; exp: number}>(
       token,

@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import Fastify, {type FastifyBaseLogger, type FastifyInstance} from 'fastify';
+import helmet from 'helmet';
 import type {Deps} from '../deps.ts';
+import {OneLinePerRequest} from '../log.ts';
 import {TENCENT_SOURCES, tencentSettings} from '../tencent/index.ts';
 import {answerError} from './answerError.ts';
 
@@ -15,6 +16,7 @@ export async function createHttp(deps: Deps): Promise<FastifyInstance> {
   const {settings, log} = deps;
   const http = Fastify({
     loggerInstance: log as FastifyBaseLogger,
+    logController: new OneLinePerRequest(),
     genReqId: () => randomUUID(),
     bodyLimit: JSON_BODY_MAX_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -38,7 +40,8 @@ export async function createHttp(deps: Deps): Promise<FastifyInstance> {
 
   const forTencent = (sources: string) => () => (deps.use(tencentSettings) ? sources : '');
   await http.register(cookie);
-  await http.register(helmet, {
+  // Fastify's plugin would build this middleware again for each request.
+  const secure = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -56,5 +59,8 @@ export async function createHttp(deps: Deps): Promise<FastifyInstance> {
     },
     crossOriginResourcePolicy: {policy: settings.mode === 'demo' ? 'cross-origin' : 'same-origin'},
   });
+  http.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, error => done(error as Error | undefined)),
+  );
   return http;
 }
