@@ -9,9 +9,14 @@ export const OTHER_APPS = anyOf(
   '(?:on|to|via|na|przez|use) signal\\w*|(?:your|my|on) snap',
 );
 
-// Endings that are also words (to, me, co, in) count only before a path, since people often
-// leave out the space after a full stop.
-const ENDINGS = 'com|net|org|pl|eu|de|uk|ru|ua|io|info|biz|xyz|app|site|online|club|shop|vip|ly|gg';
+const ENDINGS = [
+  'com|net|org|info|biz|xyz|app|site|online|club|shop|vip|icu|dev|io|ly|gg|cc|tk|ml|ga|cf|gq|ws|ai',
+  'pl|eu|de|uk|ru|ua|cz|sk|lt|fr|nl|ch|se|ro|cn|ng|tv',
+].join('|');
+// People often leave out the space after a full stop. So an ending that is also a word counts only
+// in lower case, and one that begins many sentences (to, me, co, in) only before a path.
+const WORD_ENDING =
+  /\w\.(?:top|link|live|love|click|fun|store|space|website|page|pro|bio|date|dating|cam|chat|win|world|life|finance|trade|cash|money)\b/;
 const LINKS = [
   /\b(?:https?:\/\/|www\.)\S/,
   new RegExp(`[a-z0-9]\\.(?:${ENDINGS})\\b`),
@@ -28,16 +33,17 @@ const HANDLE =
 /** Whether the text holds a web or mail address, also one written as `example (dot) com`. */
 export function containsLink(text: string): boolean {
   const plain = undisguised(text);
-  return LINKS.some(pattern => pattern.test(plain));
+  return WORD_ENDING.test(text) || LINKS.some(pattern => pattern.test(plain));
 }
 
 /** The ways of reaching someone outside the service that the text gives. */
 export function contactDetailsIn(text: string): ContactKind[] {
   const plain = undisguised(text);
   const withoutEmail = plain.replace(EMAIL, ' ');
+  const hasEmail = withoutEmail !== plain;
   const found: Record<ContactKind, boolean> = {
-    link: containsLink(withoutEmail),
-    email: withoutEmail !== plain,
+    link: containsLink(hasEmail ? withoutEmail : text),
+    email: hasEmail,
     phone: PHONE.test(plain.replace(YEAR_OR_DATE, 'year')),
     handle: HANDLE.test(withoutEmail) || OTHER_APPS.test(plainWords(text)),
   };

@@ -53,5 +53,7 @@ test.each([
 
 test('a link is told from a missing space after a full stop', () => {
   expect(containsLink('Look at ｅｘａｍｐｌｅ.com')).toBe(true);
+  expect(['x.top', 'pay.link', 'Anna.TK'].filter(containsLink)).toHaveLength(3);
+  expect(contactDetailsIn('I like hills.Love dogs too')).toEqual([]);
   expect(containsLink('Nice to meet you.Me too, see you at 18.30')).toBe(false);
 });

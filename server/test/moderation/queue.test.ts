@@ -200,6 +200,7 @@ test('members can be looked up, and their history cannot be rewritten', async ()
     (await moderator.call(lookUpMembers, {body: {query}})).items.map(item => item.displayName);
   for (const query of [
     'łuc',
+    'lucja',
     'ŁUCJA',
     lucja.email.toUpperCase(),
     `${world.url}/members/${lucja.id}`,

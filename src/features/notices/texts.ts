@@ -16,7 +16,7 @@ export const useTexts = defineTexts('notices', {
   accepted: {en: 'Appeal accepted', pl: 'Odwołanie uwzględnione'},
   refused: {en: 'Appeal refused', pl: 'Odwołanie odrzucone'},
   lapsed: {
-    en: 'Appeal closed: you changed your profile',
+    en: 'Appeal closed: the profile has changed since',
     pl: 'Odwołanie zamknięte po zmianie profilu',
   },
 

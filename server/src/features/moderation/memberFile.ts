@@ -44,8 +44,8 @@ export async function lookUp(
   const id = memberIdIn(query);
   const byName = sql<boolean>`users.id = any(array(
     select user_id from profile_revisions
-    where lower(display_name) ~>=~ lower(${query}) and lower(display_name) ~<~ (lower(${query}) || chr(1114111))
-    order by lower(display_name) using ~<~ limit ${LOOKUP_LIMIT}))`;
+    where name_key(display_name) ~>=~ name_key(${query}) and name_key(display_name) ~<~ (name_key(${query}) || chr(1114111))
+    order by name_key(display_name) using ~<~ limit ${LOOKUP_LIMIT}))`;
   const byAddress = sql<boolean>`email = ${query.toLowerCase()}`;
   const rows = await summaries(db)
     .where(query.includes('@') ? byAddress : id ? sql<boolean>`users.id = ${id}` : byName)

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {
   noticeErrors,
   noticesChanged,
@@ -36,7 +37,7 @@ export function fileAppeal(
 
 /**
  * Records that restrictions no longer hold, which settles any appeal against them: as `accepted`
- * when a moderator undid them, as `lapsed` when the member's own changes overtook them.
+ * when a moderator undid them, as `lapsed` when a later change overtook them.
  */
 export async function withdrawRestrictions(
   tx: Tx,
@@ -51,6 +52,8 @@ export async function withdrawRestrictions(
     .where('userId', '=', userId)
     .where('kind', 'in', kinds)
     .where('withdrawnAt', 'is', null)
+    // A photo's rejection holds for as long as that photo is there.
+    .where(sql<boolean>`not exists (select from photos where id = notices.subject_id)`)
     .returning('id')
     .execute();
 

@@ -1,8 +1,9 @@
 import {sql} from 'kysely';
-import {on, type Job} from '../../services/deps.ts';
+import type {Restriction} from '#contract/safety/notices';
+import {on, type Job, type Reaction} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {retentionCutoff} from '../cases/index.ts';
-import {revisionSubmitted} from '../signals.ts';
+import {photosChanged, profileTakenDown, revisionSubmitted, revisionWithdrawn} from '../signals.ts';
 import {withdrawRestrictions} from './appeals.ts';
 import {noticesWithAppeals} from './readNotices.ts';
 import {mailNotice} from './sendNotice.ts';
@@ -22,14 +23,19 @@ export const forgetNotices: Job = {
   },
 };
 
+function lapse(...kinds: Restriction[]): Reaction<{userId: string}>['run'] {
+  return (tx, deps, {userId}) => withdrawRestrictions(tx, deps, userId, kinds, 'lapsed');
+}
+
 export const feature: Feature = {
   jobs: [mailNotice, forgetNotices],
 
+  // Once what was judged is gone or overtaken, there is nothing left to appeal for.
   reactions: [
-    // The revision that these were about is gone, so there is nothing left to appeal for.
-    on(revisionSubmitted, async (tx, deps, {userId}) => {
-      await withdrawRestrictions(tx, deps, userId, ['profile_rejected', 'taken_down'], 'lapsed');
-    }),
+    on(revisionSubmitted, lapse('profile_rejected', 'taken_down')),
+    on(revisionWithdrawn, lapse('profile_rejected')),
+    on(profileTakenDown, lapse('profile_rejected')),
+    on(photosChanged, lapse('photo_rejected')),
   ],
 
   async exportData({db}, userId) {

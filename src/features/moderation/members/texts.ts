@@ -47,8 +47,8 @@ export const useMemberTexts = defineTexts('moderationMember', {
   },
   nobodyTitle: {en: 'Nobody found', pl: 'Nikogo nie znaleziono'},
   nobodyMessage: {
-    en: 'Check the spelling, including Polish letters.',
-    pl: 'Sprawdź pisownię, także polskie znaki.',
+    en: 'Check the spelling, or try fewer letters.',
+    pl: 'Sprawdź pisownię albo wpisz mniej liter.',
   },
 
   lift: {en: 'Lift suspension', pl: 'Cofnij zawieszenie'},

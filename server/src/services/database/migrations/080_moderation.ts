@@ -143,6 +143,9 @@ export function up(db: Db): Promise<void> {
     ...['1 for 21', '22 for 21', '43 for 22'].map(
       bits => `create index on photos ((substring(perceptual_hash from ${bits})::integer))`,
     ),
-    `create index on profile_revisions (lower(display_name) text_pattern_ops)`,
+    // Accents go before `lower`, which knows only ASCII in some locales.
+    `create function name_key(name text) returns text language sql immutable parallel safe
+      return lower(translate(regexp_replace(normalize(name, nfd), '[\\u0300-\\u036f]', '', 'g'), 'Łł', 'll'))`,
+    `create index on profile_revisions (name_key(display_name) text_pattern_ops)`,
   ]);
 }
