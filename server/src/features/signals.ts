@@ -36,6 +36,9 @@ export const consentWithdrawn: Signal<OfMember> = {name: 'consent.withdrawn'};
 
 export const memberBlocked: Signal<{ownerId: string; targetId: string}> = {name: 'member.blocked'};
 
+/** One device's session ended, while the account goes on. */
+export const deviceSignedOut: Signal<OfMember> = {name: 'device.signed-out'};
+
 export const memberSuspended: Signal<OfMember> = {name: 'member.suspended'};
 
 export const suspensionLifted: Signal<OfMember> = {name: 'suspension.lifted'};

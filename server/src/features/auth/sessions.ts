@@ -6,6 +6,7 @@ import {later} from '../../services/clock.ts';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
+import {deviceSignedOut} from '../signals.ts';
 import {issueAccessToken} from './accessToken.ts';
 
 /** A session that has not been used for this long ends. */
@@ -55,8 +56,13 @@ export async function refreshSession(deps: Deps, refreshToken: string): Promise<
     .executeTakeFirst();
 
   if (session?.generation === generation + 1) return tokensFor(deps, session);
-  if (session)
-    await endSessions(deps.db, deps, session.userId, {sessionId: id, reason: 'signed_out'});
+  if (session) {
+    const {userId} = session;
+    await deps.db.transaction().execute(async tx => {
+      await endSessions(tx, deps, userId, {sessionId: id, reason: 'signed_out'});
+      await deps.emit(tx, deviceSignedOut, {userId});
+    });
+  }
   throw new Refusal(commonErrors.unauthorized);
 }
 

@@ -6,6 +6,7 @@ import type {Feature} from '../../services/feature.ts';
 import {tencentSettings} from '../../services/tencent/index.ts';
 import {
   consentWithdrawn,
+  deviceSignedOut,
   memberBlocked,
   memberDeleting,
   memberSuspended,
@@ -59,6 +60,7 @@ export const feature: Feature = {
       if (!hasConversation) return;
       await events.publish(tx, [targetId], conversationChanged, {partnerId: ownerId});
     }),
+    on(deviceSignedOut, (tx, deps, {userId}) => deps.use(delivery).disconnect(tx, userId)),
     on(memberSuspended, async (tx, deps, {userId}) => {
       await tellPartners(tx, deps, {userId});
       await deps.use(delivery).disconnect(tx, userId);
