@@ -28,7 +28,7 @@ export async function startAppStore(now: () => Date) {
     const simulation: Simulation = {name, authority, now, customers: new Map()};
     const undelivered: string[] = [];
 
-    const environment = simulatedEnvironment(simulation, async (path, query) => {
+    async function answer(path: string, query: URLSearchParams) {
       if (control.down) return Response.json({errorCode: 5000001}, {status: 500});
       if (!path.endsWith('/notifications/history')) return answerApi(simulation, path);
       const index = Number(query.get('paginationToken') ?? 0);
@@ -37,10 +37,11 @@ export async function startAppStore(now: () => Date) {
         hasMore: index + 1 < undelivered.length,
         paginationToken: String(index + 1),
       });
-    });
+    }
 
     return {
-      environment,
+      answer,
+      environment: simulatedEnvironment(simulation, answer),
       notification: (type: string, transaction?: Transaction) =>
         notification(simulation, type, transaction),
       sign: (payload: object) => signed(simulation, payload),
@@ -64,5 +65,12 @@ export async function startAppStore(now: () => Date) {
   const production = open(Environment.PRODUCTION);
   const sandbox = open(Environment.SANDBOX);
   const store = createAppStore([production.environment, sandbox.environment]);
-  return {...production, sandbox, control, store};
+  return {...production, sandbox, control, store, root: authority.root};
+}
+
+/** The adapter for a server in another process, which reaches the stand-in's `answer` over HTTP. */
+export function appStoreAt(url: string, root: Buffer) {
+  const simulation = {name: Environment.PRODUCTION, authority: {root}} as Simulation;
+  const api = (path: string, query: URLSearchParams) => fetch(`${url}${path}?${query}`);
+  return createAppStore([simulatedEnvironment(simulation, api)]);
 }

@@ -11,6 +11,17 @@ const ACCESS_TOKEN = 'play-access-token';
 const PUSH = {audience: 'https://dating.example/push', serviceAccount: 'push@project.example'};
 const PURCHASES = `/androidpublisher/v3/applications/${PACKAGE}/purchases`;
 
+/** The real adapter, pointed at a stand-in. */
+export function googlePlayAt(rootUrl: string) {
+  const client = new auth.OAuth2();
+  client.setCredentials({access_token: ACCESS_TOKEN});
+  return createGooglePlay({
+    packageName: PACKAGE,
+    api: {rootUrl, auth: client},
+    push: {...PUSH, keys: createRemoteJWKSet(new URL('/certs', rootUrl))},
+  });
+}
+
 /** The Play Developer API and Pub/Sub's signing keys, over HTTP on the loopback address. */
 export async function startGooglePlay(now: () => Date) {
   const packs = new Map<string, Play.Schema$ProductPurchaseV2>();
@@ -59,18 +70,12 @@ export async function startGooglePlay(now: () => Date) {
   );
   const rootUrl = await server.listen({host: '127.0.0.1', port: 0});
 
-  const client = new auth.OAuth2();
-  client.setCredentials({access_token: ACCESS_TOKEN});
-
   return {
     control,
     voided,
     close: () => server.close(),
-    store: createGooglePlay({
-      packageName: PACKAGE,
-      api: {rootUrl, auth: client},
-      push: {...PUSH, keys: createRemoteJWKSet(new URL('/certs', rootUrl))},
-    }),
+    url: rootUrl,
+    store: googlePlayAt(rootUrl),
 
     buyPack(productId: PackId, accountId: string | undefined, quantity = 1) {
       const token = randomUUID();
