@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {CompiledQuery} from 'kysely';
 import {PgBoss, type QueueOptions} from 'pg-boss';
 import type {Database, Db} from './database/database.ts';
@@ -28,11 +29,24 @@ const RETRIED: QueueOptions = {
   retryDelay: 2,
   retryBackoff: true,
   retryDelayMax: 600,
+  // A job whose server died goes to another once its heartbeat stops, and someone may be waiting.
+  heartbeatSeconds: 10,
 };
 // The schedule's next run is the retry.
-const SCHEDULED: QueueOptions = {retryLimit: 2, retryDelay: 20};
-// A job whose server died is handed to another once its heartbeat stops.
-const EVERY_JOB: QueueOptions = {heartbeatSeconds: 30, deleteAfterSeconds: 86_400};
+const SCHEDULED: QueueOptions = {retryLimit: 2, retryDelay: 20, heartbeatSeconds: 60};
+const HEARTBEAT_EVERY_SECONDS = 3;
+
+/** Queues outlive a release, so one that an earlier release made gets today's options. */
+async function declareQueues<Context>(boss: PgBoss, jobs: readonly JobOf<Context, object>[]) {
+  const existing = await boss.getQueues();
+  for (const {name, cron, options} of jobs) {
+    const usual = cron ? SCHEDULED : RETRIED;
+    const wanted = {notify: true, deleteAfterSeconds: 86_400, ...usual, ...options};
+    const queue = existing.find(one => one.name === name);
+    if (!queue) await boss.createQueue(name, wanted);
+    else if (!isDeepStrictEqual(queue, {...queue, ...wanted})) await boss.updateQueue(name, wanted);
+  }
+}
 
 export async function startQueue<Context>(
   database: Database,
@@ -42,29 +56,26 @@ export async function startQueue<Context>(
   const boss = new PgBoss({
     ...database.queueConnection,
     useListenNotify: true,
-    superviseIntervalSeconds: 30,
-    monitorIntervalSeconds: 30,
+    superviseIntervalSeconds: 3,
+    monitorIntervalSeconds: 3,
     maintenanceIntervalSeconds: 3600,
   });
   boss.on('error', err => log.error({err}, 'job queue failed'));
   await boss.start();
-
-  const existing = new Set((await boss.getQueues()).map(queue => queue.name));
-  for (const {name, cron, options} of jobs.filter(job => !existing.has(job.name))) {
-    await boss.createQueue(name, {
-      notify: true,
-      ...EVERY_JOB,
-      ...(cron ? SCHEDULED : RETRIED),
-      ...options,
-    });
-  }
+  await declareQueues(boss, jobs);
 
   async function work(context: Context, job: JobOf<Context, object>): Promise<void> {
     if (job.cron) await boss.schedule(job.name, job.cron, {}, {tz: 'Europe/Warsaw'});
-    const polling = {notifyPollingIntervalSeconds: 5, batchSize: 10, burstWhenBatchFull: true};
     await boss.work<object>(
       job.name,
-      {...polling, batchSize: job.cron ? 1 : polling.batchSize, perJobResults: true},
+      {
+        batchSize: job.cron ? 1 : 10,
+        burstWhenBatchFull: true,
+        // Nothing announces that a retry has come due.
+        notifyPollingIntervalSeconds: job.cron ? 30 : 2,
+        heartbeatRefreshSeconds: HEARTBEAT_EVERY_SECONDS,
+        perJobResults: true,
+      },
       batch =>
         Promise.all(
           batch.map(async ({id, data}) => {
