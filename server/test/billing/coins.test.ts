@@ -59,7 +59,11 @@ test('a profile that nobody sees is refused free of charge, after the balance is
   await expect(boost(ola)).rejects.toMatchObject({code: 'profile_not_visible'});
 
   await world.approve(ola);
-  for (const hidden of [{paused: true}, {paused: false, incognito: true}]) {
+  for (const hidden of [
+    {paused: true},
+    {paused: false, incognito: true},
+    {incognito: false, seekingGender: []},
+  ]) {
     await world.db.updateTable('profiles').set(hidden).execute();
     await expect(boost(ola)).rejects.toMatchObject({code: 'profile_not_visible'});
   }

@@ -18,10 +18,13 @@ export function boostProfile(
     const now = deps.clock.now();
     const profile = await tx
       .selectFrom('profiles')
-      .select(['paused', 'incognito', 'boostedUntil', stateOf(userId, userId).as('state')])
+      .select(['paused', 'incognito', 'seekingGender', 'boostedUntil'])
+      .select(stateOf(userId, userId).as('state'))
       .where('userId', '=', userId)
       .executeTakeFirst();
-    if (profile?.state !== 'visible' || profile.paused || profile.incognito) {
+    // Withdrawing consent erases the gender sought, and with it the member's place in Discover.
+    const isHidden = profile?.paused || profile?.incognito || profile?.seekingGender.length === 0;
+    if (profile?.state !== 'visible' || isHidden) {
       throw new Refusal(coinErrors.profile_not_visible);
     }
     if (profile.boostedUntil && profile.boostedUntil > now)
