@@ -199,5 +199,9 @@ test('deal-breakers are previewed, apply both ways and stay private', async () =
   }
   expect(await ola.call(getDealBreakers)).toEqual(body);
   await ola.call(withdrawConsent);
+  await expect(ola.call(setDealBreakers, {body})).rejects.toMatchObject({
+    fields: {consent: expect.any(String)},
+  });
   expect(await ola.call(getDealBreakers)).toEqual(children(false));
+  expect(await ola.call(setDealBreakers, {body: children(true)})).toEqual(children(true));
 });

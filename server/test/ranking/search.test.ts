@@ -1,4 +1,4 @@
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {countSearch, search, type SearchRequest} from '#contract/discovery/endpoints';
 import {
   changeSavedSearch,
@@ -6,9 +6,11 @@ import {
   listSavedSearches,
   saveSearch,
 } from '#contract/discovery/savedSearches';
+import {changeNotificationSettings, registerDevice} from '#contract/notifications/endpoints';
 import {updateProfile, withdrawConsent} from '#contract/profile/endpoints';
 import {blockMember} from '#contract/social/blocks';
 import {sendSearchAlerts} from '../../src/features/savedSearches/alerts.ts';
+import {startFirebase} from '../stand-ins/firebase.ts';
 import {notificationLog} from '../support/notifications.ts';
 import {startWorld} from '../support/world.ts';
 import {namesIn, TOWNS} from './lists.ts';
@@ -151,6 +153,17 @@ test('five searches can be saved, renamed and deleted, by their owner alone', as
   const {items} = await ola.call(listSavedSearches);
   expect(items.map(saved => saved.name)).toEqual(['Two', 'Three', 'Four', 'Five', 'Six']);
   expect(items[0]?.filters).toEqual({cityId: TOWNS.gdansk});
+
+  const kept = {id: items[0]!.id};
+  const needsConsent = {fields: {consent: expect.any(String)}};
+  await expect(
+    ola.call(changeSavedSearch, {params: kept, body: {filters: {gender: ['man']}}}),
+  ).rejects.toMatchObject(needsConsent);
+  await ola.call(deleteSavedSearch, {params: kept});
+  await expect(
+    ola.call(saveSearch, {body: {name: 'Faith', filters: {religion: ['hindu']}}}),
+  ).rejects.toMatchObject(needsConsent);
+  await ola.call(saveSearch, {body: {name: 'Anyone', filters: {gender: []}}});
 });
 
 test('an alert tells of each newcomer once, at most daily, and never of a birthday', async () => {
@@ -187,4 +200,32 @@ test('an alert tells of each newcomer once, at most daily, and never of a birthd
   await world.approvedMember('Igor');
   expect(await alertsAfter(1)).toBe(2);
   expect(log.textsFor(ewa)).toEqual([]);
+});
+
+test('an alert goes by mail to a member whom no push reaches, unless they switched matches off', async () => {
+  const firebase = await startFirebase();
+  onTestFinished(firebase.close);
+  const world = await startWorld({extensions: [firebase.extension]});
+  const inBrowser = await world.member('Ola', {language: 'pl'});
+  const [onPhone, silenced] = [await world.member('Ewa'), await world.member('Ala')];
+  await onPhone.call(registerDevice, {
+    body: {installationId: 'phone', platform: 'android', pushToken: 'phone'},
+  });
+  await silenced.call(changeNotificationSettings, {body: {matches: false}});
+  const body = {name: 'Anyone', filters: {}, alert: true};
+  const {id} = await inBrowser.call(saveSearch, {body});
+  for (const member of [onPhone, silenced]) await member.call(saveSearch, {body});
+
+  await world.approvedMember('Jan');
+  world.clock.advance({hours: 1});
+  await world.run(sendSearchAlerts);
+
+  expect(firebase.delivered).toHaveLength(1);
+  expect(world.mails).toEqual([
+    {
+      to: inBrowser.email,
+      subject: expect.stringContaining('nowa osoba'),
+      text: expect.stringContaining(`${world.url}/search?saved=${id}`),
+    },
+  ]);
 });

@@ -1,6 +1,8 @@
 import type {DealBreakers, DealBreakersPreview} from '#contract/discovery/dealBreakers';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
+import {lockMembers} from '../accounts/index.ts';
+import {requireConsentFor} from '../profiles/index.ts';
 import {count, discoverCriteria, liveIndex, todayAt} from '../ranking/index.ts';
 
 export async function loadDealBreakers(db: Db, userId: string): Promise<DealBreakers> {
@@ -18,11 +20,15 @@ export async function saveDealBreakers(
   dealBreakers: DealBreakers,
 ): Promise<DealBreakers> {
   const rules = JSON.stringify(dealBreakers);
-  await db
-    .insertInto('dealBreakers')
-    .values({userId, rules})
-    .onConflict(conflict => conflict.column('userId').doUpdateSet({rules}))
-    .execute();
+  await db.transaction().execute(async tx => {
+    await lockMembers(tx, userId);
+    await requireConsentFor(tx, userId, dealBreakers);
+    await tx
+      .insertInto('dealBreakers')
+      .values({userId, rules})
+      .onConflict(conflict => conflict.column('userId').doUpdateSet({rules}))
+      .execute();
+  });
   return dealBreakers;
 }
 

@@ -10,3 +10,4 @@ export {
   takeDownProfile,
 } from './moderatorActions.ts';
 export {loadOwnProfile} from './ownProfile.ts';
+export {requireConsentFor} from './requireConsent.ts';

@@ -15,15 +15,11 @@ import {
 } from '../ranking/index.ts';
 import {notificationRequested} from '../signals.ts';
 import {townById} from '../towns/index.ts';
+import {linkTo, mailAlert, NEWS} from './alertMail.ts';
 
 const BATCH = 200;
 /** An approval is stamped before it commits, so the newest ones are left for the next run. */
 const SETTLING_MS = MINUTE_MS;
-
-const NEWS = {
-  en: 'Someone new matches your saved search.',
-  pl: 'Dołączyła nowa osoba, która pasuje do Twojego zapisanego wyszukiwania.',
-};
 
 interface Run {
   now: Date;
@@ -80,8 +76,9 @@ async function checkBatch(tx: Tx, deps: Deps, run: Run, newcomers: MemberIndex, 
 
   for (const {id, userId} of withNews) {
     const key = `search-alert:${id}:${run.until.getTime()}`;
-    const notification = {userId, key, text: NEWS, link: `/search?saved=${id}`};
+    const notification = {userId, key, text: NEWS, link: linkTo(id)};
     await deps.emit(tx, notificationRequested, {...notification, kind: 'matches'});
+    await deps.queue.enqueue(tx, mailAlert, {id});
   }
   const among = (rows: {id: string}[]) => sql<boolean>`id = any(${rows.map(row => row.id)})`;
   await tx

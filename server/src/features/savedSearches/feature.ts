@@ -3,11 +3,12 @@ import {CONSENTED_CHOICES} from '#contract/discovery/choices';
 import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {consentWithdrawn} from '../signals.ts';
+import {mailAlert} from './alertMail.ts';
 import {sendSearchAlerts} from './alerts.ts';
 import {loadSavedSearches} from './savedSearches.ts';
 
 export const feature: Feature = {
-  jobs: [sendSearchAlerts],
+  jobs: [sendSearchAlerts, mailAlert],
 
   reactions: [
     on(consentWithdrawn, (tx, _deps, {userId}) =>
