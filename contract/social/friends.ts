@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {chatErrors} from '../chat/errors.ts';
 import {endpoint, pageOf, pageQuery} from '../common/endpoint.ts';
 import {commonErrors, defineErrors} from '../common/errors.ts';
 import {serverEvent} from '../common/event.ts';
@@ -57,7 +58,12 @@ export const requestFriendship = endpoint({
   access: 'member',
   params: memberParams,
   response: friendship,
-  errors: [commonErrors.unavailable, socialErrors.own_profile, friendErrors.friend_request_limit],
+  errors: [
+    commonErrors.unavailable,
+    chatErrors.profile_taken_down,
+    socialErrors.own_profile,
+    friendErrors.friend_request_limit,
+  ],
 });
 
 export const acceptFriendship = endpoint({
@@ -67,7 +73,7 @@ export const acceptFriendship = endpoint({
   access: 'member',
   params: memberParams,
   response: friendship,
-  errors: [commonErrors.unavailable, friendErrors.no_friend_request],
+  errors: [commonErrors.unavailable, chatErrors.profile_taken_down, friendErrors.no_friend_request],
 });
 
 export const declineFriendship = endpoint({

@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {unzipSync} from 'fflate';
 import {expect, test} from 'vitest';
+import {exportMe} from '#contract/account/endpoints';
 import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/social/blocks';
 import {
   addFavourite,
@@ -104,6 +106,9 @@ test('favourites are private, page without repeats, and leave out whoever is out
   expect(second.nextCursor).toBeNull();
   expect(await ola.call(getFavourite, about(kept[0]!))).toEqual({favourite: true});
   expect(await ola.call(getFavourite, about(suspended!))).toEqual({favourite: false});
+  const exported = Buffer.from(unzipSync(await ola.call(exportMe))['data.json']!).toString();
+  expect(exported).toContain(kept[0]!.id);
+  expect(exported).not.toContain(suspended!.id);
   expect(await kept[0]!.call(getFavourite, about(ola))).toEqual({favourite: false});
   await expect(kept[0]!.call(listFavourites, {query})).rejects.toMatchObject({
     code: 'invalid_cursor',

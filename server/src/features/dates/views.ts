@@ -9,7 +9,7 @@ import type {Db} from '../../services/database/database.ts';
 import {pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound} from '../../services/refusal.ts';
-import {loadMemberRefs} from '../members/index.ts';
+import {isInTouch, loadMemberRefs} from '../members/index.ts';
 import {partnerIn, roleIn} from './parties.ts';
 import type {DateRow} from './tables.ts';
 
@@ -102,7 +102,6 @@ function present(deps: Deps, userId: string, row: Row, refOf: (id: string) => Me
 function presentSafety({settings, clock}: Deps, row: Row, partner: MemberRef): DateSafety {
   const expiresAt = shareExpiry(row.startsAt);
   const shared = row.shareToken !== null && expiresAt > clock.now();
-  const inTouch = partner.state === 'visible' || partner.state === 'under_review';
   return {
     share: shared
       ? {
@@ -112,6 +111,6 @@ function presentSafety({settings, clock}: Deps, row: Row, partner: MemberRef): D
       : null,
     checkedInAt: row.checkedInAt?.toISOString() ?? null,
     feedback: row.met === null ? null : {met: row.met, again: row.again === true},
-    mutualYes: row.again === true && row.partnerWouldAgain && inTouch,
+    mutualYes: row.again === true && row.partnerWouldAgain && isInTouch(partner.state),
   };
 }

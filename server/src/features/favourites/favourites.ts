@@ -30,7 +30,7 @@ export async function unfavour({db}: Deps, ownerId: string, targetId: string): P
 }
 
 // A favourite who is out of sight reads as none, so that a suspension looks the same as a block.
-function visibleFavourites({db}: Deps, ownerId: string) {
+export function visibleFavourites({db}: Deps, ownerId: string) {
   return db
     .selectFrom('favourites')
     .select(['targetId as id', 'createdAt as at'])

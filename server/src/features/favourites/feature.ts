@@ -2,6 +2,7 @@ import {eitherWay} from '../../services/database/eitherWay.ts';
 import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {memberBlocked} from '../signals.ts';
+import {visibleFavourites} from './favourites.ts';
 
 export const feature: Feature = {
   reactions: [
@@ -13,12 +14,8 @@ export const feature: Feature = {
     ),
   ],
 
-  async exportData({db}, userId) {
-    const favourites = await db
-      .selectFrom('favourites')
-      .select(['targetId as userId', 'createdAt'])
-      .where('ownerId', '=', userId)
-      .execute();
-    return {favourites};
+  async exportData(deps, userId) {
+    const favourites = await visibleFavourites(deps, userId).execute();
+    return {favourites: favourites.map(({id, at}) => ({userId: id, since: at}))};
   },
 };

@@ -4,7 +4,7 @@ import type {FriendList, Friendship, FriendView} from '#contract/social/friends'
 import type {Db} from '../../services/database/database.ts';
 import {pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';
-import {loadMemberRefs, stateOf} from '../members/index.ts';
+import {inTouchWith, loadMemberRefs} from '../members/index.ts';
 
 interface Entry {
   id: string;
@@ -38,7 +38,7 @@ export function friendEntries(
   return db
     .selectFrom(sql<Entry>`${rowsOf(db, userId, list)}`.as('entry'))
     .selectAll()
-    .where(sql<boolean>`${stateOf(userId, sql.ref('entry.id'))} in ('visible', 'under_review')`);
+    .where(inTouchWith(userId, sql.ref('entry.id')));
 }
 
 export async function friendPage(

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {chatErrors} from '#contract/chat/errors';
 import {DAY_MS} from '#contract/common/calendar';
 import {commonErrors} from '#contract/common/errors';
 import {socialErrors} from '#contract/social/errors';
@@ -13,10 +14,11 @@ import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../accounts/index.ts';
-import {stateOf, type MemberState} from '../members/index.ts';
+import {isInTouch, stateOf, type MemberState} from '../members/index.ts';
 import {befriend, notify, part, REQUESTED, reveal, tellBoth} from './bonds.ts';
 
 interface Standing {
+  own: MemberState;
   other: MemberState;
   friends: boolean;
   asked: boolean;
@@ -36,6 +38,7 @@ function withStanding<Result>(
     await lockMembers(tx, userId, otherId);
     const standing = await tx
       .selectNoFrom([
+        stateOf(userId, userId).as('own'),
         stateOf(userId, otherId).as('other'),
         sql<boolean>`exists (select from friendships where owner_id = ${userId} and target_id = ${otherId})`.as(
           'friends',
@@ -48,8 +51,9 @@ function withStanding<Result>(
   });
 }
 
-function requireReachable({other}: Standing): void {
-  if (other !== 'visible' && other !== 'under_review') throw new Refusal(commonErrors.unavailable);
+function requireReachable({own, other}: Standing): void {
+  if (!isInTouch(other)) throw new Refusal(commonErrors.unavailable);
+  if (!isInTouch(own)) throw new Refusal(chatErrors.profile_taken_down);
 }
 
 export function askFriendship(deps: Deps, userId: string, otherId: string): Promise<Friendship> {

@@ -1,6 +1,8 @@
 export {loadCards, loadViewer, type Viewer} from './cards.ts';
 export {loadMemberRefs} from './memberRefs.ts';
 export {
+  inTouchWith,
+  isInTouch,
   memberState,
   requireVisible,
   stateOf,

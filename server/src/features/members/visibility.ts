@@ -46,6 +46,17 @@ export function stateOf(viewerId: Id, memberId: Id): RawBuilder<MemberState> {
     where users.id = ${memberId}), 'unavailable')`;
 }
 
+/** Someone under review has no name yet, but can be answered. */
+const IN_TOUCH: MemberState[] = ['visible', 'under_review'];
+
+export function isInTouch(state: MemberState): boolean {
+  return IN_TOUCH.includes(state);
+}
+
+export function inTouchWith(viewerId: Id, memberId: Id): RawBuilder<boolean> {
+  return sql`${stateOf(viewerId, memberId)} in (${sql.join(IN_TOUCH.map(sql.lit))})`;
+}
+
 export async function memberState(
   db: Db,
   viewerId: string,
