@@ -41,7 +41,9 @@ export default defineConfig(
   {
     files: ['{server,contract,src,scripts,bench}/**/*.{ts,tsx}'],
     ignores: [...TESTS, ...WEB_TWINS],
-    languageOptions: {parserOptions: {project: ['server/tsconfig.json', 'tsconfig.json']}},
+    languageOptions: {
+      parserOptions: {project: ['server/tsconfig.json', 'tsconfig.json', 'e2e/tsconfig.json']},
+    },
     rules: {
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/no-floating-promises': 'error',

@@ -21,7 +21,7 @@ test('check 12: deleting the account signs out, and the partner sees "Deleted me
   const downloading = hers.waitForEvent('download');
   await hers.getByRole('button', {name: 'Download my data'}).click();
   const archive = unzipSync(await readFile(await (await downloading).path()));
-  expect(Buffer.from(archive['data.json']).toString()).toContain('It was good to talk');
+  expect(Buffer.from(archive['data.json']!).toString()).toContain('It was good to talk');
 
   await hers.getByRole('button', {name: 'Delete account'}).click();
   await hers.getByRole('button', {name: 'Delete for good'}).click();
@@ -47,7 +47,7 @@ test('a member changes their address, signs another device out and switches to P
   await page.getByRole('textbox').press('Enter');
   const mail = () => world.mails.find(({to}) => to === 'new@example.test');
   await expect.poll(mail).toBeDefined();
-  await page.getByRole('textbox', {name: /code/}).fill(/\d{6}/.exec(mail().text)[0]);
+  await page.getByRole('textbox', {name: /code/}).fill(/\d{6}/.exec(mail()!.text)![0]);
   await page.getByRole('button', {name: 'Continue'}).click();
   await expect(page.getByRole('button', {name: /E-mail address.*new@example.test/})).toBeVisible();
 

@@ -54,7 +54,7 @@ export function Navigator(props: {standing: Standing; link: PendingLink}): React
   // Once the first screen has had its turn, the others load, so that no tap waits for code.
   useEffect(() => {
     const pages = home === 'Tabs' ? [...tabs, ...open] : open;
-    const preload = () => pages.forEach(page => page.preload().catch(() => {}));
+    const preload = () => pages.forEach(page => void page.preload().catch(() => {}));
     const timer = setTimeout(preload, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [home, open]);

@@ -39,14 +39,13 @@ export function useDiscardGuard(hasUnsavedInput: boolean): void {
   const t = useCommonTexts();
   const confirm = useConfirm();
   const navigation = useNavigation();
-  usePreventRemove(hasUnsavedInput, async ({data}) => {
-    const discard = await confirm({
+  usePreventRemove(hasUnsavedInput, ({data}) => {
+    void confirm({
       title: t('discardTitle'),
       message: t('discardMessage'),
       confirmLabel: t('discard'),
       cancelLabel: t('keepEditing'),
       destructive: true,
-    });
-    if (discard) navigation.dispatch(data.action);
+    }).then(discard => discard && navigation.dispatch(data.action));
   });
 }

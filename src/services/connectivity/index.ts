@@ -42,7 +42,7 @@ export function watchConnectivity(probe: () => Promise<unknown>): () => void {
     probing = false;
   }
 
-  const timer = setInterval(probeIfOffline, PROBE_EVERY_MS);
+  const timer = setInterval(() => void probeIfOffline(), PROBE_EVERY_MS);
   const stopListening = NetInfo.addEventListener(({isConnected}) => {
     change(() => (hasNetwork = isConnected !== false));
     if (hasNetwork) void probeIfOffline();

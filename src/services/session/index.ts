@@ -67,7 +67,8 @@ export async function endSession(reason: SessionEnd): Promise<void> {
   if (!session.get().userId) return;
   access = null;
   store.dispatch(sessionClosed(reason));
-  await Promise.all([tokenVault.clear(), forgetFiles()]);
+  await tokenVault.clear();
+  forgetFiles();
 }
 
 export function markSuspended(): void {

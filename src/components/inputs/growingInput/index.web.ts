@@ -7,7 +7,7 @@ export const growingInput: GrowingInput = onSubmit => ({
   numberOfLines: 1,
   style: {fieldSizing: 'content'} as TextStyle,
   onKeyPress(event) {
-    const {key, shiftKey, isComposing} = event.nativeEvent as KeyboardEvent;
+    const {key, shiftKey, isComposing} = event.nativeEvent as Partial<KeyboardEvent>;
     if (key !== 'Enter' || shiftKey || isComposing) return;
     event.preventDefault();
     onSubmit();
