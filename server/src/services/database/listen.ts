@@ -4,7 +4,7 @@ const RECONNECT_DELAY_MS = 500;
 
 /** Listens on a connection of its own, and keeps reconnecting until it is stopped. */
 export async function listenOnPostgres(
-  url: string,
+  connection: pg.ClientConfig,
   channel: string,
   onMessage: (payload: string) => void,
   onReconnect: () => void,
@@ -14,11 +14,7 @@ export async function listenOnPostgres(
   let stopped = false;
 
   async function connect(): Promise<void> {
-    const attempt = new pg.Client({
-      connectionString: url,
-      keepAlive: true,
-      connectionTimeoutMillis: 5000,
-    });
+    const attempt = new pg.Client(connection);
     client = attempt;
     attempt.on('error', () => void attempt.end());
     attempt.on('notification', ({payload = ''}) => onMessage(payload));

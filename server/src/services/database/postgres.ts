@@ -5,19 +5,31 @@ import {connectionsOf} from './connections.ts';
 import {createDb, TYPE_PARSERS, type Database} from './database.ts';
 import {listenOnPostgres} from './listen.ts';
 
+const OPTIONS = [
+  // Compiling costs more than any of our queries take to run.
+  '-c jit=off',
+  // A server that froze or lost its network would otherwise hold members' locks for hours.
+  '-c idle_in_transaction_session_timeout=20s',
+].join(' ');
+
 export function openPostgres(url: string, log: Log, poolSize = 10): Database {
   const types = new pg.TypeOverrides();
   for (const [oid, parse] of Object.entries(TYPE_PARSERS)) types.setTypeParser(Number(oid), parse);
 
-  const pool = new pg.Pool({
+  // A database whose machine is gone closes no connection. Only unanswered probes reveal it.
+  const connection = {
     connectionString: url,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
+  const pool = new pg.Pool({
+    ...connection,
     types,
     max: poolSize,
     pipeline: true,
-    connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 600_000,
-    // Compiling costs more than any of our queries take to run.
-    options: '-c jit=off',
+    options: OPTIONS,
   });
   // Without listeners, a restart of PostgreSQL would end this process.
   pool.on('error', () => {});
@@ -27,9 +39,9 @@ export function openPostgres(url: string, log: Log, poolSize = 10): Database {
 
   return {
     db: createDb(new PostgresDialect({pool: connectionsOf(pool)})),
-    queueConnection: {connectionString: url, max: 4},
+    queueConnection: {...connection, max: 4},
     listen: (channel, onMessage, onReconnect) =>
-      listenOnPostgres(url, channel, onMessage, onReconnect),
+      listenOnPostgres(connection, channel, onMessage, onReconnect),
     close: () => pool.end(),
   };
 }
