@@ -47,9 +47,12 @@ export async function runRound(plan: FaultPlan & {delivery: Delivery}) {
   const {seed, kills, delivery} = plan;
   await using stack = new AsyncDisposableStack();
   const ending = new AbortController();
-  const interrupt = () => ending.abort(new Error('The run was interrupted.'));
-  process.once('SIGINT', interrupt).once('SIGTERM', interrupt);
-  stack.defer(() => void process.off('SIGINT', interrupt).off('SIGTERM', interrupt));
+  const interrupt = (cause: unknown) => ending.abort(cause);
+  // However the round ends, PostgreSQL and the other processes must be stopped.
+  for (const event of ['SIGINT', 'SIGTERM', 'uncaughtException']) {
+    process.on(event, interrupt);
+    stack.defer(() => void process.off(event, interrupt));
+  }
   const limit = AbortSignal.timeout(LOAD_MS.base + kills * LOAD_MS.perKill + RECOVERY_MS);
   const signal = AbortSignal.any([ending.signal, limit]);
   setMaxListeners(0, signal);

@@ -22,7 +22,7 @@ export async function startSmtp() {
           text,
         });
         done();
-      });
+      }, done);
     },
   });
   // A client that is killed in mid-conversation resets its connection.
