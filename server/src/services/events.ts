@@ -1,5 +1,5 @@
 import {EventEmitter} from 'node:events';
-import {sql, type RawBuilder} from 'kysely';
+import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {EventFrame, ServerEvent} from '#contract/common/event';
 import type {Database, Db} from './database/database.ts';
 import {pipelined} from './database/pipelined.ts';
@@ -8,6 +8,9 @@ import {pipelined} from './database/pipelined.ts';
 export const EVENT_CHANNEL = 'member_events';
 /** So many ids fit in one payload. */
 const RECIPIENTS_PER_PAYLOAD = 150;
+
+/** A query for members' ids. */
+type Audience = Expression<{id: string}>;
 
 interface Addressed<Data> {
   to: string[];
@@ -20,25 +23,45 @@ export interface Events {
   publish<Data>(db: Db, userIds: string[], event: ServerEvent<Data>, data: Data): Promise<void>;
   /** Many events of one type, in one statement. */
   publishEach<Data>(db: Db, event: ServerEvent<Data>, all: Addressed<Data>[]): Promise<void>;
+  /** To any number of members, whose ids never leave the database before the commit. */
+  publishToMany<Data>(
+    db: Db,
+    audience: Audience,
+    event: ServerEvent<Data>,
+    data: Data,
+  ): Promise<void>;
   subscribe(userId: string, listener: (frame: EventFrame) => void): () => void;
   /** Called after the database connection came back; events in between were missed. */
   onGap(listener: () => void): void;
 }
 
+function frameOf<Data>(event: ServerEvent<Data>, data: Data): EventFrame {
+  return {type: event.type, data: event.data.parse(data)};
+}
+
 function payloadOf<Data>(event: ServerEvent<Data>, {to, data}: Addressed<Data>): string {
-  const frame: EventFrame = {type: event.type, data: event.data.parse(data)};
-  return JSON.stringify({to, frame});
+  return JSON.stringify({to, frame: frameOf(event, data)});
 }
 
 async function publishEach<Data>(db: Db, event: ServerEvent<Data>, all: Addressed<Data>[]) {
-  const payloads = [];
-  for (const {to, data} of all) {
-    for (let start = 0; start < to.length; start += RECIPIENTS_PER_PAYLOAD) {
-      payloads.push(payloadOf(event, {to: to.slice(start, start + RECIPIENTS_PER_PAYLOAD), data}));
-    }
-  }
-  if (payloads.length === 0) return;
+  const payloads = all.map(one => payloadOf(event, one));
   const notify = sql`select pg_notify(${EVENT_CHANNEL}, unnest(${payloads}::text[]))`;
+  await pipelined(db, notify.compile(db));
+}
+
+async function publishToMany<Data>(
+  db: Db,
+  audience: Audience,
+  event: ServerEvent<Data>,
+  data: Data,
+) {
+  const frame = JSON.stringify(frameOf(event, data));
+  const notify = sql`
+    select pg_notify(${EVENT_CHANNEL}, json_build_object('to', json_agg(id), 'frame', ${frame}::text::json)::text)
+    from (
+      select id, (row_number() over () - 1) / ${sql.lit(RECIPIENTS_PER_PAYLOAD)} as part
+      from ${audience} as audience) as numbered
+    group by part`;
   await pipelined(db, notify.compile(db));
 }
 
@@ -67,6 +90,7 @@ export async function startEvents(database: Database): Promise<Events & {stop():
   return {
     stop,
     publishEach,
+    publishToMany,
     publish: (db, to, event, data) => publishEach(db, event, [{to, data}]),
     subscribe(userId, listener) {
       emitter.on(userId, listener);

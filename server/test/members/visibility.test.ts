@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {getMe} from '#contract/account/me';
-import {loadCards, loadMemberRefs, loadViewer} from '../../src/features/members/index.ts';
+import {loadCards, loadMemberRef, loadViewer} from '../../src/features/members/index.ts';
 import {startWorld} from '../support/world.ts';
 
 test('only an approved, active, unblocked member has a name, a photo and a card', async () => {
@@ -29,7 +29,8 @@ test('only an approved, active, unblocked member has a name, a photo and a card'
     .execute();
   const ids = [jan, newcomer, blocker, suspended, unknown, known].map(({id}) => id);
 
-  const refOf = await loadMemberRefs(db, deps, ola.id, ids);
+  const refs = await Promise.all(ids.map(id => loadMemberRef(deps, ola.id, id)));
+  const refOf = (id: string) => refs[ids.indexOf(id)]!;
   expect(
     ids.map(refOf).map(({state, displayName, photo}) => [state, displayName, photo !== null]),
   ).toEqual([
@@ -56,7 +57,7 @@ test('a block hides both members, except from the list of the one who blocked', 
     .values({ownerId: ola.id, targetId: jan.id, createdAt: world.clock.now()})
     .execute();
   const seen = async (viewer, member, sight) =>
-    (await loadMemberRefs(world.db, world.deps, viewer.id, [member.id], sight))(member.id).state;
+    (await loadMemberRef(world.deps, viewer.id, member.id, sight)).state;
 
   expect(await seen(ola, jan, {})).toBe('unavailable');
   expect(await seen(ola, jan, {despiteOwnBlock: true})).toBe('visible');

@@ -1,4 +1,7 @@
+import {randomUUID} from 'node:crypto';
+import {sql} from 'kysely';
 import {expect, test} from 'vitest';
+import {meChanged} from '#contract/account/me';
 import type {Tx} from '../../src/services/database/database.ts';
 import {pipelined} from '../../src/services/database/pipelined.ts';
 import {startWorld} from '../support/world.ts';
@@ -38,4 +41,15 @@ test('a pipelined statement keeps its place, and its failure undoes the transact
   ).rejects.toThrow('Refused');
 
   expect(await keys(db)).toEqual([{key: 'first'}]);
+});
+
+test('an event reaches each of more members than one notification holds, once', async () => {
+  const world = await startWorld();
+  const ids = Array.from({length: 400}, () => randomUUID());
+  const heard = ids.map(id => world.eventsOf({id}));
+
+  const audience = sql<{id: string}>`(select unnest(${ids}::uuid[]) as id)`;
+  await world.deps.events.publishToMany(world.db, audience, meChanged, {});
+
+  await expect.poll(() => heard).toEqual(ids.map(() => [{type: meChanged.type, data: {}}]));
 });

@@ -1,12 +1,12 @@
 import {sql} from 'kysely';
 import type {Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 
 /**
  * Makes other use cases that lock any of these members wait until this transaction ends.
  * Lock everyone in one call: it takes them in a fixed order, which rules out deadlock.
  */
 export async function lockMembers(tx: Tx, ...userIds: string[]): Promise<void> {
-  await sql`select 1 from users where id = any(${userIds}) order by id for no key update`.execute(
-    tx,
-  );
+  const lock = sql`select 1 from users where id = any(${userIds}) order by id for no key update`;
+  await pipelined(tx, lock.compile(tx));
 }

@@ -6,7 +6,7 @@ import {pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../accounts/index.ts';
-import {loadMemberRefs} from '../members/index.ts';
+import {presentMemberRef, seenMember} from '../members/index.ts';
 import {memberBlocked} from '../signals.ts';
 
 /** Works on anyone, visible or not: being blocked first must not prevent blocking back. */
@@ -64,14 +64,18 @@ export async function blockedMembers(
     deps,
     {list: `blocks ${ownerId}`, cursor},
     deps.db
-      .selectFrom('blocks')
+      .selectFrom('blocks as listed')
       .select(['targetId as id', 'createdAt as at'])
+      .select(({ref}) =>
+        seenMember(ownerId, ref('listed.targetId'), {despiteOwnBlock: true}).as('seen'),
+      )
       .where('ownerId', '=', ownerId),
   );
-  const ids = items.map(({id}) => id);
-  const refOf = await loadMemberRefs(deps.db, deps, ownerId, ids, {despiteOwnBlock: true});
   return {
-    items: items.map(({id, at}) => ({member: refOf(id), blockedAt: at.toISOString()})),
+    items: items.map(({id, at, seen}) => ({
+      member: presentMemberRef(deps, id, seen),
+      blockedAt: at.toISOString(),
+    })),
     nextCursor,
   };
 }

@@ -1,6 +1,7 @@
 import type {AuditAction} from '#contract/moderation/views';
 import type {Reason} from '#contract/safety/reasons';
 import type {Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 
 interface Act {
@@ -15,8 +16,8 @@ export async function audit(
   {clock}: Deps,
   {action, moderatorId, userId, reason}: Act,
 ): Promise<void> {
-  await tx
-    .insertInto('auditLog')
-    .values({at: clock.now(), action, moderatorId, userId, reason})
-    .execute();
+  await pipelined(
+    tx,
+    tx.insertInto('auditLog').values({at: clock.now(), action, moderatorId, userId, reason}),
+  );
 }

@@ -1,6 +1,7 @@
 import {sql, type Selectable} from 'kysely';
 import type {CaseKind} from '#contract/moderation/views';
 import type {Tables, Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 
 export type Case = Selectable<Tables['cases']>;
@@ -38,7 +39,7 @@ function closing(tx: Tx, {clock}: Deps) {
 }
 
 export async function closeCase(tx: Tx, deps: Deps, id: string): Promise<void> {
-  await closing(tx, deps).where('id', '=', id).execute();
+  await pipelined(tx, closing(tx, deps).where('id', '=', id));
 }
 
 /** Takes a member's open items of these kinds off the queue, undecided. */
@@ -48,5 +49,5 @@ export async function withdrawCases(
   userId: string,
   kinds: CaseKind[],
 ): Promise<void> {
-  await closing(tx, deps).where('userId', '=', userId).where('kind', 'in', kinds).execute();
+  await pipelined(tx, closing(tx, deps).where('userId', '=', userId).where('kind', 'in', kinds));
 }

@@ -16,17 +16,14 @@ import {
 } from '../signals.ts';
 import {delivery} from './delivery/index.ts';
 import {tencentJobs} from './delivery/tencent.ts';
-import {messagesWrittenBy, partnersOf} from './history.ts';
+import {messagesWrittenBy} from './history.ts';
 
-/** So many ids fit in one notification. */
-const RECIPIENTS_PER_EVENT = 150;
-
-async function tellPartners(tx: Tx, {events}: Deps, {userId}: {userId: string}) {
-  const partnerIds = (await partnersOf(tx, userId)).map(partner => partner.userId);
-  while (partnerIds.length > 0) {
-    const some = partnerIds.splice(0, RECIPIENTS_PER_EVENT);
-    await events.publish(tx, some, conversationChanged, {partnerId: userId});
-  }
+function tellPartners(tx: Tx, {events}: Deps, {userId}: {userId: string}): Promise<void> {
+  const partners = tx
+    .selectFrom('conversationSides')
+    .select('partnerId as id')
+    .where('userId', '=', userId);
+  return events.publishToMany(tx, partners, conversationChanged, {partnerId: userId});
 }
 
 /** Runs after the deletion commits, so that two members who leave at once cannot miss each other. */

@@ -7,7 +7,7 @@ import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {readCursor, toPage} from '../../services/paging.ts';
 import {hasPremiumSql} from '../billing/index.ts';
-import {loadMemberRefs} from '../members/index.ts';
+import {presentMemberRef, seenMember} from '../members/index.ts';
 import {canBeReached, hasBlocked, standingOf} from './pair.ts';
 import {presentMessage} from './present.ts';
 
@@ -58,6 +58,7 @@ export async function loadConversations(
 
   const [rows, unread] = await Promise.all([
     withLastMessage(db, sides)
+      .select(({ref}) => seenMember(userId, ref('side.partnerId')).as('partner'))
       .orderBy('lastMessageAt', 'desc')
       .orderBy('side.id', 'desc')
       .execute(),
@@ -71,14 +72,10 @@ export async function loadConversations(
     row.lastMessageAt,
     row.conversationId,
   ]);
-  const refOf = await loadMemberRefs(
-    db,
-    deps,
-    userId,
-    items.map(row => row.partnerId),
-  );
   return {
-    items: items.map(row => presentConversation(row, refOf(row.partnerId))),
+    items: items.map(row =>
+      presentConversation(row, presentMemberRef(deps, row.partnerId, row.partner)),
+    ),
     nextCursor,
     unreadPartnerIds: unread.map(side => side.partnerId),
   };
@@ -90,18 +87,18 @@ export async function loadThread(
   partnerId: string,
 ): Promise<ThreadView> {
   const {db, clock} = deps;
-  const [row, refOf, {standing, premium}] = await Promise.all([
+  const [row, {seen, standing, premium}] = await Promise.all([
     withLastMessage(db, sidesOf(db, userId).where('partnerId', '=', partnerId)).executeTakeFirst(),
-    loadMemberRefs(db, deps, userId, [partnerId]),
     db
       .selectNoFrom([
+        seenMember(userId, partnerId).as('seen'),
         standingOf(partnerId).as('standing'),
         hasPremiumSql(partnerId, clock.now()).as('premium'),
       ])
       .executeTakeFirstOrThrow(),
   ]);
 
-  const known = refOf(partnerId);
+  const known = presentMemberRef(deps, partnerId, seen);
   const reachable = partnerId !== userId && canBeReached(known.state, row !== undefined);
   // To a stranger, an id that cannot be written to says nothing about its owner.
   const partner: MemberRef =

@@ -9,8 +9,8 @@ import type {Db} from '../../services/database/database.ts';
 import {pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound} from '../../services/refusal.ts';
-import {isInTouch, loadMemberRefs} from '../members/index.ts';
-import {partnerIn, roleIn} from './parties.ts';
+import {isInTouch, presentMemberRef, seenMember} from '../members/index.ts';
+import {roleIn} from './parties.ts';
 import type {DateRow} from './tables.ts';
 
 export const SHARE_PATH = '/share';
@@ -19,8 +19,9 @@ const partnerWouldAgain = (userId: string) => sql<boolean>`exists (
   select from date_safety where date_id = dates.id and user_id <> ${userId} and again offset 0)`;
 
 // Once for each member: two index ranges merge in order, where `or` would sort all of them.
-const byMember = sql<DateRow & {memberId: string}>`(
-  select proposer_id as member_id, * from dates union all select recipient_id, * from dates)`;
+const byMember = sql<DateRow & {memberId: string; partnerId: string}>`(
+  select proposer_id as member_id, recipient_id as partner_id, * from dates
+  union all select recipient_id, proposer_id, * from dates)`;
 
 function datesOf(db: Db, userId: string) {
   return db
@@ -31,6 +32,7 @@ function datesOf(db: Db, userId: string) {
     .selectAll('dates')
     .select(['startsAt as at', 'shareToken', 'checkedInAt', 'met', 'again'])
     .select(partnerWouldAgain(userId).as('partnerWouldAgain'))
+    .select(({ref}) => seenMember(userId, ref('dates.partnerId')).as('partner'))
     .where('memberId', '=', userId);
 }
 type Row = InferResult<ReturnType<typeof datesOf>>[number];
@@ -51,8 +53,7 @@ export async function loadDate(db: Db, deps: Deps, userId: string, id: string): 
   const row = await datesOf(db, userId)
     .where('dates.id', '=', id)
     .executeTakeFirstOrThrow(notFound);
-  const refOf = await loadMemberRefs(db, deps, userId, [partnerIn(row, userId)]);
-  return present(deps, userId, row, refOf);
+  return present(deps, userId, row);
 }
 
 export async function datePage(
@@ -70,21 +71,16 @@ export async function datePage(
     },
     tab ? all.where(underTab(tab, deps.clock.now())) : all,
   );
-  return {items: await presentAll(deps, userId, items), nextCursor};
+  return {items: items.map(row => present(deps, userId, row)), nextCursor};
 }
 
 export async function allDates(deps: Deps, userId: string): Promise<DateView[]> {
-  return presentAll(deps, userId, await datesOf(deps.db, userId).orderBy('startsAt').execute());
+  const rows = await datesOf(deps.db, userId).orderBy('startsAt').execute();
+  return rows.map(row => present(deps, userId, row));
 }
 
-async function presentAll(deps: Deps, userId: string, rows: Row[]): Promise<DateView[]> {
-  const partnerIds = rows.map(row => partnerIn(row, userId));
-  const refOf = await loadMemberRefs(deps.db, deps, userId, partnerIds);
-  return rows.map(row => present(deps, userId, row, refOf));
-}
-
-function present(deps: Deps, userId: string, row: Row, refOf: (id: string) => MemberRef): DateView {
-  const partner = refOf(partnerIn(row, userId));
+function present(deps: Deps, userId: string, row: Row): DateView {
+  const partner = presentMemberRef(deps, row.partnerId, row.partner);
   return {
     id: row.id,
     conversationId: row.conversationId,

@@ -4,7 +4,7 @@ import type {FriendList, Friendship, FriendView} from '#contract/social/friends'
 import type {Db} from '../../services/database/database.ts';
 import {pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';
-import {inTouchWith, loadMemberRefs} from '../members/index.ts';
+import {inTouchWith, presentMemberRef, seenMember} from '../members/index.ts';
 
 interface Entry {
   id: string;
@@ -50,12 +50,15 @@ export async function friendPage(
   const {items, nextCursor} = await pageByTime(
     deps,
     {list: `${list} ${userId}`, cursor},
-    friendEntries(deps.db, userId, list),
+    friendEntries(deps.db, userId, list).select(({ref}) =>
+      seenMember(userId, ref('entry.id')).as('seen'),
+    ),
   );
-  const ids = items.map(({id}) => id);
-  const refOf = await loadMemberRefs(deps.db, deps, userId, ids);
   return {
-    items: items.map(({id, at}) => ({member: refOf(id), since: at.toISOString()})),
+    items: items.map(({id, at, seen}) => ({
+      member: presentMemberRef(deps, id, seen),
+      since: at.toISOString(),
+    })),
     nextCursor,
   };
 }

@@ -1,5 +1,5 @@
 export {loadCards, loadViewer, type Viewer} from './cards.ts';
-export {loadMemberRefs} from './memberRefs.ts';
+export {loadMemberRef, presentMemberRef, seenMember} from './memberRefs.ts';
 export {
   inTouchWith,
   isInTouch,

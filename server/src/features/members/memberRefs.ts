@@ -1,6 +1,5 @@
-import {sql} from 'kysely';
+import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {MemberRef} from '#contract/members/views';
-import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {presentPhoto} from '../photos/signedUrls.ts';
 import {mainPhoto} from './mainPhoto.ts';
@@ -8,33 +7,42 @@ import {stateSeenBy, type Sight} from './visibility.ts';
 
 const ANONYMOUS = {displayName: null, gender: null, photo: null};
 
-/** Loads these members as the viewer may see them, and returns a look-up by id. */
-export async function loadMemberRefs(
-  db: Db,
+/** Null for an unknown id. It names even a member who is out of sight, so always present it. */
+export type SeenMember =
+  | (Pick<MemberRef, 'state' | 'displayName' | 'gender'> & {
+      photo: {id: string; blurhash: string} | null;
+    })
+  | null;
+
+/** A member as a column of any query, so that a list and its members take one round trip. */
+export function seenMember(
+  viewerId: string,
+  memberId: string | Expression<string>,
+  sight?: Sight,
+): RawBuilder<SeenMember> {
+  return sql`(
+    select json_build_object('state', ${stateSeenBy(viewerId, sight)},
+      'displayName', display_name, 'gender', gender, 'photo', ${mainPhoto})
+    from users
+    left join profiles on profiles.user_id = users.id
+    left join profile_revisions on profile_revisions.id = profiles.approved_revision_id
+    where users.id = ${memberId})`;
+}
+
+export function presentMemberRef(deps: Deps, userId: string, seen: SeenMember): MemberRef {
+  if (seen?.state !== 'visible') return {userId, state: seen?.state ?? 'unavailable', ...ANONYMOUS};
+  const {state, displayName, gender, photo} = seen;
+  return {userId, state, displayName, gender, photo: photo && presentPhoto(deps, photo)};
+}
+
+export async function loadMemberRef(
   deps: Deps,
   viewerId: string,
-  memberIds: string[],
+  memberId: string,
   sight?: Sight,
-): Promise<(memberId: string) => MemberRef> {
-  const rows = await db
-    .selectFrom('users')
-    .leftJoin('profiles', 'profiles.userId', 'users.id')
-    .leftJoin('profileRevisions', 'profileRevisions.id', 'profiles.approvedRevisionId')
-    .select([
-      'users.id',
-      'displayName',
-      'gender',
-      mainPhoto.as('photo'),
-      stateSeenBy(viewerId, sight).as('state'),
-    ])
-    .where(sql<boolean>`users.id = any(${memberIds})`)
-    .execute();
-  const byId = new Map(rows.map(row => [row.id, row]));
-
-  return userId => {
-    const row = byId.get(userId);
-    if (row?.state !== 'visible') return {userId, state: row?.state ?? 'unavailable', ...ANONYMOUS};
-    const {state, displayName, gender, photo} = row;
-    return {userId, state, displayName, gender, photo: photo && presentPhoto(deps, photo)};
-  };
+): Promise<MemberRef> {
+  const {seen} = await deps.db
+    .selectNoFrom(seenMember(viewerId, memberId, sight).as('seen'))
+    .executeTakeFirstOrThrow();
+  return presentMemberRef(deps, memberId, seen);
 }

@@ -1,7 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import {sql, type Insertable} from 'kysely';
 import {isRestriction, noticesChanged, type NoticeKind} from '#contract/safety/notices';
 import {statementOf} from '#contract/safety/statements';
 import type {Tables, Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {notificationRequested} from '../signals.ts';
 
@@ -27,11 +29,9 @@ export async function sendNotice(tx: Tx, deps: Deps, notice: NewNotice): Promise
     );
   if (present.rows.length === 0) return;
 
-  const {id} = await tx
-    .insertInto('notices')
-    .values({...notice, note: notice.note || null, createdAt: deps.clock.now()})
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const id = randomUUID();
+  const row = {...notice, id, note: notice.note || null, createdAt: deps.clock.now()};
+  await pipelined(tx, tx.insertInto('notices').values(row));
   await deps.events.publish(tx, [userId], noticesChanged, {});
   if (goesByMail(kind)) await deps.queue.enqueue(tx, mailNotice, {id});
   // A locked screen is read by others too, so the push says nothing of the matter.

@@ -5,7 +5,7 @@ import type {Language} from '#contract/common/wording';
 import type {Db, Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {pushSender} from '../../services/firebase/index.ts';
-import {loadMemberRefs} from '../members/index.ts';
+import {loadMemberRef} from '../members/index.ts';
 import type {Notification} from '../signals.ts';
 import {loadSettings} from './settings.ts';
 
@@ -94,7 +94,7 @@ async function sentenceOf(
   language: Language,
 ): Promise<string | null> {
   if (!aboutId) return text[language];
-  const {displayName} = (await loadMemberRefs(deps.db, deps, userId, [aboutId]))(aboutId);
+  const {displayName} = await loadMemberRef(deps, userId, aboutId);
   return displayName === null ? null : text[language].replaceAll('{name}', () => displayName);
 }
 

@@ -1,6 +1,7 @@
 import {meChanged} from '#contract/account/me';
 import {CONSENTED_ANSWERS} from '#contract/profile/content';
 import type {OwnProfile} from '#contract/profile/views';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {lockMembers} from '../accounts/index.ts';
 import {consentWithdrawn} from '../signals.ts';
@@ -12,16 +13,17 @@ const ERASED_ANSWERS = Object.fromEntries(CONSENTED_ANSWERS.map(field => [field,
 export function eraseConsentedData(deps: Deps, userId: string): Promise<OwnProfile> {
   return deps.db.transaction().execute(async tx => {
     await lockMembers(tx, userId);
-    await tx
-      .updateTable('profileRevisions')
-      .set(ERASED_ANSWERS)
-      .where('userId', '=', userId)
-      .execute();
-    await tx
-      .updateTable('profiles')
-      .set({seekingGender: [], consentedAt: null})
-      .where('userId', '=', userId)
-      .execute();
+    await pipelined(
+      tx,
+      tx.updateTable('profileRevisions').set(ERASED_ANSWERS).where('userId', '=', userId),
+    );
+    await pipelined(
+      tx,
+      tx
+        .updateTable('profiles')
+        .set({seekingGender: [], consentedAt: null})
+        .where('userId', '=', userId),
+    );
 
     await deps.emit(tx, consentWithdrawn, {userId});
     await deps.events.publish(tx, [userId], meChanged, {});

@@ -2,6 +2,7 @@ import {meChanged} from '#contract/account/me';
 import {NO_ANSWERS} from '#contract/profile/content';
 import {profileErrors, type ProfileSubmission} from '#contract/profile/endpoints';
 import type {OwnProfile} from '#contract/profile/views';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../accounts/index.ts';
@@ -25,9 +26,9 @@ export function createProfile(
 
     const revisionId = await addRevision(tx, deps, userId, content);
     await arrangePhotos(tx, deps, userId, photoIds);
-    await tx
-      .insertInto('profiles')
-      .values({
+    await pipelined(
+      tx,
+      tx.insertInto('profiles').values({
         userId,
         seekingGender,
         ageMin,
@@ -36,8 +37,8 @@ export function createProfile(
         openToFriendship: goal === 'friendship',
         consentedAt: now,
         createdAt: now,
-      })
-      .execute();
+      }),
+    );
 
     await deps.emit(tx, profileSubmitted, {userId});
     await deps.emit(tx, photosChanged, {userId});

@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {meChanged} from '#contract/account/me';
 import type {RejectionReason} from '#contract/catalogue/ids';
 import type {Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {lockMembers} from '../accounts/index.ts';
 import {revisionDecided} from '../signals.ts';
@@ -53,16 +54,18 @@ export async function decideRevision(
       .execute();
   }
   if (approved) {
-    await newPhotos.set({reviewStatus: 'approved'}).execute();
-    await tx
-      .updateTable('profiles')
-      .set({
-        approvedRevisionId: revisionId,
-        takenDownAt: null,
-        firstApprovedAt: sql`coalesce(first_approved_at, ${deps.clock.now()})`,
-      })
-      .where('userId', '=', userId)
-      .execute();
+    await pipelined(tx, newPhotos.set({reviewStatus: 'approved'}));
+    await pipelined(
+      tx,
+      tx
+        .updateTable('profiles')
+        .set({
+          approvedRevisionId: revisionId,
+          takenDownAt: null,
+          firstApprovedAt: sql`coalesce(first_approved_at, ${deps.clock.now()})`,
+        })
+        .where('userId', '=', userId),
+    );
     await dropSupersededRevisions(tx, userId);
   }
 

@@ -10,6 +10,7 @@ import type {ProfileChanges} from '#contract/profile/endpoints';
 import {ageRangeRule, CONSENT_NEEDED} from '#contract/profile/rules';
 import type {OwnProfile} from '#contract/profile/views';
 import type {Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {invalidField, refuseField} from '../../services/refusal.ts';
 import {lockMembers} from '../accounts/index.ts';
@@ -37,11 +38,13 @@ export function editProfile(
     if (photoIds.join() !== placedIds.join()) await arrangePhotos(tx, deps, userId, photoIds);
     const photosReplaced = photoIds.toSorted().join() !== placedIds.toSorted().join();
     const verifiedAt = photosReplaced ? await badgeAfterPhotoChange(tx, current) : undefined;
-    await tx
-      .updateTable('profiles')
-      .set({...preferences, latestRevisionId, verifiedAt})
-      .where('userId', '=', userId)
-      .execute();
+    await pipelined(
+      tx,
+      tx
+        .updateTable('profiles')
+        .set({...preferences, latestRevisionId, verifiedAt})
+        .where('userId', '=', userId),
+    );
 
     if (photosReplaced) await deps.emit(tx, photosChanged, {userId});
     if (latestRevisionId !== current.id) {

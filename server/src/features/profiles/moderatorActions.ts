@@ -1,6 +1,7 @@
 import {meChanged} from '#contract/account/me';
 import type {RejectionReason} from '#contract/catalogue/ids';
 import type {Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {lockMembers} from '../accounts/index.ts';
 import {profileTakenDown, revisionSubmitted, revisionWithdrawn} from '../signals.ts';
@@ -22,16 +23,20 @@ export async function takeDownProfile(
   const profile = await findProfile(tx, userId);
   if (!profile || profile.takenDownAt) return false;
 
-  await tx
-    .updateTable('profileRevisions')
-    .set({reviewStatus: 'rejected', rejectReason: reason})
-    .where('id', '=', profile.id)
-    .execute();
-  await tx
-    .updateTable('profiles')
-    .set({approvedRevisionId: null, takenDownAt: deps.clock.now()})
-    .where('userId', '=', userId)
-    .execute();
+  await pipelined(
+    tx,
+    tx
+      .updateTable('profileRevisions')
+      .set({reviewStatus: 'rejected', rejectReason: reason})
+      .where('id', '=', profile.id),
+  );
+  await pipelined(
+    tx,
+    tx
+      .updateTable('profiles')
+      .set({approvedRevisionId: null, takenDownAt: deps.clock.now()})
+      .where('userId', '=', userId),
+  );
 
   if (profile.reviewStatus === 'pending_review') await deps.emit(tx, revisionWithdrawn, {userId});
   await deps.emit(tx, profileTakenDown, {userId});
@@ -65,11 +70,13 @@ export async function restoreProfile(tx: Tx, deps: Deps, userId: string): Promis
   }
 
   const revisionId = await addRevision(tx, deps, userId, profile);
-  await tx
-    .updateTable('profiles')
-    .set({latestRevisionId: revisionId, approvedRevisionId: shownBefore?.id, takenDownAt: null})
-    .where('userId', '=', userId)
-    .execute();
+  await pipelined(
+    tx,
+    tx
+      .updateTable('profiles')
+      .set({latestRevisionId: revisionId, approvedRevisionId: shownBefore?.id, takenDownAt: null})
+      .where('userId', '=', userId),
+  );
   await dropSupersededRevisions(tx, userId);
   await deps.emit(tx, revisionSubmitted, {userId, revisionId});
   await deps.events.publish(tx, [userId], meChanged, {});
@@ -102,16 +109,20 @@ export async function setVerified(
   verified: boolean,
 ): Promise<void> {
   await lockMembers(tx, userId);
-  await tx
-    .updateTable('photos')
-    .set({vouchedFor: verified})
-    .where('userId', '=', userId)
-    .where('reviewStatus', '=', 'approved')
-    .execute();
-  await tx
-    .updateTable('profiles')
-    .set({verifiedAt: verified ? deps.clock.now() : null})
-    .where('userId', '=', userId)
-    .execute();
+  await pipelined(
+    tx,
+    tx
+      .updateTable('photos')
+      .set({vouchedFor: verified})
+      .where('userId', '=', userId)
+      .where('reviewStatus', '=', 'approved'),
+  );
+  await pipelined(
+    tx,
+    tx
+      .updateTable('profiles')
+      .set({verifiedAt: verified ? deps.clock.now() : null})
+      .where('userId', '=', userId),
+  );
   await deps.events.publish(tx, [userId], meChanged, {});
 }

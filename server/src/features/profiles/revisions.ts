@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {birthDateRule} from '#contract/profile/rules';
 import {contentOf, type Content} from '#contract/profile/content';
 import type {Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {refuseField} from '../../services/refusal.ts';
 import {requireTown} from '../towns/index.ts';
@@ -43,9 +44,10 @@ export async function trimRevision(tx: Tx, id: string, content: Content): Promis
 
 /** A member keeps two revisions at most: the latest and the approved. */
 export async function dropSupersededRevisions(tx: Tx, userId: string): Promise<void> {
-  await sql`
+  const superseded = sql`
     delete from profile_revisions revision using profiles
     where revision.user_id = ${userId} and profiles.user_id = ${userId}
       and revision.id <> latest_revision_id and revision.id is distinct from approved_revision_id
-  `.execute(tx);
+  `;
+  await pipelined(tx, superseded.compile(tx));
 }

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Job} from '../../services/deps.ts';
 import {lockMembers} from '../accounts/index.ts';
 import {partnersOf} from '../chat/index.ts';
@@ -32,5 +33,5 @@ export const warnPartners: Job<{userId: string}> = {
 
 /** A member who is cleared must not stay marked as a scammer in other people's conversations. */
 export async function withdrawScamWarnings(tx: Tx, accounts: string[]): Promise<void> {
-  await tx.deleteFrom('notices').where('aboutUserId', 'in', accounts).execute();
+  await pipelined(tx, tx.deleteFrom('notices').where('aboutUserId', 'in', accounts));
 }
