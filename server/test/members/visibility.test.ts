@@ -30,10 +30,7 @@ test('only an approved, active, unblocked member has a name, a photo and a card'
   const ids = [jan, newcomer, blocker, suspended, unknown, known].map(({id}) => id);
 
   const refs = await Promise.all(ids.map(id => loadMemberRef(deps, ola.id, id)));
-  const refOf = (id: string) => refs[ids.indexOf(id)]!;
-  expect(
-    ids.map(refOf).map(({state, displayName, photo}) => [state, displayName, photo !== null]),
-  ).toEqual([
+  expect(refs.map(({state, displayName, photo}) => [state, displayName, photo !== null])).toEqual([
     ['visible', 'Jan', true],
     ['under_review', null, false],
     ['unavailable', null, false],

@@ -61,14 +61,12 @@ export async function applyMove(
 }
 
 /** Accepting answers the proposer as a message would, so they can see a member in incognito. */
-function revealAccepter(tx: Tx, {recipientId, proposerId}: DateRow): Promise<void> {
-  return pipelined(
-    tx,
-    tx
-      .insertInto('acquaintances')
-      .values({ownerId: recipientId, targetId: proposerId, via: 'wrote'})
-      .onConflict(conflict => conflict.doNothing()),
-  );
+function revealAccepter(tx: Tx, userId: string, dateId: string): Promise<void> {
+  const reveal = sql`
+    insert into acquaintances (owner_id, target_id, via)
+    select recipient_id, proposer_id, 'wrote' from dates where id = ${dateId} and recipient_id = ${userId}
+    on conflict do nothing`;
+  return pipelined(tx, reveal.compile(tx));
 }
 
 export function answerDate(
@@ -78,9 +76,10 @@ export function answerDate(
   action: keyof typeof NOTICE_OF,
 ): Promise<DateView> {
   return deps.db.transaction().execute(async tx => {
+    // Before the date is locked, which is the order in which a counter-proposal takes the two rows.
+    if (action === 'accept') await revealAccepter(tx, userId, id);
     const date = await lockDate(tx, userId, id);
     if (await applyMove(tx, deps, [date], {action, userId, now: deps.clock.now()})) {
-      if (action === 'accept') await revealAccepter(tx, date);
       await notifyOfDate(tx, deps, {
         notice: NOTICE_OF[action],
         dateId: id,
