@@ -42,6 +42,12 @@ export default {
       {path: '^(server/(demo|inProcess|test)|contract/demo)/'},
     ),
 
+    forbid(
+      'package-ships-what-it-needs',
+      {path: '^(server|contract)/'},
+      {dependencyTypes: ['npm-dev'], dependencyTypesNot: ['type-only'], pathNot: '@types/'},
+    ),
+
     forbid('services-import-no-layer', {path: '^src/services/'}, {path: '^src/(?!services/)'}),
     forbid('hooks-import-services', {path: '^src/hooks/'}, {path: '^src/(?!hooks/|services/)'}),
     forbid(

@@ -43,7 +43,9 @@ export function startCommand([program, ...args]: string[], env: Record<string, s
     },
     /** Resolves to the first group of the pattern, once the command has printed it. */
     async printed(pattern: RegExp) {
-      await expect.poll(() => output, {timeout: 110_000}).toMatch(pattern);
+      const settled = () => pattern.test(output) || child.exitCode !== null;
+      await expect.poll(settled, {timeout: 110_000}).toBe(true);
+      expect(output).toMatch(pattern);
       return pattern.exec(output)[1];
     },
   };
