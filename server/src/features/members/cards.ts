@@ -31,7 +31,7 @@ interface CardRow extends Tastes, Pick<MemberCard, 'displayName' | 'gender' | 'c
   values: Value[];
   /** Null where the member hides them. */
   birthDate: string | null;
-  lastActiveAt: string | null;
+  lastActiveOn: string | null;
   photo: {id: string; blurhash: string} | null;
 }
 
@@ -48,7 +48,8 @@ export async function loadCards(
       select users.id, display_name as "displayName", gender, city, "values", interests, goal,
         religion, children_wanted as "childrenWanted", smoking,
         case when not hide_age then birth_date end as "birthDate",
-        case when not hide_last_active then last_active_at end as "lastActiveAt",
+        case when not hide_last_active
+          then date(last_active_at at time zone 'Europe/Warsaw') end as "lastActiveOn",
         verified_at is not null as verified, ${mainPhoto} as photo
       from users
       join profiles on profiles.user_id = users.id
@@ -71,7 +72,7 @@ export async function loadCards(
       score: scoreOf(overlapOf(viewer, row)),
       sharedValues: sharedItems(viewer.values, row.values),
       photo: row.photo && presentPhoto(deps, row.photo),
-      lastActiveOn: row.lastActiveAt && warsawDate(new Date(row.lastActiveAt)),
+      lastActiveOn: row.lastActiveOn,
       verified: row.verified,
       boosted: false,
     };
