@@ -13,7 +13,7 @@ test('both are introduced, and only mutual interest is revealed', async ({world,
   ]);
 
   await expect(his.getByRole('heading', {name: 'Dziś przedstawiamy'})).toBeVisible();
-  await button(his, 'Ola 85% wspólnego').click();
+  await button(his, 'Ola Łączy Was 85%').click();
   await expectAccessible(his);
   await expectNothingClipped(his);
   await button(his, 'Chcę poznać').click();

@@ -105,7 +105,7 @@ test('check 10: others see the old interests until the new ones are approved', a
   await tick(hers, 'Mountains');
   await tick(hers, 'Theatre');
   await button(hers, 'Save').click();
-  await expect(shown(hers, 'Awaiting review')).toBeVisible();
+  await expect(shown(hers, 'Under review')).toBeVisible();
   await expect(shown(hers, 'Theatre')).toHaveCount(1);
   await expectUsable(hers);
   await hers.getByRole('tab', {name: 'What others see'}).click();

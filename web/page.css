@@ -34,3 +34,8 @@ body {
   outline: 2px solid var(--focus);
   outline-offset: -1px;
 }
+
+/* A title takes the focus only to tell a screen reader where it is. */
+h1:focus-visible {
+  outline: none;
+}

@@ -4,7 +4,7 @@ import type {Wording} from '../common/wording.ts';
 export const DELETION_WARNINGS: Wording[] = [
   {
     en: 'Your profile, photos, friends and favourites are erased for good, and your dates are cancelled.',
-    pl: 'Twój profil, zdjęcia, znajomi i ulubione znikną bezpowrotnie, a umówione spotkania zostaną odwołane.',
+    pl: 'Twój profil, zdjęcia, znajomi i ulubione znikną bezpowrotnie, a umówione randki zostaną odwołane.',
   },
   {
     en: 'People you wrote to keep those messages, from “Deleted member”.',

@@ -10,7 +10,7 @@ export const coinErrors = defineErrors({
   profile_not_visible: {
     status: 409,
     en: 'Your profile is not shown in Discover now, so a boost would reach nobody. No coins were taken.',
-    pl: 'Twój profil nie pojawia się teraz w Odkrywaj, więc promowanie nic by nie dało. Nie pobraliśmy monet.',
+    pl: 'Twój profil nie pojawia się teraz w zakładce Odkrywaj, więc promowanie nic by nie dało. Nie pobraliśmy monet.',
   },
 });
 

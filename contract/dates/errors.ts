@@ -4,7 +4,7 @@ export const dateErrors = defineErrors({
   date_open: {
     status: 409,
     en: 'A proposal between you is still waiting. It has to be answered or cancelled first.',
-    pl: 'Jedna Wasza propozycja wciąż czeka. Najpierw trzeba na nią odpowiedzieć lub ją odwołać.',
+    pl: 'Jedna Wasza propozycja wciąż czeka. Najpierw trzeba na nią odpowiedzieć lub ją wycofać.',
   },
   date_not_yours_to_answer: {
     status: 403,
@@ -14,7 +14,7 @@ export const dateErrors = defineErrors({
   date_settled: {
     status: 409,
     en: 'This proposal has already been answered or cancelled.',
-    pl: 'Ta propozycja ma już odpowiedź albo została odwołana.',
+    pl: 'Ta propozycja ma już odpowiedź albo została wycofana.',
   },
   date_started: {
     status: 409,
@@ -44,6 +44,6 @@ export const dateErrors = defineErrors({
   feedback_given: {
     status: 409,
     en: 'You have already answered for this date.',
-    pl: 'Twoja odpowiedź o tej randce jest już zapisana.',
+    pl: 'Twoja odpowiedź po tej randce jest już zapisana.',
   },
 });

@@ -35,7 +35,10 @@ const timeZoneRule: Rule<string> = timeZone => {
 
 const feedbackRule: Rule<DateFeedback> = ({met, again}) =>
   again && !met
-    ? {en: 'You can only meet again if you met.', pl: 'Ponowne spotkanie wymaga pierwszego.'}
+    ? {
+        en: 'You can only meet again if you met.',
+        pl: 'Na to pytanie odpowiesz tylko wtedy, gdy doszło do spotkania.',
+      }
     : null;
 
 export const shareDate = endpoint({

@@ -11,7 +11,7 @@ const NOTICES: Record<NoticeKind, {title: Wording; effect: Wording}> = {
     },
   },
   photo_rejected: {
-    title: {en: 'A photo was not accepted', pl: 'Zdjęcie nie zostało przyjęte'},
+    title: {en: 'A photo was not approved', pl: 'Zdjęcie nie zostało zatwierdzone'},
     effect: {
       en: 'That photo is not shown to anyone. You can replace it with another.',
       pl: 'Tego zdjęcia nikt nie zobaczy. Możesz zastąpić je innym.',
@@ -102,7 +102,7 @@ const PHRASES = {
   },
   ownReview: {
     en: 'A person made this decision in our own review. Automatic checks can point a moderator to a profile, but never decide.',
-    pl: 'Decyzję podjął człowiek w ramach naszej własnej kontroli. Automatyczne testy mogą wskazać profil moderatorowi, ale o niczym nie rozstrzygają.',
+    pl: 'Decyzję podjął człowiek w ramach naszej własnej kontroli. Automatyczne sygnały mogą wskazać profil moderatorowi, ale o niczym nie rozstrzygają.',
   },
   terms: {
     en: 'It rests on the rules for profiles and conduct in our terms of service.',

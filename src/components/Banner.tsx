@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks';
 import {Icon, type Glyph} from './Icon';
 import {Text} from './Text';
 import {radius, space, TONES, TOUCH_TARGET, useColors, type Tone} from './theme';
@@ -24,9 +25,11 @@ export function Banner({
 }: BannerProps): ReactNode {
   const colors = useColors();
   const {color, fill} = TONES[tone];
+  const alerts = tone === 'danger';
+  useAnnouncement(alerts ? [title, message].filter(Boolean).join(' ') : null);
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={alerts ? 'alert' : undefined}
       style={[styles.banner, {backgroundColor: colors[fill]}]}
     >
       {icon && <Icon icon={icon} size={20} color={color} />}

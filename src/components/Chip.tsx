@@ -74,7 +74,7 @@ export function Badge({count}: {count: number}): ReactNode {
   if (count <= 0) return null;
   return (
     <View style={styles.badge}>
-      <Text variant="tiny" color="onAccent" center maxFontSizeMultiplier={1.4}>
+      <Text variant="mark" color="onAccent" center>
         {count > BADGE_MAX ? `${BADGE_MAX}+` : count}
       </Text>
     </View>

@@ -64,6 +64,6 @@ const useStyles = makeStyles(colors => ({
     borderWidth: 3,
     borderColor: colors.neutralFill,
   },
-  selected: {backgroundColor: colors.surface},
+  selected: {backgroundColor: colors.lifted},
   label: {flexShrink: 1, textAlign: 'center'},
 }));

@@ -1,9 +1,11 @@
-import type {ReactNode} from 'react';
+import {Fragment, type ReactNode} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
-import {typography, useColors, type ColorName, type TextVariant} from './theme';
-import {TITLE_MAX_SCALE} from './theme/font/types';
+import {useAnnouncement} from '../hooks';
+import {MAX_SCALE, typography, useColors, type ColorName, type TextVariant} from './theme';
 
 const TITLES: TextVariant[] = ['display', 'title', 'name'];
+const SCALE_LIMITS: Partial<Record<TextVariant, number>> = MAX_SCALE;
+const PLAIN_FACE = {fontFamily: typography.label.fontFamily};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,12 +15,24 @@ interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
+/** The title face draws "&" as a flourish that few people recognise. */
+function withPlainAmpersands(text: ReactNode): ReactNode {
+  if (typeof text !== 'string' || !text.includes('&')) return text;
+  return text.split('&').map((part, index) => (
+    <Fragment key={index}>
+      {index > 0 && <NativeText style={PLAIN_FACE}>&</NativeText>}
+      {part}
+    </Fragment>
+  ));
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   center,
   level,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
@@ -26,7 +40,7 @@ export function Text({
   return (
     <NativeText
       {...heading}
-      maxFontSizeMultiplier={TITLES.includes(variant) ? TITLE_MAX_SCALE : undefined}
+      maxFontSizeMultiplier={SCALE_LIMITS[variant]}
       {...props}
       style={[
         typography[variant],
@@ -34,6 +48,14 @@ export function Text({
         center && {textAlign: 'center'},
         style,
       ]}
-    />
+    >
+      {TITLES.includes(variant) ? withPlainAmpersands(children) : children}
+    </NativeText>
   );
+}
+
+/** A result that a screen reader says whenever it changes. */
+export function StatusText(props: TextProps & {children: string | null | undefined}): ReactNode {
+  useAnnouncement(props.children);
+  return <Text role="status" {...props} />;
 }

@@ -5,7 +5,7 @@ export {Icon, type Glyph} from './Icon';
 export {ChipGroup, RadioGroup, type Option} from './inputs/choices';
 export {DateTimePicker} from './inputs/dateTimePicker';
 export {Field, FieldError} from './inputs/Field';
-export {bind, FormError, type Binding} from './inputs/form';
+export {bind, FormError, SubmitButton, type Binding} from './inputs/form';
 export {growingInput} from './inputs/growingInput';
 export {RadioList} from './inputs/RadioList';
 export {Select} from './inputs/Select';
@@ -15,7 +15,7 @@ export {Checkbox, SwitchRow} from './inputs/toggles';
 export {Card, Column, Divider, Row, Section} from './layout';
 export {ListRow, RowGroup} from './ListRow';
 export {useActionSheet} from './overlays/actionSheet';
-export {useConfirm, useDiscardGuard} from './overlays/confirm';
+export {useConfirm, useConfirmDiscard, useDiscardGuard} from './overlays/confirm';
 export {Sheet} from './overlays/Sheet';
 export {useToast} from './overlays/toast';
 export {PagedList} from './PagedList';
@@ -25,10 +25,11 @@ export {forgetPhotos} from './photoCache';
 export {ProgressBar} from './ProgressBar';
 export {BackButton} from './screen/Header';
 export {Screen} from './screen/Screen';
-export {useBringToTop} from './ScrollArea';
+export {useScrolling} from './ScrollArea';
 export {SegmentedTabs} from './SegmentedTabs';
+
 export {EmptyState, ErrorState, ListSkeleton, Loaded, Skeleton, Spinner} from './states';
-export {Text} from './Text';
+export {StatusText, Text} from './Text';
 export {useCommonTexts} from './texts';
 export {
   COLUMN_WIDTH,
@@ -44,4 +45,5 @@ export {
 } from './theme';
 export {Touchable} from './Touchable';
 export {UiProvider} from './UiProvider';
+
 export {RefreshButton} from './RefreshButton';

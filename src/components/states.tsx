@@ -2,7 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {ActivityIndicator, View, type ViewStyle} from 'react-native';
-import type {Query} from '../hooks';
+
+import {useAnnouncement, type Query} from '../hooks';
 import {Button} from './Button';
 import {Icon, type Glyph} from './Icon';
 import {Column, Row} from './layout';
@@ -48,10 +49,15 @@ interface ErrorStateProps {
 export function ErrorState({error, onRetry}: ErrorStateProps): ReactNode {
   const t = useCommonTexts();
   const action = {label: t('retry'), onPress: onRetry};
-  return error.code === 'offline' ? (
+  const offline = error.code === 'offline';
+  // The screen's own banner announces being offline.
+  useAnnouncement(offline ? null : error.message);
+  return offline ? (
     <EmptyState icon={WifiOff} title={t('notSaved')} message={t('notSavedHint')} action={action} />
   ) : (
-    <EmptyState icon={CircleAlert} title={t('failed')} message={error.message} action={action} />
+    <View role="alert">
+      <EmptyState icon={CircleAlert} title={t('failed')} message={error.message} action={action} />
+    </View>
   );
 }
 

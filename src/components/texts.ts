@@ -10,8 +10,10 @@ export const useCommonTexts = defineTexts('common', {
   refresh: {en: 'Refresh', pl: 'Odśwież'},
   loading: {en: 'Loading', pl: 'Wczytywanie'},
   choose: {en: 'Choose', pl: 'Wybierz'},
+  optional: {en: 'Optional', pl: 'Opcjonalnie'},
+  notNow: {en: 'Not now', pl: 'Nie teraz'},
   offline: {en: 'Offline', pl: 'Offline'},
-  offlineHint: {en: 'We will reconnect by ourselves', pl: 'Połączymy się automatycznie'},
+  offlineHint: {en: 'Reconnecting automatically', pl: 'Połączymy się automatycznie'},
   notSaved: {en: 'This needs a connection', pl: 'Potrzebne jest połączenie'},
   notSavedHint: {
     en: 'It will load as soon as you are back online.',

@@ -1,5 +1,6 @@
 export {useAnnouncement} from './useAnnouncement';
 export {useDebounced} from './useDebounced';
+export {useDownload} from './useDownload';
 export {useForeground} from './useForeground';
 export {useForm, type Form, type FormRules} from './useForm';
 export {useList, type List, type ListState} from './useList';
@@ -10,5 +11,6 @@ export {useNow} from './useNow';
 export {useOnline} from './useOnline';
 export {useQuery, type Query} from './useQuery';
 export {useReducedMotion} from './useReducedMotion';
+export {useSettingsAction} from './useSettingsAction';
 export {defineTexts, useFormats, useLanguage, useSay} from './useTexts';
 export {useCatchUp, useServerEvent} from './useServerEvent';

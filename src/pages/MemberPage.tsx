@@ -12,6 +12,7 @@ export default function MemberPage({userId}: {userId: string}): ReactNode {
   const openMenu = useMemberMenu({userId, displayName, onBlocked: back});
   return (
     <MemberProfile
+      userId={userId}
       query={member}
       onOpenMenu={openMenu}
       actions={

@@ -97,7 +97,7 @@ test('denied photo access is explained, with a way to the settings', async () =>
 
   await userEvent.press(await screen.findByRole('button', {name: 'Choose photos'}));
   await screen.findByText('We cannot open your photos');
-  await userEvent.press(screen.getByRole('button', {name: 'Open settings'}));
+  await userEvent.press(screen.getByRole('button', {name: 'Open phone settings'}));
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 

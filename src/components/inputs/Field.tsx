@@ -1,8 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type {ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
+import {View, type ViewInstance} from 'react-native';
 import {useAnnouncement} from '../../hooks';
 import {Icon} from '../Icon';
 import {Column, Row} from '../layout';
+import {useScrolling} from '../ScrollArea';
 import {Text} from '../Text';
 import {makeStyles, radius, space, typography} from '../theme';
 
@@ -17,15 +19,20 @@ export interface FieldProps {
 }
 
 export function FieldError({message}: {message: string | undefined}): ReactNode {
+  const frame = useRef<ViewInstance>(null);
+  const {revealError} = useScrolling();
   useAnnouncement(message);
+  useEffect(() => revealError(frame.current), [message, revealError]);
   if (!message) return null;
   return (
-    <Row role="alert" gap="xs">
-      <Icon icon={CircleAlert} size={16} color="danger" />
-      <Text variant="caption" color="danger" style={{flex: 1}}>
-        {message}
-      </Text>
-    </Row>
+    <View ref={frame} role="alert">
+      <Row gap="xs">
+        <Icon icon={CircleAlert} size={16} color="danger" />
+        <Text variant="caption" color="danger" style={{flex: 1}}>
+          {message}
+        </Text>
+      </Row>
+    </View>
   );
 }
 

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
-import {useAnnouncement, type Form} from '../../hooks';
+import {useOnline, type Form} from '../../hooks';
 import {Banner} from '../Banner';
+import {Button} from '../Button';
 
 export interface Binding<Value> {
   value: Value;
@@ -28,6 +29,22 @@ export function bind<Values, Name extends keyof Values & string>(
 
 /** A refusal that belongs to no one field. Put it just above the submit button. */
 export function FormError({form}: {form: {status?: string}}): ReactNode {
-  useAnnouncement(form.status);
   return form.status ? <Banner tone="danger" icon={CircleAlert} message={form.status} /> : null;
+}
+
+/** A screen's footer: the form's refusal over its button, which waits for a connection. */
+export function SubmitButton<Values>({
+  form,
+  label,
+}: {
+  form: Form<Values>;
+  label: string;
+}): ReactNode {
+  const online = useOnline();
+  return (
+    <>
+      <FormError form={form} />
+      <Button label={label} busy={form.isSubmitting} disabled={!online} onPress={form.submitForm} />
+    </>
+  );
 }

@@ -38,7 +38,7 @@ export function Checkbox(props: ToggleProps & {error?: string}): ReactNode {
         aria-checked={value}
         disabled={disabled}
         onPress={() => onChange(!value)}
-        style={styles.row}
+        style={[styles.row, !!props.hint && styles.fromTop]}
       >
         <View style={[styles.box, !!error && styles.invalid, value && styles.on]}>
           {value && <Icon icon={Check} size={18} color="onAccent" />}
@@ -72,6 +72,7 @@ export function SwitchRow(props: ToggleProps & {flush?: boolean}): ReactNode {
 
 const useStyles = makeStyles(colors => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET},
+  fromTop: {alignItems: 'flex-start'},
   padded: {minHeight: 56, paddingHorizontal: space.lg, paddingVertical: space.md},
   box: {
     width: 26,

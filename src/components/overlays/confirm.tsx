@@ -34,18 +34,25 @@ export function useConfirm(): Confirm {
   return use(ConfirmContext);
 }
 
-/** Asks before the screen is left with unsaved input. Pass `form.dirty && !form.isSubmitting`. */
-export function useDiscardGuard(hasUnsavedInput: boolean): void {
+/** Asks whether what was typed may be thrown away. */
+export function useConfirmDiscard(): () => Promise<boolean> {
   const t = useCommonTexts();
   const confirm = useConfirm();
-  const navigation = useNavigation();
-  usePreventRemove(hasUnsavedInput, ({data}) => {
-    void confirm({
+  return () =>
+    confirm({
       title: t('discardTitle'),
       message: t('discardMessage'),
       confirmLabel: t('discard'),
       cancelLabel: t('keepEditing'),
       destructive: true,
-    }).then(discard => discard && navigation.dispatch(data.action));
+    });
+}
+
+/** Asks before the screen is left with unsaved input. Pass `form.dirty && !form.isSubmitting`. */
+export function useDiscardGuard(hasUnsavedInput: boolean): void {
+  const confirmDiscard = useConfirmDiscard();
+  const navigation = useNavigation();
+  usePreventRemove(hasUnsavedInput, ({data}) => {
+    void confirmDiscard().then(discard => discard && navigation.dispatch(data.action));
   });
 }

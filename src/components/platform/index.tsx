@@ -4,7 +4,7 @@ import {BackHandler, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView, KeyboardProvider} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {UseHardwareBack, UseWindowTitle, Wrapper} from './types';
+import type {UseHardwareBack, UseScreenFocus, UseWindowTitle, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => (
   <GestureHandlerRootView style={styles.fill}>
@@ -37,5 +37,8 @@ export const useHardwareBack: UseHardwareBack = onBack =>
 export const TabScene: Wrapper = ({children}) => children;
 
 export const useWindowTitle: UseWindowTitle = () => {};
+
+/** A phone's screen reader moves to a new screen by itself. */
+export const useScreenFocus: UseScreenFocus = () => {};
 
 const styles = StyleSheet.create({fill: {flex: 1}});

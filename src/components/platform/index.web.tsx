@@ -1,7 +1,7 @@
 import {useFocusEffect, useIsFocused} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useRef} from 'react';
 import {View, type ViewStyle} from 'react-native';
-import type {UseHardwareBack, UseWindowTitle, Wrapper} from './types';
+import type {UseHardwareBack, UseScreenFocus, UseWindowTitle, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => children;
 
@@ -24,3 +24,29 @@ export const useWindowTitle: UseWindowTitle = title =>
       document.title = title;
     }, [title]),
   );
+
+function focusIsLost(): boolean {
+  const {activeElement, body} = document;
+  return !activeElement || activeElement === body || !!activeElement.closest('[aria-hidden=true]');
+}
+
+export const useScreenFocus: UseScreenFocus = ref => {
+  const last = useRef<HTMLElement>(null);
+  useFocusEffect(
+    useCallback(() => {
+      const screen = ref.current as unknown as HTMLElement;
+      const remember = ({target}: FocusEvent) => void (last.current = target as HTMLElement);
+      screen.addEventListener('focusin', remember);
+      const frame = requestAnimationFrame(() => {
+        if (!focusIsLost()) return;
+        const title = screen.querySelector('h1');
+        title?.setAttribute('tabindex', '-1');
+        (last.current?.isConnected ? last.current : title)?.focus({preventScroll: true});
+      });
+      return () => {
+        cancelAnimationFrame(frame);
+        screen.removeEventListener('focusin', remember);
+      };
+    }, [ref]),
+  );
+};

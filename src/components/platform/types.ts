@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, RefObject} from 'react';
+import type {ViewInstance} from 'react-native';
 
 export type Wrapper = (props: {children: ReactNode}) => ReactNode;
 
@@ -7,3 +8,6 @@ export type UseHardwareBack = (onBack: (() => void) | null) => void;
 
 /** Names the browser's tab while the screen is in view. */
 export type UseWindowTitle = (title: string) => void;
+
+/** Gives the keyboard's focus to the screen that comes into view: where it last was, or its title. */
+export type UseScreenFocus = (screen: RefObject<ViewInstance | null>) => void;

@@ -40,7 +40,7 @@ export function Header({title, onBack, leading, actions}: HeaderProps): ReactNod
       {onBack && <BackButton onPress={onBack} />}
       {leading}
       <View style={onBack ? styles.title : styles.largeTitle}>
-        <Text variant={onBack ? 'name' : 'title'} level={1}>
+        <Text variant={onBack ? 'name' : 'title'} level={1} numberOfLines={leading ? 2 : undefined}>
           {title}
         </Text>
       </View>
@@ -50,7 +50,12 @@ export function Header({title, onBack, leading, actions}: HeaderProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  header: {minHeight: 64, paddingHorizontal: space.edge, paddingVertical: 10},
+  header: {
+    minHeight: 64,
+    alignContent: 'center',
+    paddingHorizontal: space.edge,
+    paddingVertical: 10,
+  },
   withBack: {paddingLeft: space.sm, paddingRight: space.md},
   title: {flex: 1},
   largeTitle: {flexGrow: 1, maxWidth: '100%'},

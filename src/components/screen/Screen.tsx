@@ -1,9 +1,9 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigation, useNavigationState, useRoute} from '@react-navigation/native';
-import {use, type ReactNode, type Ref} from 'react';
-import {View, type ScrollViewInstance} from 'react-native';
+import {use, useRef, type ReactNode, type Ref} from 'react';
+import {View, type ScrollViewInstance, type ViewInstance} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AboveKeyboard, useWindowTitle} from '../platform';
+import {AboveKeyboard, useScreenFocus, useWindowTitle} from '../platform';
 import {ScrollArea} from '../ScrollArea';
 import {COLUMN_WIDTH, makeStyles, space} from '../theme';
 import {Header} from './Header';
@@ -23,8 +23,6 @@ interface ScreenProps {
   /** False for content that scrolls by itself, such as `PagedList`. It then gets no padding. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollViewInstance>;
-  /** Scrolling content without padding, for a photo that reaches the edges. */
-  flush?: boolean;
   /** Uses the whole of a wide window. */
   wide?: boolean;
   children: ReactNode;
@@ -32,7 +30,7 @@ interface ScreenProps {
 
 /** The frame of every page: safe areas, header, offline banner, scrolling and the keyboard. */
 export function Screen(props: ScreenProps): ReactNode {
-  const {title, leading, actions, header, footer, scroll = true, flush, wide, children} = props;
+  const {title, leading, actions, header, footer, scroll = true, wide, children} = props;
   const styles = useStyles();
   const navigation = useNavigation();
   const {key} = useRoute();
@@ -49,19 +47,18 @@ export function Screen(props: ScreenProps): ReactNode {
     paddingBottom: aboveTabs ? 0 : insets.bottom,
   };
 
+  const frame = useRef<ViewInstance>(null);
   useWindowTitle(title);
+  useScreenFocus(frame);
 
   return (
     <AboveKeyboard>
-      <View style={[styles.screen, safeArea]}>
+      <View ref={frame} style={[styles.screen, safeArea]}>
         <OfflineBanner />
         <View style={[styles.column, !wide && styles.narrow]}>
           {header === undefined ? <Header {...{title, onBack, leading, actions}} /> : header}
           {scroll ? (
-            <ScrollArea
-              ref={props.scrollRef}
-              contentContainerStyle={[styles.content, !flush && styles.padded]}
-            >
+            <ScrollArea ref={props.scrollRef} contentContainerStyle={styles.content}>
               {children}
             </ScrollArea>
           ) : (
@@ -79,7 +76,18 @@ const useStyles = makeStyles(colors => ({
   column: {flex: 1, width: '100%', alignSelf: 'center'},
   narrow: {maxWidth: COLUMN_WIDTH},
   fill: {flex: 1},
-  content: {flexGrow: 1, paddingBottom: space.xl},
-  padded: {paddingHorizontal: space.edge, paddingTop: space.xs, gap: space.edge},
-  footer: {paddingHorizontal: space.edge, paddingVertical: space.md, gap: space.sm},
+  content: {
+    flexGrow: 1,
+    paddingBottom: space.xl,
+    paddingHorizontal: space.edge,
+    paddingTop: space.xs,
+    gap: space.edge,
+  },
+  footer: {
+    paddingHorizontal: space.edge,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }));

@@ -1,2 +1,2 @@
 export * from './theme';
-export {typography, type TextVariant} from './typography';
+export {MAX_SCALE, typography, type TextVariant} from './typography';

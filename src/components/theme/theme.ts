@@ -23,6 +23,7 @@ const light = {
   danger: '#B3261E',
   dangerFill: '#FBE9E6',
   neutralFill: '#F1EAE2',
+  lifted: '#FFFFFF',
   scrim: 'rgba(26, 21, 23, 0.55)',
 };
 
@@ -46,6 +47,7 @@ const dark: Colors = {
   danger: '#FFB4AB',
   dangerFill: '#42201D',
   neutralFill: '#312A2C',
+  lifted: '#4A4043',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 

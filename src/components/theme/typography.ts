@@ -1,10 +1,16 @@
 import {StyleSheet} from 'react-native';
 import {font} from './font';
 
+/**
+ * How far large text may grow. Beyond this one word of a title would not fit a narrow phone, and a
+ * mark would cover the icon or photo that it stands on.
+ */
+export const MAX_SCALE = {display: 1.5, title: 1.5, name: 1.5, mark: 1.3};
+
 export const typography = StyleSheet.create({
-  display: font('Fraunces-SemiBold', 34, 40),
-  title: font('Fraunces-SemiBold', 28, 34),
-  name: font('Fraunces-SemiBold', 21, 27),
+  display: font('Fraunces-SemiBold', 34, 40, MAX_SCALE.display),
+  title: font('Fraunces-SemiBold', 28, 34, MAX_SCALE.title),
+  name: font('Fraunces-SemiBold', 21, 27, MAX_SCALE.name),
   heading: font('Inter-SemiBold', 17, 23),
   body: font('Inter-Regular', 16, 23),
   bodyStrong: font('Inter-SemiBold', 16, 23),
@@ -12,6 +18,7 @@ export const typography = StyleSheet.create({
   caption: font('Inter-Regular', 14, 20),
   captionStrong: font('Inter-SemiBold', 14, 20),
   tiny: font('Inter-Medium', 12, 16),
+  mark: font('Inter-Medium', 12, 16, MAX_SCALE.mark),
 });
 
 export type TextVariant = keyof typeof typography;

@@ -1,18 +1,17 @@
 import Download from 'lucide-react-native/icons/download';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {exportMe} from '#contract/account/endpoints';
 import {Button, useToast} from '../../components';
-import {download} from '../../services/http';
+import {useDownload} from '../../hooks';
 import {useTexts} from './texts';
 
 export function ExportDataButton(): ReactNode {
   const t = useTexts();
   const toast = useToast();
-  const [busy, setBusy] = useState(false);
+  const download = useDownload();
 
   async function exportData() {
-    setBusy(true);
-    const error = await download('my-data.zip', exportMe).finally(() => setBusy(false));
+    const error = await download.run(`${t('archive')}.zip`, exportMe);
     if (error) toast(error.message);
   }
 
@@ -21,7 +20,7 @@ export function ExportDataButton(): ReactNode {
       variant="secondary"
       icon={Download}
       label={t('exportData')}
-      busy={busy}
+      busy={download.isRunning}
       onPress={exportData}
     />
   );

@@ -23,6 +23,7 @@ export const useTexts = defineTexts('account', {
 
   exportData: {en: 'Download my data', pl: 'Pobierz moje dane'},
 
+  archive: {en: 'my-data', pl: 'moje-dane'},
   deleteAccount: {en: 'Delete account', pl: 'Usuń konto'},
   beforeYouGo: {en: 'Before you go', pl: 'Zanim odejdziesz'},
   ratherPause: {

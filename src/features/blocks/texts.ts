@@ -1,14 +1,14 @@
 import {defineTexts} from '../../hooks';
 
 export const useTexts = defineTexts('blocks', {
-  title: {en: 'Blocked members', pl: 'Zablokowane osoby'},
+  title: {en: 'Blocked users', pl: 'Zablokowane osoby'},
   thisMember: {en: 'This member', pl: 'Ta osoba'},
   report: {en: 'Report', pl: 'Zgłoś'},
   block: {en: 'Block', pl: 'Zablokuj'},
   blockTitle: {en: 'Block this member?', pl: 'Zablokować tę osobę?'},
   blockMessage: {
     en: 'You will no longer see or reach each other. Your dates, friendship and favourites with them end for good. We will not tell them that you blocked them.',
-    pl: 'Przestaniecie się widzieć i nie będziecie mogli do siebie pisać. Randki zostaną odwołane, a ta osoba zniknie ze znajomych i ulubionych. Nie powiemy jej o blokadzie.',
+    pl: 'Ta osoba nie zobaczy Twojego profilu i do Ciebie nie napisze, ani Ty do niej. Zniknie też z Twoich znajomych i ulubionych, a Wasze randki zostaną odwołane. Nie powiemy jej o blokadzie.',
   },
   blocked: {
     en: 'Blocked. You can undo this in Settings.',

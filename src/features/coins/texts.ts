@@ -31,7 +31,7 @@ export const useTexts = defineTexts('coins', {
   boostTitle: {en: 'Boost your profile', pl: 'Promuj swój profil'},
   boostHint: {
     en: 'For an hour, members within {{km}} km who fit your preferences see you first in Discover, marked as boosted.',
-    pl: 'Przez godzinę pasujące do Ciebie osoby w promieniu {{km}} km zobaczą Cię na górze listy Odkrywaj, z oznaczeniem promowania.',
+    pl: 'Przez godzinę pasujące do Ciebie osoby w promieniu {{km}} km zobaczą Cię na samej górze zakładki Odkrywaj, z oznaczeniem „Promowany profil”.',
   },
   boostFor: {en: 'Boost for {{cost}} coins', pl: 'Promuj za {{cost}} monet'},
   boostQuestion: {en: 'Boost your profile for an hour?', pl: 'Promować profil przez godzinę?'},
@@ -51,12 +51,12 @@ export const useTexts = defineTexts('coins', {
   },
   history: {en: 'Coin history', pl: 'Historia monet'},
   historyShort: {en: 'History', pl: 'Historia'},
-  noHistory: {en: 'No coins yet', pl: 'Jeszcze nic tu nie ma'},
+  noHistory: {en: 'No coins yet', pl: 'Nie masz jeszcze monet'},
   noHistoryHint: {
     en: 'Coins that you buy and spend will be listed here.',
     pl: 'Tutaj zobaczysz kupione i wydane monety.',
   },
-  seePacks: {en: 'Back to Premium & coins', pl: 'Wróć do Premium i monet'},
+  seePacks: {en: 'See the packs', pl: 'Zobacz pakiety'},
   purchase: {en: 'Coins bought', pl: 'Zakup monet'},
   boost: {en: 'Profile boost', pl: 'Promowanie profilu'},
   highlight_date: {en: 'Highlighted date proposal', pl: 'Wyróżniona propozycja randki'},

@@ -3,14 +3,14 @@ import {defineTexts} from '../../hooks';
 export const useTexts = defineTexts('dateSafety', {
   trusted: {en: 'Tell someone you trust', pl: 'Powiedz zaufanej osobie'},
   trustedHint: {
-    en: 'They get a link that shows only your first name, the place, the time and whether you have checked in. Your date is not told.',
-    pl: 'Dostanie link, pod którym widać tylko Twoje imię, miejsce, godzinę i to, czy dajesz znać. Osoba, z którą się spotykasz, nie dowie się o tym.',
+    en: 'They get a link that shows only your first name, the place, the time and whether you have checked in. The person you are meeting is not told.',
+    pl: 'Dostanie link, pod którym widać tylko Twoje imię, miejsce, godzinę i Twoje potwierdzenie, że wszystko w porządku. Osoba, z którą się spotykasz, nie dowie się o tym.',
   },
   share: {en: 'Share this date', pl: 'Udostępnij randkę'},
   shareAgain: {en: 'Send the link', pl: 'Wyślij link'},
   shareMessage: {
     en: 'I am going on a date. This page shows where, when, and whether I have checked in.',
-    pl: 'Idę na randkę. Tu zobaczysz, gdzie i kiedy, i czy daję znać.',
+    pl: 'Idę na randkę. Tu zobaczysz, gdzie i kiedy jestem oraz czy wszystko u mnie w porządku.',
   },
   copied: {
     en: 'Link copied. Paste it to someone you trust.',
@@ -20,7 +20,7 @@ export const useTexts = defineTexts('dateSafety', {
   worksUntil: {en: 'The link works until {{when}}.', pl: 'Link wygasa: {{when}}.'},
   stillOn: {
     en: 'This date is cancelled, but your link still works and will wait for your check-in. If you are not going, stop sharing.',
-    pl: 'Randka jest odwołana, ale Twój link nadal działa i będzie czekać na wiadomość od Ciebie. Jeśli nie idziesz, wyłącz go.',
+    pl: 'Randka jest odwołana, ale Twój link nadal działa i zaufana osoba będzie czekać na potwierdzenie. Jeśli nie idziesz, wyłącz go.',
   },
   stop: {en: 'Stop sharing', pl: 'Wyłącz link'},
   stopTitle: {en: 'Stop sharing this date?', pl: 'Wyłączyć ten link?'},
@@ -35,13 +35,13 @@ export const useTexts = defineTexts('dateSafety', {
   },
   awaited: {
     en: 'Your trusted person expects a check-in by {{due}}.',
-    pl: 'Zaufana osoba czeka na wiadomość do {{due}}.',
+    pl: 'Zaufana osoba czeka na potwierdzenie do {{due}}.',
   },
   overdue: {
     en: 'Your check-in is overdue, and your trusted person can see that.',
     pl: 'Czas minął i zaufana osoba widzi ostrzeżenie.',
   },
-  safe: {en: 'You checked in at {{at}}.', pl: 'Wiadomość przekazana o {{at}}.'},
+  safe: {en: 'You checked in at {{at}}.', pl: 'Potwierdzenie wysłane o {{at}}.'},
   imSafe: {en: 'I’m safe', pl: 'Wszystko w porządku'},
   again: {en: 'Check in again', pl: 'Daj znać ponownie'},
 

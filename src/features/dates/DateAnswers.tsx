@@ -28,7 +28,7 @@ export function DateAnswers({date, standing}: {date: DateView; standing: Standin
 
   if (standing.status !== 'proposed') return null;
   if (!standing.can('accept'))
-    return <Button compact variant="quiet" label={t('withdraw')} {...does('cancel')} />;
+    return <Button compact variant="quiet" label={t('withdraw')} {...does('withdraw')} />;
   return (
     <Column gap="xs">
       <Row wrap>

@@ -1,10 +1,10 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {getDateCalendar} from '#contract/dates/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {Button, Loaded, Screen, useToast} from '../../components';
-import {useNow, useOnline} from '../../hooks';
-import {download} from '../../services/http';
+import {useDownload, useNow, useOnline} from '../../hooks';
+
 import {useDate} from './dateCache';
 import {DateCardView} from './DateCard';
 import {PartnerRow} from './PartnerRow';
@@ -17,14 +17,13 @@ function Details({date, children}: {date: DateView; children: ReactNode}) {
   const toast = useToast();
   const disabled = !useOnline();
   const {answer, sending} = useAnswers(date.id);
-  const [downloading, setDownloading] = useState(false);
+  const download = useDownload();
   const {status, can} = standingOf(date, useNow());
   const liesAhead = status === 'accepted' && can('cancel');
 
   async function addToCalendar() {
-    setDownloading(true);
-    const error = await download(`${t('date')}.ics`, getDateCalendar, {params: {id: date.id}});
-    setDownloading(false);
+    const error = await download.run(`${t('date')}.ics`, getDateCalendar, {params: {id: date.id}});
+
     if (error) toast(error.message);
   }
 
@@ -37,7 +36,7 @@ function Details({date, children}: {date: DateView; children: ReactNode}) {
           icon={CalendarPlus}
           label={t('calendar')}
           disabled={disabled}
-          busy={downloading}
+          busy={download.isRunning}
           onPress={addToCalendar}
         />
       )}

@@ -13,16 +13,16 @@ import {
   Column,
   DateTimePicker,
   FieldError,
-  FormError,
   ListRow,
   Loaded,
   Screen,
+  SubmitButton,
   SwitchRow,
   TextInput,
   useDiscardGuard,
   type Binding,
 } from '../../components';
-import {useFormats, useNavigate, useNow, useOnline, useQuery, useSay} from '../../hooks';
+import {useFormats, useNavigate, useNow, useQuery, useSay} from '../../hooks';
 import {MemberAvatar, useMemberName} from '../members';
 import {usePremium} from '../premium';
 import {useMe} from '../session';
@@ -94,7 +94,7 @@ function Highlight({error, ...toggle}: Binding<boolean>) {
 
 function ProposalForm({userId, countered}: FormProps) {
   const t = useTexts();
-  const online = useOnline();
+
   const now = useNow();
   const form = useProposalForm(userId, countered);
   useDiscardGuard(form.dirty && !form.isSubmitting);
@@ -103,17 +103,7 @@ function ProposalForm({userId, countered}: FormProps) {
   return (
     <Screen
       title={t(countered ? 'counter' : 'propose')}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={t('send')}
-            disabled={!online}
-            busy={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('send')} />}
     >
       <Recipient userId={userId} countered={countered} />
       <DateTimePicker mode="date" label={t('day')} minimum={now} {...start} />

@@ -10,7 +10,7 @@ export const useTexts = defineTexts('dates', {
   upcomingEmpty: {en: 'Nothing planned yet', pl: 'Na razie nic w planach'},
   upcomingEmptyHint: {
     en: 'When a conversation is going well, propose a date from it. Accepted dates show here.',
-    pl: 'Gdy rozmowa się klei, zaproponuj w niej randkę. Potwierdzone spotkania zobaczysz tutaj.',
+    pl: 'Gdy rozmowa się klei, zaproponuj w niej randkę. Potwierdzone randki zobaczysz tutaj.',
   },
   pendingEmpty: {en: 'No proposals waiting', pl: 'Żadna propozycja nie czeka'},
   pendingEmptyHint: {
@@ -44,7 +44,7 @@ export const useTexts = defineTexts('dates', {
   cancel: {en: 'Cancel date', pl: 'Odwołaj randkę'},
   withdraw: {en: 'Cancel proposal', pl: 'Wycofaj propozycję'},
   details: {en: 'Details and safety', pl: 'Szczegóły i bezpieczeństwo'},
-  checkIn: {en: 'Check in', pl: 'Daj znać, że wszystko dobrze'},
+  checkIn: {en: 'Check in', pl: 'Daj znać, że wszystko w porządku'},
   howWasIt: {en: 'How did it go?', pl: 'Jak było?'},
   calendar: {en: 'Add to calendar', pl: 'Dodaj do kalendarza'},
   conversation: {en: 'Open conversation', pl: 'Otwórz rozmowę'},
@@ -54,6 +54,11 @@ export const useTexts = defineTexts('dates', {
     en: 'You do not owe anyone a reason. If only the time is wrong, you can suggest another.',
     pl: 'Nie musisz podawać powodu. Jeśli nie pasuje Ci tylko termin, możesz zaproponować inny.',
   },
+  withdrawTitle: {en: 'Cancel this proposal?', pl: 'Wycofać tę propozycję?'},
+  withdrawMessage: {
+    en: 'It will show as cancelled in your conversation. You can propose another.',
+    pl: 'W rozmowie będzie widoczna jako odwołana. Możesz wysłać nową.',
+  },
   cancelTitle: {en: 'Cancel this date?', pl: 'Odwołać tę randkę?'},
   cancelMessage: {
     en: 'We will let the other person know. This cannot be undone.',
@@ -61,7 +66,7 @@ export const useTexts = defineTexts('dates', {
   },
   notLoaded: {en: 'This date could not be loaded.', pl: 'Nie udało się wczytać tej randki.'},
 
-  propose: {en: 'Propose a date', pl: 'Zaproponuj randkę'},
+  propose: {en: 'Propose date', pl: 'Zaproponuj randkę'},
   insteadOf: {en: 'Instead of {{when}}', pl: 'Poprzedni termin: {{when}}'},
   day: {en: 'Day', pl: 'Dzień'},
   time: {en: 'Time', pl: 'Godzina'},
@@ -74,7 +79,7 @@ export const useTexts = defineTexts('dates', {
   highlight: {en: 'Highlight this proposal', pl: 'Wyróżnij tę propozycję'},
   highlightHint: {
     en: 'It stands out in the conversation. Costs {{cost}} coins; you have {{coins}}.',
-    pl: 'Będzie bardziej widoczna w rozmowie. Koszt w monetach: {{cost}}. Masz: {{coins}}.',
+    pl: 'Będzie bardziej widoczna w rozmowie. Kosztuje {{cost}} monet, a Twoje saldo to {{coins}}.',
   },
   getCoins: {en: 'Get coins', pl: 'Kup monety'},
   send: {en: 'Send proposal', pl: 'Wyślij propozycję'},

@@ -5,7 +5,12 @@ import {call} from '../../services/http';
 import {refreshDates, showDate} from './dateCache';
 import {useTexts} from './texts';
 
-const ENDPOINTS = {accept: acceptDate, decline: declineDate, cancel: cancelDate};
+const ENDPOINTS = {
+  accept: acceptDate,
+  decline: declineDate,
+  withdraw: cancelDate,
+  cancel: cancelDate,
+};
 type Answer = keyof typeof ENDPOINTS;
 
 interface Answers {

@@ -15,6 +15,7 @@ import {
   FormError,
   Loaded,
   Screen,
+  StatusText,
   Text,
   useCommonTexts,
   useDiscardGuard,
@@ -46,9 +47,9 @@ function Effect({draft}: {draft: DealBreakers}) {
       : t('hides', {count: total, hidden: number(hidden), total: number(total)});
   }
   return (
-    <Text role="status" variant="captionStrong" center>
+    <StatusText variant="captionStrong" center>
       {sentence()}
-    </Text>
+    </StatusText>
   );
 }
 

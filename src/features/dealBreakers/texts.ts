@@ -4,7 +4,7 @@ export const useTexts = defineTexts('dealBreakers', {
   title: {en: 'Deal-breakers', pl: 'Warunki konieczne'},
   intro: {
     en: 'Mark the answers that you accept. Anyone else disappears from your Discover and Search, and you from theirs.',
-    pl: 'Zaznacz odpowiedzi, które akceptujesz. Pozostałych osób nie zobaczysz w Odkrywaj ani w wyszukiwarce, a one nie zobaczą Ciebie.',
+    pl: 'Zaznacz odpowiedzi, które akceptujesz. Pozostałych osób nie zobaczysz w zakładce Odkrywaj ani w wyszukiwarce, a one nie zobaczą Ciebie.',
   },
   private: {
     en: 'Nobody else can see these choices.',
@@ -20,11 +20,11 @@ export const useTexts = defineTexts('dealBreakers', {
       other: 'This hides {{hidden}} of {{total}} people in Discover.',
     },
     pl: {
-      one: 'Ukryjesz {{hidden}} z {{total}} osoby w Odkrywaj.',
-      few: 'Ukryjesz {{hidden}} z {{total}} osób w Odkrywaj.',
-      many: 'Ukryjesz {{hidden}} z {{total}} osób w Odkrywaj.',
+      one: 'Wykluczysz {{hidden}} z {{total}} osoby z zakładki Odkrywaj.',
+      few: 'Wykluczysz {{hidden}} z {{total}} osób z zakładki Odkrywaj.',
+      many: 'Wykluczysz {{hidden}} z {{total}} osób z zakładki Odkrywaj.',
     },
   },
-  hidesNobody: {en: 'This hides nobody.', pl: 'Nikogo nie ukrywasz.'},
+  hidesNobody: {en: 'This hides nobody.', pl: 'Nikogo nie wykluczasz.'},
   saved: {en: 'Deal-breakers saved.', pl: 'Warunki zapisane.'},
 });

@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {SOUGHT_GENDER_LABELS} from '#contract/catalogue/labels';
+
 import {
   Button,
   FormError,
@@ -9,31 +9,31 @@ import {
   SwitchRow,
   useCommonTexts,
 } from '../../components';
-import {useNavigate, useSay} from '../../hooks';
-import {saveProfile, useProfile} from '../profile';
+import {useNavigate} from '../../hooks';
+import {saveProfile, useProfile, useSoughtGenders} from '../profile';
 import {DistanceSlider, USUAL_DISTANCE_KM} from './DistanceSlider';
 import {useTexts} from './texts';
 
 export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
   const t = useTexts();
   const common = useCommonTexts();
-  const say = useSay();
+
   const {open} = useNavigate();
-  const {maxDistanceKm, city, ageMin, ageMax, seekingGender} = useProfile();
+  const {maxDistanceKm, city, ageMin, ageMax} = useProfile();
   const [km, setKm] = useState(maxDistanceKm);
   const [saving, setSaving] = useState<{busy: boolean; status?: string}>({busy: false});
-  const sought = seekingGender.map(gender => say(SOUGHT_GENDER_LABELS[gender])).join(', ');
+  const sought = useSoughtGenders();
 
-  async function save() {
+  async function saveAndClose(): Promise<boolean> {
     setSaving({busy: true});
-    const {error} = await saveProfile({maxDistanceKm: km});
+    const error = km === maxDistanceKm ? undefined : (await saveProfile({maxDistanceKm: km})).error;
     if (error) setSaving({busy: false, status: error.message});
     else onClose();
+    return !error;
   }
 
-  function leaveFor(...destination: Parameters<typeof open>) {
-    onClose();
-    open(...destination);
+  async function leaveFor(...destination: Parameters<typeof open>) {
+    if (await saveAndClose()) open(...destination);
   }
 
   return (
@@ -41,7 +41,7 @@ export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
       visible
       title={t('preferences')}
       onClose={onClose}
-      footer={<Button label={common('save')} busy={saving.busy} onPress={save} />}
+      footer={<Button label={common('save')} busy={saving.busy} onPress={saveAndClose} />}
     >
       <SwitchRow
         flush

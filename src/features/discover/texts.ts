@@ -7,7 +7,7 @@ export const useTexts = defineTexts('discover', {
   paused: {en: 'Your profile is paused.', pl: 'Twój profil jest wstrzymany.'},
   pausedHint: {
     en: 'Nobody sees you in Discover or Search.',
-    pl: 'Nikt nie widzi Cię w Odkrywaj ani w wyszukiwarce.',
+    pl: 'Nikt nie widzi Cię w zakładce Odkrywaj ani w wyszukiwarce.',
   },
   resume: {en: 'Show my profile again', pl: 'Pokaż mój profil ponownie'},
 
@@ -61,9 +61,9 @@ export const useTexts = defineTexts('discover', {
   why_deal_breakers: {
     en: {one: 'They hide {{count}} person.', other: 'They hide {{count}} people.'},
     pl: {
-      one: 'Ukrywają one {{count}} osobę.',
-      few: 'Ukrywają one {{count}} osoby.',
-      many: 'Ukrywają one {{count}} osób.',
+      one: 'Te warunki wykluczają {{count}} osobę.',
+      few: 'Te warunki wykluczają {{count}} osoby.',
+      many: 'Te warunki wykluczają {{count}} osób.',
     },
   },
   fix_deal_breakers: {en: 'Review deal-breakers', pl: 'Przejrzyj warunki'},
@@ -77,9 +77,9 @@ export const useTexts = defineTexts('discover', {
       other: 'Together they hide {{count}} people.',
     },
     pl: {
-      one: 'Razem ukrywają {{count}} osobę.',
-      few: 'Razem ukrywają {{count}} osoby.',
-      many: 'Razem ukrywają {{count}} osób.',
+      one: 'Razem wykluczają {{count}} osobę.',
+      few: 'Razem wykluczają {{count}} osoby.',
+      many: 'Razem wykluczają {{count}} osób.',
     },
   },
   fix_several: {en: 'Change preferences', pl: 'Zmień ustawienia'},

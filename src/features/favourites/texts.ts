@@ -15,5 +15,5 @@ export const useTexts = defineTexts('favourites', {
     en: 'Tap the star on a profile to come back to it later.',
     pl: 'Dotknij gwiazdki na profilu, aby móc do niego wrócić.',
   },
-  openDiscover: {en: 'Open Discover', pl: 'Przejdź do Odkrywaj'},
+  openDiscover: {en: 'Open Discover', pl: 'Odkrywaj profile'},
 });

@@ -54,6 +54,6 @@ export const useTexts = defineTexts('friends', {
   find: {en: 'Find friends', pl: 'Znajdź znajomych'},
   findHint: {
     en: 'People of any gender who share your values',
-    pl: 'Osoby dowolnej płci o podobnych wartościach',
+    pl: 'Osoby każdej płci o podobnych wartościach',
   },
 });

@@ -1,12 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {VALUE_LABELS} from '#contract/catalogue/labels';
 import type {Introduction} from '#contract/introductions/endpoints';
-import {Banner, Button, Column, Photo, radius, Row, Sheet, Tag, Text} from '../../components';
+import {Banner, Button, Column, Photo, radius, Row, Sheet, Text} from '../../components';
 import {useNavigate, useOnline} from '../../hooks';
-import {MemberHeading, useActivity, useLabel} from '../members';
+import {MemberHeading, SharedValues, useActivity, useInCommon, useOpenCard} from '../members';
 import {useTexts} from './texts';
 import {useAnswer} from './useAnswer';
 
@@ -19,15 +17,21 @@ export function IntroductionSheet({introduction, onClose}: IntroductionSheetProp
   const {member, answer, mutual} = introduction;
   const {userId, displayName: name} = member;
   const t = useTexts();
-  const label = useLabel();
+  const inCommon = useInCommon(member);
+  const openCard = useOpenCard();
   const activity = useActivity(member);
   const online = useOnline();
   const {open} = useNavigate();
   const {send, sending, problem} = useAnswer(member);
 
-  function leaveFor(route: 'Member' | 'Conversation') {
+  function write() {
     onClose();
-    open(route, {userId});
+    open('Conversation', {userId});
+  }
+
+  function viewProfile() {
+    onClose();
+    openCard(member);
   }
 
   const answerButton = (choice: NonNullable<typeof answer>) => ({
@@ -37,7 +41,7 @@ export function IntroductionSheet({introduction, onClose}: IntroductionSheetProp
   });
 
   const footer = mutual ? (
-    <Button label={t('write')} onPress={() => leaveFor('Conversation')} />
+    <Button label={t('write')} onPress={write} />
   ) : (
     <>
       {problem && <Banner tone="danger" message={problem} />}
@@ -53,23 +57,12 @@ export function IntroductionSheet({introduction, onClose}: IntroductionSheetProp
         <Column gap="xs" style={styles.heading}>
           <MemberHeading member={member} facts={[member.city, activity]} />
           <Text variant="captionStrong" color="shared">
-            {t('inCommon', {score: member.score})}
+            {inCommon}
           </Text>
         </Column>
       </Row>
-      {member.sharedValues.length > 0 && (
-        <Row wrap gap="xs">
-          {member.sharedValues.map(value => (
-            <Tag key={value} label={label(VALUE_LABELS[value])} tone="shared" icon={Check} />
-          ))}
-        </Row>
-      )}
-      <Button
-        compact
-        variant="secondary"
-        label={t('viewProfile')}
-        onPress={() => leaveFor('Member')}
-      />
+      <SharedValues member={member} />
+      <Button compact variant="secondary" label={t('viewProfile')} onPress={viewProfile} />
       {mutual ? (
         <Banner
           tone="shared"

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import type {Introduction} from '#contract/introductions/endpoints';
 import {Card, Column, makeStyles, space, Text} from '../../components';
-import {MemberAvatar} from '../members';
+import {MemberAvatar, useInCommon} from '../members';
 import {useTexts} from './texts';
 
 interface IntroductionTileProps {
@@ -13,6 +13,7 @@ export function IntroductionTile({introduction, onPress}: IntroductionTileProps)
   const t = useTexts();
   const styles = useStyles();
   const {member, answer, mutual} = introduction;
+  const inCommon = useInCommon(member);
   const state = answer && t(mutual ? 'mutual' : 'answered');
   return (
     <Card testID="introduction" onPress={onPress} style={[styles.tile, mutual && styles.mutual]}>
@@ -22,7 +23,7 @@ export function IntroductionTile({introduction, onPress}: IntroductionTileProps)
           {member.displayName}
         </Text>
         <Text variant="tiny" color={answer && !mutual ? 'accent' : 'shared'} center>
-          {state ?? t('inCommon', {score: member.score})}
+          {state ?? inCommon}
         </Text>
       </Column>
     </Card>

@@ -2,9 +2,8 @@ import {defineTexts} from '../../hooks';
 
 export const useTexts = defineTexts('introductions', {
   title: {en: 'Today’s introductions', pl: 'Dziś przedstawiamy'},
-  inCommon: {en: '{{score}}% in common', pl: '{{score}}% wspólnego'},
   answered: {en: 'Interested', pl: 'Chcesz poznać'},
-  mutual: {en: 'Mutual', pl: 'Wzajemnie'},
+  mutual: {en: 'Mutual', pl: 'Z wzajemnością'},
   sheetTitle: {en: 'An introduction', pl: 'Poznajcie się'},
   howItWorks: {
     en: '{{name}} is being introduced to you too. Your answer stays private unless you are both interested.',

@@ -11,7 +11,7 @@ export const useTexts = defineTexts('me', {
   findFriends: {en: 'Find friends', pl: 'Znajdź znajomych'},
   favourites: {en: 'Favourites', pl: 'Ulubione'},
   dealBreakers: {en: 'Deal-breakers', pl: 'Warunki konieczne'},
-  verification: {en: 'Get verified', pl: 'Zweryfikuj profil'},
+  verification: {en: 'Get verified', pl: 'Zweryfikuj zdjęcia'},
   premium: {en: 'Premium & coins', pl: 'Premium i monety'},
   notices: {en: 'Notices', pl: 'Komunikaty'},
   settings: {en: 'Settings', pl: 'Ustawienia'},

@@ -5,6 +5,7 @@ import {ScrollView, View} from 'react-native';
 import {GOAL_PHRASES} from '#contract/catalogue/labels';
 import {commonErrors} from '#contract/common/errors';
 import {getMember, type MemberDetail} from '#contract/members/endpoints';
+import type {MemberCard} from '#contract/members/views';
 import {
   BackButton,
   Button,
@@ -13,6 +14,7 @@ import {
   ErrorState,
   IconButton,
   makeStyles,
+  radius,
   Row,
   Screen,
   Skeleton,
@@ -20,12 +22,13 @@ import {
   Spinner,
 } from '../../components';
 import {useNavigate, useQuery, useSay, type Query} from '../../hooks';
-import {MemberHeading, useActivity} from '../members';
+import {MemberHeading, useActivity, useOpenedCard} from '../members';
 import {useProfile} from '../profile';
+import {PhotoCarousel} from './carousel/PhotoCarousel';
 import {ProfileContent} from './content';
 import {PlanDifferences, Starters} from './match/MatchExplained';
 import {ScoreCard} from './match/ScoreCard';
-import {PhotoCarousel} from './PhotoCarousel';
+
 import {useTexts} from './texts';
 import {useContact} from './useContact';
 
@@ -39,13 +42,20 @@ export function useMember(userId: string): Query<MemberDetail> {
 }
 
 interface MemberProfileProps {
+  userId: string;
   query: Query<MemberDetail>;
   /** Round buttons of other features, over the photo. */
   actions: ReactNode;
   onOpenMenu: () => void;
 }
 
-function Detail({member, query, actions, onOpenMenu}: MemberProfileProps & {member: MemberDetail}) {
+interface DetailProps extends MemberProfileProps {
+  /** All of the profile or, until that has arrived, the card that it was opened from. */
+  member: MemberDetail | MemberCard;
+}
+
+function Detail({member, query, actions, onOpenMenu}: DetailProps) {
+  const {data: detail} = query;
   const t = useTexts();
   const say = useSay();
   const styles = useStyles();
@@ -86,18 +96,24 @@ function Detail({member, query, actions, onOpenMenu}: MemberProfileProps & {memb
         onScroll={({nativeEvent}) => setScrolled(nativeEvent.contentOffset.y > BAR_SOLID_FROM)}
       >
         <View style={styles.photos}>
-          <PhotoCarousel photos={member.photos} />
+          <PhotoCarousel photos={detail?.photos ?? (member.photo ? [member.photo] : [])} />
         </View>
         <Column gap="edge" style={styles.body}>
           <MemberHeading
             level={1}
             member={member}
-            facts={[member.city, say(GOAL_PHRASES[member.goal]), activity]}
+            facts={[member.city, detail ? say(GOAL_PHRASES[detail.goal]) : null, activity]}
           />
-          <ScoreCard member={member} />
-          <ProfileContent profile={member} viewer={viewer} />
-          <PlanDifferences member={member} />
-          <Starters member={member} onChoose={contact.write} />
+          {detail ? (
+            <>
+              <ScoreCard member={detail} />
+              <ProfileContent profile={detail} viewer={viewer} />
+              <PlanDifferences member={detail} />
+              <Starters member={detail} onChoose={contact.write} />
+            </>
+          ) : (
+            <Spinner />
+          )}
         </Column>
       </ScrollView>
     </Screen>
@@ -108,7 +124,9 @@ export function MemberProfile(props: MemberProfileProps): ReactNode {
   const t = useTexts();
   const {openTab} = useNavigate();
   const {data, error, refetch} = props.query;
-  if (data) return <Detail {...props} member={data} />;
+  const card = useOpenedCard(props.userId);
+  const member = data ?? (error ? undefined : card);
+  if (member) return <Detail {...props} member={member} />;
   return (
     <Screen title={t('title')}>
       {error?.code === commonErrors.unavailable.code ? (
@@ -122,7 +140,7 @@ export function MemberProfile(props: MemberProfileProps): ReactNode {
         <ErrorState error={error} onRetry={refetch} />
       ) : (
         <>
-          <Skeleton aspectRatio={1} />
+          <Skeleton aspectRatio={PHOTO_FRAME} borderRadius={radius.card} />
           <Spinner />
         </>
       )}

@@ -1,3 +1,3 @@
 export {ProfileContent, Tags} from './content';
 export {MemberProfile, useMember} from './MemberProfile';
-export {PhotoCarousel} from './PhotoCarousel';
+export {PhotoCarousel} from './carousel/PhotoCarousel';

@@ -3,13 +3,13 @@ import {defineTexts} from '../../hooks';
 export const useTexts = defineTexts('memberDetail', {
   title: {en: 'Profile', pl: 'Profil'},
   message: {en: 'Message', pl: 'Napisz'},
-  proposeDate: {en: 'Propose date', pl: 'Zaproś na randkę'},
+  proposeDate: {en: 'Propose date', pl: 'Zaproponuj randkę'},
   more: {en: 'Report or block', pl: 'Zgłoś lub zablokuj'},
   unavailableHint: {
     en: 'Their profile cannot be shown. There are other people to meet in Discover.',
-    pl: 'Nie możemy pokazać tego profilu. Inne osoby znajdziesz w Odkrywaj.',
+    pl: 'Nie możemy pokazać tego profilu. Inne osoby znajdziesz w zakładce Odkrywaj.',
   },
-  openDiscover: {en: 'Open Discover', pl: 'Przejdź do Odkrywaj'},
+  openDiscover: {en: 'Open Discover', pl: 'Odkrywaj profile'},
 
   photos: {en: 'Photos', pl: 'Zdjęcia'},
   photoOf: {en: 'Photo {{number}} of {{total}}', pl: 'Zdjęcie {{number}} z {{total}}'},
@@ -19,6 +19,8 @@ export const useTexts = defineTexts('memberDetail', {
   },
   previousPhoto: {en: 'Previous photo', pl: 'Poprzednie zdjęcie'},
   nextPhoto: {en: 'Next photo', pl: 'Następne zdjęcie'},
+  zoomIn: {en: 'Zoom in', pl: 'Przybliż'},
+  zoomOut: {en: 'Zoom out', pl: 'Oddal'},
   noPhoto: {en: 'No approved photo yet', pl: 'Brak zatwierdzonych zdjęć'},
 
   share: {en: 'What you share', pl: 'Co Was łączy'},
@@ -29,7 +31,7 @@ export const useTexts = defineTexts('memberDetail', {
   points: {en: '{{part}}: {{points}} of {{max}} points', pl: '{{part}}: {{points}} na {{max}} pkt'},
   scoreHint: {
     en: 'This counts what your profiles have in common. It predicts nothing.',
-    pl: 'To miara tego, co wspólnego mają Wasze profile, a nie prognoza.',
+    pl: 'Wynik pokazuje, ile wspólnego mają Wasze profile. Niczego nie przewiduje.',
   },
   sharedItem: {en: '{{item}}, shared with you', pl: '{{item}}, tak jak u Ciebie'},
   sameAnswer: {en: 'The same as yours', pl: 'Tak jak u Ciebie'},
@@ -37,16 +39,16 @@ export const useTexts = defineTexts('memberDetail', {
   differences: {en: 'Where your plans differ', pl: 'W czym się różnicie'},
   noDifferences: {
     en: 'Nowhere, in what you have both answered.',
-    pl: 'Tam, gdzie da się porównać Wasze odpowiedzi, są one takie same.',
+    pl: 'W niczym, sądząc po Waszych dotychczasowych odpowiedziach.',
   },
   you: {en: 'You', pl: 'Ty'},
   unanswered: {
     en: 'Not compared, as you have not answered: {{topics}}.',
-    pl: 'Bez porównania, bo brakuje Twojej odpowiedzi: {{topics}}.',
+    pl: 'Do porównania brakuje Twoich odpowiedzi: {{topics}}.',
   },
   starters: {en: 'Ways to begin', pl: 'Od czego zacząć'},
   startersHint: {
     en: 'Tap one to put it in your message. Nothing is sent yet.',
-    pl: 'Dotknij, aby wstawić do wiadomości. Nic się jeszcze nie wyśle.',
+    pl: 'Dotknij, aby wstawić do wiadomości. Wyślesz ją, kiedy zechcesz.',
   },
 });

@@ -1,11 +1,11 @@
 import {defineTexts} from '../../hooks';
 
 export const useTexts = defineTexts('members', {
-  under_review: {en: 'New member, under review', pl: 'Nowa osoba, profil w weryfikacji'},
+  under_review: {en: 'New member, under review', pl: 'Nowa osoba, czeka na sprawdzenie'},
   unavailable: {en: 'Unavailable member', pl: 'Osoba niedostępna'},
   deleted: {en: 'Deleted member', pl: 'Usunięte konto'},
-  inCommon: {en: '{{score}}% in common', pl: '{{score}}% wspólnego'},
-  verified: {en: 'Verified by selfie', pl: 'Zdjęcia potwierdzone selfie'},
+  inCommon: {en: '{{score}}% in common', pl: 'Łączy Was {{score}}%'},
+  verified: {en: 'Verified by selfie', pl: 'Zdjęcia zweryfikowane na podstawie selfie'},
   boosted: {en: 'Boosted', pl: 'Promowany profil'},
   today: {en: 'today', pl: 'dzisiaj'},
   yesterday: {en: 'yesterday', pl: 'wczoraj'},

@@ -14,6 +14,11 @@ export function useMemberName(): (member: Pick<MemberRef, 'state' | 'displayName
   );
 }
 
+/** "86% in common" */
+export function useInCommon({score}: Pick<MemberCard, 'score'>): string {
+  return useTexts()('inCommon', {score});
+}
+
 function daysSince(day: string): number {
   return (Date.parse(warsawDate(new Date())) - Date.parse(day)) / DAY_MS;
 }

@@ -75,7 +75,7 @@ export function MessageInput({
           {...growing}
           aria-label={t('write')}
           aria-invalid={!!problem}
-          placeholder={t('write')}
+          placeholder={t('placeholder')}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           readOnly={!canType}

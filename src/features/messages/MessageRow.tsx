@@ -4,7 +4,7 @@ import type {Message} from '#contract/chat/views';
 import type {MemberRef} from '#contract/members/views';
 import type {ScamWarning} from '#contract/safety/scam';
 import {Button, Column, Row, space, Text, useCommonTexts} from '../../components';
-import {useFormats, useOnline} from '../../hooks';
+import {useAnnouncement, useFormats, useOnline} from '../../hooks';
 import {chat, isWritten, type Outgoing} from '../chat';
 import {useMemberName} from '../members';
 import {Bubble} from './Bubble';
@@ -108,6 +108,7 @@ export function OutgoingRow({
   const online = useOnline();
   const {text, status, clientId} = outgoing;
   const isFailed = status === 'failed';
+  useAnnouncement(isFailed ? t(status) : null);
   return (
     <Column gap="xs" align="flex-end" style={styles.last}>
       <Bubble text={text} author={t('you')} isOwn hasTail isFailed={isFailed} />

@@ -6,9 +6,9 @@ export const useTexts = defineTexts('messages', {
   noneTitle: {en: 'No messages yet', pl: 'Nie masz jeszcze wiadomości'},
   noneHint: {
     en: 'Find someone who shares your values, and write first.',
-    pl: 'Znajdź kogoś, kto ceni to co Ty, i napisz pierwsze słowo.',
+    pl: 'Znajdź kogoś, kto ceni to co Ty, i zrób pierwszy krok.',
   },
-  openDiscover: {en: 'Open Discover', pl: 'Przejdź do Odkrywaj'},
+  openDiscover: {en: 'Open Discover', pl: 'Odkrywaj profile'},
 
   today: {en: 'Today', pl: 'Dzisiaj'},
   yesterday: {en: 'Yesterday', pl: 'Wczoraj'},
@@ -56,6 +56,7 @@ export const useTexts = defineTexts('messages', {
   more: {en: 'More options', pl: 'Więcej opcji'},
 
   write: {en: 'Write a message', pl: 'Napisz wiadomość'},
+  placeholder: {en: 'Write a message', pl: 'Napisz…'},
   send: {en: 'Send', pl: 'Wyślij'},
   proposeDate: {en: 'Propose date', pl: 'Zaproponuj randkę'},
   notSent: {
@@ -64,7 +65,7 @@ export const useTexts = defineTexts('messages', {
   },
   limitEnds: {
     en: 'You can start the next on {{when}}.',
-    pl: 'Następną zaczniesz najwcześniej: {{when}}.',
+    pl: 'Limit odnowi się: {{when}}.',
   },
   cannotReply: {
     en: '{{name}} can read your messages, but cannot reply for now.',
@@ -79,10 +80,10 @@ export const useTexts = defineTexts('messages', {
     en: 'This account was deleted. The conversation stays here for you.',
     pl: 'To konto zostało usunięte. Rozmowa zostaje do Twojego wglądu.',
   },
-  reconnecting: {en: 'Reconnecting to the chat…', pl: 'Łączymy ponownie z czatem…'},
+  reconnecting: {en: 'Reconnecting to the chat…', pl: 'Ponowne łączenie z czatem…'},
   evicted: {
     en: 'The chat is open on another of your devices.',
-    pl: 'Czat jest otwarty na innym Twoim urządzeniu.',
+    pl: 'Masz otwarty czat na innym urządzeniu.',
   },
   useHere: {en: 'Use it here', pl: 'Używaj tutaj'},
 
@@ -91,7 +92,7 @@ export const useTexts = defineTexts('messages', {
   closeTitle: {en: 'Close this conversation?', pl: 'Zakończyć tę rozmowę?'},
   closeMessage: {
     en: '{{name}} will see “No, thank you”. Neither of you can write until you reopen it.',
-    pl: '{{name}} zobaczy „Nie, dziękuję”. Żadne z Was nie napisze, dopóki jej nie wznowisz.',
+    pl: '{{name}} zobaczy „Nie, dziękuję”. Nie da się tu pisać, dopóki nie wznowisz rozmowy.',
   },
   close: {en: 'Close conversation', pl: 'Zakończ rozmowę'},
   reopen: {en: 'Reopen conversation', pl: 'Wznów rozmowę'},

@@ -12,7 +12,7 @@ import {
   Text,
   TextInput,
   useCommonTexts,
-  useConfirm,
+  useConfirmDiscard,
 } from '../../components';
 import {useForm, useSay} from '../../hooks';
 import type {ApiError} from '../../services/http';
@@ -45,7 +45,7 @@ export function ReasonSheet<Why extends Reason>({
   const t = useTexts();
   const common = useCommonTexts();
   const say = useSay();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const showsKeys = useShowsKeys();
   const listed = reasons.length > 0;
   const form = useForm({
@@ -72,12 +72,7 @@ export function ReasonSheet<Why extends Reason>({
   );
 
   async function close() {
-    const question = {
-      title: common('discardTitle'),
-      confirmLabel: common('discard'),
-      cancelLabel: common('keepEditing'),
-    };
-    if (!form.values.note || (await confirm({...question, destructive: true}))) onClose();
+    if (!form.values.note || (await confirmDiscard())) onClose();
   }
 
   const options = reasons.map((value, index) => ({
@@ -103,7 +98,7 @@ export function ReasonSheet<Why extends Reason>({
       {action !== 'rejectPhoto' && (
         <TextInput
           label={t('note')}
-          aside={listed ? t('optional') : undefined}
+          aside={listed ? common('optional') : undefined}
           hint={t('noteHint')}
           multiline
           limit={NOTE_LENGTH.max}

@@ -97,7 +97,6 @@ export const useTexts = defineTexts('moderation', {
     en: 'Shown as you write it. Never say who reported.',
     pl: 'Zobaczy je bez zmian. Nie zdradzaj, kto wysłał zgłoszenie.',
   },
-  optional: {en: 'Optional', pl: 'Opcjonalnie'},
 
   shortcuts: {en: 'Keyboard shortcuts', pl: 'Skróty klawiszowe'},
   shortcutsOn: {en: 'Use keyboard shortcuts', pl: 'Używaj skrótów klawiszowych'},

@@ -3,21 +3,20 @@ import {textRule} from '#contract/common/text';
 import {APPEAL_LENGTH, appealNotice, getSuspension, listNotices} from '#contract/safety/notices';
 import {
   bind,
-  Button,
-  FormError,
   Screen,
+  SubmitButton,
   Text,
   TextInput,
   useDiscardGuard,
   useToast,
 } from '../../components';
-import {useForm, useMutation, useNavigate, useOnline} from '../../hooks';
+import {useForm, useMutation, useNavigate} from '../../hooks';
 import {useTexts} from './texts';
 
 export function Appeal({noticeId}: {noticeId: string}): ReactNode {
   const t = useTexts();
   const toast = useToast();
-  const online = useOnline();
+
   const {back} = useNavigate();
   const appeal = useMutation(appealNotice, {refreshes: [listNotices, getSuspension]});
   const form = useForm({
@@ -32,19 +31,8 @@ export function Appeal({noticeId}: {noticeId: string}): ReactNode {
   });
   useDiscardGuard(form.dirty && !form.isSubmitting);
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button
-        label={t('appealSend')}
-        busy={form.isSubmitting}
-        disabled={!online}
-        onPress={form.submitForm}
-      />
-    </>
-  );
   return (
-    <Screen title={t('appealTitle')} footer={footer}>
+    <Screen title={t('appealTitle')} footer={<SubmitButton form={form} label={t('appealSend')} />}>
       <Text color="muted">{t('appealIntro')}</Text>
       <TextInput
         label={t('appealText')}

@@ -6,8 +6,7 @@ import {
 } from '#contract/notifications/endpoints';
 import {NOTIFICATION_KINDS, type NotificationKind} from '#contract/notifications/kinds';
 import {Banner, Loaded, RowGroup, Section, SwitchRow, useToast} from '../../components';
-import {useOnline, useQuery} from '../../hooks';
-import {openSystemSettings} from '../../services/device';
+import {useOnline, useQuery, useSettingsAction} from '../../hooks';
 import {call, updateQueries} from '../../services/http';
 import {askPermission, usePushPermission} from './permission';
 import {useTexts} from './texts';
@@ -15,13 +14,12 @@ import {useTexts} from './texts';
 function PermissionNotice() {
   const t = useTexts();
   const permission = usePushPermission();
+  const settings = useSettingsAction();
   if (permission === null || permission === 'granted') return null;
 
   const actions = {
     askable: {label: t('turnOn'), onPress: askPermission},
-    denied: openSystemSettings
-      ? {label: t('openSettings'), onPress: openSystemSettings}
-      : undefined,
+    denied: settings,
     unsupported: undefined,
   };
   return (

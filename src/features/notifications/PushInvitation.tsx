@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Button, Sheet, Text} from '../../components';
+import {Button, Sheet, Text, useCommonTexts} from '../../components';
 import {useMe} from '../session';
 import {askPermission, pushState} from './permission';
 import {useTexts} from './texts';
@@ -10,6 +10,7 @@ const WAITING_FOR_SOMEONE = ['/messages', '/dates'];
 /** The system asks only once or twice, so we explain first, when there is something to wait for. */
 export function PushInvitation(): ReactNode {
   const t = useTexts();
+  const common = useCommonTexts();
   const {profile} = useMe();
   const path = useCurrentPath() ?? '';
   const due = pushState.useValue(({permission, invited}) => permission === 'askable' && !invited);
@@ -26,7 +27,7 @@ export function PushInvitation(): ReactNode {
       footer={
         <>
           <Button label={t('turnOn')} onPress={askPermission} />
-          <Button variant="quiet" label={t('notNow')} onPress={close} />
+          <Button variant="quiet" label={common('notNow')} onPress={close} />
         </>
       }
     >

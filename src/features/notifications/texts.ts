@@ -9,7 +9,10 @@ export const useTexts = defineTexts('notifications', {
   messages: {en: 'Messages', pl: 'Wiadomości'},
   dates: {en: 'Dates and reminders', pl: 'Randki i przypomnienia'},
   friends: {en: 'Friend requests', pl: 'Zaproszenia do znajomych'},
-  matches: {en: 'Introductions and saved searches', pl: 'Polecane osoby i zapisane wyszukiwania'},
+  matches: {
+    en: 'Introductions and saved searches',
+    pl: 'Przedstawiane osoby i zapisane wyszukiwania',
+  },
   reviews: {en: 'Decisions by moderators', pl: 'Decyzje moderatorów'},
   account: {en: 'Premium and your account', pl: 'Premium i Twoje konto'},
 
@@ -26,7 +29,6 @@ export const useTexts = defineTexts('notifications', {
     pl: 'To urządzenie nie dostaje powiadomień. Te ustawienia dotyczą aplikacji na Twoim telefonie.',
   },
   turnOn: {en: 'Turn on notifications', pl: 'Włącz powiadomienia'},
-  openSettings: {en: 'Open phone settings', pl: 'Otwórz ustawienia telefonu'},
 
   inviteTitle: {en: 'Shall we let you know?', pl: 'Dać Ci znać?'},
   inviteReview: {
@@ -37,6 +39,5 @@ export const useTexts = defineTexts('notifications', {
     en: 'We can tell you when someone writes or proposes a date.',
     pl: 'Możemy Cię powiadomić, gdy ktoś napisze albo zaproponuje randkę.',
   },
-  notNow: {en: 'Not now', pl: 'Nie teraz'},
   dismiss: {en: 'Dismiss the notification', pl: 'Zamknij powiadomienie'},
 });

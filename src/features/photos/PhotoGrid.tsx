@@ -16,8 +16,7 @@ import {
   useConfirm,
   type Binding,
 } from '../../components';
-import {useSay} from '../../hooks';
-import {openSystemSettings} from '../../services/device';
+import {useSay, useSettingsAction} from '../../hooks';
 import {pickPhotos, type PhotoSource} from '../../services/photoPicker';
 import {useTexts} from './texts';
 import {EmptyTile, PhotoTile, TileGrid, UploadTile, type GridPhoto} from './tiles';
@@ -30,10 +29,9 @@ interface PickerProblem {
 
 function PickerNotice({source, status}: PickerProblem) {
   const t = useTexts();
+  const action = useSettingsAction();
   if (status === 'unavailable') return <FieldError message={t(`${source}Unavailable`)} />;
-  const action = openSystemSettings
-    ? {label: t('openSettings'), onPress: openSystemSettings}
-    : undefined;
+
   return (
     <Banner tone="danger" title={t(`${source}Denied`)} message={t('deniedHint')} action={action} />
   );

@@ -65,13 +65,7 @@ export function PhotoTile({photo, number, onPress}: PhotoTileProps): ReactNode {
         </View>
       )}
       {number === 1 && (
-        <Text
-          aria-hidden
-          variant="tiny"
-          color="onAccent"
-          maxFontSizeMultiplier={1.4}
-          style={styles.main}
-        >
+        <Text aria-hidden variant="mark" color="onAccent" style={styles.main}>
           {t('main')}
         </Text>
       )}

@@ -12,14 +12,14 @@ export const useTexts = defineTexts('premium', {
   },
   trialEnds: {
     en: 'Your free trial ends on {{date}}. You will not be charged.',
-    pl: 'Darmowy okres kończy się {{date}}. Nie pobierzemy żadnej opłaty.',
+    pl: 'Okres próbny kończy się {{date}}. Nie pobierzemy żadnej opłaty.',
   },
   trialProgress: {en: 'Trial time left', pl: 'Pozostały czas okresu próbnego'},
   seePlans: {en: 'See plans', pl: 'Zobacz plany'},
   free: {en: 'Get talking with Premium', pl: 'Rozmawiaj dzięki Premium'},
   trialOver: {
     en: 'Your free trial has ended. Sending messages and proposing dates need Premium.',
-    pl: 'Darmowy okres dobiegł końca. Do wysyłania wiadomości i proponowania randek potrzebujesz Premium.',
+    pl: 'Okres próbny dobiegł końca. Do wysyłania wiadomości i proponowania randek potrzebujesz Premium.',
   },
   trialAhead: {
     en: 'Your first 30 days are free. They start when you finish your profile.',
@@ -54,7 +54,7 @@ export const useTexts = defineTexts('premium', {
   propose: {en: 'Propose dates and suggest other times', pl: 'Proponuj randki i inne terminy'},
   alwaysFree: {
     en: 'Browsing, searching, reading messages and accepting dates are always free.',
-    pl: 'Przeglądanie, wyszukiwanie, czytanie wiadomości i przyjmowanie zaproszeń są zawsze darmowe.',
+    pl: 'Przeglądanie, wyszukiwanie, czytanie wiadomości i przyjmowanie propozycji randek są zawsze bezpłatne.',
   },
   plans: {en: 'Plans', pl: 'Plany'},
   months: {

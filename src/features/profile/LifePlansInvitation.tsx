@@ -1,7 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {ReactNode} from 'react';
 import {LIFE_PLAN_FIELDS} from '#contract/catalogue/ids';
-import {Button, Card, Column, Row, Text} from '../../components';
+import {Button, Card, Column, Row, Text, useCommonTexts} from '../../components';
 import {useNavigate} from '../../hooks';
 import {addSlice} from '../../services/store';
 import {useTexts} from './texts';
@@ -19,6 +19,7 @@ const invitation = addSlice(
 /** Shown until the member has answered any life plan or prompt, or has said "Not now". */
 export function LifePlansInvitation(): ReactNode {
   const t = useTexts();
+  const common = useCommonTexts();
   const {open} = useNavigate();
   const profile = useProfile();
   const declined = invitation.useValue(state => state.declined);
@@ -42,7 +43,7 @@ export function LifePlansInvitation(): ReactNode {
         <Button
           compact
           variant="quiet"
-          label={t('inviteDecline')}
+          label={common('notNow')}
           onPress={() => invitation.actions.declined()}
         />
       </Row>

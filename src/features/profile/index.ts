@@ -5,3 +5,4 @@ export {LifePlansInvitation} from './LifePlansInvitation';
 export {PrivacySwitches, ProfileSwitch} from './PrivacySwitches';
 export {ReviewBanner} from './ReviewBanner';
 export {saveProfile, useProfile} from './useProfile';
+export {useSoughtGenders} from './useSoughtGenders';

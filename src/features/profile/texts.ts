@@ -30,7 +30,6 @@ export const useTexts = defineTexts('profile', {
     pl: 'Ślub, dzieci, przeprowadzka: kilka dobrowolnych odpowiedzi oszczędzi Wam domysłów.',
   },
   inviteAccept: {en: 'Add life plans', pl: 'Dodaj plany'},
-  inviteDecline: {en: 'Not now', pl: 'Nie teraz'},
 
   hideAge: {en: 'Hide my age', pl: 'Ukryj mój wiek'},
   hideAgeHint: {
@@ -40,44 +39,44 @@ export const useTexts = defineTexts('profile', {
   hideLastActive: {en: 'Hide my last active day', pl: 'Ukryj dzień ostatniej aktywności'},
   hideLastActiveHint: {
     en: 'Your profile will not say when you were last here.',
-    pl: 'Profil nie pokaże, kiedy była Twoja ostatnia wizyta.',
+    pl: 'Inni nie zobaczą daty Twojej ostatniej wizyty.',
   },
-  hiddenFromSearch: {en: 'Hide from search', pl: 'Ukryj w wyszukiwarce'},
+  hiddenFromSearch: {en: 'Hide from search', pl: 'Ukryj mnie w wyszukiwarce'},
   hiddenFromSearchHint: {
     en: 'Only Search leaves you out. You still appear in Discover, and conversations go on.',
-    pl: 'Znikasz tylko z wyszukiwarki. Nadal widać Cię w Odkrywaj, a rozmowy trwają.',
+    pl: 'Znikasz tylko z wyszukiwarki. Nadal widać Cię w zakładce Odkrywaj, a rozmowy trwają.',
   },
   paused: {en: 'Pause my profile', pl: 'Wstrzymaj mój profil'},
   pausedHint: {
     en: 'Hides you from Discover and Search. Conversations go on.',
-    pl: 'Znikasz z Odkrywaj i z wyszukiwarki. Rozmowy trwają.',
+    pl: 'Znikasz z zakładki Odkrywaj i z wyszukiwarki. Rozmowy trwają.',
   },
   incognito: {en: 'Incognito', pl: 'Tryb incognito'},
   incognitoHint: {
     en: 'Only members you have written to or befriended can see you.',
     pl: 'Widzą Cię tylko Twoi znajomi i osoby, do których piszesz.',
   },
-  openToFriendship: {en: 'Open to friendship', pl: 'Chętnie poznam przyjaciół'},
+  openToFriendship: {en: 'Open to friendship', pl: 'Otwartość na przyjaźń'},
   openToFriendshipHint: {
     en: 'Members of any gender can meet you in Find friends.',
-    pl: 'Osoby każdej płci szukające przyjaciół mogą trafić na Twój profil.',
+    pl: 'Osoby każdej płci zobaczą Cię na liście „Znajdź znajomych”.',
   },
 
   consentTitle: {en: 'Religion and gender sought', pl: 'Religia i poszukiwana płeć'},
   consentGiven: {
     en: 'You agreed to their use on {{date}}.',
-    pl: 'Zgoda na ich użycie została wyrażona {{date}} r.',
+    pl: 'Zgoda na użycie tych danych obowiązuje od {{date}} r.',
   },
   withdraw: {en: 'Withdraw consent', pl: 'Wycofaj zgodę'},
   withdrawTitle: {en: 'Withdraw your consent?', pl: 'Wycofać zgodę?'},
   withdrawMessage: {
     en: 'We will erase your religion, the place of faith in your life and the gender you seek. Without them Discover and Search stop, for you and for those looking for you. Conversations and friends stay.',
-    pl: 'Usuniemy informacje o Twojej religii, roli wiary w Twoim życiu i poszukiwanej płci. Bez nich Odkrywaj i wyszukiwarka nie pokażą Ci nikogo, a Ciebie nikomu. Rozmowy i znajomi zostaną.',
+    pl: 'Usuniemy informacje o Twojej religii, roli wiary w Twoim życiu i poszukiwanej płci. Bez nich nikogo Ci nie pokażemy w zakładkach Odkrywaj i Szukaj, a inni nie znajdą tam Ciebie. Rozmowy i znajomi zostaną.',
   },
   consentWithdrawn: {en: 'You have withdrawn your consent.', pl: 'Twoja zgoda została wycofana.'},
   consentWithdrawnHint: {
     en: 'Discover and Search need to know whom you seek.',
-    pl: 'Odkrywaj i wyszukiwarka muszą wiedzieć, kogo szukasz.',
+    pl: 'Aby pokazywać Ci profile, musimy wiedzieć, kogo szukasz.',
   },
   consentAgain: {en: 'Choose whom you seek', pl: 'Wybierz, kogo szukasz'},
 });

@@ -5,20 +5,14 @@ import {StyleSheet} from 'react-native';
 import {ANSWER_FIELD_LABELS, answerLabel} from '#contract/catalogue/answerLabels';
 import {LIFE_PLAN_FIELDS, VIEW_FIELDS, type AnswerField} from '#contract/catalogue/ids';
 import {INTEREST_LABELS} from '#contract/catalogue/interestLabels';
-import {
-  GENDER_LABELS,
-  GOAL_LABELS,
-  PROMPT_LABELS,
-  SOUGHT_GENDER_LABELS,
-  VALUE_LABELS,
-} from '#contract/catalogue/labels';
+import {GENDER_LABELS, GOAL_LABELS, PROMPT_LABELS, VALUE_LABELS} from '#contract/catalogue/labels';
 import {changedFields, type ReviewedField} from '#contract/profile/content';
 import {Button, Card, Column, Row, space, Tag, Text} from '../../components';
 import {useFormats, useNavigate} from '../../hooks';
 import {Tags} from '../memberDetail';
 import {useLabel} from '../members';
 import {PhotoTile, TileGrid} from '../photos';
-import {useProfile} from '../profile';
+import {useProfile, useSoughtGenders} from '../profile';
 import type {ProfilePart} from './parts';
 import {useTexts} from './texts';
 
@@ -80,6 +74,7 @@ export function Overview(): ReactNode {
   const formats = useFormats();
   const profile = useProfile();
   const label = useLabel(profile.gender);
+  const sought = useSoughtGenders();
   const {approved, ageMin, ageMax, maxDistanceKm: km} = profile;
   const changes = approved ? changedFields(approved, profile) : [];
   const changed = (field: ReviewedField) => changes.includes(field);
@@ -102,7 +97,7 @@ export function Overview(): ReactNode {
       );
     });
   const preferences = [
-    profile.seekingGender.map(gender => label(SOUGHT_GENDER_LABELS[gender])).join(', '),
+    sought,
     t('ages', {ageMin, ageMax}),
     km === null ? t('anywhere') : t('within', {km}),
   ];
@@ -118,7 +113,7 @@ export function Overview(): ReactNode {
       </PartCard>
       <PartCard part="about">
         {entry('displayName', profile.displayName)}
-        {entry('birthDate', formats.date(`${profile.birthDate}T12:00:00`))}
+        {entry('birthDate', formats.calendarDate(profile.birthDate))}
         {entry('cityId', profile.city)}
         {entry('gender', label(GENDER_LABELS[profile.gender]))}
       </PartCard>

@@ -32,8 +32,8 @@ export const useTexts = defineTexts('profileEditing', {
     pl: 'Kilka zdań podpowie innym, o czym do Ciebie napisać.',
   },
   unanswered: {en: 'Not answered', pl: 'Brak odpowiedzi'},
-  pending_review: {en: 'Awaiting review', pl: 'Czeka na sprawdzenie'},
-  rejected: {en: 'Not approved', pl: 'Nie zatwierdzono'},
+  pending_review: {en: 'Under review', pl: 'Czeka na sprawdzenie'},
+  rejected: {en: 'Not approved', pl: 'Niezatwierdzone'},
 
   notVisible: {
     en: 'Nobody else can see your profile yet. This is how it will look once it is approved.',

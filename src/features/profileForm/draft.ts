@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import {
   ANSWER_FIELDS,
   type Answers,
@@ -52,35 +53,11 @@ export const EMPTY_DRAFT: Draft = {
   consent: false,
 };
 
-function answersOf(source: Answers): Answers {
-  return Object.fromEntries(ANSWER_FIELDS.map(field => [field, source[field]])) as Answers;
-}
-
 export function draftOf(profile: OwnProfile): Draft {
-  const {
-    displayName,
-    gender,
-    seekingGender,
-    maxDistanceKm,
-    goal,
-    values,
-    interests,
-    prompts,
-    photos,
-  } = profile;
   return {
-    ...answersOf(profile),
-    ...{
-      displayName,
-      gender,
-      seekingGender,
-      maxDistanceKm,
-      goal,
-      values,
-      interests,
-      prompts,
-      photos,
-    },
+    ...pick(profile, ANSWER_FIELDS),
+    ...pick(profile, 'displayName', 'gender', 'goal', 'values', 'interests', 'prompts', 'photos'),
+    ...pick(profile, 'seekingGender', 'maxDistanceKm'),
     birthDate: typedDateOf(profile.birthDate),
     town: {id: profile.cityId, name: profile.city},
     ageMin: String(profile.ageMin),
@@ -96,7 +73,7 @@ function contentOf(draft: Draft): Content {
   if (!gender || !goal || !town || !birthDate)
     throw new Error('The draft has not passed its rules');
   return {
-    ...answersOf(draft),
+    ...pick(draft, ANSWER_FIELDS),
     ...{birthDate, gender, goal, values, interests},
     displayName: cleanText(draft.displayName),
     cityId: town.id,

@@ -21,6 +21,7 @@ import {
   Row,
   Select,
   TextInput,
+  useCommonTexts,
 } from '../../components';
 import {useFormats, useSay, type Form} from '../../hooks';
 import {useLabel} from '../members';
@@ -48,7 +49,7 @@ function BirthDateField({form}: FieldsProps) {
   const date = parseTypedDate(field.value);
   const problem = date && birthDateRule(now)(date);
   const understood = date &&
-    !problem && {date: formats.date(`${date}T12:00:00`), age: ageOn(date, warsawDate(now))};
+    !problem && {date: formats.calendarDate(date), age: ageOn(date, warsawDate(now))};
   return (
     <TextInput
       {...field}
@@ -149,12 +150,13 @@ export function AnswerFields({
   fields,
 }: FieldsProps & {fields: readonly AnswerField[]}): ReactNode {
   const t = useTexts();
+  const common = useCommonTexts();
   const label = useLabel(form.values.gender);
   return fields.map(field => (
     <Select
       key={field}
       label={label(ANSWER_FIELD_LABELS[field])}
-      aside={t('optional')}
+      aside={common('optional')}
       placeholder={t('noAnswer')}
       options={OPTIONAL_ANSWERS[field].map(value => ({
         value,

@@ -27,7 +27,6 @@ export const useTexts = defineTexts('profileForm', {
     en: '{{chosen}} chosen · pick {{min}} to {{max}}',
     pl: 'Wybrano {{chosen}} · od {{min}} do {{max}}',
   },
-  optional: {en: 'Optional', pl: 'Opcjonalnie'},
   noAnswer: {en: 'Prefer not to say', pl: 'Wolę nie podawać'},
   bio: {en: 'About me', pl: 'O mnie'},
   bioPlaceholder: {
@@ -49,7 +48,7 @@ export const useTexts = defineTexts('profileForm', {
   },
   consentHint: {
     en: 'Your answers about faith show on your profile. Whom you seek does not. You can withdraw this in Settings, which erases both.',
-    pl: 'Odpowiedzi o wierze widać w profilu, a tego, kogo szukasz – nie. Zgodę możesz wycofać w Ustawieniach, co usunie jedno i drugie.',
+    pl: 'Odpowiedzi o wierze widać w profilu. Tego, kogo szukasz, nie pokazujemy. Zgodę możesz wycofać w Ustawieniach, co usunie jedno i drugie.',
   },
   checkFields: {
     en: 'Some answers need another look.',

@@ -15,14 +15,15 @@ import {
   bind,
   Button,
   EmptyState,
-  FormError,
   RadioList,
   Screen,
+  SubmitButton,
   Text,
   TextInput,
+  useCommonTexts,
   useDiscardGuard,
 } from '../../components';
-import {useAnnouncement, useForm, useNavigate, useOnline, useQuery, useSay} from '../../hooks';
+import {useAnnouncement, useForm, useNavigate, useQuery, useSay} from '../../hooks';
 import {call} from '../../services/http';
 import {randomId} from '../../services/ids';
 import {useBlocking} from '../blocks';
@@ -35,8 +36,9 @@ export interface ReportProps {
 
 function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () => void}) {
   const t = useTexts();
+  const common = useCommonTexts();
   const say = useSay();
-  const online = useOnline();
+
   const [clientId] = useState(randomId);
   const form = useForm({
     initialValues: {reason: null as ReportReason | null, text: ''},
@@ -54,19 +56,8 @@ function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () 
   });
   useDiscardGuard(form.values.text !== '' && !form.isSubmitting);
 
-  const footer = (
-    <>
-      <FormError form={form} />
-      <Button
-        label={t('send')}
-        busy={form.isSubmitting}
-        disabled={!online}
-        onPress={form.submitForm}
-      />
-    </>
-  );
   return (
-    <Screen title={t('title')} footer={footer}>
+    <Screen title={t('title')} footer={<SubmitButton form={form} label={t('send')} />}>
       <Text color="muted">{t('anonymous')}</Text>
       <RadioList
         label={t('reason')}
@@ -75,7 +66,7 @@ function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () 
       />
       <TextInput
         label={t('details')}
-        aside={form.values.reason === 'other' ? undefined : t('optional')}
+        aside={form.values.reason === 'other' ? undefined : common('optional')}
         multiline
         limit={REPORT_TEXT_LENGTH.max}
         {...bind(form, 'text')}
@@ -94,6 +85,7 @@ function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () 
 
 function ReportSent({userId}: {userId: string}) {
   const t = useTexts();
+  const common = useCommonTexts();
   const {back} = useNavigate();
   const changeBlock = useBlocking();
   const blocked = useQuery(getBlock, {params: {userId}}).data?.blocked;
@@ -104,7 +96,7 @@ function ReportSent({userId}: {userId: string}) {
       {!blocked && (
         <Button variant="danger" label={t('block')} onPress={() => changeBlock('block', userId)} />
       )}
-      <Button label={t('done')} onPress={back} />
+      <Button label={common('done')} onPress={back} />
     </>
   );
   return (

@@ -8,7 +8,6 @@ export const useTexts = defineTexts('reports', {
   },
   reason: {en: 'What is wrong?', pl: 'Co jest nie tak?'},
   details: {en: 'What happened?', pl: 'Co się stało?'},
-  optional: {en: 'Optional', pl: 'Opcjonalnie'},
   sharesProfile: {
     en: 'The moderator will see the profile as it is now, and none of your messages.',
     pl: 'Moderator zobaczy profil w obecnej postaci. Nie zobaczy żadnej z Twoich wiadomości.',
@@ -32,5 +31,4 @@ export const useTexts = defineTexts('reports', {
     pl: 'Damy Ci znać, gdy moderator je rozpatrzy. Ta osoba jest zablokowana, więc nie może się z Tobą skontaktować.',
   },
   block: {en: 'Block this person', pl: 'Zablokuj tę osobę'},
-  done: {en: 'Done', pl: 'Gotowe'},
 });

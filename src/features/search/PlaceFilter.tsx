@@ -1,7 +1,6 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {Banner, Checkbox, Column, RadioGroup} from '../../components';
-import {useForeground} from '../../hooks';
-import {openSystemSettings} from '../../services/device';
+import {useForeground, useSettingsAction} from '../../hooks';
 import {isLocationDenied, locate} from '../../services/location';
 import {DistanceSlider, USUAL_DISTANCE_KM} from '../discover';
 import {TownField, useProfile, type Town} from '../profile';
@@ -25,6 +24,7 @@ function useLocating() {
 export function PlaceFilter(): ReactNode {
   const t = useTexts();
   const profile = useProfile();
+  const settings = useSettingsAction();
   const {filters, city, origin} = criteria.useValue(state => state);
   const {cityId, distanceKm} = filters;
   const {placed, changed} = criteria.actions;
@@ -71,14 +71,7 @@ export function PlaceFilter(): ReactNode {
         onChange={choose}
       />
       {locating === 'unavailable' && !origin && <Banner message={t('unavailable')} />}
-      {denied && (
-        <Banner
-          message={t('denied')}
-          action={
-            openSystemSettings ? {label: t('openSettings'), onPress: openSystemSettings} : undefined
-          }
-        />
-      )}
+      {denied && <Banner message={t('denied')} action={settings} />}
       {mode === 'town' && (
         <TownField
           label={t('townLabel')}

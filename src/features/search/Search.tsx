@@ -12,7 +12,15 @@ import {
 import {activeFilters} from '#contract/discovery/filters';
 import {listSavedSearches} from '#contract/discovery/savedSearches';
 import {ageRangeRule} from '#contract/profile/rules';
-import {Chip, FieldError, IconButton, RefreshButton, Row, Screen, Text} from '../../components';
+import {
+  Chip,
+  FieldError,
+  IconButton,
+  RefreshButton,
+  Row,
+  Screen,
+  StatusText,
+} from '../../components';
 import {useDebounced, useFormats, useList, useNavigate, useQuery, useSay} from '../../hooks';
 import {refresh} from '../../services/http';
 import {MemberList} from '../discover';
@@ -79,9 +87,9 @@ const Results = memo(function Results({body, tally}: {body: SearchRequest; tally
     <>
       <ActiveFilters />
       <Row wrap gap="none">
-        <Text role="status" variant="bodyStrong" style={{flexGrow: 1}}>
+        <StatusText variant="bodyStrong" style={{flexGrow: 1}}>
           {tally && t('found', {count: tally.count, number: formats.number(tally.count)})}
-        </Text>
+        </StatusText>
         <SaveSearchButton />
         <RefreshButton list={list} />
       </Row>

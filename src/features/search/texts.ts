@@ -39,7 +39,7 @@ export const useTexts = defineTexts('search', {
     pl: 'Usunięcie jednego filtra nie wystarczy. Spróbuj poszerzyć kilka.',
   },
   nobodyYet: {
-    en: 'Nobody whom you could meet has joined yet. Save this search, and we can tell you when someone does.',
+    en: 'Nobody you could meet has joined yet. Save this search, and we can tell you when someone does.',
     pl: 'Nie dołączył jeszcze nikt, kogo możemy Ci pokazać. Zapisz to wyszukiwanie, a damy znać, gdy ktoś się pojawi.',
   },
 
@@ -62,7 +62,6 @@ export const useTexts = defineTexts('search', {
     en: 'We could not find where you are, so we are using the town in your profile.',
     pl: 'Nie udało się ustalić Twojego położenia, więc używamy miejscowości z profilu.',
   },
-  openSettings: {en: 'Open settings', pl: 'Otwórz ustawienia'},
   around: {en: '{{place}} + {{km}} km', pl: '{{place}} + {{km}} km'},
   aroundMe: {en: '{{km}} km from me', pl: '{{km}} km ode mnie'},
 
@@ -73,13 +72,16 @@ export const useTexts = defineTexts('search', {
   ages: {en: 'Age {{from}}–{{to}}', pl: 'Wiek {{from}}–{{to}}'},
   agesFrom: {en: 'Age {{from}}+', pl: 'Wiek {{from}}+'},
   gender: {en: 'Gender', pl: 'Płeć'},
-  genderHint: {en: 'From those that your profile seeks.', pl: 'Spośród wybranych w Twoim profilu.'},
+  genderHint: {
+    en: 'Among those you chose in your profile.',
+    pl: 'Spośród wybranych w Twoim profilu.',
+  },
   goal: {en: 'Relationship goal', pl: 'Cel znajomości'},
   values: {en: 'Values', pl: 'Wartości'},
   valuesHint: {en: 'any one is enough', pl: 'wystarczy jedna'},
   interests: {en: 'Interests', pl: 'Zainteresowania'},
   hasPhotos: {en: 'Has photos', pl: 'Ze zdjęciami'},
-  verified: {en: 'Verified', pl: 'Po weryfikacji'},
+  verified: {en: 'Verified', pl: 'Zweryfikowane zdjęcia'},
 
   saved: {en: 'Saved searches', pl: 'Zapisane wyszukiwania'},
   savedCount: {en: '{{number}} of {{max}} saved', pl: 'Zapisano {{number}} z {{max}}'},

@@ -1,7 +1,17 @@
 import {useState, type ReactNode} from 'react';
 import {authErrors} from '#contract/auth/endpoints';
 import {cleanEmail, CODE_LIFETIME_MINUTES, codeRule, emailRule} from '#contract/auth/rules';
-import {bind, Button, Column, FormError, Screen, Text, TextInput, useToast} from '../../components';
+import {
+  bind,
+  Button,
+  Column,
+  FormError,
+  Screen,
+  Text,
+  TextInput,
+  useHardwareBack,
+  useToast,
+} from '../../components';
 import {useForm} from '../../hooks';
 import type {ApiError} from '../../services/http';
 import {useTexts} from './texts';
@@ -68,6 +78,7 @@ function CodeStep({title, email, sendCode, submitCode, onBack}: StepProps & {onB
   const t = useTexts();
   const toast = useToast();
   const [resending, setResending] = useState(false);
+  useHardwareBack(onBack);
   const form = useForm({
     initialValues: {code: ''},
     rules: {code: codeRule},

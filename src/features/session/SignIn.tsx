@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {requestCode, signIn} from '#contract/auth/endpoints';
+import {Column, Text} from '../../components';
 import {call} from '../../services/http';
 import {LegalLinks} from '../legal';
 import {AddressProof} from './AddressProof';
@@ -17,7 +18,12 @@ export function SignIn({intent}: {intent: 'createAccount' | 'signIn'}): ReactNod
       sendCode={async email => (await call(requestCode, {body: {email}})).error}
       submitCode={proof => openSession(options => call(signIn, {body: {...options, ...proof}}))}
     >
-      <LegalLinks pages={['terms', 'privacy']} />
+      <Column gap="none">
+        <Text variant="caption" color="muted" center>
+          {t('accepting')}
+        </Text>
+        <LegalLinks pages={['terms', 'privacy']} />
+      </Column>
     </AddressProof>
   );
 }

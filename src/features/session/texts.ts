@@ -23,6 +23,10 @@ export const useTexts = defineTexts('session', {
     pl: 'Wyślemy Ci kod, więc nie musisz pamiętać hasła. Inni nigdy nie zobaczą Twojego adresu.',
   },
   email: {en: 'E-mail address', pl: 'Adres e-mail'},
+  accepting: {
+    en: 'By continuing, you accept our terms.',
+    pl: 'Przechodząc dalej, akceptujesz regulamin.',
+  },
   sendCode: {en: 'Send code', pl: 'Wyślij kod'},
   askCode: {en: 'Check your inbox', pl: 'Sprawdź skrzynkę'},
   codeSent: {
@@ -41,6 +45,6 @@ export const useTexts = defineTexts('session', {
   signOutTitle: {en: 'Sign out?', pl: 'Wylogować się?'},
   signOutMessage: {
     en: 'Drafts and everything saved for offline use will be removed from this device.',
-    pl: 'Usuniemy z tego urządzenia wersje robocze i dane zapisane do użytku offline.',
+    pl: 'Usuniemy z tego urządzenia szkice i dane zapisane do użytku offline.',
   },
 });

@@ -90,7 +90,7 @@ export function SetupWizard(): ReactNode {
         />
       }
     >
-      <Text variant="title" level={1} maxFontSizeMultiplier={1.5}>
+      <Text variant="title" level={1}>
         {t(name)}
       </Text>
       {name === 'about' && <AboutFields form={form} />}

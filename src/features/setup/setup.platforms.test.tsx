@@ -26,7 +26,7 @@ test('the photo step explains denied access, retries an upload and steps back', 
   jest.mocked(launchImageLibrary).mockResolvedValueOnce({errorCode: 'permission'});
   await press('Choose photos');
   expect(await screen.findByText(/A profile needs at least one photo/)).toBeOnTheScreen();
-  await press('Open settings');
+  await press('Open phone settings');
   expect(Linking.openSettings).toHaveBeenCalled();
   expect(photoIds()).toEqual([photo.id]);
 

@@ -11,6 +11,6 @@ export const useTexts = defineTexts('setup', {
   settings: {en: 'Settings', pl: 'Ustawienia'},
   whatNext: {
     en: 'A moderator checks every profile before others see it. You can look around at once, and your {{days}} free days of Premium start now.',
-    pl: 'Każdy profil sprawdza moderator, zanim zobaczą go inni. Możesz od razu się rozejrzeć, a bezpłatne {{days}} dni Premium zaczyna się teraz.',
+    pl: 'Każdy profil sprawdza moderator, zanim zobaczą go inni. Możesz od razu się rozejrzeć, a od tej chwili masz {{days}} dni Premium za darmo.',
   },
 });

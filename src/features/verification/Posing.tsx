@@ -15,8 +15,7 @@ import {
   Text,
   useToast,
 } from '../../components';
-import {useFormats, useMutation, useOnline, useSay} from '../../hooks';
-import {openSystemSettings} from '../../services/device';
+import {useFormats, useMutation, useOnline, useSay, useSettingsAction} from '../../hooks';
 import {pickPhotos, type PickedPhoto} from '../../services/photoPicker';
 import {useTexts} from './texts';
 import {useDrawPose} from './useDrawPose';
@@ -38,6 +37,7 @@ export function Posing({
   const formats = useFormats();
   const toast = useToast();
   const online = useOnline();
+  const settings = useSettingsAction();
   const {draw, isDrawing} = useDrawPose();
   const upload = useMutation(sendSelfie, {refreshes: [getVerification]});
   const [selfie, setSelfie] = useState<PickedPhoto>();
@@ -72,14 +72,16 @@ export function Posing({
       <Button variant="quiet" label={t('redraw')} busy={isDrawing} onPress={() => draw(true)} />
     </>
   );
-  const settings =
-    problem === 'denied' && openSystemSettings
-      ? {label: t('openSettings'), onPress: openSystemSettings}
-      : undefined;
 
   return (
     <Screen title={t('title')} footer={footer}>
-      {problem && <Banner tone="danger" message={t(problem)} action={settings} />}
+      {problem && (
+        <Banner
+          tone="danger"
+          message={t(problem)}
+          action={problem === 'denied' ? settings : undefined}
+        />
+      )}
       <View style={styles.frame}>
         {selfie ? (
           <Image

@@ -8,7 +8,7 @@ export const useTexts = defineTexts('verification', {
     pl: 'Zweryfikowane profile mają odznakę i można ich szukać osobno. To dobrowolne i bezpłatne.',
   },
   stepPose: {
-    en: 'We draw a pose, and you take a selfie in it.',
+    en: 'We pick a pose at random, and you take a selfie in it.',
     pl: 'Losujemy pozę, a Ty robisz w niej selfie.',
   },
   stepCompare: {
@@ -21,7 +21,7 @@ export const useTexts = defineTexts('verification', {
   },
   faceOnly: {en: 'A pose without hands', pl: 'Poza bez użycia rąk'},
   faceOnlyHint: {en: 'You will use only your face.', pl: 'Wystarczy sama twarz.'},
-  start: {en: 'Draw my pose', pl: 'Wylosuj pozę'},
+  start: {en: 'Give me a pose', pl: 'Wylosuj pozę'},
   lastRefusal: {
     en: 'Your last selfie was not accepted',
     pl: 'Poprzednie selfie nie zostało przyjęte',
@@ -45,7 +45,6 @@ export const useTexts = defineTexts('verification', {
     en: 'The camera could not be opened on this device.',
     pl: 'Na tym urządzeniu nie udało się uruchomić aparatu.',
   },
-  openSettings: {en: 'Open settings', pl: 'Otwórz ustawienia'},
 
   needs_photo: {en: 'First, an approved photo', pl: 'Najpierw zatwierdzone zdjęcie'},
   needs_photoMessage: {

@@ -5,7 +5,6 @@ import {dates} from './dates';
 import {discovery} from './discovery';
 import {notifications} from './notifications';
 import {profile} from './profile';
-import {ranking} from './ranking';
 import {session} from './session';
 import {social} from './social';
 import {trust} from './trust';
@@ -19,7 +18,6 @@ export const areas: Area[] = [
   discovery,
   notifications,
   profile,
-  ranking,
   session,
   social,
   trust,

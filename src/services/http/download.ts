@@ -7,9 +7,9 @@ import type {ApiError, InputArgs} from './types';
 export async function download<E extends Endpoint & {produces: string}>(
   name: string,
   endpoint: E,
-  ...[input]: InputArgs<E>
+  ...args: InputArgs<E>
 ): Promise<ApiError | undefined> {
-  const {data, error} = await send<ArrayBuffer>(requestOf(endpoint, input), {binary: true});
+  const {data, error} = await send<ArrayBuffer>(requestOf(endpoint, args[0]), {binary: true});
   if (data) await handOverFile({name, mediaType: endpoint.produces, content: data});
   return error;
 }

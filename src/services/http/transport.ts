@@ -1,5 +1,5 @@
 import axios, {isAxiosError, isCancel, type AxiosRequestConfig} from 'axios';
-import {commonErrors, errorBody} from '#contract/common/errors';
+import {commonErrors, errorBody, type ErrorBody} from '#contract/common/errors';
 import {reportServerAnswered} from '../connectivity';
 import {currentLanguage, say} from '../i18n';
 import {apiOrigin} from '../device';
@@ -30,11 +30,13 @@ function errorOf(thrown: unknown): ApiError {
   const {status, data} = thrown.response;
   // A proxy in front of the server answers in words of its own.
   const {service_unavailable: unexplained} = commonErrors;
-  const body = errorBody.safeParse(data).data ?? {
+  const body: ErrorBody = errorBody.safeParse(data).data ?? {
     code: unexplained.code,
     message: say(unexplained),
   };
-  return {...body, status};
+  // The API's summary of wrong fields names them as the code does.
+  const message = Object.values(body.fields ?? {}).join(' ') || body.message;
+  return {...body, message, status};
 }
 
 function uploadOf({file, onProgress}: CallOptions): AxiosRequestConfig {

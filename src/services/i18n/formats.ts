@@ -14,6 +14,8 @@ export interface Formats {
   shortDate: (moment: Moment) => string;
   /** 9 January 2027 */
   date: (moment: Moment) => string;
+  /** The same for a day without a time zone, such as a date of birth: `2027-01-09`. */
+  calendarDate: (day: string) => string;
   /** Saturday 9 January */
   day: (moment: Moment) => string;
   /** Saturday 9 January, 16:00 */
@@ -30,12 +32,14 @@ export const formatsFor = memoize((language: Language): Formats => {
   }
   const time = formatter(TIME);
   const day = formatter({weekday: 'long', day: 'numeric', month: 'long'});
+  const date = formatter({day: 'numeric', month: 'long', year: 'numeric'});
   const numbers = new Intl.NumberFormat(locale);
   return {
     time,
     day,
     shortDate: formatter({day: 'numeric', month: 'short'}),
-    date: formatter({day: 'numeric', month: 'long', year: 'numeric'}),
+    date,
+    calendarDate: isoDay => date(`${isoDay}T12:00:00`),
     dayAndTime: moment => `${day(moment)}, ${time(moment)}`,
     number: value => numbers.format(value),
   };

@@ -29,7 +29,7 @@ function endingText(end: Date): Wording {
     end.toLocaleDateString(locale, {day: 'numeric', month: 'long', timeZone: 'Europe/Warsaw'});
   return {
     en: `Your free Premium ends on ${day('en-GB')}. You will not be charged.`,
-    pl: `Twoje darmowe Premium kończy się ${day('pl')}. Nie pobierzemy żadnej opłaty.`,
+    pl: `Twój okres próbny Premium kończy się ${day('pl')}. Nie pobierzemy żadnej opłaty.`,
   };
 }
 

@@ -25,11 +25,11 @@ const pl: typeof en = {
   when: 'Kiedy',
   where: 'Gdzie',
   notStarted: 'Randka jeszcze się nie zaczęła',
-  awaited: 'Jeszcze nie ma wiadomości',
-  expected: (name, due) => `${name} ma dać znać najpóźniej: ${due}.`,
+  awaited: 'Jeszcze nie ma potwierdzenia',
+  expected: (name, due) => `${name} ma dać znać. Termin: ${due}.`,
   safe: name => `${name} daje znać: „Wszystko w porządku”`,
-  checkedIn: at => `Ostatnia wiadomość: ${at}.`,
-  overdue: 'Brak wiadomości w umówionym czasie',
+  checkedIn: at => `Ostatnie potwierdzenie: ${at}.`,
+  overdue: 'Brak potwierdzenia w umówionym czasie',
   missed: (name, due) =>
     `${name} wciąż nie daje znać, a termin minął: ${due}. To może być zwykłe przeoczenie, więc najpierw zadzwoń lub napisz. Jeśli obawiasz się o bezpieczeństwo tej osoby, zadzwoń pod 112.`,
   about: until =>

@@ -7,7 +7,7 @@ import {notificationRequested} from '../signals.ts';
 const NOTICES = {
   proposed: {en: '{name} proposes a date.', pl: '{name} proponuje randkę.'},
   countered: {en: '{name} suggests another time.', pl: '{name} proponuje inny termin.'},
-  accepted: {en: '{name} accepted your date.', pl: '{name} przyjmuje zaproszenie na randkę.'},
+  accepted: {en: '{name} accepted your date.', pl: '{name} przyjmuje Twoją propozycję randki.'},
   declined: {
     en: '{name} answered your date proposal.',
     pl: '{name} odpowiada na Twoją propozycję randki.',

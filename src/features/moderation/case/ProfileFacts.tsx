@@ -37,7 +37,7 @@ function useWords() {
     switch (field) {
       case 'birthDate': {
         const age = ageOn(content.birthDate, warsawDate(new Date()));
-        return t('age', {date: formats.date(`${content.birthDate}T12:00`), age});
+        return t('age', {date: formats.calendarDate(content.birthDate), age});
       }
       case 'gender':
         return say(GENDER_LABELS[content.gender]);

@@ -42,7 +42,7 @@ export const useCaseTexts = defineTexts('moderationCase', {
   reported: {en: 'Reported member', pl: 'Osoba zgłoszona'},
   reporter: {en: 'Reporter', pl: 'Osoba zgłaszająca'},
   date: {en: 'Proposed a date', pl: 'Propozycja randki'},
-  closed: {en: 'Closed the conversation', pl: 'Zamknięcie rozmowy'},
+  closed: {en: 'Closed the conversation', pl: 'Zakończenie rozmowy'},
   reopened: {en: 'Reopened the conversation', pl: 'Wznowienie rozmowy'},
   showFrozen: {en: 'Show the profile as it was', pl: 'Pokaż profil z chwili zgłoszenia'},
   hideFrozen: {en: 'Hide the profile', pl: 'Ukryj profil z chwili zgłoszenia'},

@@ -29,7 +29,7 @@ export const useMemberTexts = defineTexts('moderationMember', {
   },
   contact_details: {
     en: 'The profile seems to contain: {{found}}.',
-    pl: 'Profil zdaje się zawierać: {{found}}.',
+    pl: 'Profil prawdopodobnie zawiera: {{found}}.',
   },
   link: {en: 'a link', pl: 'link'},
   email: {en: 'an e-mail address', pl: 'adres e-mail'},

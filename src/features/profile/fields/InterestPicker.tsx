@@ -9,7 +9,7 @@ import {
 import {INTEREST_GROUP_LABELS, INTEREST_LABELS} from '#contract/catalogue/interestLabels';
 import {foldText} from '#contract/common/text';
 import {INTEREST_COUNT} from '#contract/profile/limits';
-import {Button, ChipGroup, Column, Text, TextInput} from '../../../components';
+import {Button, ChipGroup, Column, StatusText, TextInput} from '../../../components';
 import {useSay} from '../../../hooks';
 import {useTexts} from './texts';
 
@@ -76,9 +76,9 @@ export function InterestPicker({
         autoCorrect={false}
       />
       {matches?.length === 0 && (
-        <Text role="status" variant="caption" color="muted">
+        <StatusText variant="caption" color="muted">
           {t('noInterest')}
-        </Text>
+        </StatusText>
       )}
       {browsing && !matches?.length
         ? GROUPS.map(group => chips(say(INTEREST_GROUP_LABELS[group]), INTEREST_GROUPS[group]))

@@ -7,9 +7,9 @@ import {
   ListRow,
   RowGroup,
   space,
-  Text,
+  StatusText,
   TextInput,
-  useBringToTop,
+  useScrolling,
 } from '../../../components';
 import {useDebounced, useQuery} from '../../../hooks';
 import {useTexts} from './texts';
@@ -30,7 +30,7 @@ const TYPING_PAUSE_MS = 150;
 
 export function TownField({value, onChange, placeholder, ...field}: TownFieldProps): ReactNode {
   const t = useTexts();
-  const bringToTop = useBringToTop();
+  const {bringToTop} = useScrolling();
   const frame = useRef<ViewInstance>(null);
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
@@ -64,9 +64,9 @@ export function TownField({value, onChange, placeholder, ...field}: TownFieldPro
       />
       {searching && <FieldError message={towns.error?.message} />}
       {found?.length === 0 && (
-        <Text role="status" variant="caption" color="muted">
+        <StatusText variant="caption" color="muted">
           {t('noTown')}
-        </Text>
+        </StatusText>
       )}
       {!!found?.length && (
         <View

@@ -18,11 +18,11 @@ export const privacy: Document = ({identity, contact}) => [
     paragraphs: [
       {
         en: 'To provide the service that you signed up for: your e-mail address, profile, photos, preferences, messages, dates, friends, favourites, blocks, saved searches, purchases, signed-in devices and when you were last active.',
-        pl: 'Aby świadczyć usługę: Twój adres e-mail, profil, zdjęcia, preferencje, wiadomości, spotkania, znajomych, ulubione, blokady, zapisane wyszukiwania, zakupy, zalogowane urządzenia i czas ostatniej aktywności.',
+        pl: 'Aby świadczyć usługę: Twój adres e-mail, profil, zdjęcia, preferencje, wiadomości, randki, znajomych, ulubione, blokady, zapisane wyszukiwania, zakupy, zalogowane urządzenia i czas ostatniej aktywności.',
       },
       {
         en: 'Only with your explicit consent: your religion, the place of faith in your life, and the gender that you seek. You can withdraw consent in Settings, which erases them.',
-        pl: 'Tylko za Twoją wyraźną zgodą: wyznanie, rolę wiary w Twoim życiu oraz płeć osób, których szukasz. Zgodę możesz wycofać w Ustawieniach, a wtedy usuniemy te dane.',
+        pl: 'Tylko za Twoją wyraźną zgodą: religię, rolę wiary w Twoim życiu oraz płeć osób, których szukasz. Zgodę możesz wycofać w Ustawieniach, a wtedy usuniemy te dane.',
       },
       {
         en: 'In our legitimate interest of keeping members safe: reports, moderators’ decisions and automatic signals, such as a photo that resembles another account’s. Messages are checked automatically for requests for money, to warn their recipient. Only a person can suspend an account.',
@@ -39,7 +39,7 @@ export const privacy: Document = ({identity, contact}) => [
     paragraphs: [
       {
         en: 'Members see your approved profile. They never see your e-mail address, birth date, preferences, deal-breakers or favourites. Moderators see profiles, photos, verification selfies and your address, and a conversation only when one of its two people reports it. Anyone with your date-safety link sees a first name, the place, the time and your check-in.',
-        pl: 'Inne osoby widzą Twój zatwierdzony profil. Nigdy nie widzą Twojego adresu e-mail, daty urodzenia, preferencji, warunków ani ulubionych. Moderatorzy widzą profile, zdjęcia, selfie weryfikacyjne i Twój adres e-mail, a rozmowę tylko wtedy, gdy zgłosi ją jedna z jej dwóch stron. Osoba z Twoim linkiem bezpieczeństwa widzi imię, miejsce, godzinę i Twoje potwierdzenie, że wszystko w porządku.',
+        pl: 'Inne osoby widzą Twój zatwierdzony profil. Nigdy nie widzą Twojego adresu e-mail, daty urodzenia, preferencji, warunków koniecznych ani ulubionych. Moderatorzy widzą profile, zdjęcia, selfie weryfikacyjne i Twój adres e-mail, a rozmowę tylko wtedy, gdy zgłosi ją jedna z jej dwóch stron. Osoba z Twoim linkiem bezpieczeństwa widzi imię, miejsce, godzinę i Twoje potwierdzenie, że wszystko w porządku.',
       },
       {
         en: 'Our hosting and mail providers process data for us. Apple and Google handle payments. Where they are switched on, Google Firebase delivers notifications (with a name, never a message’s text), Tencent Cloud Chat carries messages, and Sentry receives crash reports with nothing personal in them.',

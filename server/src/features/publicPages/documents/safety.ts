@@ -29,7 +29,7 @@ export const safety: Document = ({childSafetyContact}) => [
     paragraphs: [
       {
         en: 'Never send money, a BLIK code or gift cards. Meet in a public place, arrange your own way home, and share the date with someone you trust. Report or block anyone from the menu on their profile or conversation; they are not told who reported them.',
-        pl: 'Nigdy nie wysyłaj pieniędzy, kodów BLIK ani kart podarunkowych. Spotykaj się w miejscu publicznym, zadbaj o własny powrót i udostępnij spotkanie zaufanej osobie. Każdego możesz zgłosić lub zablokować z menu w profilu albo rozmowie; nie ujawniamy, kto wysłał zgłoszenie.',
+        pl: 'Nigdy nie wysyłaj pieniędzy, kodów BLIK ani kart podarunkowych. Spotykaj się w miejscu publicznym, zadbaj o własny powrót i udostępnij randkę zaufanej osobie. Każdego możesz zgłosić lub zablokować z menu w profilu albo rozmowie; nie ujawniamy, kto wysłał zgłoszenie.',
       },
       {
         en: 'If anyone is in danger, call 112 first.',

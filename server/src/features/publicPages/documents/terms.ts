@@ -31,7 +31,7 @@ export const terms: Document = ({identity, contact}) => [
     paragraphs: [
       {
         en: `A moderator reviews every profile and every change before others see it, and may reject it, take a profile down or suspend an account. We tell you what was decided and why. You can appeal in the app, free of charge, for ${APPEAL_DAYS} days, and you keep your right to go to court.`,
-        pl: `Moderator sprawdza każdy profil i każdą zmianę, zanim zobaczą je inni. Może je odrzucić, zdjąć profil lub zawiesić konto. Informujemy o decyzji i jej powodzie. Możesz bezpłatnie odwołać się w aplikacji (termin w dniach: ${APPEAL_DAYS}) i zachowujesz prawo do drogi sądowej.`,
+        pl: `Moderator sprawdza każdy profil i każdą zmianę, zanim zobaczą je inni. Może odrzucić zmianę, ukryć profil lub zawiesić konto. Informujemy o decyzji i jej powodzie. Możesz bezpłatnie odwołać się w aplikacji w ciągu ${APPEAL_DAYS} dni i zachowujesz prawo do drogi sądowej.`,
       },
     ],
   },
@@ -40,11 +40,11 @@ export const terms: Document = ({identity, contact}) => [
     paragraphs: [
       {
         en: `Browsing, reading messages and answering date proposals are free. Writing and proposing dates need Premium, which is free for your first ${TRIAL_DAYS} days and then simply ends. A plan that you buy is billed from that day and renews until you cancel it in the App Store or Google Play. Refunds go through the store.`,
-        pl: `Przeglądanie profili, czytanie wiadomości i odpowiadanie na zaproszenia są bezpłatne. Pisanie i proponowanie spotkań wymaga Premium, które przez pierwsze ${TRIAL_DAYS} dni jest darmowe, a potem po prostu wygasa. Kupiony plan jest płatny od dnia zakupu i odnawia się, dopóki nie anulujesz go w App Store lub Google Play. Zwroty obsługuje sklep.`,
+        pl: `Przeglądanie profili, czytanie wiadomości i odpowiadanie na propozycje randek są bezpłatne. Pisanie i proponowanie randek wymaga Premium, które przez pierwsze ${TRIAL_DAYS} dni jest bezpłatne, a potem po prostu wygasa. Kupiony plan jest płatny od dnia zakupu i odnawia się, dopóki nie anulujesz go w App Store lub Google Play. Zwroty obsługuje sklep.`,
       },
       {
         en: 'Coins pay for a boost or a highlighted proposal. They never expire, cannot be exchanged for money, and are lost when you delete your account. Refunded coins are taken off your balance.',
-        pl: 'Monetami płacisz za promowanie profilu lub wyróżnienie zaproszenia. Nie wygasają, nie można ich wymienić na pieniądze i przepadają wraz z usunięciem konta. Monety, za które zwrócono pieniądze, odejmujemy od salda.',
+        pl: 'Monetami płacisz za promowanie profilu lub wyróżnienie propozycji randki. Nie wygasają, nie można ich wymienić na pieniądze i przepadają wraz z usunięciem konta. Monety, za które zwrócono pieniądze, odejmujemy od salda.',
       },
     ],
   },

@@ -1,46 +1,38 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useRef, useState, type ReactNode} from 'react';
-import {Modal, Pressable, StyleSheet, View, type LayoutRectangle} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Pressable, StyleSheet, View, type LayoutRectangle} from 'react-native';
 import {
   Carousel,
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {PhotoView} from '#contract/photos/views';
-import {
-  IconButton,
-  makeStyles,
-  Photo,
-  radius,
-  Row,
-  space,
-  Text,
-  useCommonTexts,
-} from '../../components';
-import {useReducedMotion} from '../../hooks';
-import {useTexts} from './texts';
+import {IconButton, makeStyles, Photo, radius, Row, space, Text} from '../../../components';
+import {useReducedMotion} from '../../../hooks';
+import {useTexts} from '../texts';
+import {Zoom} from './Zoom';
 
 const SWIPE_START = 12;
 
-/** Leaves vertical drags to the page that the photos are on. */
+/** Leaves vertical drags to the page that the photos are on, and two fingers to zooming. */
 function swipeSideways(gesture: CarouselPanGesture) {
   gesture.activeOffsetX([-SWIPE_START, SWIPE_START]).failOffsetY([-SWIPE_START, SWIPE_START]);
+  gesture.maxPointers(1);
   gesture.config.touchAction = 'pan-y';
 }
 
 interface PagerProps {
   photos: PhotoView[];
   startAt?: number;
-  /** With it, photos fill the frame and can be tapped. Without it, all of each is shown. */
+  /** With it, photos fill the frame and can be tapped. Without it, each is whole and zooms. */
   onEnlarge?: (index: number) => void;
 }
 
-/** Fills its parent. The two arrows do all that swiping does. */
-function Pager({photos, startAt = 0, onEnlarge}: PagerProps) {
+/** Fills its parent. Its buttons do what swiping and pinching do. */
+export function Pager({photos, startAt = 0, onEnlarge}: PagerProps): ReactNode {
   const t = useTexts();
   const styles = useStyles();
   const animated = !useReducedMotion();
@@ -48,12 +40,15 @@ function Pager({photos, startAt = 0, onEnlarge}: PagerProps) {
   // With a mouse, letting go after a drag is also a click.
   const moving = useRef(false);
   const [frame, setFrame] = useState<LayoutRectangle>();
-  const [index, setIndex] = useState(startAt);
+  const [reached, setIndex] = useState(startAt);
+  const [zoomed, setZoomed] = useState(false);
   const total = photos.length;
+  const index = Math.min(reached, total - 1);
   const place = {number: index + 1, total};
 
   function show(next: number) {
     setIndex(next);
+    setZoomed(false);
     carousel.current?.scrollTo({index: next, animated});
   }
 
@@ -63,7 +58,7 @@ function Pager({photos, startAt = 0, onEnlarge}: PagerProps) {
       data={photos}
       defaultIndex={startAt}
       loop={false}
-      scrollEnabled={total > 1}
+      scrollEnabled={total > 1 && !zoomed}
       renderWindowSize={2}
       style={{width: frame.width, height: frame.height}}
       onConfigurePanGesture={swipeSideways}
@@ -105,8 +100,21 @@ function Pager({photos, startAt = 0, onEnlarge}: PagerProps) {
           aria-label={t('photoOf', place)}
           style={StyleSheet.absoluteFill}
         >
-          {slides}
+          {frame && (
+            <Zoom frame={frame} zoomed={zoomed} onChange={setZoomed}>
+              {slides}
+            </Zoom>
+          )}
         </View>
+      )}
+      {!onEnlarge && (
+        <IconButton
+          icon={zoomed ? ZoomOut : ZoomIn}
+          variant="raised"
+          label={t(zoomed ? 'zoomOut' : 'zoomIn')}
+          onPress={() => setZoomed(!zoomed)}
+          style={styles.zoom}
+        />
       )}
       {total > 1 && (
         <Row gap="none" style={styles.controls}>
@@ -131,67 +139,9 @@ function Pager({photos, startAt = 0, onEnlarge}: PagerProps) {
   );
 }
 
-function EnlargedPhotos({
-  photos,
-  startAt,
-  onClose,
-}: {
-  photos: PhotoView[];
-  startAt: number;
-  onClose: () => void;
-}) {
-  const t = useTexts();
-  const common = useCommonTexts();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const animationType = useReducedMotion() ? 'none' : 'fade';
-  return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={animationType}
-      aria-label={t('photos')}
-      onRequestClose={onClose}
-    >
-      {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
-      <GestureHandlerRootView
-        style={[styles.darkRoom, {paddingTop: insets.top, paddingBottom: insets.bottom}]}
-      >
-        <View onAccessibilityEscape={onClose} style={styles.fill}>
-          <IconButton
-            icon={X}
-            variant="raised"
-            label={common('close')}
-            onPress={onClose}
-            style={styles.close}
-          />
-          <Pager photos={photos} startAt={startAt} />
-        </View>
-      </GestureHandlerRootView>
-    </Modal>
-  );
-}
-
-/** Fills its parent. Swipe between the photos, or tap one to see all of it. */
-export function PhotoCarousel({photos}: {photos: PhotoView[]}): ReactNode {
-  const t = useTexts();
-  const [enlarged, setEnlarged] = useState<number | null>(null);
-  if (photos.length === 0)
-    return <Photo photo={null} size="card" label={t('noPhoto')} style={StyleSheet.absoluteFill} />;
-  return (
-    <>
-      <Pager key={photos.map(photo => photo.id).join()} photos={photos} onEnlarge={setEnlarged} />
-      {enlarged !== null && (
-        <EnlargedPhotos photos={photos} startAt={enlarged} onClose={() => setEnlarged(null)} />
-      )}
-    </>
-  );
-}
-
 const useStyles = makeStyles(colors => ({
   fill: {flex: 1},
-  darkRoom: {flex: 1, backgroundColor: '#000000'},
-  close: {position: 'absolute', top: space.md, right: space.md, zIndex: 1},
+  zoom: {position: 'absolute', left: space.md, bottom: space.md},
   controls: {
     position: 'absolute',
     right: space.md,

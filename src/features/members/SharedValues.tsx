@@ -1,0 +1,18 @@
+import Check from 'lucide-react-native/icons/check';
+import type {ReactNode} from 'react';
+import {VALUE_LABELS} from '#contract/catalogue/labels';
+import type {MemberCard} from '#contract/members/views';
+import {Row, Tag} from '../../components';
+import {useSay} from '../../hooks';
+
+export function SharedValues({member: {sharedValues}}: {member: MemberCard}): ReactNode {
+  const say = useSay();
+  if (sharedValues.length === 0) return null;
+  return (
+    <Row wrap gap="xs">
+      {sharedValues.map(value => (
+        <Tag key={value} label={say(VALUE_LABELS[value])} tone="shared" icon={Check} />
+      ))}
+    </Row>
+  );
+}
