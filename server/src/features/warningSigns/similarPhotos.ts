@@ -7,6 +7,7 @@ const PARTS = [
   {start: 21, length: 21},
   {start: 42, length: 22},
 ];
+const DISTANCE = sql`bit_count(other.perceptual_hash # own.perceptual_hash)`;
 const MAX_DISTANCE = 5;
 const MATCHES_PER_PHOTO = 3;
 
@@ -26,18 +27,20 @@ export async function similarPhotos(db: Db, userId: string): Promise<SimilarPhot
     const partOf = (table: string) =>
       sql.raw(`substring(${table}.perceptual_hash from ${start + 1} for ${length})::integer`);
     const oneBitAway = Array.from({length}, (_, bit) => 1 << bit);
-    return sql`${partOf('other')} = any(array(
-      select ${partOf('own')} # flip from unnest(${[0, ...oneBitAway]}::integer[]) as flip))`;
+    // The index alone answers this, so the many photos that merely share a part are never read.
+    return sql`
+      select id, ${DISTANCE} as distance from photos other
+      where position is not null and ${DISTANCE} <= ${sql.lit(MAX_DISTANCE)}
+        and ${partOf('other')} = any(array(
+          select ${partOf('own')} # flip from unnest(${[0, ...oneBitAway]}::integer[]) as flip))`;
   });
   const {rows} = await sql<SimilarPhoto>`
     select own.id as photo_id, match.user_id as other_user_id, match.id, match.blurhash
     from photos own cross join lateral (
-      select id, user_id, blurhash from photos other
-      where (${sql.join(probes, sql` or `)})
-        and other.user_id <> own.user_id and other.position is not null
-        and bit_count(other.perceptual_hash # own.perceptual_hash) <= ${MAX_DISTANCE}
-      order by bit_count(other.perceptual_hash # own.perceptual_hash), created_at
-      limit ${MATCHES_PER_PHOTO}) match
+      select id, user_id, blurhash from (${sql.join(probes, sql` union `)}) near join photos using (id)
+      where photos.user_id <> own.user_id
+      order by distance, photos.created_at
+      limit ${sql.lit(MATCHES_PER_PHOTO)}) match
     where own.user_id = ${userId} and own.position is not null
     order by own.position`.execute(db);
   return rows;

@@ -141,7 +141,8 @@ export function up(db: Db): Promise<void> {
     `create index on openers (user_id, text_hash)`,
 
     ...['1 for 21', '22 for 21', '43 for 22'].map(
-      bits => `create index on photos ((substring(perceptual_hash from ${bits})::integer))`,
+      bits => `create index on photos ((substring(perceptual_hash from ${bits})::integer))
+        include (perceptual_hash, id) where position is not null`,
     ),
     // Accents go before `lower`, which knows only ASCII in some locales.
     `create function name_key(name text) returns text language sql immutable parallel safe
