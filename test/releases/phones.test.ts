@@ -1,8 +1,7 @@
-import {globSync, readFileSync} from 'node:fs';
 import {createSlice} from '@reduxjs/toolkit';
 import {REHYDRATE} from 'redux-persist';
 import {addSlice, store} from '../../src/services/store';
-import type {SavedPhone} from './phones';
+import {files, type SavedPhone} from './phones';
 
 const load = jest.requireActual;
 
@@ -40,8 +39,8 @@ async function coldStart({storage, keychain, userId, hasProfile}: SavedPhone) {
   };
 }
 
-test.each(globSync('*/*.phone.json', {cwd: __dirname}))('the app opens %s', async file => {
-  const phone: SavedPhone = JSON.parse(readFileSync(`${__dirname}/${file}`, 'utf8'));
+test.each(files.globSync('test/releases/*/*.phone.json'))('the app opens %s', async file => {
+  const phone: SavedPhone = JSON.parse(files.readFileSync(file, 'utf8'));
   const app = await coldStart(phone);
   const patience = {timeout: 15_000};
 

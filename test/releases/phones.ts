@@ -9,3 +9,12 @@ export interface SavedPhone {
   language: string;
   screens: {path: string | null; shown: string[]; typed: string[]}[];
 }
+
+interface Files {
+  globSync(pattern: string): string[];
+  readFileSync(path: string, encoding: 'utf8'): string;
+  writeFileSync(path: string, text: string): void;
+}
+
+/** Node's types are kept out of the app's project. */
+export const files = jest.requireActual<Files>('node:fs');

@@ -1,4 +1,3 @@
-import {readFileSync, writeFileSync} from 'node:fs';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {act, screen} from '@testing-library/react-native';
 import {getMe, type Me} from '#contract/account/me';
@@ -17,11 +16,11 @@ import {tokenVault} from '../../src/services/tokens';
 import {refuse, serve} from '../support/api';
 import {meOf, ownProfileOf} from '../support/fixtures';
 import {renderApp} from '../support/render';
-import type {SavedPhone} from './phones';
+import {files, type SavedPhone} from './phones';
 
 // Run by `npm run fixture`: the app itself writes the state, from the saved server's answers.
 const folder = process.env.FIXTURE;
-const {answers} = JSON.parse(readFileSync(`${folder}/server.json`, 'utf8'));
+const {answers} = JSON.parse(files.readFileSync(`${folder}/server.json`, 'utf8'));
 const UNSENT = 'Chętnie, o której?';
 const DRAFT = 'Znam dobrą herbaciarnię, tylko';
 
@@ -36,7 +35,7 @@ async function savePhone(name: string, me: Me, screens: SavedPhone['screens']) {
     language: currentLanguage(),
     screens,
   };
-  writeFileSync(`${folder}/${name}.phone.json`, JSON.stringify(phone));
+  files.writeFileSync(`${folder}/${name}.phone.json`, JSON.stringify(phone));
 }
 
 test('a member with offline copies, a failed message and a draft', async () => {

@@ -12,9 +12,11 @@ import {STORED} from './stored.ts';
 const RECOVERY_MS = 120_000;
 const LOAD_MS = {base: 360_000, perKill: 30_000};
 
-/** Waits for the queue and the apps, which are the only things that may need time. */
-async function recover(run: Run, scene: Scene) {
+/** Waits for the members to finish, and then for the queue and the apps. */
+async function recover(run: Run, scene: Scene, load: Promise<void>) {
   const deadline = Date.now() + RECOVERY_MS;
+  const isStuck = await Promise.race([load, pause(run, RECOVERY_MS).then(() => true)]);
+  if (isStuck) run.site.mishaps.push('A member could not finish what they were doing.');
   for (const {check} of DELIVERED) {
     while ((await check(scene)).length > 0 && Date.now() < deadline) await pause(run, 250);
   }
@@ -78,10 +80,7 @@ export async function runRound(plan: FaultPlan & {delivery: Delivery}) {
     const faults = injectFaults(run, plan);
     // A member who is wrongly refused ends the round at once.
     await phase('faults', Promise.race([faults, load.then(() => faults)]));
-    await phase(
-      'recovering',
-      load.then(() => recover(run, scene)),
-    );
+    await phase('recovering', recover(run, scene, load));
     for (const {kind, surplus} of surpluses(scene)) {
       count(figures.observed, `${kind} repeated`, Math.max(0, surplus));
     }
