@@ -79,7 +79,7 @@ export const closeConversation = endpoint({
   summary: 'Close a conversation with "No, thank you"',
   access: 'member',
   params: idParams,
-  errors: [commonErrors.not_found, commonErrors.unavailable],
+  errors: [commonErrors.not_found, commonErrors.unavailable, chatErrors.profile_taken_down],
 });
 
 export const reopenConversation = endpoint({
@@ -88,7 +88,12 @@ export const reopenConversation = endpoint({
   summary: 'Reopen a conversation that the caller closed',
   access: 'member',
   params: idParams,
-  errors: [commonErrors.not_found, commonErrors.unavailable, chatErrors.closed_by_partner],
+  errors: [
+    commonErrors.not_found,
+    commonErrors.unavailable,
+    chatErrors.profile_taken_down,
+    chatErrors.closed_by_partner,
+  ],
 });
 
 export const getDelivery = endpoint({

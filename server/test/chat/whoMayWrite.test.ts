@@ -7,8 +7,10 @@ import {
   markRead,
   reopenConversation,
 } from '#contract/chat/endpoints';
+import {conversationChanged} from '#contract/chat/events';
 import {NEW_CONVERSATIONS_PER_DAY} from '#contract/chat/rules';
 import {DAY_MS} from '#contract/common/calendar';
+import type {EventFrame} from '#contract/common/event';
 import {proposeDate} from '#contract/dates/endpoints';
 import {suspendMember, takeDownMember} from '#contract/moderation/members';
 import {approveCase, getQueue, rejectCase} from '#contract/moderation/queue';
@@ -73,7 +75,8 @@ test('a block, a suspension and a takedown look alike, and come before Premium',
     await world.approvedMember('Anna'),
   ];
   const params = {id: (await say(jan, blocker, 'Hello')).conversationId};
-  for (const partner of [suspended, takenDown]) await say(jan, partner, 'Hello');
+  await say(jan, suspended, 'Hello');
+  const withTakenDown = {id: (await say(jan, takenDown, 'Hello')).conversationId};
 
   await blocker.call(blockMember, {params: {userId: jan.id}});
   await moderator.call(suspendMember, {
@@ -85,6 +88,12 @@ test('a block, a suspension and a takedown look alike, and come before Premium',
     body: {reason: 'not_genuine'},
   });
   await refusedWith('profile_taken_down', say(takenDown, jan, 'Hello'));
+  await refusedWith(
+    'profile_taken_down',
+    takenDown.call(closeConversation, {params: withTakenDown}),
+  );
+  await takenDown.call(markRead, {params: withTakenDown, body: {seq: 1}});
+  expect(await conversationsOf(takenDown)).toMatchObject([{unread: 0}]);
   await refusedWith('unavailable', say(blocker, jan, 'Hello'));
   await blocker.call(markRead, {params, body: {seq: 1}});
   expect(await blocker.call(listConversations)).toMatchObject({items: [], unreadPartnerIds: []});
@@ -95,7 +104,7 @@ test('a block, a suspension and a takedown look alike, and come before Premium',
     expect(await threadOf(jan, partner)).toMatchObject({
       partner: {state: 'unavailable', displayName: null, gender: null, photo: null},
       partnerCanReply: null,
-      conversation: {lastMessage: {text: 'Hello'}, partnerReadSeq: 0},
+      conversation: {lastMessage: {text: 'Hello', readAt: null}, partnerReadSeq: 0},
     });
     await expect(say(jan, partner, 'Hello?')).rejects.toMatchObject({
       status: 403,
@@ -196,4 +205,21 @@ test('conversations go on while paused or hidden, and writing lifts incognito fo
   expect(await conversationsOf(jan)).toMatchObject([{partner: {displayName: 'Ola'}}]);
   await say(jan, ola, 'Hello');
   await refusedWith('unavailable', say(marek, ola, 'Hello'));
+});
+
+test('a blocked member hears nothing of the other’s later approvals', async () => {
+  const world = await startWorld();
+  const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  const adam = await world.approvedMember('Adam');
+  for (const partner of [jan, adam]) await say(partner, ola, 'Hello');
+  const [toJan, toAdam] = [world.eventsOf(jan), world.eventsOf(adam)];
+  const changes = (frames: EventFrame[]) =>
+    frames.filter(({type}) => type === conversationChanged.type);
+
+  await ola.call(blockMember, {params: {userId: jan.id}});
+  await ola.call(updateProfile, {body: {displayName: 'Aleksandra'}});
+  await world.approve(ola);
+
+  await expect.poll(() => changes(toAdam)).toHaveLength(1);
+  expect(changes(toJan)).toHaveLength(1);
 });

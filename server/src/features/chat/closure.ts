@@ -16,8 +16,9 @@ export function changeClosure(
 ): Promise<void> {
   return deps.db.transaction().execute(async tx => {
     const conversation = await lockConversation(tx, userId, id);
-    const {partner, partnerId, closedBy} = conversation;
+    const {partner, partnerId, closedBy, standing} = conversation;
     if (!canBeReached(partner, true)) throw new Refusal(commonErrors.unavailable);
+    if (standing === 'taken_down') throw new Refusal(chatErrors.profile_taken_down);
     if ((closedBy !== null) === (kind === 'closed')) return;
     if (closedBy === partnerId) throw new Refusal(chatErrors.closed_by_partner);
 

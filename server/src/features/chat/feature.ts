@@ -5,7 +5,6 @@ import {on, type Deps, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {tencentSettings} from '../../services/tencent/index.ts';
 import {
-  consentWithdrawn,
   deviceSignedOut,
   memberBlocked,
   memberDeleting,
@@ -17,12 +16,15 @@ import {
 import {delivery} from './delivery/index.ts';
 import {tencentJobs} from './delivery/tencent.ts';
 import {messagesWrittenBy} from './history.ts';
+import {hasBlocked} from './pair.ts';
 
+/** Whoever the member blocked hears nothing, since any event would show that they are still here. */
 function tellPartners(tx: Tx, {events}: Deps, {userId}: {userId: string}): Promise<void> {
   const partners = tx
     .selectFrom('conversationSides')
     .select('partnerId as id')
-    .where('userId', '=', userId);
+    .where('userId', '=', userId)
+    .where(({not, ref}) => not(hasBlocked(userId, ref('partnerId'))));
   return events.publishToMany(tx, partners, conversationChanged, {partnerId: userId});
 }
 
@@ -42,7 +44,7 @@ export const feature: Feature = {
   jobs: [forgetAbandoned, ...tencentJobs],
 
   reactions: [
-    ...[revisionDecided, profileTakenDown, consentWithdrawn, suspensionLifted].map(signal =>
+    ...[revisionDecided, profileTakenDown, suspensionLifted].map(signal =>
       on<{userId: string}>(signal, tellPartners),
     ),
     on(memberBlocked, async (tx, {events}, {ownerId, targetId}) => {

@@ -2,13 +2,14 @@ import {sql} from 'kysely';
 import type {Tx} from '../../services/database/database.ts';
 import {notFound} from '../../services/refusal.ts';
 import {stateOf, type MemberState} from '../members/index.ts';
-import {hasBlocked} from './pair.ts';
+import {hasBlocked, standingOf, type Standing} from './pair.ts';
 import type {LockedConversation} from './writeMessage.ts';
 
 export interface OwnConversation extends LockedConversation {
   partnerId: string;
   partner: MemberState;
   blocked: boolean;
+  standing: Standing | null;
   side: 'a' | 'b';
   readSeq: number;
 }
@@ -21,7 +22,8 @@ export async function lockConversation(
 ): Promise<OwnConversation> {
   const partnerId = sql.ref<string>('own.partner_id');
   const {rows} = await sql<OwnConversation>`
-    select own.*, ${stateOf(userId, partnerId)} as partner, ${hasBlocked(userId, partnerId)} as blocked
+    select own.*, ${stateOf(userId, partnerId)} as partner, ${hasBlocked(userId, partnerId)} as blocked,
+      ${standingOf(userId)} as standing
     from (
       select id, last_seq, last_message_at, closed_by,
         case when member_a = ${userId} then 'a' else 'b' end as side,
