@@ -27,6 +27,9 @@ export function foldText(text: string): string {
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
 
+// White space, and the characters that draw nothing but survive trimming.
+const BLANK = /^[\s\u00ad\u200b-\u200f\u2060\u2800\u3164]*$/;
+
 export function textRule({min, max}: Range): Rule<string> {
   return text => {
     if (UNSTORABLE.test(text)) {
@@ -36,7 +39,7 @@ export function textRule({min, max}: Range): Rule<string> {
       };
     }
     const length = textLength(text);
-    if (length === 0 && min > 0)
+    if (min > 0 && BLANK.test(text))
       return {en: 'This cannot be empty.', pl: 'To pole nie może być puste.'};
     if (length < min) {
       return {

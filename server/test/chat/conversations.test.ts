@@ -70,7 +70,7 @@ test('text is held to 1,000 characters, however many bytes they take', async () 
   const world = await startWorld();
   const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
 
-  for (const text of ['', ' \n ', 'a'.repeat(1001), 'a\u0000b', 'a\ud800']) {
+  for (const text of ['', ' \n ', '\u200b \u3164', 'a'.repeat(1001), 'a\u0000b', 'a\ud800']) {
     await expect(say(ola, jan, text)).rejects.toMatchObject({
       status: 400,
       fields: {text: expect.any(String) as string},
