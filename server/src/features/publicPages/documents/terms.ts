@@ -57,4 +57,13 @@ export const terms: Document = ({identity, contact}) => [
       },
     ],
   },
+  {
+    heading: {en: 'Sources', pl: 'Źródła'},
+    paragraphs: [
+      {
+        en: 'The list of towns is adapted from GeoNames (geonames.org), under the CC BY 4.0 licence (creativecommons.org/licenses/by/4.0).',
+        pl: 'Lista miejscowości została opracowana na podstawie danych GeoNames (geonames.org), na licencji CC BY 4.0 (creativecommons.org/licenses/by/4.0).',
+      },
+    ],
+  },
 ];
