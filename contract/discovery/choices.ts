@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {GOALS, OPTIONAL_ANSWERS} from '../catalogue/ids.ts';
 import {choices} from '../common/schemas.ts';
+import {CONSENTED_ANSWERS} from '../profile/content.ts';
 
 /** The questions with one answer each that members filter by and set deal-breakers on. */
 export const CHOICES = {goal: GOALS, ...OPTIONAL_ANSWERS};
@@ -20,4 +21,4 @@ export function shapeOfChoices<Shape extends Record<ChoiceField, z.ZodType>>(
 }
 
 /** Choices that tell of a member's faith or whom they seek, and are kept only with consent. */
-export const CONSENTED_CHOICES = ['gender', 'religion', 'faithPractice'];
+export const CONSENTED_CHOICES = ['gender', ...CONSENTED_ANSWERS];

@@ -15,6 +15,10 @@ export type Content = Pick<RevisionContent, ReviewedField>;
 /** The answers that are kept only with explicit consent, like the gender sought. */
 export const CONSENTED_ANSWERS = ['religion', 'faithPractice'] as const;
 
+export const NO_CONSENTED_ANSWERS = Object.fromEntries(
+  CONSENTED_ANSWERS.map(field => [field, null]),
+);
+
 export function contentOf(source: Content): Content {
   return Object.fromEntries(REVIEWED_FIELDS.map(field => [field, source[field]])) as Content;
 }

@@ -4,7 +4,7 @@ import type {Approval, CaseSanction, Rejection} from '#contract/moderation/queue
 import {SELFIE_REASONS, SUSPENSION_REASONS, type Reason} from '#contract/safety/reasons';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {audit, type Case} from '../cases/index.ts';
+import {audit, REPORT_KINDS, type Case} from '../cases/index.ts';
 import {answerReporters} from '../reports/index.ts';
 import {suspend, takeDown} from '../sanctions/index.ts';
 import {decideSelfie} from '../verification/index.ts';
@@ -14,7 +14,7 @@ import {decideProfile} from './decideProfile.ts';
 import {lockSubject} from './standing.ts';
 
 const wrongDecision = () => new Refusal(moderationErrors.wrong_decision);
-const isReport = ({kind}: Case) => kind === 'report' || kind === 'public_report';
+const isReport = ({kind}: Case) => REPORT_KINDS.some(each => each === kind);
 
 function oneOf<Allowed extends Reason>(allowed: readonly Allowed[], reason?: Reason): Allowed {
   const found = allowed.find(each => each === reason);

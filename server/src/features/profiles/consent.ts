@@ -1,5 +1,5 @@
 import {meChanged} from '#contract/account/me';
-import {CONSENTED_ANSWERS} from '#contract/profile/content';
+import {NO_CONSENTED_ANSWERS} from '#contract/profile/content';
 import type {OwnProfile} from '#contract/profile/views';
 import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
@@ -7,15 +7,13 @@ import {lockMembers} from '../accounts/index.ts';
 import {consentWithdrawn} from '../signals.ts';
 import {loadOwnProfile, required} from './ownProfile.ts';
 
-const ERASED_ANSWERS = Object.fromEntries(CONSENTED_ANSWERS.map(field => [field, null]));
-
 /** Seeking no gender, the member fits nobody in Discover or Search until they consent again. */
 export function eraseConsentedData(deps: Deps, userId: string): Promise<OwnProfile> {
   return deps.db.transaction().execute(async tx => {
     await lockMembers(tx, userId);
     await pipelined(
       tx,
-      tx.updateTable('profileRevisions').set(ERASED_ANSWERS).where('userId', '=', userId),
+      tx.updateTable('profileRevisions').set(NO_CONSENTED_ANSWERS).where('userId', '=', userId),
     );
     await pipelined(
       tx,

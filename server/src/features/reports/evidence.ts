@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import type {EvidenceMessage, ReportView} from '#contract/moderation/views';
-import {CONSENTED_ANSWERS} from '#contract/profile/content';
+import {NO_CONSENTED_ANSWERS} from '#contract/profile/content';
 import {revisionContent, type RevisionContent} from '#contract/profile/views';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
@@ -33,8 +33,7 @@ export async function freezeProfile(tx: Tx, userId: string): Promise<FrozenProfi
     .executeTakeFirst();
   if (!row) return {profile: null, photos: []};
   // Evidence outlives consent, so it never holds the answers that need it.
-  const withheld = Object.fromEntries(CONSENTED_ANSWERS.map(field => [field, null]));
-  return {profile: revisionContent.parse({...row, ...withheld}), photos: row.photos};
+  return {profile: revisionContent.parse({...row, ...NO_CONSENTED_ANSWERS}), photos: row.photos};
 }
 
 /** The only way in which a message ever reaches a moderator. */
