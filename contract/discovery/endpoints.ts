@@ -55,6 +55,8 @@ export const search = endpoint({
   path: '/search',
   summary: 'Members who pass every filter, by score',
   access: 'member',
+  // The cursor is taken in the query, like any list's, or beside the filters.
+  query: pageQuery,
   body: searchRequest.safeExtend({cursor: cursor.optional()}),
   response: cardPage,
   errors: [commonErrors.invalid_cursor],

@@ -30,7 +30,9 @@ export const routes = [
   handle(findFriends, ({deps, caller, query}) =>
     discoverFriends(deps, caller.userId, query.cursor),
   ),
-  handle(search, ({deps, caller, body}) => searchMembers(deps, caller.userId, body)),
+  handle(search, ({deps, caller, query, body}) =>
+    searchMembers(deps, caller.userId, {...query, ...body}),
+  ),
   handle(countSearch, ({deps, caller, body}) => countMembers(deps, caller.userId, body)),
 
   handle(listSavedSearches, async ({deps, caller}) => ({

@@ -1,5 +1,10 @@
 import {expect, onTestFinished, test} from 'vitest';
-import {countSearch, search, type SearchRequest} from '#contract/discovery/endpoints';
+import {
+  CARDS_PER_PAGE,
+  countSearch,
+  search,
+  type SearchRequest,
+} from '#contract/discovery/endpoints';
 import {
   changeSavedSearch,
   deleteSavedSearch,
@@ -228,4 +233,15 @@ test('an alert goes by mail to a member whom no push reaches, unless they switch
       text: expect.stringContaining(`${world.url}/search?saved=${id}`),
     },
   ]);
+});
+
+test('the next page is the same whether its cursor comes in the query or the body', async () => {
+  const world = await startWorld();
+  const ola = await world.member('Ola');
+  for (let count = 0; count <= CARDS_PER_PAGE; count++) await world.approvedMember(`Jan ${count}`);
+  const cursor = (await ola.call(search, {body: {}})).nextCursor!;
+
+  const next = await ola.call(search, {query: {cursor}, body: {}});
+  expect(next.items).toHaveLength(1);
+  expect(await ola.call(search, {body: {cursor}})).toEqual(next);
 });
