@@ -1,16 +1,31 @@
 import {AxeBuilder} from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
 
+const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
+
 /** No axe violations on what the page shows now. */
-export async function expectAccessible(page: Page): Promise<void> {
+export async function expectAccessible(page: Page, onlyRules?: string[]): Promise<void> {
   await page.waitForFunction(() =>
     document.getAnimations().every(({effect}) => effect?.getTiming().iterations === Infinity),
   );
-  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
+  const axe = new AxeBuilder({page}).setLegacyMode().options({resultTypes: ['violations']});
+  const {violations} = await (onlyRules ? axe.withRules(onlyRules) : axe).analyze();
   const found = violations.flatMap(({id, nodes}) =>
     nodes.map(({html}) => `${id}: ${html.slice(0, 200)}`),
   );
   expect.soft(found, `axe on ${page.url()}`).toEqual([]);
+}
+
+/** The schemes differ only in their colours, so the dark one gets only axe's rules about colour. */
+export async function expectAccessibleInBothSchemes(page: Page): Promise<void> {
+  const ink = () =>
+    page.getByRole('heading', {level: 1}).evaluate(title => getComputedStyle(title).color);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    const before = await ink();
+    await page.emulateMedia({colorScheme});
+    await expect.poll(ink, {intervals: [20]}).not.toBe(before);
+    await expectAccessible(page, colorScheme === 'dark' ? COLOUR_RULES : undefined);
+  }
 }
 
 /** Visible text that sticks out sideways from the window or from a box that cuts it off. */
@@ -42,6 +57,18 @@ function clippedTexts(): string[] {
   return clipped;
 }
 
+/** Scrolling areas that a header and a footer have left too little of the window to read in. */
+function crampedAreas(): string[] {
+  return [...document.querySelectorAll('div')]
+    .filter(
+      box => getComputedStyle(box).overflowY === 'auto' && box.scrollHeight > box.clientHeight,
+    )
+    .filter(
+      box => box.checkVisibility({visibilityProperty: true}) && box.clientHeight < innerHeight / 4,
+    )
+    .map(box => `${box.clientHeight} points to scroll in`);
+}
+
 /** Narrows the window to 320 points and doubles the text, checks, and restores both. */
 export async function expectNothingClipped(page: Page): Promise<void> {
   const viewport = page.viewportSize()!;
@@ -52,9 +79,13 @@ export async function expectNothingClipped(page: Page): Promise<void> {
     }, size);
   await page.setViewportSize({width: 320, height: 568});
   await setTextSize('200%');
+  const faults = async () => [
+    ...(await page.evaluate(clippedTexts)),
+    ...(await page.evaluate(crampedAreas)),
+  ];
   await expect
     .configure({soft: true})
-    .poll(() => page.evaluate(clippedTexts), {message: `clipped on ${page.url()}`, timeout: 2_000})
+    .poll(faults, {message: `clipped on ${page.url()}`, timeout: 2_000})
     .toEqual([]);
   await setTextSize('');
   await page.setViewportSize(viewport);

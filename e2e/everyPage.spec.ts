@@ -1,0 +1,103 @@
+import type {Page} from '@playwright/test';
+import {expectAccessibleInBothSchemes} from './support/checks.ts';
+import {gatherLongest} from './support/longest.ts';
+import {listedPages, navigate} from './support/pages.ts';
+import {expect, expectNothingClipped, signIn, test} from './support/test.ts';
+
+/** What each page shows once its content has loaded, by who opens it. A new page must be added. */
+const SHOWS = {
+  guest: {
+    Welcome: 'Poznaj kogoś',
+    CreateAccount: 'Jaki masz adres e-mail?',
+    SignIn: 'Jaki masz adres e-mail?',
+  },
+  newcomer: {Setup: 'Zacznijmy od Ciebie'},
+  suspended: {
+    Suspended: 'Oszustwo lub wyłudzanie pieniędzy',
+    Appeal: 'Dlaczego decyzja jest błędna?',
+  },
+  member: {
+    Discover: 'Dziś przedstawiamy',
+    Search: 'Łączy Was',
+    Messages: 'Twoja kolej',
+    Dates: 'proponuje randkę',
+    Me: 'Kolejka moderacji',
+    Member: 'Co Was łączy',
+    Conversation: 'Kod BLIK lub kod z banku',
+    ProposeDate: 'Jedna Wasza propozycja wciąż czeka',
+    Date: 'Randka potwierdzona',
+    Report: 'Co jest nie tak?',
+    SavedSearches: 'Zapisano 1 z 5',
+    DealBreakers: 'Nikogo nie wykluczasz',
+    Friends: 'Zaproszenie z',
+    FindFriends: 'Łączy Was',
+    Favourites: 'Łączy Was',
+    Blocked: 'Blokada od',
+    MyProfile: 'Podstawowe dane',
+    EditProfile: 'Własnymi słowami',
+    Verification: 'Pokaż, że to naprawdę Ty',
+    Premium: '400 monet',
+    CoinHistory: 'Zakup monet',
+    Notices: 'Zareagowaliśmy na Twoje zgłoszenie',
+    Settings: 'Randki i przypomnienia',
+    ChangeEmail: 'Jaki jest Twój nowy adres?',
+    Devices: 'To urządzenie',
+    DeleteAccount: 'Zanim odejdziesz',
+    Moderation: 'Nowy profil',
+    ModerationCase: 'Jeszcze niezatwierdzony',
+    ModerationMember: 'Cofnij zawieszenie',
+    ModerationHistory: 'Zawieszono konto',
+  },
+};
+
+/** An unfilled placeholder, a missing value, or a text's key in place of the text. */
+const UNTRANSLATED = /\{\{|\b(undefined|null|NaN)\b|^[a-z]+([A-Z_][a-z]+)+$/m;
+
+test('no page is left out', () => {
+  expect(Object.values(SHOWS).flatMap(Object.keys).toSorted()).toEqual(
+    [...listedPages().keys()].toSorted(),
+  );
+});
+
+test('every page is accessible, light and dark, and holds the longest content in large Polish', async ({
+  world,
+  visit,
+}) => {
+  test.slow();
+  const {member, partner, newcomer, banned, dateId, noticeId, caseId} = await gatherLongest(world);
+  const paths = listedPages();
+
+  async function inspect(page: Page, pages: Record<string, string>) {
+    for (const [name, content] of Object.entries(pages)) {
+      const userId = (name.startsWith('Moderation') ? banned : partner).id;
+      const ids: Record<string, string> = {userId, dateId, noticeId, id: caseId};
+      await test.step(name, async () => {
+        await navigate(
+          page,
+          `/${paths.get(name)!.replace(/:(\w+)/g, (_, param: string) => ids[param]!)}`,
+        );
+        await expect(page.getByText(content).filter({visible: true}).first()).toBeVisible();
+        await expect(page.getByRole('heading', {level: 1})).toHaveCount(1);
+        expect.soft(await page.locator('body').innerText(), name).not.toMatch(UNTRANSLATED);
+
+        await expectAccessibleInBothSchemes(page);
+        await expectNothingClipped(page);
+      });
+    }
+  }
+
+  for (const [person, pages] of [
+    [member, SHOWS.member],
+    [newcomer, SHOWS.newcomer],
+    [banned, SHOWS.suspended],
+  ] as const) {
+    const page = await visit({locale: 'pl-PL'});
+    if (person === newcomer) {
+      await inspect(page, SHOWS.guest);
+      await navigate(page, '/welcome');
+    }
+    await signIn(page, world, person.email);
+    await inspect(page, pages);
+    await page.close();
+  }
+});
