@@ -5,7 +5,7 @@ import type {Database, Db} from './database/database.ts';
 import {pipelined} from './database/pipelined.ts';
 
 /** The payload on this channel is JSON of `{to: userIds, frame: {type, data}}`, under 8,000 bytes. */
-export const EVENT_CHANNEL = 'member_events';
+const EVENT_CHANNEL = 'member_events';
 /** So many ids fit in one payload. */
 const RECIPIENTS_PER_PAYLOAD = 150;
 

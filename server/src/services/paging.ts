@@ -7,7 +7,7 @@ import type {Signer} from './signer.ts';
  * Cursors are signed for one `list` (its name, owner and filters), so an altered or misplaced one
  * is refused and its contents can be trusted. They are readable: put nothing private in them.
  */
-export function writeCursor(signer: Signer, list: string, position: unknown): string {
+function writeCursor(signer: Signer, list: string, position: unknown): string {
   const payload = Buffer.from(JSON.stringify(position)).toString('base64url');
   return `${payload}.${signer.sign('cursor', `${list}\n${payload}`)}`;
 }

@@ -11,7 +11,7 @@ import {signedInActor, type Actor} from '../../inProcess/actor.ts';
 
 export const MODERATOR_EMAILS = [1, 2, 3].map(number => `moderator${number}@example.test`);
 const PIXEL = Buffer.from('UklGRhoAAABXRUJQVlA4TA0AAAAvAAAAEAcQERGIiP4HAA==', 'base64');
-export const KRAKOW = '3094802';
+const KRAKOW = '3094802';
 
 export type Facts = Partial<ProfileSubmission> & {language?: Language};
 

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import type {Db} from '../../src/services/database/database.ts';
 
-export async function tableNames(db: Db): Promise<string[]> {
+async function tableNames(db: Db): Promise<string[]> {
   const {rows} = await sql<{name: string}>`
     select tablename as name from pg_tables where schemaname = 'public' and tablename not like 'kysely%'`.execute(
     db,

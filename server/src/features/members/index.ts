@@ -1,4 +1,4 @@
-export {loadCards, loadViewer, type Viewer} from './cards.ts';
+export {loadCards, loadViewer} from './cards.ts';
 export {loadMemberRef, presentMemberRef, seenMember} from './memberRefs.ts';
 export {
   inTouchWith,
@@ -6,7 +6,5 @@ export {
   memberState,
   requireVisible,
   stateOf,
-  stateSeenBy,
-  visibleTo,
   type MemberState,
 } from './visibility.ts';
