@@ -4,6 +4,13 @@ const INVISIBLE = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
 const SPACED_OUT = /\b[a-z0-9](?:[ .\-_*][a-z0-9](?![a-z0-9])){2,}/g;
 const DIGIT_FOR_LETTER: Record<string, string> = {0: 'o', 1: 'i', 3: 'e', 4: 'a'};
 
+/** Cyrillic, Greek and small capital letters that pass for Latin ones. */
+const LOOK_ALIKES =
+  'aаαɑᴀ bвβʙь cсϲᴄ dԁᴅ eеεᴇ gɡɢ hнһʜ iіιıɪ jј kкκᴋ lӏʟ mмμᴍ nηпɴ oоοøᴏ pрρᴘ rʀ sѕꜱ tтτᴛ uυᴜ vν wԝωᴡ xхχ yуγʏ';
+const LATIN_FOR = new Map(
+  LOOK_ALIKES.split(' ').flatMap(group => [...group].map(letter => [letter, group.charAt(0)])),
+);
+
 /** Words worth finding inside a run of spaced-out letters, which shows no word boundaries. */
 const DISGUISED_WORDS = new RegExp(
   [
@@ -14,9 +21,12 @@ const DISGUISED_WORDS = new RegExp(
   'g',
 );
 
-/** Lower case, without diacritics, full-width forms or invisible characters. */
+/** Lower case, without diacritics, full-width forms, look-alikes or invisible characters. */
 export function undisguised(text: string): string {
-  return foldText(text.normalize('NFKC').replace(INVISIBLE, ''));
+  return foldText(text.normalize('NFKC').replace(INVISIBLE, '')).replace(
+    /[^ -~]/g,
+    letter => LATIN_FOR.get(letter) ?? letter,
+  );
 }
 
 /** The text as its reader takes it: `B L I K`, `b.l.i.k`, `bl1k` and `bliiik` all give `blik`. */

@@ -2,7 +2,7 @@ import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Message} from '#contract/chat/views';
 import type {MemberRef} from '#contract/members/views';
-import type {ScamWarning} from '#contract/safety/scam';
+import type {ScamWarning} from '#contract/safety/scamKinds';
 import {Button, Column, Row, space, Text, useCommonTexts} from '../../components';
 import {useAnnouncement, useFormats, useOnline} from '../../hooks';
 import {chat, isWritten, type Outgoing} from '../chat';

@@ -1,6 +1,6 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type {ReactNode} from 'react';
-import type {ScamWarning as Warning} from '#contract/safety/scam';
+import type {ScamWarning as Warning} from '#contract/safety/scamKinds';
 import {Banner} from '../../components';
 import {useTexts} from './texts';
 
