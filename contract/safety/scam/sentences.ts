@@ -3,7 +3,7 @@ import {undisguised} from '../plainWords.ts';
 /** Figures and addresses matter by their kind alone. The first pattern to match takes the text. */
 const MARKS: [RegExp, string][] = [
   [
-    /(?:\+|\b)\d(?:[ -]?\d){8,25}|(?:^|\s)@\w{3,}|\b\w+@\w+\.\w+|\b[a-z]{3,}_\w{2,}|\b(?:t|wa)\.me\b/g,
+    /(?:\+|\b)\d(?:[ -]?\d){8,25}|(?:^|\s)@\w{3,}|\b\w+@\w+\.\w+|\b[a-z]{3,}_\w+|\b(?:t|wa)\.me\b/g,
     '#address',
   ],
   [/\b\d+ ?(?:%|percent|procent)/g, '#percent'],
