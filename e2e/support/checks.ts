@@ -28,7 +28,7 @@ export async function expectAccessibleInBothSchemes(page: Page): Promise<void> {
   }
 }
 
-/** Visible text that sticks out sideways from the window or from a box that cuts it off. */
+/** Visible text that sticks out of the window or of a box, or is squeezed to a few letters a line. */
 function clippedTexts(): string[] {
   const clipped: string[] = [];
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -40,6 +40,9 @@ function clippedTexts(): string[] {
     const range = document.createRange();
     range.selectNodeContents(text);
     const {left, right} = range.getBoundingClientRect();
+    const em = parseFloat(getComputedStyle(owner).fontSize);
+    if (right - left < 2.5 * em && range.getClientRects().length > 3)
+      clipped.push(text.textContent!);
 
     for (let box: HTMLElement | null = owner; box; box = box.parentElement) {
       const {overflowX, textOverflow} = getComputedStyle(box);
@@ -47,7 +50,7 @@ function clippedTexts(): string[] {
       if (textOverflow === 'ellipsis' || overflowX === 'auto' || overflowX === 'scroll') break;
       const frame = box.getBoundingClientRect();
       // A space at the end of a line may hang over the edge.
-      const slack = parseFloat(getComputedStyle(owner).fontSize) / 3;
+      const slack = em / 3;
       if (overflowX !== 'visible' && (left < frame.left - 1 || right > frame.right + slack)) {
         clipped.push(text.textContent!);
         break;

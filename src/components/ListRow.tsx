@@ -70,10 +70,19 @@ export function RowGroup({children}: {children: ReactNode}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.xs,
+  },
   padded: {paddingHorizontal: space.lg},
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    // With less room than this, which large text causes, the actions move to a line of their own.
+    flexBasis: 196,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

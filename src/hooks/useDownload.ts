@@ -1,14 +1,19 @@
 import {useState} from 'react';
-import {download} from '../services/http';
+import type {Endpoint} from '#contract/common/endpoint';
+import {download, type ApiError, type InputArgs} from '../services/http';
 
-/** `download`, with whether it is still running. */
-export function useDownload(): {run: typeof download; isRunning: boolean} {
+interface Download<E extends Endpoint> {
+  run: (name: string, ...input: InputArgs<E>) => Promise<ApiError | undefined>;
+  isRunning: boolean;
+}
+
+export function useDownload<E extends Endpoint & {produces: string}>(endpoint: E): Download<E> {
   const [isRunning, setRunning] = useState(false);
   return {
     isRunning,
-    run(...args) {
+    run(name, ...input) {
       setRunning(true);
-      return download(...args).finally(() => setRunning(false));
+      return download(name, endpoint, ...input).finally(() => setRunning(false));
     },
   };
 }

@@ -8,10 +8,10 @@ import {useTexts} from './texts';
 export function ExportDataButton(): ReactNode {
   const t = useTexts();
   const toast = useToast();
-  const download = useDownload();
+  const download = useDownload(exportMe);
 
   async function exportData() {
-    const error = await download.run(`${t('archive')}.zip`, exportMe);
+    const error = await download.run(`${t('archive')}.zip`);
     if (error) toast(error.message);
   }
 

@@ -17,12 +17,12 @@ function Details({date, children}: {date: DateView; children: ReactNode}) {
   const toast = useToast();
   const disabled = !useOnline();
   const {answer, sending} = useAnswers(date.id);
-  const download = useDownload();
+  const download = useDownload(getDateCalendar);
   const {status, can} = standingOf(date, useNow());
   const liesAhead = status === 'accepted' && can('cancel');
 
   async function addToCalendar() {
-    const error = await download.run(`${t('date')}.ics`, getDateCalendar, {params: {id: date.id}});
+    const error = await download.run(`${t('date')}.ics`, {params: {id: date.id}});
 
     if (error) toast(error.message);
   }
