@@ -81,14 +81,22 @@ test('a profile opens from its card before it has loaded, and its photo zooms', 
   const scale = async () => (await frame()).width / page.viewportSize()!.width;
   const screen = await page.context().newCDPSession(page);
   async function touch(fingersAt: (step: number) => number[]) {
+    // Timed as a real finger is, since a swipe counts by its speed.
+    const start = Date.now() / 1000;
+    const timeAt = (step: number) => start + step / 60;
     for (let step = 0; step <= 10; step++) {
       const touchPoints = fingersAt(step).map((x, id) => ({x, y: 400, id}));
       await screen.send('Input.dispatchTouchEvent', {
         type: step ? 'touchMove' : 'touchStart',
         touchPoints,
+        timestamp: timeAt(step),
       });
     }
-    await screen.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+    await screen.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: timeAt(11),
+    });
   }
 
   await viewer.getByRole('button', {name: 'Zoom in'}).click();
