@@ -147,7 +147,8 @@ test('life plans are invited and reviewed, and then explain the match', async ({
 
   await button(his, 'Enlarge photo 1 of 2').hover();
   await his.mouse.down();
-  await his.mouse.move(5, 200, {steps: 8});
+  // A whole width, which turns the page however slowly it is dragged.
+  await his.mouse.move(-250, 200, {steps: 8});
   await his.mouse.up();
   await button(his, 'Enlarge photo 2 of 2').click();
   await expect(his.getByRole('dialog').getByRole('img', {name: 'Photo 2 of 2'})).toBeVisible();
