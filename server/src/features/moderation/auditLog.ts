@@ -4,13 +4,14 @@ import type {AuditEntry} from '#contract/moderation/views';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {readCursor, toPage} from '../../services/paging.ts';
-import {accountsOf} from '../sanctions/index.ts';
+import {accountsSql} from '../sanctions/index.ts';
 import {latestNameOf} from './queue.ts';
 
 const PAGE_SIZE = 30;
 
 interface Selection {
-  accounts?: string[];
+  /** A member, with their earlier accounts. */
+  about?: string;
   exceptAbout?: string;
   before?: string;
   limit: number;
@@ -18,7 +19,7 @@ interface Selection {
 
 export async function auditEntries(
   db: Db,
-  {accounts, exceptAbout, before, limit}: Selection,
+  {about, exceptAbout, before, limit}: Selection,
 ): Promise<AuditEntry[]> {
   let query = db
     .selectFrom('auditLog')
@@ -31,7 +32,7 @@ export async function auditEntries(
     ])
     .orderBy('id', 'desc')
     .limit(limit);
-  if (accounts) query = query.where('userId', 'in', accounts);
+  if (about) query = query.where(sql<boolean>`user_id = any(${accountsSql(about)})`);
   if (exceptAbout) query = query.where('userId', 'is distinct from', exceptAbout);
   if (before) query = query.where('id', '<', Number(before));
   return (await query.execute()).map(row => ({
@@ -48,7 +49,7 @@ export async function readAuditLog(
 ): Promise<Page<AuditEntry>> {
   const list = `audit:${moderatorId}:${userId}`;
   const entries = await auditEntries(db, {
-    accounts: userId ? await accountsOf(db, userId) : undefined,
+    about: userId,
     exceptAbout: moderatorId,
     before: readCursor<string>(signer, list, cursor),
     limit: PAGE_SIZE + 1,

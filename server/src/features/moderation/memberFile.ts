@@ -7,7 +7,7 @@ import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {memberIdIn, REPORT_KINDS} from '../cases/index.ts';
 import {loadOwnProfile} from '../profiles/index.ts';
-import {accountsOf} from '../sanctions/index.ts';
+import {accountsSql} from '../sanctions/index.ts';
 import {warningSignsOf} from '../warningSigns/index.ts';
 import {auditEntries} from './auditLog.ts';
 
@@ -55,16 +55,9 @@ export async function lookUp(
   return rows.map(row => ({...row, joinedAt: row.createdAt.toISOString()}));
 }
 
-async function countReports(db: Db, accounts: string[]): Promise<number> {
-  const {count} = await db
-    .selectFrom('cases')
-    .leftJoin('reports', 'reports.caseId', 'cases.id')
-    .select(({fn}) => fn.countAll<number>().as('count'))
-    .where('userId', 'in', accounts)
-    .where('kind', 'in', REPORT_KINDS)
-    .executeTakeFirstOrThrow();
-  return count;
-}
+const timesReported = (userId: string) => sql<number>`(
+  select count(*) from cases left join reports on reports.case_id = cases.id
+  where cases.user_id = any(${accountsSql(userId)}) and kind = any(${REPORT_KINDS}))`;
 
 /** The file, and beside it the profile as its owner has it, with whatever awaits review. */
 export async function loadMemberFile(
@@ -74,16 +67,15 @@ export async function loadMemberFile(
 ): Promise<{file: MemberFile; latest: OwnProfile | null}> {
   if (userId === moderatorId) throw new Refusal(moderationErrors.own_case);
   const {db} = deps;
-  const [summary, latest, accounts] = await Promise.all([
-    summaries(db).where('users.id', '=', userId).executeTakeFirstOrThrow(notFound),
+  const [{accounts, ...summary}, latest, history] = await Promise.all([
+    summaries(db)
+      .select([accountsSql(userId).as('accounts'), timesReported(userId).as('timesReported')])
+      .where('users.id', '=', userId)
+      .executeTakeFirstOrThrow(notFound),
     loadOwnProfile(db, deps, userId),
-    accountsOf(db, userId),
+    auditEntries(db, {about: userId, limit: HISTORY_LIMIT}),
   ]);
-  const [signals, timesReported, history] = await Promise.all([
-    warningSignsOf(deps, userId, latest),
-    countReports(db, accounts),
-    auditEntries(db, {accounts, limit: HISTORY_LIMIT}),
-  ]);
+  const signals = await warningSignsOf(deps, userId, latest);
   if (accounts.length > 1) signals.push({kind: 'rejoined'});
 
   const file = {
@@ -93,7 +85,6 @@ export async function loadMemberFile(
     profile: latest?.approved ?? latest,
     photos: latest?.photos ?? [],
     signals,
-    timesReported,
     history,
   };
   return {file, latest};

@@ -57,15 +57,15 @@ export async function withdrawRestrictions(
     .returning('id')
     .execute();
 
-  for (const {id} of notices) {
-    const appeal = await tx
-      .updateTable('appeals')
-      .set({status})
-      .where('noticeId', '=', id)
-      .where('status', '=', 'pending')
-      .returning('caseId')
-      .executeTakeFirst();
-    if (appeal?.caseId) await closeCase(tx, deps, appeal.caseId);
-    await deps.events.publish(tx, [userId], noticesChanged, {});
-  }
+  if (notices.length === 0) return;
+
+  const appeals = await tx
+    .updateTable('appeals')
+    .set({status})
+    .where(sql<boolean>`notice_id = any(${notices.map(({id}) => id)})`)
+    .where('status', '=', 'pending')
+    .returning('caseId')
+    .execute();
+  for (const {caseId} of appeals) if (caseId) await closeCase(tx, deps, caseId);
+  await deps.events.publish(tx, [userId], noticesChanged, {});
 }

@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import type {Reason} from '#contract/safety/reasons';
 import type {Db, Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
@@ -32,13 +32,13 @@ export async function currentAccountOf(db: Db, userId: string): Promise<string> 
 }
 
 /** This account and the deleted ones that came before it. */
+export function accountsSql(userId: string): RawBuilder<string[]> {
+  return sql`(${userId}::uuid || array(select user_id from former_members where successor_id = ${userId}))`;
+}
+
 export async function accountsOf(db: Db, userId: string): Promise<string[]> {
-  const earlier = await db
-    .selectFrom('formerMembers')
-    .select('userId')
-    .where('successorId', '=', userId)
-    .execute();
-  return [userId, ...earlier.map(former => former.userId)];
+  const {ids} = await db.selectNoFrom(accountsSql(userId).as('ids')).executeTakeFirstOrThrow();
+  return ids;
 }
 
 async function isBlockedOrReported(tx: Tx, accounts: string[]): Promise<boolean> {
