@@ -26,6 +26,7 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactNode {
   const {title, subtitle, icon, leading, detail, actions, onPress, danger, flush} = props;
+  const main = [styles.main, !!leading && styles.withLeading];
   const content = (
     <>
       {leading ?? (icon && <Icon icon={icon} color={danger ? 'danger' : 'muted'} />)}
@@ -44,11 +45,11 @@ export function ListRow(props: ListRowProps): ReactNode {
   return (
     <View style={[styles.row, !flush && styles.padded]}>
       {onPress ? (
-        <Touchable aria-label={props['aria-label']} onPress={() => onPress()} style={styles.main}>
+        <Touchable aria-label={props['aria-label']} onPress={() => onPress()} style={main}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {actions}
     </View>
@@ -89,5 +90,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: space.md,
   },
+  withLeading: {flexBasis: 224},
   texts: {flex: 1},
 });

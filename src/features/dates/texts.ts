@@ -10,7 +10,7 @@ export const useTexts = defineTexts('dates', {
   upcomingEmpty: {en: 'Nothing planned yet', pl: 'Na razie nic w planach'},
   upcomingEmptyHint: {
     en: 'When a conversation is going well, propose a date from it. Accepted dates show here.',
-    pl: 'Gdy rozmowa się klei, zaproponuj w niej randkę. Potwierdzone randki zobaczysz tutaj.',
+    pl: 'Gdy rozmowa się klei, zaproponuj w niej randkę. Po przyjęciu propozycji zobaczysz ją tutaj.',
   },
   pendingEmpty: {en: 'No proposals waiting', pl: 'Żadna propozycja nie czeka'},
   pendingEmptyHint: {
