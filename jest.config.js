@@ -41,6 +41,7 @@ function project(platform, testMatch) {
 
 export default {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   // Every test runs as iOS; those named `*.platforms.test` also run as Android.
   projects: [project('ios', '*.test.ts?(x)'), project('android', '*.platforms.test.ts?(x)')],
 };

@@ -3,7 +3,7 @@ import {anyOf, plainWords, undisguised} from './plainWords.ts';
 export const CONTACT_KINDS = ['link', 'email', 'phone', 'handle'] as const;
 export type ContactKind = (typeof CONTACT_KINDS)[number];
 
-export const OTHER_APPS = anyOf(
+const OTHER_APPS = anyOf(
   'wh?at?s ?app?\\w*|[lw]atsap\\w*|telegram\\w*|viber\\w*|snap(?:chat\\w*|ie|a)|insta(?:gram\\w*)?',
   'messenger\\w*|skype\\w*|wechat|kik|hangouts?|google chat|gadu.gadu|discord\\w*',
   '(?:on|to|via|na|przez|use) signal\\w*|(?:your|my|on) snap',
