@@ -56,6 +56,8 @@ test.each(pages.map(page => [page.name, page] as const))(
   async (_, page) => {
     const access = 'access' in page ? page.access : 'member';
     const rendered = jest.spyOn(page, 'Component');
+    // The navigator warns about a component whose name is in lower case, as a spy's is.
+    Object.defineProperty(rendered, 'name', {value: 'Page'});
     await page.preload();
     await renderApp({
       me: ACCOUNTS[access],

@@ -49,7 +49,7 @@ export async function startWorld(options: WorldOptions = {}) {
   const log = createLog('info', {
     write(line) {
       logs.push(line);
-      if (line.startsWith('{"level":50')) console.error(line);
+      if (line.startsWith('{"level":50') && !line.includes('_unavailable')) console.error(line);
     },
   });
   const mailer = options.mailer ?? {send: (mail: Mail) => Promise.resolve(void mails.push(mail))};
