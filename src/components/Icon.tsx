@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useColors, type ColorName} from './theme';
 
@@ -15,7 +15,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Shape,
   size = 22,
   color = 'text',
@@ -31,4 +31,4 @@ export function Icon({
       <Shape {...look} />
     </View>
   );
-}
+});

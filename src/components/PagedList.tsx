@@ -1,7 +1,7 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useRef, type ReactElement, type ReactNode} from 'react';
-import {RefreshControl, StyleSheet, View} from 'react-native';
+import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import type {ListState} from '../hooks';
 import {Banner} from './Banner';
 import {Column, Divider} from './layout';
@@ -21,6 +21,9 @@ interface PagedListProps<Item> {
   /** Rows are divided by lines and cards by gaps. */
   shape?: 'rows' | 'cards';
 }
+
+/** FlashList wraps its scroller in `Animated` itself, so its default one is wrapped twice. */
+export const PLAIN_SCROLLER = {renderScrollComponent: ScrollView, scrollEventThrottle: 1};
 
 function Gap() {
   return <View style={styles.gap} />;
@@ -74,6 +77,7 @@ export function PagedList<Item>({
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{disabled: true}}
+      {...PLAIN_SCROLLER}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={

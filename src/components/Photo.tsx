@@ -8,6 +8,8 @@ import {Icon} from './Icon';
 import {makeStyles} from './theme';
 
 const URL_FIELD = {thumb: 'thumbUrl', card: 'cardUrl', full: 'url'} as const;
+/** A blur holds no more detail than this, and it is decoded for every card that scrolls in. */
+const BLUR_SIZE = {width: 8, height: 8};
 
 interface PhotoProps extends Pick<ViewProps, 'style'> {
   /** Null draws a placeholder. */
@@ -34,7 +36,7 @@ export function Photo({photo, size, label, fit = 'cover', cachedAs, style}: Phot
           placeholder={
             cachedAs
               ? {uri: cachedUri, cacheKey: `${photo.id}-${cachedAs}`}
-              : {blurhash: photo.blurhash}
+              : {blurhash: photo.blurhash, ...BLUR_SIZE}
           }
           contentFit={fit}
           placeholderContentFit={fit}

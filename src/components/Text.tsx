@@ -1,7 +1,7 @@
 import {Fragment, type ReactNode} from 'react';
-import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import {StyleSheet, Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import {useAnnouncement} from '../hooks';
-import {MAX_SCALE, typography, useColors, type ColorName, type TextVariant} from './theme';
+import {makeStyles, MAX_SCALE, typography, type ColorName, type TextVariant} from './theme';
 
 const TITLES: TextVariant[] = ['display', 'title', 'name'];
 const SCALE_LIMITS: Partial<Record<TextVariant, number>> = MAX_SCALE;
@@ -35,19 +35,14 @@ export function Text({
   children,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const inks = useInks();
   const heading = level && ({role: 'heading', 'aria-level': level} as const);
   return (
     <NativeText
       {...heading}
       maxFontSizeMultiplier={SCALE_LIMITS[variant]}
       {...props}
-      style={[
-        typography[variant],
-        {color: colors[color], maxWidth: '100%'},
-        center && {textAlign: 'center'},
-        style,
-      ]}
+      style={[typography[variant], inks[color], center && styles.center, style]}
     >
       {TITLES.includes(variant) ? withPlainAmpersands(children) : children}
     </NativeText>
@@ -59,3 +54,12 @@ export function StatusText(props: TextProps & {children: string | null | undefin
   useAnnouncement(props.children);
   return <Text role="status" {...props} />;
 }
+
+const styles = StyleSheet.create({center: {textAlign: 'center'}});
+
+// Sheets are resolved once, and inline styles again in every render of every list row.
+const useInks = makeStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color, maxWidth: '100%'} as const]),
+  ),
+);

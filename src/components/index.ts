@@ -18,7 +18,7 @@ export {useActionSheet} from './overlays/actionSheet';
 export {useConfirm, useConfirmDiscard, useDiscardGuard} from './overlays/confirm';
 export {Sheet} from './overlays/Sheet';
 export {useToast} from './overlays/toast';
-export {PagedList} from './PagedList';
+export {PagedList, PLAIN_SCROLLER} from './PagedList';
 export {TabScene, useHardwareBack} from './platform';
 export {Photo} from './Photo';
 export {forgetPhotos} from './photoCache';

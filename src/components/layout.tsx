@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View, type ViewProps, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type ViewProps, type ViewStyle} from 'react-native';
 import {Text} from './Text';
 import {makeStyles, radius, space} from './theme';
 import {Touchable} from './Touchable';
@@ -12,19 +12,23 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries({none: 0, ...space}).map(([name, gap]) => [name, {gap}])),
+);
+const stack = StyleSheet.create({
+  grow: {flex: 1},
+  row: {flexDirection: 'row'},
+  wrap: {flexWrap: 'wrap'},
+});
+
 export function Column({gap = 'md', align, justify, grow, style, ...props}: StackProps): ReactNode {
-  const layout = {gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify};
-  return <View {...props} style={[layout, grow && {flex: 1}, style]} />;
+  const layout = [gaps[gap], align && {alignItems: align}, justify && {justifyContent: justify}];
+  return <View {...props} style={[layout, grow && stack.grow, style]} />;
 }
 
 export function Row({wrap, style, ...props}: StackProps & {wrap?: boolean}): ReactNode {
   return (
-    <Column
-      gap="sm"
-      align="center"
-      {...props}
-      style={[{flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap'}, style]}
-    />
+    <Column gap="sm" align="center" {...props} style={[stack.row, wrap && stack.wrap, style]} />
   );
 }
 

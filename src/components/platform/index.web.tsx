@@ -39,6 +39,8 @@ export const useScreenFocus: UseScreenFocus = ref => {
       screen.addEventListener('focusin', remember);
       const frame = requestAnimationFrame(() => {
         if (!focusIsLost()) return;
+        // A tap leaves a caret in the hidden screen, which Chromium would search for in every frame.
+        getSelection()?.removeAllRanges();
         const title = screen.querySelector('h1');
         title?.setAttribute('tabindex', '-1');
         (last.current?.isConnected ? last.current : title)?.focus({preventScroll: true});

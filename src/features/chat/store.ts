@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {call} from '../../services/http';
 import {randomId} from '../../services/ids';
 import {backoffMs, socket} from '../../services/socket';
@@ -41,6 +42,10 @@ export function keepThreads(): () => void {
   if (stored && !threads.get().list) threads.actions.restored(stored);
   return threads.watch(
     state => state,
-    state => state.list && kept.actions.saved(worthKeeping(state)),
+    state => {
+      // An older page changes nothing that is kept, and so causes no write.
+      if (state.list)
+        kept.actions.saved(copyWithStructuralSharing(kept.get(), worthKeeping(state)));
+    },
   );
 }

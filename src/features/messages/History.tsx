@@ -5,7 +5,7 @@ import {useCallback, useEffect, useMemo, useRef, useState, type ReactNode} from 
 import {StyleSheet, View} from 'react-native';
 import type {Message} from '#contract/chat/views';
 import {MINUTE_MS} from '#contract/common/calendar';
-import {Badge, IconButton, space, Spinner, Text} from '../../components';
+import {Badge, IconButton, PLAIN_SCROLLER, space, Spinner, Text} from '../../components';
 import {useForeground} from '../../hooks';
 import {
   chat,
@@ -115,6 +115,7 @@ export function History({thread, inserts}: {thread: Thread; inserts: Inserts}): 
         onStartReachedThreshold={1}
         onViewableItemsChanged={onViewableItemsChanged}
         {...listProps}
+        {...PLAIN_SCROLLER}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         tabIndex={0}

@@ -4,7 +4,7 @@ import {useTexts} from './texts';
 
 /** By the device's own calendar. */
 export function isSameDay(one: Date | string, other: Date | string): boolean {
-  return new Date(one).toDateString() === new Date(other).toDateString();
+  return new Date(one).setHours(0, 0, 0, 0) === new Date(other).setHours(0, 0, 0, 0);
 }
 
 function ageOf(moment: string): 'today' | 'yesterday' | 'thisYear' | 'older' {

@@ -1,4 +1,5 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {addSlice} from '../store';
 
 interface Copy {
@@ -14,6 +15,9 @@ export const kept = addSlice(
     reducers: {
       stored(state, {payload}: PayloadAction<Copy & {route: string; limit: number}>) {
         const {route, limit, key, data} = payload;
+        // Any change writes the whole shelf, so an answer that is kept already must not be one.
+        const newest = original(state)?.[route]?.[0];
+        if (newest && copyWithStructuralSharing(newest, {key, data}) === newest) return;
         const others = state[route]?.filter(copy => copy.key !== key) ?? [];
         state[route] = [{key, data}, ...others].slice(0, limit);
       },
