@@ -45,6 +45,7 @@ test('screens make few requests, mount few rows, and typing leaves the list alon
       .soft(calls[screen]!.length, `${screen}: ${calls[screen]!.join(', ')}`)
       .toBeLessThanOrEqual(most);
   }
+  expect(await page.locator(CARD).count(), 'cards under other screens').toBeLessThanOrEqual(10);
   expect(await cardPhotoKb(page)).toBeLessThanOrEqual(60);
   expect(await rowsRenderedByTyping(page)).toBe(0);
 
@@ -55,5 +56,5 @@ test('screens make few requests, mount few rows, and typing leaves the list alon
   await page.goto('/discover');
   await page.locator(CARD).first().waitFor();
   const cards = await page.evaluate(scrollThrough, {rows: CARD, pixelsPerSecond: 20_000});
-  expect(cards.mostRows).toBeLessThanOrEqual(30);
+  expect(cards.mostRows).toBeLessThanOrEqual(10);
 });

@@ -19,7 +19,7 @@ export {useConfirm, useConfirmDiscard, useDiscardGuard} from './overlays/confirm
 export {Sheet} from './overlays/Sheet';
 export {useToast} from './overlays/toast';
 export {PagedList, PLAIN_SCROLLER} from './PagedList';
-export {TabScene, useHardwareBack} from './platform';
+export {DETACHES_COVERED_SCREENS, TabScene, useHardwareBack} from './platform';
 export {Photo} from './Photo';
 export {forgetPhotos} from './photoCache';
 export {ProgressBar} from './ProgressBar';

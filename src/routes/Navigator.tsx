@@ -2,7 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useEffect, useMemo, useState, type ReactNode} from 'react';
-import {TabScene, useColors, useIsDark} from '../components';
+import {DETACHES_COVERED_SCREENS, TabScene, useColors, useIsDark} from '../components';
 import {useReducedMotion} from '../hooks';
 import {backgrounds, screens, tabs} from './catalogue';
 import type {Standing} from './guards';
@@ -67,6 +67,7 @@ export function Navigator(props: {standing: Standing; link: PendingLink}): React
       theme={useNavigationTheme()}
     >
       <Stack.Navigator
+        detachInactiveScreens={DETACHES_COVERED_SCREENS}
         screenOptions={{
           headerShown: false,
           cardStyle: {flex: 1},

@@ -36,6 +36,8 @@ export const useHardwareBack: UseHardwareBack = onBack =>
 
 export const TabScene: Wrapper = ({children}) => children;
 
+export const DETACHES_COVERED_SCREENS: boolean = true;
+
 export const useWindowTitle: UseWindowTitle = () => {};
 
 /** A phone's screen reader moves to a new screen by itself. */

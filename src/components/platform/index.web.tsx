@@ -18,6 +18,9 @@ export const TabScene: Wrapper = ({children}) => (
   </View>
 );
 
+/** Detached, a list's rows would measure nothing, and it would mount them all to fill the screen. */
+export const DETACHES_COVERED_SCREENS: boolean = false;
+
 export const useWindowTitle: UseWindowTitle = title =>
   useFocusEffect(
     useCallback(() => {

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import {useState, type ReactNode} from 'react';
+import {useDeferredValue, useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {GOAL_PHRASES} from '#contract/catalogue/labels';
 import {commonErrors} from '#contract/common/errors';
@@ -55,7 +55,9 @@ interface DetailProps extends MemberProfileProps {
 }
 
 function Detail({member, query, actions, onOpenMenu}: DetailProps) {
-  const {data: detail} = query;
+  // The first frame answers the tap with what the card showed, and the rest follows it.
+  const hasAnswered = useDeferredValue(true, false);
+  const detail = hasAnswered ? query.data : undefined;
   const t = useTexts();
   const say = useSay();
   const styles = useStyles();
@@ -88,7 +90,7 @@ function Detail({member, query, actions, onOpenMenu}: DetailProps) {
       <Row style={[styles.bar, scrolled && styles.solid]}>
         <BackButton variant="raised" />
         <View style={styles.gap} />
-        {actions}
+        {hasAnswered && actions}
         <IconButton icon={Ellipsis} variant="raised" label={t('more')} onPress={onOpenMenu} />
       </Row>
       <ScrollView
@@ -112,7 +114,7 @@ function Detail({member, query, actions, onOpenMenu}: DetailProps) {
               <Starters member={detail} onChoose={contact.write} />
             </>
           ) : (
-            <Spinner />
+            hasAnswered && <Spinner />
           )}
         </Column>
       </ScrollView>
