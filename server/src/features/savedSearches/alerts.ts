@@ -57,7 +57,7 @@ function hasNews(
   return newest !== undefined && newest.rank >= Math.floor(alertFrom.getTime() / 1000);
 }
 
-/** Returns the id of the last search that it checked, if there was any. */
+/** Returns the id of the last search that it checked, or nothing if it checked none. */
 async function checkBatch(tx: Tx, deps: Deps, run: Run, newcomers: MemberIndex, afterId: string) {
   const activeOwner = sql`(select id from users where id = saved_searches.user_id and status = 'active')`;
   const searches = await tx
