@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {findCities, getCatalogue} from '#contract/catalogue/endpoints';
+import {townLabel} from '#contract/catalogue/townLabels';
 import {startWorld} from '../support/world.ts';
 
 test('towns are found as people type them, and namesakes can be told apart', async () => {
@@ -42,4 +43,17 @@ test('towns are found as people type them, and namesakes can be told apart', asy
     expect.arrayContaining(['love', 'friendship', 'fidelity', 'honesty', 'family']),
   );
   expect(new Set(interests).size).toBe(100);
+});
+
+test('a city abroad is found and named in Polish, and its namesake is not mistaken for it', async () => {
+  const {stranger} = await startWorld();
+  const inPolish = async (q: string) =>
+    (await stranger.call(findCities, {query: {q}})).items.map(({name}) => townLabel(name).pl);
+
+  for (const typed of ['Monachium', 'monach', 'München', 'Munich'])
+    expect((await inPolish(typed))[0], typed).toBe('Monachium');
+  for (const name of ['Genewa', 'Akwizgran', 'Tarnopol', 'Koszyce', 'Nowy Jork', 'Praga'])
+    expect(await inPolish(name)).toContain(name);
+  expect((await inPolish('Geneva'))[0]).toBe('Genewa');
+  expect((await inPolish('london')).slice(0, 2)).toEqual(['Londyn', 'London (CA)']);
 });
