@@ -51,7 +51,7 @@ export async function main(args: string[], built: string): Promise<void> {
 function explain(error: unknown): string {
   if (error instanceof SettingsError) return error.message;
   const {code, message, stack} = describeError(error);
-  if (code === 'EADDRINUSE') return `PORT: ${message}. Choose another port.`;
+  if (code === 'EADDRINUSE') return `${message}\nChoose another PORT or METRICS_PORT.`;
   const cause = error instanceof Error && error.cause;
   return cause ? `${message}\n${explain(cause)}` : `${message || code}\n${stack}`;
 }

@@ -1,6 +1,6 @@
 import './services/smallHeap.ts';
 import * as z from 'zod';
-import {buildServer, type Extension} from './server.ts';
+import {buildServer, FEATURE_SETTINGS, type Extension} from './server.ts';
 import {systemClock} from './services/clock.ts';
 import {openPostgres} from './services/database/postgres.ts';
 import {createLog} from './services/log.ts';
@@ -10,6 +10,7 @@ import {
   readSettings,
   sharedSettings,
   smtpUrl,
+  urlLike,
   type Environment,
 } from './services/settings.ts';
 
@@ -19,8 +20,7 @@ const SECRET_MIN_VARIETY = 10;
 const productionSettings = sharedSettings.extend({
   DATABASE_URL: postgresUrl,
   SMTP_URL: smtpUrl,
-  PUBLIC_URL: z
-    .url({protocol: /^https?$/, abort: true})
+  PUBLIC_URL: urlLike('https://dating.example', /^https?$/)
     .transform(url => new URL(url))
     .refine(
       url => url.protocol === 'https:' || ['localhost', '127.0.0.1'].includes(url.hostname),
@@ -43,7 +43,7 @@ export async function serve(
   env: Environment,
   options: {webRoot?: string; extensions?: Extension[]} = {},
 ): Promise<() => Promise<void>> {
-  const given = readSettings(productionSettings, env);
+  const given = readSettings(productionSettings, env, FEATURE_SETTINGS);
   const log = createLog(given.LOG_LEVEL);
   const database = openPostgres(given.DATABASE_URL, log, given.DATABASE_POOL_SIZE);
   const server = await buildServer({

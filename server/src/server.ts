@@ -12,6 +12,7 @@ import {startEvents} from './services/events.ts';
 import type {Feature} from './services/feature.ts';
 import {bindRoutes} from './services/http/bindRoutes.ts';
 import {createHttp} from './services/http/createHttp.ts';
+import {floodSettings} from './services/http/floodGuard.ts';
 import type {Route} from './services/http/route.ts';
 import {serveWebApp} from './services/http/webApp.ts';
 import type {Log} from './services/log.ts';
@@ -19,6 +20,12 @@ import type {Mailer} from './services/mail.ts';
 import {startQueue} from './services/queue.ts';
 import type {Settings} from './services/settings.ts';
 import {createSigner} from './services/signer.ts';
+
+/** An entry point checks these with its own, before it opens the database. */
+export const FEATURE_SETTINGS = [
+  floodSettings,
+  ...features.flatMap(part => part.settings ?? []),
+].map(group => group.schema);
 
 /** What the demo or a test adds to the production server. */
 export interface Extension {
@@ -83,7 +90,6 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   }
 
   try {
-    for (const ownSettings of parts.flatMap(part => part.settings ?? [])) deps.use(ownSettings);
     for (const part of parts) await part.start?.(deps, http);
     await bindRoutes(http, deps, routes, authenticate);
     await serveWebApp(http, webRoot);

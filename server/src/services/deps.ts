@@ -40,11 +40,13 @@ export function override<Value>(
   return {provider, replacement};
 }
 
+export type SettingsGroup<Value = unknown> = Provider<Value> & {schema: z.ZodType};
+
 /** A feature's own environment variables. List it in the feature, so it is checked at start. */
 export function defineSettings<Schema extends z.ZodType>(
   schema: Schema,
-): Provider<z.output<Schema>> {
-  return deps => readSettings(schema, deps.settings.env);
+): SettingsGroup<z.output<Schema>> {
+  return Object.assign((deps: Deps) => readSettings(schema, deps.settings.env), {schema});
 }
 
 export type Job<Data extends object = object> = JobOf<Deps, Data>;

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import type {Deps, Job, Provider, Reaction} from './deps.ts';
+import type {Deps, Job, Reaction, SettingsGroup} from './deps.ts';
 
 export interface ExportedFile {
   /** Its path inside the archive. */
@@ -9,7 +9,7 @@ export interface ExportedFile {
 
 /** Everything that a feature adds to a server besides its endpoints. */
 export interface Feature {
-  settings?: Provider<unknown>[];
+  settings?: SettingsGroup[];
   jobs?: Job[];
   reactions?: Reaction[];
   /** Named sections of "Download my data". */

@@ -4,30 +4,70 @@ export type Environment = Readonly<Record<string, string | undefined>>;
 
 export class SettingsError extends Error {}
 
-/** Reads environment variables, naming every one that is missing or wrong. Empty means unset. */
+function parse<Schema extends z.ZodType>(schema: Schema, env: Environment) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()));
+  return schema.safeParse(given, {
+    error: issue => (issue.input === undefined ? 'is required' : undefined),
+  });
+}
+
+/**
+ * Reads environment variables, of which an empty one is unset. The error names every one that is
+ * missing or wrong, those of the `others` too, so that an operator learns of them all at once.
+ */
 export function readSettings<Schema extends z.ZodType>(
   schema: Schema,
   env: Environment,
+  others: z.ZodType[] = [],
 ): z.output<Schema> {
-  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()));
-  const result = schema.safeParse(given, {
-    error: issue => (issue.input === undefined ? 'is required' : undefined),
-  });
-  if (result.success) return result.data;
-  const lines = result.error.issues.map(({path, message}) => `${path.join('.')}: ${message}`);
+  const own = parse(schema, env);
+  const results = [own, ...others.map(other => parse(other, env))];
+  const issues = results.flatMap(({error}) => error?.issues ?? []);
+  if (own.success && issues.length === 0) return own.data;
+  const lines = issues.map(({path, message}) => `${String(path[0])}: ${message}`);
   throw new SettingsError(lines.join('\n'));
 }
 
-/** A comma-separated setting, in lower case. */
-export const commaList = z
-  .string()
-  .default('')
-  .transform(list =>
-    list
-      .split(',')
-      .map(item => item.trim().toLowerCase())
-      .filter(Boolean),
-  );
+/** Null without any of the group's settings. Any one of them makes the rest required. */
+export function allOrNone<Group extends z.ZodObject>(group: Group) {
+  const isUsed = (env: object) => Object.keys(group.shape).some(name => name in env);
+  return z.preprocess((env: object) => (isUsed(env) ? env : null), group.nullable());
+}
+
+/** A setting that names files, which are read and checked at start. */
+export function fromFile<Content>(expected: string, read: (setting: string) => Content) {
+  return z.string().transform((setting, context) => {
+    try {
+      return read(setting);
+    } catch {
+      context.addIssue(`must name ${expected}`);
+      return z.NEVER;
+    }
+  });
+}
+
+/** Items in lower case, between commas, semicolons or spaces. */
+function listOf(expected: string, item: z.ZodType) {
+  const checked = z.string().refine(text => item.safeParse(text).success, {
+    error: issue => `"${String(issue.input)}" is not ${expected}`,
+  });
+  return z
+    .string()
+    .default('')
+    .transform(list => list.toLowerCase().match(/[^\s,;]+/g) ?? [])
+    .pipe(z.array(checked));
+}
+
+export const emailList = listOf('an e-mail address', z.email());
+
+const proxyList = listOf(
+  'an IP address or a range such as 10.0.0.0/8',
+  z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
+);
+
+export function urlLike(example: string, protocol: RegExp) {
+  return z.string().pipe(z.url({protocol, error: `must be a URL such as ${example}`}));
+}
 
 export const port = z.coerce.number().int().min(0).max(65535);
 
@@ -35,13 +75,13 @@ export const port = z.coerce.number().int().min(0).max(65535);
 export const sharedSettings = z.object({
   DATA_DIR: z.string().default('.data'),
   PORT: port.default(3000),
-  MODERATOR_EMAILS: commaList,
-  MAIL_FROM: z.string().optional(),
-  TRUSTED_PROXIES: commaList,
+  MODERATOR_EMAILS: emailList,
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
+  TRUSTED_PROXIES: proxyList,
 });
 
-export const postgresUrl = z.url({protocol: /^postgres(ql)?$/});
-export const smtpUrl = z.url({protocol: /^smtps?$/});
+export const postgresUrl = urlLike('postgres://user:password@host/database', /^postgres(ql)?$/);
+export const smtpUrl = urlLike('smtps://user:password@host', /^smtps?$/);
 
 export interface Settings {
   mode: 'demo' | 'production';

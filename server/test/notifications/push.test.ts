@@ -192,7 +192,7 @@ test('push is off without a key, on with one, and a wrong path is named', async 
   const keyFile = join(world.deps.settings.dataDir, 'key.json');
   const settings = {...world.deps.settings, env: {FIREBASE_KEY_FILE: keyFile}};
   const senderWithKey = () => assembleDeps({...world.deps, settings}, [], []).use(pushSender);
-  expect(senderWithKey).toThrow('FIREBASE_KEY_FILE: must be the path');
+  expect(senderWithKey).toThrow('FIREBASE_KEY_FILE: must name');
 
   const {privateKey} = generateKeyPairSync('rsa', {modulusLength: 2048});
   const key = {

@@ -2,19 +2,7 @@ import {createPrivateKey, X509Certificate} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import * as z from 'zod';
 import {defineSettings} from '../../services/deps.ts';
-import {commaList} from '../../services/settings.ts';
-
-/** A setting that names files, which are read and checked at start. */
-function fromFile<Content>(expected: string, read: (setting: string) => Content) {
-  return z.string().transform((setting, context) => {
-    try {
-      return read(setting);
-    } catch {
-      context.addIssue({code: 'custom', message: `must name ${expected}`});
-      return z.NEVER;
-    }
-  });
-}
+import {allOrNone, emailList, fromFile} from '../../services/settings.ts';
 
 const appStore = z.object({
   APPLE_BUNDLE_ID: z.string(),
@@ -39,12 +27,6 @@ const googlePlay = z.object({
   GOOGLE_PLAY_PUSH_ACCOUNT: z.email(),
 });
 
-/** A store is off without any of its settings, and needs all of them once it has one. */
-function allOrNone<Group extends z.ZodObject>(group: Group) {
-  const given = (env: object) => Object.keys(group.shape).some(name => name in env);
-  return defineSettings(z.preprocess(env => (given(env as object) ? env : null), group.nullable()));
-}
-
-export const appStoreSettings = allOrNone(appStore);
-export const googlePlaySettings = allOrNone(googlePlay);
-export const testerSettings = defineSettings(z.object({STORE_TESTER_EMAILS: commaList}));
+export const appStoreSettings = defineSettings(allOrNone(appStore));
+export const googlePlaySettings = defineSettings(allOrNone(googlePlay));
+export const testerSettings = defineSettings(z.object({STORE_TESTER_EMAILS: emailList}));

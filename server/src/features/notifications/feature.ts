@@ -1,7 +1,8 @@
 import {DAY_MS} from '#contract/common/calendar';
+import {later} from '../../services/clock.ts';
 import {on, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
-import {pushSender} from '../../services/firebase/index.ts';
+import {firebaseSettings} from '../../services/firebase/index.ts';
 import {notificationRequested} from '../signals.ts';
 import {requestPush, sendPush} from './sendPush.ts';
 import {loadSettings} from './settings.ts';
@@ -12,13 +13,13 @@ export const forgetPushes: Job = {
   name: 'push.forget',
   cron: '35 3 * * *',
   async run({db, clock}) {
-    const cutoff = new Date(clock.now().getTime() - KEYS_KEPT_MS);
+    const cutoff = later(clock.now(), -KEYS_KEPT_MS);
     await db.deleteFrom('pushes').where('requestedAt', '<', cutoff).execute();
   },
 };
 
 export const feature: Feature = {
-  settings: [pushSender],
+  settings: [firebaseSettings],
   jobs: [sendPush, forgetPushes],
   reactions: [on(notificationRequested, requestPush)],
 

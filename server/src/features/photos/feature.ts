@@ -1,7 +1,6 @@
 import type {Db} from '../../services/database/database.ts';
 import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
-import {acceptUploads} from '../../services/http/upload.ts';
 import {mediaSettings, mediaStore} from '../../services/media/index.ts';
 import {memberDeleting} from '../signals.ts';
 import {eraseLater, erasePhotoFiles, readPhoto} from './files.ts';
@@ -38,8 +37,8 @@ export const feature: Feature = {
     return photos.map(({id}) => ({name: archiveName(id), read: () => readPhoto(deps, id, 'full')}));
   },
 
-  async start(deps, http) {
-    await acceptUploads(http);
-    http.addHook('onClose', () => deps.use(mediaStore).close());
+  start(deps, http) {
+    const store = deps.use(mediaStore);
+    http.addHook('onClose', () => store.close());
   },
 };

@@ -1,23 +1,12 @@
 import {cert} from 'firebase-admin/app';
 import * as z from 'zod';
 import {defineSettings, type Provider} from '../deps.ts';
+import {fromFile} from '../settings.ts';
 import {createFirebaseSender} from './sender.ts';
 import type {PushSender} from './types.ts';
 
-const firebaseSettings = defineSettings(
-  z.object({
-    FIREBASE_KEY_FILE: z
-      .string()
-      .transform((path, context) => {
-        try {
-          return cert(path);
-        } catch {
-          context.addIssue("must be the path of a service account's JSON key");
-          return z.NEVER;
-        }
-      })
-      .optional(),
-  }),
+export const firebaseSettings = defineSettings(
+  z.object({FIREBASE_KEY_FILE: fromFile("a service account's readable JSON key", cert).optional()}),
 );
 
 /** Null on a server that has no Firebase key, and so sends no pushes. */

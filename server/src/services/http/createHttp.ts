@@ -6,6 +6,7 @@ import type {Deps} from '../deps.ts';
 import {OneLinePerRequest} from '../log.ts';
 import {TENCENT_SOURCES, tencentSettings} from '../tencent/index.ts';
 import {answerError} from './answerError.ts';
+import {acceptUploads} from './upload.ts';
 
 const JSON_BODY_MAX_BYTES = 128 * 1024;
 // Long enough for a 30 MB photo on a poor connection.
@@ -40,6 +41,7 @@ export async function createHttp(deps: Deps): Promise<FastifyInstance> {
 
   const forTencent = (sources: string) => () => (deps.use(tencentSettings) ? sources : '');
   await http.register(cookie);
+  await acceptUploads(http);
   // Fastify's plugin would build this middleware again for each request.
   const secure = helmet({
     contentSecurityPolicy: {

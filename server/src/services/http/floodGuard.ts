@@ -7,7 +7,7 @@ import {later} from '../clock.ts';
 import {defineSettings, type Deps} from '../deps.ts';
 import {Refusal} from '../refusal.ts';
 
-const floodSettings = defineSettings(
+export const floodSettings = defineSettings(
   z.object({REQUESTS_PER_MINUTE: z.coerce.number().int().min(60).default(6000)}),
 );
 

@@ -3,34 +3,28 @@ import * as z from 'zod';
 import {commonErrors} from '#contract/common/errors';
 import {defineSettings, type Provider} from '../deps.ts';
 import {Refusal} from '../refusal.ts';
+import {allOrNone} from '../settings.ts';
 import {folderStore} from './folder.ts';
 import type {MediaStore} from './types.ts';
 
 export type {MediaStore};
 
-const S3_SETTINGS = ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
-
 export const mediaSettings = defineSettings(
-  z
-    .object({
-      S3_BUCKET: z.string().default(''),
-      S3_ACCESS_KEY_ID: z.string().default(''),
-      S3_SECRET_ACCESS_KEY: z.string().default(''),
+  allOrNone(
+    z.object({
+      S3_BUCKET: z.string(),
+      S3_ACCESS_KEY_ID: z.string(),
+      S3_SECRET_ACCESS_KEY: z.string(),
       S3_REGION: z.string().default('eu-central-1'),
       S3_ENDPOINT: z.url({protocol: /^https?$/}).optional(),
-    })
-    .superRefine((settings, context) => {
-      if (!settings.S3_ENDPOINT && S3_SETTINGS.every(name => !settings[name])) return;
-      for (const name of S3_SETTINGS.filter(required => !settings[required])) {
-        context.addIssue({code: 'custom', path: [name], message: 'is required to use S3'});
-      }
     }),
+  ),
 );
 
 /** S3 when it is configured, and otherwise a folder under `DATA_DIR`. */
 export const mediaStore: Provider<MediaStore> = deps => {
   const settings = deps.use(mediaSettings);
-  if (!settings.S3_BUCKET) return folderStore(join(deps.settings.dataDir, 'media'));
+  if (!settings) return folderStore(join(deps.settings.dataDir, 'media'));
 
   // The SDK costs tens of megabytes, which a server that does not use it should not pay.
   const store = import('./s3.ts').then(({s3Store}) =>
