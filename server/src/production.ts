@@ -54,6 +54,7 @@ export async function serve(
     mailer: smtpMailer(
       given.SMTP_URL,
       given.MAIL_FROM ?? `Dating Service <no-reply@${given.PUBLIC_URL.hostname}>`,
+      log,
     ),
     settings: {
       mode: 'production',

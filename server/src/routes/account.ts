@@ -17,6 +17,7 @@ import {
 import {changeLanguage, deleteAccount, exportAccount, loadMe} from '../features/me/index.ts';
 import type {Feature} from '../services/feature.ts';
 import {handle, type Route} from '../services/http/route.ts';
+import {visitorAddress} from '../services/http/visitorAddress.ts';
 
 export function accountRoutes(features: Feature[]): Route[] {
   return [
@@ -30,10 +31,10 @@ export function accountRoutes(features: Feature[]): Route[] {
     })),
     handle(endSession, ({deps, caller, params}) => signOutDevice(deps, caller.userId, params.id)),
     handle(requestEmailChange, ({deps, body, language, request}) =>
-      sendCode(deps, {...body, purpose: 'changeEmail', language}, request.ip),
+      sendCode(deps, {...body, purpose: 'changeEmail', language}, visitorAddress(request)),
     ),
     handle(confirmEmailChange, ({deps, caller, body, request}) =>
-      changeEmail(deps, caller.userId, body, request.ip),
+      changeEmail(deps, caller.userId, body, visitorAddress(request)),
     ),
     handle(exportMe, async ({deps, caller, reply}) => {
       const archive = await exportAccount(deps, features, caller.userId);

@@ -9,14 +9,15 @@ import {
   signOutDevice,
 } from '../features/auth/index.ts';
 import {handle} from '../services/http/route.ts';
+import {visitorAddress} from '../services/http/visitorAddress.ts';
 
 export const routes = [
   handle(api.requestCode, ({deps, body, language, request}) =>
-    sendCode(deps, {...body, purpose: 'signIn', language}, request.ip),
+    sendCode(deps, {...body, purpose: 'signIn', language}, visitorAddress(request)),
   ),
 
   handle(api.signIn, async ({deps, body, language, request, reply}) => {
-    const tokens = await signInByCode(deps, body, {language, ip: request.ip});
+    const tokens = await signInByCode(deps, body, {language, ip: visitorAddress(request)});
     return presentSession(deps, reply, tokens, body.useCookie);
   }),
 

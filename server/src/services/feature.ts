@@ -4,7 +4,7 @@ import type {Deps, Job, Reaction, SettingsGroup} from './deps.ts';
 export interface ExportedFile {
   /** Its path inside the archive. */
   name: string;
-  read(): Promise<Buffer>;
+  bytes: Uint8Array;
 }
 
 /** Everything that a feature adds to a server besides its endpoints. */

@@ -1,4 +1,5 @@
 import {createTransport} from 'nodemailer';
+import type {Log} from './log.ts';
 
 /** Plain text only, so nothing that a member typed can become markup. */
 export interface Mail {
@@ -14,7 +15,12 @@ export interface Mailer {
 
 const SMTP_TIMEOUT_MS = 15_000;
 
-export function smtpMailer(url: string, from: string): Mailer {
+/** A final "no" to the recipient, unless it is about our own right to send, which can be put right. */
+function isUndeliverable({command, response = ''}: {command?: string; response?: string}): boolean {
+  return command === 'RCPT TO' && /^5/.test(response) && !/^530|5\.7\.|relay/i.test(response);
+}
+
+export function smtpMailer(url: string, from: string, log: Log): Mailer {
   const transport = createTransport({
     url,
     connectionTimeout: SMTP_TIMEOUT_MS,
@@ -23,7 +29,10 @@ export function smtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send(mail) {
-      await transport.sendMail({from, ...mail});
+      await transport.sendMail({from, ...mail}).catch((err: object) => {
+        if (!isUndeliverable(err)) throw err;
+        log.warn({err}, 'mail is undeliverable');
+      });
     },
   };
 }

@@ -2,9 +2,11 @@ import {unzipSync} from 'fflate';
 import {expect, onTestFinished, test} from 'vitest';
 import {deleteMe, exportMe} from '#contract/account/endpoints';
 import {getMe} from '#contract/account/me';
+import {photoKey} from '../../src/features/photos/index.ts';
 import {mediaStore} from '../../src/services/media/index.ts';
 import {scenarios, startStage} from '../support/stage.ts';
 import {placesHolding} from '../support/tables.ts';
+import {startWorld} from '../support/world.ts';
 
 const marks = {secret: 'Zyxsecret', theirs: 'Zyxtheirs'};
 const HERO = {name: 'Zyxsecreta', birthDate: '1989-11-23', bio: marks.secret};
@@ -67,4 +69,20 @@ test('a member who used every feature takes their data, leaves, and only what mu
     expect(await placesHolding(world.db, [photo.id])).toContain('reports.photos');
   }
   expect(world.logs.join('')).not.toMatch(/zyx|example\.test|bearer/i);
+});
+
+test('an export survives an upload that was cut short, and a heap of unused ones', async () => {
+  const world = await startWorld();
+  const ola = await world.member('Ola');
+  const [placed] = (await ola.call(getMe)).profile.photos;
+  const exportedPhotos = async () =>
+    Object.keys(unzipSync(await ola.call(exportMe))).filter(name => name.startsWith('photos/'));
+
+  await world.deps.use(mediaStore).remove(photoKey(await world.photoRow(ola.id), 'full'));
+  expect(await exportedPhotos()).toEqual([`photos/${placed.id}.webp`]);
+
+  world.clock.advance({hours: 1});
+  for (let count = 0; count < 40; count++) await world.photoRow(ola.id);
+  const many = await exportedPhotos();
+  expect([many.length, many[0]]).toEqual([30, `photos/${placed.id}.webp`]);
 });

@@ -4,6 +4,7 @@ import {getMe} from '#contract/account/me';
 import {refreshSession, requestCode, signIn, signOut} from '#contract/auth/endpoints';
 import {forgetExpiredSignIns} from '../../src/features/auth/feature.ts';
 import {CODE_ATTEMPTS} from '../../src/features/auth/identityProvider.ts';
+import {createLog} from '../../src/services/log.ts';
 import {smtpMailer} from '../../src/services/mail.ts';
 import {startSmtp} from '../stand-ins/smtp.ts';
 import {mailedCode} from '../support/codes.ts';
@@ -25,7 +26,9 @@ async function newSession(world, address = email) {
 test('a code arrives over SMTP once the mail server is back, and works once, however it is typed', async () => {
   const smtp = await startSmtp();
   onTestFinished(smtp.close);
-  const world = await startWorld({mailer: smtpMailer(smtp.url, 'Dating <hello@example.test>')});
+  const world = await startWorld({
+    mailer: smtpMailer(smtp.url, 'Dating <hello@example.test>', createLog('silent')),
+  });
 
   smtp.down = true;
   await world.stranger.call(requestCode, {

@@ -3,6 +3,7 @@ import {connect} from 'node:net';
 import {expect, test} from 'vitest';
 import {getMe} from '#contract/account/me';
 import {requestCode} from '#contract/auth/endpoints';
+import {reportWithoutAccount} from '#contract/safety/reports';
 import {claimDatabase} from '../../src/services/database/migrate.ts';
 import {startWorld} from '../support/world.ts';
 
@@ -91,6 +92,21 @@ test('a forwarded address counts only from a configured proxy', async () => {
   world.deps.settings.trustedProxies = ['127.0.0.1'];
   await world.restart();
   expect(await limitsAfterTwoAddresses()).toBe(untrusted + 1);
+});
+
+test('the addresses of one IPv6 connection share its limit', async () => {
+  const world = await startWorld();
+  world.deps.settings.trustedProxies = ['127.0.0.1'];
+  await world.restart();
+  const reportFrom = (address: string) =>
+    world.stranger.call(reportWithoutAccount, {
+      body: {reason: 'underage', location: 'Kuba', explanation: 'He is sixteen.', goodFaith: true},
+      headers: {'x-forwarded-for': address},
+    });
+
+  for (let host = 1; host <= 20; host++) await reportFrom(`2001:db8:0:1::${host}`);
+  await expect(reportFrom('2001:db8:0:1::99')).rejects.toMatchObject({code: 'rate_limited'});
+  await reportFrom('2001:db8:0:2::1');
 });
 
 test('production refuses a demo’s database', async () => {

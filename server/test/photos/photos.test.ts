@@ -4,7 +4,7 @@ import {getPhotoFile, listUnusedPhotos, uploadPhoto} from '#contract/photos/endp
 import {PHOTO_MAX_BYTES} from '#contract/photos/limits';
 import {updateProfile} from '#contract/profile/endpoints';
 import {holdPhotos, releasePhotos} from '../../src/features/photos/index.ts';
-import {sweepUnusedPhotos} from '../../src/features/photos/uploads.ts';
+import {sweepUnusedPhotos} from '../../src/features/photos/unused.ts';
 import {override} from '../../src/services/deps.ts';
 import {mediaStore} from '../../src/services/media/index.ts';
 import {fileCall, portrait, storedKeys, upload} from '../support/photos.ts';

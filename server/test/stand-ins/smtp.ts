@@ -6,6 +6,8 @@ import {SMTPServer} from 'smtp-server';
 export async function startSmtp() {
   const state = {
     down: false,
+    /** While set, the answer to every recipient. */
+    refusal: null as {responseCode: number; message: string} | null,
     received: [] as {to: string; from: string; subject: string; text: string}[],
   };
   const server = new SMTPServer({
@@ -13,6 +15,8 @@ export async function startSmtp() {
     disableReverseLookup: true,
     closeTimeout: 100,
     onConnect: (_session, done) => done(state.down ? new Error('Try again later') : undefined),
+    onRcptTo: (_address, _session, done) =>
+      done(state.refusal && Object.assign(new Error(), state.refusal)),
     onData(stream, {envelope}, done) {
       void simpleParser(stream).then(({subject, text}) => {
         state.received.push({

@@ -21,7 +21,7 @@ export async function exportAccount(
   for (const feature of features) {
     Object.assign(data, await feature.exportData?.(deps, userId));
     for (const file of (await feature.exportFiles?.(deps, userId)) ?? []) {
-      archive.addBuffer(await file.read(), file.name, {mtime, compress: false});
+      archive.addBuffer(Buffer.from(file.bytes), file.name, {mtime, compress: false});
     }
   }
   archive.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json', {mtime});

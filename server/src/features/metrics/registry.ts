@@ -8,6 +8,24 @@ export interface Metrics {
   latency: Histogram<'method' | 'route' | 'status'>;
 }
 
+async function backlogOf({db}: Deps): Promise<Map<string, number>> {
+  const {rows} = await sql<{name: string; waiting: number}>`
+    select name, count(*) as waiting from pgboss.job
+    where state < 'active' group by name`.execute(db);
+  return new Map(rows.map(({name, waiting}) => [name, waiting]));
+}
+
+async function oldestReviewSeconds({db, clock}: Deps): Promise<number> {
+  const now = clock.now();
+  const {oldest} = await db
+    .selectFrom('cases')
+    .select(({fn}) => fn.min('openedAt').as('oldest'))
+    .where('closedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return (now.getTime() - (oldest ?? now).getTime()) / 1000;
+}
+
+/** While the database is away its gauges are NaN, since that is when the others are needed most. */
 export function createMetrics(deps: Deps): Metrics {
   const registry = new Registry();
   const registers = [registry];
@@ -28,12 +46,9 @@ export function createMetrics(deps: Deps): Metrics {
     labelNames: ['job'],
     registers,
     async collect() {
-      const {rows} = await sql<{name: string; waiting: number}>`
-        select name, count(*) as waiting from pgboss.job where state < 'active' group by name`.execute(
-        deps.db,
-      );
+      const backlog = await backlogOf(deps).catch(() => null);
       for (const {name} of deps.queue.jobs)
-        this.set({job: name}, rows.find(row => row.name === name)?.waiting ?? 0);
+        this.set({job: name}, backlog ? (backlog.get(name) ?? 0) : NaN);
     },
   });
 
@@ -42,13 +57,7 @@ export function createMetrics(deps: Deps): Metrics {
     help: 'How long the oldest item in the moderators’ queue has waited',
     registers,
     async collect() {
-      const now = deps.clock.now();
-      const {oldest} = await deps.db
-        .selectFrom('cases')
-        .select(({fn}) => fn.min('openedAt').as('oldest'))
-        .where('closedAt', 'is', null)
-        .executeTakeFirstOrThrow();
-      this.set((now.getTime() - (oldest ?? now).getTime()) / 1000);
+      this.set(await oldestReviewSeconds(deps).catch(() => NaN));
     },
   });
 

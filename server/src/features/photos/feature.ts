@@ -3,8 +3,8 @@ import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {mediaSettings, mediaStore} from '../../services/media/index.ts';
 import {memberDeleting} from '../signals.ts';
-import {eraseLater, erasePhotoFiles, readPhoto} from './files.ts';
-import {sweepUnusedPhotos} from './uploads.ts';
+import {eraseLater, erasePhotoFiles, photoKey} from './files.ts';
+import {sweepUnusedPhotos} from './unused.ts';
 
 function photosOf(db: Db, userId: string) {
   return db
@@ -12,8 +12,12 @@ function photosOf(db: Db, userId: string) {
     .select(['id', 'position', 'reviewStatus', 'rejectReason', 'createdAt'])
     .where('userId', '=', userId)
     .orderBy('position')
+    .orderBy('createdAt', 'desc')
     .execute();
 }
+
+/** The archive is made in memory, and a week of unused uploads could fill that. */
+const EXPORTED_FILES_MAX = 30;
 
 const archiveName = (id: string) => `photos/${id}.webp`;
 
@@ -34,7 +38,12 @@ export const feature: Feature = {
 
   async exportFiles(deps, userId) {
     const photos = await photosOf(deps.db, userId);
-    return photos.map(({id}) => ({name: archiveName(id), read: () => readPhoto(deps, id, 'full')}));
+    const files = photos.slice(0, EXPORTED_FILES_MAX).map(async ({id}) => {
+      const bytes = await deps.use(mediaStore).get(photoKey(id, 'full'));
+      // An upload that was cut short has a row and no file.
+      return bytes ? [{name: archiveName(id), bytes}] : [];
+    });
+    return (await Promise.all(files)).flat();
   },
 
   start(deps, http) {

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {PHOTO_SIZES, type PhotoSize} from '#contract/photos/views';
-import type {Db, Tx} from '../../services/database/database.ts';
+import type {Db} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {mediaStore} from '../../services/media/index.ts';
 import {notFound} from '../../services/refusal.ts';
@@ -42,21 +42,4 @@ export const erasePhotoFiles: Job<{photoIds: string[]}> = {
 export async function eraseLater(db: Db, deps: Deps, photos: {id: string}[]): Promise<void> {
   if (photos.length === 0) return;
   await deps.queue.enqueue(db, erasePhotoFiles, {photoIds: photos.map(photo => photo.id)});
-}
-
-/** Keeps these photos readable after their owner removes them or leaves, until released. */
-export async function holdPhotos(tx: Tx, photoIds: string[], holderId: string): Promise<void> {
-  await sql`
-    insert into photo_holds (photo_id, holder_id)
-    select id, ${holderId} from photos where id = any(${photoIds}) for key share
-    on conflict do nothing`.execute(tx);
-}
-
-export async function releasePhotos(tx: Tx, deps: Deps, holderId: string): Promise<void> {
-  const released = await tx
-    .deleteFrom('photoHolds')
-    .where('holderId', '=', holderId)
-    .returning('photoId as id')
-    .execute();
-  await eraseLater(tx, deps, released);
 }

@@ -1,4 +1,6 @@
 export {arrangePhotos} from './arrangePhotos.ts';
-export {holdPhotos, photoKey, readPhoto, releasePhotos} from './files.ts';
+export {photoKey, readPhoto} from './files.ts';
+export {holdPhotos, releasePhotos} from './holds.ts';
 export {isSignedPhotoUrl, presentPhoto} from './signedUrls.ts';
-export {acceptImage, storePhoto, unusedPhotos, UPLOAD_RATE} from './uploads.ts';
+export {unusedPhotos} from './unused.ts';
+export {acceptImage, storePhoto, UPLOAD_RATE} from './uploads.ts';

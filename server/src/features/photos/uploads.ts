@@ -1,10 +1,9 @@
 import {DAY_MS} from '#contract/common/calendar';
 import {commonErrors} from '#contract/common/errors';
 import {photoErrors} from '#contract/photos/endpoints';
-import {UNUSED_PHOTO_DAYS, UPLOADS_PER_DAY} from '#contract/photos/limits';
+import {UPLOADS_PER_DAY} from '#contract/photos/limits';
 import {PHOTO_SIZES, type PhotoView} from '#contract/photos/views';
-import {later} from '../../services/clock.ts';
-import type {Deps, Job} from '../../services/deps.ts';
+import type {Deps} from '../../services/deps.ts';
 import {processImage, type ProcessedImage} from '../../services/images/index.ts';
 import {mediaStore} from '../../services/media/index.ts';
 import type {RateLimit} from '../../services/rateLimit.ts';
@@ -17,7 +16,6 @@ export const UPLOAD_RATE: RateLimit = {
   max: UPLOADS_PER_DAY,
   windowMs: DAY_MS,
 };
-const SWEEP_BATCH = 200;
 
 export async function acceptImage(bytes: Uint8Array): Promise<ProcessedImage> {
   const result = await processImage(bytes);
@@ -60,40 +58,3 @@ export async function storePhoto(
   }
   return presentPhoto(deps, photo);
 }
-
-export async function unusedPhotos(deps: Deps, userId: string): Promise<PhotoView[]> {
-  const photos = await deps.db
-    .selectFrom('photos')
-    .select(['id', 'blurhash'])
-    .where('userId', '=', userId)
-    .where('position', 'is', null)
-    .orderBy('createdAt')
-    .execute();
-  return photos.map(photo => presentPhoto(deps, photo));
-}
-
-function sweepBatch(deps: Deps, uploadedBefore: Date): Promise<number> {
-  return deps.db.transaction().execute(async tx => {
-    const stale = tx
-      .selectFrom('photos')
-      .select('id')
-      .where('position', 'is', null)
-      .where('createdAt', '<', uploadedBefore)
-      .limit(SWEEP_BATCH)
-      .forUpdate()
-      .skipLocked();
-    const swept = await tx.deleteFrom('photos').where('id', 'in', stale).returning('id').execute();
-    await eraseLater(tx, deps, swept);
-    return swept.length;
-  });
-}
-
-export const sweepUnusedPhotos: Job = {
-  name: 'photos.sweep-unused',
-  cron: '20 3 * * *',
-  async run(deps) {
-    const uploadedBefore = later(deps.clock.now(), -UNUSED_PHOTO_DAYS * DAY_MS);
-    let swept = SWEEP_BATCH;
-    while (swept >= SWEEP_BATCH) swept = await sweepBatch(deps, uploadedBefore);
-  },
-};

@@ -1,6 +1,7 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import type {Language, Wording} from '#contract/common/wording';
 import type {Deps} from '../../services/deps.ts';
+import {visitorAddress} from '../../services/http/visitorAddress.ts';
 import {html, type Html} from '../../services/pages/html.ts';
 import {Refusal} from '../../services/refusal.ts';
 
@@ -29,7 +30,7 @@ export async function submitForm(
   );
   const state: FormState = {language, values: Object.fromEntries(typed) as FormState['values']};
   try {
-    return await form.submit(deps, state, request.ip);
+    return await form.submit(deps, state, visitorAddress(request));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     reply.code(error.kind.status);

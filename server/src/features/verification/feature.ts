@@ -42,7 +42,6 @@ export const feature: Feature = {
       .select('selfie')
       .where('userId', '=', userId)
       .executeTakeFirst();
-    const selfie = attempt?.selfie;
-    return selfie ? [{name: 'selfie.webp', read: () => Promise.resolve(Buffer.from(selfie))}] : [];
+    return attempt?.selfie ? [{name: 'selfie.webp', bytes: attempt.selfie}] : [];
   },
 };

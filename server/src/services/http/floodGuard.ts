@@ -6,6 +6,7 @@ import {commonErrors} from '#contract/common/errors';
 import {later} from '../clock.ts';
 import {defineSettings, type Deps} from '../deps.ts';
 import {Refusal} from '../refusal.ts';
+import {visitorAddress} from './visitorAddress.ts';
 
 export const floodSettings = defineSettings(
   z.object({REQUESTS_PER_MINUTE: z.coerce.number().int().min(60).default(6000)}),
@@ -27,7 +28,7 @@ export async function floodGuard(
   await http.register(rateLimit, {global: false});
   const count = http.createRateLimit({
     timeWindow: MINUTE_MS,
-    keyGenerator: request => accountOf(request) ?? request.ip,
+    keyGenerator: request => accountOf(request) ?? visitorAddress(request),
     max: request => REQUESTS_PER_MINUTE * (accountOf(request) ? 1 : PEOPLE_PER_ADDRESS),
   });
 
