@@ -51,6 +51,35 @@ test('buying afresh on the same Apple account after a lapse reaches the member w
   expect((await entitlementOf(ola)).tier).toBe('free');
 });
 
+test('a change of plan from another account does not take a running subscription away', async () => {
+  const {world, apple, google} = await startMarket();
+  const changesOfPlan = {
+    async apple(ownerId: string, otherId: string) {
+      const month = await apple.buy('premium_1_month', ownerId, {appleId: 'shared'});
+      return [month, () => apple.buy('premium_12_months', otherId, {appleId: 'shared'})] as const;
+    },
+    async google(ownerId: string, otherId: string) {
+      const month = google.subscribe('premium_1_month', ownerId, 30);
+      const year = google.subscribe('premium_12_months', otherId, 365);
+      year.purchase.linkedPurchaseToken = month.token;
+      return [month, async () => year] as const;
+    },
+  };
+
+  for (const [store, prepare] of Object.entries(changesOfPlan)) {
+    const [ola, jan] = [await world.account(), await world.account()];
+    const [month, changePlan] = await prepare(ola.id, jan.id);
+    await verify(ola, month);
+    world.clock.advance({days: 1});
+
+    await expect(verify(jan, await changePlan()), store).rejects.toMatchObject({
+      code: 'wrong_account',
+    });
+    expect((await entitlementOf(ola)).subscription?.productId, store).toBe('premium_12_months');
+    expect((await entitlementOf(jan)).tier, store).toBe('free');
+  }
+});
+
 test('a slow answer from the store cannot undo a newer one', async () => {
   const {world, apple, appleSays} = await startMarket();
   const ola = await world.account();

@@ -1,5 +1,6 @@
 import {PACK_COINS} from '#contract/billing/products';
 import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
+import {later} from '../../services/clock.ts';
 import type {PurchaseState, PurchaseStatus, StoreNotice} from '../../services/stores/types.ts';
 
 /** `replaced`: a change of plan on Google Play carried it over to a new purchase. */
@@ -41,13 +42,15 @@ export interface Claims {
   granted: boolean;
   /** What became of the account that the transaction names. */
   named: 'nobody' | 'exists' | 'deleted' | 'unknown';
+  /** The account whose subscription it carries on, after a change of plan on Google Play. */
+  continues: string | null;
   /** Who presented the transaction; null for a notification. */
   claimant: string | null;
 }
 
 /** The one account that a purchase counts for. */
 export function ownerOf(state: PurchaseState, claims: Claims): string | null {
-  const {holder, heldUntil, granted, named, claimant} = claims;
+  const {holder, heldUntil, granted, named, continues, claimant} = claims;
   if (holder) {
     // Apple keeps one id for a customer's subscription for ever. Buying it afresh from another
     // account, after it lapsed, is a new purchase and must reach the account that paid.
@@ -55,6 +58,7 @@ export function ownerOf(state: PurchaseState, claims: Claims): string | null {
     const boughtAfresh = boughtAt !== null && (heldUntil === null || boughtAt >= heldUntil);
     return boughtAfresh && named === 'exists' ? state.accountId : holder;
   }
+  if (continues) return continues;
   if (state.kind === 'coins' && (granted || named === 'deleted')) return null;
   if (named === 'exists') return state.accountId;
   return named === 'unknown' && !granted ? null : claimant;
@@ -73,7 +77,7 @@ export function nextCheck(
   {standing, owned}: {standing: Standing; owned: boolean},
   now: Date,
 ): Date | null {
-  const after = (delay: number) => new Date(now.getTime() + delay);
+  const after = (delay: number) => later(now, delay);
   if (standing === 'pending' || (owned && owesAcknowledgement(state, standing))) {
     return after(HOUR_MS);
   }

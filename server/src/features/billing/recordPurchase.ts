@@ -104,7 +104,8 @@ export async function recordPurchase(tx: Tx, deps: Deps, sighting: Sighting): Pr
     heldUntil: earlier && isPaidUp(earlier.standing) ? earlier.expiresAt : null,
     granted: earlier?.granted ?? false,
     named: fateOf(state.accountId, emails),
-    claimant: predecessor?.userId ?? claimant ?? null,
+    continues: predecessor?.userId ?? null,
+    claimant: claimant ?? null,
   });
   const email = rightful && emails.get(rightful);
   const paid = standing !== 'pending' && standing !== 'refunded';
@@ -152,7 +153,7 @@ export async function recordPurchase(tx: Tx, deps: Deps, sighting: Sighting): Pr
     });
   }
   if (userId && ref.kind === 'subscription') {
-    const concerned = new Set([userId, holder ?? userId, predecessor?.userId ?? userId]);
+    const concerned = new Set([userId, holder ?? userId]);
     await deps.events.publish(tx, [...concerned], meChanged, {});
   }
   return {rightful, granted: userId !== null && userId === rightful, standing};
