@@ -11,6 +11,7 @@ import {feature as dealBreakers} from './dealBreakers/feature.ts';
 import {feature as favourites} from './favourites/feature.ts';
 import {feature as friends} from './friends/feature.ts';
 import {feature as introductions} from './introductions/feature.ts';
+import {feature as me} from './me/feature.ts';
 import {feature as metrics} from './metrics/feature.ts';
 import {feature as notices} from './notices/feature.ts';
 import {feature as notifications} from './notifications/feature.ts';
@@ -39,6 +40,7 @@ export const features: Feature[] = [
   favourites,
   friends,
   introductions,
+  me,
   metrics,
   notices,
   notifications,

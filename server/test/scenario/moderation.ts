@@ -130,7 +130,7 @@ export const scenario: Scenario = {
     'reports.profile': 'The profile as it was reported is evidence.',
     'reports.photos': 'So are its photos.',
     photo_holds: 'Keeps the files of the photos that are evidence.',
-    'audit_log.user_id': 'The append-only log names the empty row, and holds codes only.',
+    'audit_log.user_id': 'Sanctions and the outcomes of reports stay with the evidence.',
     former_members: 'Marks that a report, ban or block outlives the account.',
     past_addresses: 'The keyed hash by which a returning member is recognised.',
     'former_blocks.former_id': 'Blocks that would pass to a new account with the same address.',

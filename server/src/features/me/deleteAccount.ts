@@ -1,5 +1,7 @@
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {memberDeleting} from '../signals.ts';
+import {unlinkDecisions} from './unlinkDecisions.ts';
 
 /**
  * Deleting the row erases, by cascade, everything that belongs to the member, also in features yet
@@ -17,10 +19,9 @@ export function deleteAccount(deps: Deps, userId: string): Promise<void> {
 
     await deps.emit(tx, memberDeleting, {userId, email: user.email});
     const now = deps.clock.now();
-    await tx.deleteFrom('users').where('id', '=', userId).execute();
-    await tx
-      .insertInto('users')
-      .values({id: userId, status: 'deleted', createdAt: now, lastActiveAt: now})
-      .execute();
+    const emptyRow = {id: userId, status: 'deleted', createdAt: now, lastActiveAt: now} as const;
+    await pipelined(tx, tx.deleteFrom('users').where('id', '=', userId));
+    await pipelined(tx, tx.insertInto('users').values(emptyRow));
+    await pipelined(tx, unlinkDecisions(tx).where('leaver.id', '=', userId));
   });
 }
