@@ -11,6 +11,7 @@ test.for([
   '19900304',
   '1990-03-04',
   '4 marca 1990 r.',
+  '4.III.1990',
   '4 MARCH 1990',
   'March 4th, 1990',
   '4.03.1990r',
@@ -26,7 +27,7 @@ test.for([
   '03/24/1990',
   '0.3.1990',
   '4.3.1990.1',
-  '4 x 1990',
+  '4 XIII 1990',
   '4.3.0090',
 ])('"%s" is not guessed at', typed => expect(parseTypedDate(typed)).toBeNull());
 

@@ -1,10 +1,11 @@
 import {foldText} from '../common/text.ts';
 
-// The start of each month's name, in English and in any Polish grammatical case.
+// The start of each month's name in English and Polish, or its Roman numeral, as in "4 III 1990".
 // prettier-ignore
 const MONTHS = [
-  /^(jan|sty)/, /^(feb|lut)/, /^mar/, /^(apr|kwi)/, /^ma[yj]/, /^(jun|cze)/,
-  /^(jul|lip)/, /^(aug|sie)/, /^(sep|wrz)/, /^(oct|paz)/, /^(nov|lis)/, /^(dec|gru)/,
+  /^(jan|sty|i$)/, /^(feb|lut|ii$)/, /^(mar|iii$)/, /^(apr|kwi|iv$)/, /^(ma[yj]|v$)/,
+  /^(jun|cze|vi$)/, /^(jul|lip|vii$)/, /^(aug|sie|viii$)/, /^(sep|wrz|ix$)/, /^(oct|paz|x$)/,
+  /^(nov|lis|xi$)/, /^(dec|gru|xii$)/,
 ];
 
 function partsOf(typed: string): string[] {
