@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {existsSync, globSync} from 'node:fs';
+import {mkdtempDisposable} from 'node:fs/promises';
 import {join} from 'node:path';
 import {OUTPUT, read, ROOT, run, type Platform} from './project.ts';
 
@@ -51,15 +52,10 @@ export async function checkAutolinking(platform: Platform): Promise<string> {
 export async function checkCodegen(): Promise<string> {
   const output = join(OUTPUT, 'codegen');
   const script = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
-  await run(process.execPath, [
-    script,
-    '--path',
-    ROOT,
-    '--targetPlatform',
-    'all',
-    '--outputPath',
-    output,
-  ]);
+  const flags = ['--path', ROOT, '--targetPlatform', 'all', '--outputPath', output];
+  // Codegen makes a temporary folder for each library and removes none.
+  await using scratch = await mkdtempDisposable(join(OUTPUT, 'scratch-'));
+  await run(process.execPath, [script, ...flags], {TMPDIR: scratch.path});
 
   const specs = nativeLibraries('ios').flatMap(name => {
     const config = manifestOf(join('node_modules', name)).codegenConfig;
