@@ -18,6 +18,7 @@ import {changeLanguage, deleteAccount, exportAccount, loadMe} from '../features/
 import type {Feature} from '../services/feature.ts';
 import {handle, type Route} from '../services/http/route.ts';
 import {visitorAddress} from '../services/http/visitorAddress.ts';
+import {onePage} from '../services/paging.ts';
 
 export function accountRoutes(features: Feature[]): Route[] {
   return [
@@ -25,10 +26,7 @@ export function accountRoutes(features: Feature[]): Route[] {
     handle(setLanguage, ({deps, caller, body}) =>
       changeLanguage(deps, caller.userId, body.language),
     ),
-    handle(listSessions, async ({deps, caller}) => ({
-      items: await signedInDevices(deps, caller),
-      nextCursor: null,
-    })),
+    handle(listSessions, async ({deps, caller}) => onePage(await signedInDevices(deps, caller))),
     handle(endSession, ({deps, caller, params}) => signOutDevice(deps, caller.userId, params.id)),
     handle(requestEmailChange, ({deps, body, language, request}) =>
       sendCode(deps, {...body, purpose: 'changeEmail', language}, visitorAddress(request)),

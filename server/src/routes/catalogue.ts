@@ -2,6 +2,7 @@ import {findCities, getCatalogue} from '#contract/catalogue/endpoints';
 import {INTERESTS, LIFE_PLANS, PROMPTS, RELIGIONS, SMOKING, VALUES} from '#contract/catalogue/ids';
 import {regionLabel, searchTowns} from '../features/towns/index.ts';
 import {handle} from '../services/http/route.ts';
+import {onePage} from '../services/paging.ts';
 
 const catalogue = {
   values: VALUES,
@@ -14,8 +15,9 @@ const catalogue = {
 
 export const routes = [
   handle(getCatalogue, () => catalogue),
-  handle(findCities, ({query, language}) => ({
-    items: searchTowns(query.q ?? '').map(town => ({...town, region: regionLabel(town, language)})),
-    nextCursor: null,
-  })),
+  handle(findCities, ({query, language}) =>
+    onePage(
+      searchTowns(query.q ?? '').map(town => ({...town, region: regionLabel(town, language)})),
+    ),
+  ),
 ];

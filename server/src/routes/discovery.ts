@@ -24,6 +24,7 @@ import {
   updateSavedSearch,
 } from '../features/savedSearches/index.ts';
 import {handle} from '../services/http/route.ts';
+import {onePage} from '../services/paging.ts';
 
 export const routes = [
   handle(discover, ({deps, caller, query}) => discoverMembers(deps, caller.userId, query)),
@@ -35,10 +36,9 @@ export const routes = [
   ),
   handle(countSearch, ({deps, caller, body}) => countMembers(deps, caller.userId, body)),
 
-  handle(listSavedSearches, async ({deps, caller}) => ({
-    items: await loadSavedSearches(deps.db, caller.userId),
-    nextCursor: null,
-  })),
+  handle(listSavedSearches, async ({deps, caller}) =>
+    onePage(await loadSavedSearches(deps.db, caller.userId)),
+  ),
   handle(saveSearch, ({deps, caller, body}) => addSavedSearch(deps, caller.userId, body)),
   handle(changeSavedSearch, ({deps, caller, params, body}) =>
     updateSavedSearch(deps, caller.userId, params.id, body),

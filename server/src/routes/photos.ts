@@ -10,6 +10,7 @@ import {
 } from '../features/photos/index.ts';
 import {handle} from '../services/http/route.ts';
 import {withUpload} from '../services/http/upload.ts';
+import {onePage} from '../services/paging.ts';
 import {limitRate} from '../services/rateLimit.ts';
 import {notFound} from '../services/refusal.ts';
 
@@ -20,10 +21,9 @@ export const routes = [
     return {...photo, fileHandle: photoKey(photo.id, 'full')};
   }),
 
-  handle(listUnusedPhotos, async ({deps, caller}) => ({
-    items: await unusedPhotos(deps, caller.userId),
-    nextCursor: null,
-  })),
+  handle(listUnusedPhotos, async ({deps, caller}) =>
+    onePage(await unusedPhotos(deps, caller.userId)),
+  ),
 
   handle(getPhotoFile, async ({deps, params, query, reply}) => {
     if (!isSignedPhotoUrl(deps, params.id, query)) throw notFound();

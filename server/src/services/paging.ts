@@ -37,3 +37,8 @@ export function toPage<Row>(
   const last = rows.length > size ? items.at(-1) : undefined;
   return {items, nextCursor: last ? writeCursor(signer, list, positionOf(last)) : null};
 }
+
+/** A list that is always short, as its one page. */
+export function onePage<Item>(items: Item[]): Page<Item> {
+  return {items, nextCursor: null};
+}

@@ -54,7 +54,7 @@ function listOf(expected: string, item: z.ZodType) {
   return z
     .string()
     .default('')
-    .transform(list => list.toLowerCase().match(/[^\s,;]+/g) ?? [])
+    .transform((list): string[] => list.toLowerCase().match(/[^\s,;]+/g) ?? [])
     .pipe(z.array(checked));
 }
 

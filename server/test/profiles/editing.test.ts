@@ -6,7 +6,7 @@ import type {Actor} from '../../inProcess/actor.ts';
 import {
   decideRevision,
   restoreProfile,
-  setVerified,
+  grantBadge,
   takeDownProfile,
 } from '../../src/features/profiles/index.ts';
 import {startWorld, type World} from '../support/world.ts';
@@ -130,7 +130,7 @@ test('new photos wait, order and removal do not, and replacing them all drops th
   const [first = ''] = await photoIdsOf(ola);
   const [second, third] = [await world.photoRow(ola.id), await world.photoRow(ola.id)];
   const visible = async () => (await seenBy(jan, ola)).photos.map(({id}) => id);
-  await world.db.transaction().execute(tx => setVerified(tx, world.deps, ola.id, true));
+  await world.db.transaction().execute(tx => grantBadge(tx, world.deps, ola.id));
 
   expect(await edit(ola, {photoIds: [second, first]})).toMatchObject({
     reviewStatus: 'pending_review',

@@ -14,7 +14,7 @@ import type {Actor} from '../../inProcess/actor.ts';
 import {takeStep} from '../../src/features/introductions/dailyJob.ts';
 import {feature} from '../../src/features/introductions/feature.ts';
 import {makeIntroductions} from '../../src/features/introductions/index.ts';
-import {forgetAnswers} from '../../src/features/introductions/introductions.ts';
+import {forgetAnswers} from '../../src/features/introductions/answers.ts';
 import {say} from '../support/chat.ts';
 import {notificationLog} from '../support/notifications.ts';
 import type {Facts} from '../support/people.ts';

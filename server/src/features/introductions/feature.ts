@@ -1,6 +1,7 @@
 import type {Feature} from '../../services/feature.ts';
+import {forgetAnswers} from './answers.ts';
 import {catchUpOnToday, makeIntroductions} from './dailyJob.ts';
-import {forgetAnswers, seenBy} from './introductions.ts';
+import {seenBy} from './introductions.ts';
 
 export const feature: Feature = {
   jobs: [makeIntroductions, forgetAnswers],

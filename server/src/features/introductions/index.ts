@@ -1,2 +1,3 @@
+export {recordAnswer} from './answers.ts';
 export {makeIntroductions} from './dailyJob.ts';
-export {loadIntroductions, recordAnswer} from './introductions.ts';
+export {loadIntroductions} from './introductions.ts';

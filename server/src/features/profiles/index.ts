@@ -5,8 +5,8 @@ export {editProfile} from './editProfile.ts';
 export {loadMemberDetail} from './memberDetail.ts';
 export {
   approveRejectedPhoto,
+  grantBadge,
   restoreProfile,
-  setVerified,
   takeDownProfile,
 } from './moderatorActions.ts';
 export {loadOwnProfile} from './ownProfile.ts';

@@ -83,46 +83,39 @@ export async function restoreProfile(tx: Tx, deps: Deps, userId: string): Promis
   return true;
 }
 
-/** False if the member has removed the photo meanwhile. */
+/** Does nothing if the member has removed the photo meanwhile. */
 export async function approveRejectedPhoto(
   tx: Tx,
   deps: Deps,
   userId: string,
   photoId: string,
-): Promise<boolean> {
-  await lockMembers(tx, userId);
-  const {numUpdatedRows} = await tx
-    .updateTable('photos')
-    .set({reviewStatus: 'approved', rejectReason: null})
-    .where('id', '=', photoId)
-    .where('userId', '=', userId)
-    .where('reviewStatus', '=', 'rejected')
-    .executeTakeFirst();
-  await deps.events.publish(tx, [userId], meChanged, {});
-  return numUpdatedRows > 0n;
-}
-
-export async function setVerified(
-  tx: Tx,
-  deps: Deps,
-  userId: string,
-  verified: boolean,
 ): Promise<void> {
   await lockMembers(tx, userId);
   await pipelined(
     tx,
     tx
       .updateTable('photos')
-      .set({vouchedFor: verified})
+      .set({reviewStatus: 'approved', rejectReason: null})
+      .where('id', '=', photoId)
+      .where('userId', '=', userId)
+      .where('reviewStatus', '=', 'rejected'),
+  );
+  await deps.events.publish(tx, [userId], meChanged, {});
+}
+
+export async function grantBadge(tx: Tx, deps: Deps, userId: string): Promise<void> {
+  await lockMembers(tx, userId);
+  await pipelined(
+    tx,
+    tx
+      .updateTable('photos')
+      .set({vouchedFor: true})
       .where('userId', '=', userId)
       .where('reviewStatus', '=', 'approved'),
   );
   await pipelined(
     tx,
-    tx
-      .updateTable('profiles')
-      .set({verifiedAt: verified ? deps.clock.now() : null})
-      .where('userId', '=', userId),
+    tx.updateTable('profiles').set({verifiedAt: deps.clock.now()}).where('userId', '=', userId),
   );
   await deps.events.publish(tx, [userId], meChanged, {});
 }

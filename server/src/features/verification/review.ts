@@ -7,7 +7,7 @@ import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {audit, withdrawCases} from '../cases/index.ts';
 import {sendNotice} from '../notices/index.ts';
-import {setVerified} from '../profiles/index.ts';
+import {grantBadge} from '../profiles/index.ts';
 import {hasApprovedPhoto} from './attempts.ts';
 
 export async function selfieToReview(
@@ -49,7 +49,7 @@ export async function decideSelfie(tx: Tx, deps: Deps, decision: SelfieDecision)
       .where('userId', '=', userId)
       .executeTakeFirstOrThrow();
     if (!comparable) throw new Refusal(moderationErrors.standing_changed);
-    await setVerified(tx, deps, userId, true);
+    await grantBadge(tx, deps, userId);
   }
   await audit(tx, deps, {...decision, action: reason ? 'selfie_rejected' : 'selfie_approved'});
   await sendNotice(tx, deps, {...decision, kind: reason ? 'selfie_rejected' : 'verified'});
