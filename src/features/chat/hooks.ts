@@ -1,25 +1,35 @@
-import {useMemo, useState} from 'react';
+import {createSelector} from '@reduxjs/toolkit';
+import {useState} from 'react';
+import {shallowEqual} from 'react-redux';
+import type {Message} from '#contract/chat/views';
 import type {ListState} from '../../hooks';
 import type {ApiError} from '../../services/http';
 import type {TencentStatus} from '../../services/tencent';
-import {newestFirst, type Thread} from './state/thread';
-import {unreadConversations} from './state/threadsSlice';
+import {newestFirst, receivedAfter, unreadCount, type ThreadSummary} from './state/thread';
+import {unreadConversations, type ThreadsState} from './state/threadsSlice';
 import type {Outgoing} from './state/writingSlice';
 import {chat, live, threads, writing} from './store';
 import {TASKS} from './sync/reader';
 
+const NO_MESSAGES: Message[] = [];
 const NOTHING_OUTGOING: Outgoing[] = [];
+
+const listedPartnerIds = createSelector(
+  (state: ThreadsState) => state.byPartner,
+  byPartner => newestFirst(byPartner).map(({partner}) => partner.userId),
+);
 
 export function useUnreadConversations(): number {
   return threads.useValue(unreadConversations);
 }
 
-export function useConversationList(): ListState<Thread> {
-  const {byPartner, list} = threads.useValue(state => state);
+/** The partners' ids, the latest conversation first. */
+export function useConversationList(): ListState<string> {
+  const items = threads.useValue(listedPartnerIds, shallowEqual);
+  const list = threads.useValue(state => state.list);
   const error = live.useValue(({failures}) => failures[TASKS.list] ?? failures[TASKS.moreOfList]);
   const [isRefreshing, setRefreshing] = useState(false);
   const [isLoadingMore, setLoadingMore] = useState(false);
-  const items = useMemo(() => newestFirst(byPartner), [byPartner]);
 
   function showing(setBusy: (busy: boolean) => void, work: Promise<void>) {
     setBusy(true);
@@ -37,11 +47,33 @@ export function useConversationList(): ListState<Thread> {
   };
 }
 
-export function useThread(partnerId: string): {thread?: Thread; error?: ApiError} {
-  return {
-    thread: threads.useValue(state => state.byPartner[partnerId]),
-    error: live.useValue(({failures}) => failures[TASKS.thread(partnerId)]),
-  };
+export function useThread(partnerId: string): ThreadSummary | undefined {
+  return threads.useValue(state => {
+    const thread = state.byPartner[partnerId];
+    if (!thread) return undefined;
+    const {partner, partnerCanReply, conversation} = thread;
+    return {partner, partnerCanReply, conversation};
+  }, shallowEqual);
+}
+
+export function useThreadFailure(partnerId: string): ApiError | undefined {
+  return live.useValue(({failures}) => failures[TASKS.thread(partnerId)]);
+}
+
+export function useMessages(partnerId: string): Message[] {
+  return threads.useValue(state => state.byPartner[partnerId]?.messages ?? NO_MESSAGES);
+}
+
+export function useUnreadCount(partnerId: string): number {
+  return threads.useValue(({byPartner: {[partnerId]: thread}}) =>
+    thread ? unreadCount(thread) : 0,
+  );
+}
+
+export function useReceivedAfter(partnerId: string, seq: number): number {
+  return threads.useValue(({byPartner: {[partnerId]: thread}}) =>
+    thread ? receivedAfter(thread, seq) : 0,
+  );
 }
 
 export function useOlderFailure(partnerId: string): ApiError | undefined {

@@ -3,20 +3,17 @@ export {
   useConversationList,
   useDeliveryStatus,
   useDraft,
+  useMessages,
   useOlderFailure,
   useOutbox,
   usePartnerTyping,
+  useReceivedAfter,
   useSetback,
   useThread,
+  useThreadFailure,
   useUnreadConversations,
+  useUnreadCount,
 } from './hooks';
-export {
-  closedBy,
-  isReachable,
-  isWritten,
-  isYourTurn,
-  unreadCount,
-  type Thread,
-} from './state/thread';
+export {closedBy, isReachable, isWritten, isYourTurn, type ThreadSummary} from './state/thread';
 export type {Outgoing} from './state/writingSlice';
 export {chat} from './store';

@@ -2,22 +2,19 @@ import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space, Text} from '../../components';
 import {useAnnouncement} from '../../hooks';
-import {isWritten, usePartnerTyping, type Thread} from '../chat';
+import {usePartnerTyping, useReceivedAfter, type ThreadSummary} from '../chat';
 import {useMemberName} from '../members';
 import {useTexts} from './texts';
 
 /** Shows that the partner is typing, and tells a screen reader when they have written. */
-export function Activity({thread}: {thread: Thread}): ReactNode {
+export function Activity({thread}: {thread: ThreadSummary}): ReactNode {
   const t = useTexts();
-  const {partner, messages, conversation} = thread;
+  const {partner, conversation} = thread;
   const name = useMemberName()(partner);
   const isTyping = usePartnerTyping(partner.userId);
 
   const [seqOnOpening] = useState(conversation?.lastMessage.seq ?? 0);
-  const sinceOpening = messages.slice(Math.max(0, seqOnOpening + 1 - (messages[0]?.seq ?? 0)));
-  const count = sinceOpening.filter(
-    message => message.senderId === partner.userId && isWritten(message),
-  ).length;
+  const count = useReceivedAfter(partner.userId, seqOnOpening);
   const news = count > 0 ? t('arrived', {name, count}) : null;
   useAnnouncement(news);
 

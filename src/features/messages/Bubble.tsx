@@ -24,6 +24,7 @@ export function Bubble({text, author, isOwn, hasTail, isFailed}: BubbleProps): R
       accessibilityValue={{text}}
       style={[
         styles.bubble,
+        isOwn && styles.own,
         isFilled && styles.filled,
         isFailed && styles.failed,
         hasTail && (isOwn ? styles.ownTail : styles.theirTail),
@@ -40,7 +41,9 @@ const TAIL_RADIUS = 6;
 
 const useStyles = makeStyles(colors => ({
   bubble: {
+    alignSelf: 'flex-start',
     maxWidth: '84%',
+    marginBottom: space.xs,
     paddingHorizontal: 14,
     paddingVertical: space.sm + 2,
     borderRadius: radius.card,
@@ -48,6 +51,7 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  own: {alignSelf: 'flex-end'},
   filled: {borderColor: colors.accent, backgroundColor: colors.accent},
   failed: {borderColor: colors.danger},
   ownTail: {borderBottomRightRadius: TAIL_RADIUS},

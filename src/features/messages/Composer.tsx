@@ -6,7 +6,7 @@ import {commonErrors} from '#contract/common/errors';
 import {Banner, Button, FieldError, Text} from '../../components';
 import {useFormats, useNavigate, useOnline} from '../../hooks';
 import {refresh} from '../../services/http';
-import {chat, useDeliveryStatus, useSetback, type Thread} from '../chat';
+import {chat, useDeliveryStatus, useSetback, type ThreadSummary} from '../chat';
 import {useMemberName} from '../members';
 import {usePremium} from '../premium';
 import {composerMode} from './composerMode';
@@ -43,7 +43,7 @@ function Note({children}: {children: string}) {
   );
 }
 
-function Controls({thread}: {thread: Thread}) {
+function Controls({thread}: {thread: ThreadSummary}) {
   const t = useTexts();
   const navigate = useNavigate();
   const {partner, partnerCanReply, conversation} = thread;
@@ -110,7 +110,7 @@ function Controls({thread}: {thread: Thread}) {
   }
 }
 
-export function Composer({thread}: {thread: Thread}): ReactNode {
+export function Composer({thread}: {thread: ThreadSummary}): ReactNode {
   return (
     <>
       <Setback partnerId={thread.partner.userId} />

@@ -1,28 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useEffect, type ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import {EmptyState, ErrorState, Screen, space, Spinner} from '../../components';
 import {
-  EmptyState,
-  ErrorState,
-  IconButton,
-  Screen,
-  space,
-  Spinner,
-  Touchable,
-} from '../../components';
-import {useNavigate} from '../../hooks';
-import {useMemberMenu} from '../blocks';
-import {chat, closedBy, isReachable, useOutbox, useThread, type Thread} from '../chat';
-import {MemberAvatar, useMemberName} from '../members';
+  chat,
+  isReachable,
+  useOutbox,
+  useThread,
+  useThreadFailure,
+  type ThreadSummary,
+} from '../chat';
+import {useMemberName} from '../members';
 import {ScamSuspensionWarning} from '../safety';
 import {Activity} from './Activity';
 import {Composer} from './Composer';
+import {Menu, Portrait} from './ConversationHeader';
 import {History} from './History';
 import type {Inserts} from './MessageRow';
 import {useTexts} from './texts';
-import {useClosure} from './useClosure';
 
 interface ConversationProps {
   userId: string;
@@ -31,46 +27,10 @@ interface ConversationProps {
   inserts: Inserts;
 }
 
-function Menu({thread}: {thread: Thread}) {
-  const t = useTexts();
-  const navigate = useNavigate();
-  const closure = useClosure(thread);
-  const {partner, conversation} = thread;
-  const {userId, displayName} = partner;
-  const canClose = conversation && isReachable(partner) && !closedBy(thread);
-  const viewProfile = {label: t('viewProfile'), onPress: () => navigate.open('Member', {userId})};
-  const openMenu = useMemberMenu({
-    userId,
-    displayName,
-    conversationId: conversation?.id,
-    actions: [
-      ...(partner.state === 'visible' ? [viewProfile] : []),
-      ...(canClose ? [{label: t('sayNoThanks'), onPress: closure.close}] : []),
-    ],
-    onBlocked: () => navigate.openTab('Messages'),
-  });
-  return <IconButton icon={Ellipsis} label={t('more')} onPress={openMenu} />;
-}
-
-function Portrait({thread: {partner}}: {thread: Thread}) {
-  const t = useTexts();
-  const navigate = useNavigate();
-  const avatar = <MemberAvatar member={partner} size={44} />;
-  if (partner.state !== 'visible') return avatar;
-  return (
-    <Touchable
-      aria-label={t('viewProfile')}
-      onPress={() => navigate.open('Member', {userId: partner.userId})}
-    >
-      {avatar}
-    </Touchable>
-  );
-}
-
-function Messages({thread, inserts}: {thread: Thread; inserts: Inserts}) {
+function Messages({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}) {
   const t = useTexts();
   const outbox = useOutbox(thread.partner.userId);
-  if (thread.messages.length + outbox.length > 0)
+  if (thread.conversation || outbox.length > 0)
     return <History thread={thread} inserts={inserts} />;
   return (
     <ScrollView
@@ -89,7 +49,8 @@ export function Conversation({userId, draft, inserts}: ConversationProps): React
   const t = useTexts();
   const nameOf = useMemberName();
   const navigation = useNavigation<{setParams(params: {draft: undefined}): void}>();
-  const {thread, error} = useThread(userId);
+  const thread = useThread(userId);
+  const error = useThreadFailure(userId);
 
   useEffect(() => chat.enter(userId), [userId]);
   useEffect(() => {

@@ -3,14 +3,14 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {ReactNode} from 'react';
 import {EmptyState, PagedList, Screen} from '../../components';
 import {useNavigate} from '../../hooks';
-import {chat, useConversationList, type Thread} from '../chat';
+import {chat, useConversationList} from '../chat';
 import {ConversationRow} from './ConversationRow';
 import {useTexts} from './texts';
 
-const keyOf = ({partner}: Thread) => partner.userId;
+const keyOf = (partnerId: string) => partnerId;
 // No event tells of a partner's new photo or of an unblocking.
 const refreshQuietly = () => void chat.refreshList();
-const renderItem = (thread: Thread) => <ConversationRow thread={thread} />;
+const renderItem = (partnerId: string) => <ConversationRow partnerId={partnerId} />;
 
 export function ConversationList(): ReactNode {
   const t = useTexts();

@@ -2,12 +2,20 @@ import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Badge, Column, Row, space, Tag, Text, Touchable, type ColorName} from '../../components';
 import {useNavigate} from '../../hooks';
-import {isYourTurn, unreadCount, useDraft, useOutbox, usePartnerTyping, type Thread} from '../chat';
+import {
+  isYourTurn,
+  useDraft,
+  useOutbox,
+  usePartnerTyping,
+  useThread,
+  useUnreadCount,
+  type ThreadSummary,
+} from '../chat';
 import {MemberAvatar, useMemberName} from '../members';
 import {useDayName} from './days';
 import {useTexts} from './texts';
 
-function usePreview(thread: Thread): {text: string; color?: ColorName} {
+function usePreview(thread: ThreadSummary, unread: number): {text: string; color?: ColorName} {
   const t = useTexts();
   const {userId} = thread.partner;
   const isTyping = usePartnerTyping(userId);
@@ -18,24 +26,20 @@ function usePreview(thread: Thread): {text: string; color?: ColorName} {
   if (hasFailed) return {text: t('failed'), color: 'danger'};
   if (isTyping) return {text: t('typingShort'), color: 'accent'};
   if (last?.kind === 'closed') return {text: t('closedShort')};
-  if (draft && unreadCount(thread) === 0) return {text: t('draft', {text: draft})};
+  if (draft && unread === 0) return {text: t('draft', {text: draft})};
   if (last?.kind === 'reopened') return {text: t('reopenedShort')};
   const text = last?.text ?? t('dateProposal');
   return {text: last?.senderId === userId ? text : t('byYou', {text})};
 }
 
-export const ConversationRow = memo(function ConversationRow({
-  thread,
-}: {
-  thread: Thread;
-}): ReactNode {
+function Summary({thread}: {thread: ThreadSummary}) {
   const t = useTexts();
   const navigate = useNavigate();
   const dayName = useDayName('brief');
   const {partner, conversation} = thread;
   const name = useMemberName()(partner);
-  const preview = usePreview(thread);
-  const unread = unreadCount(thread);
+  const unread = useUnreadCount(partner.userId);
+  const preview = usePreview(thread, unread);
   const when = conversation && dayName(conversation.lastMessage.sentAt);
 
   return (
@@ -77,6 +81,15 @@ export const ConversationRow = memo(function ConversationRow({
       </Column>
     </Touchable>
   );
+}
+
+export const ConversationRow = memo(function ConversationRow({
+  partnerId,
+}: {
+  partnerId: string;
+}): ReactNode {
+  const thread = useThread(partnerId);
+  return thread && <Summary thread={thread} />;
 });
 
 const styles = StyleSheet.create({

@@ -1,55 +1,23 @@
-import {useIsFocused} from '@react-navigation/native';
-import {FlashList, type FlashListRef, type ViewToken} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import {useCallback, useEffect, useMemo, useRef, useState, type ReactNode} from 'react';
+import {useCallback, useEffect, useMemo, useRef, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {Message} from '#contract/chat/views';
-import {MINUTE_MS} from '#contract/common/calendar';
 import {Badge, IconButton, PLAIN_SCROLLER, space, Spinner, Text} from '../../components';
-import {useForeground} from '../../hooks';
 import {
   chat,
-  isWritten,
-  unreadCount,
+  useMessages,
   useOlderFailure,
   useOutbox,
-  type Outgoing,
-  type Thread,
+  useUnreadCount,
+  type ThreadSummary,
 } from '../chat';
-import {isSameDay} from './days';
-import {MessageRow, OutgoingRow, type Inserts} from './MessageRow';
+import {useMemberName} from '../members';
+import {endsRun, isStored, keyOf, startsDay, typeOf, type Line} from './lines';
+import {MessageRow, type Inserts} from './MessageRow';
+import {OutgoingRow} from './OutgoingRow';
 import {useTexts} from './texts';
 import {useFollowEnd} from './useFollowEnd';
-
-const RUN_MS = 5 * MINUTE_MS;
-
-type Line = Message | Outgoing;
-
-const isStored = (line: Line): line is Message => 'id' in line;
-// The client id carries a row over from being sent to being stored.
-const keyOf = (line: Line) => (isStored(line) ? (line.clientId ?? line.id) : line.clientId);
-const typeOf = (line: Line) => (isStored(line) ? line.kind : 'outgoing');
-
-function continuesRun(message: Message, next: Message | undefined, readSeq: number): boolean {
-  if (!next || next.senderId !== message.senderId || !isWritten(next)) return false;
-  const isLastRead = message.clientId !== null && message.seq === readSeq;
-  return !isLastRead && Date.parse(next.sentAt) - Date.parse(message.sentAt) < RUN_MS;
-}
-
-/** A message counts as read once it is on this screen while the screen is in front. */
-function useReadOnScreen(partnerId: string) {
-  const [newestShown, setNewestShown] = useState(0);
-  const focused = useIsFocused();
-  const inFront = useForeground() && focused;
-  useEffect(() => {
-    if (inFront && newestShown > 0) chat.markSeen(partnerId, newestShown);
-  }, [inFront, newestShown, partnerId]);
-
-  return useCallback(({viewableItems}: {viewableItems: ViewToken<Line>[]}) => {
-    const seqs = viewableItems.map(({item}) => (isStored(item) ? item.seq : 0));
-    setNewestShown(before => Math.max(before, ...seqs));
-  }, []);
-}
+import {useReadOnScreen} from './useReadOnScreen';
 
 function Older({partnerId}: {partnerId: string}) {
   const t = useTexts();
@@ -67,11 +35,24 @@ function Older({partnerId}: {partnerId: string}) {
   );
 }
 
-export function History({thread, inserts}: {thread: Thread; inserts: Inserts}): ReactNode {
+function ToNewest({partnerId, onPress}: {partnerId: string; onPress: () => void}) {
   const t = useTexts();
-  const {partner, messages} = thread;
+  return (
+    <View style={styles.toNewest}>
+      <Badge count={useUnreadCount(partnerId)} />
+      <IconButton icon={ArrowDown} variant="raised" label={t('toNewest')} onPress={onPress} />
+    </View>
+  );
+}
+
+export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}): ReactNode {
+  const t = useTexts();
+  const {partner} = thread;
   const {userId: partnerId} = partner;
   const readSeq = thread.conversation?.partnerReadSeq ?? 0;
+  const nameOf = useMemberName();
+  const authors = useMemo(() => ({own: t('you'), partner: nameOf(partner)}), [t, nameOf, partner]);
+  const messages = useMessages(partnerId);
   const outbox = useOutbox(partnerId);
   const lines = useMemo(() => [...messages, ...outbox], [messages, outbox]);
   const list = useRef<FlashListRef<Line>>(null);
@@ -86,19 +67,19 @@ export function History({thread, inserts}: {thread: Thread; inserts: Inserts}): 
   const renderItem = useCallback(
     ({item, index}: {item: Line; index: number}) => {
       if (!isStored(item)) return <OutgoingRow outgoing={item} partnerId={partner.userId} />;
-      const previous = messages[index - 1];
       return (
         <MessageRow
           message={item}
           partner={partner}
-          startsDay={previous ? !isSameDay(previous.sentAt, item.sentAt) : item.seq === 1}
-          endsRun={!continuesRun(item, messages[index + 1], readSeq)}
+          authors={authors}
+          startsDay={startsDay(item, messages[index - 1])}
+          endsRun={endsRun(item, messages[index + 1], readSeq)}
           isRead={item.seq <= readSeq}
           inserts={inserts}
         />
       );
     },
-    [messages, partner, readSeq, inserts],
+    [messages, partner, authors, readSeq, inserts],
   );
 
   return (
@@ -121,12 +102,7 @@ export function History({thread, inserts}: {thread: Thread; inserts: Inserts}): 
         tabIndex={0}
         contentContainerStyle={styles.content}
       />
-      {isFar && (
-        <View style={styles.toNewest}>
-          <Badge count={unreadCount(thread)} />
-          <IconButton icon={ArrowDown} variant="raised" label={t('toNewest')} onPress={goToEnd} />
-        </View>
-      )}
+      {isFar && <ToNewest partnerId={partnerId} onPress={goToEnd} />}
     </>
   );
 }

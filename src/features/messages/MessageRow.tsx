@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import type {Message} from '#contract/chat/views';
 import type {MemberRef} from '#contract/members/views';
 import type {ScamWarning} from '#contract/safety/scamKinds';
-import {Button, Column, Row, space, Text, useCommonTexts} from '../../components';
-import {useAnnouncement, useFormats, useOnline} from '../../hooks';
-import {chat, isWritten, type Outgoing} from '../chat';
+import {Column, space, Text} from '../../components';
+import {useFormats} from '../../hooks';
+import {isWritten} from '../chat';
 import {useMemberName} from '../members';
 import {Bubble} from './Bubble';
 import {useDayName} from './days';
@@ -20,6 +20,8 @@ export interface Inserts {
 interface MessageRowProps {
   message: Message;
   partner: MemberRef;
+  /** What a screen reader calls the two. */
+  authors: {own: string; partner: string};
   startsDay: boolean;
   /** Messages written in one go share the time under the last of them. */
   endsRun: boolean;
@@ -48,47 +50,45 @@ function ClosureEvent({message, partner}: Pick<MessageRowProps, 'message' | 'par
   );
 }
 
-function Written({message, partner, endsRun, isRead, inserts}: MessageRowProps) {
-  const t = useTexts();
-  const formats = useFormats();
-  const name = useMemberName()(partner);
-  const {text, dateId, warning, sentAt} = message;
-  const isOwn = message.senderId !== partner.userId;
-  const time = formats.time(sentAt);
+function DayHeading({moment}: {moment: string}) {
   return (
-    <Column
-      gap="xs"
-      align={isOwn ? 'flex-end' : 'flex-start'}
-      style={endsRun ? styles.last : styles.within}
-    >
-      {text !== null && (
-        <Bubble text={text} author={isOwn ? t('you') : name} isOwn={isOwn} hasTail={endsRun} />
-      )}
-      {dateId && <View style={styles.insert}>{inserts.date(dateId)}</View>}
-      {warning && (
-        <View style={styles.insert}>{inserts.warning(warning, message.conversationId)}</View>
-      )}
-      {endsRun && (
-        <Text variant="tiny" color="muted">
-          {isOwn ? `${time} · ${t(isRead ? 'read' : 'sent')}` : time}
-        </Text>
-      )}
-    </Column>
+    <Text variant="caption" color="muted" level={2} center style={styles.day}>
+      {useDayName('heading')(moment)}
+    </Text>
   );
 }
 
+function Stamp({sentAt, isOwn, isRead}: {sentAt: string; isOwn: boolean; isRead: boolean}) {
+  const t = useTexts();
+  const time = useFormats().time(sentAt);
+  return (
+    <Text variant="tiny" color="muted" style={[styles.stamp, isOwn && styles.own]}>
+      {isOwn ? `${time} · ${t(isRead ? 'read' : 'sent')}` : time}
+    </Text>
+  );
+}
+
+/** Scrolling renders one in nearly every frame, so a plain message is only its bubble. */
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
-  const {message, partner, startsDay} = props;
-  const dayName = useDayName('heading');
+  const {message, partner, authors, startsDay, endsRun, isRead, inserts} = props;
+  const {text, dateId, warning, sentAt} = message;
+  const isOwn = message.senderId !== partner.userId;
+  const insert = [styles.insert, isOwn && styles.own];
   return (
     <>
-      {startsDay && (
-        <Text variant="caption" color="muted" level={2} center style={styles.day}>
-          {dayName(message.sentAt)}
-        </Text>
+      {startsDay && <DayHeading moment={sentAt} />}
+      {text !== null && (
+        <Bubble
+          text={text}
+          author={isOwn ? authors.own : authors.partner}
+          isOwn={isOwn}
+          hasTail={endsRun}
+        />
       )}
+      {dateId && <View style={insert}>{inserts.date(dateId)}</View>}
+      {warning && <View style={insert}>{inserts.warning(warning, message.conversationId)}</View>}
       {isWritten(message) ? (
-        <Written {...props} />
+        endsRun && <Stamp sentAt={sentAt} isOwn={isOwn} isRead={isRead} />
       ) : (
         <ClosureEvent message={message} partner={partner} />
       )}
@@ -96,56 +96,10 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   );
 });
 
-export function OutgoingRow({
-  outgoing,
-  partnerId,
-}: {
-  outgoing: Outgoing;
-  partnerId: string;
-}): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
-  const online = useOnline();
-  const {text, status, clientId} = outgoing;
-  const isFailed = status === 'failed';
-  useAnnouncement(isFailed ? t(status) : null);
-  return (
-    <Column gap="xs" align="flex-end" style={styles.last}>
-      <Bubble text={text} author={t('you')} isOwn hasTail isFailed={isFailed} />
-      {isFailed ? (
-        <Row wrap gap="none" justify="flex-end" style={styles.actions}>
-          <Text role="alert" variant="caption" color="danger" style={styles.failure}>
-            {t(status)}
-          </Text>
-          <Button
-            compact
-            variant="quiet"
-            label={t('edit')}
-            onPress={() => chat.takeBack(partnerId, clientId)}
-          />
-          <Button
-            compact
-            variant="quiet"
-            label={common('retry')}
-            disabled={!online}
-            onPress={() => chat.retry(partnerId)}
-          />
-        </Row>
-      ) : (
-        <Text variant="tiny" color="muted">
-          {t(status)}
-        </Text>
-      )}
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
   day: {paddingTop: space.sm, paddingBottom: space.md},
-  within: {paddingBottom: space.xs},
-  last: {paddingBottom: space.md},
-  insert: {width: '88%'},
+  insert: {width: '88%', marginBottom: space.xs},
+  stamp: {paddingBottom: space.md},
+  own: {alignSelf: 'flex-end'},
   event: {paddingTop: space.md, paddingBottom: space.lg},
-  actions: {maxWidth: '100%'},
-  failure: {paddingRight: space.md},
 });

@@ -1,5 +1,5 @@
 import type {TencentStatus} from '../../services/tencent';
-import {closedBy, isReachable, type Thread} from '../chat';
+import {closedBy, isReachable, type ThreadSummary} from '../chat';
 
 /** The draft outlives every one of them. */
 export type ComposerMode =
@@ -13,7 +13,7 @@ export type ComposerMode =
   | 'deleted';
 
 interface ComposerFacts {
-  thread: Thread;
+  thread: ThreadSummary;
   premium: boolean;
   online: boolean;
   delivery: TencentStatus;

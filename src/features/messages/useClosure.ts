@@ -1,18 +1,26 @@
-import {useConfirm} from '../../components';
-import {chat, type Thread} from '../chat';
+import {useConfirm, useToast} from '../../components';
+import {chat, type ThreadSummary} from '../chat';
 import {useMemberName} from '../members';
 import {useTexts} from './texts';
 
-export function useClosure({partner}: Thread): Record<'close' | 'reopen', () => Promise<void>> {
+export function useClosure({
+  partner,
+}: ThreadSummary): Record<'close' | 'reopen', () => Promise<void>> {
   const t = useTexts();
   const confirm = useConfirm();
+  const toast = useToast();
   const name = useMemberName()(partner);
+
+  async function setClosed(closed: boolean) {
+    const error = await chat.setClosed(partner.userId, closed);
+    if (error) toast(error.message);
+  }
+
   return {
     async close() {
       const question = {title: t('closeTitle'), message: t('closeMessage', {name})};
-      if (await confirm({...question, confirmLabel: t('close')}))
-        await chat.setClosed(partner.userId, true);
+      if (await confirm({...question, confirmLabel: t('close')})) await setClosed(true);
     },
-    reopen: () => chat.setClosed(partner.userId, false),
+    reopen: () => setClosed(false),
   };
 }

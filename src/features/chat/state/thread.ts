@@ -1,11 +1,15 @@
 import type {Conversation, Message} from '#contract/chat/views';
 import type {MemberRef} from '#contract/members/views';
 
-/** Everything that the app knows about writing with one member. */
-export interface Thread {
+/** The part of a thread that stays the same while its history is paged through. */
+export interface ThreadSummary {
   partner: MemberRef;
   partnerCanReply: boolean | null;
   conversation: Omit<Conversation, 'partner'> | null;
+}
+
+/** Everything that the app knows about writing with one member. */
+export interface Thread extends ThreadSummary {
   /** Whether it is among the loaded pages of the Messages list. */
   listed: boolean;
   /** Always an unbroken run, oldest first, so nothing is ever shown out of order. */
@@ -55,29 +59,34 @@ export function isWritten({kind}: Message): boolean {
   return kind === 'text' || kind === 'date';
 }
 
+/** How many of the messages at hand the partner wrote after this one. */
+export function receivedAfter(thread: Thread, seq: number): number {
+  return thread.messages
+    .slice(Math.max(0, seq + 1 - oldestSeq(thread)))
+    .filter(message => message.senderId === thread.partner.userId && isWritten(message)).length;
+}
+
 /** Counted here when every unread message is at hand, since the server's figure may be older. */
 export function unreadCount(thread: Thread): number {
-  const {conversation, messages, partner, seenSeq} = thread;
+  const {conversation, seenSeq} = thread;
   if (!conversation) return 0;
   const readSeq = Math.max(conversation.readSeq, seenSeq);
   if (readSeq >= conversation.lastMessage.seq) return 0;
   if (isBehind(thread) || oldestSeq(thread) > readSeq + 1) return conversation.unread;
-  return messages.filter(
-    message => message.seq > readSeq && message.senderId === partner.userId && isWritten(message),
-  ).length;
+  return receivedAfter(thread, readSeq);
 }
 
 export function isReachable({state}: MemberRef): boolean {
   return state === 'visible' || state === 'under_review';
 }
 
-export function isYourTurn({conversation, partner}: Thread): boolean {
+export function isYourTurn({conversation, partner}: ThreadSummary): boolean {
   if (!conversation || !isReachable(partner)) return false;
   const {lastMessage} = conversation;
   return isWritten(lastMessage) && lastMessage.senderId === partner.userId;
 }
 
-export function closedBy({conversation}: Thread): string | null {
+export function closedBy({conversation}: ThreadSummary): string | null {
   return conversation?.lastMessage.kind === 'closed' ? conversation.lastMessage.senderId : null;
 }
 

@@ -6,6 +6,7 @@ import {
   partnerTyping,
 } from '#contract/chat/events';
 import {socketReady} from '#contract/chat/socket';
+import type {ApiError} from '../../../services/http/types';
 import {linkToTencent} from '../../../services/tencent/link';
 import type {TencentLink} from '../../../services/tencent/types';
 import type {ChatPorts} from './ports';
@@ -32,7 +33,8 @@ export interface Chat
   /** Puts a text in the composer, after whatever is already there. */
   suggest(partnerId: string, text: string): void;
   dismissSetback(partnerId: string): void;
-  setClosed(partnerId: string, closed: boolean): Promise<void>;
+  /** Gives the error that stopped it, if one did. */
+  setClosed(partnerId: string, closed: boolean): Promise<ApiError | undefined>;
 }
 
 export function createChat(ports: ChatPorts): Chat {
@@ -132,8 +134,9 @@ export function createChat(ports: ChatPorts): Chat {
       const id = threads.get().byPartner[partnerId]?.conversation?.id;
       if (!id) return;
       const {error} = await call(closed ? closeConversation : reopenConversation, {params: {id}});
-      live.actions.setbackChanged({partnerId, error: error ?? null});
+      if (!error) dismissSetback(partnerId);
       await reader.refreshThread(partnerId);
+      return error;
     },
   };
 }
