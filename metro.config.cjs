@@ -8,6 +8,11 @@ const NOT_THE_APP = ['.data', '.toolchain', 'dist', 'ios', 'android'];
 const config = mergeConfig(getDefaultConfig(__dirname), {
   // Babel compiles these two into the code, which Metro's cache would not notice.
   cacheVersion: JSON.stringify([process.env.API_URL, process.env.SENTRY_DSN]),
+  server: {
+    // A debug build asks for each page separately. Expo's loader for those works only with Expo's
+    // own command line and would fail them all, so the app is served whole.
+    rewriteRequestUrl: url => url.replace(/\blazy=true\b/, 'lazy=false'),
+  },
   resolver: {
     blockList: NOT_THE_APP.map(
       folder => new RegExp(`^${escapeRegExp(path.join(__dirname, folder, path.sep))}`),
