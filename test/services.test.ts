@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import * as Keychain from 'react-native-keychain';
 import {getMe} from '#contract/account/me';
 import {refreshSession} from '#contract/auth/endpoints';
 import {commonErrors} from '#contract/common/errors';
@@ -54,6 +55,20 @@ test('a lost refresh response signs nobody out, and a refused one does', async (
     null,
     undefined,
   ]);
+});
+
+test('a keychain that cannot be read leads to signing in again', async () => {
+  serve(getMe, unauthorized);
+  serve(refreshSession, unauthorized);
+  jest.mocked(Keychain.getGenericPassword).mockRejectedValueOnce(new Error('Decryption failed'));
+
+  expect((await call(getMe)).error?.status).toBe(401);
+  expect(session.get()).toMatchObject({userId: null, expiredUserId: OLA_ID});
+});
+
+test('signing out while a new token is being stored is not undone', async () => {
+  await Promise.all([adoptSession(sessionOf(OLA_ID, 2)), endSession('signed_out')]);
+  expect([session.get().userId, await tokenVault.read()]).toEqual([null, undefined]);
 });
 
 test('a 423 marks the account suspended until the server answers again', async () => {

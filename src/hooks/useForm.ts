@@ -1,4 +1,5 @@
 import {useFormik, yupToFormErrors, type FormikErrors, type FormikProps} from 'formik';
+import {useRef} from 'react';
 import {mixed, object} from 'yup';
 import type {Wording} from '#contract/common/wording';
 import type {ApiError} from '../services/http';
@@ -43,7 +44,7 @@ export function useForm<Values extends object>({
     }
   }
 
-  return useFormik<Values>({
+  const form = useFormik<Values>({
     initialValues,
     validate,
     // Values are checked as they change; checking again on blur would wipe the server's errors.
@@ -57,4 +58,13 @@ export function useForm<Values extends object>({
       else setStatus(refusal.message);
     },
   });
+
+  // A busy button ignores presses, but a keyboard's Enter would submit again.
+  const attempt = useRef<Promise<unknown>>(null);
+  const submitForm = async () => {
+    attempt.current ??= form.submitForm().finally(() => (attempt.current = null));
+    await attempt.current;
+  };
+
+  return {...form, submitForm};
 }

@@ -25,8 +25,9 @@ jest.mock('react-native-keychain', () => {
   const passwords = new Map<string, string>();
   return {
     ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly'},
-    getGenericPassword: async ({service}: Options) =>
-      passwords.has(service) && {password: passwords.get(service)},
+    getGenericPassword: jest.fn(
+      async ({service}: Options) => passwords.has(service) && {password: passwords.get(service)},
+    ),
     setGenericPassword: async (_: string, password: string, {service}: Options) =>
       passwords.set(service, password),
     resetGenericPassword: async ({service}: Options) => passwords.delete(service),

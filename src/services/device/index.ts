@@ -27,4 +27,6 @@ export const installationId: Device['installationId'] = () => getUniqueId();
 
 export const appId: Device['appId'] = () => getBundleId();
 
+export const reloadApp: Device['reloadApp'] = null;
+
 export const openSystemSettings: Device['openSystemSettings'] = () => Linking.openSettings();

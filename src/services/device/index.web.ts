@@ -39,4 +39,6 @@ export const installationId: Device['installationId'] = async () => {
 
 export const appId: Device['appId'] = () => null;
 
+export const reloadApp: Device['reloadApp'] = () => location.reload();
+
 export const openSystemSettings: Device['openSystemSettings'] = null;

@@ -9,6 +9,8 @@ export interface Device {
   installationId(): Promise<string>;
   /** The bundle id or package name. A browser has none. */
   appId(): string | null;
+  /** Fetches the newest web app. Null on a phone, which holds all of its code. */
+  reloadApp: (() => void) | null;
   /** Null in a browser, where a page cannot open them. */
   openSystemSettings: (() => Promise<void>) | null;
 }

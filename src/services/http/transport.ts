@@ -14,6 +14,10 @@ const LOCAL_ERRORS = {
     en: 'No connection. Try again when you are back online.',
     pl: 'Brak połączenia. Spróbuj ponownie, gdy wróci internet.',
   },
+  not_saved: {
+    en: 'The file could not be saved. Check that this device has free space.',
+    pl: 'Nie udało się zapisać pliku. Sprawdź, czy na urządzeniu jest wolne miejsce.',
+  },
   cancelled: {en: 'Cancelled.', pl: 'Anulowano.'},
 };
 
@@ -46,7 +50,7 @@ function uploadOf({file, onProgress}: CallOptions): AxiosRequestConfig {
   return {data, timeout: 0, onUploadProgress: ({progress}) => onProgress?.(progress ?? 0)};
 }
 
-// Expo's runtime supplies it on phones, which React Native's types do not know.
+// Hermes has it, which React Native's types do not know.
 declare const TextDecoder: new () => {decode(bytes: ArrayBuffer): string};
 
 const DOWNLOAD: AxiosRequestConfig = {

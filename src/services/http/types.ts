@@ -1,7 +1,7 @@
 import type {Endpoint, InputOf} from '#contract/common/endpoint';
 import type {ErrorBody} from '#contract/common/errors';
 
-/** The server's refusal, or with status 0 the code `offline` or `cancelled`. Ready to show. */
+/** The server's refusal, or with status 0 a local one, such as `offline`. Ready to show. */
 export interface ApiError extends ErrorBody {
   status: number;
 }

@@ -55,11 +55,12 @@ export async function adoptSession({
   // The token's own lifetime is used, because the device's clock may be wrong.
   const {exp, iat} = jwtDecode<{exp: number; iat: number}>(accessToken);
   access = {token: accessToken, renewAt: Date.now() + (exp - iat) * 1000 - RENEW_EARLY_MS};
-  if (refreshToken) await tokenVault.write(refreshToken);
 
   const before = session.get();
-  if (before.userId === userId) return;
-  store.dispatch(sessionStarted({userId, sameAccount: before.expiredUserId === userId}));
+  if (before.userId !== userId)
+    store.dispatch(sessionStarted({userId, sameAccount: before.expiredUserId === userId}));
+  // Last, so that signing out while the keychain is busy is not undone.
+  if (refreshToken) await tokenVault.write(refreshToken);
 }
 
 /** Forgets the session on this device, with everything that was kept for it. */

@@ -114,7 +114,10 @@ export function createSocketConnection({
     },
     on(event, handler) {
       const listener = (frame: EventFrame) => {
-        if (frame.type === event.type) handler(event.data.parse(frame.data));
+        if (frame.type !== event.type) return;
+        // A newer server may say what this app cannot read, and a throw here would close the app.
+        const parsed = event.data.safeParse(frame.data);
+        if (parsed.success) handler(parsed.data);
       };
       listeners.add(listener);
       return () => void listeners.delete(listener);

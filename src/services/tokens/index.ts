@@ -6,7 +6,8 @@ const service = 'refresh-token';
 export const tokenVault: TokenVault = {
   usesCookie: false,
   async read() {
-    const entry = await Keychain.getGenericPassword({service});
+    // Android can lose the key that the entry is sealed with, and only signing in again mends that.
+    const entry = await Keychain.getGenericPassword({service}).catch(() => undefined);
     return entry ? entry.password : undefined;
   },
   async write(refreshToken) {
