@@ -41,6 +41,7 @@ test('check 1: the wizard survives a restart and ends under review, on trial', a
   await expect(page.getByText('24 March 1990')).toBeVisible();
   await button(page, 'Continue').click();
 
+  await expect(page.getByRole('heading', {name: 'Who do you hope to meet?'})).toBeFocused();
   await tick(page, 'Men');
   await page.getByRole('radio', {name: 'Marriage'}).click();
   await page.getByRole('combobox', {name: 'Religion'}).selectOption('Catholic');
@@ -55,6 +56,12 @@ test('check 1: the wizard survives a restart and ends under review, on trial', a
   await tick(page, 'Sailing');
   await expectUsable(page);
   await button(page, 'Continue').click();
+
+  const bio = page.getByRole('textbox', {name: 'About me'});
+  await bio.focus();
+  await page.setViewportSize({width: 390, height: 460});
+  await expect(bio, 'stays in sight above a keyboard').toBeInViewport({ratio: 1});
+  await page.setViewportSize({width: 390, height: 844});
 
   await button(page, 'Send for review').click();
   await expect(page.getByText('Add at least one photo.')).toBeVisible();
@@ -132,7 +139,8 @@ test('life plans are invited and reviewed, and then explain the match', async ({
   await hers.getByRole('combobox', {name: 'Hoping to marry'}).selectOption('Within two years');
   await button(hers, 'Choose a sentence').click();
   await button(hers, 'To me, home means…').click();
-  await hers.getByRole('textbox', {name: 'To me, home means…'}).fill('<b>A full table</b>');
+  await expect(hers.getByRole('textbox', {name: 'To me, home means…'})).toBeFocused();
+  await hers.keyboard.insertText('<b>A full table</b>');
   await expectUsable(hers);
   await button(hers, 'Save').click();
   await expect(shown(hers, 'Your changes are under review.')).toBeVisible();

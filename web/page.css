@@ -39,3 +39,8 @@ body {
 h1:focus-visible {
   outline: none;
 }
+
+/* As on a phone, a field of several lines grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -13,6 +13,5 @@ export async function signIn(page: Page, world: World, email: string): Promise<v
 
   const code = page.getByRole('textbox', {name: /code|kod/});
   await code.fill(/\b\d{6}\b/.exec(mailed().at(-1)!.text)![0]);
-  await code.press('Enter');
   await expect(code).toBeHidden();
 }

@@ -18,6 +18,8 @@ interface ListRowProps {
   /** Buttons of their own, beside the pressable area. */
   actions?: ReactNode;
   onPress?: () => unknown;
+  /** For a row that acts at once and leads nowhere, so it gets no arrow. */
+  inPlace?: boolean;
   danger?: boolean;
   /** Without side padding, for a row that stands on the screen and not in a `RowGroup`. */
   flush?: boolean;
@@ -25,7 +27,7 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const {title, subtitle, icon, leading, detail, actions, onPress, danger, flush} = props;
+  const {title, subtitle, icon, leading, detail, actions, onPress, inPlace, danger, flush} = props;
   const main = [styles.main, !!leading && styles.withLeading];
   const content = (
     <>
@@ -39,7 +41,9 @@ export function ListRow(props: ListRowProps): ReactNode {
         )}
       </View>
       {detail}
-      {onPress && !actions && !danger && <Icon icon={ChevronRight} size={18} color="muted" />}
+      {onPress && !actions && !inPlace && !danger && (
+        <Icon icon={ChevronRight} size={18} color="muted" />
+      )}
     </>
   );
   return (

@@ -1,9 +1,9 @@
 import {Image} from 'expo-image';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type {ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import type {PhotoSize, PhotoView} from '#contract/photos/views';
-import {useMediaUrl} from '../hooks';
+import {useMediaUrl, useReconnect} from '../hooks';
 import {Icon} from './Icon';
 import {makeStyles} from './theme';
 
@@ -22,15 +22,29 @@ interface PhotoProps extends Pick<ViewProps, 'style'> {
   cachedAs?: PhotoSize;
 }
 
+/** An image that failed is mounted afresh when the connection returns. */
+function useRetry() {
+  const failed = useRef(false);
+  const [attempt, setAttempt] = useState(0);
+  useReconnect(() => {
+    if (failed.current) setAttempt(attempt + 1);
+    failed.current = false;
+  });
+  return {attempt, onError: () => void (failed.current = true)};
+}
+
 /** Fills the frame that `style` gives it. Cached by id, since its signed address changes. */
 export function Photo({photo, size, label, fit = 'cover', cachedAs, style}: PhotoProps): ReactNode {
   const styles = useStyles();
   const uri = useMediaUrl(photo?.[URL_FIELD[size]]);
   const cachedUri = useMediaUrl(cachedAs && photo?.[URL_FIELD[cachedAs]]);
+  const {attempt, onError} = useRetry();
   return (
     <View aria-hidden={!label} style={[styles.frame, fit === 'cover' && styles.filled, style]}>
       {photo ? (
         <Image
+          key={attempt}
+          onError={onError}
           source={{uri, cacheKey: `${photo.id}-${size}`}}
           recyclingKey={photo.id}
           placeholder={

@@ -1,14 +1,7 @@
-import {
-  createContext,
-  use,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import {createContext, use, useMemo, useRef, type ReactNode} from 'react';
 import {
   ScrollView,
+  type LayoutChangeEvent,
   type ScrollViewInstance,
   type ScrollViewProps,
   type ViewInstance,
@@ -26,29 +19,36 @@ interface Scrolling {
   bringToTop: (target: ViewInstance | null) => void;
   /** Scrolls to an error that is out of sight. Of several that appear at once, to the first. */
   revealError: (target: ViewInstance | null) => void;
+  /** Names the input to keep in sight as the keyboard takes the room, which iOS does not see to. */
+  keepInSight: (target: ViewInstance | null) => void;
 }
 
-const ScrollingContext = createContext<Scrolling>({bringToTop() {}, revealError() {}});
+const ScrollingContext = createContext<Scrolling>({
+  bringToTop() {},
+  revealError() {},
+  keepInSight() {},
+});
+
+function locate(
+  target: ViewInstance | null,
+  within: ScrollViewInstance | null,
+  found: (top: number, bottom: number) => void,
+) {
+  const content = within?.getInnerViewRef();
+  if (content)
+    target?.measureLayout(content, (_x, top, _width, height) => found(top, top + height));
+}
 
 /** The scrolling part of a screen or sheet. */
-export function ScrollArea({
-  ref,
-  ...props
-}: ScrollViewProps & {ref?: Ref<ScrollViewInstance>}): ReactNode {
+export function ScrollArea(props: ScrollViewProps): ReactNode {
   const scroll = useRef<ScrollViewInstance>(null);
   const shown = useRef({top: 0, height: 0});
   const errors = useRef<{top: number; bottom: number}[]>([]);
+  const typedIn = useRef<ViewInstance>(null);
   const animated = !useReducedMotion();
-  useImperativeHandle(ref, () => scroll.current as ScrollViewInstance, []);
 
   const scrolling = useMemo<Scrolling>(() => {
     const scrollTo = (y: number) => scroll.current?.scrollTo({y: Math.max(0, y), animated});
-
-    function locate(target: ViewInstance | null, found: (top: number, bottom: number) => void) {
-      const content = scroll.current?.getInnerViewRef();
-      if (content)
-        target?.measureLayout(content, (_x, top, _width, height) => found(top, top + height));
-    }
 
     function showFirstError() {
       const [first] = errors.current.splice(0).sort((a, b) => a.top - b.top);
@@ -58,13 +58,24 @@ export function ScrollArea({
     }
 
     return {
-      bringToTop: target => locate(target, top => scrollTo(top - space.sm)),
+      bringToTop: target => locate(target, scroll.current, top => scrollTo(top - space.sm)),
       revealError: target =>
-        locate(target, (top, bottom) => {
+        locate(target, scroll.current, (top, bottom) => {
           if (errors.current.push({top, bottom}) === 1) setTimeout(showFirstError, ONE_ATTEMPT_MS);
         }),
+      keepInSight: target => void (typedIn.current = target),
     };
   }, [animated]);
+
+  function onLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
+    const shrank = layout.height < shown.current.height;
+    shown.current.height = layout.height;
+    if (!shrank) return;
+    locate(typedIn.current, scroll.current, (top, bottom) => {
+      const y = Math.min(top, bottom + space.md - layout.height);
+      if (y > shown.current.top) scroll.current?.scrollTo({y, animated: false});
+    });
+  }
 
   return (
     <ScrollingContext value={scrolling}>
@@ -73,7 +84,7 @@ export function ScrollArea({
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={64}
         onScroll={({nativeEvent}) => void (shown.current.top = nativeEvent.contentOffset.y)}
-        onLayout={({nativeEvent}) => void (shown.current.height = nativeEvent.layout.height)}
+        onLayout={onLayout}
         {...props}
       />
     </ScrollingContext>

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Pressable, StyleSheet, type PressableProps, type ViewProps} from 'react-native';
+import {DISABLED_OPACITY} from './theme';
 
 type TouchableProps = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
 
@@ -9,9 +10,9 @@ export function Touchable({style, ...props}: TouchableProps): ReactNode {
     <Pressable
       role="button"
       {...props}
-      style={({pressed}) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({pressed}) => [props.disabled && styles.disabled, style, pressed && styles.pressed]}
     />
   );
 }
 
-const styles = StyleSheet.create({pressed: {opacity: 0.7}, disabled: {opacity: 0.45}});
+const styles = StyleSheet.create({pressed: {opacity: 0.7}, disabled: {opacity: DISABLED_OPACITY}});

@@ -1,8 +1,6 @@
 import type {ReactNode} from 'react';
 import {StatusBar} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
-import {MenuProvider} from './overlays/actionSheet';
-import {ConfirmProvider} from './overlays/confirm';
 import {ToastProvider} from './overlays/toast';
 import {PlatformRoot} from './platform';
 import {useIsDark} from './theme';
@@ -13,11 +11,7 @@ export function UiProvider({children}: {children: ReactNode}): ReactNode {
     <PlatformRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
-        <ToastProvider>
-          <ConfirmProvider>
-            <MenuProvider>{children}</MenuProvider>
-          </ConfirmProvider>
-        </ToastProvider>
+        <ToastProvider>{children}</ToastProvider>
       </SafeAreaProvider>
     </PlatformRoot>
   );

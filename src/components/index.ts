@@ -15,7 +15,9 @@ export {Checkbox, SwitchRow} from './inputs/toggles';
 export {Card, Column, Divider, Row, Section} from './layout';
 export {ListRow, RowGroup} from './ListRow';
 export {useActionSheet} from './overlays/actionSheet';
-export {useConfirm, useConfirmDiscard, useDiscardGuard} from './overlays/confirm';
+export {useConfirm} from './overlays/confirm';
+export {Dialogs} from './overlays/Dialogs';
+export {useConfirmDiscard, useDiscardGuard} from './overlays/discard';
 export {Sheet} from './overlays/Sheet';
 export {useToast} from './overlays/toast';
 export {PagedList, PLAIN_SCROLLER} from './PagedList';
@@ -23,11 +25,11 @@ export {DETACHES_COVERED_SCREENS, TabScene, useHardwareBack} from './platform';
 export {Photo} from './Photo';
 export {forgetPhotos} from './photoCache';
 export {ProgressBar} from './ProgressBar';
+export {RefreshButton} from './RefreshButton';
 export {BackButton} from './screen/Header';
 export {Screen} from './screen/Screen';
 export {useScrolling} from './ScrollArea';
 export {SegmentedTabs} from './SegmentedTabs';
-
 export {EmptyState, ErrorState, ListSkeleton, Loaded, Skeleton, Spinner} from './states';
 export {StatusText, Text} from './Text';
 export {useCommonTexts} from './texts';
@@ -45,5 +47,3 @@ export {
 } from './theme';
 export {Touchable} from './Touchable';
 export {UiProvider} from './UiProvider';
-
-export {RefreshButton} from './RefreshButton';

@@ -16,7 +16,7 @@ interface EmptyStateProps {
   title: string;
   /** Says what to do next. */
   message?: string;
-  action?: {label: string; onPress: () => unknown};
+  action?: {label: string; onPress: () => unknown; busy?: boolean};
   children?: ReactNode;
 }
 
@@ -44,11 +44,12 @@ export function EmptyState({icon, title, message, action, children}: EmptyStateP
 interface ErrorStateProps {
   error: {code: string; message: string};
   onRetry: () => void;
+  isRetrying?: boolean;
 }
 
-export function ErrorState({error, onRetry}: ErrorStateProps): ReactNode {
+export function ErrorState({error, onRetry, isRetrying}: ErrorStateProps): ReactNode {
   const t = useCommonTexts();
-  const action = {label: t('retry'), onPress: onRetry};
+  const action = {label: t('retry'), onPress: onRetry, busy: isRetrying};
   const offline = error.code === 'offline';
   // The screen's own banner announces being offline.
   useAnnouncement(offline ? null : error.message);
@@ -119,7 +120,8 @@ export function Loaded<Data>({
   children,
 }: LoadedProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  if (!query.error) return skeleton;
+  return <ErrorState error={query.error} onRetry={query.refetch} isRetrying={query.isFetching} />;
 }
 
 const useStyles = makeStyles(colors => ({

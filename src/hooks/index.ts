@@ -10,6 +10,7 @@ export {useNavigate, type RouteParams} from './useNavigate';
 export {useNow} from './useNow';
 export {useOnline} from './useOnline';
 export {useQuery, type Query} from './useQuery';
+export {useReconnect} from './useReconnect';
 export {useReducedMotion} from './useReducedMotion';
 export {useSettingsAction} from './useSettingsAction';
 export {defineTexts, useFormats, useLanguage, useSay} from './useTexts';

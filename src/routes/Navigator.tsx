@@ -28,6 +28,12 @@ function Tabs() {
   );
 }
 
+/** A screen about another member, date or case is another screen, with state of its own. */
+function subjectOf(path: string, params: object = {}): string | undefined {
+  const name = /:(\w+)/.exec(path)?.[1];
+  return name && String(Reflect.get(params, name));
+}
+
 function useNavigationTheme() {
   const dark = useIsDark();
   const {background, accent} = useColors();
@@ -75,12 +81,12 @@ export function Navigator(props: {standing: Standing; link: PendingLink}): React
         }}
       >
         {home === 'Tabs' && <Stack.Screen name="Tabs" component={Tabs} />}
-        {open.map(({name, Component}) => (
+        {open.map(({name, path, Component}) => (
           <Stack.Screen
             key={name}
             name={name}
             component={Component}
-            getId={({params}) => (params && 'userId' in params ? String(params.userId) : undefined)}
+            getId={({params}) => subjectOf(path, params)}
           />
         ))}
       </Stack.Navigator>

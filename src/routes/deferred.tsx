@@ -1,7 +1,9 @@
 import {memo, useEffect, useReducer, useState, type ComponentType, type ReactNode} from 'react';
-import {View} from 'react-native';
-import {ErrorState, Screen, useCommonTexts} from '../components';
+import {StyleSheet, View} from 'react-native';
+import {ErrorState, Screen, Spinner} from '../components';
 import {CrashBoundary} from '../features/crashes';
+import {defineTexts, useOnline, useReconnect} from '../hooks';
+import {reloadApp} from '../services/device';
 import type {PageLoader} from './area';
 
 export interface DeferredPage {
@@ -9,11 +11,25 @@ export interface DeferredPage {
   preload: () => Promise<void>;
 }
 
+const useTexts = defineTexts('deferred', {
+  title: {en: 'One moment', pl: 'Chwileczkę'},
+  reload: {
+    en: 'Trying again will reload the app.',
+    pl: 'Przy kolejnej próbie wczytamy aplikację od nowa.',
+  },
+});
+
+/** With a connection, only a reload is sure to help: a new release may have replaced the file. */
 function LoadFailure({onRetry}: {onRetry: () => void}) {
-  const t = useCommonTexts();
+  const t = useTexts();
+  const online = useOnline();
+  useReconnect(onRetry);
   return (
-    <Screen title={t('failed')}>
-      <ErrorState error={{code: 'offline', message: ''}} onRetry={onRetry} />
+    <Screen title={t('title')}>
+      <ErrorState
+        error={{code: online ? 'page_missing' : 'offline', message: t('reload')}}
+        onRetry={online && reloadApp ? reloadApp : onRetry}
+      />
     </Screen>
   );
 }
@@ -43,8 +59,15 @@ export function deferred(load: PageLoader<object>): DeferredPage {
         </CrashBoundary>
       );
     }
-    return failed ? <LoadFailure onRetry={() => setFailed(false)} /> : <View />;
+    if (failed) return <LoadFailure onRetry={() => setFailed(false)} />;
+    return (
+      <View style={styles.waiting}>
+        <Spinner />
+      </View>
+    );
   }
 
   return {Component, preload};
 }
+
+const styles = StyleSheet.create({waiting: {flex: 1, justifyContent: 'center'}});

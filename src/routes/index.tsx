@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {Button, Loaded, makeStyles, space} from '../components';
+import {Button, Dialogs, Loaded, makeStyles, space} from '../components';
 import {AccountGate, useSignOut, type Account} from '../features/session';
 import {standingOf} from './guards';
 import {usePendingLink} from './links';
@@ -19,12 +19,22 @@ function Starting({query}: Extract<Account, {state: 'loading'}>) {
 
 function RoutesFor({account}: {account: Account}) {
   const link = usePendingLink(account.state === 'signedOut');
-  if (account.state === 'loading') return <Starting {...account} />;
+  if (account.state === 'loading') {
+    return (
+      <Dialogs>
+        <Starting {...account} />
+      </Dialogs>
+    );
+  }
   if (link.url === undefined) return null;
 
   const standing = standingOf(account);
   const userId = account.state === 'active' ? account.me.userId : null;
-  return <Navigator key={[userId, ...standing.audiences].join()} standing={standing} link={link} />;
+  return (
+    <Dialogs key={[userId, ...standing.audiences].join()}>
+      <Navigator standing={standing} link={link} />
+    </Dialogs>
+  );
 }
 
 export function Routes(): ReactNode {

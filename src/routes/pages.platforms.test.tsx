@@ -8,13 +8,14 @@ import {initialWindowMetrics} from 'react-native-safe-area-context';
 import {getMe, type Me} from '#contract/account/me';
 import {commonErrors} from '#contract/common/errors';
 import {refuse, serve} from '../../test/support/api';
-import {JAN_ID, meOf, ownProfileOf} from '../../test/support/fixtures';
-import {leaveAndReturn, pressAndroidBack} from '../../test/support/phone';
+import {JAN_ID, meOf, OLA_ID, ownProfileOf} from '../../test/support/fixtures';
+import {happen, leaveAndReturn, pressAndroidBack} from '../../test/support/phone';
 import {renderApp} from '../../test/support/render';
 import {serveSamples} from '../../test/support/sampleApi';
 import * as menu from '../features/me/MeMenu';
 import type {Audience} from './area';
 import {screens, tabs} from './catalogue';
+import * as tabBar from './TabBar';
 
 const INSETS = {top: 47, bottom: 33, left: 0, right: 0};
 Object.assign(initialWindowMetrics ?? {}, {insets: INSETS});
@@ -129,4 +130,32 @@ test('a page that crashes is reported, leaves the tabs working, and can be tried
   broken.mockRestore();
   await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
   expect(await screen.findByRole('heading', {name: 'Me'})).toBeOnTheScreen();
+});
+
+test('a crash outside any page is reported, and trying again starts the app afresh', async () => {
+  const fault = new Error('A fault in the frame');
+  complaints.mockImplementation(() => undefined);
+  const broken = jest.spyOn(tabBar, 'TabBar').mockImplementation(() => {
+    throw fault;
+  });
+  await renderApp({path: 'me'});
+
+  await screen.findByText('Something went wrong');
+  expect(captureException).toHaveBeenCalledWith(fault);
+  expect(screen.queryByRole('tab')).toBeNull();
+
+  broken.mockRestore();
+  await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  expect(await screen.findByRole('heading', {name: 'Me'})).toBeOnTheScreen();
+});
+
+test('a link to another appeal opens a screen of its own', async () => {
+  const listen = jest.spyOn(Linking, 'addEventListener');
+  await renderApp({path: `notices/${JAN_ID}/appeal`});
+  const reason = /^Why is/;
+  await userEvent.paste(await screen.findByLabelText(reason), 'About the first notice');
+
+  const url = `datingservice://notices/${OLA_ID}/appeal`;
+  await happen(() => listen.mock.calls.forEach(([, listener]) => listener({url})));
+  expect(await screen.findByLabelText(reason)).toHaveDisplayValue('');
 });

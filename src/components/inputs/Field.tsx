@@ -26,8 +26,10 @@ export function FieldError({message}: {message: string | undefined}): ReactNode 
   if (!message) return null;
   return (
     <View ref={frame} role="alert">
-      <Row gap="xs">
-        <Icon icon={CircleAlert} size={16} color="danger" />
+      <Row align="flex-start" style={{gap: 6}}>
+        <View style={{paddingTop: 2}}>
+          <Icon icon={CircleAlert} size={16} color="danger" />
+        </View>
         <Text variant="caption" color="danger" style={{flex: 1}}>
           {message}
         </Text>

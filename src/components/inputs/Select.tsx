@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import {Icon} from '../Icon';
 import {useCommonTexts} from '../texts';
@@ -26,6 +26,7 @@ export function Select<Value extends string | number>(props: SelectProps<Value>)
   const colors = useColors();
   const input = {...box.box, ...(field.error ? box.invalid : {}), paddingRight: 44};
   const spoken = {
+    accessibilityRole: 'combobox' as const,
     accessibilityLabel: field.label,
     accessibilityValue: {
       text: options.find(option => option.value === value)?.label ?? placeholder,
@@ -50,7 +51,9 @@ export function Select<Value extends string | number>(props: SelectProps<Value>)
           darkTheme={useIsDark()}
           useNativeAndroidPickerStyle={false}
           pickerProps={{accessibilityLabel: field.label}}
-          touchableWrapperProps={{accessibilityRole: 'combobox', ...spoken}}
+          // On Android only the system's own control opens the list, so nothing may stand over it.
+          fixAndroidTouchableBug
+          touchableWrapperProps={Platform.OS === 'ios' ? spoken : undefined}
           style={{
             inputIOS: input,
             inputAndroid: input,

@@ -1,13 +1,15 @@
-import type {ReactNode, Ref} from 'react';
+import {useRef, type ReactNode, type Ref} from 'react';
 import {
   TextInput as NativeInput,
   StyleSheet,
   View,
   type TextInputInstance,
   type TextInputProps as NativeInputProps,
+  type ViewInstance,
 } from 'react-native';
 import {textLength} from '#contract/common/text';
 import {Icon, type Glyph} from '../Icon';
+import {useScrolling} from '../ScrollArea';
 import {useColors} from '../theme';
 import {Field, useBoxStyles, type FieldProps} from './Field';
 
@@ -24,17 +26,28 @@ export function TextInput(props: TextInputProps): ReactNode {
   const {label, hideLabel, aside, hint, error, onChange, icon, limit, style, ...input} = props;
   const box = useBoxStyles();
   const colors = useColors();
+  const frame = useRef<ViewInstance>(null);
+  const {keepInSight} = useScrolling();
   const counter = limit ? `${textLength(input.value)} / ${limit}` : undefined;
   return (
     <Field {...{label, hideLabel, hint, error}} aside={aside ?? counter}>
-      <View>
+      <View ref={frame} collapsable={false}>
         <NativeInput
           aria-label={label}
           aria-invalid={!!error}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           onChangeText={onChange}
           {...input}
+          onFocus={event => {
+            keepInSight(frame.current);
+            input.onFocus?.(event);
+          }}
+          onBlur={event => {
+            keepInSight(null);
+            input.onBlur?.(event);
+          }}
           style={[
             box.box,
             !!error && box.invalid,

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
-import {makeStyles, radius, space, TOUCH_TARGET} from '../theme';
+import {DISABLED_OPACITY, makeStyles, radius, space, TOUCH_TARGET} from '../theme';
 import {Touchable} from '../Touchable';
 import {FieldError} from './Field';
 
@@ -60,10 +60,17 @@ export function SwitchRow(props: ToggleProps & {flush?: boolean}): ReactNode {
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, !flush && styles.padded]}
+      style={[styles.row, styles.readable, !flush && styles.padded]}
     >
       <Caption {...props} />
-      <View style={[styles.track, value && styles.on, value && styles.trackOn]}>
+      <View
+        style={[
+          styles.track,
+          value && styles.on,
+          value && styles.trackOn,
+          disabled && styles.dimmed,
+        ]}
+      >
         <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
     </Touchable>
@@ -72,6 +79,9 @@ export function SwitchRow(props: ToggleProps & {flush?: boolean}): ReactNode {
 
 const useStyles = makeStyles(colors => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET},
+  // A switch that is disabled offline still has to say what it does.
+  readable: {opacity: 1},
+  dimmed: {opacity: DISABLED_OPACITY},
   fromTop: {alignItems: 'flex-start'},
   padded: {minHeight: 56, paddingHorizontal: space.lg, paddingVertical: space.md},
   box: {

@@ -4,6 +4,7 @@ import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../../hooks';
 import {IconButton} from '../Button';
+import {Footer} from '../Footer';
 import {Row} from '../layout';
 import {AboveKeyboard} from '../platform';
 import {ScrollArea} from '../ScrollArea';
@@ -49,7 +50,7 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps): 
               <IconButton icon={X} label={t('close')} onPress={onClose} />
             </Row>
             <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
-            {!!footer && <View style={styles.footer}>{footer}</View>}
+            <Footer>{footer}</Footer>
           </View>
         </View>
       </AboveKeyboard>
@@ -75,11 +76,4 @@ const useStyles = makeStyles(colors => ({
   header: {paddingLeft: space.edge, paddingRight: space.sm, paddingVertical: space.md},
   title: {flex: 1},
   content: {paddingHorizontal: space.edge, paddingBottom: space.edge, gap: space.edge},
-  footer: {
-    paddingHorizontal: space.edge,
-    paddingVertical: space.md,
-    gap: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
 }));

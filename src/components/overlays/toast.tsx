@@ -1,7 +1,8 @@
 import {createContext, use, useCallback, useEffect, useState, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAnnouncement} from '../../hooks';
+import {AboveKeyboard} from '../platform';
 import {Text} from '../Text';
 import {COLUMN_WIDTH, makeStyles, radius, space} from '../theme';
 
@@ -31,14 +32,18 @@ export function ToastProvider({children}: {children: ReactNode}): ReactNode {
   return (
     <ToastContext value={show}>
       {children}
-      <View role="status" style={[styles.area, {bottom: insets.bottom + ABOVE_TAB_BAR}]}>
-        {toast && (
-          <View style={styles.toast}>
-            <Text variant="label" color="background">
-              {toast.message}
-            </Text>
+      <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <AboveKeyboard>
+          <View role="status" style={[styles.area, {marginBottom: insets.bottom + ABOVE_TAB_BAR}]}>
+            {toast && (
+              <View style={styles.toast}>
+                <Text variant="label" color="background">
+                  {toast.message}
+                </Text>
+              </View>
+            )}
           </View>
-        )}
+        </AboveKeyboard>
       </View>
     </ToastContext>
   );
@@ -50,13 +55,8 @@ export function useToast(): (message: string) => void {
 }
 
 const useStyles = makeStyles(colors => ({
-  area: {
-    position: 'absolute',
-    left: space.edge,
-    right: space.edge,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  overlay: {pointerEvents: 'none'},
+  area: {marginTop: 'auto', marginHorizontal: space.edge, alignItems: 'center'},
   toast: {
     maxWidth: COLUMN_WIDTH,
     paddingHorizontal: space.lg,

@@ -1,8 +1,9 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigation, useNavigationState, useRoute} from '@react-navigation/native';
-import {use, useRef, type ReactNode, type Ref} from 'react';
-import {View, type ScrollViewInstance, type ViewInstance} from 'react-native';
+import {use, useRef, type ReactNode} from 'react';
+import {View, type ViewInstance} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Footer} from '../Footer';
 import {AboveKeyboard, useScreenFocus, useWindowTitle} from '../platform';
 import {ScrollArea} from '../ScrollArea';
 import {COLUMN_WIDTH, makeStyles, space} from '../theme';
@@ -22,7 +23,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as `PagedList`. It then gets no padding. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollViewInstance>;
   /** Uses the whole of a wide window. */
   wide?: boolean;
   children: ReactNode;
@@ -58,13 +58,11 @@ export function Screen(props: ScreenProps): ReactNode {
         <View style={[styles.column, !wide && styles.narrow]}>
           {header === undefined ? <Header {...{title, onBack, leading, actions}} /> : header}
           {scroll ? (
-            <ScrollArea ref={props.scrollRef} contentContainerStyle={styles.content}>
-              {children}
-            </ScrollArea>
+            <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          <Footer>{footer}</Footer>
         </View>
       </View>
     </AboveKeyboard>
@@ -82,12 +80,5 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: space.edge,
     paddingTop: space.xs,
     gap: space.edge,
-  },
-  footer: {
-    paddingHorizontal: space.edge,
-    paddingVertical: space.md,
-    gap: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
   },
 }));

@@ -54,6 +54,7 @@ const dark: Colors = {
 export const space = {xs: 4, sm: 8, md: 12, lg: 16, edge: 20, xl: 24, xxl: 32} as const;
 export const radius = {control: 14, card: 18, pill: 999} as const;
 export const TOUCH_TARGET = 44;
+export const DISABLED_OPACITY = 0.45;
 /** In a wide window, member pages keep to a column of this width. */
 export const COLUMN_WIDTH = 480;
 

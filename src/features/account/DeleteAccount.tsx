@@ -1,9 +1,11 @@
 import type {ReactNode} from 'react';
 import {deleteMe} from '#contract/account/endpoints';
 import {DELETION_WARNINGS} from '#contract/account/farewell';
-import {Button, Card, Screen, Text, useConfirm, useToast} from '../../components';
-import {useMutation, useNavigate, useSay} from '../../hooks';
+import {Button, Card, RowGroup, Screen, Text, useConfirm, useToast} from '../../components';
+import {useMutation, useNavigate, useOnline, useSay} from '../../hooks';
 import {endSession} from '../../services/session';
+import {ProfileSwitch} from '../profile';
+import {useMeIfActive} from '../session';
 import {ExportDataButton} from './ExportDataButton';
 import {useTexts} from './texts';
 
@@ -21,6 +23,8 @@ export function DeleteAccount(): ReactNode {
   const say = useSay();
   const confirm = useConfirm();
   const toast = useToast();
+  const online = useOnline();
+  const canPause = !!useMeIfActive()?.profile;
   const deletion = useMutation(deleteMe);
 
   async function deleteAccount() {
@@ -45,6 +49,7 @@ export function DeleteAccount(): ReactNode {
           variant="danger"
           label={t('deleteAccount')}
           busy={deletion.isRunning}
+          disabled={!online}
           onPress={deleteAccount}
         />
       }
@@ -57,7 +62,14 @@ export function DeleteAccount(): ReactNode {
           <Text key={warning.en}>{say(warning)}</Text>
         ))}
       </Card>
-      <Text color="muted">{t('ratherPause')}</Text>
+      {canPause && (
+        <>
+          <Text color="muted">{t('ratherPause')}</Text>
+          <RowGroup>
+            <ProfileSwitch name="paused" />
+          </RowGroup>
+        </>
+      )}
       <ExportDataButton />
     </Screen>
   );

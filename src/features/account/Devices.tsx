@@ -49,6 +49,9 @@ function DeviceRow({device}: {device: SignedInDevice}) {
   );
 }
 
+const thisDeviceFirst = (a: SignedInDevice, b: SignedInDevice) =>
+  Number(b.current) - Number(a.current);
+
 export function Devices(): ReactNode {
   const t = useTexts();
   const sessions = useQuery(listSessions, {});
@@ -58,7 +61,7 @@ export function Devices(): ReactNode {
       <Loaded query={sessions}>
         {({items}) => (
           <RowGroup>
-            {items.map(device => (
+            {[...items].sort(thisDeviceFirst).map(device => (
               <DeviceRow key={device.id} device={device} />
             ))}
           </RowGroup>

@@ -22,13 +22,13 @@ export const useTexts = defineTexts('account', {
   signOutQuestion: {en: 'Sign this device out?', pl: 'Wylogować to urządzenie?'},
 
   exportData: {en: 'Download my data', pl: 'Pobierz moje dane'},
-
   archive: {en: 'my-data', pl: 'moje-dane'},
+
   deleteAccount: {en: 'Delete account', pl: 'Usuń konto'},
   beforeYouGo: {en: 'Before you go', pl: 'Zanim odejdziesz'},
   ratherPause: {
-    en: 'If you only need a break, pause your profile in Settings instead. You can also take a copy of your data first.',
-    pl: 'Jeśli potrzebujesz tylko przerwy, wstrzymaj profil w Ustawieniach. Możesz też najpierw pobrać kopię swoich danych.',
+    en: 'If you only need a break, you can pause instead and lose nothing.',
+    pl: 'Jeśli potrzebujesz tylko przerwy, wstrzymaj profil. Niczego wtedy nie stracisz.',
   },
   deleteQuestion: {en: 'Delete your account?', pl: 'Usunąć konto?'},
   deleteIsFinal: {en: 'This cannot be undone.', pl: 'Tego nie da się cofnąć.'},

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {EmptyState, makeStyles, Screen, space} from '../../components';
+import {EmptyState, makeStyles, Screen, space, useCommonTexts} from '../../components';
 import {defineTexts, useAnnouncement} from '../../hooks';
 
 const useTexts = defineTexts('crashes', {
@@ -12,7 +12,6 @@ const useTexts = defineTexts('crashes', {
     en: 'The fault is ours. Your profile and conversations are safe.',
     pl: 'To błąd po naszej stronie. Twój profil i rozmowy są bezpieczne.',
   },
-  retry: {en: 'Try again', pl: 'Spróbuj ponownie'},
 });
 
 interface Props {
@@ -21,13 +20,14 @@ interface Props {
 
 function Notice({onRetry}: Props) {
   const t = useTexts();
+  const common = useCommonTexts();
   useAnnouncement(t('title'));
   return (
     <EmptyState
       icon={CircleAlert}
       title={t('title')}
       message={t('message')}
-      action={{label: t('retry'), onPress: onRetry}}
+      action={{label: common('retry'), onPress: onRetry}}
     />
   );
 }

@@ -10,6 +10,7 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {townLabel} from '#contract/catalogue/townLabels';
 import type {OwnProfile} from '#contract/profile/views';
 import {
   Badge,
@@ -24,7 +25,7 @@ import {
   Tag,
   Text,
 } from '../../components';
-import {useNavigate} from '../../hooks';
+import {useNavigate, useSay} from '../../hooks';
 import {useFriendRequestCount} from '../friends';
 import {useUnreadNotices} from '../notices';
 import {useMe} from '../session';
@@ -32,6 +33,7 @@ import {useTexts} from './texts';
 
 function ProfileCard({profile}: {profile: OwnProfile}) {
   const t = useTexts();
+  const say = useSay();
   const {open} = useNavigate();
   const {reviewStatus, paused, verified} = profile;
   return (
@@ -41,7 +43,7 @@ function ProfileCard({profile}: {profile: OwnProfile}) {
         <Column gap="xs" grow>
           <Text variant="name">{profile.displayName}</Text>
           <Text variant="caption" color="muted">
-            {t('myProfile')} · {profile.city}
+            {t('myProfile')} · {say(townLabel(profile.city))}
           </Text>
           <Row wrap gap="xs">
             {reviewStatus !== 'approved' && (

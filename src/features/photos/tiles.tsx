@@ -65,7 +65,7 @@ export function PhotoTile({photo, number, onPress}: PhotoTileProps): ReactNode {
         </View>
       )}
       {number === 1 && (
-        <Text aria-hidden variant="mark" color="onAccent" style={styles.main}>
+        <Text aria-hidden variant="mark" color="accent" style={styles.main}>
           {t('main')}
         </Text>
       )}
@@ -85,6 +85,9 @@ export function PhotoTile({photo, number, onPress}: PhotoTileProps): ReactNode {
     </Cell>
   );
 }
+
+/** An empty bar would not look like one. */
+const JUST_STARTED = 0.08;
 
 interface UploadTileProps {
   upload: Upload;
@@ -107,7 +110,10 @@ export function UploadTile({upload, number, onDrop}: UploadTileProps): ReactNode
           <Icon icon={CircleAlert} size={28} color="danger" />
         ) : (
           <View style={styles.progress}>
-            <ProgressBar share={upload.progress} label={t('uploading', {number})} />
+            <ProgressBar
+              share={Math.max(upload.progress, JUST_STARTED)}
+              label={t('uploading', {number})}
+            />
           </View>
         )}
         <IconButton
@@ -154,7 +160,15 @@ const useStyles = makeStyles(colors => ({
   },
   failed: {backgroundColor: colors.dangerFill},
   faded: {opacity: 0.3},
-  progress: {alignSelf: 'stretch', padding: space.md},
+  progress: {
+    position: 'absolute',
+    left: INSET,
+    right: INSET,
+    bottom: INSET,
+    padding: INSET,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
   corner: {position: 'absolute', top: 0, right: 0},
   mark: {position: 'absolute', top: INSET, padding: INSET, borderRadius: radius.pill},
   menu: {right: INSET, backgroundColor: colors.surface},
@@ -168,6 +182,6 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: 2,
     borderRadius: radius.control,
     overflow: 'hidden',
-    backgroundColor: colors.accent,
+    backgroundColor: colors.surface,
   },
 }));

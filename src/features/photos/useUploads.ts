@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {photoErrors, uploadPhoto} from '#contract/photos/endpoints';
 import {PHOTO_MAX_BYTES} from '#contract/photos/limits';
 import type {PhotoView} from '#contract/photos/views';
-import {useSay} from '../../hooks';
+import {useReconnect, useSay} from '../../hooks';
 import {call, type ApiError, type Result} from '../../services/http';
 import type {PickedPhoto} from '../../services/photoPicker';
 
@@ -11,6 +11,7 @@ export interface Upload {
   abort: AbortController;
   /** From 0 to 1. */
   progress: number;
+  attempts: number;
   error?: ApiError;
 }
 
@@ -22,6 +23,9 @@ export interface Uploads {
   send: (picked: PickedPhoto) => void;
   drop: (upload: Upload) => void;
 }
+
+/** A photo that itself breaks the connection must not be sent for ever. */
+const AUTOMATIC_ATTEMPTS = 3;
 
 /** Sends one photo at a time, which keeps their order and spares a poor connection. */
 export function useUploads(onUploaded: (photo: PhotoView) => void): Uploads {
@@ -37,7 +41,9 @@ export function useUploads(onUploaded: (photo: PhotoView) => void): Uploads {
   useEffect(() => () => current.current.forEach(({abort}) => abort.abort()), []);
 
   function send(picked: PickedPhoto) {
-    const upload: Upload = {picked, abort: new AbortController(), progress: 0};
+    const earlier = items.find(item => item.picked === picked);
+    const attempts = (earlier?.attempts ?? 0) + 1;
+    const upload: Upload = {picked, abort: new AbortController(), progress: 0, attempts};
     const {file} = picked;
     const update = (change: Partial<Upload>) =>
       setItems(all => all.map(item => (item.abort === upload.abort ? {...item, ...change} : item)));
@@ -50,7 +56,9 @@ export function useUploads(onUploaded: (photo: PhotoView) => void): Uploads {
       return call(uploadPhoto, {}, {file, onProgress, signal: upload.abort.signal});
     }
 
-    setItems(all => [...without(picked)(all), upload]);
+    setItems(all =>
+      earlier ? all.map(item => (item.picked === picked ? upload : item)) : [...all, upload],
+    );
     queue.current = queue.current.then(async () => {
       const {data, error} = await transfer();
       if (error) return update({error});
@@ -58,6 +66,11 @@ export function useUploads(onUploaded: (photo: PhotoView) => void): Uploads {
       onUploaded(data);
     });
   }
+
+  useReconnect(() => {
+    for (const {picked, error, attempts} of items)
+      if (error?.code === 'offline' && attempts < AUTOMATIC_ATTEMPTS) send(picked);
+  });
 
   return {
     items,

@@ -87,7 +87,7 @@ export function EditProfile({part}: {part?: ProfilePart}): ReactNode {
     },
   });
 
-  useDiscardGuard((form.dirty || uploads.isSending) && !saved);
+  useDiscardGuard((form.dirty || uploads.items.length > 0) && !saved);
   // Only once the guard is down, or it would ask about what has just been saved.
   useEffect(() => void (saved && back()), [saved, back]);
 

@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GOAL_PHRASES} from '#contract/catalogue/labels';
+import {townLabel} from '#contract/catalogue/townLabels';
 import {ageOn, warsawDate} from '#contract/common/calendar';
 import {PHOTO_ASPECT} from '#contract/photos/limits';
 import {Banner, radius, RowGroup, Screen, Section, SegmentedTabs} from '../../components';
@@ -43,7 +44,7 @@ function Preview() {
           age: hideAge ? null : ageOn(shown.birthDate, today),
           verified,
         }}
-        facts={[shown.city, say(GOAL_PHRASES[shown.goal]), activity]}
+        facts={[say(townLabel(shown.city)), say(GOAL_PHRASES[shown.goal]), activity]}
       />
       <ProfileContent profile={shown} />
     </>

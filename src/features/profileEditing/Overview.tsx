@@ -6,6 +6,7 @@ import {ANSWER_FIELD_LABELS, answerLabel} from '#contract/catalogue/answerLabels
 import {LIFE_PLAN_FIELDS, VIEW_FIELDS, type AnswerField} from '#contract/catalogue/ids';
 import {INTEREST_LABELS} from '#contract/catalogue/interestLabels';
 import {GENDER_LABELS, GOAL_LABELS, PROMPT_LABELS, VALUE_LABELS} from '#contract/catalogue/labels';
+import {townLabel} from '#contract/catalogue/townLabels';
 import {changedFields, type ReviewedField} from '#contract/profile/content';
 import {Button, Card, Column, Row, space, Tag, Text} from '../../components';
 import {useFormats, useNavigate} from '../../hooks';
@@ -42,10 +43,12 @@ interface EntryProps {
   label?: string;
   /** Others do not see this version of it yet. */
   changed?: boolean;
+  /** The text stands in for an answer. */
+  blank?: boolean;
   children: ReactNode;
 }
 
-function Entry({label, changed, children}: EntryProps) {
+function Entry({label, changed, blank, children}: EntryProps) {
   const t = useTexts();
   const rejected = useProfile().reviewStatus === 'rejected';
   return (
@@ -63,7 +66,11 @@ function Entry({label, changed, children}: EntryProps) {
           )}
         </Row>
       )}
-      {typeof children === 'string' ? <Text>{children}</Text> : children}
+      {typeof children === 'string' ? (
+        <Text color={blank ? 'muted' : 'text'}>{children}</Text>
+      ) : (
+        children
+      )}
     </Column>
   );
 }
@@ -91,7 +98,12 @@ export function Overview(): ReactNode {
     fields.map(field => {
       const answer = profile[field];
       return (
-        <Entry key={field} label={label(ANSWER_FIELD_LABELS[field])} changed={changed(field)}>
+        <Entry
+          key={field}
+          label={label(ANSWER_FIELD_LABELS[field])}
+          changed={changed(field)}
+          blank={!answer}
+        >
           {answer ? label(answerLabel(field, answer)) : t('unanswered')}
         </Entry>
       );
@@ -114,12 +126,12 @@ export function Overview(): ReactNode {
       <PartCard part="about">
         {entry('displayName', profile.displayName)}
         {entry('birthDate', formats.calendarDate(profile.birthDate))}
-        {entry('cityId', profile.city)}
+        {entry('cityId', label(townLabel(profile.city)))}
         {entry('gender', label(GENDER_LABELS[profile.gender]))}
       </PartCard>
       <PartCard part="story">
-        <Entry changed={changed('bio')}>
-          {profile.bio ?? <Text color="muted">{t('noBio')}</Text>}
+        <Entry changed={changed('bio')} blank={!profile.bio}>
+          {profile.bio ?? t('noBio')}
         </Entry>
       </PartCard>
       <PartCard part="tastes">

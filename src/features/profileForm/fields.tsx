@@ -9,8 +9,8 @@ import {
   type Label,
 } from '#contract/catalogue/labels';
 import {ageOn, warsawDate} from '#contract/common/calendar';
-import {parseTypedDate} from '#contract/profile/birthDate';
-import {BIO_LENGTH, DISTANCE_KM, VALUE_COUNT} from '#contract/profile/limits';
+import {parseTypedDate, typedDateOf} from '#contract/profile/birthDate';
+import {BIO_LENGTH, DISTANCE_KM, INTEREST_COUNT, VALUE_COUNT} from '#contract/profile/limits';
 import {birthDateRule} from '#contract/profile/rules';
 import {
   bind,
@@ -58,6 +58,7 @@ function BirthDateField({form}: FieldsProps) {
       hint={understood ? t('birthDateRead', understood) : t('birthDateHint')}
       error={problem ? say(problem) : field.error}
       inputMode="decimal"
+      onBlur={() => date && field.onChange(typedDateOf(date))}
     />
   );
 }
@@ -140,7 +141,7 @@ export function TasteFields({form}: FieldsProps): ReactNode {
         max={VALUE_COUNT.max}
         {...bind(form, 'values')}
       />
-      <InterestPicker {...bind(form, 'interests')} />
+      <InterestPicker {...INTEREST_COUNT} {...bind(form, 'interests')} />
     </>
   );
 }

@@ -1,12 +1,14 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {authErrors} from '#contract/auth/endpoints';
 import {cleanEmail, CODE_LIFETIME_MINUTES, codeRule, emailRule} from '#contract/auth/rules';
 import {
   bind,
   Button,
   Column,
-  FormError,
   Screen,
+  SubmitButton,
+  typography,
   Text,
   TextInput,
   useHardwareBack,
@@ -52,10 +54,7 @@ function EmailStep(props: StepProps & {onSent: (email: string) => void}) {
     },
   });
   return (
-    <Screen
-      title={title}
-      footer={<Button label={t('sendCode')} busy={form.isSubmitting} onPress={form.submitForm} />}
-    >
+    <Screen title={title} footer={<SubmitButton form={form} label={t('sendCode')} />}>
       <Lead heading={heading}>{explanation}</Lead>
       <TextInput
         {...bind(form, 'email')}
@@ -68,7 +67,6 @@ function EmailStep(props: StepProps & {onSent: (email: string) => void}) {
         enterKeyHint="send"
         onSubmitEditing={form.submitForm}
       />
-      <FormError form={form} />
       {children}
     </Screen>
   );
@@ -89,6 +87,13 @@ function CodeStep({title, email, sendCode, submitCode, onBack}: StepProps & {onB
     },
   });
 
+  // The last digit, or a code that the phone fills in, goes on by itself.
+  const {code: typed} = form.values;
+  const submit = useEffectEvent(() => void form.submitForm());
+  useEffect(() => {
+    if (!codeRule(typed)) submit();
+  }, [typed]);
+
   async function resend() {
     setResending(true);
     const error = await sendCode(email);
@@ -101,7 +106,7 @@ function CodeStep({title, email, sendCode, submitCode, onBack}: StepProps & {onB
     <Screen
       title={title}
       onBack={onBack}
-      footer={<Button label={t('continue')} busy={form.isSubmitting} onPress={form.submitForm} />}
+      footer={<SubmitButton form={form} label={t('continue')} />}
     >
       <Lead heading={t('askCode')}>{t('codeSent', {email, minutes: CODE_LIFETIME_MINUTES})}</Lead>
       <TextInput
@@ -112,9 +117,8 @@ function CodeStep({title, email, sendCode, submitCode, onBack}: StepProps & {onB
         autoComplete="one-time-code"
         autoFocus
         onSubmitEditing={form.submitForm}
-        style={{letterSpacing: 6}}
+        style={styles.code}
       />
-      <FormError form={form} />
       <Button variant="quiet" label={t('resend')} busy={resending} onPress={resend} />
     </Screen>
   );
@@ -129,3 +133,7 @@ export function AddressProof(props: AddressProofProps): ReactNode {
     <EmailStep {...props} email={email} onSent={to => setProgress({email: to, sent: true})} />
   );
 }
+
+const styles = StyleSheet.create({
+  code: {...typography.heading, letterSpacing: 10, textAlign: 'center'},
+});

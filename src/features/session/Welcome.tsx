@@ -1,6 +1,7 @@
 import Languages from 'lucide-react-native/icons/languages';
 import {createContext, use, type ReactNode} from 'react';
 import {Image, StyleSheet} from 'react-native';
+import {TRIAL_DAYS} from '#contract/billing/rules';
 import couple from '../../../assets/images/welcome.png';
 import {Banner, Button, Column, Screen, space, Text} from '../../components';
 import {useLanguage, useNavigate} from '../../hooks';
@@ -45,7 +46,7 @@ export function Welcome(): ReactNode {
         <Button label={t('createAccount')} onPress={() => navigate.open('CreateAccount')} />
         <Button variant="secondary" label={t('signIn')} onPress={() => navigate.open('SignIn')} />
         <Text variant="caption" color="muted" center>
-          {t('trial')}
+          {t('trial', {days: TRIAL_DAYS})}
         </Text>
       </Column>
       {use(WelcomeAddition)}

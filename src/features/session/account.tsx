@@ -1,7 +1,7 @@
 import {createContext, use, useEffect, type ReactNode} from 'react';
 import {getMe, setLanguage, type Me} from '#contract/account/me';
 import {forgetPhotos} from '../../components';
-import {useLanguage, useQuery, type Query} from '../../hooks';
+import {useLanguage, useOnline, useQuery, type Query} from '../../hooks';
 import {call, updateQueries} from '../../services/http';
 import {session} from '../../services/session';
 
@@ -13,9 +13,14 @@ export type Account =
 
 const MeContext = createContext<Me | null>(null);
 
+/** Null on the screens that a suspended account can open too. */
+export function useMeIfActive(): Me | null {
+  return use(MeContext);
+}
+
 /** The signed-in account, for screens that only an active account can open. */
 export function useMe(): Me {
-  const me = use(MeContext);
+  const me = useMeIfActive();
   if (!me) throw new Error('useMe needs an active account');
   return me;
 }
@@ -23,13 +28,14 @@ export function useMe(): Me {
 /** Mail and notifications follow the language that the app is shown in. */
 function useLanguageOnServer(me: Me | undefined) {
   const language = useLanguage();
+  const online = useOnline();
   const differs = me !== undefined && me.language !== language;
   useEffect(() => {
-    if (!differs) return;
+    if (!differs || !online) return;
     void call(setLanguage, {body: {language}}).then(({error}) => {
       if (!error) updateQueries(getMe, current => ({...current, language}));
     });
-  }, [differs, language]);
+  }, [differs, language, online]);
 }
 
 function useAccount(): Account {

@@ -1,4 +1,4 @@
-export {AccountGate, useMe, type Account} from './account';
+export {AccountGate, useMe, useMeIfActive, type Account} from './account';
 export {AddressProof} from './AddressProof';
 export {SignIn} from './SignIn';
 export {openSession, useSignOut} from './signInOut';

@@ -1,8 +1,10 @@
 import {screen, userEvent} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {getMe} from '#contract/account/me';
 import {authErrors, requestCode, signIn} from '#contract/auth/endpoints';
 import {refuse, serve} from '../../../test/support/api';
 import {meOf, OLA_ID, sessionOf} from '../../../test/support/fixtures';
+import {happen, pressAndroidBack} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
 import {tokenVault} from '../../services/tokens';
 
@@ -23,11 +25,35 @@ test('a deep link waits through sign-in, and the refresh token goes to the keych
   await user.paste(screen.getByLabelText('E-mail address'), 'ola@example.test');
   await user.press(screen.getByRole('button', {name: 'Send code'}));
   await user.paste(await screen.findByLabelText('Six-digit code'), '654321');
-  await user.press(screen.getByRole('button', {name: 'Continue'}));
   await screen.findByText(authErrors.invalid_code.en);
 
   await user.paste(screen.getByLabelText('Six-digit code'), '123456');
-  await user.press(screen.getByRole('button', {name: 'Continue'}));
   expect(await screen.findByRole('heading', {name: 'Me'})).toBeOnTheScreen();
   expect(await tokenVault.read()).toBe('refresh-1');
+});
+
+test('Enter pressed twice mails one code, and Back from the code keeps the address', async () => {
+  let answer = () => {};
+  const codes = serve(
+    requestCode,
+    () => new Promise(resolve => (answer = () => resolve(undefined))),
+  );
+  await renderApp({me: null, path: 'sign-in'});
+  const address = await screen.findByLabelText('E-mail address');
+  await userEvent.paste(address, 'ola@example.test');
+  const pressEnter = () => happen(() => void address.props.onSubmitEditing());
+  await pressEnter();
+  await pressEnter();
+  await happen(answer);
+  await screen.findByLabelText('Six-digit code');
+  expect(codes).toHaveLength(1);
+
+  const goBack = () =>
+    Platform.OS === 'android'
+      ? pressAndroidBack()
+      : userEvent.press(screen.getByRole('button', {name: 'Back'}));
+  await goBack();
+  expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('ola@example.test');
+  await goBack();
+  expect(await screen.findByRole('button', {name: 'Create account'})).toBeOnTheScreen();
 });

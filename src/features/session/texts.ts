@@ -10,7 +10,10 @@ export const useTexts = defineTexts('session', {
     en: 'For people who care about love, honesty and family. A moderator checks every profile.',
     pl: 'Dla osób, dla których liczą się miłość, uczciwość i rodzina. Każdy profil sprawdza moderator.',
   },
-  trial: {en: 'Your first 30 days of Premium are free', pl: 'Pierwsze 30 dni Premium za darmo'},
+  trial: {
+    en: 'Your first {{days}} days of Premium are free',
+    pl: 'Pierwsze {{days}} dni Premium za darmo',
+  },
   createAccount: {en: 'Create account', pl: 'Załóż konto'},
   signIn: {en: 'Sign in', pl: 'Zaloguj się'},
   expired: {

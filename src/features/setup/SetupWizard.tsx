@@ -1,6 +1,6 @@
 import Settings from 'lucide-react-native/icons/settings';
-import {useEffect, useRef, type ReactNode} from 'react';
-import {View, type ScrollViewInstance} from 'react-native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
 import {TRIAL_DAYS} from '#contract/billing/rules';
 import {VIEW_FIELDS} from '#contract/catalogue/ids';
 import {
@@ -69,18 +69,17 @@ export function SetupWizard(): ReactNode {
   const {role} = useMe();
   const {form, uploads, step, stepBack} = useWizard();
   const {name} = STEPS[step] ?? STEPS[0];
-  const scroll = useRef<ScrollViewInstance>(null);
   // A moderator comes here from the queue. For anyone else this is the first screen.
   const leave = role === 'moderator' ? back : null;
 
   useHardwareBack(step > 0 ? stepBack : null);
   useAnnouncement(t(name));
-  useEffect(() => void scroll.current?.scrollTo({y: 0, animated: false}), [step]);
 
   return (
     <Screen
+      // Each step starts at its top, and with the focus on its title.
+      key={name}
       title={t(name)}
-      scrollRef={scroll}
       header={<StepHeader step={step} onBack={step > 0 ? stepBack : leave} />}
       footer={
         <SubmitBar

@@ -1,11 +1,13 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {Linking, Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
+import {commonErrors} from '#contract/common/errors';
 import {listUnusedPhotos, uploadPhoto} from '#contract/photos/endpoints';
-import {NO_RESPONSE, serve} from '../../../test/support/api';
+import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {meOf, OLA_ID, photo, sessionOf} from '../../../test/support/fixtures';
-import {pressAndroidBack} from '../../../test/support/phone';
+import {happen, pressAndroidBack} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
+import {reportServerAnswered} from '../../services/connectivity';
 import {adoptSession} from '../../services/session';
 import {EMPTY_DRAFT} from '../profileForm';
 import {progress} from './progress';
@@ -31,7 +33,7 @@ test('the photo step explains denied access, retries an upload and steps back', 
   expect(photoIds()).toEqual([photo.id]);
 
   jest.mocked(launchImageLibrary).mockResolvedValueOnce({assets: [{uri: 'file:///me.jpg'}]});
-  serve(uploadPhoto, NO_RESPONSE);
+  serve(uploadPhoto, refuse(commonErrors.service_unavailable));
   await press('Choose photos');
   await screen.findByText('Photo 2 was not added');
   const uploads = serve(uploadPhoto, {...photo, id: 'new', fileHandle: 'new'});
@@ -42,4 +44,33 @@ test('the photo step explains denied access, retries an upload and steps back', 
 
   await (Platform.OS === 'android' ? pressAndroidBack() : press('Back'));
   expect(await screen.findByText('Step 3 of 4')).toBeOnTheScreen();
+});
+
+async function openStep(step: number) {
+  await adoptSession(sessionOf(OLA_ID));
+  progress.actions.saved({step, draft: EMPTY_DRAFT});
+  await renderApp({me: meOf({profile: null})});
+}
+
+test('a photo that met no connection is sent when it returns, but not for ever', async () => {
+  await openStep(3);
+  jest.mocked(launchImageLibrary).mockResolvedValueOnce({assets: [{uri: 'file:///me.jpg'}]});
+  const uploads = serve(uploadPhoto, NO_RESPONSE);
+  await press('Choose photos');
+
+  for (let outage = 0; outage < 5; outage++) {
+    await screen.findByText('Photo 1 was not added');
+    await happen(() => reportServerAnswered(true));
+  }
+  expect(uploads).toHaveLength(3);
+});
+
+test("a screen reader reaches the control that opens the system's list", async () => {
+  await openStep(1);
+  await screen.findByText('Step 2 of 4');
+  // On Android that is the list's own control, which an accessible wrapper would hide.
+  expect(screen.queryAllByRole('combobox', {name: 'Religion'})).toHaveLength(
+    Platform.OS === 'ios' ? 1 : 0,
+  );
+  expect(screen.getAllByLabelText('Religion')).not.toEqual([]);
 });

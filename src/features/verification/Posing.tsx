@@ -1,6 +1,6 @@
 import {Image} from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
-import ScanFace from 'lucide-react-native/icons/scan-face';
+import UserRound from 'lucide-react-native/icons/user-round';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getVerification, POSE_LABELS, sendSelfie, type Pose} from '#contract/safety/verification';
@@ -82,18 +82,6 @@ export function Posing({
           action={problem === 'denied' ? settings : undefined}
         />
       )}
-      <View style={styles.frame}>
-        {selfie ? (
-          <Image
-            source={{uri: selfie.uri}}
-            accessibilityLabel={t('preview')}
-            cachePolicy="none"
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <Icon icon={ScanFace} size={88} color="accent" />
-        )}
-      </View>
       <Column gap="sm" align="center">
         <Text variant="captionStrong" color="accent">
           {t('yourPose')}
@@ -105,6 +93,18 @@ export function Posing({
           {t('poseHint', {time: formats.time(expiresAt)})}
         </Text>
       </Column>
+      <View style={styles.frame}>
+        {selfie ? (
+          <Image
+            source={{uri: selfie.uri}}
+            accessibilityLabel={t('preview')}
+            cachePolicy="none"
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Icon icon={UserRound} size={88} color="accent" />
+        )}
+      </View>
     </Screen>
   );
 }

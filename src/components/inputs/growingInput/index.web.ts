@@ -1,11 +1,9 @@
-import type {TextStyle} from 'react-native';
 import type {GrowingInput} from './types';
 
 /** Enter submits and Shift+Enter starts a new line. */
 export const growingInput: GrowingInput = onSubmit => ({
   multiline: true,
   numberOfLines: 1,
-  style: {fieldSizing: 'content'} as TextStyle,
   onKeyPress(event) {
     const {key, shiftKey, isComposing} = event.nativeEvent as Partial<KeyboardEvent>;
     if (key !== 'Enter' || shiftKey || isComposing) return;

@@ -17,10 +17,12 @@ export const MenuProvider: ActionSheets['MenuProvider'] = ({children}) => {
               <ListRow
                 key={label}
                 title={label}
+                inPlace
                 danger={destructive}
                 onPress={() => {
                   setMenu(undefined);
-                  onPress();
+                  // The closing sheet hands the focus back, which would take it from what this opens.
+                  setTimeout(onPress);
                 }}
               />
             ))}

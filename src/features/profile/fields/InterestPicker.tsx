@@ -8,7 +8,6 @@ import {
 } from '#contract/catalogue/ids';
 import {INTEREST_GROUP_LABELS, INTEREST_LABELS} from '#contract/catalogue/interestLabels';
 import {foldText} from '#contract/common/text';
-import {INTEREST_COUNT} from '#contract/profile/limits';
 import {Button, ChipGroup, Column, StatusText, TextInput} from '../../../components';
 import {useSay} from '../../../hooks';
 import {useTexts} from './texts';
@@ -16,7 +15,9 @@ import {useTexts} from './texts';
 interface InterestPickerProps {
   value: readonly Interest[];
   onChange: (interests: Interest[]) => void;
-  max?: number;
+  /** Says how many a profile needs. A search needs none. */
+  min?: number;
+  max: number;
   error?: string;
 }
 
@@ -37,12 +38,7 @@ function interestsMatching(typed: string): Interest[] {
   });
 }
 
-export function InterestPicker({
-  value,
-  onChange,
-  max = INTEREST_COUNT.max,
-  error,
-}: InterestPickerProps): ReactNode {
+export function InterestPicker({value, onChange, min, max, error}: InterestPickerProps): ReactNode {
   const t = useTexts();
   const say = useSay();
   const [typed, setTyped] = useState('');
@@ -67,8 +63,8 @@ export function InterestPicker({
       <TextInput
         label={t('interests')}
         aria-label={t('findInterest')}
-        aside={t('chosenOfMax', {chosen: value.length, max})}
-        placeholder={t('findInterest')}
+        aside={t(min ? 'chosenOfRange' : 'chosenOfMax', {chosen: value.length, min, max})}
+        placeholder={t('findInterestShort')}
         icon={Search}
         value={typed}
         onChange={setTyped}

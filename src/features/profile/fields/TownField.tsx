@@ -2,16 +2,18 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {useRef, useState, type ReactNode} from 'react';
 import {Keyboard, View, type ViewInstance} from 'react-native';
 import {CITY_QUERY_MAX, findCities, type City} from '#contract/catalogue/endpoints';
+import {townLabel} from '#contract/catalogue/townLabels';
 import {
   FieldError,
   ListRow,
   RowGroup,
   space,
+  Spinner,
   StatusText,
   TextInput,
   useScrolling,
 } from '../../../components';
-import {useDebounced, useQuery} from '../../../hooks';
+import {useDebounced, useQuery, useSay} from '../../../hooks';
 import {useTexts} from './texts';
 
 export type Town = Pick<City, 'id' | 'name'>;
@@ -30,6 +32,7 @@ const TYPING_PAUSE_MS = 150;
 
 export function TownField({value, onChange, placeholder, ...field}: TownFieldProps): ReactNode {
   const t = useTexts();
+  const say = useSay();
   const {bringToTop} = useScrolling();
   const frame = useRef<ViewInstance>(null);
   const [typed, setTyped] = useState('');
@@ -52,7 +55,7 @@ export function TownField({value, onChange, placeholder, ...field}: TownFieldPro
         hint={found ? undefined : field.hint}
         icon={MapPin}
         placeholder={placeholder ?? t('townPlaceholder')}
-        value={value?.name ?? typed}
+        value={value ? say(townLabel(value.name)) : typed}
         onChange={text => {
           setTyped(text);
           if (value) onChange(null);
@@ -62,6 +65,7 @@ export function TownField({value, onChange, placeholder, ...field}: TownFieldPro
         autoCorrect={false}
         autoComplete="off"
       />
+      {searching && !found && !towns.error && <Spinner />}
       {searching && <FieldError message={towns.error?.message} />}
       {found?.length === 0 && (
         <StatusText variant="caption" color="muted">
@@ -78,7 +82,8 @@ export function TownField({value, onChange, placeholder, ...field}: TownFieldPro
             {found.map(town => (
               <ListRow
                 key={town.id}
-                title={town.name}
+                title={say(townLabel(town.name))}
+                inPlace
                 subtitle={town.region}
                 onPress={() => choose(town)}
               />

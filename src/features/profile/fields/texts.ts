@@ -1,7 +1,7 @@
 import {defineTexts} from '../../../hooks';
 
 export const useTexts = defineTexts('profileFields', {
-  townPlaceholder: {en: 'Start typing its name', pl: 'Zacznij wpisywać nazwę'},
+  townPlaceholder: {en: 'Type its name', pl: 'Wpisz nazwę'},
   townSuggestions: {en: 'Matching towns', pl: 'Pasujące miejscowości'},
   noTown: {
     en: 'No town by that name. Check the spelling, or try the nearest larger one.',
@@ -9,7 +9,12 @@ export const useTexts = defineTexts('profileFields', {
   },
   interests: {en: 'Interests', pl: 'Zainteresowania'},
   chosenOfMax: {en: '{{chosen}} chosen · up to {{max}}', pl: 'Wybrano {{chosen}} · do {{max}}'},
+  chosenOfRange: {
+    en: '{{chosen}} chosen · pick {{min}} to {{max}}',
+    pl: 'Wybrano {{chosen}} · od {{min}} do {{max}}',
+  },
   findInterest: {en: 'Find an interest', pl: 'Znajdź zainteresowanie'},
+  findInterestShort: {en: 'Find an interest', pl: 'Szukaj'},
   noInterest: {
     en: 'Nothing by that name. Browse the list for something close.',
     pl: 'Nie mamy takiej pozycji. Poszukaj na liście czegoś podobnego.',
