@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-
+import {townLabel} from '#contract/catalogue/townLabels';
 import {
   Button,
   FormError,
@@ -9,7 +9,7 @@ import {
   SwitchRow,
   useCommonTexts,
 } from '../../components';
-import {useNavigate} from '../../hooks';
+import {useNavigate, useSay} from '../../hooks';
 import {saveProfile, useProfile, useSoughtGenders} from '../profile';
 import {DistanceSlider, USUAL_DISTANCE_KM} from './DistanceSlider';
 import {useTexts} from './texts';
@@ -17,7 +17,7 @@ import {useTexts} from './texts';
 export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
   const t = useTexts();
   const common = useCommonTexts();
-
+  const say = useSay();
   const {open} = useNavigate();
   const {maxDistanceKm, city, ageMin, ageMax} = useProfile();
   const [km, setKm] = useState(maxDistanceKm);
@@ -46,7 +46,7 @@ export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
       <SwitchRow
         flush
         label={t('limitDistance')}
-        hint={t('measuredFrom', {town: city})}
+        hint={t('measuredFrom', {town: say(townLabel(city))})}
         value={km !== null}
         onChange={limited => setKm(limited ? (maxDistanceKm ?? USUAL_DISTANCE_KM) : null)}
       />

@@ -1,3 +1,4 @@
-export {ProfileContent, Tags} from './content';
-export {MemberProfile, useMember} from './MemberProfile';
 export {PhotoCarousel} from './carousel/PhotoCarousel';
+export {MemberProfile} from './MemberProfile';
+export {ProfileContent} from './ProfileContent';
+export {Tags} from './Tags';

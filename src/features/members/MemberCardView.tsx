@@ -1,8 +1,10 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {memo} from 'react';
 import {View} from 'react-native';
+import {townLabel} from '#contract/catalogue/townLabels';
 import type {MemberCard} from '#contract/members/views';
 import {Card, Column, makeStyles, Photo, radius, Row, space, Tag, Text} from '../../components';
+import {useSay} from '../../hooks';
 import {MemberHeading} from './MemberHeading';
 import {useOpenCard} from './openedCard';
 import {SharedValues} from './SharedValues';
@@ -12,7 +14,7 @@ import {useActivity, useInCommon} from './wording';
 /** A member in a list. The whole card is one button, which opens their profile. */
 export const MemberCardView = memo(function MemberCardView({card}: {card: MemberCard}) {
   const t = useTexts();
-
+  const say = useSay();
   const styles = useStyles();
   const openCard = useOpenCard();
   const inCommon = useInCommon(card);
@@ -22,7 +24,7 @@ export const MemberCardView = memo(function MemberCardView({card}: {card: Member
       {/* Reversed, so that a screen reader says the name before the score on the photo. */}
       <View style={styles.reversed}>
         <Column style={styles.details}>
-          <MemberHeading member={card} facts={[card.city, activity]} />
+          <MemberHeading member={card} facts={[say(townLabel(card.city)), activity]} />
           <SharedValues member={card} />
         </Column>
         <View>

@@ -1,48 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 import {ANSWER_FIELD_LABELS, answerLabel} from '#contract/catalogue/answerLabels';
 import {ANSWER_FIELDS} from '#contract/catalogue/ids';
 import {INTEREST_LABELS} from '#contract/catalogue/interestLabels';
-import {PROMPT_LABELS, VALUE_LABELS, type Label} from '#contract/catalogue/labels';
+import {PROMPT_LABELS, VALUE_LABELS} from '#contract/catalogue/labels';
 import type {PublicContent} from '#contract/profile/views';
-import {Card, Column, Icon, Row, Section, Tag, Text} from '../../components';
-import {useSay} from '../../hooks';
+import {Card, Column, Icon, Row, Section, Text} from '../../components';
 import {useLabel} from '../members';
+import {Tags} from './Tags';
 import {useTexts} from './texts';
-
-interface TagsProps<Id> {
-  ids: readonly Id[];
-  labels: Record<Id & string, Label>;
-  shared?: readonly Id[];
-}
-
-/** What is shared comes first, in green and with a tick. */
-export function Tags<Id extends string>({ids, labels, shared = []}: TagsProps<Id>): ReactNode {
-  const t = useTexts();
-  const say = useSay();
-  const common = ids.filter(id => shared.includes(id));
-  return (
-    <Row wrap>
-      {common.map(id => (
-        <View
-          key={id}
-          accessible
-          role="group"
-          aria-label={t('sharedItem', {item: say(labels[id])})}
-          style={{maxWidth: '100%'}}
-        >
-          <Tag label={say(labels[id])} tone="shared" icon={Check} />
-        </View>
-      ))}
-      {ids
-        .filter(id => !common.includes(id))
-        .map(id => (
-          <Tag key={id} label={say(labels[id])} />
-        ))}
-    </Row>
-  );
-}
 
 function Answers({profile, viewer}: ProfileContentProps) {
   const t = useTexts();

@@ -1,12 +1,10 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {ReactNode} from 'react';
 import type {MemberDetail} from '#contract/members/endpoints';
-import {Card, Column, ListRow, RowGroup, Section, Text} from '../../../components';
+import {Card, Column, Section, Text} from '../../../components';
 import {useSay} from '../../../hooks';
 import {useProfile} from '../../profile';
 import {useTexts} from '../texts';
 import {comparePlans} from './comparePlans';
-import {startersFor} from './starters';
 
 export function PlanDifferences({member}: {member: MemberDetail}): ReactNode {
   const t = useTexts();
@@ -42,27 +40,6 @@ export function PlanDifferences({member}: {member: MemberDetail}): ReactNode {
           {t('unanswered', {topics})}
         </Text>
       )}
-    </Section>
-  );
-}
-
-export function Starters({
-  member,
-  onChoose,
-}: {
-  member: MemberDetail;
-  onChoose: (text: string) => void;
-}): ReactNode {
-  const t = useTexts();
-  const say = useSay();
-  const starters = startersFor(useProfile(), member).map(say);
-  return (
-    <Section title={t('starters')} hint={t('startersHint')}>
-      <RowGroup>
-        {starters.map(text => (
-          <ListRow key={text} icon={MessageCircle} title={text} onPress={() => onChoose(text)} />
-        ))}
-      </RowGroup>
     </Section>
   );
 }
