@@ -59,6 +59,8 @@ export interface Tastes {
   smoking: string | null;
 }
 
+export const SCORED_VIEWS = ['religion', 'childrenWanted', 'smoking'] as const;
+
 export function sharedItems<Item>(mine: readonly unknown[], theirs: readonly Item[]): Item[] {
   return theirs.filter(item => mine.includes(item));
 }
@@ -66,9 +68,7 @@ export function sharedItems<Item>(mine: readonly unknown[], theirs: readonly Ite
 export function overlapOf(a: Tastes, b: Tastes): Overlap {
   const sharedValues = sharedItems(a.values, b.values).length;
   const sharedInterests = sharedItems(a.interests, b.interests).length;
-  const answered = (['religion', 'childrenWanted', 'smoking'] as const).filter(
-    view => a[view] !== null && b[view] !== null,
-  );
+  const answered = SCORED_VIEWS.filter(view => a[view] !== null && b[view] !== null);
   return {
     sharedValues,
     unionOfValues: a.values.length + b.values.length - sharedValues,

@@ -3,7 +3,13 @@ import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {lockMembers} from '../accounts/index.ts';
 import {requireConsentFor} from '../profiles/index.ts';
-import {count, discoverCriteria, liveIndex, todayAt} from '../ranking/index.ts';
+import {
+  countWithTraits,
+  discoverCriteria,
+  liveIndex,
+  refusedTraits,
+  todayAt,
+} from '../ranking/index.ts';
 
 export async function loadDealBreakers(db: Db, userId: string): Promise<DealBreakers> {
   const row = await db
@@ -38,9 +44,8 @@ export async function countHidden(
   proposed: DealBreakers,
 ): Promise<DealBreakersPreview> {
   const {index, viewer} = await deps.use(liveIndex).openFor(userId);
-  const today = todayAt(deps.clock.now());
-  const countWith = (dealBreakers: DealBreakers) =>
-    count(index, viewer, discoverCriteria({...viewer, dealBreakers}, today));
-  const total = countWith({});
-  return {total, hidden: total - countWith(proposed)};
+  const criteria = discoverCriteria({...viewer, dealBreakers: {}}, todayAt(deps.clock.now()));
+  const refused = refusedTraits({...viewer, dealBreakers: proposed});
+  const {total, having} = countWithTraits(index, viewer, criteria, refused);
+  return {total, hidden: having};
 }

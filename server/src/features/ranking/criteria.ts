@@ -4,9 +4,9 @@ import type {SearchRequest} from '#contract/discovery/endpoints';
 import {requireTown} from '../towns/index.ts';
 import {ageAt, birthSpan, dateNumber} from './memory/ages.ts';
 import type {Area} from './memory/places.ts';
-import type {Matchable} from './memory/rows.ts';
+import type {Matchable} from './memory/listing.ts';
 import type {Criteria} from './memory/sieve.ts';
-import {allBut, answerTraits, FLAGS, NO_TRAITS, refusedTraits, union} from './memory/traits.ts';
+import {allBut, answerTraits, FLAGS, refusedTraits} from './memory/traits.ts';
 
 const ANY_AGE = {min: 0, max: 200};
 
@@ -18,12 +18,12 @@ export function todayAt(now: Date): number {
 function nearby({lat, lng, maxDistanceKm}: Matchable, today: number): Criteria {
   return {
     today,
-    refused: NO_TRAITS,
+    refused: [],
     ages: ANY_AGE,
     area: maxDistanceKm === null ? null : {centre: {lat, lng}, km: maxDistanceKm},
     values: [],
     interests: [],
-    ownTraits: NO_TRAITS,
+    ownTraits: [],
     ownAges: null,
   };
 }
@@ -41,7 +41,7 @@ export function discoverCriteria(seeker: Matchable, today: number): Criteria {
 }
 
 export function friendCriteria(seeker: Matchable, today: number): Criteria {
-  return {...nearby(seeker, today), refused: FLAGS.closedToFriendship};
+  return {...nearby(seeker, today), refused: [FLAGS.closedToFriendship]};
 }
 
 function searchArea(seeker: Matchable, {cityId, distanceKm, origin}: SearchRequest): Area | null {
@@ -51,19 +51,19 @@ function searchArea(seeker: Matchable, {cityId, distanceKm, origin}: SearchReque
 
 /** Gender and deal-breakers fit both ways, and the filters stand in for the other preferences. */
 export function searchCriteria(seeker: Matchable, today: number, request: SearchRequest): Criteria {
-  const unchosen = (['gender', ...CHOICE_FIELDS] as const).map(field => {
+  const unchosen = (['gender', ...CHOICE_FIELDS] as const).flatMap(field => {
     const chosen = request[field] ?? [];
-    return chosen.length > 0 ? allBut(field, chosen) : NO_TRAITS;
+    return chosen.length > 0 ? allBut(field, chosen) : [];
   });
   return {
     today,
-    refused: union(
-      refusedTraits(seeker),
+    refused: [
+      ...refusedTraits(seeker),
       FLAGS.hiddenFromSearch,
-      request.hasPhotos ? FLAGS.noPhotos : NO_TRAITS,
-      request.verified ? FLAGS.unverified : NO_TRAITS,
+      ...(request.hasPhotos ? [FLAGS.noPhotos] : []),
+      ...(request.verified ? [FLAGS.unverified] : []),
       ...unchosen,
-    ),
+    ],
     ages: {min: request.ageMin ?? ANY_AGE.min, max: request.ageMax ?? ANY_AGE.max},
     area: searchArea(seeker, request),
     values: request.values ?? [],

@@ -1,7 +1,6 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../../services/database/database.ts';
-import type {Viewer} from './memory/queries.ts';
-import type {Listing} from './memory/rows.ts';
+import type {Listing, Viewer} from './memory/listing.ts';
 
 // Members are read as JSON, which Node parses several times faster than rows that hold arrays.
 const matchable = sql`

@@ -6,7 +6,7 @@ import {Refusal} from '../../services/refusal.ts';
 import {currentBookmark, hasMovedOn, readChanges, type Bookmark} from './changeLog.ts';
 import {loadListings, viewerJson, withIds} from './listings.ts';
 import {MemberIndex} from './memory/memberIndex.ts';
-import type {Viewer} from './memory/queries.ts';
+import type {Viewer} from './memory/listing.ts';
 
 interface Copy {
   index: MemberIndex;

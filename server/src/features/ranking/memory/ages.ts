@@ -1,26 +1,31 @@
-/** Dates are numbers such as 19900415, so that an age is a difference divided by `YEAR`. */
-export const YEAR = 10_000;
+/** Dates are numbers that count 32 to a month, so that an age is a difference divided by `YEAR`. */
+export const YEAR = 512;
+export const DATE_BITS = 17;
 
+const MONTH = 32;
+const FIRST_YEAR = 1890;
 const BAND_YEARS = 5;
-const FIRST_DAY = 101;
-const AFTER_LAST_DAY = 1232;
 
-export function dateNumber(date: string): number {
-  return Number(date.slice(0, 4)) * YEAR + Number(date.slice(5, 7)) * 100 + Number(date.slice(8));
+function numberOf(year: number, month: number, day: number): number {
+  return (year - FIRST_YEAR) * YEAR + month * MONTH + day;
 }
 
-export interface BirthSpan {
+export function dateNumber(date: string): number {
+  return numberOf(Number(date.slice(0, 4)), Number(date.slice(5, 7)), Number(date.slice(8)));
+}
+
+interface BirthSpan {
   earliest: number;
   latest: number;
 }
 
 /** Five birth years. It ends after 31 December, so the ages in it change only at New Year. */
-export function bandOf(birthDate: string): BirthSpan {
+function bandOf(birthDate: string): BirthSpan {
   const year = Number(birthDate.slice(0, 4));
   const firstYear = year - (year % BAND_YEARS);
   return {
-    earliest: firstYear * YEAR + FIRST_DAY,
-    latest: (firstYear + BAND_YEARS - 1) * YEAR + AFTER_LAST_DAY,
+    earliest: numberOf(firstYear, 1, 1),
+    latest: numberOf(firstYear + BAND_YEARS - 1, 12, 32),
   };
 }
 

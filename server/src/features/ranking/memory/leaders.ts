@@ -1,5 +1,5 @@
 import {compareIds, idString, idWords, type IdWords} from './ids.ts';
-import type {Rows} from './rows.ts';
+import type {Sheet} from './sheet.ts';
 
 /** A member's place in a list: by rank, highest first, and then by id. */
 export interface Position {
@@ -42,10 +42,10 @@ export class Leaders {
     return this.#entries.map(({rank, id}) => ({rank, userId: idString(id)}));
   }
 
-  offer(rank: number, rows: Rows, row: number): void {
+  offer(rank: number, sheet: Sheet, row: number): void {
     const after = this.#after;
     if (rank < this.floor || (after && rank > after.rank)) return;
-    const offered = {rank, id: rows.id(row)};
+    const offered = {rank, id: sheet.id(row)};
     if (after && !this.#precedes(after, offered)) return;
     if (this.#hiddenStarts.has(offered.id[0]) && this.#hidden.has(idString(offered.id))) return;
 

@@ -1,100 +1,107 @@
-import {bandOf, type BirthSpan} from './ages.ts';
-import {idWords, type IdWords} from './ids.ts';
-import {cellOf, townNumber} from './places.ts';
-import {Rows, type Listing} from './rows.ts';
-import type {Sieve} from './sieve.ts';
-import {traitOf, type Traits} from './traits.ts';
+import {WORDS_PER_COLUMN} from './columns.ts';
+import {compareIds, idWords, type IdWords} from './ids.ts';
+import type {Listing} from './listing.ts';
+import {townNumber} from './places.ts';
+import {ROWS_PER_SHEET, Sheet} from './sheet.ts';
+import {TRAIT_COUNT, traitOf, type Trait} from './traits.ts';
 
-/** The members of one gender and one band of birth years in one map cell. */
-interface Bucket extends BirthSpan {
-  number: number;
-  gender: Traits;
-  rows: Rows;
+/** A sheet for one gender, in which the members of a word share a town. */
+export interface Shelf {
+  sheet: Sheet;
+  gender: Trait;
+  /** The town of each word in use. */
+  towns: number[];
+  /** For each row, the next slot whose id begins alike. */
+  links: Int32Array;
 }
 
-const SHARDS = 4096;
+interface Seat {
+  shelf: Shelf;
+  row: number;
+}
 
-/** Every listed member, arranged so that a query reads only the buckets that can match. */
+const ID_START_BITS = 20;
+const NONE = -1;
+
+function startOf([first]: IdWords): number {
+  return first >>> (32 - ID_START_BITS);
+}
+
+function neighbourhood(gender: Trait, town: number): number {
+  return town * TRAIT_COUNT + gender;
+}
+
+/** Every listed member. A slot numbers the rows of all shelves in turn. */
 export class MemberIndex {
-  readonly #buckets: Bucket[] = [];
-  readonly #bucketsByCell = new Map<number, Bucket[]>();
-
-  /**
-   * Finds a member's bucket at a tenth of the memory that a Map of ids takes. Twelve bits of the
-   * id pick a shard, and each entry there joins a bucket's number with twelve more.
-   */
-  readonly #directory = Array.from({length: SHARDS}, (): number[] => []);
-
-  get size(): number {
-    return this.#buckets.reduce((sum, {rows}) => sum + rows.length, 0);
-  }
-
-  get bytes(): number {
-    const entries = this.#directory.reduce((sum, shard) => sum + shard.length, 0);
-    return this.#buckets.reduce((sum, {rows}) => sum + rows.bytes, entries * 8);
-  }
+  readonly shelves: Shelf[] = [];
+  /** Empty slots by gender and town. They are filled before a new word is taken. */
+  readonly #vacancies = new Map<number, number[]>();
+  /** The first slot for each beginning of an id. A Map of ids would take ten times the memory. */
+  readonly #firstSlots = new Int32Array(2 ** ID_START_BITS).fill(NONE);
 
   /** The member must not be in the index. */
   add(member: Listing): void {
-    const number = this.#bucketNumber(member);
-    this.#buckets[number]!.rows.add(member);
-    const {shard, tag} = this.#shardOf(idWords(member.userId));
-    shard.push(number * SHARDS + tag);
+    const slot = this.#takeSlot(traitOf('gender', member.gender), townNumber(member));
+    const {shelf, row} = this.#seatAt(slot);
+    shelf.sheet.put(row, member);
+    const start = startOf(shelf.sheet.id(row));
+    shelf.links[row] = this.#firstSlots[start]!;
+    this.#firstSlots[start] = slot;
   }
 
   remove(userId: string): void {
     const found = this.#locate(userId);
     if (!found) return;
-    found.rows.remove(found.row);
-    found.shard.splice(found.entry, 1);
+    const {seat, slot, links, link} = found;
+    const {shelf, row} = seat;
+    links[link] = shelf.links[row]!;
+    shelf.sheet.clear(row);
+    this.#vacancies.get(neighbourhood(shelf.gender, shelf.towns[row >> 5]!))!.push(slot);
   }
 
-  find(userId: string): {rows: Rows; row: number} | undefined {
-    return this.#locate(userId);
+  find(userId: string): Seat | undefined {
+    return this.#locate(userId)?.seat;
   }
 
-  /** The groups of rows that may hold someone whom the sieve admits. */
-  candidates(sieve: Sieve): Rows[] {
-    const cells = sieve.reach?.cells;
-    const nearby = cells ? [...cells].map(cell => this.#bucketsByCell.get(cell)) : [this.#buckets];
-    const found: Rows[] = [];
-    for (const buckets of nearby) {
-      for (const {gender, earliest, latest, rows} of buckets ?? []) {
-        if (sieve.allowsBirth(earliest, latest) && !sieve.refuses(gender)) found.push(rows);
-      }
-    }
-    return found;
+  #seatAt(slot: number): Seat {
+    return {shelf: this.shelves[Math.floor(slot / ROWS_PER_SHEET)]!, row: slot % ROWS_PER_SHEET};
   }
 
-  #shardOf([first]: IdWords) {
-    return {shard: this.#directory[first >>> 20]!, tag: (first >>> 8) % SHARDS};
-  }
-
+  /** Also says where the link to the member's slot is kept. */
   #locate(userId: string) {
     const id = idWords(userId);
-    const {shard, tag} = this.#shardOf(id);
-    for (let entry = 0; entry < shard.length; entry++) {
-      if (shard[entry]! % SHARDS !== tag) continue;
-      const {rows} = this.#buckets[Math.floor(shard[entry]! / SHARDS)]!;
-      const row = rows.find(id);
-      if (row >= 0) return {rows, row, shard, entry};
+    let links: Int32Array = this.#firstSlots;
+    let link = startOf(id);
+    for (let slot = links[link]!; slot !== NONE; slot = links[link]!) {
+      const seat = this.#seatAt(slot);
+      if (compareIds(seat.shelf.sheet.id(seat.row), id) === 0) return {seat, slot, links, link};
+      links = seat.shelf.links;
+      link = seat.row;
     }
     return undefined;
   }
 
-  #bucketNumber(member: Listing): number {
-    const gender = traitOf('gender', member.gender);
-    const {earliest, latest} = bandOf(member.birthDate);
-    const cell = cellOf(townNumber(member));
-    const neighbours = this.#bucketsByCell.get(cell) ?? [];
-    const known = neighbours.find(
-      bucket => bucket.gender === gender && bucket.earliest === earliest,
-    );
-    if (known) return known.number;
+  #takeSlot(gender: Trait, town: number): number {
+    const key = neighbourhood(gender, town);
+    const vacant = this.#vacancies.get(key)?.pop();
+    if (vacant !== undefined) return vacant;
 
-    const bucket = {number: this.#buckets.length, gender, earliest, latest, rows: new Rows()};
-    this.#buckets.push(bucket);
-    this.#bucketsByCell.set(cell, [...neighbours, bucket]);
-    return bucket.number;
+    const number = this.#shelfWithRoom(gender);
+    const word = this.shelves[number]!.towns.push(town) - 1;
+    const first = number * ROWS_PER_SHEET + word * 32;
+    this.#vacancies.set(
+      key,
+      Array.from({length: 31}, (_, place) => first + 1 + place),
+    );
+    return first;
+  }
+
+  #shelfWithRoom(gender: Trait): number {
+    const open = this.shelves.findIndex(
+      shelf => shelf.gender === gender && shelf.towns.length < WORDS_PER_COLUMN,
+    );
+    if (open >= 0) return open;
+    const shelf = {sheet: new Sheet(), gender, towns: [], links: new Int32Array(ROWS_PER_SHEET)};
+    return this.shelves.push(shelf) - 1;
   }
 }

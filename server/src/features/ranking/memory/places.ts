@@ -9,8 +9,6 @@ export interface Area {
 }
 
 const EARTH_RADIUS_KM = 6371;
-/** In degrees: about 28 km each way in Poland. */
-const CELL = {lat: 0.25, lng: 0.4};
 
 function unitVector({lat, lng}: Point): [number, number, number] {
   const [latitude, longitude] = [(lat * Math.PI) / 180, (lng * Math.PI) / 180];
@@ -26,7 +24,6 @@ export interface Home extends Point {
 // Towns are numbered as they are first met.
 const numbers = new Map<string, number>();
 const vectors: number[] = [];
-const cells: number[] = [];
 
 export function townNumber({cityId, lat, lng}: Home): number {
   let number = numbers.get(cityId);
@@ -34,14 +31,8 @@ export function townNumber({cityId, lat, lng}: Home): number {
     number = numbers.size;
     numbers.set(cityId, number);
     vectors.push(...unitVector({lat, lng}));
-    cells.push(Math.floor((lat + 90) / CELL.lat) * 1000 + Math.floor((lng + 180) / CELL.lng));
   }
   return number;
-}
-
-/** The map cell that a town lies in. */
-export function cellOf(town: number): number {
-  return cells[town]!;
 }
 
 function squaredChord(town: number, x: number, y: number, z: number): number {
@@ -58,21 +49,14 @@ export function kmBetween(from: number, to: number): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord / 2));
 }
 
-export interface Reach {
-  /** 1 at the number of each town inside the area. */
-  towns: Uint8Array;
-  /** The cells with such a town. */
-  cells: Set<number>;
-}
-
-export function reachOf(area: Area): Reach {
+/** 1 at the number of each town inside the area; null is everywhere. */
+export function townsIn(area: Area | null): Uint8Array {
+  const towns = new Uint8Array(numbers.size);
+  if (!area) return towns.fill(1);
   const [x, y, z] = unitVector(area.centre);
   const limit = (2 * Math.sin(area.km / (2 * EARTH_RADIUS_KM))) ** 2;
-  const reach = {towns: new Uint8Array(cells.length), cells: new Set<number>()};
-  for (let town = 0; town < cells.length; town++) {
-    if (squaredChord(town, x, y, z) > limit) continue;
-    reach.towns[town] = 1;
-    reach.cells.add(cellOf(town));
+  for (let town = 0; town < towns.length; town++) {
+    if (squaredChord(town, x, y, z) <= limit) towns[town] = 1;
   }
-  return reach;
+  return towns;
 }

@@ -3,43 +3,29 @@ import {CHOICE_FIELDS, CHOICES, type ChoiceField} from '#contract/discovery/choi
 import type {DealBreakers} from '#contract/discovery/dealBreakers';
 
 /**
- * Everything that can rule a member out is one bit of a 64-bit set, held as two words: each
- * answer, each question left unanswered and each flag. A filter, a gender sought and a
- * deal-breaker are then all the same thing, a set of refused traits.
+ * Everything that can rule a member out is a numbered trait: each answer, each question left
+ * unanswered and each flag. A filter, a gender sought and a deal-breaker are then all the same
+ * thing, a list of refused traits.
  */
-export type Traits = readonly [low: number, high: number];
+export type Trait = number;
 
-export const NO_TRAITS: Traits = [0, 0];
+let traitsUsed = 0;
 
-export function union(...sets: Traits[]): Traits {
-  let low = 0;
-  let high = 0;
-  for (const set of sets) {
-    low |= set[0];
-    high |= set[1];
-  }
-  return [low, high];
-}
-
-let bitsUsed = 0;
-
-function newTrait(): Traits {
-  const bit = bitsUsed++;
-  if (bit >= 64) throw new Error('The catalogue has outgrown the 64 traits of the ranking index');
-  return bit < 32 ? [1 << bit, 0] : [0, 1 << (bit - 32)];
+function newTrait(): Trait {
+  return traitsUsed++;
 }
 
 type Field = ChoiceField | 'gender';
 type Answer = string | null;
 
-function newTraits(answers: readonly Answer[]): Map<Answer, Traits> {
+function newTraits(answers: readonly Answer[]): Map<Answer, Trait> {
   return new Map(answers.map(answer => [answer, newTrait()]));
 }
 
 const traitsByField = Object.fromEntries([
   ['gender', newTraits(GENDERS)],
   ...CHOICE_FIELDS.map(field => [field, newTraits([...CHOICES[field], null])]),
-]) as Record<Field, Map<Answer, Traits>>;
+]) as Record<Field, Map<Answer, Trait>>;
 
 export const FLAGS = {
   noPhotos: newTrait(),
@@ -49,27 +35,24 @@ export const FLAGS = {
   incognito: newTrait(),
 };
 
-export function traitOf(field: Field, answer: Answer): Traits {
-  return traitsByField[field].get(answer) ?? NO_TRAITS;
+export const TRAIT_COUNT = traitsUsed;
+
+export function traitOf(field: Field, answer: Answer): Trait {
+  return traitsByField[field].get(answer)!;
 }
 
-/** Refuses every answer to one question but these; `null` stands for leaving it unanswered. */
-export function allBut(field: Field, accepted: readonly Answer[]): Traits {
-  let refused = NO_TRAITS;
+/** Every answer to one question but these; `null` stands for leaving it unanswered. */
+export function allBut(field: Field, accepted: readonly Answer[]): Trait[] {
+  const others = [];
   for (const [answer, trait] of traitsByField[field]) {
-    if (!accepted.includes(answer)) refused = union(refused, trait);
+    if (!accepted.includes(answer)) others.push(trait);
   }
-  return refused;
+  return others;
 }
 
-export function answerTraits(member: Answers & {gender: Gender; goal: Goal}): Traits {
-  let [low, high] = traitOf('gender', member.gender);
-  for (const field of CHOICE_FIELDS) {
-    const trait = traitOf(field, member[field]);
-    low |= trait[0];
-    high |= trait[1];
-  }
-  return [low, high];
+export function answerTraits(member: Answers & {gender: Gender; goal: Goal}): Trait[] {
+  const answers = CHOICE_FIELDS.map(field => traitOf(field, member[field]));
+  return [traitOf('gender', member.gender), ...answers];
 }
 
 export interface Preferences {
@@ -77,13 +60,14 @@ export interface Preferences {
   dealBreakers: DealBreakers;
 }
 
-export function refusedTraits({seekingGender, dealBreakers}: Preferences): Traits {
-  let refused = allBut('gender', seekingGender);
+export function refusedTraits({seekingGender, dealBreakers}: Preferences): Trait[] {
+  const refused = allBut('gender', seekingGender);
   for (const field of CHOICE_FIELDS) {
     const rule = dealBreakers[field];
     if (!rule) continue;
-    const accepted = rule.acceptUnanswered ? [...rule.accepted, null] : rule.accepted;
-    refused = union(refused, allBut(field, accepted));
+    refused.push(
+      ...allBut(field, rule.acceptUnanswered ? [...rule.accepted, null] : rule.accepted),
+    );
   }
   return refused;
 }

@@ -1,0 +1,113 @@
+import {WORDS_PER_COLUMN} from './columns.ts';
+
+/**
+ * Some words of one sheet, each with a mask of the members still in the running. Every step is a
+ * small loop over plain arrays, which V8 compiles early and keeps compiled.
+ */
+export class Batch {
+  readonly words = new Int32Array(WORDS_PER_COLUMN);
+  readonly masks = new Int32Array(WORDS_PER_COLUMN);
+  length = 0;
+
+  /** Takes up to `most` words, from `start` on, whose town is in reach. Returns where it stopped. */
+  load(towns: readonly number[], reach: Uint8Array, start: number, most: number): number {
+    const {words} = this;
+    let length = 0;
+    let word = start;
+    for (; word < towns.length && length < most; word++) {
+      words[length] = word;
+      length += reach[towns[word]!]!;
+    }
+    this.length = length;
+    this.masks.fill(-1, 0, length);
+    return word;
+  }
+
+  /** Takes the rows from `start` up to `end`. */
+  loadRows(start: number, end: number): void {
+    this.length = 0;
+    for (let word = start >> 5; word * 32 < end; word++) {
+      const fromStart = -1 << Math.max(0, start - word * 32);
+      const toEnd = -1 >>> Math.max(0, word * 32 + 32 - end);
+      this.words[this.length] = word;
+      this.masks[this.length++] = fromStart & toEnd;
+    }
+  }
+
+  keepInAny(bits: Int32Array, columns: Int32Array): void {
+    const {words, masks, length} = this;
+    for (let place = 0; place < length; place++) {
+      const word = words[place]!;
+      let found = 0;
+      for (let at = 0; at < columns.length; at++) found |= bits[columns[at]! + word]!;
+      masks[place]! &= found;
+    }
+  }
+
+  dropInAny(bits: Int32Array, columns: Int32Array): void {
+    for (let at = 0; at < columns.length; at += 4) {
+      const next = (step: number) => columns[Math.min(at + step, columns.length - 1)]!;
+      this.#dropInFour(bits, next(0), next(1), next(2), next(3));
+    }
+  }
+
+  /** Keeps those who are in the first column and not in the second. */
+  keepDifference(kept: Int32Array, dropped: Int32Array): void {
+    const {words, masks, length} = this;
+    for (let place = 0; place < length; place++) {
+      masks[place]! &= kept[words[place]!]! & ~dropped[words[place]!]!;
+    }
+  }
+
+  /** Keeps the words whose number reaches the minimum. */
+  keepWords(numbers: Uint32Array, min: number): void {
+    const {words, masks, length} = this;
+    for (let place = 0; place < length; place++) {
+      if (numbers[words[place]!]! < min) masks[place] = 0;
+    }
+  }
+
+  /** Drops the words in which nobody is left, so that later steps skip them. */
+  compact(): void {
+    const {words, masks, length} = this;
+    let kept = 0;
+    for (let place = 0; place < length; place++) {
+      const mask = masks[place]!;
+      words[kept] = words[place]!;
+      masks[kept] = mask;
+      kept += Number(mask !== 0);
+    }
+    this.length = kept;
+  }
+
+  count(): number {
+    const {masks, length} = this;
+    let total = 0;
+    for (let place = 0; place < length; place++) total += countBits(masks[place]!);
+    return total;
+  }
+
+  forEachRow(visit: (row: number) => void): void {
+    for (let place = 0; place < this.length; place++) {
+      for (let left = this.masks[place]!; left !== 0;) {
+        const bit = 31 - Math.clz32(left);
+        left ^= 1 << bit;
+        visit(this.words[place]! * 32 + bit);
+      }
+    }
+  }
+
+  #dropInFour(bits: Int32Array, a: number, b: number, c: number, d: number): void {
+    const {words, masks, length} = this;
+    for (let place = 0; place < length; place++) {
+      const word = words[place]!;
+      masks[place]! &= ~(bits[a + word]! | bits[b + word]! | bits[c + word]! | bits[d + word]!);
+    }
+  }
+}
+
+function countBits(word: number): number {
+  const pairs = (word - ((word >>> 1) & 0x55555555)) | 0;
+  const nibbles = ((pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333)) | 0;
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}

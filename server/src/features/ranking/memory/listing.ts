@@ -1,0 +1,39 @@
+import type {Answers, Gender, Goal} from '#contract/catalogue/ids';
+import type {Home} from './places.ts';
+import type {Preferences} from './traits.ts';
+
+/** What matching knows about a member. */
+export interface Matchable extends Answers, Home, Preferences {
+  userId: string;
+  gender: Gender;
+  birthDate: string;
+  hideAge: boolean;
+  goal: Goal;
+  values: readonly string[];
+  interests: readonly string[];
+  ageMin: number;
+  ageMax: number;
+  maxDistanceKm: number | null;
+}
+
+/** A member whom others can find, by their approved revision. Times are Unix seconds. */
+export interface Listing extends Matchable {
+  hasPhotos: boolean;
+  verified: boolean;
+  hiddenFromSearch: boolean;
+  openToFriendship: boolean;
+  incognito: boolean;
+  joinedAt: number;
+  boostedUntil: number | null;
+}
+
+export interface Viewer extends Matchable {
+  /** Members blocked in either direction. */
+  blocked: readonly string[];
+  /** Incognito members who let the viewer see them. */
+  acquaintances: readonly string[];
+}
+
+export function hiddenFrom(viewer: Viewer): Set<string> {
+  return new Set([viewer.userId, ...viewer.blocked]);
+}

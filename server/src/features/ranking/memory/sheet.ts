@@ -1,0 +1,89 @@
+import {SCORED_VIEWS} from '#contract/members/score';
+import {birthSpan} from './ages.ts';
+import {
+  doesNotOppose,
+  hasInterest,
+  hasTrait,
+  holdsValue,
+  OCCUPIED,
+  refusesTrait,
+  seeksAges,
+  WORDS_PER_COLUMN,
+  WORDS_PER_SHEET,
+} from './columns.ts';
+import {DateColumn} from './dateColumn.ts';
+import {idWords, type IdWords} from './ids.ts';
+import type {Listing} from './listing.ts';
+import {allBut, answerTraits, FLAGS, refusedTraits, traitOf} from './traits.ts';
+
+export const ROWS_PER_SHEET = WORDS_PER_COLUMN * 32;
+
+/** One number for each member, and for each word one that none of its members exceeds. */
+class Times {
+  readonly ofRow = new Uint32Array(ROWS_PER_SHEET);
+  readonly latestInWord = new Uint32Array(WORDS_PER_COLUMN);
+
+  set(row: number, time: number): void {
+    this.ofRow[row] = time;
+    this.latestInWord[row >> 5] = Math.max(this.latestInWord[row >> 5]!, time);
+  }
+
+  isAfter(row: number, time: number): boolean {
+    return this.latestInWord[row >> 5]! > time && this.ofRow[row]! > time;
+  }
+}
+
+/** A fixed number of rows, each empty or holding a member, stored column by column. */
+export class Sheet {
+  readonly bits = new Int32Array(WORDS_PER_SHEET);
+  readonly bornEarliest = new DateColumn();
+  readonly bornLatest = new DateColumn();
+  readonly valueCounts = new Uint8Array(ROWS_PER_SHEET);
+  readonly interestCounts = new Uint8Array(ROWS_PER_SHEET);
+  readonly joinedAt = new Times();
+  readonly boostedUntil = new Times();
+  readonly #ids = new Int32Array(ROWS_PER_SHEET * 4);
+
+  /** The row must be empty. */
+  put(row: number, member: Listing): void {
+    const mark = (column: number) => (this.bits[column + (row >> 5)]! |= 1 << row);
+
+    mark(OCCUPIED);
+    for (const trait of answerTraits(member)) mark(hasTrait(trait));
+    if (!member.hasPhotos) mark(hasTrait(FLAGS.noPhotos));
+    if (!member.verified) mark(hasTrait(FLAGS.unverified));
+    if (!member.openToFriendship) mark(hasTrait(FLAGS.closedToFriendship));
+    if (member.hiddenFromSearch) mark(hasTrait(FLAGS.hiddenFromSearch));
+    if (member.incognito) mark(hasTrait(FLAGS.incognito));
+    for (const trait of refusedTraits(member)) mark(refusesTrait(trait));
+    for (const column of seeksAges({min: member.ageMin, max: member.ageMax})) mark(column);
+    for (const value of member.values) mark(holdsValue(value));
+    for (const interest of member.interests) mark(hasInterest(interest));
+    for (const view of SCORED_VIEWS) {
+      const answer = member[view];
+      const unopposed = answer === null ? allBut(view, [null]) : [traitOf(view, answer)];
+      for (const trait of unopposed) mark(doesNotOppose(trait));
+    }
+
+    const {earliest, latest} = birthSpan(member);
+    this.bornEarliest.set(row, earliest);
+    this.bornLatest.set(row, latest);
+    this.valueCounts[row] = member.values.length;
+    this.interestCounts[row] = member.interests.length;
+    this.joinedAt.set(row, member.joinedAt);
+    this.boostedUntil.set(row, member.boostedUntil ?? 0);
+    this.#ids.set(idWords(member.userId), row * 4);
+  }
+
+  clear(row: number): void {
+    for (let at = row >> 5; at < WORDS_PER_SHEET; at += WORDS_PER_COLUMN) {
+      this.bits[at]! &= ~(1 << row);
+    }
+  }
+
+  id(row: number): IdWords {
+    const ids = this.#ids;
+    const at = row * 4;
+    return [ids[at]!, ids[at + 1]!, ids[at + 2]!, ids[at + 3]!];
+  }
+}

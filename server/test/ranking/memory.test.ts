@@ -1,0 +1,150 @@
+import * as fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {overlapOf, scoreOf} from '#contract/members/score';
+import {
+  count,
+  countWithTraits,
+  discoverCriteria,
+  friendCriteria,
+  MemberIndex,
+  rank,
+  refusedTraits,
+  searchCriteria,
+  todayAt,
+  type Listing,
+} from '../../src/features/ranking/index.ts';
+import {Batch} from '../../src/features/ranking/memory/batch.ts';
+import {likingsOf, scoreAt} from '../../src/features/ranking/memory/scorer.ts';
+import {Sheet} from '../../src/features/ranking/memory/sheet.ts';
+import {Shortlist} from '../../src/features/ranking/memory/shortlist.ts';
+import {dealBreakerChoices, profileFacts} from './arbitraries.ts';
+
+const today = todayAt(new Date('2027-06-01'));
+const plain = {
+  lat: 50,
+  lng: 20,
+  maxDistanceKm: null,
+  dealBreakers: {},
+  hideAge: false,
+  hasPhotos: true,
+  verified: false,
+  hiddenFromSearch: false,
+  openToFriendship: true,
+  incognito: false,
+  joinedAt: 0,
+  boostedUntil: null,
+};
+
+async function someMembers(numRuns: number, towns = 1): Promise<Listing[]> {
+  const sampled = await fc.sample(profileFacts, {numRuns, unbiased: true});
+  return sampled.map((facts, place) => ({
+    ...facts,
+    ...plain,
+    userId: crypto.randomUUID(),
+    cityId: `town ${place % towns}`,
+  }));
+}
+
+function indexOf(members: Listing[]) {
+  const index = new MemberIndex();
+  for (const member of members) index.add(member);
+  return index;
+}
+
+const asViewer = (member: Listing) => ({...member, blocked: [], acquaintances: []});
+
+test('packed scores equal the contract’s, and a shortlist never drops one that is high enough', async () => {
+  const members = await someMembers(700);
+  const sheet = new Sheet();
+  members.forEach((member, row) => sheet.put(row, member));
+  const batch = new Batch();
+  let dropped = 0;
+
+  for (const viewer of members.slice(0, 60)) {
+    const likings = likingsOf(viewer);
+    const scores = members.map(member => scoreOf(overlapOf(viewer, member)));
+    expect(members.map((_, row) => scoreAt(sheet, row, likings))).toEqual(scores);
+
+    for (const needed of new Set(scores)) {
+      const kept = new Set<number>();
+      batch.loadRows(0, members.length);
+      new Shortlist(likings).narrow(batch, sheet, needed);
+      batch.forEachRow(row => kept.add(row));
+      expect(scores.filter((score, row) => score >= needed && !kept.has(row))).toEqual([]);
+      dropped += members.length - kept.size;
+    }
+  }
+  expect(dropped).toBeGreaterThan(100_000);
+});
+
+test('over several shelves, and after members are replaced, a page holds the best scores', async () => {
+  const members = await someMembers(6000, 2500);
+  const index = indexOf(members.slice(0, 4500));
+  for (const {userId} of members.splice(0, 1500)) index.remove(userId);
+  for (const member of members.slice(3000)) index.add(member);
+  expect(index.shelves.length).toBeGreaterThan(3);
+
+  for (const viewer of members.slice(0, 40).map(asViewer)) {
+    const criteria = friendCriteria(viewer, today);
+    const best = members
+      .filter(member => member.userId !== viewer.userId)
+      .map(member => scoreOf(overlapOf(viewer, member)))
+      .sort((a, b) => b - a);
+    const page = rank(index, viewer, criteria, {
+      order: 'best',
+      boostsAt: 1,
+      after: null,
+      limit: 21,
+    });
+    expect(page.map(position => position.rank)).toEqual(best.slice(0, 21));
+    expect(count(index, viewer, criteria)).toBe(best.length);
+  }
+});
+
+test('members who arrive after a search by age are found by the next, on any day', async () => {
+  const [viewer, ...members] = await someMembers(300);
+  const seeker = asViewer({
+    ...viewer!,
+    gender: 'woman',
+    seekingGender: ['woman', 'man', 'nonbinary'],
+  });
+  const index = new MemberIndex();
+  const inTheirThirties = (at: MemberIndex, day: number) =>
+    count(at, seeker, searchCriteria(seeker, day, {ageMin: 30, ageMax: 39}));
+  const dayOf = (number: number) => todayAt(new Date(Date.UTC(2027, 0, number * 3)));
+
+  for (const [place, member] of members.entries()) {
+    index.add(member);
+    inTheirThirties(index, dayOf(place % 150));
+  }
+  const fresh = indexOf(members);
+  for (let number = 149; number >= 0; number--) {
+    expect(inTheirThirties(index, dayOf(number))).toBe(inTheirThirties(fresh, dayOf(number)));
+  }
+  expect(inTheirThirties(index, today)).toBeGreaterThan(20);
+});
+
+test('the members counted as refused are those that saving the deal-breakers would hide', async () => {
+  const members = (await someMembers(600, 3)).map((member, place) => ({
+    ...member,
+    incognito: place % 5 === 0,
+  }));
+  const index = indexOf(members);
+  const ids = fc.subarray(members.slice(0, 200).map(member => member.userId));
+
+  await fc.assert(
+    fc.property(
+      fc.constantFrom(...members),
+      ids,
+      ids,
+      dealBreakerChoices,
+      (member, blocked, acquaintances, dealBreakers) => {
+        const viewer = {...member, blocked, acquaintances};
+        const strict = {...viewer, dealBreakers};
+        const criteria = discoverCriteria(viewer, today);
+        const {total, having} = countWithTraits(index, viewer, criteria, refusedTraits(strict));
+        expect(total - having).toBe(count(index, viewer, discoverCriteria(strict, today)));
+      },
+    ),
+  );
+});
