@@ -89,8 +89,11 @@ test('check 1: the wizard survives a restart and ends under review, on trial', a
 test('check 2: a 17-year-old is stopped with an age error', async ({world, openAs}) => {
   const page = await openAs(await world.account());
   await fillInTheBasics(page, `01.01.${new Date().getFullYear() - 17}`);
+  await page.setViewportSize({width: 390, height: 340});
+  await page.getByRole('radio', {name: 'Woman'}).scrollIntoViewIfNeeded();
   await button(page, 'Continue').click();
 
+  await expect(page.getByText('Date of birth')).toBeInViewport({ratio: 1});
   await expect(page.getByText('Some answers need another look.')).toBeVisible();
   await expect(page.getByText('You must be at least 18 years old to join.')).toBeVisible();
   await expect(page.getByText('Step 1 of 4')).toBeVisible();

@@ -11,13 +11,11 @@ import {space} from './theme';
 
 /** Errors that appear within this time of each other come from one attempt to submit. */
 const ONE_ATTEMPT_MS = 60;
-/** Where a revealed error stands in the window, which leaves its field in view above it. */
-const ERROR_AT = 0.6;
 
 interface Scrolling {
   /** Scrolls a field to the top, so that what it shows below itself is not under the keyboard. */
   bringToTop: (target: ViewInstance | null) => void;
-  /** Scrolls to an error that is out of sight. Of several that appear at once, to the first. */
+  /** Brings a field with its error into sight. Of several that appear at once, the first. */
   revealError: (target: ViewInstance | null) => void;
   /** Names the input to keep in sight as the keyboard takes the room, which iOS does not see to. */
   keepInSight: (target: ViewInstance | null) => void;
@@ -53,8 +51,9 @@ export function ScrollArea(props: ScrollViewProps): ReactNode {
     function showFirstError() {
       const [first] = errors.current.splice(0).sort((a, b) => a.top - b.top);
       const {top, height} = shown.current;
-      if (first && (first.top < top || first.bottom > top + height))
-        scrollTo(first.top - height * ERROR_AT);
+      if (!first || (first.top >= top && first.bottom <= top + height)) return;
+      // In the middle if it fits, and otherwise by its end, where the error is.
+      scrollTo(Math.max((first.top + first.bottom - height) / 2, first.bottom + space.md - height));
     }
 
     return {

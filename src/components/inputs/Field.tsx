@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {useEffect, useRef, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode, type RefObject} from 'react';
 import {View, type ViewInstance} from 'react-native';
 import {useAnnouncement} from '../../hooks';
 import {Icon} from '../Icon';
@@ -18,11 +18,19 @@ export interface FieldProps {
   error?: string;
 }
 
-export function FieldError({message}: {message: string | undefined}): ReactNode {
+interface FieldErrorProps {
+  message: string | undefined;
+  /** What the error is about, to be scrolled into sight with it. */
+  field?: RefObject<ViewInstance | null>;
+}
+
+export function FieldError({message, field}: FieldErrorProps): ReactNode {
   const frame = useRef<ViewInstance>(null);
   const {revealError} = useScrolling();
   useAnnouncement(message);
-  useEffect(() => revealError(frame.current), [message, revealError]);
+  useEffect(() => {
+    if (message) revealError((field ?? frame).current);
+  }, [message, field, revealError]);
   if (!message) return null;
   return (
     <View ref={frame} role="alert">
@@ -41,20 +49,23 @@ export function FieldError({message}: {message: string | undefined}): ReactNode 
 /** The label, hint and error around a control. */
 export function Field(props: FieldProps & {children: ReactNode}): ReactNode {
   const {label, hideLabel, aside, hint, error, children} = props;
+  const frame = useRef<ViewInstance>(null);
   return (
     <Column gap="sm">
-      {!hideLabel && (
-        <Row wrap justify="space-between" align="baseline">
-          <Text variant="bodyStrong">{label}</Text>
-          {!!aside && (
-            <Text variant="caption" color="muted">
-              {aside}
-            </Text>
-          )}
-        </Row>
-      )}
-      {children}
-      <FieldError message={error} />
+      <View ref={frame} collapsable={false} style={{gap: space.sm}}>
+        {!hideLabel && (
+          <Row wrap justify="space-between" align="baseline">
+            <Text variant="bodyStrong">{label}</Text>
+            {!!aside && (
+              <Text variant="caption" color="muted">
+                {aside}
+              </Text>
+            )}
+          </Row>
+        )}
+        {children}
+        <FieldError message={error} field={frame} />
+      </View>
       {!!hint && (
         <Text variant="caption" color="muted">
           {hint}

@@ -37,7 +37,8 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps): 
       onRequestClose={onClose}
     >
       <AboveKeyboard>
-        <View style={[styles.backdrop, {paddingTop: insets.top + space.xl}]}>
+        {/* A browser focuses the first thing that it can, which must not be the hidden backdrop. */}
+        <View tabIndex={-1} style={[styles.backdrop, {paddingTop: insets.top + space.xl}]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View
             onAccessibilityEscape={onClose}
@@ -64,6 +65,7 @@ const useStyles = makeStyles(colors => ({
     justifyContent: 'flex-end',
     alignItems: 'center',
     backgroundColor: colors.scrim,
+    outlineWidth: 0,
   },
   sheet: {
     width: '100%',

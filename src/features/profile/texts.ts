@@ -53,8 +53,8 @@ export const useTexts = defineTexts('profile', {
   },
   incognito: {en: 'Incognito', pl: 'Tryb incognito'},
   incognitoHint: {
-    en: 'Only members you have written to or befriended can see you.',
-    pl: 'Widzą Cię tylko Twoi znajomi i osoby, do których piszesz.',
+    en: 'Only your friends, and members you write to or ask to be friends, can see you.',
+    pl: 'Widzą Cię tylko znajomi oraz osoby, do których piszesz lub wysyłasz zaproszenie.',
   },
   openToFriendship: {en: 'Open to friendship', pl: 'Otwartość na przyjaźń'},
   openToFriendshipHint: {

@@ -15,9 +15,9 @@ import {useTexts} from './texts';
 interface InterestPickerProps {
   value: readonly Interest[];
   onChange: (interests: Interest[]) => void;
-  /** Says how many a profile needs. A search needs none. */
+  /** A profile has both limits, and a search needs neither. */
   min?: number;
-  max: number;
+  max?: number;
   error?: string;
 }
 
@@ -63,7 +63,7 @@ export function InterestPicker({value, onChange, min, max, error}: InterestPicke
       <TextInput
         label={t('interests')}
         aria-label={t('findInterest')}
-        aside={t(min ? 'chosenOfRange' : 'chosenOfMax', {chosen: value.length, min, max})}
+        aside={t(min ? 'chosenOfRange' : 'chosen', {chosen: value.length, min, max})}
         placeholder={t('findInterestShort')}
         icon={Search}
         value={typed}

@@ -8,7 +8,7 @@ export const useTexts = defineTexts('profileFields', {
     pl: 'Nie znamy takiej miejscowości. Sprawdź pisownię albo wpisz najbliższą większą.',
   },
   interests: {en: 'Interests', pl: 'Zainteresowania'},
-  chosenOfMax: {en: '{{chosen}} chosen · up to {{max}}', pl: 'Wybrano {{chosen}} · do {{max}}'},
+  chosen: {en: '{{chosen}} chosen', pl: 'Wybrano {{chosen}}'},
   chosenOfRange: {
     en: '{{chosen}} chosen · pick {{min}} to {{max}}',
     pl: 'Wybrano {{chosen}} · od {{min}} do {{max}}',
