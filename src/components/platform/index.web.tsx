@@ -11,11 +11,11 @@ export const AboveKeyboard: Wrapper = ({children}) => <View style={{flex: 1}}>{c
 /** A browser's back button belongs to its history. */
 export const useHardwareBack: UseHardwareBack = () => {};
 
-/** A tab behind another would otherwise still take the keyboard's focus. */
+// Hidden, a covered tab takes no focus. Its content is also skipped, or covering it would restyle it.
+const COVERED = {flex: 1, visibility: 'hidden', contentVisibility: 'hidden'} as ViewStyle;
+
 export const TabScene: Wrapper = ({children}) => (
-  <View style={{flex: 1, visibility: useIsFocused() ? undefined : 'hidden'} as ViewStyle}>
-    {children}
-  </View>
+  <View style={useIsFocused() ? {flex: 1} : COVERED}>{children}</View>
 );
 
 /** Detached, a list's rows would measure nothing, and it would mount them all to fill the screen. */

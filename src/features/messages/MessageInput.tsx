@@ -50,7 +50,6 @@ export function MessageInput({
   function send() {
     if (isSendable) void chat.send(partnerId);
   }
-  const growing = growingInput(send);
 
   return (
     <>
@@ -72,7 +71,7 @@ export function MessageInput({
           />
         )}
         <TextInput
-          {...growing}
+          {...growingInput(send)}
           aria-label={t('write')}
           aria-invalid={!!problem}
           placeholder={t('placeholder')}
@@ -81,7 +80,7 @@ export function MessageInput({
           readOnly={!canType}
           value={draft}
           onChangeText={text => chat.type(partnerId, text)}
-          style={[styles.input, problem && styles.invalid, growing.style]}
+          style={[styles.input, problem && styles.invalid]}
         />
         <IconButton
           icon={ArrowUp}
