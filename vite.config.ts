@@ -24,6 +24,38 @@ const splitByUse: Plugin = {
   },
 };
 
+/**
+ * One `require` that leads to react-native-web keeps all that any page uses of it in the first load.
+ * These become imports, but for the navigators' optional native screens, which a browser lacks.
+ */
+const withoutRequires: Plugin = {
+  name: 'without-requires',
+  transform: {
+    filter: {
+      id: /@react-navigation\/.*Screen|gesture-handler\/.*reanimatedWrapper|\/slider\/src\/index/,
+    },
+    handler(code) {
+      const imports: string[] = [];
+      const rest = code.replace(/require\((['"].+?['"])\)/g, (_, source: string) => {
+        if (source.includes('react-native-screens')) return 'undefined';
+        const name = `required${imports.length}`;
+        imports.push(`import * as ${name} from ${source};`);
+        return name;
+      });
+      return {code: imports.join('') + rest, map: null};
+    },
+  },
+};
+
+/** `Animated` brings React Native's own lists along, and every list here is a FlashList. */
+const withoutAnimatedLists: Plugin = {
+  name: 'without-animated-lists',
+  load: {
+    filter: {id: /react-native-web\/.*\/Animated(Flat|Section)List\.js$/},
+    handler: () => 'export default undefined',
+  },
+};
+
 const LIGHTER_ENTRIES = [
   // The compiled slider is CommonJS, and so would keep all of react-native-web in the first load.
   {
@@ -51,6 +83,8 @@ export default defineConfig(({mode}) => ({
           : {},
     }),
     splitByUse,
+    withoutRequires,
+    withoutAnimatedLists,
     VitePWA({
       strategies: 'injectManifest',
       srcDir: 'worker',
@@ -76,6 +110,17 @@ export default defineConfig(({mode}) => ({
       // Libraries written for Metro warn about code that the web never runs.
       onLog: (level, log, report) => log.message.includes('node_modules/') || report(level, log),
       checks: {pluginTimings: false},
+      // A member's first page would otherwise come as dozens of tiny files.
+      output: {
+        codeSplitting: {
+          groups: [
+            {name: 'start', tags: ['$initial'], priority: 1},
+            // Welcome shows one too, and must not load the rest for it.
+            {name: 'Banner', test: /components\/Banner/},
+            {name: 'DiscoverPage', test: /pages\/DiscoverPage/},
+          ],
+        },
+      },
     },
   },
 }));
