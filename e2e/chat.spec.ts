@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {MESSAGES_PER_PAGE} from '#contract/chat/rules';
+import {MESSAGES_PER_PAGE, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import {blockMember} from '#contract/social/blocks';
 import {TencentStandIn} from '../server/test/stand-ins/tencent.ts';
 import {conversationsOf, historyOf, say} from '../server/test/support/chat.ts';
@@ -127,7 +127,7 @@ test('older messages load on scrolling, and what arrives meanwhile stays unread'
   openAs,
 }) => {
   const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
-  const count = 2 * MESSAGES_PER_PAGE + 10;
+  const count = MESSAGES_PER_PAGE + MOST_MESSAGES_PER_PAGE + 10;
   world.clock.advance({days: -1});
   for (let line = 1; line <= count; line++)
     await (line % 3 ? say(jan, ola, `Line ${line}`) : say(ola, jan, `Line ${line}`));

@@ -3,7 +3,7 @@ import {endpoint, pageOf, pageQuery} from '../common/endpoint.ts';
 import {commonErrors} from '../common/errors.ts';
 import {id, idParams, memberParams, text} from '../common/schemas.ts';
 import {chatErrors} from './errors.ts';
-import {MESSAGE_LENGTH} from './rules.ts';
+import {MESSAGE_LENGTH, MOST_MESSAGES_PER_PAGE} from './rules.ts';
 import {conversationView, deliveryView, messageView, threadView} from './views.ts';
 
 const seq = z.int().min(0).max(2_000_000_000);
@@ -58,7 +58,10 @@ export const listMessages = endpoint({
   summary: 'Messages, the newest first; with `after`, only those numbered above it',
   access: 'member',
   params: idParams,
-  query: pageQuery.extend({after: z.coerce.number<number>().pipe(seq).optional()}),
+  query: pageQuery.extend({
+    after: z.coerce.number<number>().pipe(seq).optional(),
+    limit: z.coerce.number<number>().int().min(1).max(MOST_MESSAGES_PER_PAGE).optional(),
+  }),
   response: pageOf(messageView),
   errors: [commonErrors.not_found, commonErrors.invalid_cursor],
 });

@@ -3,7 +3,11 @@ import {expect, test} from 'vitest';
 import {deleteMe} from '#contract/account/endpoints';
 import {getThread, listConversations, listMessages, markRead} from '#contract/chat/endpoints';
 import {conversationChanged, messageAdded} from '#contract/chat/events';
-import {CONVERSATIONS_PER_PAGE, MESSAGES_PER_PAGE} from '#contract/chat/rules';
+import {
+  CONVERSATIONS_PER_PAGE,
+  MESSAGES_PER_PAGE,
+  MOST_MESSAGES_PER_PAGE,
+} from '#contract/chat/rules';
 import {conversationsOf, historyOf, say} from '../support/chat.ts';
 import {startWorld} from '../support/world.ts';
 
@@ -103,6 +107,18 @@ test('messages and conversations page without repeats or gaps', async () => {
   const {nextCursor} = await jan.call(listMessages, {params, query: {after: 1}});
   const rest = await jan.call(listMessages, {params, query: {after: 1, cursor: nextCursor!}});
   expect(rest).toMatchObject({items: [{seq: 3}, {seq: 2}], nextCursor: null});
+  expect(await jan.call(listMessages, {params, query: {cursor: '6', limit: 2}})).toMatchObject({
+    items: [{seq: 5}, {seq: 4}],
+    nextCursor: '4',
+  });
+  const long = await jan.call(listMessages, {
+    params,
+    query: {limit: MOST_MESSAGES_PER_PAGE, MOST_MESSAGES_PER_PAGE},
+  });
+  expect(long.items).toHaveLength(seqs.length);
+  await expect(
+    jan.call(listMessages, {params, query: {limit: MOST_MESSAGES_PER_PAGE + 1}}),
+  ).rejects.toMatchObject({status: 400});
   await expect(jan.call(listMessages, {params, query: {cursor: '1e9'}})).rejects.toMatchObject({
     code: 'invalid_cursor',
   });

@@ -11,7 +11,7 @@ export async function loadMessages(
   db: Db,
   userId: string,
   id: string,
-  {cursor, after = 0}: {cursor?: string; after?: number},
+  {cursor, after = 0, limit = MESSAGES_PER_PAGE}: {cursor?: string; after?: number; limit?: number},
 ): Promise<Page<Message>> {
   if (cursor && !/^[1-9]\d{0,8}$/.test(cursor)) throw new Refusal(commonErrors.invalid_cursor);
   const conversation = await db
@@ -23,7 +23,7 @@ export async function loadMessages(
   if (!conversation) throw notFound();
 
   const newest = Math.min(conversation.lastSeq, cursor ? Number(cursor) - 1 : Infinity);
-  const oldest = Math.max(after, newest - MESSAGES_PER_PAGE) + 1;
+  const oldest = Math.max(after, newest - limit) + 1;
   const rows = await db
     .selectFrom('messages')
     .selectAll()

@@ -1,5 +1,5 @@
 import {getThread, listConversations, listMessages, markRead} from '#contract/chat/endpoints';
-import {cursorBefore, MESSAGES_PER_PAGE} from '#contract/chat/rules';
+import {cursorBefore, MESSAGES_PER_PAGE, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import type {Message} from '#contract/chat/views';
 import {isBehind, newestSeq, oldestSeq} from '../state/thread';
 import type {ChatPorts} from './ports';
@@ -52,7 +52,11 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
     if (thread.seenSeq > thread.conversation.readSeq) reportSeen(partnerId);
   }
 
-  async function loadPage(partnerId: string, id: string, query: {after?: number; cursor?: string}) {
+  async function loadPage(
+    partnerId: string,
+    id: string,
+    query: {after?: number; cursor?: string; limit?: number},
+  ) {
     const {data, error} = await call(listMessages, {params: {id}, query});
     if (error) return error;
     threads.actions.pageLoaded({partnerId, page: data.items});
@@ -122,7 +126,7 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
         const thread = threadOf(partnerId);
         if (!thread?.conversation || oldestSeq(thread) <= 1) return;
         const cursor = cursorBefore(oldestSeq(thread));
-        return loadPage(partnerId, thread.conversation.id, {cursor});
+        return loadPage(partnerId, thread.conversation.id, {cursor, limit: MOST_MESSAGES_PER_PAGE});
       }),
 
     receive(partnerId, message) {
