@@ -26,22 +26,24 @@ export async function similarPhotos(db: Db, userId: string): Promise<SimilarPhot
   const probes = PARTS.map(({start, length}) => {
     const partOf = (table: string) =>
       sql.raw(`substring(${table}.perceptual_hash from ${start + 1} for ${length})::integer`);
-    const oneBitAway = Array.from({length}, (_, bit) => 1 << bit);
+    const flips = [0, ...Array.from({length}, (_, bit) => 1 << bit)];
     // The index alone answers this, so the many photos that merely share a part are never read.
     return sql`
-      select id, ${DISTANCE} as distance from photos other
+      select id from photos other
       where position is not null and ${DISTANCE} <= ${sql.lit(MAX_DISTANCE)}
         and ${partOf('other')} = any(array(
-          select ${partOf('own')} # flip from unnest(${[0, ...oneBitAway]}::integer[]) as flip))`;
+          select ${partOf('own')} # flip from unnest(${sql.lit(`{${flips.join()}}`)}::integer[]) as flip))`;
   });
+  // PostgreSQL expects thousands of matches. Given the member as a value, it would plan this anew
+  // each time, and for a plain `union` it would set up a large hash table.
   const {rows} = await sql<SimilarPhoto>`
     select own.id as photo_id, match.user_id as other_user_id, match.id, match.blurhash
     from photos own cross join lateral (
-      select id, user_id, blurhash from (${sql.join(probes, sql` union `)}) near join photos using (id)
-      where photos.user_id <> own.user_id
-      order by distance, photos.created_at
+      select id, user_id, blurhash from photos other
+      where id = any(array(${sql.join(probes, sql` union all `)})) and user_id <> own.user_id
+      order by ${DISTANCE}, created_at
       limit ${sql.lit(MATCHES_PER_PHOTO)}) match
-    where own.user_id = ${userId} and own.position is not null
+    where own.user_id = (select ${userId}::uuid) and own.position is not null
     order by own.position`.execute(db);
   return rows;
 }

@@ -1,5 +1,6 @@
-import {CamelCasePlugin, Kysely, type Dialect, type Transaction} from 'kysely';
+import {Kysely, type Dialect, type Transaction} from 'kysely';
 import type {ConstructorOptions} from 'pg-boss';
+import {withCamelCase} from './camelCase.ts';
 
 /** Each feature adds its own tables here, in its `tables.ts`. Names are camelCase in queries. */
 export interface Tables {
@@ -23,7 +24,7 @@ export interface Database {
 }
 
 export function createDb(dialect: Dialect): Db {
-  return new Kysely({dialect, plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})]});
+  return new Kysely(withCamelCase(dialect));
 }
 
 const INT8 = 20;
