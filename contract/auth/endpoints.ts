@@ -20,6 +20,8 @@ export const sessionView = z.object({
   accessToken: z.string(),
   /** Null when it was set as an HttpOnly cookie instead. */
   refreshToken: z.string().nullable(),
+  /** Can end this session and nothing else, so a device that signed out offline may keep it. */
+  signOutToken: z.string(),
   userId: z.string(),
 });
 export type SessionView = z.infer<typeof sessionView>;
@@ -60,8 +62,9 @@ export const refreshSession = endpoint({
 });
 
 export const signOut = endpoint({
-  method: 'DELETE',
-  path: '/auth/session',
-  summary: 'End this session',
-  access: 'anyAccount',
+  method: 'POST',
+  path: '/auth/sign-out',
+  summary: 'End the session that the token came with, if it is still open',
+  access: 'public',
+  body: z.object({signOutToken: z.string().max(200)}),
 });

@@ -1,3 +1,4 @@
+import {signOut} from '#contract/auth/endpoints';
 import {ACCESS_TOKEN_LIFETIME_MS} from '../src/features/auth/accessToken.ts';
 import {openSession, refreshSession, SESSION_IDLE_MS} from '../src/features/auth/sessions.ts';
 import type {Server} from '../src/server.ts';
@@ -8,6 +9,7 @@ export interface Actor extends Client {
   id: string;
   email: string;
   accessToken(): Promise<string>;
+  signOut(): Promise<void>;
   /** The same session, talking to another server. */
   via(server: Server): Client;
   /** Another device of the same account. */
@@ -42,6 +44,10 @@ export async function signedInActor(
     ...account,
     ...createClient(() => server().http, accessToken),
     accessToken,
+    async signOut() {
+      const {signOutToken} = await tokens;
+      await createClient(() => server().http).call(signOut, {body: {signOutToken}});
+    },
     via: other => createClient(() => other.http, accessToken),
     signInAgain: name => signedInActor(server, account, name),
   };

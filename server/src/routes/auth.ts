@@ -1,12 +1,11 @@
 import * as api from '#contract/auth/endpoints';
 import {
-  clearRefreshCookie,
   presentSession,
   refreshCookieOf,
   refreshSession,
   sendCode,
   signInByCode,
-  signOutDevice,
+  signOutByToken,
 } from '../features/auth/index.ts';
 import {handle} from '../services/http/route.ts';
 import {visitorAddress} from '../services/http/visitorAddress.ts';
@@ -26,8 +25,6 @@ export const routes = [
     return presentSession(deps, reply, tokens, body.refreshToken === undefined);
   }),
 
-  handle(api.signOut, async ({deps, caller, reply}) => {
-    await signOutDevice(deps, caller.userId, caller.sessionId);
-    clearRefreshCookie(reply);
-  }),
+  // The cookie is left alone: it dies with its session, and by now may be the next person's.
+  handle(api.signOut, ({deps, body}) => signOutByToken(deps, body.signOutToken)),
 ];

@@ -130,9 +130,26 @@ test('a browser keeps its refresh token in an HttpOnly cookie until it signs out
   const renewed = await world.stranger.call(refreshSession, {headers});
   expect(renewed.refreshToken).toBeNull();
 
-  await world.stranger.call(signOut, bearer(renewed));
+  await world.stranger.call(signOut, {body: {signOutToken: renewed.signOutToken}});
   await expect(world.stranger.call(getMe, bearer(renewed))).rejects.toMatchObject({status: 401});
   await expect(world.stranger.call(refreshSession, {headers})).rejects.toMatchObject({status: 401});
+});
+
+test('a sign-out token ends its own session, however late, and is good for nothing else', async () => {
+  const world = await startWorld();
+  const [phone, laptop] = [await newSession(world), await newSession(world)];
+  const end = (signOutToken: string) => world.stranger.call(signOut, {body: {signOutToken}});
+  const renew = ({refreshToken}) => world.stranger.call(refreshSession, {body: {refreshToken}});
+  const refused = {status: 401};
+
+  await expect(renew({refreshToken: phone.signOutToken})).rejects.toMatchObject(refused);
+  await end(String(decodeJwt(laptop.accessToken).sid));
+  world.clock.advance({days: 10});
+  await end(phone.signOutToken);
+  await end(phone.signOutToken);
+
+  await expect(renew(phone)).rejects.toMatchObject(refused);
+  await expect(renew(laptop)).resolves.toMatchObject({userId: laptop.userId});
 });
 
 test('expired codes and idle sessions are cleaned up', async () => {

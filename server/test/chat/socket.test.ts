@@ -1,6 +1,5 @@
 import {expect, test} from 'vitest';
 import {sessionEnded} from '#contract/account/me';
-import {signOut} from '#contract/auth/endpoints';
 import {closeConversation} from '#contract/chat/endpoints';
 import {messageAdded, partnerTyping} from '#contract/chat/events';
 import {CLOSE_CODES, MAX_FRAME_BYTES, socketPong} from '#contract/chat/socket';
@@ -75,7 +74,7 @@ test('a socket ends with silence, its token, its session or a suspension', async
 
   const laptop = await ola.signInAgain();
   const laptops = await openSocket(world, laptop);
-  await laptop.call(signOut);
+  await laptop.signOut();
   expect(await laptops.closed).toBe(CLOSE_CODES.unauthorized);
   await speak(renewed, {type: 'ping'});
 

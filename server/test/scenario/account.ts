@@ -27,7 +27,10 @@ export const scenario: Scenario = {
       const {refreshToken} = await openSession(world.db, world.deps, hero.id);
       return {body: {refreshToken}};
     }),
-    sample(auth.signOut, async ({hero}) => ({as: await hero.signInAgain()})),
+    sample(auth.signOut, async ({world, hero}) => {
+      const {signOutToken} = await openSession(world.db, world.deps, hero.id);
+      return {body: {signOutToken}};
+    }),
 
     sample(getMe),
     sample(setLanguage, () => ({body: {language: 'en' as const}})),

@@ -2,8 +2,7 @@ import type {SignedInDevice} from '#contract/account/endpoints';
 import type {Deps} from '../../services/deps.ts';
 import type {Caller} from '../../services/http/route.ts';
 import {notFound} from '../../services/refusal.ts';
-import {deviceSignedOut} from '../signals.ts';
-import {endSessions} from './sessions.ts';
+import {signOutSession} from './sessions.ts';
 
 const DEVICES_SHOWN = 100;
 
@@ -27,9 +26,6 @@ export async function signedInDevices(
   }));
 }
 
-export function signOutDevice(deps: Deps, userId: string, sessionId: string): Promise<void> {
-  return deps.db.transaction().execute(async tx => {
-    if (!(await endSessions(tx, deps, userId, {sessionId, reason: 'signed_out'}))) throw notFound();
-    await deps.emit(tx, deviceSignedOut, {userId});
-  });
+export async function signOutDevice(deps: Deps, userId: string, sessionId: string): Promise<void> {
+  if (!(await signOutSession(deps, userId, sessionId))) throw notFound();
 }

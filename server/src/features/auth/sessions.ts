@@ -16,6 +16,7 @@ export interface Tokens {
   userId: string;
   accessToken: string;
   refreshToken: string;
+  signOutToken: string;
 }
 
 export async function openSession(
@@ -56,14 +57,29 @@ export async function refreshSession(deps: Deps, refreshToken: string): Promise<
     .executeTakeFirst();
 
   if (session?.generation === generation + 1) return tokensFor(deps, session);
-  if (session) {
-    const {userId} = session;
-    await deps.db.transaction().execute(async tx => {
-      await endSessions(tx, deps, userId, {sessionId: id, reason: 'signed_out'});
-      await deps.emit(tx, deviceSignedOut, {userId});
-    });
-  }
+  if (session) await signOutSession(deps, session.userId, id);
   throw new Refusal(commonErrors.unauthorized);
+}
+
+/** Does nothing for a session that has ended already, so a device may try until it is answered. */
+export async function signOutByToken(deps: Deps, signOutToken: string): Promise<void> {
+  const [id = '', signature = ''] = signOutToken.split('.');
+  if (!deps.signer.verify('sign-out-token', id, signature)) return;
+  const session = await deps.db
+    .selectFrom('sessions')
+    .select('userId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (session) await signOutSession(deps, session.userId, id);
+}
+
+/** Tells whether the member had such a session. */
+export function signOutSession(deps: Deps, userId: string, sessionId: string): Promise<boolean> {
+  return deps.db.transaction().execute(async tx => {
+    const ended = await endSessions(tx, deps, userId, {sessionId, reason: 'signed_out'});
+    if (ended) await deps.emit(tx, deviceSignedOut, {userId});
+    return ended;
+  });
 }
 
 /** Ends one session, or all of the member's when `sessionId` is null. Tells whether any ended. */
@@ -90,5 +106,6 @@ async function tokensFor(
     userId,
     accessToken: await issueAccessToken(deps, userId, id),
     refreshToken: `${name}.${deps.signer.sign('refresh-token', name)}`,
+    signOutToken: `${id}.${deps.signer.sign('sign-out-token', id)}`,
   };
 }
