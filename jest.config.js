@@ -35,7 +35,7 @@ function project(platform, testMatch) {
       '<rootDir>/test/support/hermes.ts',
       '<rootDir>/test/support/nativeModules.ts',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/eachTest.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/quiet.ts', '<rootDir>/test/support/eachTest.ts'],
   };
 }
 

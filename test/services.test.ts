@@ -71,6 +71,21 @@ test('signing out while a new token is being stored is not undone', async () => 
   expect([session.get().userId, await tokenVault.read()]).toEqual([null, undefined]);
 });
 
+test('an answer to a request from before a failure does not end the outage', async () => {
+  let answer = () => {};
+  serve(getMe, () => new Promise(resolve => (answer = () => resolve(meOf()))));
+  serve(uploadPhoto, NO_RESPONSE);
+  const earlier = call(getMe);
+  await call(uploadPhoto);
+  answer();
+  await earlier;
+  expect(isOnline()).toBe(false);
+
+  serve(getMe, meOf());
+  await call(getMe);
+  expect(isOnline()).toBe(true);
+});
+
 test('a 423 marks the account suspended until the server answers again', async () => {
   serve(getMe, refuse(commonErrors.suspended));
   await call(getMe);

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {createRoot} from 'react-dom/client';
 import {currentLanguage, i18n} from '../src/services/i18n';
+import {signOutTogether} from './signOutTogether';
 
 function declareLanguage() {
   document.documentElement.lang = currentLanguage();
@@ -19,5 +20,6 @@ export function mount(app: ReactNode): void {
   declareLanguage();
   i18n.on('languageChanged', declareLanguage);
   document.addEventListener('keydown', pressWithSpace);
+  signOutTogether();
   createRoot(document.getElementById('root')!).render(app);
 }

@@ -13,5 +13,6 @@ export {useQuery, type Query} from './useQuery';
 export {useReconnect} from './useReconnect';
 export {useReducedMotion} from './useReducedMotion';
 export {useSettingsAction} from './useSettingsAction';
+export {useSubmitAttempt} from './useSubmitAttempt';
 export {defineTexts, useFormats, useLanguage, useSay} from './useTexts';
 export {useCatchUp, useServerEvent} from './useServerEvent';

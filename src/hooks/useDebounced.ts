@@ -6,8 +6,9 @@ export function useDebounced<Value>(value: Value, waitMs = 300): Value {
   const [settled, setSettled] = useState(value);
   const settle = useMemo(() => debounce(setSettled, waitMs), [waitMs]);
   useEffect(() => {
+    if (value === settled) return;
     settle(value);
     return settle.cancel;
-  }, [value, settle]);
+  }, [value, settled, settle]);
   return settled;
 }

@@ -3,6 +3,7 @@ import {useRef} from 'react';
 import {mixed, object} from 'yup';
 import type {Wording} from '#contract/common/wording';
 import type {ApiError} from '../services/http';
+import {noteSubmitAttempt} from './useSubmitAttempt';
 import {useSay} from './useTexts';
 
 /** The contract's `Rule`s by field. Each also gets all the values, to compare one with another. */
@@ -62,6 +63,7 @@ export function useForm<Values extends object>({
   // A busy button ignores presses, but a keyboard's Enter would submit again.
   const attempt = useRef<Promise<unknown>>(null);
   const submitForm = async () => {
+    noteSubmitAttempt();
     attempt.current ??= form.submitForm().finally(() => (attempt.current = null));
     await attempt.current;
   };

@@ -2,7 +2,7 @@ import {cleanup, configure} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {reportServerAnswered} from '../../src/services/connectivity';
 import {chooseLanguage} from '../../src/services/i18n';
-import {endSession} from '../../src/services/session';
+import {endSession, signOutTokens} from '../../src/services/session';
 import {persistor, sessionClosed, store} from '../../src/services/store';
 import {resetApi} from './api';
 
@@ -37,5 +37,6 @@ afterEach(async () => {
   await cleanup();
   await endSession('signed_out');
   store.dispatch(sessionClosed('signed_out'));
+  for (const token of signOutTokens.get().owed) signOutTokens.actions.delivered(token);
   await persistor.flush();
 });

@@ -98,5 +98,10 @@ export function cardOf(facts: Partial<MemberCard> = {}): MemberCard {
 export function sessionOf(userId: string, serial = 1): SessionView {
   // {"iat":0,"exp":900}
   const claims = 'eyJpYXQiOjAsImV4cCI6OTAwfQ';
-  return {userId, accessToken: `header.${claims}.${serial}`, refreshToken: `refresh-${serial}`};
+  return {
+    userId,
+    accessToken: `header.${claims}.${serial}`,
+    refreshToken: `refresh-${serial}`,
+    signOutToken: `sign-out-${userId}`,
+  };
 }

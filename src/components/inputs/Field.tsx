@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {useEffect, useRef, type ReactNode, type RefObject} from 'react';
+import {useCallback, useEffect, useRef, type ReactNode, type RefObject} from 'react';
 import {View, type ViewInstance} from 'react-native';
-import {useAnnouncement} from '../../hooks';
+import {useAnnouncement, useSubmitAttempt} from '../../hooks';
 import {Icon} from '../Icon';
 import {Column, Row} from '../layout';
 import {useScrolling} from '../ScrollArea';
@@ -28,9 +28,11 @@ export function FieldError({message, field}: FieldErrorProps): ReactNode {
   const frame = useRef<ViewInstance>(null);
   const {revealError} = useScrolling();
   useAnnouncement(message);
-  useEffect(() => {
+  const reveal = useCallback(() => {
     if (message) revealError((field ?? frame).current);
   }, [message, field, revealError]);
+  useEffect(reveal, [reveal]);
+  useSubmitAttempt(reveal);
   if (!message) return null;
   return (
     <View ref={frame} role="alert">

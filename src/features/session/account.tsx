@@ -4,6 +4,7 @@ import {forgetPhotos} from '../../components';
 import {useLanguage, useOnline, useQuery, type Query} from '../../hooks';
 import {call, updateQueries} from '../../services/http';
 import {session} from '../../services/session';
+import {useOwedSignOuts} from './signInOut';
 
 export type Account =
   | {state: 'signedOut'}
@@ -52,6 +53,7 @@ function useAccount(): Account {
 /** Follows who is signed in, and gives `useMe` its value. */
 export function AccountGate({children}: {children: (account: Account) => ReactNode}): ReactNode {
   const account = useAccount();
+  useOwedSignOuts();
   useEffect(
     () =>
       session.watch(

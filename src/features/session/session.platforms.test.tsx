@@ -1,11 +1,13 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {Alert, Platform} from 'react-native';
 import {getMe} from '#contract/account/me';
-import {authErrors, requestCode, signIn} from '#contract/auth/endpoints';
-import {refuse, serve} from '../../../test/support/api';
+import {authErrors, requestCode, signIn, signOut} from '#contract/auth/endpoints';
+import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {meOf, OLA_ID, sessionOf} from '../../../test/support/fixtures';
 import {happen, pressAndroidBack} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
+import {reportServerAnswered} from '../../services/connectivity';
+import {signOutTokens} from '../../services/session';
 import {tokenVault} from '../../services/tokens';
 
 test('a deep link waits through sign-in, and the refresh token goes to the keychain', async () => {
@@ -56,4 +58,21 @@ test('Enter pressed twice mails one code, and Back from the code keeps the addre
   expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('ola@example.test');
   await goBack();
   expect(await screen.findByRole('button', {name: 'Create account'})).toBeOnTheScreen();
+});
+
+test('signing out offline empties the keychain at once, and tells the server later', async () => {
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, [, confirm] = []) => confirm?.onPress?.());
+  await renderApp({path: 'settings'});
+  serve(signOut, NO_RESPONSE);
+  await userEvent.press(await screen.findByRole('button', {name: 'Sign out'}));
+  await screen.findByRole('button', {name: 'Create account'});
+  await screen.findByText('Offline');
+  expect(await tokenVault.read()).toBeUndefined();
+
+  const endings = serve(signOut, undefined);
+  await happen(() => reportServerAnswered(true));
+  expect(endings.map(({body}) => body)).toEqual([{signOutToken: sessionOf(OLA_ID).signOutToken}]);
+  expect(signOutTokens.get()).toEqual({current: null, owed: []});
 });

@@ -1,8 +1,10 @@
+import {useEffect} from 'react';
 import {signOut, type SessionView} from '#contract/auth/endpoints';
 import {useConfirm} from '../../components';
+import {useForeground, useOnline} from '../../hooks';
 import {deviceName} from '../../services/device';
 import {call, type ApiError, type Result} from '../../services/http';
-import {adoptSession, endSession} from '../../services/session';
+import {adoptSession, endSession, signOutTokens} from '../../services/session';
 import {tokenVault} from '../../services/tokens';
 import {useTexts} from './texts';
 
@@ -15,9 +17,7 @@ export async function openSession(
   return error;
 }
 
-const SERVER_WAIT_MS = 2_000;
-
-/** Asks first. The device forgets the account even when the server cannot be reached. */
+/** Asks first. The device then forgets the account at once, with or without a connection. */
 export function useSignOut(): {label: string; signOut: () => Promise<void>} {
   const t = useTexts();
   const confirm = useConfirm();
@@ -26,11 +26,21 @@ export function useSignOut(): {label: string; signOut: () => Promise<void>} {
     async signOut() {
       const question = {title: t('signOutTitle'), message: t('signOutMessage')};
       if (!(await confirm({...question, confirmLabel: t('signOut'), destructive: true}))) return;
-      await Promise.race([
-        call(signOut),
-        new Promise<void>(resolve => setTimeout(resolve, SERVER_WAIT_MS)),
-      ]);
       await endSession('signed_out');
     },
   };
+}
+
+/** Ends on the server the sessions that this device has left, as soon as it can be reached. */
+export function useOwedSignOuts(): void {
+  const signOutToken = signOutTokens.useValue(({owed}) => owed[0]);
+  const online = useOnline();
+  // Only so that a return to the app tries again after a failure.
+  const foreground = useForeground();
+  useEffect(() => {
+    if (!signOutToken || !online) return;
+    void call(signOut, {body: {signOutToken}}).then(({error}) => {
+      if (!error) signOutTokens.actions.delivered(signOutToken);
+    });
+  }, [signOutToken, online, foreground]);
 }

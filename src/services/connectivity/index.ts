@@ -5,6 +5,7 @@ NetInfo.configure({reachabilityShouldRun: () => false});
 
 let hasNetwork = true;
 let serverAnswers = true;
+let failures = 0;
 const listeners = new Set<(online: boolean) => void>();
 
 /** False without a network, and from a timeout or network error until the server next answers. */
@@ -28,6 +29,19 @@ export function reportServerAnswered(answered: boolean): void {
     serverAnswers = answered;
     hasNetwork ||= answered;
   });
+}
+
+/**
+ * Call as a request starts, and report to the result. An answer to a request from before the last
+ * failure proves nothing, and reloading on it would repeat a call that always fails without a pause.
+ */
+export function startAttempt(): (answered: boolean) => void {
+  const failuresBefore = failures;
+  return answered => {
+    if (!answered) failures++;
+    else if (failures !== failuresBefore) return;
+    reportServerAnswered(answered);
+  };
 }
 
 const PROBE_EVERY_MS = 3_000;

@@ -1,6 +1,6 @@
 import axios, {isAxiosError, isCancel, type AxiosRequestConfig} from 'axios';
 import {commonErrors, errorBody, type ErrorBody} from '#contract/common/errors';
-import {reportServerAnswered} from '../connectivity';
+import {startAttempt} from '../connectivity';
 import {currentLanguage, say} from '../i18n';
 import {apiOrigin} from '../device';
 import type {ApiError, ApiRequest, CallOptions, Result} from './types';
@@ -28,7 +28,6 @@ export function localError(code: keyof typeof LOCAL_ERRORS): ApiError {
 function errorOf(thrown: unknown): ApiError {
   if (isCancel(thrown)) return localError('cancelled');
   if (!isAxiosError(thrown)) throw thrown;
-  reportServerAnswered(thrown.response !== undefined);
   if (!thrown.response) return localError('offline');
 
   const {status, data} = thrown.response;
@@ -69,6 +68,7 @@ export async function transmit<Data>(
   accessToken: string | null,
   options: CallOptions = {},
 ): Promise<Result<Data>> {
+  const reportAnswered = startAttempt();
   try {
     const response = await http.request<Data>({
       method,
@@ -85,9 +85,11 @@ export async function transmit<Data>(
       ...uploadOf(options),
       ...(options.binary && DOWNLOAD),
     });
-    reportServerAnswered(true);
+    reportAnswered(true);
     return {data: (response.status === 204 ? undefined : response.data) as Data};
   } catch (thrown) {
-    return {error: errorOf(thrown)};
+    const error = errorOf(thrown);
+    if (error.code !== 'cancelled') reportAnswered(error.code !== 'offline');
+    return {error};
   }
 }

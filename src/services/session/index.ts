@@ -11,6 +11,9 @@ import {
 } from '../store';
 import {forgetFiles} from '../files';
 import {tokenVault} from '../tokens';
+import {signOutTokens} from './signOutTokens';
+
+export {signOutTokens};
 
 interface SessionState {
   userId: string | null;
@@ -50,11 +53,13 @@ export function freshAccessToken(): string | null {
 export async function adoptSession({
   accessToken,
   refreshToken,
+  signOutToken,
   userId,
 }: SessionView): Promise<void> {
   // The token's own lifetime is used, because the device's clock may be wrong.
   const {exp, iat} = jwtDecode<{exp: number; iat: number}>(accessToken);
   access = {token: accessToken, renewAt: Date.now() + (exp - iat) * 1000 - RENEW_EARLY_MS};
+  signOutTokens.actions.issued(signOutToken);
 
   const before = session.get();
   if (before.userId !== userId)
@@ -63,7 +68,7 @@ export async function adoptSession({
   if (refreshToken) await tokenVault.write(refreshToken);
 }
 
-/** Forgets the session on this device, with everything that was kept for it. */
+/** Forgets the session on this device, with all that was kept for it. The server is told later. */
 export async function endSession(reason: SessionEnd): Promise<void> {
   if (!session.get().userId) return;
   access = null;
