@@ -43,7 +43,7 @@ export const listSavedSearches = endpoint({
 export const saveSearch = endpoint({
   method: 'POST',
   path: '/saved-searches',
-  summary: 'Save a set of filters under a name',
+  summary: 'Save a set of filters under a name; the same name and filters are stored once',
   access: 'member',
   body: savedSearchFields,
   response: savedSearch,

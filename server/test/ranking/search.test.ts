@@ -171,6 +171,19 @@ test('five searches can be saved, renamed and deleted, by their owner alone', as
   await ola.call(saveSearch, {body: {name: 'Anyone', filters: {gender: []}}});
 });
 
+test('a repeated save is stored once, also when it took the last place', async () => {
+  const world = await startWorld();
+  const ola = await world.member('Ola');
+  const save = (filters: SearchRequest, alert = false) =>
+    ola.call(saveSearch, {body: {name: 'Mine', filters, alert}});
+  for (const ageMin of [20, 21, 22, 23]) await save({ageMin});
+  const fifth = await save({ageMin: 30, values: ['family']});
+
+  expect(await save({values: ['family'], ageMin: 30})).toEqual(fifth);
+  expect(await save({ageMin: 30, values: ['family']}, true)).toEqual({...fifth, alert: true});
+  expect((await ola.call(listSavedSearches)).items).toHaveLength(5);
+});
+
 test('an alert tells of each newcomer once, at most daily, and never of a birthday', async () => {
   const log = notificationLog();
   const world = await startWorld({extensions: [log.extension]});

@@ -66,8 +66,11 @@ test('a change that commits after a later one has been read is not missed', asyn
 test('simultaneous saves cannot make six', async () => {
   const world = await startWorld();
   const ola = await world.member('Ola');
-  const body = {name: 'Mine', filters: {}};
-  const answers = await Promise.all(Array.from({length: 20}, () => ola.send(saveSearch, {body})));
+  const save = (name: string) => ola.send(saveSearch, {body: {name, filters: {}}});
+  await Promise.all(Array.from({length: 5}, () => save('Retried')));
+  expect((await ola.call(listSavedSearches)).items).toHaveLength(1);
+
+  const answers = await Promise.all(Array.from({length: 19}, (_, at) => save(`Search ${at}`)));
 
   expect(answers.filter(answer => answer.statusCode === 409)).toHaveLength(15);
   expect((await ola.call(listSavedSearches)).items).toHaveLength(5);
