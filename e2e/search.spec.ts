@@ -46,6 +46,8 @@ test('filters narrow the results live, say what to widen, and can be saved five 
   await expect.poll(() => cardNames(page)).toEqual(['Marek']);
 
   await button(page, 'Save search').click();
+  await expect(page.getByLabel('Name')).toHaveValue('Age 50+, Men, Non-binary people');
+  await page.getByLabel('Name').clear();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('This cannot be empty.');
   await page.getByLabel('Name').fill('Over <b>50</b> {{name}}');
@@ -61,6 +63,7 @@ test('filters narrow the results live, say what to widen, and can be saved five 
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText(/You can keep 5 saved searches/);
   await button(page, 'Close').click();
+  await button(page, 'Discard').click();
 
   await button(page, 'Saved searches').click();
   await button(page, 'Options: Over <b>50</b> {{name}}').click();

@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import type {ReactNode} from 'react';
 import {CHOICE_FIELDS} from '#contract/discovery/choices';
 import {
-  dealBreakers,
   getDealBreakers,
   previewDealBreakers,
   setDealBreakers,
@@ -21,25 +20,29 @@ import {
   useDiscardGuard,
   useToast,
 } from '../../components';
-import {useDebounced, useForm, useFormats, useMutation, useQuery} from '../../hooks';
+import {useDebounced, useForm, useFormats, useMutation, useOnline, useQuery} from '../../hooks';
 import {updateQueries} from '../../services/http';
 import {RANKINGS} from '../discover';
+import {useFilterWording} from '../search';
 import {Question} from './Question';
 import {useTexts} from './texts';
 
-const isComplete = (draft: DealBreakers) => dealBreakers.safeParse(draft).success;
+const unansweredIn = (draft: DealBreakers) =>
+  CHOICE_FIELDS.find(field => draft[field]?.accepted.length === 0);
 
 /** How many members the choices would hide, before they are saved. */
 function Effect({draft}: {draft: DealBreakers}) {
   const t = useTexts();
   const {number} = useFormats();
+  const {titleOf} = useFilterWording();
   const body = useDebounced(draft);
-  const {data} = useQuery(previewDealBreakers, isComplete(body) ? {body} : null, {
+  const {data} = useQuery(previewDealBreakers, unansweredIn(body) ? null : {body}, {
     holdPrevious: true,
   });
 
   function sentence() {
-    if (!isComplete(draft)) return t('chooseOne');
+    const unanswered = unansweredIn(draft);
+    if (unanswered) return t('chooseOne', {question: titleOf(unanswered)});
     if (!data) return null;
     const {hidden, total} = data;
     return hidden === 0
@@ -57,6 +60,7 @@ function Editor({saved}: {saved: DealBreakers}) {
   const t = useTexts();
   const common = useCommonTexts();
   const toast = useToast();
+  const online = useOnline();
   const saving = useMutation(setDealBreakers, {refreshes: RANKINGS});
   const form = useForm({
     initialValues: saved,
@@ -77,7 +81,7 @@ function Editor({saved}: {saved: DealBreakers}) {
       <Button
         label={common('save')}
         busy={form.isSubmitting}
-        disabled={!form.dirty || !isComplete(form.values)}
+        disabled={!online || !form.dirty || unansweredIn(form.values) !== undefined}
         onPress={form.submitForm}
       />
     </>

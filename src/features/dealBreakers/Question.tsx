@@ -6,7 +6,7 @@ import {useProfile} from '../profile';
 import {useFilterWording} from '../search';
 import {useTexts} from './texts';
 
-export interface Acceptance {
+interface Acceptance {
   accepted: string[];
   acceptUnanswered: boolean;
 }
@@ -18,6 +18,8 @@ interface QuestionProps {
   onChange: (value: Acceptance | undefined) => void;
 }
 
+const hintOn = ({accepted}: Acceptance) => (accepted.length > 0 ? 'onlyThese' : 'chooseSome');
+
 export function Question({field, value, onChange}: QuestionProps): ReactNode {
   const t = useTexts();
   const {titleOf, answersTo} = useFilterWording();
@@ -27,7 +29,7 @@ export function Question({field, value, onChange}: QuestionProps): ReactNode {
     <Card flush>
       <SwitchRow
         label={titleOf(field)}
-        hint={t(value ? 'onlyThese' : 'anyAnswer')}
+        hint={t(value ? hintOn(value) : 'anyAnswer')}
         value={value !== undefined}
         onChange={on => onChange(on ? likeMine : undefined)}
       />
@@ -38,7 +40,6 @@ export function Question({field, value, onChange}: QuestionProps): ReactNode {
             hideLabel
             options={answersTo(field)}
             value={value.accepted}
-            error={value.accepted.length === 0 ? t('chooseOne') : undefined}
             onChange={accepted => onChange({...value, accepted})}
           />
           {/* Every member has a goal. */}

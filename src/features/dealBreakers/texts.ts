@@ -13,16 +13,20 @@ export const useTexts = defineTexts('dealBreakers', {
   anyAnswer: {en: 'Any answer is fine', pl: 'Bez znaczenia'},
   onlyThese: {en: 'Only these answers', pl: 'Tylko te odpowiedzi'},
   unanswered: {en: 'Also people who have not answered', pl: 'Także osoby, które nie odpowiedziały'},
-  chooseOne: {en: 'Choose at least one answer.', pl: 'Wybierz co najmniej jedną odpowiedź.'},
+  chooseSome: {en: 'Choose the answers that you accept', pl: 'Zaznacz, co akceptujesz'},
+  chooseOne: {
+    en: '{{question}}: choose at least one answer.',
+    pl: '{{question}}: zaznacz co najmniej jedną odpowiedź.',
+  },
   hides: {
     en: {
       one: 'This hides {{hidden}} of {{total}} person in Discover.',
       other: 'This hides {{hidden}} of {{total}} people in Discover.',
     },
     pl: {
-      one: 'Wykluczysz {{hidden}} z {{total}} osoby z zakładki Odkrywaj.',
-      few: 'Wykluczysz {{hidden}} z {{total}} osób z zakładki Odkrywaj.',
-      many: 'Wykluczysz {{hidden}} z {{total}} osób z zakładki Odkrywaj.',
+      one: 'W zakładce Odkrywaj ukryjesz {{hidden}} z {{total}} osoby.',
+      few: 'W zakładce Odkrywaj ukryjesz {{hidden}} z {{total}} osób.',
+      many: 'W zakładce Odkrywaj ukryjesz {{hidden}} z {{total}} osób.',
     },
   },
   hidesNobody: {en: 'This hides nobody.', pl: 'Nikogo nie wykluczasz.'},

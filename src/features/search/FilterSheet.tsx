@@ -59,6 +59,7 @@ function GenderFilter() {
   const {optionsOf} = useFilterWording();
   const sought = useProfile().seekingGender;
   const chosen = useFilters().gender;
+  if (sought.length < 2) return null;
   return (
     <ChipGroup
       label={t('gender')}
@@ -102,7 +103,7 @@ export function FilterSheet({count, onClose}: {count?: number; onClose: () => vo
       title={t('filters')}
       onClose={onClose}
       footer={
-        <Row wrap>
+        <Row wrap justify="center">
           <Button
             variant="quiet"
             compact

@@ -3,18 +3,18 @@ import {textRule} from '#contract/common/text';
 import {SEARCH_NAME_LENGTH} from '#contract/discovery/savedSearches';
 import {
   bind,
-  Button,
-  FormError,
   Sheet,
+  SubmitButton,
   SwitchRow,
   TextInput,
   useCommonTexts,
+  useConfirmDiscard,
 } from '../../components';
 import {useForm} from '../../hooks';
 import type {ApiError} from '../../services/http';
 import {useTexts} from './texts';
 
-interface Naming {
+export interface Naming {
   name: string;
   alert: boolean;
 }
@@ -31,6 +31,7 @@ interface NameSheetProps {
 export function NameSheet({title, initial, hint, onSave, onClose}: NameSheetProps): ReactNode {
   const t = useTexts();
   const common = useCommonTexts();
+  const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     initialValues: {name: initial.name, alert: initial.alert},
     rules: {name: textRule(SEARCH_NAME_LENGTH)},
@@ -40,22 +41,27 @@ export function NameSheet({title, initial, hint, onSave, onClose}: NameSheetProp
       return error;
     },
   });
+
+  async function close() {
+    if (form.values.name === initial.name || (await confirmDiscard())) onClose();
+  }
+
   return (
     <Sheet
       visible
       title={title}
-      onClose={onClose}
-      footer={<Button label={common('save')} busy={form.isSubmitting} onPress={form.submitForm} />}
+      onClose={close}
+      footer={<SubmitButton form={form} label={common('save')} />}
     >
       <TextInput
         {...bind(form, 'name')}
         label={t('name')}
         hint={hint}
         limit={SEARCH_NAME_LENGTH.max}
+        selectTextOnFocus
         onSubmitEditing={form.submitForm}
       />
       <SwitchRow {...bind(form, 'alert')} flush label={t('alert')} hint={t('alertHint')} />
-      <FormError form={form} />
     </Sheet>
   );
 }

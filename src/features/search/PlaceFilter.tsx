@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {Banner, Checkbox, Column, RadioGroup} from '../../components';
 import {useForeground, useSettingsAction} from '../../hooks';
 import {isLocationDenied, locate} from '../../services/location';
@@ -30,13 +30,14 @@ export function PlaceFilter(): ReactNode {
   const {placed, changed} = criteria.actions;
   const [locating, setLocating] = useLocating();
   const [typing, setTyping] = useState(false);
+  const lastChosen = useRef<Mode>(undefined);
 
   const denied = locating === 'denied';
   const ownTown = {id: profile.cityId, name: profile.city};
   const town = cityId && city ? {id: cityId, name: city} : ownTown;
   const modes: Mode[] = denied ? ['anywhere', 'town'] : ['anywhere', 'town', 'device'];
   const withoutOrigin = cityId || distanceKm ? 'town' : 'anywhere';
-  const mode = origin ? 'device' : withoutOrigin;
+  const mode = origin || locating === 'locating' ? 'device' : withoutOrigin;
   const radius = distanceKm ?? USUAL_DISTANCE_KM;
 
   function searchAround({id, name}: Town, km: number | undefined) {
@@ -47,6 +48,7 @@ export function PlaceFilter(): ReactNode {
   async function searchNearDevice() {
     setLocating('locating');
     const result = await locate();
+    if (lastChosen.current !== 'device') return;
     setLocating(result.status === 'found' ? 'idle' : result.status);
     if (result.status === 'found') {
       placed({distanceKm: radius, origin: {lat: result.lat, lng: result.lng}});
@@ -55,7 +57,15 @@ export function PlaceFilter(): ReactNode {
     }
   }
 
+  // Android cannot be asked whether a refusal still stands, so "Near me" is simply offered again.
+  function openSettings() {
+    setLocating('idle');
+    return settings?.onPress();
+  }
+
   function choose(next: Mode) {
+    lastChosen.current = next;
+    if (!denied) setLocating('idle');
     if (next === 'anywhere') placed({});
     else if (next === 'town') searchAround(town, denied ? undefined : radius);
     else void searchNearDevice();
@@ -71,7 +81,9 @@ export function PlaceFilter(): ReactNode {
         onChange={choose}
       />
       {locating === 'unavailable' && !origin && <Banner message={t('unavailable')} />}
-      {denied && <Banner message={t('denied')} action={settings} />}
+      {denied && (
+        <Banner message={t('denied')} action={settings && {...settings, onPress: openSettings}} />
+      )}
       {mode === 'town' && (
         <TownField
           label={t('townLabel')}

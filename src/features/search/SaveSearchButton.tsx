@@ -1,41 +1,53 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import {useState, type ReactNode} from 'react';
-import {listSavedSearches, saveSearch} from '#contract/discovery/savedSearches';
+import {textLength} from '#contract/common/text';
+import {listSavedSearches, saveSearch, SEARCH_NAME_LENGTH} from '#contract/discovery/savedSearches';
 import {Button, useToast} from '../../components';
 import {useMutation} from '../../hooks';
-import {criteria} from './criteria';
-import {NameSheet} from './NameSheet';
+import {criteria, filtersOf} from './criteria';
+import {NameSheet, type Naming} from './NameSheet';
 import {useTexts} from './texts';
+import {useFilterWording} from './wording';
 
-export function SaveSearchButton(): ReactNode {
+/** As many of the filters as a name has room for. */
+function suggestedName(summaries: string[]): string {
+  return summaries.reduce((name, summary) => {
+    const longer = name ? `${name}, ${summary}` : summary;
+    return textLength(longer) <= SEARCH_NAME_LENGTH.max ? longer : name;
+  }, '');
+}
+
+/** A search that finds nobody is worth saving only for its alert, which then starts switched on. */
+export function SaveSearchButton({findsNobody}: {findsNobody: boolean}): ReactNode {
   const t = useTexts();
   const toast = useToast();
-  const {filters, origin} = criteria.useValue(state => state);
+  const {summariesOf} = useFilterWording();
+  const current = criteria.useValue(state => state);
+  const filters = filtersOf(current);
   const saving = useMutation(saveSearch, {refreshes: [listSavedSearches]});
-  const [naming, setNaming] = useState(false);
+  const [initial, setInitial] = useState<Naming>();
 
-  async function save(fields: {name: string; alert: boolean}) {
-    const result = await saving.run({body: {...fields, filters}});
+  function start() {
+    const name = suggestedName(summariesOf({filters, city: current.city})) || t('everyone');
+    setInitial({name, alert: findsNobody});
+  }
+
+  async function save(naming: Naming) {
+    const result = await saving.run({body: {...naming, filters}});
     if (!result.error) toast(t('savedToast'));
     return result;
   }
 
   return (
     <>
-      <Button
-        variant="quiet"
-        compact
-        icon={BookmarkPlus}
-        label={t('save')}
-        onPress={() => setNaming(true)}
-      />
-      {naming && (
+      <Button variant="quiet" compact icon={BookmarkPlus} label={t('save')} onPress={start} />
+      {initial && (
         <NameSheet
           title={t('save')}
-          hint={origin && t('savedWithoutPosition')}
-          initial={{name: '', alert: false}}
+          hint={current.origin && t('savedWithoutPosition')}
+          initial={initial}
           onSave={save}
-          onClose={() => setNaming(false)}
+          onClose={() => setInitial(undefined)}
         />
       )}
     </>

@@ -24,12 +24,14 @@ import {
 import {useDebounced, useFormats, useList, useNavigate, useQuery, useSay} from '../../hooks';
 import {refresh} from '../../services/http';
 import {MemberList} from '../discover';
-import {criteria, requestOf} from './criteria';
+import {criteria, filtersOf} from './criteria';
 import {FilterSheet} from './FilterSheet';
 import {NoResults} from './NoResults';
 import {SaveSearchButton} from './SaveSearchButton';
 import {useTexts} from './texts';
 import {useFilterWording} from './wording';
+
+const KEPT_SEARCHES = 1;
 
 /** An alert's link names a saved search. It is applied once, and the address forgets it. */
 function useLinkedSearch(id: string | undefined) {
@@ -41,6 +43,11 @@ function useLinkedSearch(id: string | undefined) {
     if (linked) criteria.actions.applied(linked);
     navigation.dispatch({type: 'SET_PARAMS', payload: {params: {saved: undefined}}});
   }, [id, saved, navigation]);
+}
+
+/** A kept answer is filed under its request, and the device's position must never be stored. */
+function readOptions({origin}: SearchRequest) {
+  return {holdPrevious: true, keep: origin ? undefined : KEPT_SEARCHES};
 }
 
 function ActiveFilters() {
@@ -75,7 +82,7 @@ function ActiveFilters() {
 const Results = memo(function Results({body, tally}: {body: SearchRequest; tally?: SearchCount}) {
   const t = useTexts();
   const formats = useFormats();
-  const found = useList(search, {body}, {holdPrevious: true});
+  const found = useList(search, {body}, readOptions(body));
   const list = {
     ...found,
     refresh() {
@@ -86,11 +93,13 @@ const Results = memo(function Results({body, tally}: {body: SearchRequest; tally
   const header = (
     <>
       <ActiveFilters />
-      <Row wrap gap="none">
-        <StatusText variant="bodyStrong" style={{flexGrow: 1}}>
-          {tally && t('found', {count: tally.count, number: formats.number(tally.count)})}
-        </StatusText>
-        <SaveSearchButton />
+      <Row gap="none">
+        <Row grow wrap gap="none" justify="space-between">
+          <StatusText variant="bodyStrong">
+            {tally && t('found', {count: tally.count, number: formats.number(tally.count)})}
+          </StatusText>
+          <SaveSearchButton findsNobody={tally?.count === 0} />
+        </Row>
         <RefreshButton list={list} />
       </Row>
     </>
@@ -106,8 +115,8 @@ export function Search({savedId}: {savedId?: string}): ReactNode {
 
   const current = criteria.useValue(state => state);
   const settled = useDebounced(current);
-  const body = useMemo(() => requestOf(settled), [settled]);
-  const tally = useQuery(countSearch, {body}, {holdPrevious: true}).data;
+  const body = useMemo(() => ({...filtersOf(settled), origin: settled.origin}), [settled]);
+  const tally = useQuery(countSearch, {body}, readOptions(body)).data;
   const active = activeFilters(current.filters).length;
 
   return (

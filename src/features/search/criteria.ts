@@ -46,6 +46,6 @@ export const criteria = addSlice(
 );
 
 /** A reversed age range is pointed out beside its fields, and left out until it is put right. */
-export function requestOf({filters, origin}: Criteria): SearchRequest {
-  return {...(ageRangeRule(filters) ? withoutFilter(filters, 'age') : filters), origin};
+export function filtersOf({filters}: Criteria): SearchFilters {
+  return ageRangeRule(filters) ? withoutFilter(filters, 'age') : filters;
 }

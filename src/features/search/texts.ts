@@ -68,7 +68,7 @@ export const useTexts = defineTexts('search', {
   age: {en: 'Age', pl: 'Wiek'},
   ageMin: {en: 'Age from', pl: 'Wiek od'},
   ageMax: {en: 'Age to', pl: 'Wiek do'},
-  anyAge: {en: 'Any', pl: 'Dowolny'},
+  anyAge: {en: 'Any', pl: 'Każdy'},
   ages: {en: 'Age {{from}}–{{to}}', pl: 'Wiek {{from}}–{{to}}'},
   agesFrom: {en: 'Age {{from}}+', pl: 'Wiek {{from}}+'},
   gender: {en: 'Gender', pl: 'Płeć'},

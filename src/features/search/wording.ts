@@ -1,9 +1,10 @@
 import {ANSWER_FIELD_LABELS, ANSWER_LABELS} from '#contract/catalogue/answerLabels';
 import {INTEREST_LABELS} from '#contract/catalogue/interestLabels';
 import {GOAL_LABELS, SOUGHT_GENDER_LABELS, VALUE_LABELS} from '#contract/catalogue/labels';
+import {townLabel} from '#contract/catalogue/townLabels';
 import type {Wording} from '#contract/common/wording';
 import {CHOICES, type ChoiceField} from '#contract/discovery/choices';
-import type {FilterName} from '#contract/discovery/filters';
+import {activeFilters, type FilterName} from '#contract/discovery/filters';
 import {AGE} from '#contract/profile/limits';
 import type {Option} from '../../components';
 import {useSay} from '../../hooks';
@@ -29,6 +30,7 @@ interface FilterWording {
   answersTo: (field: ChoiceField) => Option<string>[];
   /** A filter with what it is set to, short enough for a chip. */
   summaryOf: (name: FilterName, criteria: Criteria) => string;
+  summariesOf: (criteria: Criteria) => string[];
 }
 
 function isAnswerField(name: string): name is keyof typeof ANSWER_FIELD_LABELS {
@@ -54,7 +56,7 @@ export function useFilterWording(): FilterWording {
       });
     }
     if (name === 'place') {
-      const [place, km] = [city ?? ownTown, filters.distanceKm];
+      const [place, km] = [say(townLabel(city ?? ownTown)), filters.distanceKm];
       return km ? t(origin ? 'aroundMe' : 'around', {place, km}) : place;
     }
     const labels = optionsOf<string>(name, filters[name] ?? []).map(({label}) => label);
@@ -68,6 +70,7 @@ export function useFilterWording(): FilterWording {
     titleOf,
     optionsOf,
     summaryOf,
+    summariesOf: criteria => activeFilters(criteria.filters).map(name => summaryOf(name, criteria)),
     answersTo: field => optionsOf<string>(field, CHOICES[field]),
   };
 }
