@@ -8,7 +8,7 @@ export const useTexts = defineTexts('blocks', {
   blockTitle: {en: 'Block this member?', pl: 'Zablokować tę osobę?'},
   blockMessage: {
     en: 'You will no longer see or reach each other. Your dates, friendship and favourites with them end for good. We will not tell them that you blocked them.',
-    pl: 'Ta osoba nie zobaczy Twojego profilu i do Ciebie nie napisze, ani Ty do niej. Zniknie też z Twoich znajomych i ulubionych, a Wasze randki zostaną odwołane. Nie powiemy jej o blokadzie.',
+    pl: 'Nie zobaczycie nawzajem swoich profili i nie napiszecie do siebie. Ta osoba zniknie z Twoich znajomych i ulubionych, a Wasze randki zostaną odwołane. Nie powiemy jej o blokadzie.',
   },
   blocked: {
     en: 'Blocked. You can undo this in Settings.',
@@ -19,7 +19,7 @@ export const useTexts = defineTexts('blocks', {
   unblockTitle: {en: 'Unblock this member?', pl: 'Odblokować tę osobę?'},
   unblockMessage: {
     en: 'They will be able to find you and write to you again. Cancelled dates and friendship do not come back.',
-    pl: 'Znów będzie mogła Cię znaleźć i do Ciebie napisać. Odwołane randki i znajomość nie wrócą.',
+    pl: 'Ta osoba znów będzie mogła Cię znaleźć i do Ciebie napisać. Odwołane randki i znajomość nie wrócą.',
   },
   unblocked: {en: 'Unblocked.', pl: 'Odblokowano.'},
   since: {en: 'Blocked on {{date}}', pl: 'Blokada od {{date}}'},

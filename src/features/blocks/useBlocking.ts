@@ -6,7 +6,7 @@ import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/social
 import {getFavourite, listFavourites} from '#contract/social/favourites';
 import {getFriendship, listFriends} from '#contract/social/friends';
 import {useConfirm, useToast} from '../../components';
-import {call, refresh} from '../../services/http';
+import {call, refresh, updateLists} from '../../services/http';
 import {useTexts} from './texts';
 
 /** Reloads everything on which a member can appear. Conversations follow the server's event. */
@@ -14,6 +14,12 @@ function refreshAfterBlock(): void {
   refresh(discover, search, countSearch, findFriends, listIntroductions, getMember);
   refresh(listDates, getDate);
   refresh(listBlocks, getBlock, listFavourites, getFavourite, listFriends, getFriendship);
+}
+
+/** On a slow connection the reload takes a while, and a blocked member must not linger. */
+function removeCardsOf(userId: string): void {
+  for (const list of [discover, search, findFriends, listFavourites])
+    updateLists(list, cards => cards.filter(card => card.userId !== userId));
 }
 
 const CHANGES = {
@@ -39,7 +45,9 @@ export function useBlocking(): (change: keyof typeof CHANGES, userId: string) =>
     const {endpoint, done} = CHANGES[change];
     const {error} = await call(endpoint, {params: {userId}});
     toast(error?.message ?? t(done));
-    if (!error) refreshAfterBlock();
-    return !error;
+    if (error) return false;
+    if (change === 'block') removeCardsOf(userId);
+    refreshAfterBlock();
+    return true;
   };
 }

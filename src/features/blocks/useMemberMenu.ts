@@ -5,6 +5,8 @@ import {call} from '../../services/http';
 import {useTexts} from './texts';
 import {useBlocking} from './useBlocking';
 
+const PATIENCE_MS = 1_500;
+
 interface MemberMenu {
   userId: string;
   /** Null for a member who is out of sight, whom the caller may have blocked. */
@@ -14,6 +16,17 @@ interface MemberMenu {
   /** Listed before Report and Block. */
   actions?: readonly {label: string; onPress: () => unknown}[];
   onBlocked?: () => void;
+}
+
+/** Report must not wait for a slow network. Without an answer the menu offers Block, which is safe. */
+function isBlocked(userId: string): Promise<boolean> {
+  return new Promise(resolve => {
+    const timer = setTimeout(() => resolve(false), PATIENCE_MS);
+    void call(getBlock, {params: {userId}}).then(({data}) => {
+      clearTimeout(timer);
+      resolve(data?.blocked ?? false);
+    });
+  });
 }
 
 /** Returns the function that opens the action sheet about a member. */
@@ -36,7 +49,7 @@ export function useMemberMenu({
 
   return async () => {
     const mayBeBlocked = displayName === null && online;
-    const blocked = mayBeBlocked && (await call(getBlock, {params: {userId}})).data?.blocked;
+    const blocked = mayBeBlocked && (await isBlocked(userId));
     showMenu({
       title: displayName ?? t('thisMember'),
       actions: [

@@ -18,7 +18,7 @@ const ICONS = {
 export function FriendButton({userId}: {userId: string}): ReactNode {
   const t = useTexts();
   const showMenu = useActionSheet();
-  const {ask, on} = useFriendActions(userId);
+  const {ask, isSending, on} = useFriendActions(userId);
   const state = useQuery(getFriendship, {params: {userId}}, {keep: 30}).data?.state ?? 'none';
   const label = t(`${state}Button`);
   return (
@@ -26,6 +26,7 @@ export function FriendButton({userId}: {userId: string}): ReactNode {
       variant={state === 'received' ? 'primary' : 'raised'}
       icon={ICONS[state]}
       label={label}
+      disabled={isSending}
       onPress={state === 'none' ? ask : () => showMenu({title: label, actions: on[state]})}
     />
   );

@@ -16,7 +16,8 @@ export function FriendRow({member, since, list}: FriendView & {list: FriendList}
   const disabled = !useOnline();
   const {userId} = member;
   const name = useMemberName()(member);
-  const actions = useFriendActions(userId).on[list];
+  const {on, isSending} = useFriendActions(userId);
+  const actions = on[list];
   const awaitsAnswer = list === 'received';
 
   return (
@@ -32,7 +33,7 @@ export function FriendRow({member, since, list}: FriendView & {list: FriendList}
             <IconButton
               icon={Ellipsis}
               label={`${t('options')}: ${name}`}
-              disabled={disabled}
+              disabled={disabled || isSending}
               onPress={() => showMenu({title: name, actions})}
             />
           )
@@ -40,7 +41,7 @@ export function FriendRow({member, since, list}: FriendView & {list: FriendList}
       />
       {awaitsAnswer && (
         <Row wrap style={styles.answers}>
-          {actions.map(({label, onPress}, index) => (
+          {actions.map(({label, busy, onPress}, index) => (
             <Button
               key={label}
               compact
@@ -48,6 +49,7 @@ export function FriendRow({member, since, list}: FriendView & {list: FriendList}
               label={label}
               aria-label={`${label}: ${name}`}
               disabled={disabled}
+              busy={busy}
               onPress={onPress}
               style={styles.answer}
             />

@@ -4,7 +4,6 @@ import {useCallback, useState, type ReactNode} from 'react';
 import {FRIEND_LISTS, type FriendList, type FriendView} from '#contract/social/friends';
 import {EmptyState, ListRow, PagedList, RowGroup, Screen, SegmentedTabs} from '../../components';
 import {useNavigate} from '../../hooks';
-import {ProfileSwitch} from '../profile';
 import {FriendRow} from './FriendRow';
 import {useFriendRequestCount, useFriends} from './live';
 import {useTexts} from './texts';
@@ -21,7 +20,7 @@ export function Friends(): ReactNode {
     count: value === 'received' ? requests : 0,
   }));
   const renderRow = useCallback(
-    (friend: FriendView) => <FriendRow {...friend} list={list} />,
+    (friend: FriendView) => <FriendRow key={friend.member.userId} {...friend} list={list} />,
     [list],
   );
 
@@ -40,7 +39,6 @@ export function Friends(): ReactNode {
                 subtitle={t('findHint')}
                 onPress={() => open('FindFriends')}
               />
-              <ProfileSwitch name="openToFriendship" />
             </RowGroup>
             <SegmentedTabs options={options} value={list} onChange={setList} />
           </>

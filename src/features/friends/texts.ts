@@ -11,6 +11,12 @@ export const useTexts = defineTexts('friends', {
   receivedButton: {en: 'Answer friend request', pl: 'Odpowiedz na zaproszenie'},
   friendsButton: {en: 'You are friends', pl: 'Jesteście znajomymi'},
 
+  ask: {en: 'Send request', pl: 'Wyślij zaproszenie'},
+  askTitle: {en: 'Let this member see you?', pl: 'Pokazać się tej osobie?'},
+  askMessage: {
+    en: 'You are incognito. A friend request shows them your profile, until you withdraw it.',
+    pl: 'Masz włączony tryb incognito. Ta osoba będzie widzieć Twój profil, dopóki nie wycofasz zaproszenia.',
+  },
   accept: {en: 'Accept', pl: 'Przyjmij'},
   decline: {en: 'Decline', pl: 'Odrzuć'},
   withdraw: {en: 'Withdraw request', pl: 'Wycofaj zaproszenie'},
@@ -42,8 +48,8 @@ export const useTexts = defineTexts('friends', {
   },
   receivedEmpty: {en: 'No requests to answer', pl: 'Żadne zaproszenie nie czeka'},
   receivedEmptyHint: {
-    en: 'Stay open to friendship so that others can find you.',
-    pl: 'Włącz otwartość na przyjaźń, aby inni mogli Cię znaleźć.',
+    en: 'More people can find you with “Open to friendship” on, in Find friends.',
+    pl: 'Więcej osób Cię zobaczy, gdy w sekcji „Znajdź znajomych” włączysz otwartość na przyjaźń.',
   },
   sentEmpty: {en: 'No requests waiting', pl: 'Brak wysłanych zaproszeń'},
   sentEmptyHint: {

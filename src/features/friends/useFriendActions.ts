@@ -1,23 +1,37 @@
+import {useState} from 'react';
 import {
   acceptFriendship,
   declineFriendship,
   endFriendship,
+  listFriends,
   requestFriendship,
   type FriendList,
 } from '#contract/social/friends';
 import {useConfirm, useToast} from '../../components';
-import {call, type ApiError} from '../../services/http';
+import {call, updateLists} from '../../services/http';
+import {useProfile} from '../profile';
 import {refreshFriends} from './live';
 import {useTexts} from './texts';
+
+const MOVES = {
+  ask: {endpoint: requestFriendship, done: 'asked'},
+  accept: {endpoint: acceptFriendship, done: 'nowFriends'},
+  decline: {endpoint: declineFriendship, done: 'declined'},
+  withdraw: {endpoint: endFriendship, done: 'withdrawn'},
+  remove: {endpoint: endFriendship, done: 'removed'},
+} as const;
+type Move = keyof typeof MOVES;
 
 interface FriendAction {
   label: string;
   onPress: () => Promise<void>;
-  destructive?: boolean;
+  busy: boolean;
+  destructive: boolean;
 }
 
 interface FriendActions {
   ask: () => Promise<void>;
+  isSending: boolean;
   /** What can be done about a member on each list. */
   on: Record<FriendList, FriendAction[]>;
 }
@@ -26,41 +40,45 @@ export function useFriendActions(userId: string): FriendActions {
   const t = useTexts();
   const toast = useToast();
   const confirm = useConfirm();
-  const input = {params: {userId}};
+  const {incognito} = useProfile();
+  const [sending, setSending] = useState<Move>();
 
-  function report({error}: {error?: ApiError}, done: Parameters<typeof t>[0]) {
-    toast(error?.message ?? t(done));
+  function confirmed(move: Move) {
+    const needsAsking = move === 'remove' || (move === 'ask' && incognito);
+    if (!needsAsking) return true;
+    return confirm({
+      title: t(`${move}Title`),
+      message: t(`${move}Message`),
+      confirmLabel: t(move),
+      destructive: move === 'remove',
+    });
+  }
+
+  async function make(move: Move) {
+    if (sending || !(await confirmed(move))) return;
+    const {endpoint, done} = MOVES[move];
+    setSending(move);
+    const {data, error} = await call(endpoint, {params: {userId}});
+    setSending(undefined);
+    // A request that crosses theirs makes friends at once.
+    toast(error?.message ?? t(data?.state === 'friends' ? 'nowFriends' : done));
+    if (!error) updateLists(listFriends, rows => rows.filter(row => row.member.userId !== userId));
     refreshFriends();
   }
 
-  async function ask() {
-    const result = await call(requestFriendship, input);
-    report(result, result.data?.state === 'friends' ? 'nowFriends' : 'asked');
-  }
-
-  async function remove() {
-    const question = {
-      title: t('removeTitle'),
-      message: t('removeMessage'),
-      confirmLabel: t('remove'),
-      destructive: true,
-    };
-    if (await confirm(question)) report(await call(endFriendship, input), 'removed');
-  }
-
-  const accept = async () => report(await call(acceptFriendship, input), 'nowFriends');
-  const decline = async () => report(await call(declineFriendship, input), 'declined');
-  const withdraw = async () => report(await call(endFriendship, input), 'withdrawn');
-
+  const action = (move: Move) => ({
+    label: t(move),
+    onPress: () => make(move),
+    busy: sending === move,
+    destructive: move === 'remove',
+  });
   return {
-    ask,
+    ask: () => make('ask'),
+    isSending: sending !== undefined,
     on: {
-      received: [
-        {label: t('accept'), onPress: accept},
-        {label: t('decline'), onPress: decline},
-      ],
-      sent: [{label: t('withdraw'), onPress: withdraw}],
-      friends: [{label: t('remove'), onPress: remove, destructive: true}],
+      received: [action('accept'), action('decline')],
+      sent: [action('withdraw')],
+      friends: [action('remove')],
     },
   };
 }
