@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {CaseScreen} from '../features/moderation';
 
-export default function ModerationCasePage(props: {id: string}): ReactNode {
-  return <CaseScreen {...props} />;
+export default function ModerationCasePage({id}: {id: string}): ReactNode {
+  return <CaseScreen key={id} id={id} />;
 }

@@ -18,10 +18,12 @@ import {CasePane} from './case/CasePane';
 import {AuditLog} from './members/History';
 import {LookUp} from './members/LookUp';
 import {Failures} from './queue/Failures';
-import {KindFilter, QueueList} from './queue/QueueList';
+import {KindFilter} from './queue/KindFilter';
+import {QueueList} from './queue/QueueList';
 import {useQueue, useQueueReloading} from './queue/useQueue';
 import {useReview} from './queue/useReview';
-import {ShortcutHelp, useIsWide} from './shortcuts';
+import {ShortcutHelp} from './ShortcutHelp';
+import {useIsWide} from './shortcuts';
 import {useTexts} from './texts';
 
 const SECTIONS = ['queue', 'members', 'log'] as const;

@@ -34,13 +34,35 @@ function caseOf(name: string): CaseView {
   };
 }
 
-test('the desk passes over an item that a colleague took meanwhile, and keeps one whose approval failed', async () => {
+beforeEach(() => {
   const counts = {profile: 3, verification: 0, report: 0, public_report: 0, appeal: 0, signal: 0};
   serve(getQueue, {items: NAMES.map(itemOf), nextCursor: null, counts, oldestOpenedAt: openedAt});
   serve(getCase, ({url}) => caseOf(url.split('/').at(-1)!));
   serve(claimCase, ({url}) =>
     url.includes('Taken') ? refuse(moderationErrors.claimed) : {claimedUntil: openedAt},
   );
+});
+
+test('a double tap does not approve the next item unseen', async () => {
+  const approvals = serve(approveCase, undefined);
+  await renderApp({me: meOf({role: 'moderator', profile: null})});
+  const approve = async () => userEvent.press(await screen.findByRole('button', {name: 'Approve'}));
+  await userEvent.press((await screen.findAllByTestId('queue-item'))[0]!);
+  const now = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(now);
+
+  await approve();
+  await screen.findByRole('heading', {name: 'Ewa'});
+  await approve();
+  expect(approvals).toHaveLength(1);
+
+  clock.mockReturnValue(now + 1_000);
+  await approve();
+  expect(approvals).toHaveLength(2);
+  clock.mockRestore();
+});
+
+test('the desk passes over an item that a colleague took meanwhile, and keeps one whose approval failed', async () => {
   const approvals = serve(approveCase, refuse(commonErrors.internal));
   await renderApp({me: meOf({role: 'moderator', profile: null})});
   const user = userEvent.setup();

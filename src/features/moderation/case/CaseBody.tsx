@@ -7,9 +7,11 @@ import {statementOf} from '#contract/safety/statements';
 import {POSE_LABELS} from '#contract/safety/verification';
 import {Banner, Card, Column, radius, Row, Section, Text} from '../../../components';
 import {useLanguage, useSay} from '../../../hooks';
+import {useIsWide} from '../shortcuts';
 import {Photos, type Verdicts} from './Photos';
-import {Fact, Revision} from './ProfileFacts';
+import {Fact} from './ProfileFacts';
 import {Reports} from './Reports';
+import {Revision} from './Revision';
 import {useCaseTexts} from './texts';
 
 type Details<Kind> = Extract<CaseDetails, {kind: Kind}>;
@@ -29,6 +31,7 @@ function Beside({children: [first, second]}: {children: [ReactNode, ReactNode]})
 function Selfie({pose, selfie, member}: Details<'verification'> & Pick<CaseView, 'member'>) {
   const t = useCaseTexts();
   const say = useSay();
+  const wide = useIsWide();
   return (
     <Beside>
       <Section title={t('poseAsked')} hint={say(POSE_LABELS[pose])}>
@@ -37,10 +40,9 @@ function Selfie({pose, selfie, member}: Details<'verification'> & Pick<CaseView,
           accessibilityLabel={t('selfie')}
           contentFit="contain"
           cachePolicy="none"
-          style={styles.selfie}
+          style={[styles.selfie, !wide && styles.smallSelfie]}
         />
       </Section>
-
       <Section title={t('compareWith')}>
         <Photos photos={member?.photos.filter(photo => photo.reviewStatus === 'approved') ?? []} />
       </Section>
@@ -152,4 +154,6 @@ const styles = StyleSheet.create({
   first: {flexGrow: 1, flexShrink: 1, flexBasis: 340},
   second: {flexGrow: 2, flexShrink: 1, flexBasis: 400},
   selfie: {width: '100%', maxWidth: 320, aspectRatio: 4 / 5, borderRadius: radius.control},
+  // Leaves room on a phone for the photos that it is compared with.
+  smallSelfie: {maxWidth: 200},
 });

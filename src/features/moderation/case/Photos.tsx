@@ -11,8 +11,6 @@ import {
   radius,
   Row,
   Sheet,
-  space,
-  Tag,
   Text,
   Touchable,
 } from '../../../components';
@@ -20,7 +18,7 @@ import {useSay} from '../../../hooks';
 import {useShortcuts} from '../shortcuts';
 import {useCaseTexts} from './texts';
 
-const TONES = {pending_review: 'notice', approved: 'shared', rejected: 'danger'} as const;
+const COLORS = {pending_review: 'notice', approved: 'muted', rejected: 'danger'} as const;
 
 /** The new photos that the moderator means to reject, with why. */
 export type Verdicts = Record<string, RejectionReason | undefined>;
@@ -41,7 +39,7 @@ interface PhotosProps {
   onToggle?: (photoId: string) => void;
 }
 
-/** Whole and uncropped, because an edge can hold what is wrong with a photo. */
+/** Uncropped and uncovered, because an edge can hold what is wrong with a photo. */
 export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNode {
   const t = useCaseTexts();
   const say = useSay();
@@ -61,12 +59,12 @@ export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNod
               <Photo photo={photo} size="full" fit="contain" style={styles.frame} />
             </Touchable>
             {status && (
-              <Row style={styles.status}>
-                <Tag label={t(status)} tone={TONES[status]} />
-              </Row>
+              <Text variant="captionStrong" color={COLORS[status]} center>
+                {t(status)}
+              </Text>
             )}
             {reason && (
-              <Text variant="caption" color="danger">
+              <Text variant="caption" color="danger" center>
                 {say(REJECTION_LABELS[reason])}
               </Text>
             )}
@@ -95,11 +93,4 @@ export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNod
 const useStyles = makeStyles(colors => ({
   tile: {width: '48%', maxWidth: 220},
   frame: {aspectRatio: 4 / 5, borderRadius: radius.control, backgroundColor: colors.neutralFill},
-  status: {
-    position: 'absolute',
-    top: space.sm,
-    left: space.sm,
-    right: space.sm,
-    pointerEvents: 'none',
-  },
 }));

@@ -15,12 +15,16 @@ function Entry({entry, flush, named}: {entry: AuditEntry; flush?: boolean; named
   const {open} = useNavigate();
   const {action, reason, at, userId, displayName, moderatorId, moderatorEmail} = entry;
   const by = moderatorEmail ?? t(moderatorId ? 'formerModerator' : 'automatic');
-  const when = `${formats.date(at)}, ${formats.time(at)} · ${by}`;
+  const lines = [
+    reason && say(REASON_LABELS[reason]),
+    `${formats.date(at)}, ${formats.time(at)}`,
+    by,
+  ];
   return (
     <ListRow
       flush={flush}
       title={named && displayName ? `${actionText(action)}: ${displayName}` : actionText(action)}
-      subtitle={reason ? `${say(REASON_LABELS[reason])}\n${when}` : when}
+      subtitle={lines.filter(Boolean).join('\n')}
       onPress={named && userId ? () => open('ModerationMember', {userId}) : undefined}
     />
   );

@@ -1,101 +1,13 @@
-import {useState, type ReactNode} from 'react';
-import {REJECTION_REASONS} from '#contract/catalogue/ids';
-import {
-  getAuditLog,
-  getMemberFile,
-  liftSuspension,
-  lookUpMembers,
-  restoreMember,
-  suspendMember,
-  takeDownMember,
-} from '#contract/moderation/members';
-import {getCase, getQueue} from '#contract/moderation/queue';
-import type {MemberFile} from '#contract/moderation/views';
-import {SUSPENSION_REASONS} from '#contract/safety/reasons';
-import {Button, Loaded, Row, Screen, useConfirm, useToast} from '../../../components';
-import {useOnline, useQuery} from '../../../hooks';
-import {call, refresh, type Result} from '../../../services/http';
+import type {ReactNode} from 'react';
+import {getMemberFile} from '#contract/moderation/members';
+import {Loaded, Screen} from '../../../components';
+import {useQuery} from '../../../hooks';
 import {CurrentProfile} from '../case/CaseBody';
-import {ReasonSheet} from '../ReasonSheet';
-import {useTexts} from '../texts';
 import {AuditLog, History} from './History';
 import {MemberHeading} from './MemberHeading';
 import {Signals} from './Signals';
+import {StandingActions} from './StandingActions';
 import {useMemberTexts} from './texts';
-
-const UNDOING = {lift: liftSuspension, restore: restoreMember};
-
-async function changed(request: Promise<Result<unknown>>) {
-  const {error} = await request;
-  refresh(getMemberFile, lookUpMembers, getAuditLog, getQueue, getCase);
-  return error;
-}
-
-function StandingActions({userId, displayName, standing}: MemberFile) {
-  const t = useMemberTexts();
-  const deskTexts = useTexts();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const look = {compact: true, disabled: !useOnline()};
-  const [asking, setAsking] = useState<'suspend' | 'take_down'>();
-  const onClose = () => setAsking(undefined);
-  const params = {userId};
-
-  async function undo(change: keyof typeof UNDOING) {
-    if (!(await confirm({title: t(`${change}Question`), confirmLabel: t(change)}))) return;
-    const error = await changed(call(UNDOING[change], {params}));
-    if (error) toast(error.message);
-  }
-
-  return (
-    <Row wrap>
-      {standing === 'approved' && (
-        <Button
-          {...look}
-          variant="secondary"
-          label={deskTexts('take_down')}
-          onPress={() => setAsking('take_down')}
-        />
-      )}
-      {standing === 'taken_down' && (
-        <Button
-          {...look}
-          variant="secondary"
-          label={t('restore')}
-          onPress={() => undo('restore')}
-        />
-      )}
-      {standing === 'suspended' ? (
-        <Button {...look} variant="secondary" label={t('lift')} onPress={() => undo('lift')} />
-      ) : (
-        <Button
-          {...look}
-          variant="danger"
-          label={deskTexts('suspend')}
-          onPress={() => setAsking('suspend')}
-        />
-      )}
-      {asking === 'suspend' && (
-        <ReasonSheet
-          action={asking}
-          name={displayName}
-          reasons={SUSPENSION_REASONS}
-          onClose={onClose}
-          onSubmit={body => changed(call(suspendMember, {params, body}))}
-        />
-      )}
-      {asking === 'take_down' && (
-        <ReasonSheet
-          action={asking}
-          name={displayName}
-          reasons={REJECTION_REASONS}
-          onClose={onClose}
-          onSubmit={body => changed(call(takeDownMember, {params, body}))}
-        />
-      )}
-    </Row>
-  );
-}
 
 export function MemberFileScreen({userId}: {userId: string}): ReactNode {
   const t = useMemberTexts();

@@ -1,8 +1,9 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type {ReactNode} from 'react';
+import {townLabel} from '#contract/catalogue/townLabels';
 import type {MemberFile, MemberSummary} from '#contract/moderation/views';
 import {Button, Column, Row, Tag, Text} from '../../../components';
-import {useFormats, useNavigate} from '../../../hooks';
+import {useFormats, useNavigate, useSay} from '../../../hooks';
 import {useTexts} from '../texts';
 import {useMemberTexts} from './texts';
 
@@ -18,8 +19,11 @@ const TONES = {
 export function useWhereAndSince(): (member: MemberSummary) => string {
   const t = useMemberTexts();
   const formats = useFormats();
+  const say = useSay();
   return ({city, joinedAt}) =>
-    [city, t('joined', {date: formats.date(joinedAt)})].filter(Boolean).join(' · ');
+    [city && say(townLabel(city)), t('joined', {date: formats.date(joinedAt)})]
+      .filter(Boolean)
+      .join(' · ');
 }
 
 /** `linked` adds the way to the member's file. */

@@ -3,12 +3,12 @@ import {defineTexts} from '../../../hooks';
 export const useMemberTexts = defineTexts('moderationMember', {
   file: {en: 'Member’s file', pl: 'Karta użytkownika'},
   no_profile: {en: 'No profile yet', pl: 'Jeszcze bez profilu'},
-  unapproved: {en: 'Not approved yet', pl: 'Jeszcze niezatwierdzony'},
-  approved: {en: 'Approved', pl: 'Zatwierdzony'},
+  unapproved: {en: 'Not approved yet', pl: 'Profil jeszcze niezatwierdzony'},
+  approved: {en: 'Approved', pl: 'Profil zatwierdzony'},
   taken_down: {en: 'Taken down', pl: 'Profil ukryty'},
   suspended: {en: 'Suspended', pl: 'Konto zawieszone'},
   deleted: {en: 'Account deleted', pl: 'Konto usunięte'},
-  verified: {en: 'Verified', pl: 'Zweryfikowany'},
+  verified: {en: 'Verified', pl: 'Zdjęcia zweryfikowane'},
   joined: {en: 'joined {{date}}', pl: 'konto od {{date}}'},
   timesReported: {
     en: {one: 'Reported once', other: 'Reported {{count}} times'},
@@ -66,8 +66,8 @@ export const useMemberTexts = defineTexts('moderationMember', {
     en: 'Each one is recorded here, and cannot be changed afterwards.',
     pl: 'Każda trafia do dziennika i nie da się jej potem zmienić.',
   },
-  automatic: {en: 'the service', pl: 'system'},
-  formerModerator: {en: 'a former moderator', pl: 'były moderator'},
+  automatic: {en: 'Automatic', pl: 'Automatycznie'},
+  formerModerator: {en: 'A former moderator', pl: 'Były moderator'},
 });
 
 export const useActionTexts = defineTexts('moderationAction', {

@@ -6,13 +6,12 @@ import Scale from 'lucide-react-native/icons/scale';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '#contract/common/calendar';
 import type {QueueView} from '#contract/moderation/queue';
 import {CASE_KINDS, type QueueItem} from '#contract/moderation/views';
 import {REPORT_LABELS} from '#contract/safety/reasons';
 import {
-  Chip,
   Column,
   EmptyState,
   Icon,
@@ -27,7 +26,6 @@ import {
 } from '../../../components';
 import {useSay} from '../../../hooks';
 import {useItemTitle, useTexts} from '../texts';
-import {desk} from './deskState';
 import type {Queue} from './useQueue';
 
 const ICONS = {
@@ -97,31 +95,6 @@ function QueueRow({
   );
 }
 
-/** The count of each kind of item, which also filters the list. */
-export function KindFilter({queue: {firstPage}}: {queue: Queue}): ReactNode {
-  const t = useTexts();
-  const styles = useStyles();
-  const chosen = desk.useValue(state => state.kind);
-  const kinds = CASE_KINDS.filter(kind => firstPage?.counts[kind] || kind === chosen);
-  if (kinds.length === 0) return null;
-
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filter}>
-      <Row role="radiogroup" aria-label={t('show')} style={styles.chips}>
-        {[null, ...kinds].map(kind => (
-          <Chip
-            key={kind}
-            role="radio"
-            label={kind ? `${t(kind)} · ${firstPage?.counts[kind] ?? 0}` : t('all')}
-            selected={kind === chosen}
-            onPress={() => desk.actions.filtered(kind)}
-          />
-        ))}
-      </Row>
-    </ScrollView>
-  );
-}
-
 function Summary({counts, oldestOpenedAt}: QueueView) {
   const t = useTexts();
   const ageOf = useAge();
@@ -169,8 +142,6 @@ const useStyles = makeStyles(colors => ({
     marginVertical: space.xs,
     borderRadius: radius.control,
   },
-  filter: {flexGrow: 0},
-  chips: {paddingHorizontal: space.edge, paddingBottom: space.md},
   open: {backgroundColor: colors.accentFill},
   disc: {
     width: 40,

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {moderationErrors} from '#contract/moderation/errors';
 import {claimCase, getQueue, releaseCase} from '#contract/moderation/queue';
 import type {QueueItem} from '#contract/moderation/views';
@@ -7,6 +7,7 @@ import {KEYS, useShortcuts} from '../shortcuts';
 import {desk} from './deskState';
 
 const PRELOADED = 2;
+const DOUBLE_TAP_MS = 600;
 
 type Request = () => Promise<Result<unknown>>;
 
@@ -37,6 +38,7 @@ function freeAfter(items: QueueItem[], id: string | null): string[] {
 export function useReview(items: QueueItem[] = [], firstId: string | null = null): Review {
   const [{id, passed}, setPlace] = useState({id: firstId, passed: null as string[] | null});
   const [refusal, setRefusal] = useState<{id: string; message: string}>();
+  const lastClearedAt = useRef(0);
   const free = freeAfter(items, id);
   const open = (chosen: string | null) => setPlace({id: chosen, passed: null});
   const advance = (tried: string[] = []) =>
@@ -81,6 +83,9 @@ export function useReview(items: QueueItem[] = [], firstId: string | null = null
     open,
     skip: () => advance(),
     decideAtOnce(name, request) {
+      // The next item's button lands under the same finger, and nobody may approve what they did not see.
+      if (Date.now() - lastClearedAt.current < DOUBLE_TAP_MS) return;
+      lastClearedAt.current = Date.now();
       moveOn();
       void request().then(({error}) => {
         const stillOpen = error?.code !== moderationErrors.already_decided.code;

@@ -1,12 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import KeyboardIcon from 'lucide-react-native/icons/keyboard';
-import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {Column, IconButton, Row, RowGroup, Sheet, SwitchRow, Tag, Text} from '../../components';
 import {keyboard} from '../../services/keyboard';
 import {addSlice} from '../../services/store';
-import {useTexts} from './texts';
 
 const WIDE_WINDOW = 960;
 
@@ -21,7 +18,7 @@ export const KEYS = {
 } as const;
 
 // Single-key shortcuts get in the way of speech input, so they can be switched off.
-const preference = addSlice(
+export const preference = addSlice(
   createSlice({
     name: 'deskShortcuts',
     initialState: {enabled: true},
@@ -66,51 +63,4 @@ export function useShortcuts(
 export function useShowsKeys(): boolean {
   const enabled = preference.useValue(state => state.enabled);
   return useIsWide() && enabled && keyboard.hasKeys;
-}
-
-function ShortcutSheet({onClose}: {onClose: () => void}) {
-  const t = useTexts();
-  const enabled = preference.useValue(state => state.enabled);
-  useShortcuts({}, {inSheet: true});
-  const rows = [
-    ...(Object.keys(KEYS) as (keyof typeof KEYS)[]).map(name => [
-      t(name),
-      KEYS[name].toUpperCase(),
-    ]),
-    [t('digits'), '1–8'],
-    [t('confirmKey'), 'Ctrl + Enter'],
-  ] as [string, string][];
-
-  return (
-    <Sheet visible title={t('shortcuts')} onClose={onClose}>
-      <Column gap="sm">
-        {rows.map(([label, key]) => (
-          <Row key={key} wrap justify="space-between">
-            <Text>{label}</Text>
-            <Tag label={key} />
-          </Row>
-        ))}
-      </Column>
-      <RowGroup>
-        <SwitchRow
-          label={t('shortcutsOn')}
-          value={enabled}
-          onChange={preference.actions.switched}
-        />
-      </RowGroup>
-    </Sheet>
-  );
-}
-
-export function ShortcutHelp(): ReactNode {
-  const t = useTexts();
-  const [open, setOpen] = useState(false);
-  useShortcuts({'?': () => setOpen(true)});
-  if (!keyboard.hasKeys) return null;
-  return (
-    <>
-      <IconButton icon={KeyboardIcon} label={t('shortcuts')} onPress={() => setOpen(true)} />
-      {open && <ShortcutSheet onClose={() => setOpen(false)} />}
-    </>
-  );
 }
