@@ -16,7 +16,6 @@ import {useTexts} from './texts';
 export function Appeal({noticeId}: {noticeId: string}): ReactNode {
   const t = useTexts();
   const toast = useToast();
-
   const {back} = useNavigate();
   const appeal = useMutation(appealNotice, {refreshes: [listNotices, getSuspension]});
   const form = useForm({

@@ -45,17 +45,17 @@ export function NoticeCard({notice, isNew, children}: NoticeCardProps): ReactNod
           <Text variant="bodyStrong">{text}</Text>
         </Column>
       ))}
-      {!!grounds && (
-        <Text variant="caption" color="muted">
-          {grounds}
-        </Text>
-      )}
       {appeal && appeal !== 'possible' && (
         <Row>
           <Tag label={t(appeal)} tone={APPEAL_TONES[appeal]} />
         </Row>
       )}
       {children}
+      {!!grounds && (
+        <Text variant="caption" color="muted">
+          {grounds}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,8 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import {useEffect, useEffectEvent, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useRef, type ReactNode} from 'react';
 import {listNotices, markNoticesRead, type Notice} from '#contract/safety/notices';
 import {Button, EmptyState, PagedList, Row, Screen} from '../../components';
-import {useList, useNavigate} from '../../hooks';
+import {useList, useNavigate, useOnline} from '../../hooks';
 import {call, refresh} from '../../services/http';
 import {useMe} from '../session';
 import {NoticeCard} from './NoticeCard';
@@ -45,11 +45,16 @@ function renderNotice(notice: Notice) {
 /** Notices keep their "New" mark for as long as the screen is open. */
 function useMarkRead(notices: Notice[] = []) {
   const unread = notices.filter(notice => !notice.read).map(notice => notice.id);
-  const mark = useEffectEvent(
-    () => unread.length > 0 && call(markNoticesRead, {body: {ids: unread}}),
-  );
-  useEffect(() => void mark(), [unread.length]);
-  useEffect(() => () => refresh(listNotices), []);
+  const online = useOnline();
+  const marking = useRef<Promise<unknown>>(undefined);
+  const mark = useEffectEvent(() => {
+    if (online && unread.length > 0) marking.current = call(markNoticesRead, {body: {ids: unread}});
+  });
+  // Reloading before the server has them as read would leave the badge on.
+  const reload = useEffectEvent(() => marking.current?.then(() => refresh(listNotices)));
+  const unreadKey = unread.join();
+  useEffect(() => mark(), [unreadKey, online]);
+  useEffect(() => () => void reload(), []);
 }
 
 export function NoticeList(): ReactNode {

@@ -38,7 +38,7 @@ export const useTexts = defineTexts('notices', {
   signInAgain: {en: 'Sign in again', pl: 'Zaloguj się ponownie'},
   yourData: {en: 'Your data', pl: 'Twoje dane'},
   deletingKeepsBan: {
-    en: 'Deleting the account does not end the suspension. A subscription is cancelled in the store where you bought it.',
-    pl: 'Usunięcie konta nie znosi zawieszenia. Subskrypcję anuluje się w sklepie, w którym została kupiona.',
+    en: 'Deleting the account ends neither the suspension nor a subscription. Cancel that in the store where you bought it.',
+    pl: 'Usunięcie konta nie znosi zawieszenia ani nie kończy subskrypcji. Anuluj ją w sklepie, w którym została kupiona.',
   },
 });

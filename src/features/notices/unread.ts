@@ -1,6 +1,8 @@
 import {listNotices, noticesChanged} from '#contract/safety/notices';
-import {useList, useServerEvent} from '../../hooks';
+import {useCatchUp, useList, useServerEvent} from '../../hooks';
 import {refresh} from '../../services/http';
+
+const refreshNotices = () => refresh(listNotices);
 
 export function useUnreadNotices(): number {
   const {items = []} = useList(listNotices, {}, {keep: 1});
@@ -9,6 +11,7 @@ export function useUnreadNotices(): number {
 
 /** Keeps the list and its badge current while the app is open. */
 export function NoticeUpdates(): null {
-  useServerEvent(noticesChanged, () => refresh(listNotices));
+  useServerEvent(noticesChanged, refreshNotices);
+  useCatchUp(refreshNotices);
   return null;
 }
