@@ -97,6 +97,10 @@ test('a trusted person follows a date, and only a mutual yes is revealed afterwa
   await expectAccessible(trusted);
   await olaPage.clock.setSystemTime(Date.now() + 6 * HOUR_MS);
   await olaPage.reload();
+  await expect(button(olaPage, 'I’m safe')).toBeInViewport();
+  await olaPage.context().setOffline(true);
+  await expect(olaPage.getByText('call or text your trusted person')).toBeVisible();
+  await olaPage.context().setOffline(false);
   await button(olaPage, 'I’m safe').click();
   await expect(olaPage.getByText('You checked in at')).toBeVisible();
 

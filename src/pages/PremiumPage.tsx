@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {Screen} from '../components';
 import {Coins} from '../features/coins';
 import {LegalLinks} from '../features/legal';
@@ -11,16 +11,21 @@ import {
   usePrices,
 } from '../features/purchases';
 
-export default function PremiumPage(): ReactNode {
+export default function PremiumPage({first}: {first?: 'coins'}): ReactNode {
   const t = usePremiumTexts();
   const prices = usePrices();
   const news = useCheckoutNews();
+  // The page keeps its order once it is open, so that nothing moves under its scroll position.
+  const [coinsFirst] = useState(first === 'coins');
+  const coins = <Coins prices={prices} />;
   return (
     <Screen title={t('title')} footer={news && <CheckoutNotice {...news} />}>
-      <PremiumCard />
+      {!coinsFirst && <PremiumCard />}
       <ShopNote />
+      {coinsFirst && coins}
+      {coinsFirst && <PremiumCard />}
       <PlanPicker prices={prices} />
-      <Coins prices={prices} />
+      {!coinsFirst && coins}
       <RestoreButton />
       <LegalLinks pages={['terms', 'privacy']} />
     </Screen>

@@ -50,7 +50,7 @@ export function CoinHistory(): ReactNode {
             icon={CoinsIcon}
             title={t('noHistory')}
             message={t('noHistoryHint')}
-            action={{label: t('seePacks'), onPress: () => backTo('Premium')}}
+            action={{label: t('seePacks'), onPress: () => backTo('Premium', {first: 'coins'})}}
           />
         }
       />

@@ -31,7 +31,7 @@ export const useTexts = defineTexts('coins', {
   boostTitle: {en: 'Boost your profile', pl: 'Promuj swój profil'},
   boostHint: {
     en: 'For an hour, members within {{km}} km who fit your preferences see you first in Discover, marked as boosted.',
-    pl: 'Przez godzinę pasujące do Ciebie osoby w promieniu {{km}} km zobaczą Cię na samej górze zakładki Odkrywaj, z oznaczeniem „Promowany profil”.',
+    pl: 'Przez godzinę pasujące do Ciebie osoby w promieniu {{km}} km zobaczą Twój profil na górze zakładki Odkrywaj, oznaczony jako promowany.',
   },
   boostFor: {en: 'Boost for {{cost}} coins', pl: 'Promuj za {{cost}} monet'},
   boostQuestion: {en: 'Boost your profile for an hour?', pl: 'Promować profil przez godzinę?'},

@@ -5,8 +5,8 @@ import {giveDateFeedback} from '#contract/dates/safety';
 import type {DateView} from '#contract/dates/views';
 import {Banner, Button, RadioGroup, Section} from '../../components';
 import {useMutation, useNavigate, useOnline} from '../../hooks';
+import {useSettle} from '../dates';
 import {useTexts} from './texts';
-import {useSettle} from './useSettle';
 
 type Answer = 'yes' | 'no' | null;
 

@@ -4,10 +4,10 @@ import type {ReactNode} from 'react';
 import {endOf} from '#contract/dates/machine';
 import {checkIn, checkInState} from '#contract/dates/safety';
 import type {DateView} from '#contract/dates/views';
-import {Banner, Button} from '../../components';
+import {Banner, Button, Text} from '../../components';
 import {useFormats, useMutation, useNow, useOnline} from '../../hooks';
+import {useSettle} from '../dates';
 import {useTexts} from './texts';
-import {useSettle} from './useSettle';
 
 const TONES = {
   not_started: 'neutral',
@@ -42,6 +42,9 @@ export function CheckIn({date}: {date: DateView}): ReactNode {
           busy={isRunning}
           onPress={async () => settle(await run({params: {id: date.id}}))}
         />
+      )}
+      {!online && (state === 'awaited' || state === 'overdue') && (
+        <Text variant="caption">{t('offline')}</Text>
       )}
     </>
   );

@@ -5,9 +5,9 @@ import type {DateView} from '#contract/dates/views';
 import {Banner, Button, Card, Row, Section, Text, useConfirm, useToast} from '../../components';
 import {useFormats, useMutation, useOnline} from '../../hooks';
 import {shareLink} from '../../services/sharing';
+import {useSettle} from '../dates';
 import {CheckIn} from './CheckIn';
 import {useTexts} from './texts';
-import {useSettle} from './useSettle';
 
 export function TrustedPerson({date}: {date: DateView}): ReactNode {
   const t = useTexts();
@@ -43,7 +43,7 @@ export function TrustedPerson({date}: {date: DateView}): ReactNode {
   }
 
   return (
-    <Section title={t('trusted')} hint={t('trustedHint')}>
+    <Section title={t(share ? 'shared' : 'trusted')} hint={share ? undefined : t('trustedHint')}>
       {share ? (
         <>
           {date.status === 'cancelled' && !date.safety?.checkedInAt && (
@@ -51,11 +51,9 @@ export function TrustedPerson({date}: {date: DateView}): ReactNode {
           )}
           <CheckIn date={date} />
           <Card>
-            <Text variant="label" selectable>
+            <Text variant="label">{t('worksUntil', {when: dayAndTime(share.expiresAt)})}</Text>
+            <Text variant="caption" color="muted" selectable>
               {share.url}
-            </Text>
-            <Text variant="caption" color="muted">
-              {t('worksUntil', {when: dayAndTime(share.expiresAt)})}
             </Text>
             <Row wrap>
               <Button

@@ -4,8 +4,9 @@ export const useTexts = defineTexts('dateSafety', {
   trusted: {en: 'Tell someone you trust', pl: 'Powiedz zaufanej osobie'},
   trustedHint: {
     en: 'They get a link that shows only your first name, the place, the time and whether you have checked in. The person you are meeting is not told.',
-    pl: 'Dostanie link, pod którym widać tylko Twoje imię, miejsce, godzinę i Twoje potwierdzenie, że wszystko w porządku. Osoba, z którą się spotykasz, nie dowie się o tym.',
+    pl: 'Dostanie link, pod którym widać tylko Twoje imię, miejsce, godzinę i to, czy wszystko u Ciebie w porządku. Osoba, z którą się spotykasz, o tym się nie dowie.',
   },
+  shared: {en: 'Your trusted person', pl: 'Zaufana osoba'},
   share: {en: 'Share this date', pl: 'Udostępnij randkę'},
   shareAgain: {en: 'Send the link', pl: 'Wyślij link'},
   shareMessage: {
@@ -39,9 +40,13 @@ export const useTexts = defineTexts('dateSafety', {
   },
   overdue: {
     en: 'Your check-in is overdue, and your trusted person can see that.',
-    pl: 'Czas minął i zaufana osoba widzi ostrzeżenie.',
+    pl: 'Minął czas na potwierdzenie. Zaufana osoba widzi ostrzeżenie.',
   },
   safe: {en: 'You checked in at {{at}}.', pl: 'Potwierdzenie wysłane o {{at}}.'},
+  offline: {
+    en: 'Checking in needs the internet. Until it is back, call or text your trusted person.',
+    pl: 'Bez internetu nie wyślesz potwierdzenia. Zadzwoń do zaufanej osoby albo wyślij jej SMS.',
+  },
   imSafe: {en: 'I’m safe', pl: 'Wszystko w porządku'},
   again: {en: 'Check in again', pl: 'Daj znać ponownie'},
 

@@ -4,7 +4,6 @@ import {getDateCalendar} from '#contract/dates/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {Button, Loaded, Screen, useToast} from '../../components';
 import {useDownload, useNow, useOnline} from '../../hooks';
-
 import {useDate} from './dateCache';
 import {DateCardView} from './DateCard';
 import {PartnerRow} from './PartnerRow';
@@ -23,7 +22,6 @@ function Details({date, children}: {date: DateView; children: ReactNode}) {
 
   async function addToCalendar() {
     const error = await download.run(`${t('date')}.ics`, {params: {id: date.id}});
-
     if (error) toast(error.message);
   }
 

@@ -16,9 +16,12 @@ import {
   ListRow,
   Loaded,
   Screen,
+  Skeleton,
+  space,
   SubmitButton,
   SwitchRow,
   TextInput,
+  useCommonTexts,
   useDiscardGuard,
   type Binding,
 } from '../../components';
@@ -43,16 +46,20 @@ function Recipient({userId, countered}: FormProps) {
   const {open} = useNavigate();
   const {dayAndTime} = useFormats();
   const {isPremium} = usePremium();
-  const partner = useQuery(getThread, {params: {userId}}).data?.partner;
+  const thread = useQuery(getThread, countered ? null : {params: {userId}});
+  const partner = countered?.partner ?? thread.data?.partner;
   const waiting = useDates('pending').items?.find(date => date.partner.userId === userId);
   return (
     <Column gap="sm">
-      <ListRow
-        flush
-        leading={partner && <MemberAvatar member={partner} size={32} />}
-        title={partner ? nameOf(partner) : ''}
-        subtitle={countered && t('insteadOf', {when: dayAndTime(countered.startsAt)})}
-      />
+      {partner && (
+        <ListRow
+          flush
+          leading={<MemberAvatar member={partner} size={32} />}
+          title={nameOf(partner)}
+          subtitle={countered && t('insteadOf', {when: dayAndTime(countered.startsAt)})}
+        />
+      )}
+      {!partner && !thread.error && <Skeleton width="40%" height={32} marginVertical={space.md} />}
       {!isPremium && (
         <Banner
           icon={Gem}
@@ -86,7 +93,12 @@ function Highlight({error, ...toggle}: Binding<boolean>) {
       />
       <FieldError message={error} />
       {toggle.value && coins < cost && (
-        <Button compact variant="secondary" label={t('getCoins')} onPress={() => open('Premium')} />
+        <Button
+          compact
+          variant="secondary"
+          label={t('getCoins')}
+          onPress={() => open('Premium', {first: 'coins'})}
+        />
       )}
     </Column>
   );
@@ -94,7 +106,7 @@ function Highlight({error, ...toggle}: Binding<boolean>) {
 
 function ProposalForm({userId, countered}: FormProps) {
   const t = useTexts();
-
+  const common = useCommonTexts();
   const now = useNow();
   const form = useProposalForm(userId, countered);
   useDiscardGuard(form.dirty && !form.isSubmitting);
@@ -111,6 +123,7 @@ function ProposalForm({userId, countered}: FormProps) {
       <TextInput label={t('place')} hint={t('placeHint')} {...bind(form, 'place')} />
       <TextInput
         label={t('note')}
+        aside={form.values.note ? undefined : common('optional')}
         multiline
         limit={NOTE_LENGTH.max}
         style={{minHeight: 84}}

@@ -1,7 +1,7 @@
-export {showDate} from './dateCache';
 export {DateCard} from './DateCard';
 export {DateDetails} from './DateDetails';
 export {DatesTab} from './DatesTab';
 export {ProposeDate} from './ProposeDate';
 export {standingOf} from './standing';
+export {useSettle} from './useSettle';
 export {DateUpdates, useProposalsToAnswer} from './live';

@@ -10,7 +10,7 @@ export const useTexts = defineTexts('dates', {
   upcomingEmpty: {en: 'Nothing planned yet', pl: 'Na razie nic w planach'},
   upcomingEmptyHint: {
     en: 'When a conversation is going well, propose a date from it. Accepted dates show here.',
-    pl: 'Gdy rozmowa się klei, zaproponuj w niej randkę. Po przyjęciu propozycji zobaczysz ją tutaj.',
+    pl: 'Gdy rozmowa się klei, zaproponuj w niej randkę. Przyjęte propozycje zobaczysz tutaj.',
   },
   pendingEmpty: {en: 'No proposals waiting', pl: 'Żadna propozycja nie czeka'},
   pendingEmptyHint: {
@@ -75,7 +75,7 @@ export const useTexts = defineTexts('dates', {
     en: 'For a first date, choose somewhere public that is easy to leave, such as a café.',
     pl: 'Na pierwszą randkę wybierz miejsce publiczne, z którego łatwo wyjść, np. kawiarnię.',
   },
-  note: {en: 'Note (optional)', pl: 'Dopisek (opcjonalnie)'},
+  note: {en: 'Note', pl: 'Kilka słów od Ciebie'},
   highlight: {en: 'Highlight this proposal', pl: 'Wyróżnij tę propozycję'},
   highlightHint: {
     en: 'It stands out in the conversation. Costs {{cost}} coins; you have {{coins}}.',

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {acceptDate, cancelDate, declineDate} from '#contract/dates/endpoints';
-import {useConfirm, useToast} from '../../components';
+import {useConfirm} from '../../components';
 import {call} from '../../services/http';
-import {refreshDates, showDate} from './dateCache';
 import {useTexts} from './texts';
+import {useSettle} from './useSettle';
 
 const ENDPOINTS = {
   accept: acceptDate,
@@ -22,7 +22,7 @@ interface Answers {
 export function useAnswers(id: string): Answers {
   const t = useTexts();
   const confirm = useConfirm();
-  const toast = useToast();
+  const settle = useSettle();
   const [sending, setSending] = useState<Answer>();
 
   function confirmed(answer: Exclude<Answer, 'accept'>) {
@@ -40,12 +40,8 @@ export function useAnswers(id: string): Answers {
     async answer(answer) {
       if (sending || (answer !== 'accept' && !(await confirmed(answer)))) return;
       setSending(answer);
-      const {data, error} = await call(ENDPOINTS[answer], {params: {id}});
+      settle(await call(ENDPOINTS[answer], {params: {id}}));
       setSending(undefined);
-      if (data) return showDate(data);
-      toast(error.message);
-      // The other member may have acted first.
-      refreshDates();
     },
   };
 }

@@ -3,7 +3,16 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, IconButton, makeStyles, radius, space, Text, Touchable} from '../../components';
+import {
+  COLUMN_WIDTH,
+  Icon,
+  IconButton,
+  makeStyles,
+  radius,
+  space,
+  Text,
+  Touchable,
+} from '../../components';
 import {useAnnouncement} from '../../hooks';
 import {useTexts} from './texts';
 
@@ -19,23 +28,31 @@ export function PushBanner({text, onOpen, onDismiss}: Props): ReactNode {
   const insets = useSafeAreaInsets();
   useAnnouncement(text);
   return (
-    <View style={[styles.banner, {top: insets.top + space.sm}]}>
-      <Touchable onPress={onOpen} style={styles.main}>
-        <Icon icon={Bell} color="background" />
-        <Text variant="label" color="background" style={styles.text}>
-          {text}
-        </Text>
-      </Touchable>
-      <IconButton icon={X} color="background" label={t('dismiss')} onPress={onDismiss} />
+    <View style={[styles.area, {top: insets.top + space.sm}]}>
+      <View style={styles.banner}>
+        <Touchable onPress={onOpen} style={styles.main}>
+          <Icon icon={Bell} color="background" />
+          <Text variant="label" color="background" style={styles.text}>
+            {text}
+          </Text>
+        </Touchable>
+        <IconButton icon={X} color="background" label={t('dismiss')} onPress={onDismiss} />
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  banner: {
+  area: {
     position: 'absolute',
     left: space.md,
     right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  banner: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: space.xs,

@@ -21,7 +21,7 @@ export const useTexts = defineTexts('notifications', {
     pl: 'Powiadomienia na tym telefonie nie są jeszcze włączone.',
   },
   denied: {
-    en: "Notifications are switched off in this phone's settings.",
+    en: 'Notifications are switched off in this phone’s settings.',
     pl: 'Powiadomienia są wyłączone w ustawieniach telefonu.',
   },
   unsupported: {

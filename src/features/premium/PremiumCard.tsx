@@ -40,7 +40,7 @@ export function PremiumCard(): ReactNode {
   return (
     <Card flush>
       <Column style={styles.standing}>
-        <Row gap="lg" wrap>
+        <Row gap="lg" wrap align="flex-start">
           <View style={styles.arch}>
             <Icon icon={Gem} size={24} color="onAccent" />
           </View>

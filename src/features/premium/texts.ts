@@ -32,7 +32,7 @@ export const useTexts = defineTexts('premium', {
   },
   changes: {
     en: 'Your plan changes to {{plan}} on {{date}}.',
-    pl: '{{date}} Twój plan zmieni się na {{plan}}.',
+    pl: 'Od {{date}} będzie obowiązywać plan na {{plan}}.',
   },
   cancelled: {
     en: 'It will not renew. You keep Premium until {{date}}.',
@@ -51,7 +51,7 @@ export const useTexts = defineTexts('premium', {
   paused: {en: 'You can resume it in {{store}}.', pl: 'Możesz ją wznowić w {{store}}.'},
   details: {en: 'See details', pl: 'Zobacz szczegóły'},
   write: {en: 'Start conversations and reply', pl: 'Zaczynaj rozmowy i odpisuj'},
-  propose: {en: 'Propose dates and suggest other times', pl: 'Proponuj randki i inne terminy'},
+  propose: {en: 'Propose dates and suggest other times', pl: 'Proponuj randki i zmiany terminu'},
   alwaysFree: {
     en: 'Browsing, searching, reading messages and accepting dates are always free.',
     pl: 'Przeglądanie, wyszukiwanie, czytanie wiadomości i przyjmowanie propozycji randek są zawsze bezpłatne.',
@@ -66,8 +66,8 @@ export const useTexts = defineTexts('premium', {
   subscribe: {en: 'Subscribe for {{price}}', pl: 'Subskrybuj za {{price}}'},
   change: {en: 'Change plan', pl: 'Zmień plan'},
   billingStartsNow: {
-    en: 'Billing starts now, not when your trial ends. Premium then lasts to the later of the two dates.',
-    pl: 'Opłata zostanie pobrana od razu, a nie po okresie próbnym. Premium potrwa do późniejszej z tych dwóch dat.',
+    en: 'Billing starts now, not when your trial ends. Premium lasts until the trial or the paid period ends, whichever is later.',
+    pl: 'Opłata zostanie pobrana od razu, a nie po okresie próbnym. Premium potrwa do końca okresu próbnego albo opłaconego, zależnie od tego, który skończy się później.',
   },
   renewalTerms: {
     en: 'Renews automatically at {{price}} for {{plan}} until you cancel in {{store}}, at least 24 hours before the period ends. You keep Premium for the time that you paid for.',

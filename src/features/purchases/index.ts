@@ -5,5 +5,5 @@ export {PriceList} from './PriceList';
 export {PurchaseCourier} from './PurchaseCourier';
 export {RestoreButton} from './RestoreButton';
 export {ShopNote} from './ShopNote';
-export {useStoreName} from './texts';
 export {usePrices, type PriceQuery} from './usePrices';
+export {useStoreName} from './useStoreName';

@@ -1,5 +1,5 @@
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
-import {AppState, Platform, type AppStateStatus} from 'react-native';
+import {Platform} from 'react-native';
 import {ErrorCode} from 'react-native-iap';
 import {getCoins, verifyPurchase} from '#contract/billing/endpoints';
 import {purchaseErrors} from '#contract/billing/errors';
@@ -7,6 +7,7 @@ import type {StorePlatform} from '#contract/billing/products';
 import type {EntitlementView, SubscriptionView} from '#contract/billing/views';
 import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {meOf, OLA_ID} from '../../../test/support/fixtures';
+import {leaveAndReturn} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
 import {iap, openStore, purchaseOf} from '../../../test/support/store';
 import {reportServerAnswered} from '../../services/connectivity';
@@ -37,14 +38,6 @@ async function openPremium(entitlement = trial) {
 }
 
 const press = (name: string | RegExp) => user.press(screen.getByRole('button', {name}));
-
-const moveTo = (state: AppStateStatus) =>
-  act(async () => {
-    Object.assign(AppState, {currentState: state});
-    for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-      if (type === 'change') listener(state);
-    }
-  });
 
 test('a pack is bound to the account, waits while pending and is finished only once granted', async () => {
   const store = openStore();
@@ -90,8 +83,7 @@ test('an unconfirmed purchase is tried again at launch, on foreground and on rec
   await waitFor(() => expect(atLaunch).toHaveLength(1));
 
   const onForeground = serve(verifyPurchase, NO_RESPONSE);
-  await moveTo('background');
-  await moveTo('active');
+  await leaveAndReturn();
   await screen.findByText(/Offline/);
   expect(onForeground).toHaveLength(1);
   expect(iap.finishTransaction).not.toHaveBeenCalled();

@@ -1,6 +1,4 @@
-import type {StorePlatform} from '#contract/billing/products';
-import {defineTexts, useSay} from '../../hooks';
-import {getShop} from '../../services/purchases';
+import {defineTexts} from '../../hooks';
 
 export const useTexts = defineTexts('purchases', {
   coinsAdded: {
@@ -29,7 +27,7 @@ export const useTexts = defineTexts('purchases', {
   },
   failed: {
     en: 'The store could not complete this. Try again in a moment.',
-    pl: 'Sklep nie mógł tego dokończyć. Spróbuj ponownie za chwilę.',
+    pl: 'Nie udało się dokończyć operacji w sklepie. Spróbuj ponownie za chwilę.',
   },
   confirming: {en: 'Confirming your purchase…', pl: 'Potwierdzamy zakup…'},
   noPrices: {en: 'The store’s prices did not load.', pl: 'Nie udało się wczytać cen ze sklepu.'},
@@ -44,17 +42,3 @@ export const useTexts = defineTexts('purchases', {
   restore: {en: 'Restore purchases', pl: 'Przywróć zakupy'},
   manage: {en: 'Manage subscription', pl: 'Zarządzaj subskrypcją'},
 });
-
-const STORE_NAMES = {
-  ios: {en: 'the App Store', pl: 'App Store'},
-  android: {en: 'Google Play', pl: 'Google Play'},
-};
-
-/** Fits after "in" and "w". */
-export function useStoreName(platform: StorePlatform): string {
-  const say = useSay();
-  const shop = getShop();
-  return shop?.platform === platform && shop.standIn
-    ? say(shop.standIn.name)
-    : say(STORE_NAMES[platform]);
-}

@@ -38,7 +38,6 @@ function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () 
   const t = useTexts();
   const common = useCommonTexts();
   const say = useSay();
-
   const [clientId] = useState(randomId);
   const form = useForm({
     initialValues: {reason: null as ReportReason | null, text: ''},

@@ -4,7 +4,7 @@ import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
   interface RouteParams {
-    Premium: undefined;
+    Premium: {first?: 'coins'} | undefined;
     CoinHistory: undefined;
   }
 }
