@@ -117,10 +117,13 @@ test('a change of plan uses the regular price and replaces the running plan', as
   await waitFor(() => expect(iap.requestPurchase).toHaveBeenCalledWith({type: 'subs', request}));
 
   serve(verifyPurchase, {entitlement: subscribed({renewsAs: sku}), coins: 0});
-  await store.report(purchaseOf(sku));
+  // The change starts at the next renewal, so the store repeats the running plan's transaction.
+  expect(iap.purchaseUpdatedListener.mock.lastCall?.[1]).toEqual({dedupeTransactionIOS: false});
+  await store.report(purchaseOf('premium_1_month'));
   await screen.findByText(/changes to 12 months/);
+  await screen.findByText(/Your subscription is active/);
   expect(iap.finishTransaction).toHaveBeenLastCalledWith({
-    purchase: purchaseOf(sku),
+    purchase: purchaseOf('premium_1_month'),
     isConsumable: false,
   });
 

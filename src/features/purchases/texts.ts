@@ -22,8 +22,8 @@ export const useTexts = defineTexts('purchases', {
     pl: 'Sklep czeka na płatność. Gdy tylko ją potwierdzi, zakup sam pojawi się na Twoim koncie.',
   },
   delayed: {
-    en: 'We could not confirm your purchase yet. It is safe and we will keep trying, so do not buy it again.',
-    pl: 'Nie udało się jeszcze potwierdzić zakupu. Nic nie przepadnie, będziemy próbować dalej. Nie kupuj ponownie.',
+    en: 'We are still confirming your purchase. It is safe, so do not buy it again.',
+    pl: 'Wciąż potwierdzamy zakup. Nic nie przepadnie, więc nie kupuj ponownie.',
   },
   failed: {
     en: 'The store could not complete this. Try again in a moment.',

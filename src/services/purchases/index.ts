@@ -57,7 +57,8 @@ function connect(): Promise<void> {
   connection ??= initConnection()
     .then(connected => {
       if (!connected) throw new Error('The store is not available on this device.');
-      purchaseUpdatedListener(onPurchase);
+      // A change of plan can come back as a transaction that iOS has already reported.
+      purchaseUpdatedListener(onPurchase, {dedupeTransactionIOS: false});
       purchaseErrorListener(onError);
     })
     .catch((error: unknown) => {
