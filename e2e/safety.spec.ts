@@ -1,5 +1,7 @@
+import type {WebSocketRoute} from '@playwright/test';
 import {getMe} from '#contract/account/me';
 import {rejectCase} from '#contract/moderation/queue';
+import {noticesChanged} from '#contract/safety/notices';
 import {say} from '../server/test/support/chat.ts';
 import {itemOf} from '../server/test/support/moderation.ts';
 import {portrait} from '../server/test/support/photos.ts';
@@ -92,4 +94,32 @@ test('a member is verified by a selfie that a moderator compares', async ({world
   await desk.getByRole('button', {name: 'Approve'}).click();
   await expect(page.getByRole('heading', {name: 'Twoje zdjęcia są zweryfikowane'})).toBeVisible();
   expect((await ola.call(getMe)).profile?.verified).toBe(true);
+});
+
+test('a notice that came while the socket was down shows once it is back', async ({
+  world,
+  visit,
+}) => {
+  const ola = await world.member('Ola');
+  const page = await visit();
+  const sockets: WebSocketRoute[] = [];
+  await page.routeWebSocket(/./, socket => {
+    socket.connectToServer().onMessage(frame => {
+      if (!String(frame).includes(noticesChanged.type)) socket.send(frame);
+      sockets.push(socket);
+    });
+  });
+  await page.goto('/notices');
+  await signIn(page, world, ola.email);
+  await expect(page.getByText('Nothing from the moderators')).toBeVisible();
+  await expect.poll(() => sockets.length).toBeGreaterThan(0);
+
+  await (
+    await world.moderator()
+  ).call(rejectCase, {
+    params: await itemOf(world, 'profile', ola),
+    body: {reason: 'no_clear_face'},
+  });
+  await sockets.at(-1)!.close();
+  await expect(page.getByRole('heading', {name: 'Your profile needs a change'})).toBeVisible();
 });

@@ -50,7 +50,7 @@ export const useTexts = defineTexts('moderation', {
     pl: 'Otwarta sprawa jest Twoja przez dziesięć minut. Po każdej decyzji otwiera się następna.',
   },
   start: {en: 'Start with the first', pl: 'Zacznij od pierwszej'},
-  notSaved: {en: 'Not saved: {{name}}', pl: 'Nie zapisano: {{name}}'},
+  notSaved: {en: 'Decision not saved: {{name}}', pl: 'Nie zapisano decyzji: {{name}}'},
   reopen: {en: 'Open again', pl: 'Otwórz ponownie'},
   understood: {en: 'Understood', pl: 'Rozumiem'},
 
