@@ -6,6 +6,7 @@ import type {Deps} from '../deps.ts';
 import {OneLinePerRequest} from '../log.ts';
 import {TENCENT_SOURCES, tencentSettings} from '../tencent/index.ts';
 import {answerError} from './answerError.ts';
+import {drainOnClose} from './drainOnClose.ts';
 import {acceptUploads} from './upload.ts';
 
 const JSON_BODY_MAX_BYTES = 128 * 1024;
@@ -24,8 +25,11 @@ export async function createHttp(deps: Deps): Promise<FastifyInstance> {
     connectionTimeout: SILENCE_TIMEOUT_MS,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: answerError,
+    // A request that reaches a closing server on an open connection can still be served.
+    return503OnClosing: false,
   });
   http.setErrorHandler(answerError);
+  drainOnClose(http);
   http.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id);
     done();
