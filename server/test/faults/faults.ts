@@ -1,6 +1,8 @@
 import {sql} from 'kysely';
 import {seededRandom, weighted, type Random} from '../../../bench/support/random.ts';
+import {crashPostgres} from './crashPostgres.ts';
 import type {Outage} from './gate.ts';
+import type {Crowd} from './load.ts';
 import {count, pause, until, type Run} from './run.ts';
 
 /** Writes whose answer is dropped as their server dies, so that they are repeated after a commit. */
@@ -53,9 +55,9 @@ async function freezeServer(run: Run) {
   count(run.figures.faults, 'freezes');
 }
 
-async function restartPostgres(run: Run, mode: 'fast' | 'immediate') {
-  await run.site.postgres.restart(mode);
-  count(run.figures.faults, mode === 'fast' ? 'PostgreSQL restarts' : 'PostgreSQL crashes');
+async function restartPostgres(run: Run) {
+  await run.site.postgres.restart('fast');
+  count(run.figures.faults, 'PostgreSQL restarts');
 }
 
 async function takeAway(run: Run, name: string, outage: Outage) {
@@ -86,18 +88,21 @@ function shuffled<Item>(items: Item[], random: Random): Item[] {
 }
 
 /** Processes fail one after another, and meanwhile the outside services do. */
-export async function injectFaults(run: Run, {seed, kills, short}: FaultPlan): Promise<void> {
+export async function injectFaults(
+  run: Run,
+  {regulars}: Crowd,
+  {seed, kills, short}: FaultPlan,
+): Promise<void> {
   const random = seededRandom(seed);
   const outages: Outage[] = short ? ['resets'] : ['resets', 'hangs'];
-  const modes = short ? (['immediate'] as const) : (['immediate', 'fast'] as const);
 
   const ofServices = Object.keys(run.site.gates).flatMap(name =>
     outages.map(outage => () => takeAway(run, name, outage)),
   );
   const ofProcesses = [
     ...Array.from({length: kills - 1}, (_, turn) => () => killServer(run, turn + 1, false)),
-    ...modes.map(mode => () => restartPostgres(run, mode)),
-    ...(short ? [] : [() => freezeServer(run)]),
+    () => crashPostgres(run, regulars[0]),
+    ...(short ? [] : [() => restartPostgres(run), () => freezeServer(run)]),
   ];
   const tracks = [ofServices, ofProcesses].map(faults =>
     shuffled(faults, random).map(fault => ({fault, lullMs: random.between(200, 1200)})),

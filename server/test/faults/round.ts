@@ -77,7 +77,7 @@ export async function runRound(plan: FaultPlan & {delivery: Delivery}) {
     const crowd = await phase('joining', gatherCrowd(run, seed));
     const scene = {...crowd, site, db: site.db};
     const load = applyLoad(run, crowd, seed);
-    const faults = injectFaults(run, plan);
+    const faults = injectFaults(run, crowd, plan);
     // A member who is wrongly refused ends the round at once.
     await phase('faults', Promise.race([faults, load.then(() => faults)]));
     await phase('recovering', recover(run, scene, load));
