@@ -6,8 +6,10 @@ services:
     restart: unless-stopped
     env_file: .env
     environment:
-      DATABASE_URL: postgres://dating:${POSTGRES_PASSWORD:?set it in .env}@database/dating
-    # For a TLS proxy on this machine.
+      DATABASE_URL: postgres://dating@database/dating
+      # Apart from the URL, where a password with / or # would need escaping.
+      PGPASSWORD: ${POSTGRES_PASSWORD:?set it in .env}
+    # For a TLS proxy on this machine. It arrives from Docker's gateway: put that in TRUSTED_PROXIES.
     ports: ['127.0.0.1:3000:3000']
     volumes: ['media:/data']
     stop_grace_period: 30s
@@ -22,7 +24,8 @@ services:
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?set it in .env}
     volumes: ['database:/var/lib/postgresql/data']
     healthcheck:
-      test: [CMD, pg_isready, --username, dating]
+      # Over TCP, because the first start runs a temporary server on the socket alone.
+      test: [CMD, pg_isready, --host, 127.0.0.1, --username, dating]
       interval: 5s
 
 volumes:

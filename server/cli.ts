@@ -53,7 +53,9 @@ function explain(error: unknown): string {
   const {code, message, stack} = describeError(error);
   if (code === 'EADDRINUSE') return `${message}\nChoose another PORT or METRICS_PORT.`;
   const cause = error instanceof Error && error.cause;
-  return cause ? `${message}\n${explain(cause)}` : `${message || code}\n${stack}`;
+  if (cause) return `${message}\n${explain(cause)}`;
+  // An error with a code comes from the system or the database, where a stack tells nobody anything.
+  return code ? message || code : `${message}\n${stack}`;
 }
 
 function exit(status: number, message: string): never {

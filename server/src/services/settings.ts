@@ -69,7 +69,7 @@ export function urlLike(example: string, protocol: RegExp) {
   return z.string().pipe(z.url({protocol, error: `must be a URL such as ${example}`}));
 }
 
-export const port = z.coerce.number().int().min(0).max(65535);
+export const port = z.coerce.number('must be a port number').int().min(0).max(65535);
 
 /** What the demo and production have in common. */
 export const sharedSettings = z.object({
