@@ -40,7 +40,14 @@ export function SaveSearchButton({findsNobody}: {findsNobody: boolean}): ReactNo
 
   return (
     <>
-      <Button variant="quiet" compact icon={BookmarkPlus} label={t('save')} onPress={start} />
+      <Button
+        variant="quiet"
+        compact
+        icon={BookmarkPlus}
+        label={t('saveShort')}
+        aria-label={t('save')}
+        onPress={start}
+      />
       {initial && (
         <NameSheet
           title={t('save')}

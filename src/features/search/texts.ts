@@ -86,6 +86,7 @@ export const useTexts = defineTexts('search', {
   saved: {en: 'Saved searches', pl: 'Zapisane wyszukiwania'},
   savedCount: {en: '{{number}} of {{max}} saved', pl: 'Zapisano {{number}} z {{max}}'},
   save: {en: 'Save search', pl: 'Zapisz wyszukiwanie'},
+  saveShort: {en: 'Save search', pl: 'Zapisz'},
   savedToast: {en: 'Search saved.', pl: 'Wyszukiwanie zapisane.'},
   name: {en: 'Name', pl: 'Nazwa'},
   savedWithoutPosition: {
