@@ -37,6 +37,8 @@ test('the focus follows the reading order, into a page or a sheet and back; noth
     addEventListener('animationstart', () => (document.body.dataset.moved = 'yes')),
   );
   await button(page, 'Anywhere').press('Enter');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(page.locator('[aria-hidden=true]:focus'), 'not on the backdrop').toHaveCount(0);
   await button(page, 'Save').focus();
   await page.keyboard.press('Tab');
   await expect(page.getByRole('dialog').locator(':focus'), 'kept in the sheet').toHaveCount(1);

@@ -66,6 +66,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   body: {flex: 1, gap: 2},
-  action: {minHeight: TOUCH_TARGET, justifyContent: 'center', marginBottom: -space.sm},
+  action: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+    marginBottom: -space.sm,
+  },
   actionLabel: {textDecorationLine: 'underline'},
 });

@@ -14,20 +14,23 @@ import {makeStyles, radius, space, useColors} from './theme';
 interface EmptyStateProps {
   icon: Glyph;
   title: string;
+  /** 1 where no screen's title stands above it. */
+  level?: 1 | 2;
   /** Says what to do next. */
   message?: string;
   action?: {label: string; onPress: () => unknown; busy?: boolean};
   children?: ReactNode;
 }
 
-export function EmptyState({icon, title, message, action, children}: EmptyStateProps): ReactNode {
+export function EmptyState(props: EmptyStateProps): ReactNode {
+  const {icon, title, level = 2, message, action, children} = props;
   const styles = useStyles();
   return (
     <Column align="center" style={styles.state}>
       <View style={styles.arch}>
         <Icon icon={icon} size={30} color="accent" />
       </View>
-      <Text variant="name" level={2} center>
+      <Text variant="name" level={level} center>
         {title}
       </Text>
       {!!message && (

@@ -1,7 +1,7 @@
 import {defineTexts} from '../../hooks';
 
 export const useTexts = defineTexts('account', {
-  changeEmail: {en: 'Change e-mail address', pl: 'Zmień adres e-mail'},
+  changeEmail: {en: 'Change e-mail address', pl: 'Zmiana adresu'},
   askNewEmail: {en: 'What is your new address?', pl: 'Jaki jest Twój nowy adres?'},
   whyNewEmail: {
     en: 'You now sign in as {{email}}. We will send a code to the new address to confirm that it is yours.',

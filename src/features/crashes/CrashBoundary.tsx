@@ -1,5 +1,8 @@
 import {Component, type ReactNode} from 'react';
+import {getMe} from '#contract/account/me';
+import {isOnline} from '../../services/connectivity';
 import {reportError} from '../../services/crashReports';
+import {forgetAnswers} from '../../services/http';
 import {AppCrashed, PageCrashed} from './CrashNotice';
 
 interface Props {
@@ -19,9 +22,15 @@ export class CrashBoundary extends Component<Props, {crashed: boolean}> {
     reportError(error);
   }
 
+  retry = (): void => {
+    // A kept answer that caused the crash would do so again before it could be replaced.
+    if (isOnline()) forgetAnswers(this.props.around === 'page' ? [getMe] : []);
+    this.setState({crashed: false});
+  };
+
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
     const Notice = this.props.around === 'page' ? PageCrashed : AppCrashed;
-    return <Notice onRetry={() => this.setState({crashed: false})} />;
+    return <Notice onRetry={this.retry} />;
   }
 }

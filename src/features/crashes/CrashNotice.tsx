@@ -18,7 +18,7 @@ interface Props {
   onRetry: () => void;
 }
 
-function Notice({onRetry}: Props) {
+function Notice({onRetry, level}: Props & {level?: 1}) {
   const t = useTexts();
   const common = useCommonTexts();
   useAnnouncement(t('title'));
@@ -26,6 +26,7 @@ function Notice({onRetry}: Props) {
     <EmptyState
       icon={CircleAlert}
       title={t('title')}
+      level={level}
       message={t('message')}
       action={{label: common('retry'), onPress: onRetry}}
     />
@@ -46,7 +47,7 @@ export function AppCrashed(props: Props): ReactNode {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Notice {...props} />
+        <Notice {...props} level={1} />
       </ScrollView>
     </SafeAreaView>
   );

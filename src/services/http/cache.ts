@@ -3,6 +3,7 @@ import type {Endpoint, OutputOf} from '#contract/common/endpoint';
 import {store} from '../store';
 import {api, invalidateRoutes} from './api';
 import {routeOf} from './client';
+import {kept} from './kept';
 
 type ApiState = Parameters<typeof api.util.selectCachedArgsForQuery>[0];
 
@@ -14,6 +15,12 @@ const apiState = () => store.getState() as unknown as ApiState;
 /** Reloads whatever is shown from these endpoints, and forgets what is not. */
 export function refresh(...endpoints: readonly Endpoint[]): void {
   invalidateRoutes(endpoints.map(routeOf));
+}
+
+/** Reloads whatever is shown, and forgets all other answers and the device's copies of them. */
+export function forgetAnswers(spared: readonly Endpoint[]): void {
+  kept.actions.cleared(spared.map(routeOf));
+  dispatch(api.util.invalidateTags(['route']));
 }
 
 /** Changes every cached answer of an endpoint that `useQuery` reads, without a request. */

@@ -1,4 +1,4 @@
-export {refresh, updateLists, updateQueries, type ItemOf} from './cache';
+export {forgetAnswers, refresh, updateLists, updateQueries, type ItemOf} from './cache';
 export {accessToken, call} from './client';
 export {download} from './download';
 export {apiOrigin} from '../device';

@@ -24,6 +24,8 @@ export const kept = addSlice(
       dropped(state, {payload: {route, key}}: PayloadAction<{route: string; key: string}>) {
         state[route] = state[route]?.filter(copy => copy.key !== key);
       },
+      cleared: (state, {payload: spared}: PayloadAction<string[]>) =>
+        Object.fromEntries(spared.map(route => [route, state[route]])),
     },
   }),
   {lifetime: 'session'},
