@@ -74,4 +74,5 @@ export const getAuditLog = endpoint({
   access: 'moderator',
   query: pageQuery.extend({userId: id.optional()}),
   response: pageOf(auditEntry),
+  errors: [commonErrors.invalid_cursor],
 });

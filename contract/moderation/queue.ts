@@ -42,6 +42,7 @@ export const getQueue = endpoint({
   access: 'moderator',
   query: pageQuery.extend({kind: z.enum(CASE_KINDS).optional()}),
   response: queueView,
+  errors: [commonErrors.invalid_cursor],
 });
 
 export const getCase = endpoint({

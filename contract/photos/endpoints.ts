@@ -35,7 +35,11 @@ export const uploadPhoto = endpoint({
   access: 'activeAccount',
   upload: true,
   response: photoView.extend({fileHandle: z.string()}),
-  errors: [...Object.values(photoErrors), commonErrors.rate_limited],
+  errors: [
+    ...Object.values(photoErrors),
+    commonErrors.rate_limited,
+    commonErrors.service_unavailable,
+  ],
 });
 
 export const listUnusedPhotos = endpoint({

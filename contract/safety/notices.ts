@@ -67,6 +67,7 @@ export const listNotices = endpoint({
   access: 'activeAccount',
   query: pageQuery,
   response: pageOf(noticeView),
+  errors: [commonErrors.invalid_cursor],
 });
 
 export const markNoticesRead = endpoint({

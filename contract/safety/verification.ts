@@ -3,6 +3,7 @@ import {endpoint} from '../common/endpoint.ts';
 import {commonErrors, defineErrors} from '../common/errors.ts';
 import {idParams, instant} from '../common/schemas.ts';
 import type {Wording} from '../common/wording.ts';
+import {photoErrors} from '../photos/endpoints.ts';
 import {SELFIE_REASONS} from './reasons.ts';
 
 export const POSE_MINUTES = 10;
@@ -93,5 +94,5 @@ export const sendSelfie = endpoint({
   params: idParams,
   upload: true,
   response: verificationView,
-  errors: [commonErrors.not_found, verificationErrors.pose_expired],
+  errors: [commonErrors.not_found, verificationErrors.pose_expired, ...Object.values(photoErrors)],
 });

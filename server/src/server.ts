@@ -6,7 +6,7 @@ import {allRoutes} from './routes/index.ts';
 import {assembleDeps} from './services/assembleDeps.ts';
 import type {Clock} from './services/clock.ts';
 import type {Database} from './services/database/database.ts';
-import {claimDatabase, migrate} from './services/database/migrate.ts';
+import {prepareDatabase} from './services/database/prepare.ts';
 import type {Deps, Override} from './services/deps.ts';
 import {startEvents} from './services/events.ts';
 import type {Feature} from './services/feature.ts';
@@ -59,8 +59,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   const parts = [...features, ...extensions.flatMap(extension => extension.features ?? [])];
   const routes = [...allRoutes(parts), ...extensions.flatMap(extension => extension.routes ?? [])];
 
-  await migrate(database.db);
-  await claimDatabase(database.db, settings.mode);
+  await prepareDatabase(database.db, settings.mode);
   const events = await startEvents(database);
   const queue = await startQueue<Deps>(
     database,

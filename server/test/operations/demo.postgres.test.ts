@@ -1,8 +1,9 @@
+import {sql} from 'kysely';
 import {expect, onTestFinished, test} from 'vitest';
 import {startDemo} from '../../demo/demo.ts';
 import {startSmtp} from '../stand-ins/smtp.ts';
 import {scratchFolder} from '../support/command.ts';
-import {createPostgresDatabase} from '../support/databases.ts';
+import {connect, createPostgresDatabase} from '../support/databases.ts';
 import {apiOf, deliveredCodes, MODERATOR} from '../support/mainJob.ts';
 
 test('two demos on one PostgreSQL take each other’s codes and tokens', async () => {
@@ -28,4 +29,19 @@ test('two demos on one PostgreSQL take each other’s codes and tokens', async (
 
   for (const url of [one, other])
     expect(await apiOf(url, accessToken)('GET', '/me')).toMatchObject({role: 'moderator'});
+});
+
+test('a demo that is pointed at an older production database does not migrate it', async () => {
+  const url = await createPostgresDatabase();
+  const {database} = connect(url);
+  onTestFinished(() => database.close());
+  await sql`create table installation (
+    only_row boolean primary key default true, mode text)`.execute(database.db);
+  await sql`insert into installation (mode) values ('production')`.execute(database.db);
+
+  await expect(
+    startDemo({DATABASE_URL: url, DATA_DIR: scratchFolder(), PORT: '0'}, {print() {}}),
+  ).rejects.toThrow('this is a production database');
+  const tables = await database.db.introspection.getTables({withInternalKyselyTables: true});
+  expect(tables.map(({name}) => name)).toEqual(['installation']);
 });

@@ -1,4 +1,4 @@
-/** Private files by key, such as `selfies/<id>.webp`. Only the server ever reads them. */
+/** Private files by key, which is a relative path. Only the server ever reads them. */
 export interface MediaStore {
   put(key: string, bytes: Uint8Array): Promise<void>;
   /** Null when there is no such file. */
