@@ -4,7 +4,12 @@ import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {CreateBucketCommand, S3Client} from '@aws-sdk/client-s3';
+import {
+  CreateBucketCommand,
+  DeleteObjectCommand,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
 import {freePort} from './freePort.ts';
 
 const CREDENTIALS = {accessKeyId: 'throwaway', secretAccessKey: 'throwaway-secret'};
@@ -24,6 +29,17 @@ export interface Seaweed {
   stop(): Promise<void>;
 }
 
+async function insist(call: () => Promise<unknown>): Promise<unknown> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await call();
+    } catch (error) {
+      if (attempt === START_ATTEMPTS) throw error;
+      await sleep(200);
+    }
+  }
+}
+
 async function createBucket(endpoint: string): Promise<void> {
   const client = new S3Client({
     endpoint,
@@ -32,15 +48,12 @@ async function createBucket(endpoint: string): Promise<void> {
     forcePathStyle: true,
     maxAttempts: 1,
   });
-  for (let attempt = 1; ; attempt++) {
-    try {
-      await client.send(new CreateBucketCommand({Bucket: BUCKET}));
-      return client.destroy();
-    } catch (error) {
-      if (attempt === START_ATTEMPTS) throw error;
-      await sleep(200);
-    }
-  }
+  await insist(() => client.send(new CreateBucketCommand({Bucket: BUCKET})));
+  // The first write allocates volumes, which can outlast a server's patience.
+  const probe = {Bucket: BUCKET, Key: 'probe'};
+  await insist(() => client.send(new PutObjectCommand({...probe, Body: Buffer.alloc(4096)})));
+  await client.send(new DeleteObjectCommand(probe));
+  client.destroy();
 }
 
 /** A throwaway S3-compatible store on loopback. It needs SeaweedFS's `weed` on PATH. */
