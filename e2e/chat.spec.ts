@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import {MESSAGES_PER_PAGE, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import {blockMember} from '#contract/social/blocks';
 import {TencentStandIn} from '../server/test/stand-ins/tencent.ts';
@@ -13,6 +13,13 @@ const bubble = (page: Page, text: string) => page.getByRole('group').getByText(t
 async function send(page: Page, text: string) {
   await composer(page).fill(text);
   await button(page, 'Send').click();
+}
+
+async function scrollUpTo(page: Page, row: Locator) {
+  await expect(async () => {
+    await page.mouse.wheel(0, -900);
+    await expect(row).toBeInViewport({ratio: 1, timeout: 150});
+  }).toPass({intervals: [0], timeout: 30_000});
 }
 
 /** Check 5 and what follows from it. Jan starts on his empty Messages, and Ola on his profile. */
@@ -136,11 +143,17 @@ test('older messages load on scrolling, and what arrives meanwhile stays unread'
   await expect(bubble(page, `Line ${count}`)).toBeInViewport();
   await expect.poll(() => conversationsOf(ola)).toMatchObject([{unread: 0}]);
 
+  const network = Promise.withResolvers<void>();
+  await page.route(/cursor=/, route => network.promise.then(() => route.continue()));
   await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, -900);
-    await expect(page.getByRole('heading', {name: 'Yesterday'})).toBeInViewport({timeout: 150});
-  }).toPass({intervals: [0], timeout: 30_000});
+  const oldestLoaded = bubble(page, `Line ${count - MESSAGES_PER_PAGE + 1}`);
+  await scrollUpTo(page, page.getByRole('progressbar'));
+  await expect(oldestLoaded).toBeInViewport();
+  network.resolve();
+  await expect(bubble(page, `Line ${count - MESSAGES_PER_PAGE}`)).toBeAttached();
+  await expect(oldestLoaded, 'what was being read stays in view').toBeInViewport();
+
+  await scrollUpTo(page, page.getByRole('heading', {name: 'Yesterday'}));
   await expect(bubble(page, 'Line 1')).toBeInViewport();
   expect(await page.getByText(/^Line \d+$/).count()).toBeLessThan(count);
 
@@ -152,6 +165,17 @@ test('older messages load on scrolling, and what arrives meanwhile stays unread'
   await expect(bubble(page, 'Still there?')).toBeInViewport();
   await expect(page.getByRole('heading', {name: 'Today'})).toBeInViewport();
   await expect.poll(() => conversationsOf(ola)).toMatchObject([{unread: 0}]);
+});
+
+test('a window that holds more than a page of messages is filled', async ({world, openAs}) => {
+  const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  for (let line = 1; line <= MESSAGES_PER_PAGE + 5; line++) await say(jan, ola, `Line ${line}`);
+  const page = await openAs(ola, {
+    path: `/messages/${jan.id}`,
+    viewport: {width: 390, height: 2600},
+  });
+  await expect(bubble(page, 'Line 1')).toBeInViewport();
+  await expect(bubble(page, `Line ${MESSAGES_PER_PAGE + 5}`)).toBeInViewport();
 });
 
 test('typed text outlives an overlong draft, a failure, a lost connection, a restart and a refusal', async ({

@@ -46,7 +46,11 @@ export function PagedList<Item>({
 
   function whenEmpty() {
     if (items) return empty;
-    return error ? <ErrorState error={error} onRetry={refresh} /> : <ListSkeleton shape={shape} />;
+    return error ? (
+      <ErrorState error={error} onRetry={refresh} isRetrying={list.isRefreshing} />
+    ) : (
+      <ListSkeleton shape={shape} />
+    );
   }
 
   function footer() {

@@ -1,7 +1,8 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Button, Dialogs, Loaded, makeStyles, space} from '../components';
 import {AccountGate, useSignOut, type Account} from '../features/session';
+import {tabs} from './catalogue';
 import {standingOf} from './guards';
 import {usePendingLink} from './links';
 import {Navigator} from './Navigator';
@@ -9,6 +10,8 @@ import {Navigator} from './Navigator';
 function Starting({query}: Extract<Account, {state: 'loading'}>) {
   const styles = useStyles();
   const {label, signOut} = useSignOut();
+  // Most accounts lead to the first tab, whose code can load while the account does.
+  useEffect(() => void tabs[0]?.preload().catch(() => {}), []);
   return (
     <View style={styles.starting}>
       <Loaded query={query}>{() => null}</Loaded>

@@ -77,7 +77,9 @@ export function useReceivedAfter(partnerId: string, seq: number): number {
 }
 
 export function useOlderFailure(partnerId: string): ApiError | undefined {
-  return live.useValue(({failures}) => failures[TASKS.older(partnerId)]);
+  return live.useValue(
+    ({failures}) => failures[TASKS.older(partnerId)] ?? failures[TASKS.newer(partnerId)],
+  );
 }
 
 export function useOutbox(partnerId: string): Outgoing[] {

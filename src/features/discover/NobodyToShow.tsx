@@ -11,7 +11,7 @@ import {useProfile} from '../profile';
 import {useTexts} from './texts';
 
 /** Saves Discover's own preferences as a search with its alert on. */
-function AlertOffer() {
+function AlertOffer({variant}: {variant: 'primary' | 'secondary'}) {
   const t = useTexts();
   const toast = useToast();
   const {ageMin, ageMax, maxDistanceKm} = useProfile();
@@ -30,6 +30,7 @@ function AlertOffer() {
   }
   return (
     <Button
+      variant={variant}
       icon={Bell}
       label={t('askAlert')}
       busy={saving.isRunning || saved.isFetching}
@@ -59,10 +60,8 @@ export function NobodyToShow({
   return (
     <EmptyState icon={Compass} title={t(`empty_${reason}`)} message={t(`why_${reason}`, {count})}>
       <Column style={{alignSelf: 'stretch'}}>
-        <AlertOffer />
-        {reason !== 'nobody_yet' && (
-          <Button variant="secondary" label={t(`fix_${reason}`)} onPress={fixes[reason]} />
-        )}
+        {reason !== 'nobody_yet' && <Button label={t(`fix_${reason}`)} onPress={fixes[reason]} />}
+        <AlertOffer variant={reason === 'nobody_yet' ? 'primary' : 'secondary'} />
       </Column>
     </EmptyState>
   );

@@ -33,7 +33,7 @@ export function IntroductionTile({introduction, onPress}: IntroductionTileProps)
 const useStyles = makeStyles(colors => ({
   tile: {
     flexGrow: 1,
-    minWidth: 88,
+    minWidth: 108,
     maxWidth: 180,
     alignItems: 'center',
     padding: space.sm,

@@ -2,7 +2,7 @@ import {defineTexts} from '../../hooks';
 
 export const useTexts = defineTexts('introductions', {
   title: {en: 'Today’s introductions', pl: 'Dziś przedstawiamy'},
-  answered: {en: 'Interested', pl: 'Chcesz poznać'},
+  answered: {en: 'You said yes', pl: 'Chcesz poznać'},
   mutual: {en: 'Mutual', pl: 'Z wzajemnością'},
   sheetTitle: {en: 'An introduction', pl: 'Poznajcie się'},
   howItWorks: {

@@ -19,7 +19,11 @@ interface MemberProfileProps {
 export function MemberProfile({userId, actions}: MemberProfileProps): ReactNode {
   const t = useTexts();
   const {openTab} = useNavigate();
-  const {data, error, refetch} = useQuery(getMember, {params: {userId}}, {keep: PROFILES_KEPT});
+  const {data, error, isFetching, refetch} = useQuery(
+    getMember,
+    {params: {userId}},
+    {keep: PROFILES_KEPT},
+  );
   const card = useOpenedCard(userId);
   const member = data ?? (error ? undefined : card);
   if (member)
@@ -34,7 +38,7 @@ export function MemberProfile({userId, actions}: MemberProfileProps): ReactNode 
           action={{label: t('openDiscover'), onPress: () => openTab('Discover')}}
         />
       ) : error ? (
-        <ErrorState error={error} onRetry={refetch} />
+        <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
       ) : (
         <>
           <Skeleton aspectRatio={PHOTO_FRAME} borderRadius={radius.card} />

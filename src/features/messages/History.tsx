@@ -64,6 +64,18 @@ export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inse
     if (newestOutgoing) goToEnd();
   }, [newestOutgoing, goToEnd]);
 
+  // The list reports reaching its start only once, even if a page leaves it there in a tall window.
+  const oldestSeq = messages[0]?.seq ?? 1;
+  useEffect(() => {
+    const shown = list.current;
+    if (
+      oldestSeq > 1 &&
+      shown &&
+      shown.getAbsoluteLastScrollOffset() <= shown.getWindowSize().height
+    )
+      void chat.loadOlder(partnerId);
+  }, [oldestSeq, partnerId]);
+
   const renderItem = useCallback(
     ({item, index}: {item: Line; index: number}) => {
       if (!isStored(item)) return <OutgoingRow outgoing={item} partnerId={partner.userId} />;
@@ -90,7 +102,7 @@ export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inse
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderItem}
-        ListHeaderComponent={(messages[0]?.seq ?? 1) > 1 ? <Older partnerId={partnerId} /> : null}
+        ListHeaderComponent={oldestSeq > 1 ? <Older partnerId={partnerId} /> : null}
         maintainVisibleContentPosition={{startRenderingFromBottom: true}}
         onStartReached={() => void chat.loadOlder(partnerId)}
         onStartReachedThreshold={1}

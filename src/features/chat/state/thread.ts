@@ -1,3 +1,4 @@
+import {MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import type {Conversation, Message} from '#contract/chat/views';
 import type {MemberRef} from '#contract/members/views';
 
@@ -40,6 +41,11 @@ export function oldestSeq({messages}: Thread): number {
 /** Whether the server is known to hold newer messages than the thread shows. */
 export function isBehind(thread: Thread): boolean {
   return newestSeq(thread) < (thread.conversation?.lastMessage.seq ?? 0);
+}
+
+/** Whether it lacks even the newest page, as when only the list has told of its last message. */
+export function isShort(thread: Thread): boolean {
+  return thread.messages.length < MESSAGES_PER_PAGE && oldestSeq(thread) > 1;
 }
 
 /** Joins two unbroken runs, or gives null if there would be a gap between them. */

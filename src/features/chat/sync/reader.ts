@@ -1,7 +1,7 @@
 import {getThread, listConversations, listMessages, markRead} from '#contract/chat/endpoints';
-import {cursorBefore, MESSAGES_PER_PAGE, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
+import {cursorBefore, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import type {Message} from '#contract/chat/views';
-import {isBehind, newestSeq, oldestSeq} from '../state/thread';
+import {isBehind, isShort, newestSeq, oldestSeq} from '../state/thread';
 import type {ChatPorts} from './ports';
 import type {Tasks} from './tasks';
 
@@ -18,6 +18,7 @@ export interface Reader {
   refreshList(): Promise<void>;
   extendList(): Promise<void>;
   refreshThread(partnerId: string): Promise<void>;
+  /** Leaves a short history to `fillHistory`, which runs whenever a conversation is shown. */
   loadOlder(partnerId: string): Promise<void>;
   /** Fetches what the thread's history lacks: the newest messages, or a full first page. */
   fillHistory(partnerId: string): Promise<void>;
@@ -68,8 +69,7 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
       const thread = threadOf(partnerId);
       if (!thread?.conversation) return;
       const {id} = thread.conversation;
-      const isShort = thread.messages.length < MESSAGES_PER_PAGE && oldestSeq(thread) > 1;
-      if (isShort) return loadPage(partnerId, id, {});
+      if (isShort(thread)) return loadPage(partnerId, id, {});
       if (isBehind(thread)) return loadPage(partnerId, id, {after: newestSeq(thread)});
     });
   }
@@ -124,7 +124,7 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
     loadOlder: partnerId =>
       tasks.run(TASKS.older(partnerId), async () => {
         const thread = threadOf(partnerId);
-        if (!thread?.conversation || oldestSeq(thread) <= 1) return;
+        if (!thread?.conversation || oldestSeq(thread) <= 1 || isShort(thread)) return;
         const cursor = cursorBefore(oldestSeq(thread));
         return loadPage(partnerId, thread.conversation.id, {cursor, limit: MOST_MESSAGES_PER_PAGE});
       }),

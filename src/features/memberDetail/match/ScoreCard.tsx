@@ -27,16 +27,18 @@ export function ScoreCard({member: {score, scoreParts}}: {member: MemberDetail})
               <Text aria-hidden variant="caption" style={styles.name}>
                 {t(part)}
               </Text>
-              <View style={styles.bar}>
-                <ProgressBar
-                  share={points / max}
-                  color="shared"
-                  label={t('points', {part: t(part), points, max})}
-                />
-              </View>
-              <Text aria-hidden variant="caption" color="muted" style={styles.points}>
-                {points} / {max}
-              </Text>
+              <Row style={styles.measure}>
+                <View style={styles.bar}>
+                  <ProgressBar
+                    share={points / max}
+                    color="shared"
+                    label={t('points', {part: t(part), points, max})}
+                  />
+                </View>
+                <Text aria-hidden variant="caption" color="muted" style={styles.points}>
+                  {points} / {max}
+                </Text>
+              </Row>
             </Row>
           );
         })}
@@ -50,6 +52,7 @@ export function ScoreCard({member: {score, scoreParts}}: {member: MemberDetail})
 
 const styles = StyleSheet.create({
   name: {minWidth: 112},
-  bar: {flexGrow: 1, flexBasis: 56},
+  measure: {flexGrow: 1, flexBasis: 140},
+  bar: {flex: 1},
   points: {minWidth: 54, textAlign: 'right', fontVariant: ['tabular-nums']},
 });
