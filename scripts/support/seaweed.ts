@@ -1,5 +1,6 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {globSync} from 'node:fs';
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -49,9 +50,10 @@ async function createBucket(endpoint: string): Promise<void> {
     maxAttempts: 1,
   });
   await insist(() => client.send(new CreateBucketCommand({Bucket: BUCKET})));
-  // The first write allocates volumes, which can outlast a server's patience.
+  // It takes a first write, and may then hold the next for 15 s while it allocates volumes.
   const probe = {Bucket: BUCKET, Key: 'probe'};
-  await insist(() => client.send(new PutObjectCommand({...probe, Body: Buffer.alloc(4096)})));
+  const write = () => client.send(new PutObjectCommand({...probe, Body: Buffer.alloc(4096)}));
+  for (let count = 0; count < 3; count++) await insist(write);
   await client.send(new DeleteObjectCommand(probe));
   client.destroy();
 }
@@ -90,7 +92,9 @@ export async function startSeaweed(): Promise<Seaweed> {
   async function stop() {
     weed.kill('SIGKILL');
     await exited;
-    await rm(folder, {recursive: true, force: true});
+    // Its sockets are always in /tmp, named after its ports.
+    const sockets = globSync(ports.map(port => `/tmp/seaweedfs-*-${port}.sock`));
+    for (const file of [folder, ...sockets]) await rm(file, {recursive: true, force: true});
   }
 
   await createBucket(endpoint).catch(async (error: unknown) => {
