@@ -1,6 +1,8 @@
 import {AxiosError, type AxiosResponse, type InternalAxiosRequestConfig} from 'axios';
+import {getDelivery} from '#contract/chat/endpoints';
 import {API_PREFIX, type Endpoint, type OutputOf} from '#contract/common/endpoint';
 import {commonErrors, type ErrorKind} from '#contract/common/errors';
+import {getHealth} from '#contract/system/endpoints';
 import {http} from '../../src/services/http/transport';
 
 export interface SeenRequest {
@@ -84,5 +86,8 @@ async function respond(config: InternalAxiosRequestConfig): Promise<AxiosRespons
 /** Forgets all answers. An endpoint without one answers 404. */
 export function resetApi(): void {
   routes = [];
+  // The app repeats these two on timers, and an answer would end an outage behind a test's back.
+  serve(getHealth, NO_RESPONSE);
+  serve(getDelivery, {tencent: null});
   http.defaults.adapter = respond;
 }

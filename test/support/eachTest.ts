@@ -39,4 +39,6 @@ afterEach(async () => {
   store.dispatch(sessionClosed('signed_out'));
   for (const token of signOutTokens.get().owed) signOutTokens.actions.delivered(token);
   await persistor.flush();
+  // A finished transition leaves a frame pending, which must not outlive the file's last test.
+  await new Promise(requestAnimationFrame);
 });
