@@ -95,7 +95,7 @@ export const useTexts = defineTexts('moderation', {
   note: {en: 'Words for the member', pl: 'Wyjaśnienie dla tej osoby'},
   noteHint: {
     en: 'Shown as you write it. Never say who reported.',
-    pl: 'Zobaczy je bez zmian. Nie zdradzaj, kto wysłał zgłoszenie.',
+    pl: 'Wyślemy je bez zmian. Nie zdradzaj, kto wysłał zgłoszenie.',
   },
 
   shortcuts: {en: 'Keyboard shortcuts', pl: 'Skróty klawiszowe'},

@@ -18,7 +18,7 @@ export const useTexts = defineTexts('reports', {
   },
   danger: {
     en: 'If you or anyone else is in danger, call 112.',
-    pl: 'Jeśli Tobie lub komuś grozi niebezpieczeństwo, zadzwoń pod 112.',
+    pl: 'Jeśli Tobie lub komuś innemu grozi niebezpieczeństwo, zadzwoń pod 112.',
   },
   send: {en: 'Send report', pl: 'Wyślij zgłoszenie'},
   sentTitle: {en: 'Thank you for telling us', pl: 'Dziękujemy za zgłoszenie'},
