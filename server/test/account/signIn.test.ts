@@ -172,3 +172,14 @@ test('expired codes and idle sessions are cleaned up', async () => {
   await world.run(forgetExpiredSignIns);
   expect(await counts()).toEqual([0, 0]);
 });
+
+test('a wrong guess does not lengthen a code’s life', async () => {
+  const world = await startWorld();
+  const attempt = code => world.stranger.call(signIn, {body: {email, code}});
+  const code = await newCode(world);
+
+  world.clock.advance({minutes: 9});
+  await expect(attempt(code === '000000' ? '000001' : '000000')).rejects.toMatchObject(wrongCode);
+  world.clock.advance({minutes: 1});
+  await expect(attempt(code)).rejects.toMatchObject(wrongCode);
+});

@@ -51,7 +51,7 @@ function indexOf(members: Listing[]) {
   return index;
 }
 
-const asViewer = (member: Listing) => ({...member, blocked: [], acquaintances: []});
+const asViewer = (member: Listing) => ({...member, blocked: '', acquaintances: ''});
 
 test('packed scores equal the contract’s, and a shortlist never drops one that is high enough', async () => {
   const members = await someMembers(700);
@@ -67,7 +67,7 @@ test('packed scores equal the contract’s, and a shortlist never drops one that
 
     for (const needed of new Set(scores)) {
       const kept = new Set<number>();
-      batch.loadRows(0, members.length);
+      batch.loadRows(members.keys());
       new Shortlist(likings).narrow(batch, sheet, needed);
       batch.forEachRow(row => kept.add(row));
       expect(scores.filter((score, row) => score >= needed && !kept.has(row))).toEqual([]);
@@ -130,7 +130,9 @@ test('the members counted as refused are those that saving the deal-breakers wou
     incognito: place % 5 === 0,
   }));
   const index = indexOf(members);
-  const ids = fc.subarray(members.slice(0, 200).map(member => member.userId));
+  const ids = fc
+    .subarray(members.slice(0, 200).map(member => member.userId))
+    .map(chosen => Buffer.from(chosen.join('').replaceAll('-', ''), 'hex').toString('base64'));
 
   await fc.assert(
     fc.property(

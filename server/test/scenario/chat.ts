@@ -44,7 +44,8 @@ export const scenario: Scenario = {
       await stage.hero.call(closeConversation, {params});
       return {params};
     }),
-    sample(getDelivery),
+    // A member's very first call also waits for Tencent to register them.
+    sample(getDelivery, ({hero}) => hero.call(getDelivery).then(() => ({}))),
     sample(tencentWebhook, ({world}) => ({
       query: signedWebhookQuery('C2C.CallbackBeforeSendMsg', world.clock.now()),
     })),

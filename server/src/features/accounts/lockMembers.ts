@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {anyId} from '../../services/database/anyId.ts';
 import type {Tx} from '../../services/database/database.ts';
 import {pipelined} from '../../services/database/pipelined.ts';
 
@@ -7,6 +8,6 @@ import {pipelined} from '../../services/database/pipelined.ts';
  * Lock everyone in one call: it takes them in a fixed order, which rules out deadlock.
  */
 export async function lockMembers(tx: Tx, ...userIds: string[]): Promise<void> {
-  const lock = sql`select 1 from users where id = any(${userIds}) order by id for no key update`;
+  const lock = sql`select 1 from users where id = ${anyId(userIds)} order by id for no key update`;
   await pipelined(tx, lock.compile(tx));
 }

@@ -1,15 +1,14 @@
 import {authErrors} from '#contract/auth/endpoints';
-import {CODE_LIFETIME_MINUTES} from '#contract/auth/rules';
 import {DAY_MS, MINUTE_MS} from '#contract/common/calendar';
 import type {Language} from '#contract/common/wording';
-import {later} from '../../services/clock.ts';
 import type {Db} from '../../services/database/database.ts';
 import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {limitRate, type RateLimit} from '../../services/rateLimit.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {codeMail, type CodePurpose} from './codeMail.ts';
-import {identityProvider} from './identityProvider.ts';
+import {deleteCodeOf} from './codeStore.ts';
+import {AddressProven, identityProvider} from './identityProvider.ts';
 
 const TEN_MINUTES = 10 * MINUTE_MS;
 const CODES_PER_ADDRESS: RateLimit = {name: 'codes-per-address', max: 5, windowMs: TEN_MINUTES};
@@ -35,13 +34,7 @@ export const mailCode: Job<CodeRequest> = {
   options: {retryLimit: 12, retryDelayMax: 45, deleteAfterSeconds: 60},
   async run(deps, {email, purpose, language}) {
     const provider = await deps.use(identityProvider);
-    await codesOf(deps.db, email).execute();
     const code = await provider.createVerificationOTP({body: {email, type: 'sign-in'}});
-    await deps.db
-      .updateTable('authCodes')
-      .set({createdAt: deps.clock.now()})
-      .where('identifier', '=', identifierOf(email))
-      .execute();
     await deps.mailer.send(codeMail(email, code, purpose, language));
   },
 };
@@ -61,35 +54,18 @@ export async function proveAddress(
   ip: string,
 ): Promise<string> {
   await limitRate(deps, ATTEMPTS_PER_IP, ip);
-  // better-auth reads the system's time, so expiry by our clock is applied first.
-  await codesOf(deps.db, email).where('createdAt', '<=', codeCutOff(deps)).execute();
-
   const provider = await deps.use(identityProvider);
-  const {user} = await provider
-    .signInEmailOTP({body: {email, otp: code}})
-    .catch((error: {statusCode?: number}) => {
-      throw error.statusCode && error.statusCode < 500
-        ? new Refusal(authErrors.invalid_code)
-        : error;
-    });
-  // Our own sessions rotate their tokens; the one that better-auth opened is not needed.
-  await deps.db.deleteFrom('authSessions').where('userId', '=', user.id).execute();
-  return user.id;
+  try {
+    await provider.signInEmailOTP({body: {email, otp: code}});
+  } catch (error) {
+    if (error instanceof AddressProven) return error.identityId;
+    const {statusCode = 500} = error as {statusCode?: number};
+    if (statusCode >= 500) throw error;
+  }
+  throw new Refusal(authErrors.invalid_code);
 }
 
 export async function forgetIdentity(db: Db, email: string): Promise<void> {
-  await pipelined(db, codesOf(db, email));
+  await pipelined(db, deleteCodeOf(db, email));
   await pipelined(db, db.deleteFrom('authIdentities').where('email', '=', email));
-}
-
-export function codeCutOff({clock}: Deps): Date {
-  return later(clock.now(), -CODE_LIFETIME_MINUTES * MINUTE_MS);
-}
-
-function codesOf(db: Db, email: string) {
-  return db.deleteFrom('authCodes').where('identifier', '=', identifierOf(email));
-}
-
-function identifierOf(email: string): string {
-  return `sign-in-otp-${email}`;
 }

@@ -4,9 +4,10 @@ import {on, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {memberDeleting} from '../signals.ts';
 import {tellPreviousAddress} from './changeEmail.ts';
-import {codeCutOff, forgetIdentity, mailCode} from './codes.ts';
+import {forgetIdentity, mailCode} from './codes.ts';
+import {codeCutOff} from './codeStore.ts';
 import {signedInDevices} from './devices.ts';
-import {endSessions, SESSION_IDLE_MS} from './sessions.ts';
+import {endAllSessions, SESSION_IDLE_MS} from './sessions.ts';
 
 export const forgetExpiredSignIns: Job = {
   name: 'auth.forget-expired',
@@ -25,7 +26,7 @@ export const feature: Feature = {
   jobs: [mailCode, tellPreviousAddress, forgetExpiredSignIns],
   reactions: [
     on(memberDeleting, async (tx, deps, {userId, email}) => {
-      await endSessions(tx, deps, userId, {sessionId: null, reason: 'deleted'});
+      await endAllSessions(tx, deps, userId, 'deleted');
       await forgetIdentity(tx, email);
       await sql`delete from pgboss.job where name = ${mailCode.name} and data ->> 'email' = ${email}`.execute(
         tx,

@@ -1,10 +1,22 @@
 import {CODE_LENGTH, CODE_LIFETIME_MINUTES} from '#contract/auth/rules';
 import type {Deps} from '../../services/deps.ts';
+import {codeStore} from './codeStore.ts';
 
 export const CODE_ATTEMPTS = 5;
 
+/** Stops better-auth when it has accepted a code and would open a session. Ours rotate their tokens. */
+export class AddressProven extends Error {
+  readonly identityId: string;
+
+  constructor(identityId: string) {
+    super('The code was right.');
+    this.identityId = identityId;
+  }
+}
+
 /** better-auth issues and checks the codes. None of its HTTP routes is mounted. */
-export async function identityProvider({db, signer, settings}: Deps) {
+export async function identityProvider(deps: Deps) {
+  const {db, signer, settings} = deps;
   const [{betterAuth}, {emailOTP}] = await Promise.all([
     import('better-auth'),
     import('better-auth/plugins/email-otp'),
@@ -14,8 +26,11 @@ export async function identityProvider({db, signer, settings}: Deps) {
     secret: signer.keyFor('identity').toString('base64'),
     database: {db, type: 'postgres'},
     user: {modelName: 'authIdentities'},
-    session: {modelName: 'authSessions'},
-    verification: {modelName: 'authCodes'},
+    secondaryStorage: codeStore(deps),
+    databaseHooks: {
+      session: {create: {before: ({userId}) => Promise.reject(new AddressProven(userId))}},
+    },
+    rateLimit: {enabled: false},
     // It would also ask for the table of passwords and social accounts, which we do not have.
     advanced: {database: {validateSchema: false}},
     logger: {disabled: true},

@@ -3,5 +3,5 @@ export {changeEmail} from './changeEmail.ts';
 export {forgetIdentity, proveAddress, sendCode} from './codes.ts';
 export {signedInDevices, signOutDevice} from './devices.ts';
 export {clearRefreshCookie, presentSession, refreshCookieOf} from './refreshCookie.ts';
-export {endSessions, openSession, refreshSession, signOutByToken} from './sessions.ts';
+export {endAllSessions, openSession, refreshSession, signOutByToken} from './sessions.ts';
 export {signInByCode} from './signIn.ts';

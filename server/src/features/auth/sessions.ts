@@ -1,9 +1,9 @@
-import type * as z from 'zod';
 import {sessionEnded} from '#contract/account/me';
 import {DAY_MS} from '#contract/common/calendar';
 import {commonErrors} from '#contract/common/errors';
 import {later} from '../../services/clock.ts';
 import type {Db} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {deviceSignedOut} from '../signals.ts';
@@ -76,25 +76,26 @@ export async function signOutByToken(deps: Deps, signOutToken: string): Promise<
 /** Tells whether the member had such a session. */
 export function signOutSession(deps: Deps, userId: string, sessionId: string): Promise<boolean> {
   return deps.db.transaction().execute(async tx => {
-    const ended = await endSessions(tx, deps, userId, {sessionId, reason: 'signed_out'});
+    const {numDeletedRows} = await tx
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('id', '=', sessionId)
+      .executeTakeFirst();
+    const ended = numDeletedRows > 0n;
+    await deps.events.publish(tx, [userId], sessionEnded, {sessionId, reason: 'signed_out'});
     if (ended) await deps.emit(tx, deviceSignedOut, {userId});
     return ended;
   });
 }
 
-/** Ends one session, or all of the member's when `sessionId` is null. Tells whether any ended. */
-export async function endSessions(
+export async function endAllSessions(
   db: Db,
   {events}: Deps,
   userId: string,
-  ending: z.infer<typeof sessionEnded.data>,
-): Promise<boolean> {
-  const own = db.deleteFrom('sessions').where('userId', '=', userId);
-  const {numDeletedRows} = await (
-    ending.sessionId ? own.where('id', '=', ending.sessionId) : own
-  ).executeTakeFirst();
-  await events.publish(db, [userId], sessionEnded, ending);
-  return numDeletedRows > 0n;
+  reason: 'suspended' | 'deleted',
+): Promise<void> {
+  await pipelined(db, db.deleteFrom('sessions').where('userId', '=', userId));
+  await events.publish(db, [userId], sessionEnded, {sessionId: null, reason});
 }
 
 async function tokensFor(

@@ -3,8 +3,7 @@ import type {Generated} from 'kysely';
 declare module '../../services/database/database.ts' {
   interface Tables {
     authIdentities: {id: string; email: string};
-    authCodes: {identifier: string; createdAt: Date};
-    authSessions: {userId: string};
+    authCodes: {key: string; value: string | null; createdAt: Date};
     sessions: {
       id: Generated<string>;
       userId: string;

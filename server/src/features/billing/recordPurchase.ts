@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import * as z from 'zod';
 import {meChanged} from '#contract/account/me';
+import {anyId} from '../../services/database/anyId.ts';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {StoreOutage} from '../../services/stores/errors.ts';
@@ -70,7 +71,7 @@ async function lockAndLoad(tx: Tx, sighting: Sighting) {
   const accounts = await tx
     .selectFrom('users')
     .select(['id', 'email'])
-    .where(sql<boolean>`id = any(${ids})`)
+    .where(sql<boolean>`id = ${anyId(ids)}`)
     .execute();
   // Read again: an owner may have been deleted while we waited for their lock.
   return {

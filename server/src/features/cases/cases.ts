@@ -31,7 +31,7 @@ export async function openCase(tx: Tx, {clock}: Deps, {urgent, ...item}: NewCase
   return id;
 }
 
-function closing(tx: Tx, {clock}: Deps) {
+export function closingCases(tx: Tx, {clock}: Deps) {
   return tx
     .updateTable('cases')
     .set({closedAt: clock.now(), claimedBy: null, claimedUntil: null})
@@ -39,7 +39,7 @@ function closing(tx: Tx, {clock}: Deps) {
 }
 
 export async function closeCase(tx: Tx, deps: Deps, id: string): Promise<void> {
-  await pipelined(tx, closing(tx, deps).where('id', '=', id));
+  await pipelined(tx, closingCases(tx, deps).where('id', '=', id));
 }
 
 /** Takes a member's open items of these kinds off the queue, undecided. */
@@ -49,5 +49,8 @@ export async function withdrawCases(
   userId: string,
   kinds: CaseKind[],
 ): Promise<void> {
-  await pipelined(tx, closing(tx, deps).where('userId', '=', userId).where('kind', 'in', kinds));
+  await pipelined(
+    tx,
+    closingCases(tx, deps).where('userId', '=', userId).where('kind', 'in', kinds),
+  );
 }

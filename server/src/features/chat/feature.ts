@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {conversationChanged} from '#contract/chat/events';
-import type {Tx} from '../../services/database/database.ts';
+import type {Db} from '../../services/database/database.ts';
 import {on, type Deps, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {tencentSettings} from '../../services/tencent/index.ts';
@@ -19,14 +19,20 @@ import {messagesWrittenBy} from './history.ts';
 import {hasBlocked} from './pair.ts';
 
 /** Whoever the member blocked hears nothing, since any event would show that they are still here. */
-function tellPartners(tx: Tx, {events}: Deps, {userId}: {userId: string}): Promise<void> {
-  const partners = tx
+function tellPartners(db: Db, {events}: Deps, userId: string): Promise<void> {
+  const partners = db
     .selectFrom('conversationSides')
     .select('partnerId as id')
     .where('userId', '=', userId)
     .where(({not, ref}) => not(hasBlocked(userId, ref('partnerId'))));
-  return events.publishToMany(tx, partners, conversationChanged, {partnerId: userId});
+  return events.publishToMany(db, partners, conversationChanged, {partnerId: userId});
 }
+
+/** A job, so that a moderator's decision does not wait for a thousand partners. */
+const announceStanding: Job<{userId: string}> = {
+  name: 'conversations.announce-standing',
+  run: (deps, {userId}) => tellPartners(deps.db, deps, userId),
+};
 
 /** Runs after the deletion commits, so that two members who leave at once cannot miss each other. */
 const forgetAbandoned: Job<{userId: string}> = {
@@ -41,11 +47,13 @@ const forgetAbandoned: Job<{userId: string}> = {
 
 export const feature: Feature = {
   settings: [tencentSettings],
-  jobs: [forgetAbandoned, ...tencentJobs],
+  jobs: [announceStanding, forgetAbandoned, ...tencentJobs],
 
   reactions: [
-    ...[revisionDecided, profileTakenDown, suspensionLifted].map(signal =>
-      on<{userId: string}>(signal, tellPartners),
+    ...[revisionDecided, profileTakenDown, memberSuspended, suspensionLifted].map(signal =>
+      on<{userId: string}>(signal, (tx, {queue}, {userId}) =>
+        queue.enqueue(tx, announceStanding, {userId}),
+      ),
     ),
     on(memberBlocked, async (tx, {events}, {ownerId, targetId}) => {
       await events.publish(tx, [ownerId], conversationChanged, {partnerId: targetId});
@@ -59,13 +67,14 @@ export const feature: Feature = {
       if (!hasConversation) return;
       await events.publish(tx, [targetId], conversationChanged, {partnerId: ownerId});
     }),
-    on(deviceSignedOut, (tx, deps, {userId}) => deps.use(delivery).disconnect(tx, userId)),
-    on(memberSuspended, async (tx, deps, {userId}) => {
-      await tellPartners(tx, deps, {userId});
-      await deps.use(delivery).disconnect(tx, userId);
-    }),
+    ...[deviceSignedOut, memberSuspended].map(signal =>
+      on<{userId: string}>(signal, (tx, deps, {userId}) =>
+        deps.use(delivery).disconnect(tx, userId),
+      ),
+    ),
     on(memberDeleting, async (tx, deps, {userId}) => {
-      await tellPartners(tx, deps, {userId});
+      // Not by the job, because the member's blocks go with their account.
+      await tellPartners(tx, deps, userId);
       await deps.use(delivery).forget(tx, userId);
       await deps.queue.enqueue(tx, forgetAbandoned, {userId});
     }),

@@ -3,6 +3,7 @@ import {dateChanged} from '#contract/dates/endpoints';
 import {dateErrors} from '#contract/dates/errors';
 import {transition, type DateAction} from '#contract/dates/machine';
 import type {DateView} from '#contract/dates/views';
+import {anyId} from '../../services/database/anyId.ts';
 import type {Tx} from '../../services/database/database.ts';
 import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
@@ -50,7 +51,7 @@ export async function applyMove(
     tx
       .updateTable('dates')
       .set(change)
-      .where(sql<boolean>`id = any(${ids})`),
+      .where(sql<boolean>`id = ${anyId(ids)}`),
   );
   await events.publishEach(
     tx,

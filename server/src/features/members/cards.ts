@@ -3,6 +3,7 @@ import type {Goal, Value} from '#contract/catalogue/ids';
 import {ageOn, warsawDate} from '#contract/common/calendar';
 import {overlapOf, scoreOf, sharedItems, type Tastes} from '#contract/members/score';
 import type {MemberCard} from '#contract/members/views';
+import {anyId} from '../../services/database/anyId.ts';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {presentPhoto} from '../photos/signedUrls.ts';
@@ -54,7 +55,7 @@ export async function loadCards(
       from users
       join profiles on profiles.user_id = users.id
       join profile_revisions on profile_revisions.id = profiles.approved_revision_id
-      where users.id = any(${memberIds}) and ${visibleTo(viewer.userId)}
+      where users.id = ${anyId(memberIds)} and ${visibleTo(viewer.userId)}
     ) card`.execute(db);
   const byId = new Map(rows[0]?.cards?.map(row => [row.id, row]));
   const today = warsawDate(deps.clock.now());

@@ -6,7 +6,7 @@ import {Refusal} from '../../services/refusal.ts';
 import type {Case} from '../cases/index.ts';
 import {noticesWithAppeals, presentNotice} from '../notices/index.ts';
 import {reportsIn} from '../reports/index.ts';
-import {accountsOf, currentAccountOf} from '../sanctions/index.ts';
+import {accountsOf} from '../sanctions/index.ts';
 import {selfieToReview} from '../verification/index.ts';
 import {requireOpenCase} from './claims.ts';
 import {loadMemberFile} from './memberFile.ts';
@@ -15,8 +15,8 @@ const CASES_BEHIND_AN_APPEAL = 3;
 
 export async function loadCase(deps: Deps, moderatorId: string, id: string): Promise<CaseView> {
   const item = await requireOpenCase(deps.db, moderatorId, id);
-  const member = item.userId
-    ? await loadMemberFile(deps, moderatorId, await currentAccountOf(deps.db, item.userId))
+  const member = item.currentUserId
+    ? await loadMemberFile(deps, moderatorId, item.currentUserId)
     : null;
   return {
     id,

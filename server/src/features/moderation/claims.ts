@@ -8,6 +8,7 @@ import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {closeCase, type Case} from '../cases/index.ts';
+import {currentAccountSql} from '../sanctions/index.ts';
 import {isOwnCase} from './queue.ts';
 
 const UNCLAIMED = {claimedBy: null, claimedUntil: null};
@@ -17,11 +18,12 @@ export async function requireOpenCase(
   moderatorId: string,
   id: string,
   {lock = false} = {},
-): Promise<Case> {
+): Promise<Case & {currentUserId: string | null}> {
   const item = await db
     .selectFrom('cases')
     .selectAll()
     .select(isOwnCase(moderatorId).as('own'))
+    .select(({ref}) => currentAccountSql(ref('cases.userId')).as('currentUserId'))
     .where('id', '=', id)
     .$if(lock, query => query.forNoKeyUpdate())
     .executeTakeFirstOrThrow(notFound);

@@ -8,7 +8,7 @@ import {notFound, Refusal} from '../../services/refusal.ts';
 import {memberIdIn, REPORT_KINDS} from '../cases/index.ts';
 import {loadOwnProfile} from '../profiles/index.ts';
 import {accountsSql} from '../sanctions/index.ts';
-import {warningSignsOf} from '../warningSigns/index.ts';
+import {signsInConduct, signsInProfile} from '../warningSigns/index.ts';
 import {auditEntries} from './auditLog.ts';
 
 const LOOKUP_LIMIT = 20;
@@ -67,15 +67,16 @@ export async function loadMemberFile(
 ): Promise<{file: MemberFile; latest: OwnProfile | null}> {
   if (userId === moderatorId) throw new Refusal(moderationErrors.own_case);
   const {db} = deps;
-  const [{accounts, ...summary}, latest, history] = await Promise.all([
+  const [{accounts, ...summary}, latest, history, conduct] = await Promise.all([
     summaries(db)
       .select([accountsSql(userId).as('accounts'), timesReported(userId).as('timesReported')])
       .where('users.id', '=', userId)
       .executeTakeFirstOrThrow(notFound),
     loadOwnProfile(db, deps, userId),
     auditEntries(db, {about: userId, limit: HISTORY_LIMIT}),
+    signsInConduct(deps, userId),
   ]);
-  const signals = await warningSignsOf(deps, userId, latest);
+  const signals = [...conduct, ...(latest ? signsInProfile(latest) : [])];
   if (accounts.length > 1) signals.push({kind: 'rejoined'});
 
   const file = {

@@ -3,19 +3,18 @@ import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {sendNotice} from '../notices/index.ts';
-import {currentAccountOf, lift, restore, suspend, takeDown, type Act} from '../sanctions/index.ts';
+import {currentAccountSql, lift, restore, suspend, takeDown, type Act} from '../sanctions/index.ts';
 
 /** Locks the account that the member uses now, which a moderator's own never is. */
 export async function lockSubject(tx: Tx, {userId, moderatorId}: Act): Promise<string> {
-  const current = await currentAccountOf(tx, userId);
-  if (current === moderatorId) throw new Refusal(moderationErrors.own_case);
-  await tx
+  const {id} = await tx
     .selectFrom('users')
     .select('id')
-    .where('id', '=', current)
+    .where('id', '=', currentAccountSql(userId))
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
-  return current;
+  if (id === moderatorId) throw new Refusal(moderationErrors.own_case);
+  return id;
 }
 
 function changeStanding<Change extends Act>(

@@ -6,10 +6,12 @@ import {
   type Restriction,
 } from '#contract/safety/notices';
 import type {Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
+import {publication} from '../../services/events.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../accounts/index.ts';
-import {closeCase, openCase} from '../cases/index.ts';
+import {closingCases, openCase} from '../cases/index.ts';
 import {noticesWithAppeals, presentNotice} from './readNotices.ts';
 
 export function fileAppeal(
@@ -46,26 +48,18 @@ export async function withdrawRestrictions(
   kinds: Restriction[],
   status: 'accepted' | 'lapsed',
 ): Promise<void> {
-  const notices = await tx
-    .updateTable('notices')
-    .set({withdrawnAt: deps.clock.now()})
-    .where('userId', '=', userId)
-    .where('kind', 'in', kinds)
-    .where('withdrawnAt', 'is', null)
-    // A photo's rejection holds for as long as that photo is there.
-    .where(sql<boolean>`not exists (select from photos where id = notices.subject_id)`)
-    .returning('id')
-    .execute();
-
-  if (notices.length === 0) return;
-
-  const appeals = await tx
-    .updateTable('appeals')
-    .set({status})
-    .where(sql<boolean>`notice_id = any(${notices.map(({id}) => id)})`)
-    .where('status', '=', 'pending')
-    .returning('caseId')
-    .execute();
-  for (const {caseId} of appeals) if (caseId) await closeCase(tx, deps, caseId);
-  await deps.events.publish(tx, [userId], noticesChanged, {});
+  const closing = closingCases(tx, deps).where(sql<boolean>`id in (select case_id from settled)`);
+  // A photo's rejection holds for as long as that photo is there.
+  const withdraw = sql`
+    with withdrawn as (
+      update notices set withdrawn_at = ${deps.clock.now()}
+      where user_id = ${userId} and kind in (${sql.join(kinds)}) and withdrawn_at is null
+        and not exists (select from photos where id = notices.subject_id)
+      returning id),
+    settled as (
+      update appeals set status = ${status}
+      where notice_id in (select id from withdrawn) and status = 'pending' returning case_id),
+    closed as (${closing})
+    select ${publication([userId], noticesChanged, {})} from withdrawn limit 1`;
+  await pipelined(tx, withdraw.compile(tx));
 }

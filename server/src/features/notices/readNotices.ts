@@ -8,6 +8,7 @@ import {
   type SuspensionView,
 } from '#contract/safety/notices';
 import {later} from '../../services/clock.ts';
+import {anyId} from '../../services/database/anyId.ts';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {readCursor, toPage} from '../../services/paging.ts';
@@ -70,7 +71,7 @@ export async function markRead({db, clock}: Deps, userId: string, ids: string[])
     .set({readAt: clock.now()})
     .where('userId', '=', userId)
     .where('readAt', 'is', null)
-    .where(sql<boolean>`id = any(${ids})`)
+    .where(sql<boolean>`id = ${anyId(ids)}`)
     .execute();
 }
 

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {anyId} from '../../services/database/anyId.ts';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {invalidField} from '../../services/refusal.ts';
@@ -11,7 +12,7 @@ export async function arrangePhotos(
   userId: string,
   photoIds: string[],
 ): Promise<void> {
-  const listed = sql<boolean>`id = any(${photoIds})`;
+  const listed = sql<boolean>`id = ${anyId(photoIds)}`;
   const {numUpdatedRows} = await tx
     .updateTable('photos')
     .set({position: sql`array_position(${photoIds}::uuid[], id) - 1`})

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {anyId} from '../../services/database/anyId.ts';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {eraseLater} from './files.ts';
@@ -7,7 +8,7 @@ import {eraseLater} from './files.ts';
 export async function holdPhotos(tx: Tx, photoIds: string[], holderId: string): Promise<void> {
   await sql`
     insert into photo_holds (photo_id, holder_id)
-    select id, ${holderId} from photos where id = any(${photoIds}) for key share
+    select id, ${holderId} from photos where id = ${anyId(photoIds)} for key share
     on conflict do nothing`.execute(tx);
 }
 

@@ -1,5 +1,7 @@
 import {sql, type RawBuilder} from 'kysely';
+import {anyId} from '../../services/database/anyId.ts';
 import type {Db} from '../../services/database/database.ts';
+import type {PackedIds} from './memory/ids.ts';
 import type {Listing, Viewer} from './memory/listing.ts';
 
 // Members are read as JSON, which Node parses several times faster than rows that hold arrays.
@@ -42,7 +44,11 @@ export async function loadListings(
 }
 
 export function withIds(userIds: readonly string[]): RawBuilder<boolean> {
-  return sql`profiles.user_id = any(${userIds})`;
+  return sql`profiles.user_id = ${anyId(userIds)}`;
+}
+
+function packed(ids: RawBuilder<unknown>): RawBuilder<PackedIds> {
+  return sql`(select coalesce(encode(string_agg(uuid_send(id), ''), 'base64'), '') from (${ids}) ids (id))`;
 }
 
 /** A member as they look for others: by their latest revision, approved or not. */
@@ -50,12 +56,10 @@ export function viewerJson(userId: string | RawBuilder<unknown>): RawBuilder<Vie
   return sql`(
     select to_json(viewer) from (
       select ${matchable},
-        array(
+        ${packed(sql`
           select target_id from blocks where owner_id = profiles.user_id union all
-          select owner_id from blocks where target_id = profiles.user_id) as blocked,
-        array(
-          select distinct owner_id from acquaintances where target_id = profiles.user_id
-            and owner_id in (select user_id from profiles where incognito)) as acquaintances
+          select owner_id from blocks where target_id = profiles.user_id`)} as blocked,
+        ${packed(sql`select owner_id from acquaintances where target_id = profiles.user_id`)} as acquaintances
       from profiles
       join profile_revisions on profile_revisions.id = profiles.latest_revision_id
       where profiles.user_id = ${userId}

@@ -17,7 +17,7 @@ export function forEachFittingPair(
   const batch = new Batch();
   const towns = members.map(townNumber);
   members.forEach((member, second) => {
-    batch.loadRows(0, second);
+    batch.loadFirstWords(Math.ceil(second / 32));
     new Sieve(discoverCriteria(member, today)).narrow(batch, earlier);
     const likings = likingsOf(member);
     // Distance is the only part of Discover that is one-sided, so it is checked here for both.

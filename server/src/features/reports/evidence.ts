@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import type {EvidenceMessage, ReportView} from '#contract/moderation/views';
 import {NO_CONSENTED_ANSWERS} from '#contract/profile/content';
 import {revisionContent, type RevisionContent} from '#contract/profile/views';
+import {anyId} from '../../services/database/anyId.ts';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound} from '../../services/refusal.ts';
@@ -52,7 +53,7 @@ export async function freezeConversation(
   const dates = await tx
     .selectFrom('dates')
     .select(['id', 'place', 'note'])
-    .where(sql<boolean>`id = any(${dateIds})`)
+    .where(sql<boolean>`id = ${anyId(dateIds)}`)
     .execute();
   const wordsOfDate = new Map(
     dates.map(({id, place, note}) => [id, [place, note].filter(Boolean).join('\n')]),
@@ -71,7 +72,7 @@ export async function reportsIn(deps: Deps, caseIds: string[]): Promise<ReportVi
   const rows = await deps.db
     .selectFrom('reports')
     .select(['id', 'reason', 'text', 'createdAt', 'profile', 'photos', 'messages'])
-    .where(sql<boolean>`case_id = any(${caseIds})`)
+    .where(sql<boolean>`case_id = ${anyId(caseIds)}`)
     .orderBy('createdAt')
     .execute();
   return rows.map(row => ({

@@ -1,6 +1,7 @@
-import {sql, type RawBuilder} from 'kysely';
+import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {Reason} from '#contract/safety/reasons';
 import type {Db, Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {REPORT_KINDS, retentionCutoff} from '../cases/index.ts';
 import {noticeInForce} from '../notices/index.ts';
@@ -22,13 +23,8 @@ function addressHashOf({signer}: Deps, email: string): string {
 }
 
 /** The account that this person uses now: the same one, unless they left and came back. */
-export async function currentAccountOf(db: Db, userId: string): Promise<string> {
-  const former = await db
-    .selectFrom('formerMembers')
-    .select('successorId')
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return former?.successorId ?? userId;
+export function currentAccountSql(userId: string | Expression<string | null>): RawBuilder<string> {
+  return sql`coalesce((select successor_id from former_members where user_id = ${userId}), ${userId})`;
 }
 
 /** This account and the deleted ones that came before it. */
@@ -41,31 +37,27 @@ export async function accountsOf(db: Db, userId: string): Promise<string[]> {
   return ids;
 }
 
-async function isBlockedOrReported(tx: Tx, accounts: string[]): Promise<boolean> {
-  const blocks = tx.selectFrom('blocks').where('targetId', 'in', accounts);
-  const reports = tx
-    .selectFrom('cases')
-    .where('userId', 'in', accounts)
-    .where('kind', 'in', REPORT_KINDS);
-  const {flagged} = await tx
-    .selectNoFrom(({or, exists}) => or([exists(blocks), exists(reports)]).as('flagged'))
-    .executeTakeFirstOrThrow();
-  return Boolean(flagged);
+function isBlockedOrReported(userId: string): RawBuilder<boolean> {
+  return sql`exists (
+    select from unnest(${accountsSql(userId)}) as account (member_id)
+    where exists (select from blocks where target_id = member_id offset 0)
+      or exists (select from cases where user_id = member_id and kind = any(${REPORT_KINDS}) offset 0))`;
 }
 
-async function keepAddress(tx: Tx, deps: Deps, {userId, email}: Account): Promise<void> {
-  await tx
-    .insertInto('pastAddresses')
-    .values({userId, addressHash: addressHashOf(deps, email)})
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+function keepAddress(tx: Tx, deps: Deps, {userId, email}: Account, condition = sql<boolean>`true`) {
+  const keep = sql`
+    insert into past_addresses (user_id, address_hash)
+    select ${userId}, ${addressHashOf(deps, email)} where ${condition} on conflict do nothing`;
+  return pipelined(tx, keep.compile(tx));
 }
 
 /** Keeps what a leaving member must not shed. Of anyone with nothing against them, keeps nothing. */
 export async function rememberLeaver(tx: Tx, deps: Deps, {userId, email}: Account): Promise<void> {
-  const accounts = await accountsOf(tx, userId);
+  const {accounts, flagged} = await tx
+    .selectNoFrom([accountsSql(userId).as('accounts'), isBlockedOrReported(userId).as('flagged')])
+    .executeTakeFirstOrThrow();
   const suspendedFor = (await noticeInForce(tx, userId, 'suspended'))?.reason ?? null;
-  if (!suspendedFor && !(await isBlockedOrReported(tx, accounts))) {
+  if (!suspendedFor && !flagged) {
     await tx.deleteFrom('formerMembers').where('userId', 'in', accounts).execute();
     await tx.deleteFrom('pastAddresses').where('userId', 'in', accounts).execute();
     return;
@@ -91,9 +83,8 @@ export async function rememberLeaver(tx: Tx, deps: Deps, {userId, email}: Accoun
 }
 
 /** Changing address first and leaving afterwards must not clear the old one. */
-export async function rememberOldAddress(tx: Tx, deps: Deps, account: Account): Promise<void> {
-  if (await isBlockedOrReported(tx, await accountsOf(tx, account.userId)))
-    await keepAddress(tx, deps, account);
+export function rememberOldAddress(tx: Tx, deps: Deps, account: Account): Promise<void> {
+  return keepAddress(tx, deps, account, isBlockedOrReported(account.userId));
 }
 
 /**

@@ -5,7 +5,7 @@ import type {Job} from '../../services/deps.ts';
 import {lockMembers} from '../accounts/index.ts';
 import {partnersOf} from '../chat/index.ts';
 import {sendNotice, wasWarnedOf} from '../notices/index.ts';
-import {accountsOf} from './formerMembers.ts';
+import {accountsOf, accountsSql} from './formerMembers.ts';
 
 async function isSuspended(tx: Tx, userId: string): Promise<boolean> {
   const {rows} = await sql`
@@ -32,6 +32,7 @@ export const warnPartners: Job<{userId: string}> = {
 };
 
 /** A member who is cleared must not stay marked as a scammer in other people's conversations. */
-export async function withdrawScamWarnings(tx: Tx, accounts: string[]): Promise<void> {
-  await pipelined(tx, tx.deleteFrom('notices').where('aboutUserId', 'in', accounts));
+export async function withdrawScamWarnings(tx: Tx, userId: string): Promise<void> {
+  const withdraw = sql`delete from notices where about_user_id = any(${accountsSql(userId)})`;
+  await pipelined(tx, withdraw.compile(tx));
 }

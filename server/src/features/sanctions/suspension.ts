@@ -2,11 +2,11 @@ import {sql} from 'kysely';
 import type {Reason, SuspensionReason} from '#contract/safety/reasons';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
-import {endSessions} from '../auth/index.ts';
+import {endAllSessions} from '../auth/index.ts';
 import {audit, openCase, withdrawCases} from '../cases/index.ts';
 import {sendNotice, withdrawRestrictions} from '../notices/index.ts';
 import {memberSuspended, suspensionLifted} from '../signals.ts';
-import {accountsOf, inheritFromAddress, type Account} from './formerMembers.ts';
+import {accountsSql, inheritFromAddress, type Account} from './formerMembers.ts';
 import {warnPartners, withdrawScamWarnings} from './scamWarnings.ts';
 
 /** The caller has locked the member. */
@@ -36,7 +36,7 @@ async function shutOut(
     .executeTakeFirst();
   if (numUpdatedRows === 0n) return false;
 
-  await endSessions(tx, deps, userId, {sessionId: null, reason: 'suspended'});
+  await endAllSessions(tx, deps, userId, 'suspended');
   await withdrawCases(tx, deps, userId, ['profile', 'signal']);
   await deps.emit(tx, memberSuspended, {userId});
   await sendNotice(tx, deps, {...notice, kind: 'suspended'});
@@ -73,24 +73,21 @@ export async function recogniseReturner(tx: Tx, deps: Deps, account: Account): P
 
 /** False if the account is not suspended. The caller tells the member. */
 export async function lift(tx: Tx, deps: Deps, {userId, moderatorId}: Act): Promise<boolean> {
-  const accounts = await accountsOf(tx, userId);
-  const present = await tx
-    .updateTable('users')
-    .set({status: 'active'})
-    .where('id', '=', userId)
-    .where('status', '=', 'suspended')
-    .executeTakeFirst();
-  const former = await tx
-    .updateTable('formerMembers')
-    .set({suspendedFor: null})
-    .where('userId', 'in', accounts)
-    .where('suspendedFor', 'is not', null)
-    .executeTakeFirst();
-  if (present.numUpdatedRows + former.numUpdatedRows === 0n) return false;
+  const {rows} = await sql<{present: boolean; former: boolean}>`
+    with present as (
+      update users set status = 'active' where id = ${userId} and status = 'suspended' returning id),
+    former as (
+      update former_members set suspended_for = null
+      where user_id = any(${accountsSql(userId)}) and suspended_for is not null returning user_id)
+    select exists (select from present) as present, exists (select from former) as former`.execute(
+    tx,
+  );
+  const {present, former} = rows[0]!;
+  if (!present && !former) return false;
 
   await audit(tx, deps, {userId, moderatorId, action: 'suspension_lifted'});
-  await withdrawScamWarnings(tx, accounts);
-  if (present.numUpdatedRows === 0n) return true;
+  await withdrawScamWarnings(tx, userId);
+  if (!present) return true;
 
   await withdrawRestrictions(tx, deps, userId, ['suspended'], 'accepted');
   await requeuePendingRevision(tx, deps, userId);

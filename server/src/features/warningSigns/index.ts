@@ -6,21 +6,13 @@ import {presentPhoto} from '../photos/index.ts';
 import {MANY_RECIPIENTS, mostPasted} from './openers.ts';
 import {similarPhotos} from './similarPhotos.ts';
 
-/** Things for a moderator to look at. Nothing follows from them by itself. */
-export async function warningSignsOf(
-  deps: Deps,
-  userId: string,
-  profile: RevisionContent | null,
-): Promise<Signal[]> {
+// These are things for a moderator to look at. Nothing follows from them by itself.
+
+export async function signsInConduct(deps: Deps, userId: string): Promise<Signal[]> {
   const [matches, recipients] = await Promise.all([
     similarPhotos(deps.db, userId),
     mostPasted(deps.db, deps, userId),
   ]);
-  const written = profile
-    ? [profile.displayName, profile.bio, ...profile.prompts.map(({answer}) => answer)]
-    : [];
-  const found = contactDetailsIn(written.join('\n'));
-
   const signs: Signal[] = matches.map(({photoId, otherUserId, ...photo}) => ({
     kind: 'similar_photo',
     photoId,
@@ -28,6 +20,12 @@ export async function warningSignsOf(
     otherPhoto: presentPhoto(deps, photo),
   }));
   if (recipients >= MANY_RECIPIENTS) signs.push({kind: 'pasted_opener', recipients});
-  if (found.length > 0) signs.push({kind: 'contact_details', found});
   return signs;
+}
+
+export function signsInProfile({displayName, bio, prompts}: RevisionContent): Signal[] {
+  const found = contactDetailsIn(
+    [displayName, bio, ...prompts.map(({answer}) => answer)].join('\n'),
+  );
+  return found.length > 0 ? [{kind: 'contact_details', found}] : [];
 }

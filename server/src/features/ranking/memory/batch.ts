@@ -23,15 +23,18 @@ export class Batch {
     return word;
   }
 
-  /** Takes the rows from `start` up to `end`. */
-  loadRows(start: number, end: number): void {
-    this.length = 0;
-    for (let word = start >> 5; word * 32 < end; word++) {
-      const fromStart = -1 << Math.max(0, start - word * 32);
-      const toEnd = -1 >>> Math.max(0, word * 32 + 32 - end);
-      this.words[this.length] = word;
-      this.masks[this.length++] = fromStart & toEnd;
-    }
+  loadRows(rows: Iterable<number>): void {
+    const masks = new Map<number, number>();
+    for (const row of rows) masks.set(row >> 5, (masks.get(row >> 5) ?? 0) | (1 << row));
+    this.length = masks.size;
+    this.words.set([...masks.keys()]);
+    this.masks.set([...masks.values()]);
+  }
+
+  loadFirstWords(count: number): void {
+    for (let word = 0; word < count; word++) this.words[word] = word;
+    this.masks.fill(-1, 0, count);
+    this.length = count;
   }
 
   keepInAny(bits: Int32Array, columns: Int32Array): void {

@@ -15,6 +15,24 @@ export function idWords(userId: string): IdWords {
   return words;
 }
 
+/** UUIDs' bytes in a row, as Base64. A thousand cost far less to send and read this way than as text. */
+export type PackedIds = string;
+
+export function unpackIds(ids: PackedIds): IdWords[] {
+  const packed = Buffer.from(ids, 'base64');
+  const view = new DataView(packed.buffer, packed.byteOffset, packed.length);
+  const unpacked: IdWords[] = [];
+  for (let at = 0; at < packed.length; at += 16) {
+    unpacked.push([
+      view.getInt32(at),
+      view.getInt32(at + 4),
+      view.getInt32(at + 8),
+      view.getInt32(at + 12),
+    ]);
+  }
+  return unpacked;
+}
+
 export function idString(id: IdWords): string {
   for (let word = 0; word < 4; word++) bytes.writeInt32BE(id[word]!, word * 4);
   const hex = bytes.toString('hex');

@@ -24,16 +24,11 @@ export class Leaders {
   floor = 0;
   readonly #entries: Entry[] = [];
   readonly #viewer: IdWords;
-  readonly #hidden: ReadonlySet<string>;
-  /** The first word of each hidden id, which spares making a string of nearly every other. */
-  readonly #hiddenStarts: ReadonlySet<number>;
   readonly #after: Entry | null;
   readonly #limit: number;
 
-  constructor(viewerId: string, hidden: ReadonlySet<string>, {after, limit}: Window) {
+  constructor(viewerId: string, {after, limit}: Window) {
     this.#viewer = idWords(viewerId);
-    this.#hidden = hidden;
-    this.#hiddenStarts = new Set(Array.from(hidden, userId => idWords(userId)[0]));
     this.#after = after && {rank: after.rank, id: idWords(after.userId)};
     this.#limit = limit;
   }
@@ -47,7 +42,6 @@ export class Leaders {
     if (rank < this.floor || (after && rank > after.rank)) return;
     const offered = {rank, id: sheet.id(row)};
     if (after && !this.#precedes(after, offered)) return;
-    if (this.#hiddenStarts.has(offered.id[0]) && this.#hidden.has(idString(offered.id))) return;
 
     const entries = this.#entries;
     let place = entries.length;

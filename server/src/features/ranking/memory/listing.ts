@@ -1,4 +1,5 @@
 import type {Answers, Gender, Goal} from '#contract/catalogue/ids';
+import type {PackedIds} from './ids.ts';
 import type {Home} from './places.ts';
 import type {Preferences} from './traits.ts';
 
@@ -29,11 +30,7 @@ export interface Listing extends Matchable {
 
 export interface Viewer extends Matchable {
   /** Members blocked in either direction. */
-  blocked: readonly string[];
-  /** Incognito members who let the viewer see them. */
-  acquaintances: readonly string[];
-}
-
-export function hiddenFrom(viewer: Viewer): Set<string> {
-  return new Set([viewer.userId, ...viewer.blocked]);
+  blocked: PackedIds;
+  /** Members who let the viewer see them even in incognito. */
+  acquaintances: PackedIds;
 }

@@ -1,5 +1,5 @@
 import {WORDS_PER_COLUMN} from './columns.ts';
-import {compareIds, idWords, type IdWords} from './ids.ts';
+import {idWords, type IdWords} from './ids.ts';
 import type {Listing} from './listing.ts';
 import {townNumber} from './places.ts';
 import {ROWS_PER_SHEET, Sheet} from './sheet.ts';
@@ -9,15 +9,12 @@ import {TRAIT_COUNT, traitOf, type Trait} from './traits.ts';
 export interface Shelf {
   sheet: Sheet;
   gender: Trait;
+  /** The slot of its first row. */
+  firstSlot: number;
   /** The town of each word in use. */
   towns: number[];
   /** For each row, the next slot whose id begins alike. */
   links: Int32Array;
-}
-
-interface Seat {
-  shelf: Shelf;
-  row: number;
 }
 
 const ID_START_BITS = 20;
@@ -42,7 +39,7 @@ export class MemberIndex {
   /** The member must not be in the index. */
   add(member: Listing): void {
     const slot = this.#takeSlot(traitOf('gender', member.gender), townNumber(member));
-    const {shelf, row} = this.#seatAt(slot);
+    const {shelf, row} = this.seatAt(slot);
     shelf.sheet.put(row, member);
     const start = startOf(shelf.sheet.id(row));
     shelf.links[row] = this.#firstSlots[start]!;
@@ -50,35 +47,35 @@ export class MemberIndex {
   }
 
   remove(userId: string): void {
-    const found = this.#locate(userId);
-    if (!found) return;
-    const {seat, slot, links, link} = found;
-    const {shelf, row} = seat;
+    const id = idWords(userId);
+    const slot = this.slotOf(id);
+    if (slot === NONE) return;
+    const {shelf, row} = this.seatAt(slot);
+
+    let links: Int32Array = this.#firstSlots;
+    let link = startOf(id);
+    while (links[link] !== slot) {
+      const earlier = this.seatAt(links[link]!);
+      [links, link] = [earlier.shelf.links, earlier.row];
+    }
     links[link] = shelf.links[row]!;
     shelf.sheet.clear(row);
     this.#vacancies.get(neighbourhood(shelf.gender, shelf.towns[row >> 5]!))!.push(slot);
   }
 
-  find(userId: string): Seat | undefined {
-    return this.#locate(userId)?.seat;
-  }
-
-  #seatAt(slot: number): Seat {
-    return {shelf: this.shelves[Math.floor(slot / ROWS_PER_SHEET)]!, row: slot % ROWS_PER_SHEET};
-  }
-
-  /** Also says where the link to the member's slot is kept. */
-  #locate(userId: string) {
-    const id = idWords(userId);
-    let links: Int32Array = this.#firstSlots;
-    let link = startOf(id);
-    for (let slot = links[link]!; slot !== NONE; slot = links[link]!) {
-      const seat = this.#seatAt(slot);
-      if (compareIds(seat.shelf.sheet.id(seat.row), id) === 0) return {seat, slot, links, link};
-      links = seat.shelf.links;
-      link = seat.row;
+  /** Negative if the member is not here. */
+  slotOf(id: IdWords): number {
+    let slot = this.#firstSlots[startOf(id)]!;
+    while (slot !== NONE) {
+      const {shelf, row} = this.seatAt(slot);
+      if (shelf.sheet.holds(row, id)) break;
+      slot = shelf.links[row]!;
     }
-    return undefined;
+    return slot;
+  }
+
+  seatAt(slot: number): {shelf: Shelf; row: number} {
+    return {shelf: this.shelves[Math.floor(slot / ROWS_PER_SHEET)]!, row: slot % ROWS_PER_SHEET};
   }
 
   #takeSlot(gender: Trait, town: number): number {
@@ -86,9 +83,8 @@ export class MemberIndex {
     const vacant = this.#vacancies.get(key)?.pop();
     if (vacant !== undefined) return vacant;
 
-    const number = this.#shelfWithRoom(gender);
-    const word = this.shelves[number]!.towns.push(town) - 1;
-    const first = number * ROWS_PER_SHEET + word * 32;
+    const shelf = this.#shelfWithRoom(gender);
+    const first = shelf.firstSlot + (shelf.towns.push(town) - 1) * 32;
     this.#vacancies.set(
       key,
       Array.from({length: 31}, (_, place) => first + 1 + place),
@@ -96,12 +92,13 @@ export class MemberIndex {
     return first;
   }
 
-  #shelfWithRoom(gender: Trait): number {
-    const open = this.shelves.findIndex(
-      shelf => shelf.gender === gender && shelf.towns.length < WORDS_PER_COLUMN,
-    );
-    if (open >= 0) return open;
-    const shelf = {sheet: new Sheet(), gender, towns: [], links: new Int32Array(ROWS_PER_SHEET)};
-    return this.shelves.push(shelf) - 1;
+  #shelfWithRoom(gender: Trait): Shelf {
+    const {shelves} = this;
+    const open = shelves.find(one => one.gender === gender && one.towns.length < WORDS_PER_COLUMN);
+    if (open) return open;
+    const firstSlot = shelves.length * ROWS_PER_SHEET;
+    const links = new Int32Array(ROWS_PER_SHEET);
+    shelves.push({sheet: new Sheet(), gender, firstSlot, towns: [], links});
+    return shelves.at(-1)!;
   }
 }

@@ -2,7 +2,7 @@ import {BOOST_KM} from '#contract/billing/rules';
 import type {DiscoverOrder} from '#contract/discovery/endpoints';
 import type {Batch} from './batch.ts';
 import {Leaders, type Position, type Window} from './leaders.ts';
-import {hiddenFrom, type Viewer} from './listing.ts';
+import type {Viewer} from './listing.ts';
 import type {MemberIndex, Shelf} from './memberIndex.ts';
 import {kmBetween, townNumber} from './places.ts';
 import {likingsOf, scoreAt} from './scorer.ts';
@@ -30,10 +30,10 @@ export function rank(
   criteria: Criteria,
   ranking: Ranking,
 ): Position[] {
-  const selection = new Selection(index, criteria);
+  const selection = new Selection(index, viewer, criteria);
   const likings = likingsOf(viewer);
   const shortlist = new Shortlist(likings);
-  const leaders = new Leaders(viewer.userId, hiddenFrom(viewer), ranking);
+  const leaders = new Leaders(viewer.userId, ranking);
   const home = townNumber(viewer);
   const byScore = ranking.order === 'best';
   const boostsAt = ranking.boostsAt ?? Infinity;
@@ -48,23 +48,24 @@ export function rank(
       const boosted = hasBoost(shelf, row);
       if (which === (boosted ? 'others' : 'boosted')) return;
       const merit = byScore ? scoreAt(sheet, row, likings) : sheet.joinedAt.ofRow[row]!;
-      leaders.offer(boosted ? BOOST + merit : merit, sheet, row);
+      const standing = boosted ? BOOST + merit : merit;
+      if (standing >= leaders.floor && !selection.hidden.has(shelf.firstSlot + row)) {
+        leaders.offer(standing, sheet, row);
+      }
     });
   };
 
   if (ranking.boostsAt !== null) {
-    selection.forEachBatch((shelf, batch) => {
+    selection.scan((shelf, batch, sieve) => {
       batch.keepWords(shelf.sheet.boostedUntil.latestInWord, boostsAt);
-      offer(shelf, batch, selection.sieve, 'boosted');
+      offer(shelf, batch, sieve, 'boosted');
     });
   }
-  selection.forEachBatch((shelf, batch) => {
+  selection.scan((shelf, batch, sieve) => {
     if (byScore) shortlist.narrow(batch, shelf.sheet, leaders.floor);
     else batch.keepWords(shelf.sheet.joinedAt.latestInWord, leaders.floor);
-    offer(shelf, batch, selection.sieve, 'others');
+    offer(shelf, batch, sieve, 'others');
   });
-  selection.forEachOf(viewer.acquaintances, (shelf, batch) =>
-    offer(shelf, batch, selection.incognitoSieve, 'all'),
-  );
+  selection.visitUnmasked((shelf, batch, sieve) => offer(shelf, batch, sieve, 'all'));
   return leaders.positions;
 }

@@ -45,7 +45,7 @@ export function scoreAt(sheet: Sheet, row: number, likings: Likings): number {
     unionOfValues: values.length + sheet.valueCounts[row]! - sharedValues,
     sharedInterests,
     unionOfInterests: interests.length + sheet.interestCounts[row]! - sharedInterests,
-    sameGoal: ((bits[goal + (row >> 5)]! >>> row) & 1) === 1,
+    sameGoal: sheet.has(row, goal),
     matchedViews: columnsHolding(bits, row, sameViews),
     viewsBothAnswered: openViews.length - columnsHolding(bits, row, openViews),
   });

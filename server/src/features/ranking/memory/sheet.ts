@@ -81,6 +81,18 @@ export class Sheet {
     }
   }
 
+  has(row: number, column: number): boolean {
+    return ((this.bits[column + (row >> 5)]! >>> row) & 1) === 1;
+  }
+
+  holds(row: number, id: IdWords): boolean {
+    const ids = this.#ids;
+    const at = row * 4;
+    return (
+      ids[at] === id[0] && ids[at + 1] === id[1] && ids[at + 2] === id[2] && ids[at + 3] === id[3]
+    );
+  }
+
   id(row: number): IdWords {
     const ids = this.#ids;
     const at = row * 4;

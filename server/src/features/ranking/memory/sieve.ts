@@ -28,17 +28,13 @@ export class Sieve {
   readonly #bornAfter: number;
   readonly #bornBy: number;
 
-  constructor(
-    {today, refused, ages, values, interests, ownTraits, ownAges}: Criteria,
-    required?: Trait,
-  ) {
+  constructor({today, refused, ages, values, interests, ownTraits, ownAges}: Criteria) {
     this.#noneOf = new Int32Array([...refused.map(hasTrait), ...ownTraits.map(refusesTrait)]);
     const lists = [values.map(holdsValue), interests.map(hasInterest)].filter(
       list => list.length > 0,
     );
     // Only a row with a member in it seeks an age.
     lists.push(ownAges ? seeksAges(ownAges) : [OCCUPIED]);
-    if (required !== undefined) lists.push([hasTrait(required)]);
     this.#oneOfEach = lists.map(list => new Int32Array(list));
     this.#bornAfter = Math.max(0, today - (ages.max + 1) * YEAR);
     this.#bornBy = today - ages.min * YEAR;
