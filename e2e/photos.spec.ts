@@ -133,4 +133,9 @@ test('a drag that stops turns to the photo that is mostly in view', async ({worl
 
   await button(page, 'Next photo').click();
   await expectShown(2);
+  await expect(async () => {
+    await button(page, 'Enlarge photo 2 of 3').click();
+    await expect(page.getByRole('img', {name: 'Photo 2 of 3'})).toBeVisible({timeout: 2_000});
+  }, 'the photo enlarges once it has come to rest').toPass();
+  await expect(photo(2)).toBeInViewport({ratio: 0.99});
 });

@@ -19,7 +19,8 @@ test('a profile that fails to load says so to a screen reader', async () => {
 test('an enlarged photo zooms with a button as well as by pinching', async () => {
   await renderApp({path: `members/${JAN_ID}`});
   await userEvent.press(await screen.findByRole('button', {name: /^Enlarge photo/}));
-  await fireEvent(screen.getByRole('img', {name: /^Photo 1/}), 'layout', {
+  const pager = screen.getByRole('img', {name: /^Photo 1/}).parent!;
+  await fireEvent(pager, 'layout', {
     nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 800}},
   });
   await userEvent.press(screen.getByRole('button', {name: 'Zoom in'}));

@@ -1,12 +1,18 @@
 import TencentCloudChat from '@tencentcloud/chat';
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {getDelivery, getThread, listConversations, sendMessage} from '#contract/chat/endpoints';
+import {
+  closeConversation,
+  getDelivery,
+  getThread,
+  listConversations,
+  sendMessage,
+} from '#contract/chat/endpoints';
 import {chatErrors} from '#contract/chat/errors';
 import type {Conversation, Message} from '#contract/chat/views';
 import {commonErrors} from '#contract/common/errors';
 import type {MemberRef} from '#contract/members/views';
-import {refuse, serve} from '../../../test/support/api';
+import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {meOf, OLA_ID} from '../../../test/support/fixtures';
 import {renderApp} from '../../../test/support/render';
 import {endSession} from '../../services/session';
@@ -76,6 +82,16 @@ test('a refused message returns to the composer, and a new one is announced', as
   serve(sendMessage, refuse(commonErrors.premium_required));
   await pressSend();
   await screen.findByRole('heading', {name: 'Premium & coins'});
+});
+
+test('failing to close a conversation is not reported as an unsent message', async () => {
+  serveConversation(conversationEndingIn(1, 'Hello'));
+  serve(closeConversation, NO_RESPONSE);
+  await renderApp({path: `messages/${jan.userId}`});
+  await composer();
+
+  expect(await act(() => chat.setClosed(jan.userId, true))).toMatchObject({code: 'offline'});
+  expect(screen.queryByText('Not sent. Your text is kept here.')).toBeNull();
 });
 
 test('a draft outlives an expired session, and is gone for another account', async () => {

@@ -2,12 +2,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {View, type LayoutRectangle} from 'react-native';
-import {Carousel, type CarouselRef} from 'react-native-reanimated-carousel';
+import type {CarouselRef} from 'react-native-reanimated-carousel';
 import type {PhotoView} from '#contract/photos/views';
-import {IconButton, makeStyles, Photo, radius, Row, space, Text} from '../../../components';
+import {IconButton, makeStyles, radius, Row, space, Text} from '../../../components';
 import {useReducedMotion} from '../../../hooks';
 import {useTexts} from '../texts';
-import {useSwipe} from './useSwipe';
+import {Slides} from './Slides';
 
 interface Paging {
   /** Missing until the frame has been measured. */
@@ -50,29 +50,13 @@ export function Pager({photos, fit, startAt = 0, locked, onTurn, children}: Page
     setMoving(false);
     setIndex(settled);
   }, []);
-  const swipe = useSwipe({width: frame?.width ?? 0, total, onSettle: settle});
 
   const slides = frame && (
-    <Carousel
+    <Slides
       ref={carousel}
-      data={photos}
-      defaultIndex={startAt}
-      loop={false}
-      scrollEnabled={total > 1 && !locked}
-      renderWindowSize={2}
-      style={{width: frame.width, height: frame.height}}
-      {...swipe}
-      onScrollStart={() => setMoving(true)}
-      onSnapToItem={settle}
-      renderItem={({item, index: at}) => (
-        <Photo
-          photo={item}
-          size="full"
-          fit={fit}
-          cachedAs={fit === 'cover' && at === 0 ? 'card' : undefined}
-          style={styles.fill}
-        />
-      )}
+      {...{photos, fit, startAt, locked, frame}}
+      onMove={() => setMoving(true)}
+      onSettle={settle}
     />
   );
 
