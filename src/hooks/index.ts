@@ -9,6 +9,7 @@ export {useMutation} from './useMutation';
 export {useNavigate, type RouteParams} from './useNavigate';
 export {useNow} from './useNow';
 export {useOnline} from './useOnline';
+export {useOpeningTab} from './useOpeningTab';
 export {useQuery, type Query} from './useQuery';
 export {useReconnect} from './useReconnect';
 export {useReducedMotion} from './useReducedMotion';

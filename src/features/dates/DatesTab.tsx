@@ -1,9 +1,10 @@
+import {useNavigationState} from '@react-navigation/native';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {DATE_TABS, type DateTab} from '#contract/dates/machine';
 import type {DateView} from '#contract/dates/views';
 import {EmptyState, PagedList, Screen, SegmentedTabs} from '../../components';
-import {useNavigate} from '../../hooks';
+import {useNavigate, useOpeningTab} from '../../hooks';
 import {useDates} from './dateCache';
 import {DateCardView} from './DateCard';
 import {useProposalsToAnswer} from './live';
@@ -18,8 +19,11 @@ export function DatesTab(): ReactNode {
   const t = useTexts();
   const {openTab} = useNavigate();
   const toAnswer = useProposalsToAnswer();
-  const [chosen, setTab] = useState<DateTab>();
-  const tab = chosen ?? (toAnswer > 0 ? 'pending' : 'upcoming');
+  const [tab, setTab] = useOpeningTab<DateTab>(toAnswer > 0 ? 'pending' : 'upcoming', {
+    isLoading: useDates('pending').isFetching,
+    // Not the focus, since coming back from one date's page is no new arrival.
+    isAway: useNavigationState(({routes, index}) => routes[index]?.name !== 'Dates'),
+  });
   const options = DATE_TABS.map(value => ({
     value,
     label: t(value),

@@ -5,7 +5,9 @@ import {listDates, proposeDate} from '#contract/dates/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {JAN_ID} from '../../../test/support/fixtures';
+import {happen} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
+import {refreshDates} from './dateCache';
 
 jest.mock('@react-native-community/datetimepicker', () => 'SystemPicker');
 
@@ -55,4 +57,23 @@ test('a proposal whose start has passed since it was loaded offers no answer', a
 
   await screen.findByText('Not answered in time');
   expect(screen.getAllByRole('button', {name: 'Accept'})).toHaveLength(1);
+});
+
+test('a proposal that arrives leaves the open list where it is, and opens at the next visit', async () => {
+  const upcoming: DateView[] = [{...proposalAt('The park', DAY_MS), status: 'accepted'}];
+  let pending: DateView[] = [];
+  serve(listDates, ({query}) => ({
+    items: query?.tab === 'pending' ? pending : upcoming,
+    nextCursor: null,
+  }));
+  await renderApp({path: 'dates'});
+  await screen.findByText('The park');
+
+  pending = [proposalAt('The tea room', HOUR_MS)];
+  await happen(refreshDates);
+  expect(await screen.findByRole('tab', {name: /Pending.*1/})).not.toBeSelected();
+
+  await userEvent.press(screen.getByRole('tab', {name: 'Me'}));
+  await userEvent.press(screen.getByRole('tab', {name: /^Dates/}));
+  expect(await screen.findByText('The tea room')).toBeOnTheScreen();
 });

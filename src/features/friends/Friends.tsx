@@ -1,9 +1,9 @@
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import {useCallback, useState, type ReactNode} from 'react';
+import {useCallback, type ReactNode} from 'react';
 import {FRIEND_LISTS, type FriendList, type FriendView} from '#contract/social/friends';
 import {EmptyState, ListRow, PagedList, RowGroup, Screen, SegmentedTabs} from '../../components';
-import {useNavigate} from '../../hooks';
+import {useNavigate, useOpeningTab} from '../../hooks';
 import {FriendRow} from './FriendRow';
 import {useFriendRequestCount, useFriends} from './live';
 import {useTexts} from './texts';
@@ -12,8 +12,9 @@ export function Friends(): ReactNode {
   const t = useTexts();
   const {open} = useNavigate();
   const requests = useFriendRequestCount();
-  const [chosen, setList] = useState<FriendList>();
-  const list = chosen ?? (requests > 0 ? 'received' : 'friends');
+  const [list, setList] = useOpeningTab<FriendList>(requests > 0 ? 'received' : 'friends', {
+    isLoading: useFriends('received').isFetching,
+  });
   const options = FRIEND_LISTS.map(value => ({
     value,
     label: t(value),

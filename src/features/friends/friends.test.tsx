@@ -4,6 +4,7 @@ import {serve} from '../../../test/support/api';
 import {JAN_ID} from '../../../test/support/fixtures';
 import {happen} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
+import {refreshFriends} from './live';
 
 const request = {
   member: {userId: JAN_ID, state: 'visible', displayName: 'Jan', gender: 'man', photo: null},
@@ -31,4 +32,21 @@ test('a request takes one answer, and leaves the list without waiting for it to 
   serve(listFriends, () => new Promise(() => {}));
   await happen(answer);
   expect(screen.queryByRole('button', {name: 'Accept: Jan'})).toBeNull();
+});
+
+test('a request that arrives leaves the open list where it is', async () => {
+  let received: (typeof request)[] = [];
+  const ewa = {...request, member: {...request.member, displayName: 'Ewa'}};
+  serve(listFriends, ({query}) => ({
+    items: query?.list === 'received' ? received : [ewa],
+    nextCursor: null,
+  }));
+  await renderApp({path: 'friends'});
+  await screen.findByText('Ewa');
+
+  received = [request];
+  await happen(refreshFriends);
+
+  expect(await screen.findByRole('tab', {name: /1/})).not.toBeSelected();
+  expect(screen.getByText('Ewa')).toBeOnTheScreen();
 });
