@@ -14,6 +14,14 @@ export {
   useUnreadConversations,
   useUnreadCount,
 } from './hooks';
-export {closedBy, isReachable, isWritten, isYourTurn, type ThreadSummary} from './state/thread';
+export {
+  closedBy,
+  isReachable,
+  isShort,
+  isWritten,
+  isYourTurn,
+  oldestSeq,
+  type ThreadSummary,
+} from './state/thread';
 export type {Outgoing} from './state/writingSlice';
 export {chat} from './store';

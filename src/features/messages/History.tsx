@@ -5,6 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import {Badge, IconButton, PLAIN_SCROLLER, space, Spinner, Text} from '../../components';
 import {
   chat,
+  isShort,
+  oldestSeq,
   useMessages,
   useOlderFailure,
   useOutbox,
@@ -64,18 +66,6 @@ export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inse
     if (newestOutgoing) goToEnd();
   }, [newestOutgoing, goToEnd]);
 
-  // The list reports reaching its start only once, even if a page leaves it there in a tall window.
-  const oldestSeq = messages[0]?.seq ?? 1;
-  useEffect(() => {
-    const shown = list.current;
-    if (
-      oldestSeq > 1 &&
-      shown &&
-      shown.getAbsoluteLastScrollOffset() <= shown.getWindowSize().height
-    )
-      void chat.loadOlder(partnerId);
-  }, [oldestSeq, partnerId]);
-
   const renderItem = useCallback(
     ({item, index}: {item: Line; index: number}) => {
       if (!isStored(item)) return <OutgoingRow outgoing={item} partnerId={partner.userId} />;
@@ -97,12 +87,14 @@ export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inse
   return (
     <>
       <FlashList
+        // It starts afresh from the bottom when the newest page joins the last message.
+        key={isShort({messages}) ? 'short' : 'paged'}
         ref={list}
         data={lines}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderItem}
-        ListHeaderComponent={oldestSeq > 1 ? <Older partnerId={partnerId} /> : null}
+        ListHeaderComponent={oldestSeq({messages}) > 1 ? <Older partnerId={partnerId} /> : null}
         maintainVisibleContentPosition={{startRenderingFromBottom: true}}
         onStartReached={() => void chat.loadOlder(partnerId)}
         onStartReachedThreshold={1}

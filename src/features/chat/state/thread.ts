@@ -34,7 +34,7 @@ export function newestSeq({messages}: Thread): number {
   return messages[messages.length - 1]?.seq ?? 0;
 }
 
-export function oldestSeq({messages}: Thread): number {
+export function oldestSeq({messages}: Pick<Thread, 'messages'>): number {
   return messages[0]?.seq ?? 0;
 }
 
@@ -44,7 +44,7 @@ export function isBehind(thread: Thread): boolean {
 }
 
 /** Whether it lacks even the newest page, as when only the list has told of its last message. */
-export function isShort(thread: Thread): boolean {
+export function isShort(thread: Pick<Thread, 'messages'>): boolean {
   return thread.messages.length < MESSAGES_PER_PAGE && oldestSeq(thread) > 1;
 }
 
