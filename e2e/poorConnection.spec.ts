@@ -33,3 +33,28 @@ test('a photo that did not arrive loads when the connection returns', async ({wo
     .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
     .toBeGreaterThan(0);
 });
+
+test('a photo that the server cannot send gives way to a smaller one, and then to its blur', async ({
+  world,
+  openAs,
+}) => {
+  const jan = await world.account();
+  await world.approve(await world.submit(jan, 'Jan', {photoIds: [(await upload(jan)).id]}));
+  const page = await openAs(await world.approvedMember('Ola'), {path: '/me'});
+  await expect(button(page, /^Ola/)).toBeVisible();
+  const drawn = () =>
+    button(page, /^Enlarge photo 1/)
+      .locator('img')
+      .evaluateAll((images: HTMLImageElement[]) =>
+        images.map(({src, naturalWidth}) => (naturalWidth ? src : 'broken')),
+      );
+
+  for (const [failing, left] of [
+    [/\/full\?/, /\/card\?/],
+    [/\/(full|card)\?/, /^(blob|data):/],
+  ] as const) {
+    await page.route(failing, route => route.fulfill({status: 500}));
+    await page.goto(`/members/${jan.id}`);
+    await expect.poll(drawn).toEqual([expect.stringMatching(left)]);
+  }
+});

@@ -1,6 +1,6 @@
 import {Image} from 'expo-image';
 import UserRound from 'lucide-react-native/icons/user-round';
-import {useRef, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import type {PhotoSize, PhotoView} from '#contract/photos/views';
 import {useMediaUrl, useReconnect} from '../hooks';
@@ -22,36 +22,40 @@ interface PhotoProps extends Pick<ViewProps, 'style'> {
   cachedAs?: PhotoSize;
 }
 
-/** An image that failed is mounted afresh when the connection returns. */
-function useRetry() {
-  const failed = useRef(false);
-  const [attempt, setAttempt] = useState(0);
-  useReconnect(() => {
-    if (failed.current) setAttempt(attempt + 1);
-    failed.current = false;
-  });
-  return {attempt, onError: () => void (failed.current = true)};
+const NONE: string[] = [];
+
+/** The sizes still worth asking for, best first. One that failed waits for the connection to return. */
+function useSources(photo: PhotoView | null, size: PhotoSize, cachedAs?: PhotoSize) {
+  const uri = useMediaUrl(photo?.[URL_FIELD[size]]);
+  const cachedUri = useMediaUrl(cachedAs && photo?.[URL_FIELD[cachedAs]]);
+  const [failed, setFailed] = useState(NONE);
+  useReconnect(() => setFailed(NONE));
+  const [source, standIn] = [
+    {uri, cacheKey: `${photo?.id}-${size}`},
+    {uri: cachedUri, cacheKey: `${photo?.id}-${cachedAs}`},
+  ].filter(each => each.uri && !failed.includes(each.uri));
+  return {
+    failures: failed.filter(each => each === uri || each === cachedUri).length,
+    source,
+    standIn,
+    onError: () => source?.uri && setFailed([...failed.slice(-1), source.uri]),
+  };
 }
 
 /** Fills the frame that `style` gives it. Cached by id, since its signed address changes. */
 export function Photo({photo, size, label, fit = 'cover', cachedAs, style}: PhotoProps): ReactNode {
   const styles = useStyles();
-  const uri = useMediaUrl(photo?.[URL_FIELD[size]]);
-  const cachedUri = useMediaUrl(cachedAs && photo?.[URL_FIELD[cachedAs]]);
-  const {attempt, onError} = useRetry();
+  const {failures, source, standIn, onError} = useSources(photo, size, cachedAs);
   return (
     <View aria-hidden={!label} style={[styles.frame, fit === 'cover' && styles.filled, style]}>
       {photo ? (
         <Image
-          key={attempt}
+          // In a browser, an image that failed stays broken until it is mounted afresh.
+          key={failures}
           onError={onError}
-          source={{uri, cacheKey: `${photo.id}-${size}`}}
+          source={source}
           recyclingKey={photo.id}
-          placeholder={
-            cachedAs
-              ? {uri: cachedUri, cacheKey: `${photo.id}-${cachedAs}`}
-              : {blurhash: photo.blurhash, ...BLUR_SIZE}
-          }
+          placeholder={standIn ?? {blurhash: photo.blurhash, ...BLUR_SIZE}}
           contentFit={fit}
           placeholderContentFit={fit}
           cachePolicy="memory-disk"
