@@ -37,6 +37,10 @@ test('signing in explains mistakes, survives a restart and a renewed token, and 
   world.clock.advance({days: 400});
   await page.reload();
   await expect(page.getByText('Your session has ended.')).toBeVisible();
+  await expect(page.getByRole('button', {name: /Sign in|Create account/})).toHaveText([
+    'Sign in',
+    'Create account',
+  ]);
 
   await page.getByRole('button', {name: 'Polski'}).click();
   await page.reload();

@@ -22,6 +22,8 @@ export function Welcome(): ReactNode {
   const navigate = useNavigate();
   const other = OTHER_LANGUAGE[useLanguage()];
   const expired = session.useValue(({expiredUserId}) => expiredUserId !== null);
+  const signIn = {label: t('signIn'), onPress: () => navigate.open('SignIn')};
+  const createAccount = {label: t('createAccount'), onPress: () => navigate.open('CreateAccount')};
   return (
     <Screen title={t('welcome')} header={null}>
       <Column grow gap="none" style={styles.picture}>
@@ -39,15 +41,23 @@ export function Welcome(): ReactNode {
         <Text variant="display" level={1}>
           {t('promise')}
         </Text>
-        <Text color="muted">{t('purpose')}</Text>
+        {expired ? <Banner message={t('expired')} /> : <Text color="muted">{t('purpose')}</Text>}
       </Column>
-      {expired && <Banner message={t('expired')} />}
       <Column>
-        <Button label={t('createAccount')} onPress={() => navigate.open('CreateAccount')} />
-        <Button variant="secondary" label={t('signIn')} onPress={() => navigate.open('SignIn')} />
-        <Text variant="caption" color="muted" center>
-          {t('trial', {days: TRIAL_DAYS})}
-        </Text>
+        {expired ? (
+          <>
+            <Button {...signIn} />
+            <Button variant="secondary" {...createAccount} />
+          </>
+        ) : (
+          <>
+            <Button {...createAccount} />
+            <Button variant="secondary" {...signIn} />
+            <Text variant="caption" color="muted" center>
+              {t('trial', {days: TRIAL_DAYS})}
+            </Text>
+          </>
+        )}
       </Column>
       {use(WelcomeAddition)}
     </Screen>
