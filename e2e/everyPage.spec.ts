@@ -1,7 +1,9 @@
 import type {Page} from '@playwright/test';
+import {commonErrors} from '#contract/common/errors';
 import {expectAccessibleInBothSchemes} from './support/checks.ts';
 import {gatherLongest} from './support/longest.ts';
 import {listedPages, navigate} from './support/pages.ts';
+import {button} from './support/screens.ts';
 import {expect, expectNothingClipped, signIn, test} from './support/test.ts';
 
 /** What each page shows once its content has loaded, by who opens it. A new page must be added. */
@@ -53,6 +55,36 @@ const SHOWS = {
 /** An unfilled placeholder, a missing value, or a text's key in place of the text. */
 const UNTRANSLATED = /\{\{|\b(undefined|null|NaN)\b|^[a-z]+([A-Z_][a-z]+)+$/m;
 
+/** Pages that open on the account alone, or on nothing. */
+const NEED_NO_CALL = [
+  'Setup',
+  'Appeal',
+  'Me',
+  'Report',
+  'MyProfile',
+  'EditProfile',
+  'Premium',
+  'ChangeEmail',
+  'DeleteAccount',
+];
+
+type Cast = Awaited<ReturnType<typeof gatherLongest>>;
+
+function addressOf(name: string, {partner, banned, dateId, noticeId, caseId}: Cast): string {
+  const userId = (name.startsWith('Moderation') ? banned : partner).id;
+  const ids: Record<string, string> = {userId, dateId, noticeId, id: caseId};
+  return `/${listedPages()
+    .get(name)!
+    .replace(/:(\w+)/g, (_, param: string) => ids[param]!)}`;
+}
+
+const visitorsOf = ({member, newcomer, banned}: Cast) =>
+  [
+    [member, SHOWS.member],
+    [newcomer, SHOWS.newcomer],
+    [banned, SHOWS.suspended],
+  ] as const;
+
 test('no page is left out', () => {
   expect(Object.values(SHOWS).flatMap(Object.keys).toSorted()).toEqual(
     [...listedPages().keys()].toSorted(),
@@ -64,18 +96,12 @@ test('every page is accessible, light and dark, and holds the longest content in
   visit,
 }) => {
   test.slow();
-  const {member, partner, newcomer, banned, dateId, noticeId, caseId} = await gatherLongest(world);
-  const paths = listedPages();
+  const cast = await gatherLongest(world);
 
   async function inspect(page: Page, pages: Record<string, string>) {
     for (const [name, content] of Object.entries(pages)) {
-      const userId = (name.startsWith('Moderation') ? banned : partner).id;
-      const ids: Record<string, string> = {userId, dateId, noticeId, id: caseId};
       await test.step(name, async () => {
-        await navigate(
-          page,
-          `/${paths.get(name)!.replace(/:(\w+)/g, (_, param: string) => ids[param]!)}`,
-        );
+        await navigate(page, addressOf(name, cast));
         await expect(page.getByText(content).filter({visible: true}).first()).toBeVisible();
         await expect(page.getByRole('heading', {level: 1})).toHaveCount(1);
         expect.soft(await page.locator('body').innerText(), name).not.toMatch(UNTRANSLATED);
@@ -86,18 +112,49 @@ test('every page is accessible, light and dark, and holds the longest content in
     }
   }
 
-  for (const [person, pages] of [
-    [member, SHOWS.member],
-    [newcomer, SHOWS.newcomer],
-    [banned, SHOWS.suspended],
-  ] as const) {
+  for (const [person, pages] of visitorsOf(cast)) {
     const page = await visit({locale: 'pl-PL'});
-    if (person === newcomer) {
+    if (person === cast.newcomer) {
       await inspect(page, SHOWS.guest);
       await navigate(page, '/welcome');
     }
     await signIn(page, world, person.email);
     await inspect(page, pages);
+    await page.close();
+  }
+});
+
+test('when the server fails, every page says so or does without it, and offers a way on', async ({
+  world,
+  visit,
+}) => {
+  const cast = await gatherLongest(world);
+  const {status, code, pl: message} = commonErrors.internal;
+
+  for (const [person, pages] of visitorsOf(cast)) {
+    const page = await visit({locale: 'pl-PL', reducedMotion: 'reduce'});
+    await page.route(/\/api\/(?!auth\/|me$)/, route =>
+      route.fulfill({status, json: {code, message}}),
+    );
+    await signIn(page, world, person.email);
+    const shown = (text: string) => page.getByText(text).filter({visible: true}).first();
+
+    for (const [name, content] of Object.entries<string>(pages)) {
+      await test.step(name, async () => {
+        await navigate(page, addressOf(name, cast));
+        await expect(page.getByRole('heading', {level: 1})).toHaveCount(1);
+        if (NEED_NO_CALL.includes(name)) {
+          await expect(shown(content)).toBeVisible();
+        } else {
+          await expect(shown(message)).toBeVisible();
+          await expect(button(page, 'Spróbuj ponownie')).toBeEnabled();
+        }
+        const wayOut = button(page, /^(Wstecz|Ustawienia|Wyloguj się)$/).or(
+          page.getByRole('tab', {name: 'Odkrywaj'}),
+        );
+        await expect(wayOut.first()).toBeVisible();
+      });
+    }
     await page.close();
   }
 });

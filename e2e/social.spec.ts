@@ -59,10 +59,12 @@ test('a favourite is kept, and a friend request is answered live', async ({world
 
   await button(janPage, 'Add to favourites').click();
   await button(janPage, 'Add to friends').click();
+  await olaPage.getByRole('tab', {name: /Requests.*1/}).click();
   await expect(olaPage.getByRole('button', {name: 'Accept: Jan'})).toBeVisible();
   await button(olaPage, 'Accept: Jan').click();
   await expect(janPage.getByRole('button', {name: 'You are friends'})).toBeVisible();
 
+  await olaPage.getByRole('tab', {name: 'Friends'}).click();
   await button(olaPage, 'Options: Jan').click();
   await button(olaPage, 'Remove from friends').click();
   await confirm(olaPage, 'Remove from friends');

@@ -5,7 +5,7 @@ import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import type {ListState} from '../hooks';
 import {Banner} from './Banner';
 import {Column, Divider} from './layout';
-import {ErrorState, ListSkeleton, Spinner} from './states';
+import {ErrorState, ListSkeleton, Spinner, type ListShape} from './states';
 import {useCommonTexts} from './texts';
 import {space, useColors} from './theme';
 
@@ -19,7 +19,7 @@ interface PagedListProps<Item> {
   /** Scrolls away with the list. */
   header?: ReactNode;
   /** Rows are divided by lines and cards by gaps. */
-  shape?: 'rows' | 'cards';
+  shape?: ListShape;
 }
 
 /** FlashList wraps its scroller in `Animated` itself, so its default one is wrapped twice. */
@@ -74,7 +74,7 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({item}) => renderItem(item)}
-      ItemSeparatorComponent={shape === 'cards' ? Gap : Divider}
+      ItemSeparatorComponent={shape === 'rows' ? Divider : Gap}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListEmptyComponent={<>{whenEmpty()}</>}
       ListFooterComponent={footer()}

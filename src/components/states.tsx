@@ -82,8 +82,10 @@ export function Skeleton(shape: ViewStyle): ReactNode {
   return <View style={[useStyles().skeleton, shape]} />;
 }
 
-/** Stands in for a list of rows or of photo cards. */
-export function ListSkeleton({shape = 'rows'}: {shape?: 'rows' | 'cards'}): ReactNode {
+/** Rows with an avatar, cards with a photo, or cards of text alone. */
+export type ListShape = 'rows' | 'cards' | 'textCards';
+
+export function ListSkeleton({shape = 'rows'}: {shape?: ListShape}): ReactNode {
   const t = useCommonTexts();
   const lines = (
     <Column gap="sm" grow={shape === 'rows'}>
@@ -93,19 +95,21 @@ export function ListSkeleton({shape = 'rows'}: {shape?: 'rows' | 'cards'}): Reac
   );
   return (
     <Column gap="xl" accessible role="progressbar" aria-label={t('loading')}>
-      {shape === 'cards' ? (
+      {shape === 'cards' && (
         <Column>
           <Skeleton aspectRatio={1} borderRadius={radius.card} />
           {lines}
         </Column>
-      ) : (
+      )}
+      {shape === 'textCards' &&
+        [1, 2].map(card => <Skeleton key={card} height={160} borderRadius={radius.card} />)}
+      {shape === 'rows' &&
         [1, 2, 3, 4].map(row => (
           <Row key={row} gap="md">
             <Skeleton width={52} height={52} borderRadius={radius.pill} />
             {lines}
           </Row>
-        ))
-      )}
+        ))}
     </Column>
   );
 }

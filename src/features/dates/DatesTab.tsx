@@ -32,7 +32,7 @@ export function DatesTab(): ReactNode {
   return (
     <Screen title={t('title')} scroll={false}>
       <PagedList
-        shape="cards"
+        shape="textCards"
         list={useDates(tab)}
         keyOf={({id}) => id}
         renderItem={renderDate}

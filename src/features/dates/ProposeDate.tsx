@@ -41,6 +41,7 @@ interface FormProps {
 /** Who it is for, and whatever would make the server refuse, said before anything is typed. */
 function Recipient({userId, countered}: FormProps) {
   const t = useTexts();
+  const common = useCommonTexts();
   const say = useSay();
   const nameOf = useMemberName();
   const {open} = useNavigate();
@@ -60,6 +61,13 @@ function Recipient({userId, countered}: FormProps) {
         />
       )}
       {!partner && !thread.error && <Skeleton width="40%" height={32} marginVertical={space.md} />}
+      {!partner && thread.error && (
+        <Banner
+          title={t('recipientNotLoaded')}
+          message={thread.error.message}
+          action={{label: common('retry'), onPress: thread.refetch}}
+        />
+      )}
       {!isPremium && (
         <Banner
           icon={Gem}

@@ -1,7 +1,7 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {coinErrors} from '#contract/billing/errors';
 import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
-import {listDates, proposeDate} from '#contract/dates/endpoints';
+import {acceptDate, listDates, proposeDate} from '#contract/dates/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {JAN_ID} from '../../../test/support/fixtures';
@@ -76,4 +76,18 @@ test('a proposal that arrives leaves the open list where it is, and opens at the
   await userEvent.press(screen.getByRole('tab', {name: 'Me'}));
   await userEvent.press(screen.getByRole('tab', {name: /^Dates/}));
   expect(await screen.findByText('The tea room')).toBeOnTheScreen();
+});
+
+test('accepting a pending proposal says where it went', async () => {
+  const proposal = proposalAt('The tea room', HOUR_MS);
+  serve(listDates, ({query}) => ({
+    items: query?.tab === 'pending' ? [proposal] : [],
+    nextCursor: null,
+  }));
+  serve(acceptDate, {...proposal, status: 'accepted'});
+  await renderApp({path: 'dates'});
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Accept'}));
+
+  expect(await screen.findByText('Added to your upcoming dates')).toBeOnTheScreen();
 });

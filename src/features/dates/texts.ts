@@ -39,6 +39,7 @@ export const useTexts = defineTexts('dates', {
   linkActive: {en: 'Shared with a trusted person', pl: 'Udostępniona zaufanej osobie'},
 
   accept: {en: 'Accept', pl: 'Przyjmij'},
+  nowUpcoming: {en: 'Added to your upcoming dates', pl: 'Dodano do umówionych randek'},
   decline: {en: 'Decline', pl: 'Odrzuć'},
   counter: {en: 'Suggest another time', pl: 'Zaproponuj inny termin'},
   cancel: {en: 'Cancel date', pl: 'Odwołaj randkę'},
@@ -67,6 +68,10 @@ export const useTexts = defineTexts('dates', {
   notLoaded: {en: 'This date could not be loaded.', pl: 'Nie udało się wczytać tej randki.'},
 
   propose: {en: 'Propose date', pl: 'Zaproponuj randkę'},
+  recipientNotLoaded: {
+    en: 'We cannot show who this is for',
+    pl: 'Nie możemy pokazać, do kogo trafi ta propozycja',
+  },
   insteadOf: {en: 'Instead of {{when}}', pl: 'Poprzedni termin: {{when}}'},
   day: {en: 'Day', pl: 'Dzień'},
   time: {en: 'Time', pl: 'Godzina'},

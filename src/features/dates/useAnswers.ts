@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {acceptDate, cancelDate, declineDate} from '#contract/dates/endpoints';
-import {useConfirm} from '../../components';
+import {useConfirm, useToast} from '../../components';
 import {call} from '../../services/http';
 import {useTexts} from './texts';
 import {useSettle} from './useSettle';
@@ -22,6 +22,7 @@ interface Answers {
 export function useAnswers(id: string): Answers {
   const t = useTexts();
   const confirm = useConfirm();
+  const toast = useToast();
   const settle = useSettle();
   const [sending, setSending] = useState<Answer>();
 
@@ -40,7 +41,10 @@ export function useAnswers(id: string): Answers {
     async answer(answer) {
       if (sending || (answer !== 'accept' && !(await confirmed(answer)))) return;
       setSending(answer);
-      settle(await call(ENDPOINTS[answer], {params: {id}}));
+      const result = await call(ENDPOINTS[answer], {params: {id}});
+      settle(result);
+      // Among the pending ones, its card has just vanished.
+      if (answer === 'accept' && !result.error) toast(t('nowUpcoming'));
       setSending(undefined);
     },
   };

@@ -65,7 +65,7 @@ export function NoticeList(): ReactNode {
     <Screen title={t('title')} scroll={false}>
       <PagedList
         list={list}
-        shape="cards"
+        shape="textCards"
         keyOf={notice => notice.id}
         renderItem={renderNotice}
         empty={

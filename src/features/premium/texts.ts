@@ -48,7 +48,10 @@ export const useTexts = defineTexts('premium', {
     pl: 'Subskrypcja jest zawieszona, dopóki nie zaktualizujesz metody płatności w {{store}}.',
   },
   pausedTitle: {en: 'Your subscription is paused', pl: 'Subskrypcja jest wstrzymana'},
-  paused: {en: 'You can resume it in {{store}}.', pl: 'Możesz ją wznowić w {{store}}.'},
+  paused: {
+    en: 'Premium is off until it resumes. You can resume it now in {{store}}.',
+    pl: 'Do jej wznowienia Premium nie działa. Możesz ją wznowić w {{store}}.',
+  },
   details: {en: 'See details', pl: 'Zobacz szczegóły'},
   write: {en: 'Start conversations and reply', pl: 'Zaczynaj rozmowy i odpisuj'},
   propose: {en: 'Propose dates and suggest other times', pl: 'Proponuj randki i zmiany terminu'},

@@ -1,6 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {Linking, Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
+import {findCities} from '#contract/catalogue/endpoints';
 import {commonErrors} from '#contract/common/errors';
 import {listUnusedPhotos, uploadPhoto} from '#contract/photos/endpoints';
 import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
@@ -73,4 +74,18 @@ test("a screen reader reaches the control that opens the system's list", async (
     Platform.OS === 'ios' ? 1 : 0,
   );
   expect(screen.getAllByLabelText('Religion')).not.toEqual([]);
+});
+
+test('a search for a town that failed can be tried again as it was typed', async () => {
+  serve(findCities, refuse(commonErrors.internal));
+  await openStep(0);
+  await user.paste(await screen.findByLabelText('Town'), 'Krak');
+  await screen.findByText(commonErrors.internal.en);
+
+  serve(findCities, {
+    items: [{id: '3094802', name: 'Kraków', region: 'Małopolskie'}],
+    nextCursor: null,
+  });
+  await press('Try again');
+  expect(await screen.findByText('Kraków')).toBeOnTheScreen();
 });

@@ -108,17 +108,18 @@ function OpenCase({view, review}: {view: CaseView; review: Review}) {
 function Case({id, review}: {id: string; review: Review}) {
   const t = useTexts();
   const query = useQuery(getCase, {params: {id}});
-  if (query.error?.code === moderationErrors.already_decided.code) {
-    return (
-      <Column style={styles.content}>
-        <Banner
-          message={query.error.message}
-          action={{label: t('nextItem'), onPress: review.skip}}
-        />
-      </Column>
-    );
-  }
-  return <Loaded query={query}>{view => <OpenCase view={view} review={review} />}</Loaded>;
+  const {data, error} = query;
+  const decided = error?.code === moderationErrors.already_decided.code;
+  if (data && !decided) return <OpenCase view={data} review={review} />;
+  return (
+    <Column style={styles.content}>
+      {decided ? (
+        <Banner message={error.message} action={{label: t('nextItem'), onPress: review.skip}} />
+      ) : (
+        <Loaded query={query}>{() => null}</Loaded>
+      )}
+    </Column>
+  );
 }
 
 export function CasePane({review, idle}: {review: Review; idle: ReactNode}): ReactNode {

@@ -4,13 +4,14 @@ import {Keyboard, View, type ViewInstance} from 'react-native';
 import {CITY_QUERY_MAX, findCities, type City} from '#contract/catalogue/endpoints';
 import {townLabel} from '#contract/catalogue/townLabels';
 import {
-  FieldError,
+  Banner,
   ListRow,
   RowGroup,
   space,
   Spinner,
   StatusText,
   TextInput,
+  useCommonTexts,
   useScrolling,
 } from '../../../components';
 import {useDebounced, useQuery, useSay} from '../../../hooks';
@@ -32,6 +33,7 @@ const TYPING_PAUSE_MS = 150;
 
 export function TownField({value, onChange, placeholder, ...field}: TownFieldProps): ReactNode {
   const t = useTexts();
+  const common = useCommonTexts();
   const say = useSay();
   const {bringToTop} = useScrolling();
   const frame = useRef<ViewInstance>(null);
@@ -66,7 +68,13 @@ export function TownField({value, onChange, placeholder, ...field}: TownFieldPro
         autoComplete="off"
       />
       {searching && !found && !towns.error && <Spinner />}
-      {searching && <FieldError message={towns.error?.message} />}
+      {searching && towns.error && (
+        <Banner
+          tone="danger"
+          message={towns.error.message}
+          action={{label: common('retry'), onPress: towns.refetch}}
+        />
+      )}
       {found?.length === 0 && (
         <StatusText variant="caption" color="muted">
           {t('noTown')}
