@@ -19,7 +19,7 @@ const MOST_CALLS = {
   Dates: 2,
   Me: 3,
   Messages: 1,
-  Conversation: 6,
+  Conversation: 4,
 };
 
 test('the first load is within its budget', () => {
