@@ -225,3 +225,18 @@ test('a blocked member hears nothing of the other’s later approvals', async ()
   await expect.poll(() => changes(toAdam)).toHaveLength(1);
   expect(changes(toJan)).toHaveLength(1);
 });
+
+test('a conversation can be reopened five times a day, and always closed', async () => {
+  const world = await startWorld();
+  const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  const params = {id: (await say(ola, jan, 'Hello')).conversationId};
+
+  for (let times = 0; times < 5; times++) {
+    await jan.call(closeConversation, {params});
+    await jan.call(reopenConversation, {params});
+  }
+  await jan.call(closeConversation, {params});
+  await refusedWith('rate_limited', jan.call(reopenConversation, {params}));
+  world.clock.advance({days: 1});
+  await jan.call(reopenConversation, {params});
+});

@@ -40,10 +40,11 @@ export const scenario: Scenario = {
       return {params: {id: items.find(device => device.current)!.id}};
     }),
     sample(account.requestEmailChange, () => ({body: {email: newAddress()}})),
-    sample(account.confirmEmailChange, async stage => ({
-      as: await stage.partner(),
-      body: await proofOf(stage.world, newAddress()),
-    })),
+    sample(account.confirmEmailChange, async stage => {
+      const [as, email] = [await stage.partner(), newAddress()];
+      await as.call(account.requestEmailChange, {body: {email}});
+      return {as, body: {email, code: await mailedCode(stage.world, email)}};
+    }),
     sample(account.exportMe),
     sample(account.deleteMe, async stage => ({as: await stage.partner()})),
   ],

@@ -35,7 +35,7 @@ export async function changeEmail(
   ip: string,
 ): Promise<void> {
   const {email} = proof;
-  const authSubject = await proveAddress(deps, proof, ip);
+  const authSubject = await proveAddress(deps, 'changeEmail', proof, ip);
 
   await deps.db.transaction().execute(async tx => {
     await lockMembers(tx, userId);

@@ -8,7 +8,7 @@ import {limitRate, type RateLimit} from '../../services/rateLimit.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {codeMail, type CodePurpose} from './codeMail.ts';
 import {deleteCodeOf} from './codeStore.ts';
-import {AddressProven, identityProvider} from './identityProvider.ts';
+import {AddressProven, identityProviders} from './identityProvider.ts';
 
 const TEN_MINUTES = 10 * MINUTE_MS;
 const CODES_PER_ADDRESS: RateLimit = {name: 'codes-per-address', max: 5, windowMs: TEN_MINUTES};
@@ -33,7 +33,7 @@ export const mailCode: Job<CodeRequest> = {
   // Nobody is still waiting for a code after a few minutes.
   options: {retryLimit: 12, retryDelayMax: 45, deleteAfterSeconds: 60},
   async run(deps, {email, purpose, language}) {
-    const provider = await deps.use(identityProvider);
+    const provider = await deps.use(identityProviders[purpose]);
     const code = await provider.createVerificationOTP({body: {email, type: 'sign-in'}});
     await deps.mailer.send(codeMail(email, code, purpose, language));
   },
@@ -50,11 +50,12 @@ export async function sendCode(deps: Deps, request: CodeRequest, ip: string): Pr
 /** Uses the code up, and resolves to the id of the sign-in identity of the address. */
 export async function proveAddress(
   deps: Deps,
+  purpose: CodePurpose,
   {email, code}: {email: string; code: string},
   ip: string,
 ): Promise<string> {
   await limitRate(deps, ATTEMPTS_PER_IP, ip);
-  const provider = await deps.use(identityProvider);
+  const provider = await deps.use(identityProviders[purpose]);
   try {
     await provider.signInEmailOTP({body: {email, otp: code}});
   } catch (error) {

@@ -1,5 +1,6 @@
 import {CODE_LENGTH, CODE_LIFETIME_MINUTES} from '#contract/auth/rules';
 import type {Deps} from '../../services/deps.ts';
+import type {CodePurpose} from './codeMail.ts';
 import {codeStore} from './codeStore.ts';
 
 export const CODE_ATTEMPTS = 5;
@@ -15,7 +16,7 @@ export class AddressProven extends Error {
 }
 
 /** better-auth issues and checks the codes. None of its HTTP routes is mounted. */
-export async function identityProvider(deps: Deps) {
+async function providerFor(deps: Deps, purpose: CodePurpose) {
   const {db, signer, settings} = deps;
   const [{betterAuth}, {emailOTP}] = await Promise.all([
     import('better-auth'),
@@ -41,10 +42,17 @@ export async function identityProvider(deps: Deps) {
         expiresIn: CODE_LIFETIME_MINUTES * 60,
         allowedAttempts: CODE_ATTEMPTS,
         // A plain hash of six digits is undone in a second.
-        storeOTP: {hash: code => Promise.resolve(signer.sign('code', code))},
+        storeOTP: {hash: code => Promise.resolve(signer.sign('code', `${purpose} ${code}`))},
         sendVerificationOTP: () => Promise.reject(new Error('Codes are mailed by a job.')),
       }),
     ],
   });
   return api;
 }
+
+/** A code does only what its mail said, so nobody is talked out of a sign-in code under another name. */
+export const identityProviders = {
+  signIn: (deps: Deps) => providerFor(deps, 'signIn'),
+  changeEmail: (deps: Deps) => providerFor(deps, 'changeEmail'),
+  deleteAccount: (deps: Deps) => providerFor(deps, 'deleteAccount'),
+};

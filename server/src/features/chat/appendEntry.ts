@@ -21,6 +21,8 @@ export interface Entry {
   senderId: string;
   recipientId: string;
   clientId: string;
+  /** The caller has locked both members. */
+  membersLocked?: boolean;
   /** `typed` is whatever the sender wrote on the card, which is checked like a text. */
   content: {kind: 'text'; text: string} | {kind: 'date'; dateId: string; typed: string[]};
 }
@@ -118,7 +120,7 @@ export async function appendEntry(tx: Tx, deps: Deps, entry: Entry): Promise<App
   const now = deps.clock.now();
 
   let facts = await lockAndRead(tx, entry, now);
-  if (!facts.conversation && !refusalOf(entry, facts)) {
+  if (!facts.conversation && !entry.membersLocked && !refusalOf(entry, facts)) {
     // With no conversation to lock, first messages that cross or exceed the limit meet here.
     await lockMembers(tx, senderId, recipientId);
     facts = await lockAndRead(tx, entry, now);

@@ -1,20 +1,26 @@
 import {randomUUID} from 'node:crypto';
 import {chatErrors} from '#contract/chat/errors';
+import {DAY_MS} from '#contract/common/calendar';
 import {commonErrors} from '#contract/common/errors';
 import type {Deps} from '../../services/deps.ts';
+import {limitRate, type RateLimit} from '../../services/rateLimit.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {lockConversation} from './lockConversation.ts';
 import {canBeReached} from './pair.ts';
 import {writeMessage} from './writeMessage.ts';
 
+// Each change moves the conversation to the top of the partner's list.
+const REOPENINGS: RateLimit = {name: 'reopenings', max: 5, windowMs: DAY_MS};
+
 /** Free for everyone. It is an event in the conversation, so it is neither unread nor pushed. */
-export function changeClosure(
+export async function changeClosure(
   deps: Deps,
   userId: string,
   id: string,
   kind: 'closed' | 'reopened',
 ): Promise<void> {
-  return deps.db.transaction().execute(async tx => {
+  if (kind === 'reopened') await limitRate(deps, REOPENINGS, `${userId} ${id}`);
+  await deps.db.transaction().execute(async tx => {
     const conversation = await lockConversation(tx, userId, id);
     const {partner, partnerId, closedBy, standing} = conversation;
     if (!canBeReached(partner, true)) throw new Refusal(commonErrors.unavailable);

@@ -29,6 +29,7 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
       senderId: proposerId,
       recipientId,
       clientId,
+      membersLocked: true,
       content: {kind: 'date', dateId: id, typed: [place, note ?? '']},
     });
     // Before the start is checked: a late retry must get its answer, not a refusal.
@@ -41,7 +42,7 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
       const date = await lockDate(tx, proposerId, counterTo);
       if (date.conversationId !== conversationId) throw notFound();
       await applyMove(tx, deps, [date], {action: 'counter', userId: proposerId, now});
-    } else {
+    } else if (message.seq > 1) {
       await makeRoom(tx, conversationId, now);
     }
     if (highlighted)

@@ -67,14 +67,15 @@ export async function loadMemberFile(
 ): Promise<{file: MemberFile; latest: OwnProfile | null}> {
   if (userId === moderatorId) throw new Refusal(moderationErrors.own_case);
   const {db} = deps;
-  const [{accounts, ...summary}, latest, history, conduct] = await Promise.all([
+  const [conduct, {accounts, ...summary}, latest, history] = await Promise.all([
+    // The slowest, so it is sent first.
+    signsInConduct(deps, userId),
     summaries(db)
       .select([accountsSql(userId).as('accounts'), timesReported(userId).as('timesReported')])
       .where('users.id', '=', userId)
       .executeTakeFirstOrThrow(notFound),
     loadOwnProfile(db, deps, userId),
     auditEntries(db, {about: userId, limit: HISTORY_LIMIT}),
-    signsInConduct(deps, userId),
   ]);
   const signals = [...conduct, ...(latest ? signsInProfile(latest) : [])];
   if (accounts.length > 1) signals.push({kind: 'rejoined'});

@@ -48,7 +48,7 @@ export const deletionForm: PublicForm = {
     }
 
     const proof = parseInput(addressProof, {code: '', ...values});
-    await proveAddress(deps, proof, ip);
+    await proveAddress(deps, 'deleteAccount', proof, ip);
     const user = await deps.db
       .selectFrom('users')
       .select('id')
