@@ -4,7 +4,7 @@ import {expect, test} from 'vitest';
 import {getMemberFile} from '#contract/moderation/members';
 import {dismissCase} from '#contract/moderation/queue';
 import {uploadPhoto} from '#contract/photos/endpoints';
-import {similarPhotos} from '../../src/features/warningSigns/similarPhotos.ts';
+import {markLookalikes, similarPhotos} from '../../src/features/photos/lookalikes.ts';
 import {say} from '../support/chat.ts';
 import {itemOf, picture, queueOf, readCase} from '../support/moderation.ts';
 import {startWorld} from '../support/world.ts';
@@ -45,9 +45,10 @@ test('the photo look-up finds every hash within five bits, and none beyond', asy
   const setHash = ({id}: {id: string}, bits: boolean[]) =>
     world.db
       .updateTable('photos')
-      .set({perceptualHash: bits.map(Number).join('')})
+      .set({perceptualHash: bits.map(Number).join(''), mayHaveLookalike: false})
       .where('userId', '=', id)
-      .execute();
+      .returning('id')
+      .executeTakeFirstOrThrow();
   const hash = fc.array(fc.boolean(), {minLength: 64, maxLength: 64});
   const flips = (minLength: number, maxLength: number) =>
     fc.uniqueArray(fc.nat(63), {minLength, maxLength});
@@ -58,11 +59,14 @@ test('the photo look-up finds every hash within five bits, and none beyond', asy
       fc.oneof(flips(0, 5), flips(5, 5), flips(6, 7)),
       async (bits, flipped) => {
         await setHash(ola, bits);
-        await setHash(
+        const later = await setHash(
           jan,
           bits.map((bit, at) => bit !== flipped.includes(at)),
         );
-        expect(await similarPhotos(world.db, ola.id)).toHaveLength(flipped.length <= 5 ? 1 : 0);
+        await markLookalikes(world.db, later.id);
+        for (const {id} of [ola, jan]) {
+          expect(await similarPhotos(world.db, id)).toHaveLength(flipped.length <= 5 ? 1 : 0);
+        }
       },
     ),
     {numRuns: 60},

@@ -78,7 +78,7 @@ export async function loadConversations(
       presentConversation(row, presentMemberRef(deps, row.partnerId, row.partner)),
     ),
     nextCursor,
-    unreadPartnerIds: unread.map(side => side.partnerId),
+    unreadPartnerIds: unread.map(side => side.partnerId).sort(),
   };
 }
 

@@ -54,6 +54,8 @@ declare module '../../services/database/database.ts' {
       blurhash: string;
       /** 64 characters, each `0` or `1`. */
       perceptualHash: string;
+      /** False while no other account has uploaded a photo that nearly matches. */
+      mayHaveLookalike: Generated<boolean>;
       createdAt: Date;
     };
 

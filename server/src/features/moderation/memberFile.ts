@@ -68,7 +68,6 @@ export async function loadMemberFile(
   if (userId === moderatorId) throw new Refusal(moderationErrors.own_case);
   const {db} = deps;
   const [conduct, {accounts, ...summary}, latest, history] = await Promise.all([
-    // The slowest, so it is sent first.
     signsInConduct(deps, userId),
     summaries(db)
       .select([accountsSql(userId).as('accounts'), timesReported(userId).as('timesReported')])

@@ -4,3 +4,4 @@ export {holdPhotos, releasePhotos} from './holds.ts';
 export {isSignedPhotoUrl, presentPhoto} from './signedUrls.ts';
 export {unusedPhotos} from './unused.ts';
 export {acceptImage, storePhoto, UPLOAD_RATE} from './uploads.ts';
+export {similarPhotos} from './lookalikes.ts';

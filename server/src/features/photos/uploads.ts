@@ -9,6 +9,7 @@ import {mediaStore} from '../../services/media/index.ts';
 import type {RateLimit} from '../../services/rateLimit.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {eraseLater, photoKey} from './files.ts';
+import {markLookalikes} from './lookalikes.ts';
 import {presentPhoto} from './signedUrls.ts';
 
 export const UPLOAD_RATE: RateLimit = {
@@ -40,7 +41,7 @@ export async function storePhoto(
   const store = deps.use(mediaStore);
   const writes = PHOTO_SIZES.map(size => store.put(photoKey(photo.id, size), files[size]));
   try {
-    await Promise.all(writes);
+    await Promise.all([...writes, markLookalikes(db, photo.id)]);
     // The account may have been deleted while the photo was being decoded or written.
     await db
       .selectFrom('users')

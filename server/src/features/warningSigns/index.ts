@@ -2,9 +2,8 @@ import type {Signal} from '#contract/moderation/views';
 import type {RevisionContent} from '#contract/profile/views';
 import {contactDetailsIn} from '#contract/safety/contactDetails';
 import type {Deps} from '../../services/deps.ts';
-import {presentPhoto} from '../photos/index.ts';
+import {presentPhoto, similarPhotos} from '../photos/index.ts';
 import {MANY_RECIPIENTS, mostPasted} from './openers.ts';
-import {similarPhotos} from './similarPhotos.ts';
 
 // These are things for a moderator to look at. Nothing follows from them by itself.
 
