@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import type {PostgresPool, PostgresPoolClient} from 'kysely';
 import type pg from 'pg';
 import {PIPELINED} from './pipelined.ts';
@@ -20,8 +21,9 @@ function pipelining(send: Send): Send {
     }
     const earlier = unanswered.splice(0);
     if (text === 'rollback' || earlier.length === 0) return send(text, values);
-    // A statement can fail before it leaves, which PostgreSQL would not know of at the commit.
-    if (text === 'commit') return Promise.all(earlier).then(() => send(text, values));
+    // A statement can fail before it leaves, which PostgreSQL would not know of at the commit. Such
+    // a failure comes at once. After any other, PostgreSQL answers the commit by rolling back.
+    if (text === 'commit') await Promise.race([Promise.all(earlier), setImmediate()]);
     return (await Promise.all([...earlier, send(text, values)])).at(-1);
   };
 }
