@@ -5,7 +5,7 @@ export const NEW_CONVERSATIONS_PER_DAY = 30;
 export const MESSAGES_PER_PAGE = 40;
 /** For scrolling back, where each page that arrives makes the list lay itself out again. */
 export const MOST_MESSAGES_PER_PAGE = 200;
-export const CONVERSATIONS_PER_PAGE = 20;
+export const CONVERSATIONS_PER_PAGE = 15;
 
 /** Older messages are asked for by number, so an app can page on from whatever it has cached. */
 export function cursorBefore(seq: number): string {

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {Message} from '#contract/chat/views';
 import type {Db} from '../../services/database/database.ts';
 import {pairOf} from './pair.ts';
@@ -53,12 +54,14 @@ export function partnersOf(
 
 /** Only what the member wrote: their partners' words are the partners' own. */
 export function messagesWrittenBy(db: Db, userId: string): Promise<object[]> {
+  // Not a join, for which the planner may read all of the member's messages once per conversation.
+  const recipient = sql<string>`(
+    select case member_a when sender_id then member_b else member_a end
+    from conversations where id = conversation_id)`;
   return db
     .selectFrom('messages')
-    .innerJoin('conversationSides as side', 'side.id', 'messages.conversationId')
-    .select(['conversationId', 'partnerId as recipientId', 'kind', 'text', 'dateId', 'sentAt'])
+    .select(['conversationId', recipient.as('recipientId'), 'kind', 'text', 'dateId', 'sentAt'])
     .where('senderId', '=', userId)
-    .where('side.userId', '=', userId)
     .orderBy('conversationId')
     .orderBy('seq')
     .execute();

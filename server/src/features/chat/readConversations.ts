@@ -56,19 +56,20 @@ export async function loadConversations(
     .orderBy('id', 'desc')
     .limit(sql.lit(CONVERSATIONS_PER_PAGE + 1));
 
-  const rows = await withLastMessage(db, sides)
-    .select(({ref}) => seenMember(userId, ref('side.partnerId')).as('partner'))
-    .orderBy('lastMessageAt', 'desc')
-    .orderBy('side.id', 'desc')
-    .execute();
-  const isWholeList = !before && rows.length <= CONVERSATIONS_PER_PAGE;
-  const unread = isWholeList
-    ? rows.filter(row => row.unread > 0)
-    : await listedSides(db, userId)
-        .select('partnerId')
-        .where('unread', '>', sql.lit(0))
-        .limit(sql.lit(UNREAD_COUNTED))
-        .execute();
+  // Those whom the member blocked are already left out.
+  const partner = seenMember(userId, sql.ref('side.partnerId'), {despiteOwnBlock: true});
+  const [rows, unread] = await Promise.all([
+    withLastMessage(db, sides)
+      .select(partner.as('partner'))
+      .orderBy('lastMessageAt', 'desc')
+      .orderBy('side.id', 'desc')
+      .execute(),
+    listedSides(db, userId)
+      .select('partnerId')
+      .where('unread', '>', sql.lit(0))
+      .limit(sql.lit(UNREAD_COUNTED))
+      .execute(),
+  ]);
   const {items, nextCursor} = toPage(signer, list, rows, CONVERSATIONS_PER_PAGE, row => [
     row.lastMessageAt,
     row.conversationId,
