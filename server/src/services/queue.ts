@@ -17,10 +17,17 @@ export interface JobOf<Context, Data extends object> {
 export interface Queue<Context> {
   /** Pass the transaction, so that the job exists only if it commits. */
   enqueue<Data extends object>(db: Db, job: JobOf<Context, Data>, data: Data): Promise<void>;
+  /** Jobs that `work` queues in this transaction are stored as one, which then queues each. */
+  bundling(tx: Db, work: () => Promise<void>): Promise<void>;
   startWorkers(context: Context): Promise<void>;
   stop(): Promise<void>;
   readonly boss: PgBoss;
   readonly jobs: readonly JobOf<Context, object>[];
+}
+
+interface Queued {
+  name: string;
+  data: object;
 }
 
 // About two days of attempts, quick ones first.
@@ -50,9 +57,19 @@ async function declareQueues<Context>(boss: PgBoss, jobs: readonly JobOf<Context
 
 export async function startQueue<Context>(
   database: Database,
-  jobs: readonly JobOf<Context, object>[],
+  featureJobs: readonly JobOf<Context, object>[],
   log: Log,
 ): Promise<Queue<Context>> {
+  const bundles = new WeakMap<Db, Queued[]>();
+  const unbundle: JobOf<Context, {bundle: Queued[]}> = {
+    name: 'queue.unbundle',
+    run: (_, {bundle}) =>
+      database.db.transaction().execute(async tx => {
+        for (const queued of bundle) await insert(tx, queued);
+      }),
+  };
+  const jobs = [unbundle, ...featureJobs];
+
   const boss = new PgBoss({
     ...database.queueConnection,
     useListenNotify: true,
@@ -63,6 +80,12 @@ export async function startQueue<Context>(
   boss.on('error', err => log.error({err}, 'job queue failed'));
   await boss.start();
   await declareQueues(boss, jobs);
+
+  async function insert(db: Db, {name, data}: Queued): Promise<void> {
+    const executeSql = (text: string, values?: unknown[]) =>
+      pipelined(db, CompiledQuery.raw(text, values)).then(() => ({rows: []}));
+    await boss.insert(name, [{data}], {db: {executeSql}});
+  }
 
   async function work(context: Context, job: JobOf<Context, object>): Promise<void> {
     if (job.cron) await boss.schedule(job.name, job.cron, {}, {tz: 'Europe/Warsaw'});
@@ -96,10 +119,16 @@ export async function startQueue<Context>(
   return {
     boss,
     jobs,
-    async enqueue(db, job, data) {
-      const executeSql = (text: string, values?: unknown[]) =>
-        pipelined(db, CompiledQuery.raw(text, values)).then(() => ({rows: []}));
-      await boss.insert(job.name, [{data}], {db: {executeSql}});
+    async enqueue(db, {name}, data) {
+      const bundle = bundles.get(db);
+      if (bundle) bundle.push({name, data});
+      else await insert(db, {name, data});
+    },
+    async bundling(tx, work) {
+      const bundle: Queued[] = [];
+      bundles.set(tx, bundle);
+      await work().finally(() => bundles.delete(tx));
+      if (bundle.length > 0) await insert(tx, {name: unbundle.name, data: {bundle}});
     },
     async startWorkers(context) {
       for (const job of jobs) await work(context, job);

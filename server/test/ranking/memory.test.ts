@@ -108,7 +108,9 @@ test('members who arrive after a search by age are found by the next, on any day
     gender: 'woman',
     seekingGender: ['woman', 'man', 'nonbinary'],
   });
-  const index = new MemberIndex();
+  // So many towns that comparisons are worth keeping.
+  const crowd = await someMembers(4000, 4000);
+  const index = indexOf(crowd);
   const inTheirThirties = (at: MemberIndex, day: number) =>
     count(at, seeker, searchCriteria(seeker, day, {ageMin: 30, ageMax: 39}));
   const dayOf = (number: number) => todayAt(new Date(Date.UTC(2027, 0, number * 3)));
@@ -117,7 +119,7 @@ test('members who arrive after a search by age are found by the next, on any day
     index.add(member);
     inTheirThirties(index, dayOf(place % 150));
   }
-  const fresh = indexOf(members);
+  const fresh = indexOf([...crowd, ...members]);
   for (let number = 149; number >= 0; number--) {
     expect(inTheirThirties(index, dayOf(number))).toBe(inTheirThirties(fresh, dayOf(number)));
   }

@@ -93,6 +93,6 @@ export function decideCase(
     await pipelined(tx, lock.compile(tx));
     const item = await lockCase(tx, deps, moderatorId, id);
     await closeCase(tx, deps, id);
-    await decide({tx, deps, moderatorId, item});
+    await deps.queue.bundling(tx, () => decide({tx, deps, moderatorId, item}));
   });
 }

@@ -6,7 +6,7 @@ import {retentionCutoff} from '../cases/index.ts';
 import {photosChanged, profileTakenDown, revisionSubmitted, revisionWithdrawn} from '../signals.ts';
 import {withdrawRestrictions} from './appeals.ts';
 import {noticesWithAppeals} from './readNotices.ts';
-import {announceNotice, mailNotice} from './sendNotice.ts';
+import {mailNotice} from './sendNotice.ts';
 
 export const forgetNotices: Job = {
   name: 'notices.forget',
@@ -28,7 +28,7 @@ function lapse(...kinds: Restriction[]): Reaction<{userId: string}>['run'] {
 }
 
 export const feature: Feature = {
-  jobs: [announceNotice, mailNotice, forgetNotices],
+  jobs: [mailNotice, forgetNotices],
 
   // Once what was judged is gone or overtaken, there is nothing left to appeal for.
   reactions: [

@@ -33,25 +33,16 @@ export async function sendNotice(tx: Tx, deps: Deps, notice: NewNotice): Promise
   const row = {...notice, id, note: notice.note || null, createdAt: deps.clock.now()};
   await pipelined(tx, tx.insertInto('notices').values(row));
   await deps.events.publish(tx, [userId], noticesChanged, {});
-  await deps.queue.enqueue(tx, announceNotice, {id, userId, kind});
+  if (goesByMail(kind)) await deps.queue.enqueue(tx, mailNotice, {id});
+  // A locked screen is read by others too, so the push says nothing of the matter.
+  await deps.emit(tx, notificationRequested, {
+    userId,
+    kind: 'reviews',
+    key: `notice:${id}`,
+    text: {en: 'You have a message from our moderators.', pl: 'Masz wiadomość od moderatorów.'},
+    link: '/notices',
+  });
 }
-
-/** Queues the mail and the push, which are retried apart, so that a decision waits for one job. */
-export const announceNotice: Job<{id: string; userId: string; kind: NoticeKind}> = {
-  name: 'notices.announce',
-  run: (deps, {id, userId, kind}) =>
-    deps.db.transaction().execute(async tx => {
-      if (goesByMail(kind)) await deps.queue.enqueue(tx, mailNotice, {id});
-      // A locked screen is read by others too, so the push says nothing of the matter.
-      await deps.emit(tx, notificationRequested, {
-        userId,
-        kind: 'reviews',
-        key: `notice:${id}`,
-        text: {en: 'You have a message from our moderators.', pl: 'Masz wiadomość od moderatorów.'},
-        link: '/notices',
-      });
-    }),
-};
 
 export const mailNotice: Job<{id: string}> = {
   name: 'notices.mail',

@@ -17,6 +17,14 @@ export interface Shelf {
   links: Int32Array;
 }
 
+/** The words of one gender in one town. Their empty slots are filled before more are taken. */
+interface Neighbourhood {
+  words: number;
+  vacancies: number[];
+}
+
+/** A large town takes up to a cache line of words at a time, so that they are read together. */
+const RUN_MAX = 16;
 const ID_START_BITS = 20;
 const NONE = -1;
 
@@ -24,15 +32,14 @@ function startOf([first]: IdWords): number {
   return first >>> (32 - ID_START_BITS);
 }
 
-function neighbourhood(gender: Trait, town: number): number {
+function keyOf(gender: Trait, town: number): number {
   return town * TRAIT_COUNT + gender;
 }
 
 /** Every listed member. A slot numbers the rows of all shelves in turn. */
 export class MemberIndex {
   readonly shelves: Shelf[] = [];
-  /** Empty slots by gender and town. They are filled before a new word is taken. */
-  readonly #vacancies = new Map<number, number[]>();
+  readonly #neighbourhoods = new Map<number, Neighbourhood>();
   /** The first slot for each beginning of an id. A Map of ids would take ten times the memory. */
   readonly #firstSlots = new Int32Array(2 ** ID_START_BITS).fill(NONE);
 
@@ -60,7 +67,7 @@ export class MemberIndex {
     }
     links[link] = shelf.links[row]!;
     shelf.sheet.clear(row);
-    this.#vacancies.get(neighbourhood(shelf.gender, shelf.towns[row >> 5]!))!.push(slot);
+    this.#neighbourhoods.get(keyOf(shelf.gender, shelf.towns[row >> 5]!))!.vacancies.push(slot);
   }
 
   /** Negative if the member is not here. */
@@ -79,17 +86,18 @@ export class MemberIndex {
   }
 
   #takeSlot(gender: Trait, town: number): number {
-    const key = neighbourhood(gender, town);
-    const vacant = this.#vacancies.get(key)?.pop();
-    if (vacant !== undefined) return vacant;
-
-    const shelf = this.#shelfWithRoom(gender);
-    const first = shelf.firstSlot + (shelf.towns.push(town) - 1) * 32;
-    this.#vacancies.set(
-      key,
-      Array.from({length: 31}, (_, place) => first + 1 + place),
-    );
-    return first;
+    const key = keyOf(gender, town);
+    let home = this.#neighbourhoods.get(key);
+    if (!home) this.#neighbourhoods.set(key, (home = {words: 0, vacancies: []}));
+    if (home.vacancies.length === 0) {
+      const {towns, firstSlot} = this.#shelfWithRoom(gender);
+      const run = Math.min(1 + (home.words >> 3), RUN_MAX, WORDS_PER_COLUMN - towns.length);
+      const first = firstSlot + towns.length * 32;
+      towns.push(...new Array<number>(run).fill(town));
+      home.words += run;
+      home.vacancies = Array.from({length: run * 32}, (_, place) => first + place);
+    }
+    return home.vacancies.pop()!;
   }
 
   #shelfWithRoom(gender: Trait): Shelf {

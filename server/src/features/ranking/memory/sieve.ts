@@ -43,7 +43,10 @@ export class Sieve {
   /** Leaves in the batch those who meet the criteria. */
   narrow(batch: Batch, {bits, bornEarliest, bornLatest}: Sheet): void {
     if (batch.length === 0) return;
-    batch.keepDifference(bornLatest.after(this.#bornAfter), bornEarliest.after(this.#bornBy));
+    batch.keepDifference(
+      bornLatest.after(this.#bornAfter, batch),
+      bornEarliest.after(this.#bornBy, batch),
+    );
     for (const columns of this.#oneOfEach) batch.keepInAny(bits, columns);
     batch.dropInAny(bits, this.#noneOf);
   }
