@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import type {Page} from '#contract/common/endpoint';
 import type {MemberCard} from '#contract/members/views';
 import {socialErrors} from '#contract/social/errors';
-import {pageByTime} from '../../services/database/pageByTime.ts';
+import {PAGE_SIZE, pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../accounts/index.ts';
@@ -29,13 +29,20 @@ export async function unfavour({db}: Deps, ownerId: string, targetId: string): P
     .execute();
 }
 
-// A favourite who is out of sight reads as none, so that a suspension looks the same as a block.
-export function visibleFavourites({db}: Deps, ownerId: string) {
+function favouritesOf({db}: Deps, ownerId: string) {
   return db
     .selectFrom('favourites')
     .select(['targetId as id', 'createdAt as at'])
-    .where('ownerId', '=', ownerId)
-    .where(stateOf(ownerId, sql.ref('favourites.targetId')), '=', 'visible');
+    .where('ownerId', '=', ownerId);
+}
+
+// A favourite who is out of sight reads as none, so that a suspension looks the same as a block.
+function inSightOf(ownerId: string) {
+  return sql<boolean>`${stateOf(ownerId, sql.ref('favourites.targetId'))} = 'visible'`;
+}
+
+export function visibleFavourites(deps: Deps, ownerId: string) {
+  return favouritesOf(deps, ownerId).where(inSightOf(ownerId));
 }
 
 export async function isFavourite(deps: Deps, ownerId: string, targetId: string): Promise<boolean> {
@@ -50,8 +57,14 @@ export async function favouriteCards(
   ownerId: string,
   cursor?: string,
 ): Promise<Page<MemberCard>> {
+  // Cards leave out whoever is out of sight. Only a list of several pages must know that sooner.
+  const isOnePage = sql`not exists (
+    select from favourites where owner_id = ${ownerId} offset ${sql.lit(PAGE_SIZE)})`;
+  const listed = favouritesOf(deps, ownerId).where(
+    sql<boolean>`(${isOnePage} or ${inSightOf(ownerId)})`,
+  );
   const [{items, nextCursor}, viewer] = await Promise.all([
-    pageByTime(deps, {list: `favourites ${ownerId}`, cursor}, visibleFavourites(deps, ownerId)),
+    pageByTime(deps, {list: `favourites ${ownerId}`, cursor}, listed),
     loadViewer(deps.db, ownerId),
   ]);
   const ids = items.map(({id}) => id);

@@ -3,7 +3,7 @@ import type {Page} from '#contract/common/endpoint';
 import type {Deps} from '../deps.ts';
 import {readCursor, toPage} from '../paging.ts';
 
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
 
 interface PageRequest {
   /** Names the list and its owner; a cursor works for that list only. */
