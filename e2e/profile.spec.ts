@@ -237,10 +237,13 @@ test('in Polish and at full length: fix a rejected profile, then withdraw consen
 
   await button(page, 'Popraw i wyślij ponownie').click();
   await expect(page.getByRole('heading', {name: 'Edytuj profil'})).toBeVisible();
+  // With timers held back, a tap that follows the menu at once must still meet the new order.
+  await page.clock.pauseAt(Date.now() + 5000);
   await button(page, /^Zdjęcie 3/).click();
   await button(page, 'Ustaw jako główne').click();
   await expect(button(page, 'Ustaw jako główne')).toBeHidden();
   await button(page, /^Zdjęcie 2/).click();
+  await page.clock.resume();
   await button(page, 'Usuń').click();
   await page
     .getByRole('dialog', {name: 'Usunąć to zdjęcie?'})

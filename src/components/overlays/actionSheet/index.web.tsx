@@ -1,4 +1,5 @@
 import {createContext, use, useState} from 'react';
+import {flushSync} from 'react-dom';
 import {ListRow, RowGroup} from '../../ListRow';
 import {Sheet} from '../Sheet';
 import type {ActionSheets, Menu} from './types';
@@ -20,9 +21,9 @@ export const MenuProvider: ActionSheets['MenuProvider'] = ({children}) => {
                 inPlace
                 danger={destructive}
                 onPress={() => {
-                  setMenu(undefined);
                   // The closing sheet hands the focus back, which would take it from what this opens.
-                  setTimeout(onPress);
+                  flushSync(() => setMenu(undefined));
+                  void onPress();
                 }}
               />
             ))}
