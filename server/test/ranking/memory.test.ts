@@ -16,7 +16,8 @@ import {
 import {Batch} from '../../src/features/ranking/memory/batch.ts';
 import {likingsOf, scoreAt} from '../../src/features/ranking/memory/scorer.ts';
 import {Sheet} from '../../src/features/ranking/memory/sheet.ts';
-import {Shortlist} from '../../src/features/ranking/memory/shortlist.ts';
+import {shortlist} from '../../src/features/ranking/memory/shortlist.ts';
+import {strikesFor} from '../../src/features/ranking/memory/strikes.ts';
 import {dealBreakerChoices, profileFacts} from './arbitraries.ts';
 
 const today = todayAt(new Date('2027-06-01'));
@@ -68,7 +69,7 @@ test('packed scores equal the contract’s, and a shortlist never drops one that
     for (const needed of new Set(scores)) {
       const kept = new Set<number>();
       batch.loadRows(members.keys());
-      new Shortlist(likings).narrow(batch, sheet, needed);
+      shortlist(batch, sheet, strikesFor(likings), needed);
       batch.forEachRow(row => kept.add(row));
       expect(scores.filter((score, row) => score >= needed && !kept.has(row))).toEqual([]);
       dropped += members.length - kept.size;

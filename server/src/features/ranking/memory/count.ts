@@ -27,7 +27,7 @@ export function countWithTraits(
     };
 
   selection.scan(tally(1));
-  selection.visitHidden(tally(-1));
+  selection.visit(selection.hidden, tally(-1));
   selection.visitUnmasked(tally(1));
   return found;
 }

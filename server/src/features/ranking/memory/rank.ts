@@ -7,8 +7,9 @@ import type {MemberIndex, Shelf} from './memberIndex.ts';
 import {kmBetween, townNumber} from './places.ts';
 import {likingsOf, scoreAt} from './scorer.ts';
 import {Selection} from './selection.ts';
-import {Shortlist} from './shortlist.ts';
+import {shortlist} from './shortlist.ts';
 import type {Criteria, Sieve} from './sieve.ts';
+import {strikesFor} from './strikes.ts';
 
 interface Ranking extends Window {
   order: DiscoverOrder;
@@ -23,6 +24,19 @@ export function isBoosted({rank}: Position): boolean {
   return rank >= BOOST;
 }
 
+/** The slots of the members whose boost reaches the viewer. */
+function boostedNear(index: MemberIndex, viewer: Viewer, time: number | null): Set<number> {
+  const slots = new Set<number>();
+  if (time === null) return slots;
+  const home = townNumber(viewer);
+  for (const {sheet, towns, firstSlot} of index.shelves) {
+    for (const row of sheet.boostedUntil.rowsAfter(time)) {
+      if (kmBetween(home, towns[row >> 5]!) <= BOOST_KM) slots.add(firstSlot + row);
+    }
+  }
+  return slots;
+}
+
 /** One page, exactly as if every member had been scored and sorted. */
 export function rank(
   index: MemberIndex,
@@ -32,40 +46,33 @@ export function rank(
 ): Position[] {
   const selection = new Selection(index, viewer, criteria);
   const likings = likingsOf(viewer);
-  const shortlist = new Shortlist(likings);
+  const strikes = strikesFor(likings);
   const leaders = new Leaders(viewer.userId, ranking);
-  const home = townNumber(viewer);
   const byScore = ranking.order === 'best';
-  const boostsAt = ranking.boostsAt ?? Infinity;
+  const boosted = boostedNear(index, viewer, ranking.boostsAt);
 
-  const hasBoost = ({sheet, towns}: Shelf, row: number) =>
-    sheet.boostedUntil.isAfter(row, boostsAt) && kmBetween(home, towns[row >> 5]!) <= BOOST_KM;
-  const offer = (shelf: Shelf, batch: Batch, sieve: Sieve, which: 'boosted' | 'others' | 'all') => {
-    const {sheet} = shelf;
+  const offer = ({sheet, firstSlot}: Shelf, batch: Batch, sieve: Sieve, bonus: number) => {
     batch.compact();
     sieve.narrow(batch, sheet);
+    batch.compact();
     batch.forEachRow(row => {
-      const boosted = hasBoost(shelf, row);
-      if (which === (boosted ? 'others' : 'boosted')) return;
       const merit = byScore ? scoreAt(sheet, row, likings) : sheet.joinedAt.ofRow[row]!;
-      const standing = boosted ? BOOST + merit : merit;
-      if (standing >= leaders.floor && !selection.hidden.has(shelf.firstSlot + row)) {
-        leaders.offer(standing, sheet, row);
-      }
+      if (bonus + merit < leaders.floor) return;
+      const slot = firstSlot + row;
+      if (selection.hidden.has(slot) || bonus !== (boosted.has(slot) ? BOOST : 0)) return;
+      leaders.offer(bonus + merit, sheet, row);
     });
   };
 
-  if (ranking.boostsAt !== null) {
-    selection.scan((shelf, batch, sieve) => {
-      batch.keepWords(shelf.sheet.boostedUntil.latestInWord, boostsAt);
-      offer(shelf, batch, sieve, 'boosted');
-    });
-  }
+  selection.visit(boosted, (...visited) => offer(...visited, BOOST));
   selection.scan((shelf, batch, sieve) => {
-    if (byScore) shortlist.narrow(batch, shelf.sheet, leaders.floor);
+    if (byScore) shortlist(batch, shelf.sheet, strikes, leaders.floor);
     else batch.keepWords(shelf.sheet.joinedAt.latestInWord, leaders.floor);
-    offer(shelf, batch, sieve, 'others');
+    offer(shelf, batch, sieve, 0);
   });
-  selection.visitUnmasked((shelf, batch, sieve) => offer(shelf, batch, sieve, 'all'));
+  selection.visitUnmasked((...visited) => {
+    offer(...visited, BOOST);
+    offer(...visited, 0);
+  });
   return leaders.positions;
 }

@@ -42,9 +42,9 @@ export function scoreAt(sheet: Sheet, row: number, likings: Likings): number {
   const sharedInterests = columnsHolding(bits, row, interests);
   return scoreOf({
     sharedValues,
-    unionOfValues: values.length + sheet.valueCounts[row]! - sharedValues,
+    unionOfValues: values.length + sheet.valueCount(row) - sharedValues,
     sharedInterests,
-    unionOfInterests: interests.length + sheet.interestCounts[row]! - sharedInterests,
+    unionOfInterests: interests.length + sheet.interestCount(row) - sharedInterests,
     sameGoal: sheet.has(row, goal),
     matchedViews: columnsHolding(bits, row, sameViews),
     viewsBothAnswered: openViews.length - columnsHolding(bits, row, openViews),

@@ -52,9 +52,9 @@ export class Selection {
     }
   }
 
-  /** Visits the hidden members as a scan does. */
-  visitHidden(visit: Visit): void {
-    this.#visitEach(this.hidden, this.#publicSieve, visit);
+  /** Visits these members as a scan does. */
+  visit(slots: Set<number>, visit: Visit): void {
+    this.#visitEach(slots, this.#publicSieve, visit);
   }
 
   /** Visits the incognito members who let the viewer see them. */

@@ -28,8 +28,16 @@ class Times {
     this.latestInWord[row >> 5] = Math.max(this.latestInWord[row >> 5]!, time);
   }
 
-  isAfter(row: number, time: number): boolean {
-    return this.latestInWord[row >> 5]! > time && this.ofRow[row]! > time;
+  rowsAfter(time: number): number[] {
+    const {ofRow, latestInWord} = this;
+    const rows = [];
+    for (let word = 0; word < latestInWord.length; word++) {
+      if (latestInWord[word]! <= time) continue;
+      for (let row = word * 32; row < (word + 1) * 32; row++) {
+        if (ofRow[row]! > time) rows.push(row);
+      }
+    }
+    return rows;
   }
 }
 
@@ -38,8 +46,8 @@ export class Sheet {
   readonly bits = new Int32Array(WORDS_PER_SHEET);
   readonly bornEarliest = new DateColumn();
   readonly bornLatest = new DateColumn();
-  readonly valueCounts = new Uint8Array(ROWS_PER_SHEET);
-  readonly interestCounts = new Uint8Array(ROWS_PER_SHEET);
+  /** How many values a member chose, in the upper four bits, and how many interests. */
+  readonly #counts = new Uint8Array(ROWS_PER_SHEET);
   readonly joinedAt = new Times();
   readonly boostedUntil = new Times();
   readonly #ids = new Int32Array(ROWS_PER_SHEET * 4);
@@ -68,8 +76,7 @@ export class Sheet {
     const {earliest, latest} = birthSpan(member);
     this.bornEarliest.set(row, earliest);
     this.bornLatest.set(row, latest);
-    this.valueCounts[row] = member.values.length;
-    this.interestCounts[row] = member.interests.length;
+    this.#counts[row] = (member.values.length << 4) | member.interests.length;
     this.joinedAt.set(row, member.joinedAt);
     this.boostedUntil.set(row, member.boostedUntil ?? 0);
     this.#ids.set(idWords(member.userId), row * 4);
@@ -83,6 +90,14 @@ export class Sheet {
 
   has(row: number, column: number): boolean {
     return ((this.bits[column + (row >> 5)]! >>> row) & 1) === 1;
+  }
+
+  valueCount(row: number): number {
+    return this.#counts[row]! >> 4;
+  }
+
+  interestCount(row: number): number {
+    return this.#counts[row]! & 15;
   }
 
   holds(row: number, id: IdWords): boolean {

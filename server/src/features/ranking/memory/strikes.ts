@@ -1,0 +1,74 @@
+import {SCORE_WEIGHTS} from '#contract/members/score';
+import {OCCUPIED} from './columns.ts';
+import type {Likings} from './scorer.ts';
+
+/** A member who is not in the column loses at least these points. */
+interface Loss {
+  column: number;
+  points: number;
+}
+
+/** Lacking one of the viewer's five values, for one, costs at least a fifth of that part. */
+function lossesOf({values, interests, goal, unopposedViews}: Likings): Loss[] {
+  const shares = (weight: number, columns: Int32Array) =>
+    [...columns].map(column => ({column, points: weight / columns.length}));
+  return [
+    {column: goal, points: SCORE_WEIGHTS.goal},
+    ...shares(SCORE_WEIGHTS.values, values),
+    ...shares(SCORE_WEIGHTS.interests, interests),
+    ...shares(SCORE_WEIGHTS.views, unopposedViews),
+  ];
+}
+
+/** Losses rounded down to whole strikes, which are cheap to add up. */
+export interface Strikes {
+  /** The score of a member who lacks nothing. */
+  topScore: number;
+  /** What one strike costs. */
+  points: number;
+  /** The columns whose lack is four strikes, two and one. A column may be listed several times. */
+  quadruple: Int32Array;
+  double: Int32Array;
+  single: Int32Array;
+}
+
+const ROUNDING_ERROR = 1e-9;
+
+export function strikesIn(points: number, strikePoints: number): number {
+  return Math.floor(points / strikePoints + ROUNDING_ERROR);
+}
+
+function inStrikes(losses: Loss[], points: number): Strikes {
+  const listed = (times: (strikes: number) => number) => {
+    const columns = [];
+    for (const loss of losses) {
+      const count = times(strikesIn(loss.points, points));
+      for (let added = 0; added < count; added++) columns.push(loss.column);
+    }
+    // They are added four at a time, and a column that nobody lacks fills the last four.
+    while (columns.length % 4 !== 0) columns.push(OCCUPIED);
+    return new Int32Array(columns);
+  };
+  return {
+    topScore: losses.reduce((sum, loss) => sum + loss.points, 0),
+    points,
+    quadruple: listed(strikes => strikes >> 2),
+    double: listed(strikes => (strikes >> 1) & 1),
+    single: listed(strikes => strikes & 1),
+  };
+}
+
+const STRIKE_POINTS = [7.5, 20 / 3, 6, 5, 30 / 7, 4, 3.75, 10 / 3, 3, 2.5, 2];
+/** Reading one more column takes as long as scoring the members whom this much rounding lets by. */
+const POINTS_PER_COLUMN = 0.75;
+
+/** Small strikes lose less to rounding, and large ones read fewer columns. */
+export function strikesFor(likings: Likings): Strikes {
+  const losses = lossesOf(likings);
+  const plans = STRIKE_POINTS.map(points => inStrikes(losses, points));
+  const worths = plans.map(({points, quadruple, double, single}) => {
+    const counted = points * losses.reduce((sum, loss) => sum + strikesIn(loss.points, points), 0);
+    return counted - POINTS_PER_COLUMN * (quadruple.length + double.length + single.length);
+  });
+  return plans[worths.indexOf(Math.max(...worths))]!;
+}
