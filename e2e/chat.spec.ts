@@ -140,6 +140,8 @@ test('older messages load on scrolling, and what arrives meanwhile stays unread'
     await (line % 3 ? say(jan, ola, `Line ${line}`) : say(ola, jan, `Line ${line}`));
   world.clock.advance({days: 1});
   const page = await openAs(ola, {path: `/messages/${jan.id}`});
+  // The last message shows alone at first, under a spinner that stands for the newest page.
+  await expect(bubble(page, `Line ${count - 1}`)).toBeInViewport();
   await expect(bubble(page, `Line ${count}`)).toBeInViewport();
   await expect.poll(() => conversationsOf(ola)).toMatchObject([{unread: 0}]);
 
