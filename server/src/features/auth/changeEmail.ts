@@ -6,7 +6,8 @@ import type {Deps, Job} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {lockMembers, roleOf} from '../accounts/index.ts';
 import {emailChanged} from '../signals.ts';
-import {forgetIdentity, proveAddress} from './codes.ts';
+import {proveAddress} from './codes.ts';
+import {forgetCodeOf} from './codeStore.ts';
 
 const SUBJECT: Wording = {
   en: 'Your e-mail address was changed',
@@ -56,7 +57,7 @@ export async function changeEmail(
         .set({email, authSubject, role: roleOf(deps, email)})
         .where('id', '=', userId),
     );
-    await forgetIdentity(tx, previous);
+    await forgetCodeOf(tx, previous);
     await deps.emit(tx, emailChanged, {userId, email, previous});
     await deps.queue.enqueue(tx, tellPreviousAddress, {email: previous, language});
     await deps.events.publish(tx, [userId], meChanged, {});

@@ -1,13 +1,10 @@
 import {authErrors} from '#contract/auth/endpoints';
 import {DAY_MS, MINUTE_MS} from '#contract/common/calendar';
 import type {Language} from '#contract/common/wording';
-import type {Db} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {limitRate, type RateLimit} from '../../services/rateLimit.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {codeMail, type CodePurpose} from './codeMail.ts';
-import {deleteCodeOf} from './codeStore.ts';
 import {AddressProven, identityProviders} from './identityProvider.ts';
 
 const TEN_MINUTES = 10 * MINUTE_MS;
@@ -47,7 +44,7 @@ export async function sendCode(deps: Deps, request: CodeRequest, ip: string): Pr
   await deps.queue.enqueue(deps.db, mailCode, request);
 }
 
-/** Uses the code up, and resolves to the id of the sign-in identity of the address. */
+/** Uses the code up, and resolves to the subject that stands for the address. */
 export async function proveAddress(
   deps: Deps,
   purpose: CodePurpose,
@@ -59,14 +56,9 @@ export async function proveAddress(
   try {
     await provider.signInEmailOTP({body: {email, otp: code}});
   } catch (error) {
-    if (error instanceof AddressProven) return error.identityId;
+    if (error instanceof AddressProven) return deps.signer.sign('subject', email);
     const {statusCode = 500} = error as {statusCode?: number};
     if (statusCode >= 500) throw error;
   }
   throw new Refusal(authErrors.invalid_code);
-}
-
-export async function forgetIdentity(db: Db, email: string): Promise<void> {
-  await pipelined(db, deleteCodeOf(db, email));
-  await pipelined(db, db.deleteFrom('authIdentities').where('email', '=', email));
 }

@@ -4,8 +4,8 @@ import {on, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {memberDeleting} from '../signals.ts';
 import {tellPreviousAddress} from './changeEmail.ts';
-import {forgetIdentity, mailCode} from './codes.ts';
-import {codeCutOff} from './codeStore.ts';
+import {mailCode} from './codes.ts';
+import {codeCutOff, forgetCodeOf} from './codeStore.ts';
 import {signedInDevices} from './devices.ts';
 import {endAllSessions, SESSION_IDLE_MS} from './sessions.ts';
 
@@ -27,7 +27,7 @@ export const feature: Feature = {
   reactions: [
     on(memberDeleting, async (tx, deps, {userId, email}) => {
       await endAllSessions(tx, deps, userId, 'deleted');
-      await forgetIdentity(tx, email);
+      await forgetCodeOf(tx, email);
       await sql`delete from pgboss.job where name = ${mailCode.name} and data ->> 'email' = ${email}`.execute(
         tx,
       );

@@ -5,19 +5,12 @@ import {codeStore} from './codeStore.ts';
 
 export const CODE_ATTEMPTS = 5;
 
-/** Stops better-auth when it has accepted a code and would open a session. Ours rotate their tokens. */
-export class AddressProven extends Error {
-  readonly identityId: string;
-
-  constructor(identityId: string) {
-    super('The code was right.');
-    this.identityId = identityId;
-  }
-}
+/** Stops better-auth when it has accepted a code and would store a user. Accounts and sessions are ours. */
+export class AddressProven extends Error {}
 
 /** better-auth issues and checks the codes. None of its HTTP routes is mounted. */
 async function providerFor(deps: Deps, purpose: CodePurpose) {
-  const {db, signer, settings} = deps;
+  const {signer, settings} = deps;
   const [{betterAuth}, {emailOTP}] = await Promise.all([
     import('better-auth'),
     import('better-auth/plugins/email-otp'),
@@ -25,15 +18,9 @@ async function providerFor(deps: Deps, purpose: CodePurpose) {
   const {api} = betterAuth({
     baseURL: settings.publicUrl,
     secret: signer.keyFor('identity').toString('base64'),
-    database: {db, type: 'postgres'},
-    user: {modelName: 'authIdentities'},
     secondaryStorage: codeStore(deps),
-    databaseHooks: {
-      session: {create: {before: ({userId}) => Promise.reject(new AddressProven(userId))}},
-    },
+    databaseHooks: {user: {create: {before: () => Promise.reject(new AddressProven())}}},
     rateLimit: {enabled: false},
-    // It would also ask for the table of passwords and social accounts, which we do not have.
-    advanced: {database: {validateSchema: false}},
     logger: {disabled: true},
     telemetry: {enabled: false},
     plugins: [

@@ -2,7 +2,6 @@ import type {Generated} from 'kysely';
 
 declare module '../../services/database/database.ts' {
   interface Tables {
-    authIdentities: {id: string; email: string};
     authCodes: {key: string; value: string | null; createdAt: Date};
     sessions: {
       id: Generated<string>;

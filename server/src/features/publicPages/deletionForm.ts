@@ -2,7 +2,7 @@ import {DELETION_WARNINGS} from '#contract/account/farewell';
 import {addressProof, requestCode} from '#contract/auth/endpoints';
 import {parseInput} from '../../services/http/parseInput.ts';
 import {html} from '../../services/pages/html.ts';
-import {forgetIdentity, proveAddress, sendCode} from '../auth/index.ts';
+import {forgetCodeOf, proveAddress, sendCode} from '../auth/index.ts';
 import {deleteAccount} from '../me/index.ts';
 import {formError, textField, type PublicForm} from './form.ts';
 
@@ -54,7 +54,7 @@ export const deletionForm: PublicForm = {
       .select('id')
       .where('email', '=', proof.email)
       .executeTakeFirst();
-    await (user ? deleteAccount(deps, user.id) : forgetIdentity(deps.db, proof.email));
+    await (user ? deleteAccount(deps, user.id) : forgetCodeOf(deps.db, proof.email));
     return html`<p class="good" role="status">${(user ? TEXT.deleted : TEXT.none)[language]}</p>`;
   },
 };
