@@ -249,6 +249,9 @@ test('in Polish and at full length: fix a rejected profile, then withdraw consen
     .getByRole('dialog', {name: 'Usunąć to zdjęcie?'})
     .getByRole('button', {name: 'Usuń'})
     .click();
+  await page.context().setOffline(true);
+  await expect(button(page, 'Zapisz')).toBeDisabled();
+  await page.context().setOffline(false);
   await button(page, 'Zapisz').click();
   await expect(shown(page, 'Twój profil czeka na sprawdzenie.')).toBeVisible();
   expect((await ola.call(getMe)).profile?.photos.map(({id}) => id)).toEqual([

@@ -86,6 +86,7 @@ export function SetupWizard(): ReactNode {
           form={form}
           uploads={uploads}
           label={t(name === 'photos' ? 'submit' : 'continue')}
+          worksOffline={name !== 'photos'}
         />
       }
     >
