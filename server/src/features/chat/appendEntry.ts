@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import {chatErrors} from '#contract/chat/errors';
 import {NEW_CONVERSATIONS_PER_DAY} from '#contract/chat/rules';
@@ -8,6 +9,7 @@ import {containsLink} from '#contract/safety/contactDetails';
 import {scamWarningOf} from '#contract/safety/scam';
 import {later} from '../../services/clock.ts';
 import type {Tx} from '../../services/database/database.ts';
+import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../accounts/index.ts';
@@ -91,16 +93,15 @@ async function startConversation(tx: Tx, {senderId, recipientId}: Entry, now: Da
     const retryAt = later(oldestCounted.startedAt, DAY_MS);
     throw new Refusal(chatErrors.conversation_limit, {retryAt});
   }
-  return tx
-    .insertInto('conversations')
-    .values({
-      ...pairOf(senderId, recipientId),
-      startedBy: senderId,
-      startedAt: now,
-      lastMessageAt: now,
-    })
-    .returning(['id', 'lastSeq', 'lastMessageAt', 'closedBy'])
-    .executeTakeFirstOrThrow();
+  const conversation = {id: randomUUID(), lastSeq: 0, lastMessageAt: now, closedBy: null};
+  const row = {
+    ...conversation,
+    ...pairOf(senderId, recipientId),
+    startedBy: senderId,
+    startedAt: now,
+  };
+  await pipelined(tx, tx.insertInto('conversations').values(row));
+  return conversation;
 }
 
 async function findEarlier(tx: Tx, {senderId, clientId, content}: Entry, {conversation}: Facts) {

@@ -4,6 +4,7 @@ import type {Db} from '../../services/database/database.ts';
 import {on, type Deps, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {tencentSettings} from '../../services/tencent/index.ts';
+import {hasBlocked} from '../members/index.ts';
 import {
   deviceSignedOut,
   memberBlocked,
@@ -16,7 +17,6 @@ import {
 import {delivery} from './delivery/index.ts';
 import {tencentJobs} from './delivery/tencent.ts';
 import {messagesWrittenBy} from './history.ts';
-import {hasBlocked} from './pair.ts';
 
 /** Whoever the member blocked hears nothing, since any event would show that they are still here. */
 function tellPartners(db: Db, {events}: Deps, userId: string): Promise<void> {

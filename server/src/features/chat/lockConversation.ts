@@ -1,8 +1,8 @@
 import {sql} from 'kysely';
 import type {Tx} from '../../services/database/database.ts';
 import {notFound} from '../../services/refusal.ts';
-import {stateOf, type MemberState} from '../members/index.ts';
-import {hasBlocked, standingOf, type Standing} from './pair.ts';
+import {hasBlocked, stateOf, type MemberState} from '../members/index.ts';
+import {standingOf, type Standing} from './pair.ts';
 import type {LockedConversation} from './writeMessage.ts';
 
 export interface OwnConversation extends LockedConversation {

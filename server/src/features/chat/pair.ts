@@ -1,4 +1,4 @@
-import {sql, type Expression, type RawBuilder} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import type {MemberState} from '../members/index.ts';
 
 export function pairOf(one: string, other: string): {memberA: string; memberB: string} {
@@ -8,11 +8,6 @@ export function pairOf(one: string, other: string): {memberA: string; memberB: s
 /** A member who awaits their first approval can be answered, but not found and written to. */
 export function canBeReached(state: MemberState, hasConversation: boolean): boolean {
   return state === 'visible' || (state === 'under_review' && hasConversation);
-}
-
-export function hasBlocked(ownerId: string, targetId: Expression<string>): RawBuilder<boolean> {
-  return sql`exists (
-    select from blocks where owner_id = ${ownerId} and target_id = ${targetId} offset 0)`;
 }
 
 export type Standing = 'approved' | 'awaiting_approval' | 'rejected' | 'taken_down';

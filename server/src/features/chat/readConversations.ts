@@ -7,8 +7,8 @@ import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {readCursor, toPage} from '../../services/paging.ts';
 import {hasPremiumSql} from '../billing/index.ts';
-import {presentMemberRef, seenMember} from '../members/index.ts';
-import {canBeReached, hasBlocked, standingOf} from './pair.ts';
+import {hasBlocked, presentMemberRef, seenMember} from '../members/index.ts';
+import {canBeReached, standingOf} from './pair.ts';
 import {presentMessage} from './present.ts';
 
 /** The badge says "99+" from here on. */

@@ -1,3 +1,4 @@
+export {hasBlocked} from './blocked.ts';
 export {loadCards, loadViewer} from './cards.ts';
 export {loadMemberRef, presentMemberRef, seenMember} from './memberRefs.ts';
 export {

@@ -3,6 +3,7 @@ import {commonErrors} from '#contract/common/errors';
 import type {MemberRef} from '#contract/members/views';
 import type {Db} from '../../services/database/database.ts';
 import {Refusal} from '../../services/refusal.ts';
+import {hasBlocked, isBlockedBy} from './blocked.ts';
 
 export type MemberState = MemberRef['state'];
 
@@ -19,15 +20,11 @@ export interface Sight {
  * keep a profile out of lists, so they are no part of it.
  */
 export function stateSeenBy(viewerId: Id, {despiteOwnBlock}: Sight = {}): RawBuilder<MemberState> {
-  const blockedByViewer = despiteOwnBlock
-    ? sql`false`
-    : sql`exists (select from blocks where owner_id = ${viewerId} and target_id = users.id offset 0)`;
-  // `offset 0` keeps each look-up an index probe, rather than a hash of all the viewer's blocks.
+  const blockedByViewer = despiteOwnBlock ? sql`false` : hasBlocked(viewerId, sql`users.id`);
   return sql`case
     when users.status = 'deleted' then 'deleted'
     when users.status <> 'active' or profiles.user_id is null or profiles.taken_down_at is not null
-      or ${blockedByViewer}
-      or exists (select from blocks where owner_id = users.id and target_id = ${viewerId} offset 0)
+      or ${blockedByViewer} or ${isBlockedBy(viewerId, sql`users.id`)}
       or (profiles.incognito and users.id <> ${viewerId} and not exists (
         select from acquaintances where owner_id = users.id and target_id = ${viewerId} offset 0))
       then 'unavailable'

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import {birthDateRule} from '#contract/profile/rules';
 import {contentOf, type Content} from '#contract/profile/content';
@@ -23,17 +24,18 @@ export async function addRevision(
   const town = requireTown(content.cityId);
 
   const place = {city: town.name, lat: town.lat, lng: town.lng};
-  const {id} = await tx
-    .insertInto('profileRevisions')
-    .values({
+  const id = randomUUID();
+  await pipelined(
+    tx,
+    tx.insertInto('profileRevisions').values({
       ...columnsOf(content),
       ...place,
+      id,
       userId,
       reviewStatus: 'pending_review',
       createdAt: now,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    }),
+  );
   return id;
 }
 
