@@ -29,6 +29,9 @@ export const hasTrait: (trait: Trait) => number = newColumns(TRAIT_COUNT);
 export const refusesTrait: (trait: Trait) => number = newColumns(TRAIT_COUNT);
 export const holdsValue = newColumnsFor<string>(VALUES);
 export const hasInterest = newColumnsFor<string>(INTERESTS);
+export const FEW_INTERESTS = 4;
+/** Has this interest, and no more than a few in all. */
+export const hasInterestAmongFew = newColumnsFor<string>(INTERESTS);
 /** Gave this answer on a scored view, or none. */
 export const doesNotOppose = newColumnsFor(SCORED_VIEWS.flatMap(view => allBut(view, [null])));
 const seeksYearsAboveMin = newColumns(AGE.max - AGE.min + 1);

@@ -1,5 +1,5 @@
 import {SCORED_VIEWS, scoreOf, type Tastes} from '#contract/members/score';
-import {doesNotOppose, hasInterest, hasTrait, holdsValue} from './columns.ts';
+import {doesNotOppose, hasInterest, hasInterestAmongFew, hasTrait, holdsValue} from './columns.ts';
 import type {Sheet} from './sheet.ts';
 import {traitOf} from './traits.ts';
 
@@ -7,6 +7,7 @@ import {traitOf} from './traits.ts';
 export interface Likings {
   values: Int32Array;
   interests: Int32Array;
+  interestsAmongFew: Int32Array;
   goal: number;
   /** For each view that the viewer answered: the same answer, no answer, and either. */
   sameViews: Int32Array;
@@ -20,6 +21,7 @@ export function likingsOf(viewer: Tastes): Likings {
   return {
     values: new Int32Array(viewer.values.map(holdsValue)),
     interests: new Int32Array(viewer.interests.map(hasInterest)),
+    interestsAmongFew: new Int32Array(viewer.interests.map(hasInterestAmongFew)),
     goal: hasTrait(traitOf('goal', viewer.goal)),
     sameViews: new Int32Array(answers.map(hasTrait)),
     openViews: new Int32Array(answered.map(view => hasTrait(traitOf(view, null)))),

@@ -2,7 +2,9 @@ import {SCORED_VIEWS} from '#contract/members/score';
 import {birthSpan} from './ages.ts';
 import {
   doesNotOppose,
+  FEW_INTERESTS,
   hasInterest,
+  hasInterestAmongFew,
   hasTrait,
   holdsValue,
   OCCUPIED,
@@ -67,6 +69,9 @@ export class Sheet {
     for (const column of seeksAges({min: member.ageMin, max: member.ageMax})) mark(column);
     for (const value of member.values) mark(holdsValue(value));
     for (const interest of member.interests) mark(hasInterest(interest));
+    if (member.interests.length <= FEW_INTERESTS) {
+      for (const interest of member.interests) mark(hasInterestAmongFew(interest));
+    }
     for (const view of SCORED_VIEWS) {
       const answer = member[view];
       const unopposed = answer === null ? allBut(view, [null]) : [traitOf(view, answer)];

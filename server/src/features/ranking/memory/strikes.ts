@@ -1,5 +1,5 @@
 import {SCORE_WEIGHTS} from '#contract/members/score';
-import {OCCUPIED} from './columns.ts';
+import {FEW_INTERESTS, OCCUPIED} from './columns.ts';
 import type {Likings} from './scorer.ts';
 
 /** A member who is not in the column loses at least these points. */
@@ -9,14 +9,27 @@ interface Loss {
 }
 
 /** Lacking one of the viewer's five values, for one, costs at least a fifth of that part. */
-function lossesOf({values, interests, goal, unopposedViews}: Likings): Loss[] {
-  const shares = (weight: number, columns: Int32Array) =>
-    [...columns].map(column => ({column, points: weight / columns.length}));
+function shares(weight: number, columns: Int32Array): Loss[] {
+  return [...columns].map(column => ({column, points: weight / columns.length}));
+}
+
+/** A short list of interests is only a small part of a long one, even when all of it is shared. */
+function interestLosses({interests, interestsAmongFew}: Likings): Loss[] {
+  const weight = SCORE_WEIGHTS.interests;
+  if (interests.length >= FEW_INTERESTS) return shares(weight, interests);
+  const mostWithLongList = (weight * interests.length) / (FEW_INTERESTS + 1);
   return [
-    {column: goal, points: SCORE_WEIGHTS.goal},
-    ...shares(SCORE_WEIGHTS.values, values),
-    ...shares(SCORE_WEIGHTS.interests, interests),
-    ...shares(SCORE_WEIGHTS.views, unopposedViews),
+    ...shares(mostWithLongList, interests),
+    ...shares(weight - mostWithLongList, interestsAmongFew),
+  ];
+}
+
+function lossesOf(likings: Likings): Loss[] {
+  return [
+    {column: likings.goal, points: SCORE_WEIGHTS.goal},
+    ...shares(SCORE_WEIGHTS.values, likings.values),
+    ...interestLosses(likings),
+    ...shares(SCORE_WEIGHTS.views, likings.unopposedViews),
   ];
 }
 
