@@ -42,6 +42,8 @@ interface Facts {
   recipient: MemberState;
   standing: Standing | null;
   premium: boolean;
+  /** Set only for a first message past the daily limit: when its oldest conversation began. */
+  limitedSince: Date | null;
 }
 
 async function lockAndRead(tx: Tx, {senderId, recipientId}: Entry, now: Date): Promise<Facts> {
@@ -49,13 +51,17 @@ async function lockAndRead(tx: Tx, {senderId, recipientId}: Entry, now: Date): P
   type Row = Omit<Facts, 'conversation'> & (LockedConversation | {id: null});
   const {rows} = await sql<Row>`
     select locked.*, ${stateOf(senderId, recipientId)} as recipient,
-      ${standingOf(senderId)} as standing, ${hasPremiumSql(senderId, now)} as premium
+      ${standingOf(senderId)} as standing, ${hasPremiumSql(senderId, now)} as premium,
+      (select started_at from conversations
+        where locked.id is null and started_by = ${senderId} and started_at > ${later(now, -DAY_MS)}
+        order by started_at desc offset ${sql.lit(NEW_CONVERSATIONS_PER_DAY - 1)} limit 1) as limited_since
     from (select) as one_row left join (
       select id, last_seq, last_message_at, closed_by from conversations
       where member_a = ${memberA} and member_b = ${memberB} for no key update
     ) as locked on true`.execute(tx);
-  const {recipient, standing, premium, ...locked} = rows[0] as Row;
-  return {recipient, standing, premium, conversation: locked.id === null ? null : locked};
+  const {recipient, standing, premium, limitedSince, ...locked} = rows[0] as Row;
+  const conversation = locked.id === null ? null : locked;
+  return {recipient, standing, premium, limitedSince, conversation};
 }
 
 function wordsOf({content}: Entry): string {
@@ -65,7 +71,7 @@ function wordsOf({content}: Entry): string {
 /** In this order, so that nobody is offered Premium for something that it would not allow. */
 function refusalOf(entry: Entry, facts: Facts): Refusal | null {
   const {senderId, recipientId} = entry;
-  const {conversation, recipient, standing, premium} = facts;
+  const {conversation, recipient, standing, premium, limitedSince} = facts;
   if (senderId === recipientId || !canBeReached(recipient, conversation !== null)) {
     return new Refusal(commonErrors.unavailable);
   }
@@ -76,23 +82,14 @@ function refusalOf(entry: Entry, facts: Facts): Refusal | null {
   if (!premium) return new Refusal(commonErrors.premium_required);
 
   const hasLink = standing === 'awaiting_approval' && containsLink(wordsOf(entry));
-  return hasLink ? new Refusal(chatErrors.links_not_allowed) : null;
+  if (hasLink) return new Refusal(chatErrors.links_not_allowed);
+  return (
+    limitedSince &&
+    new Refusal(chatErrors.conversation_limit, {retryAt: later(limitedSince, DAY_MS)})
+  );
 }
 
 async function startConversation(tx: Tx, {senderId, recipientId}: Entry, now: Date) {
-  const oldestCounted = await tx
-    .selectFrom('conversations')
-    .select('startedAt')
-    .where('startedBy', '=', senderId)
-    .where('startedAt', '>', later(now, -DAY_MS))
-    .orderBy('startedAt', 'desc')
-    .offset(NEW_CONVERSATIONS_PER_DAY - 1)
-    .limit(1)
-    .executeTakeFirst();
-  if (oldestCounted) {
-    const retryAt = later(oldestCounted.startedAt, DAY_MS);
-    throw new Refusal(chatErrors.conversation_limit, {retryAt});
-  }
   const conversation = {id: randomUUID(), lastSeq: 0, lastMessageAt: now, closedBy: null};
   const row = {
     ...conversation,

@@ -23,15 +23,15 @@ function goesByMail(kind: NoticeKind): boolean {
 /** Tells a member in the app, by push and, for grave matters, by mail. One who left is not told. */
 export async function sendNotice(tx: Tx, deps: Deps, notice: NewNotice): Promise<void> {
   const {userId, kind} = notice;
-  const present =
-    await sql`select from users where id = ${userId} and status <> 'deleted' for key share`.execute(
-      tx,
-    );
-  if (present.rows.length === 0) return;
-
   const id = randomUUID();
   const row = {...notice, id, note: notice.note || null, createdAt: deps.clock.now()};
-  await pipelined(tx, tx.insertInto('notices').values(row));
+  const fields = Object.entries(row).filter(([, value]) => value !== undefined);
+  // Without its row, the event and the jobs below find nobody to tell.
+  const insert = sql`
+    insert into notices (${sql.join(fields.map(([name]) => sql.ref(name)))})
+    select ${sql.join(fields.map(([, value]) => value))}
+    from users where id = ${userId} and status <> 'deleted' for key share`;
+  await pipelined(tx, insert.compile(tx));
   await deps.events.publish(tx, [userId], noticesChanged, {});
   if (goesByMail(kind)) await deps.queue.enqueue(tx, mailNotice, {id});
   // A locked screen is read by others too, so the push says nothing of the matter.

@@ -12,26 +12,20 @@ export async function arrangePhotos(
   userId: string,
   photoIds: string[],
 ): Promise<void> {
-  const listed = sql<boolean>`id = ${anyId(photoIds)}`;
-  const {numUpdatedRows} = await tx
-    .updateTable('photos')
-    .set({position: sql`array_position(${photoIds}::uuid[], id) - 1`})
-    .where('userId', '=', userId)
-    .where(listed)
-    .executeTakeFirst();
-  if (Number(numUpdatedRows) !== photoIds.length) {
+  const {rows} = await sql<{id: string; kept: boolean}>`
+    with placed as (
+      update photos set position = array_position(${photoIds}::uuid[], id) - 1
+      where user_id = ${userId} and id = ${anyId(photoIds)} returning id
+    ), removed as (
+      delete from photos
+      where user_id = ${userId} and position is not null and not id = ${anyId(photoIds)} returning id)
+    select id, true as kept from placed union all select id, false from removed`.execute(tx);
+  const removed = rows.filter(photo => !photo.kept);
+  if (rows.length - removed.length !== photoIds.length) {
     throw invalidField('photoIds', {
       en: 'One of these photos is no longer available. Remove it and add it again.',
       pl: 'Jedno ze zdjęć nie jest już dostępne. Usuń je i dodaj ponownie.',
     });
   }
-
-  const removed = await tx
-    .deleteFrom('photos')
-    .where('userId', '=', userId)
-    .where('position', 'is not', null)
-    .where(({not}) => not(listed))
-    .returning('id')
-    .execute();
   await eraseLater(tx, deps, removed);
 }

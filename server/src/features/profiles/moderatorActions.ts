@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {meChanged} from '#contract/account/me';
 import type {RejectionReason} from '#contract/catalogue/ids';
 import type {Tx} from '../../services/database/database.ts';
@@ -20,25 +21,17 @@ export async function takeDownProfile(
   reason: RejectionReason,
 ): Promise<boolean> {
   await lockMembers(tx, userId);
-  const profile = await findProfile(tx, userId);
-  if (!profile || profile.takenDownAt) return false;
+  const {rows} = await sql<{wasPending: boolean}>`
+    with hidden as (
+      update profiles set approved_revision_id = null, taken_down_at = ${deps.clock.now()}
+      where user_id = ${userId} and taken_down_at is null returning latest_revision_id)
+    update profile_revisions set review_status = 'rejected', reject_reason = ${reason}
+    from hidden join profile_revisions before on before.id = latest_revision_id
+    where profile_revisions.id = before.id
+    returning before.review_status = 'pending_review' as was_pending`.execute(tx);
+  if (!rows[0]) return false;
 
-  await pipelined(
-    tx,
-    tx
-      .updateTable('profileRevisions')
-      .set({reviewStatus: 'rejected', rejectReason: reason})
-      .where('id', '=', profile.id),
-  );
-  await pipelined(
-    tx,
-    tx
-      .updateTable('profiles')
-      .set({approvedRevisionId: null, takenDownAt: deps.clock.now()})
-      .where('userId', '=', userId),
-  );
-
-  if (profile.reviewStatus === 'pending_review') await deps.emit(tx, revisionWithdrawn, {userId});
+  if (rows[0].wasPending) await deps.emit(tx, revisionWithdrawn, {userId});
   await deps.emit(tx, profileTakenDown, {userId});
   await deps.events.publish(tx, [userId], meChanged, {});
   return true;
