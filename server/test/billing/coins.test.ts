@@ -19,7 +19,7 @@ test('a boost costs 20 coins once, lasts an hour and cannot stack', async () => 
   expect(await jan.call(getMe)).toMatchObject({coins: 15, profile: {boostedUntil: null}});
 
   await giveCoins(world, jan, 35);
-  const events = world.eventsOf(jan);
+  const events = await world.eventsOf(jan);
   const clientId = randomUUID();
   expect(await boost(jan, clientId)).toEqual({coins: 30});
   await expect.poll(() => events.map(event => event.type)).toContain('me.changed');

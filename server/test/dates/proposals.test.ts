@@ -48,7 +48,7 @@ const refused = (call: Promise<unknown>, code: string) =>
 test('a proposal becomes a card, is accepted by its recipient only, and is done after three hours', async () => {
   const {world, log, ola, jan} = await olaAndJan();
   const ewa = await world.approvedMember('Ewa');
-  const [olaEvents, janEvents] = [world.eventsOf(ola), world.eventsOf(jan)];
+  const [olaEvents, janEvents] = [await world.eventsOf(ola), await world.eventsOf(jan)];
 
   const date = await proposedDate(world, jan, ola, {
     startsAt: '2027-03-02T16:00:00-05:00',

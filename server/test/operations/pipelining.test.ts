@@ -46,7 +46,7 @@ test('a pipelined statement keeps its place, and its failure undoes the transact
 test('an event reaches each of more members than one notification holds, once', async () => {
   const world = await startWorld();
   const ids = Array.from({length: 400}, () => randomUUID());
-  const heard = ids.map(id => world.eventsOf({id}));
+  const heard = await Promise.all(ids.map(id => world.eventsOf({id})));
 
   const audience = sql<{id: string}>`(select unnest(${ids}::uuid[]) as id)`;
   await world.deps.events.publishToMany(world.db, audience, meChanged, {});

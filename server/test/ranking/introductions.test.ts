@@ -99,7 +99,7 @@ test('only mutual interest is revealed', async () => {
     await man(world, 'Igor'),
   ];
   await world.run(makeIntroductions);
-  const jansEvents = world.eventsOf(jan);
+  const jansEvents = await world.eventsOf(jan);
   const knownTo = async (member: Actor) => [
     await introductionsOf(member),
     await feature.exportData!(world.deps, member.id),
