@@ -55,7 +55,10 @@ test('check 1: the wizard survives a restart and ends under review, on trial', a
   await page.getByRole('textbox', {name: 'Find an interest'}).fill('zeglar');
   await tick(page, 'Sailing');
   await expectUsable(page);
+  await page.context().setOffline(true);
   await button(page, 'Continue').click();
+  await expect(button(page, 'Send for review')).toBeDisabled();
+  await page.context().setOffline(false);
 
   const bio = page.getByRole('textbox', {name: 'About me'});
   await bio.focus();

@@ -1,6 +1,6 @@
 import {sql, type Expression, type RawBuilder} from 'kysely';
 
-type Id = string | Expression<string>;
+export type Id = string | Expression<string>;
 
 // `offset 0` keeps each look-up an index probe, rather than a hash of all the viewer's blocks.
 // `between` picks the index that begins with the viewer, so a whole list reads the same page of it.

@@ -1,13 +1,11 @@
-import {sql, type Expression, type RawBuilder} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import {commonErrors} from '#contract/common/errors';
 import type {MemberRef} from '#contract/members/views';
 import type {Db} from '../../services/database/database.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {hasBlocked, isBlockedBy} from './blocked.ts';
+import {hasBlocked, isBlockedBy, type Id} from './blocked.ts';
 
 export type MemberState = MemberRef['state'];
-
-type Id = string | Expression<string>;
 
 export interface Sight {
   /** For the viewer's own list of blocked members, who must be recognisable there. */
