@@ -57,3 +57,28 @@ test('a refused form scrolls to its first error', async ({world, openAs}) => {
   await button(page, 'Save').click();
   await expect(page.getByRole('alert').filter({hasText: 'This cannot be empty.'})).toBeInViewport();
 });
+
+test('the whole page follows the colour scheme, even if it changes while the app is drawing', async ({
+  visit,
+}) => {
+  const page = await visit({path: '/sign-in'});
+  // Typing in every free moment keeps the field drawing between any two frames.
+  await page.getByRole('textbox').evaluate(field => {
+    const {port1, port2} = new MessageChannel();
+    port1.onmessage = () => {
+      (field as HTMLInputElement).select();
+      document.execCommand('insertText', false, String(performance.now()));
+      port2.postMessage(null);
+    };
+    port2.postMessage(null);
+  });
+
+  const title = page.getByRole('heading', {level: 1});
+  const light = await title.evaluate(heading => getComputedStyle(heading).color);
+  for (let night = 0; night < 8; night++) {
+    await page.emulateMedia({colorScheme: 'dark'});
+    await expect(title).not.toHaveCSS('color', light);
+    await page.emulateMedia({colorScheme: 'light'});
+    await expect(title).toHaveCSS('color', light);
+  }
+});

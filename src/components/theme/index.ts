@@ -1,2 +1,3 @@
+export {useIsDark} from './scheme';
 export * from './theme';
 export {MAX_SCALE, typography, type TextVariant} from './typography';

@@ -1,10 +1,5 @@
-import {
-  StyleSheet,
-  useColorScheme,
-  type ImageStyle,
-  type TextStyle,
-  type ViewStyle,
-} from 'react-native';
+import {StyleSheet, type ImageStyle, type TextStyle, type ViewStyle} from 'react-native';
+import {useIsDark} from './scheme';
 
 const light = {
   background: '#FBF7F2',
@@ -67,10 +62,6 @@ export const TONES = {
   danger: {color: 'danger', fill: 'dangerFill'},
 } as const satisfies Record<string, {color: ColorName; fill: ColorName}>;
 export type Tone = keyof typeof TONES;
-
-export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
-}
 
 export function useColors(): Colors {
   return useIsDark() ? dark : light;

@@ -1,0 +1,4 @@
+import {useColorScheme} from 'react-native';
+import type {UseIsDark} from './types';
+
+export const useIsDark: UseIsDark = () => useColorScheme() === 'dark';
