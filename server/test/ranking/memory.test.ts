@@ -102,6 +102,40 @@ test('over several shelves, and after members are replaced, a page holds the bes
   }
 });
 
+test('the incognito come on top of a page’s limit, and only those who fall within it', async () => {
+  const members = await someMembers(400, 3);
+  const inPublic = indexOf(members);
+
+  await fc.assert(
+    fc.property(
+      fc.constantFrom(...members.map(asViewer)),
+      fc.array(fc.boolean(), {minLength: members.length, maxLength: members.length}),
+      fc.integer({min: 1, max: 300}),
+      (viewer, masks, limit) => {
+        const ranked = (index: MemberIndex, most: number) =>
+          rank(index, viewer, friendCriteria(viewer, today), {
+            order: 'best',
+            boostsAt: null,
+            after: null,
+            limit: most,
+          });
+        const masked = members.map((member, place) => ({...member, incognito: masks[place]!}));
+        const incognito = new Map(masked.map(member => [member.userId, member.incognito]));
+        const everyone = ranked(inPublic, members.length).map(leader => ({
+          ...leader,
+          incognito: incognito.get(leader.userId),
+        }));
+        const last = everyone.filter(leader => !leader.incognito)[limit - 1];
+
+        expect(ranked(indexOf(masked), limit)).toEqual(
+          last ? everyone.slice(0, everyone.indexOf(last) + 1) : everyone,
+        );
+      },
+    ),
+    {numRuns: 40},
+  );
+});
+
 test('members who arrive after a search by age are found by the next, on any day', async () => {
   const [viewer, ...members] = await someMembers(300);
   const seeker = asViewer({

@@ -9,6 +9,7 @@ import {
   liveIndex,
   refusedTraits,
   todayAt,
+  withAcquaintances,
 } from '../ranking/index.ts';
 
 export async function loadDealBreakers(db: Db, userId: string): Promise<DealBreakers> {
@@ -46,6 +47,7 @@ export async function countHidden(
   const {index, viewer} = await deps.use(liveIndex).openFor(userId);
   const criteria = discoverCriteria({...viewer, dealBreakers: {}}, todayAt(deps.clock.now()));
   const refused = refusedTraits({...viewer, dealBreakers: proposed});
-  const {total, having} = countWithTraits(index, viewer, criteria, refused);
+  const acquainted = await withAcquaintances(deps.db, viewer);
+  const {total, having} = countWithTraits(index, acquainted, criteria, refused);
   return {total, hidden: having};
 }

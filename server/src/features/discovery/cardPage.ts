@@ -39,7 +39,7 @@ export async function cardPage(
   cursor: string | undefined,
 ): Promise<Page<MemberCard>> {
   // A cursor is good only while the viewer's side of the match stays as it was.
-  const key = JSON.stringify([list.name, list.order, {...viewer, blocked: [], acquaintances: []}]);
+  const key = JSON.stringify([list.name, list.order, {...viewer, blocked: []}]);
   const after = readCursor<Cursor>(deps.signer, key, cursor) ?? null;
   const now = deps.clock.now().getTime();
   const openedAt = after?.openedAt ?? now;
@@ -51,10 +51,23 @@ export async function cardPage(
     after,
     limit: CARDS_PER_PAGE + 1,
   });
-  const page = toPage(deps.signer, key, found, CARDS_PER_PAGE, last => ({...last, openedAt}));
-  const userIds = page.items.map(position => position.userId);
-  const cards = await loadCards(deps.db, deps, viewer, userIds);
-  const boosted = new Set(page.items.filter(isBoosted).map(position => position.userId));
-  for (const card of cards) card.boosted = boosted.has(card.userId);
-  return {items: cards, nextCursor: page.nextCursor};
+  const asked = [
+    ...found.filter(member => !member.incognito).slice(0, CARDS_PER_PAGE),
+    ...found.filter(member => member.incognito),
+  ].map(member => member.userId);
+  const cards = new Map(
+    (await loadCards(deps.db, deps, viewer, asked)).map(card => [card.userId, card]),
+  );
+  const page = toPage(
+    deps.signer,
+    key,
+    found.filter(member => !member.incognito || cards.has(member.userId)),
+    CARDS_PER_PAGE,
+    (last): Cursor => ({rank: last.rank, userId: last.userId, openedAt}),
+  );
+  const items = page.items.flatMap(member => {
+    const card = cards.get(member.userId);
+    return card ? {...card, boosted: isBoosted(member)} : [];
+  });
+  return {items, nextCursor: page.nextCursor};
 }

@@ -9,6 +9,8 @@ import {
   friendCriteria,
   liveIndex,
   todayAt,
+  withAcquaintances,
+  type AcquaintedViewer,
   type MemberIndex,
   type Viewer,
 } from '../ranking/index.ts';
@@ -22,7 +24,7 @@ const LIFTED = {
 };
 
 /** Only the viewer's own settings are tried. Other members' preferences are never explained. */
-function explainEmpty(index: MemberIndex, viewer: Viewer, today: number): EmptyDiscover {
+function explainEmpty(index: MemberIndex, viewer: AcquaintedViewer, today: number): EmptyDiscover {
   const countWith = (settings: Partial<Viewer>) =>
     count(index, viewer, discoverCriteria({...viewer, ...settings}, today));
   const withAll = countWith({...LIFTED.distance, ...LIFTED.age, ...LIFTED.deal_breakers});
@@ -42,8 +44,9 @@ export async function discoverMembers(
   const criteria = (today: number) => discoverCriteria(viewer, today);
   const list: CardList = {name: 'discover', order, withBoosts: true, criteria};
   const page = await cardPage(deps, {index, viewer}, list, cursor);
-  const isEmpty = !cursor && page.items.length === 0;
-  return {...page, empty: isEmpty ? explainEmpty(index, viewer, todayAt(deps.clock.now())) : null};
+  if (cursor || page.items.length > 0) return {...page, empty: null};
+  const acquainted = await withAcquaintances(deps.db, viewer);
+  return {...page, empty: explainEmpty(index, acquainted, todayAt(deps.clock.now()))};
 }
 
 export async function discoverFriends(

@@ -3,7 +3,7 @@ import type {SearchCount, SearchRequest} from '#contract/discovery/endpoints';
 import {activeFilters, withoutFilter} from '#contract/discovery/filters';
 import type {MemberCard} from '#contract/members/views';
 import type {Deps} from '../../services/deps.ts';
-import {count, liveIndex, searchCriteria, todayAt} from '../ranking/index.ts';
+import {count, liveIndex, searchCriteria, todayAt, withAcquaintances} from '../ranking/index.ts';
 import {cardPage, type CardList} from './cardPage.ts';
 import {mostFruitful} from './mostFruitful.ts';
 
@@ -28,9 +28,10 @@ export async function countMembers(
   request: SearchRequest,
 ): Promise<SearchCount> {
   const {index, viewer} = await deps.use(liveIndex).openFor(userId);
+  const acquainted = await withAcquaintances(deps.db, viewer);
   const today = todayAt(deps.clock.now());
   const countOf = (filters: SearchRequest) =>
-    count(index, viewer, searchCriteria(viewer, today, filters));
+    count(index, acquainted, searchCriteria(viewer, today, filters));
 
   const found = countOf(request);
   if (found > 0) return {count: found, widen: null};

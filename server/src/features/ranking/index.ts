@@ -1,11 +1,11 @@
 export {discoverCriteria, friendCriteria, searchCriteria, todayAt} from './criteria.ts';
-export {isListed, loadListings, viewerJson, withIds} from './listings.ts';
+export {isListed, loadListings, viewerJson, withAcquaintances, withIds} from './listings.ts';
 export {liveIndex} from './liveIndex.ts';
 export type {Position} from './memory/leaders.ts';
 export {MemberIndex} from './memory/memberIndex.ts';
 export {count, countWithTraits} from './memory/count.ts';
 export {isBoosted, rank} from './memory/rank.ts';
 export {refusedTraits} from './memory/traits.ts';
-export type {Listing, Viewer} from './memory/listing.ts';
+export type {AcquaintedViewer, Listing, Viewer} from './memory/listing.ts';
 export type {Criteria} from './memory/sieve.ts';
 export {forEachFittingPair} from './pairs.ts';

@@ -2,7 +2,7 @@ import {sql, type RawBuilder} from 'kysely';
 import {anyId} from '../../services/database/anyId.ts';
 import type {Db} from '../../services/database/database.ts';
 import type {PackedIds} from './memory/ids.ts';
-import type {Listing, Viewer} from './memory/listing.ts';
+import type {AcquaintedViewer, Listing, Viewer} from './memory/listing.ts';
 
 // Members are read as JSON, which Node parses several times faster than rows that hold arrays.
 const matchable = sql`
@@ -58,10 +58,15 @@ export function viewerJson(userId: string | RawBuilder<unknown>): RawBuilder<Vie
       select ${matchable},
         ${packed(sql`
           select target_id from blocks where owner_id = profiles.user_id union all
-          select owner_id from blocks where target_id = profiles.user_id`)} as blocked,
-        ${packed(sql`select owner_id from acquaintances where target_id = profiles.user_id`)} as acquaintances
+          select owner_id from blocks where target_id = profiles.user_id`)} as blocked
       from profiles
       join profile_revisions on profile_revisions.id = profiles.latest_revision_id
       where profiles.user_id = ${userId}
     ) viewer)`;
+}
+
+export async function withAcquaintances(db: Db, viewer: Viewer): Promise<AcquaintedViewer> {
+  const ids = packed(sql`select owner_id from acquaintances where target_id = ${viewer.userId}`);
+  const {rows} = await sql<{ids: PackedIds}>`select ${ids} as ids`.execute(db);
+  return {...viewer, acquaintances: rows[0]!.ids};
 }

@@ -34,7 +34,7 @@ function isDue({now, until}: Run) {
     );
 }
 
-/** A small index of those who joined since the oldest due alert was last checked. */
+/** A small index of those who joined since the oldest due alert was last checked. The incognito are news to nobody. */
 async function loadNewcomers(db: Db, run: Run): Promise<MemberIndex> {
   const oldest = db
     .selectFrom('savedSearches')
@@ -42,7 +42,8 @@ async function loadNewcomers(db: Db, run: Run): Promise<MemberIndex> {
     .where(isDue(run));
   const joined = sql`first_approved_at >= ${oldest} and first_approved_at < ${run.until}`;
   const newcomers = new MemberIndex();
-  for (const listing of await loadListings(db, joined)) newcomers.add(listing);
+  for (const listing of await loadListings(db, sql`${joined} and not incognito`))
+    newcomers.add(listing);
   return newcomers;
 }
 

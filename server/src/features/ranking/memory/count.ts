@@ -1,18 +1,32 @@
 import {hasTrait} from './columns.ts';
-import type {Viewer} from './listing.ts';
+import {unpackIds} from './ids.ts';
+import type {AcquaintedViewer} from './listing.ts';
 import type {MemberIndex} from './memberIndex.ts';
 import {Selection, type Visit} from './selection.ts';
 import type {Criteria} from './sieve.ts';
-import type {Trait} from './traits.ts';
+import {FLAGS, type Trait} from './traits.ts';
+
+/** The slots of the incognito members who let the viewer see them. */
+function unmasked(index: MemberIndex, viewer: AcquaintedViewer, hidden: Set<number>): Set<number> {
+  const slots = new Set<number>();
+  for (const id of unpackIds(viewer.acquaintances)) {
+    const slot = index.slotOf(id);
+    if (slot < 0 || hidden.has(slot)) continue;
+    const {shelf, row} = index.seatAt(slot);
+    if (shelf.sheet.isIncognito(row)) slots.add(slot);
+  }
+  return slots;
+}
 
 /** How many members all the pages hold together, and how many of those have one of the traits. */
 export function countWithTraits(
   index: MemberIndex,
-  viewer: Viewer,
+  viewer: AcquaintedViewer,
   criteria: Criteria,
   traits: readonly Trait[],
 ): {total: number; having: number} {
-  const selection = new Selection(index, viewer, criteria);
+  const refused = [...criteria.refused, FLAGS.incognito];
+  const inPublic = new Selection(index, viewer, {...criteria, refused});
   const columns = new Int32Array(traits.map(hasTrait));
   const found = {total: 0, having: 0};
   const tally =
@@ -26,12 +40,13 @@ export function countWithTraits(
       found.having += sign * (admitted - batch.count());
     };
 
-  selection.scan(tally(1));
-  selection.visit(selection.hidden, tally(-1));
-  selection.visitUnmasked(tally(1));
+  inPublic.scan(tally(1));
+  inPublic.visit(inPublic.hidden, tally(-1));
+  const known = unmasked(index, viewer, inPublic.hidden);
+  if (known.size > 0) new Selection(index, viewer, criteria).visit(known, tally(1));
   return found;
 }
 
-export function count(index: MemberIndex, viewer: Viewer, criteria: Criteria): number {
+export function count(index: MemberIndex, viewer: AcquaintedViewer, criteria: Criteria): number {
   return countWithTraits(index, viewer, criteria, []).total;
 }

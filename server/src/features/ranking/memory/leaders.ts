@@ -7,7 +7,11 @@ export interface Position {
   userId: string;
 }
 
-interface Entry {
+export interface Leader extends Position {
+  incognito: boolean;
+}
+
+interface Place {
   rank: number;
   id: IdWords;
 }
@@ -15,6 +19,7 @@ interface Entry {
 export interface Window {
   /** The last position of the previous page. */
   after: Position | null;
+  /** The incognito do not count towards it. */
   limit: number;
 }
 
@@ -22,25 +27,26 @@ export interface Window {
 export class Leaders {
   /** A lower rank than this can no longer get in. */
   floor = 0;
-  readonly #entries: Entry[] = [];
+  readonly #entries: (Place & {incognito: boolean})[] = [];
   readonly #viewer: IdWords;
-  readonly #after: Entry | null;
-  readonly #limit: number;
+  readonly #after: Place | null;
+  /** How many more members who are not incognito would fill the window. */
+  #room: number;
 
   constructor(viewerId: string, {after, limit}: Window) {
     this.#viewer = idWords(viewerId);
     this.#after = after && {rank: after.rank, id: idWords(after.userId)};
-    this.#limit = limit;
+    this.#room = limit;
   }
 
-  get positions(): Position[] {
-    return this.#entries.map(({rank, id}) => ({rank, userId: idString(id)}));
+  get inOrder(): Leader[] {
+    return this.#entries.map(({rank, id, incognito}) => ({rank, userId: idString(id), incognito}));
   }
 
   offer(rank: number, sheet: Sheet, row: number): void {
     const after = this.#after;
     if (rank < this.floor || (after && rank > after.rank)) return;
-    const offered = {rank, id: sheet.id(row)};
+    const offered = {rank, id: sheet.id(row), incognito: sheet.isIncognito(row)};
     if (after && !this.#precedes(after, offered)) return;
 
     const entries = this.#entries;
@@ -49,12 +55,17 @@ export class Leaders {
       entries[place] = entries[place - 1]!;
     }
     entries[place] = offered;
-    if (entries.length > this.#limit) entries.pop();
-    if (entries.length === this.#limit) this.floor = entries[this.#limit - 1]!.rank;
+    if (!offered.incognito) this.#room--;
+    if (this.#room > 0) return;
+    // A full window ends with the last member who counts.
+    while (this.#room < 0 || entries.at(-1)!.incognito) {
+      if (!entries.pop()!.incognito) this.#room++;
+    }
+    this.floor = entries.at(-1)!.rank;
   }
 
   /** Ties go round the ring of ids from the viewer's own, so no id wins them for everyone. */
-  #precedes(a: Entry, b: Entry): boolean {
+  #precedes(a: Place, b: Place): boolean {
     if (a.rank !== b.rank) return a.rank > b.rank;
     const aWraps = compareIds(a.id, this.#viewer) < 0;
     const bWraps = compareIds(b.id, this.#viewer) < 0;

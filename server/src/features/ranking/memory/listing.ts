@@ -31,6 +31,9 @@ export interface Listing extends Matchable {
 export interface Viewer extends Matchable {
   /** Members blocked in either direction. */
   blocked: PackedIds;
+}
+
+export interface AcquaintedViewer extends Viewer {
   /** Members who let the viewer see them even in incognito. */
   acquaintances: PackedIds;
 }

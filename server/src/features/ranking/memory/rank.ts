@@ -1,7 +1,7 @@
 import {BOOST_KM} from '#contract/billing/rules';
 import type {DiscoverOrder} from '#contract/discovery/endpoints';
 import type {Batch} from './batch.ts';
-import {Leaders, type Position, type Window} from './leaders.ts';
+import {Leaders, type Leader, type Position, type Window} from './leaders.ts';
 import type {Viewer} from './listing.ts';
 import type {MemberIndex, Shelf} from './memberIndex.ts';
 import {kmBetween, townNumber} from './places.ts';
@@ -37,13 +37,16 @@ function boostedNear(index: MemberIndex, viewer: Viewer, time: number | null): S
   return slots;
 }
 
-/** One page, exactly as if every member had been scored and sorted. */
+/**
+ * One page, exactly as if every member had been scored and sorted. The incognito who fall within it
+ * come on top of its limit: asking which of those few know the viewer costs less than reading all who do.
+ */
 export function rank(
   index: MemberIndex,
   viewer: Viewer,
   criteria: Criteria,
   ranking: Ranking,
-): Position[] {
+): Leader[] {
   const selection = new Selection(index, viewer, criteria);
   const likings = likingsOf(viewer);
   const strikes = strikesFor(likings);
@@ -70,9 +73,5 @@ export function rank(
     else batch.keepWords(shelf.sheet.joinedAt.latestInWord, leaders.floor);
     offer(shelf, batch, sieve, 0);
   });
-  selection.visitUnmasked((...visited) => {
-    offer(...visited, BOOST);
-    offer(...visited, 0);
-  });
-  return leaders.positions;
+  return leaders.inOrder;
 }

@@ -1,15 +1,12 @@
 import {Batch} from './batch.ts';
-import {hasTrait} from './columns.ts';
 import {idWords, unpackIds} from './ids.ts';
 import type {Viewer} from './listing.ts';
 import type {MemberIndex, Shelf} from './memberIndex.ts';
 import {townsIn} from './places.ts';
 import {Sieve, type Criteria} from './sieve.ts';
-import {FLAGS} from './traits.ts';
 
 /** The first batches are small, so that a page soon has a last place for the others to beat. */
 const FIRST_BATCH_WORDS = 8;
-const INCOGNITO = hasTrait(FLAGS.incognito);
 
 // Queries run to their end without waiting, so they can share one.
 const batch = new Batch();
@@ -22,16 +19,14 @@ export class Selection {
   /** The slots of the viewer and of those blocked either way. A scan does not leave them out. */
   readonly hidden = new Set<number>();
   readonly #index: MemberIndex;
-  readonly #viewer: Viewer;
   readonly #criteria: Criteria;
-  readonly #publicSieve: Sieve;
+  readonly #sieve: Sieve;
   readonly #reach: Uint8Array;
 
   constructor(index: MemberIndex, viewer: Viewer, criteria: Criteria) {
     this.#index = index;
-    this.#viewer = viewer;
     this.#criteria = criteria;
-    this.#publicSieve = new Sieve({...criteria, refused: [...criteria.refused, FLAGS.incognito]});
+    this.#sieve = new Sieve(criteria);
     this.#reach = townsIn(criteria.area);
     for (const id of [idWords(viewer.userId), ...unpackIds(viewer.blocked)]) {
       const slot = index.slotOf(id);
@@ -39,7 +34,7 @@ export class Selection {
     }
   }
 
-  /** Visits everyone of a wanted gender in the area, with a sieve that refuses the incognito. */
+  /** Visits everyone of a wanted gender in the area. */
   scan(visit: Visit): void {
     let most = FIRST_BATCH_WORDS;
     for (const shelf of this.#index.shelves) {
@@ -47,35 +42,19 @@ export class Selection {
       for (let word = 0; word < shelf.towns.length;) {
         word = batch.load(shelf.towns, this.#reach, word, most);
         most += batch.length;
-        visit(shelf, batch, this.#publicSieve);
+        visit(shelf, batch, this.#sieve);
       }
     }
   }
 
   /** Visits these members as a scan does. */
   visit(slots: Set<number>, visit: Visit): void {
-    this.#visitEach(slots, this.#publicSieve, visit);
-  }
-
-  /** Visits the incognito members who let the viewer see them. */
-  visitUnmasked(visit: Visit): void {
-    const slots = new Set<number>();
-    for (const id of unpackIds(this.#viewer.acquaintances)) {
-      const slot = this.#index.slotOf(id);
-      if (slot < 0) continue;
-      const {shelf, row} = this.#index.seatAt(slot);
-      if (shelf.sheet.has(row, INCOGNITO) && !this.hidden.has(slot)) slots.add(slot);
-    }
-    if (slots.size > 0) this.#visitEach(slots, new Sieve(this.#criteria), visit);
-  }
-
-  #visitEach(slots: Set<number>, sieve: Sieve, visit: Visit): void {
     const inReach = [...slots]
       .map(slot => this.#index.seatAt(slot))
       .filter(({shelf, row}) => this.#reach[shelf.towns[row >> 5]!] === 1);
     for (const [shelf, seats] of Map.groupBy(inReach, seat => seat.shelf)) {
       batch.loadRows(seats.map(seat => seat.row));
-      visit(shelf, batch, sieve);
+      visit(shelf, batch, this.#sieve);
     }
   }
 }

@@ -19,6 +19,7 @@ import type {Listing} from './listing.ts';
 import {allBut, answerTraits, FLAGS, refusedTraits, traitOf} from './traits.ts';
 
 export const ROWS_PER_SHEET = WORDS_PER_COLUMN * 32;
+const INCOGNITO = hasTrait(FLAGS.incognito);
 
 /** One number for each member, and for each word one that none of its members exceeds. */
 class Times {
@@ -95,6 +96,10 @@ export class Sheet {
 
   has(row: number, column: number): boolean {
     return ((this.bits[column + (row >> 5)]! >>> row) & 1) === 1;
+  }
+
+  isIncognito(row: number): boolean {
+    return this.has(row, INCOGNITO);
   }
 
   valueCount(row: number): number {
