@@ -5,10 +5,13 @@ import {getMe} from '#contract/account/me';
 import {getAuditLog, takeDownMember} from '#contract/moderation/members';
 import {approveCase, dismissCase} from '#contract/moderation/queue';
 import {reportMember} from '#contract/safety/reports';
+import {blockMember, listBlocks} from '#contract/social/blocks';
+import {eraseLateWrites} from '../../src/features/me/lateWrites.ts';
 import {unlinkForgottenLeavers} from '../../src/features/me/unlinkDecisions.ts';
 import {photoKey} from '../../src/features/photos/index.ts';
 import {forgetEvidence} from '../../src/features/reports/feature.ts';
 import {forgetFormerMembers} from '../../src/features/sanctions/formerMembers.ts';
+import {addSavedSearch} from '../../src/features/savedSearches/savedSearches.ts';
 import {mediaStore} from '../../src/services/media/index.ts';
 import {itemOf, suspended} from '../support/moderation.ts';
 import {scenarios, startStage} from '../support/stage.ts';
@@ -76,6 +79,23 @@ test('a member who used every feature takes their data, leaves, and only what mu
     expect(await placesHolding(world.db, [photo.id])).toContain('reports.photos');
   }
   expect(world.logs.join('')).not.toMatch(/zyx|example\.test|bearer/i);
+});
+
+test('what a request under way saves for someone who has just left is erased that night', async () => {
+  const world = await startWorld();
+  const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  await ola.call(deleteMe);
+  // Past the sign-in check, as such a request is.
+  await addSavedSearch(world.deps, ola.id, {name: marks.secret, filters: {}, alert: false});
+  await addSavedSearch(world.deps, jan.id, {name: marks.theirs, filters: {}, alert: false});
+  await jan.call(blockMember, {params: {userId: ola.id}});
+  expect(await placesHolding(world.db, [marks.secret])).toEqual(['saved_searches.name']);
+
+  await world.run(eraseLateWrites);
+
+  expect(await placesHolding(world.db, [marks.secret])).toEqual([]);
+  expect(await placesHolding(world.db, [marks.theirs])).toEqual(['saved_searches.name']);
+  expect((await jan.call(listBlocks)).items).toHaveLength(1);
 });
 
 test('the audit log names someone who left only while a report or a ban of theirs is kept', async () => {
