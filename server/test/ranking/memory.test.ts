@@ -102,6 +102,25 @@ test('over several shelves, and after members are replaced, a page holds the bes
   }
 });
 
+test('Find friends misses nobody in a town so large that those closed to it are kept apart', async () => {
+  const members = (await someMembers(1500, 1)).map((member, place) => ({
+    ...member,
+    openToFriendship: place % 3 === 0,
+  }));
+  const index = indexOf(members);
+  expect(index.shelves.some(shelf => shelf.kind.traits.length > 1)).toBe(true);
+  for (const member of members.slice(900)) {
+    index.remove(member.userId);
+    index.add(Object.assign(member, {openToFriendship: !member.openToFriendship}));
+  }
+
+  const viewer = asViewer(members[1]!);
+  const ranking = {order: 'best', boostsAt: null, after: null, limit: members.length} as const;
+  const found = rank(index, viewer, friendCriteria(viewer, today), ranking);
+  const idsOf = (list: {userId: string}[]) => list.map(member => member.userId).sort();
+  expect(idsOf(found)).toEqual(idsOf(members.filter(member => member.openToFriendship)));
+});
+
 test('the incognito come on top of a page’s limit, and only those who fall within it', async () => {
   const members = await someMembers(400, 3);
   const inPublic = indexOf(members);

@@ -3,12 +3,18 @@ import {idWords, type IdWords} from './ids.ts';
 import type {Listing} from './listing.ts';
 import {townNumber} from './places.ts';
 import {ROWS_PER_SHEET, Sheet} from './sheet.ts';
-import {TRAIT_COUNT, traitOf, type Trait} from './traits.ts';
+import {FLAGS, traitOf, type Trait} from './traits.ts';
 
-/** A sheet for one gender, in which the members of a word share a town. */
+/** Members who share some traits, so that a list that refuses one of them can skip them all. */
+interface Kind {
+  traits: Trait[];
+  byTown: Map<number, Neighbourhood>;
+}
+
+/** A sheet for one kind of member, in which the members of a word share a town. */
 export interface Shelf {
   sheet: Sheet;
-  gender: Trait;
+  kind: Kind;
   /** The slot of its first row. */
   firstSlot: number;
   /** The town of each word in use. */
@@ -17,7 +23,7 @@ export interface Shelf {
   links: Int32Array;
 }
 
-/** The words of one gender in one town. Their empty slots are filled before more are taken. */
+/** The words of one kind in one town. Their empty slots are filled before more are taken. */
 interface Neighbourhood {
   words: number;
   vacancies: number[];
@@ -25,6 +31,8 @@ interface Neighbourhood {
 
 /** A large town takes up to a cache line of words at a time, so that they are read together. */
 const RUN_MAX = 16;
+/** Splitting a town that has fewer members would mostly add empty slots. */
+const SPLIT_FROM = 128;
 const ID_START_BITS = 20;
 const NONE = -1;
 
@@ -32,20 +40,17 @@ function startOf([first]: IdWords): number {
   return first >>> (32 - ID_START_BITS);
 }
 
-function keyOf(gender: Trait, town: number): number {
-  return town * TRAIT_COUNT + gender;
-}
-
 /** Every listed member. A slot numbers the rows of all shelves in turn. */
 export class MemberIndex {
   readonly shelves: Shelf[] = [];
-  readonly #neighbourhoods = new Map<number, Neighbourhood>();
+  readonly #kinds = new Map<string, Kind>();
   /** The first slot for each beginning of an id. A Map of ids would take ten times the memory. */
   readonly #firstSlots = new Int32Array(2 ** ID_START_BITS).fill(NONE);
 
   /** The member must not be in the index. */
   add(member: Listing): void {
-    const slot = this.#takeSlot(traitOf('gender', member.gender), townNumber(member));
+    const town = townNumber(member);
+    const slot = this.#takeSlot(this.#kindOf(member, town), town);
     const {shelf, row} = this.seatAt(slot);
     shelf.sheet.put(row, member);
     const start = startOf(shelf.sheet.id(row));
@@ -67,7 +72,7 @@ export class MemberIndex {
     }
     links[link] = shelf.links[row]!;
     shelf.sheet.clear(row);
-    this.#neighbourhoods.get(keyOf(shelf.gender, shelf.towns[row >> 5]!))!.vacancies.push(slot);
+    shelf.kind.byTown.get(shelf.towns[row >> 5]!)!.vacancies.push(slot);
   }
 
   /** Negative if the member is not here. */
@@ -85,12 +90,27 @@ export class MemberIndex {
     return {shelf: this.shelves[Math.floor(slot / ROWS_PER_SHEET)]!, row: slot % ROWS_PER_SHEET};
   }
 
-  #takeSlot(gender: Trait, town: number): number {
-    const key = keyOf(gender, town);
-    let home = this.#neighbourhoods.get(key);
-    if (!home) this.#neighbourhoods.set(key, (home = {words: 0, vacancies: []}));
+  /** Most members are closed to friendship, and are kept apart so that Find friends reads less. */
+  #kindOf({gender, openToFriendship}: Listing, town: number): Kind {
+    const mixed = this.#kindWith([traitOf('gender', gender)]);
+    const home = mixed.byTown.get(town);
+    const isSmall = !home || home.words * 32 - home.vacancies.length < SPLIT_FROM;
+    if (openToFriendship || isSmall) return mixed;
+    return this.#kindWith([...mixed.traits, FLAGS.closedToFriendship]);
+  }
+
+  #kindWith(traits: Trait[]): Kind {
+    const key = traits.join();
+    let kind = this.#kinds.get(key);
+    if (!kind) this.#kinds.set(key, (kind = {traits, byTown: new Map()}));
+    return kind;
+  }
+
+  #takeSlot(kind: Kind, town: number): number {
+    let home = kind.byTown.get(town);
+    if (!home) kind.byTown.set(town, (home = {words: 0, vacancies: []}));
     if (home.vacancies.length === 0) {
-      const {towns, firstSlot} = this.#shelfWithRoom(gender);
+      const {towns, firstSlot} = this.#shelfWithRoom(kind);
       const run = Math.min(1 + (home.words >> 3), RUN_MAX, WORDS_PER_COLUMN - towns.length);
       const first = firstSlot + towns.length * 32;
       towns.push(...new Array<number>(run).fill(town));
@@ -100,13 +120,13 @@ export class MemberIndex {
     return home.vacancies.pop()!;
   }
 
-  #shelfWithRoom(gender: Trait): Shelf {
+  #shelfWithRoom(kind: Kind): Shelf {
     const {shelves} = this;
-    const open = shelves.find(one => one.gender === gender && one.towns.length < WORDS_PER_COLUMN);
+    const open = shelves.find(one => one.kind === kind && one.towns.length < WORDS_PER_COLUMN);
     if (open) return open;
     const firstSlot = shelves.length * ROWS_PER_SHEET;
     const links = new Int32Array(ROWS_PER_SHEET);
-    shelves.push({sheet: new Sheet(), gender, firstSlot, towns: [], links});
+    shelves.push({sheet: new Sheet(), kind, firstSlot, towns: [], links});
     return shelves.at(-1)!;
   }
 }

@@ -34,11 +34,11 @@ export class Selection {
     }
   }
 
-  /** Visits everyone of a wanted gender in the area. */
+  /** Visits everyone of a wanted kind in the area. */
   scan(visit: Visit): void {
     let most = FIRST_BATCH_WORDS;
     for (const shelf of this.#index.shelves) {
-      if (this.#criteria.refused.includes(shelf.gender)) continue;
+      if (shelf.kind.traits.some(trait => this.#criteria.refused.includes(trait))) continue;
       for (let word = 0; word < shelf.towns.length;) {
         word = batch.load(shelf.towns, this.#reach, word, most);
         most += batch.length;
