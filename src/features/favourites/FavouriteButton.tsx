@@ -34,6 +34,8 @@ export function FavouriteButton({userId}: {userId: string}): ReactNode {
     if (!error) refresh(getFavourite, listFavourites);
   }
 
+  // An empty star would claim to know that this is no favourite.
+  if (query.error && !query.data) return null;
   return (
     <IconButton
       variant="raised"

@@ -19,7 +19,10 @@ export function FriendButton({userId}: {userId: string}): ReactNode {
   const t = useTexts();
   const showMenu = useActionSheet();
   const {ask, isSending, on} = useFriendActions(userId);
-  const state = useQuery(getFriendship, {params: {userId}}, {keep: 30}).data?.state ?? 'none';
+  const {data, error} = useQuery(getFriendship, {params: {userId}}, {keep: 30});
+  // It would otherwise offer to add someone who may be a friend already.
+  if (error && !data) return null;
+  const state = data?.state ?? 'none';
   const label = t(`${state}Button`);
   return (
     <IconButton
