@@ -1,4 +1,6 @@
 import type {Page} from '@playwright/test';
+import {discover} from '#contract/discovery/endpoints';
+import {gatherCrowd} from '../bench/app/crowd.ts';
 import {button} from './support/screens.ts';
 import {expect, expectAccessible, test} from './support/test.ts';
 
@@ -48,6 +50,42 @@ test('the focus follows the reading order, into a page or a sheet and back; noth
   await page.keyboard.press('Escape');
   await expect(button(page, 'Anywhere')).toBeFocused();
   await expect(page.locator('body')).not.toHaveAttribute('data-moved');
+});
+
+test('the Tab key passes every card of a long list in turn, and messages are read in order', async ({
+  world,
+  openAs,
+}) => {
+  const {ola, jan} = await gatherCrowd(world, {cards: 15, messages: 60});
+  // An invitation with buttons of its own follows the first card.
+  const names = (await ola.call(discover)).items.slice(1).map(card => card.displayName);
+  const page = await openAs(ola);
+  const card = (name: string) => page.getByTestId('member-card').filter({hasText: `${name},`});
+
+  await card(names[0]!).focus();
+  for (const [key, ahead] of [
+    ['Tab', names.slice(1)],
+    ['Shift+Tab', names.toReversed().slice(1)],
+  ] as const) {
+    for (const name of ahead) {
+      await card(name).waitFor();
+      await page.keyboard.press(key);
+      await expect(card(name)).toBeFocused();
+    }
+  }
+
+  await page.goto(`/messages/${jan.id}`);
+  const tops = () =>
+    page
+      .getByTestId('message')
+      .evaluateAll(rows => rows.map(row => row.getBoundingClientRect().top));
+  await page.getByTestId('message').last().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -500);
+    await expect(page.getByText('The very first message')).toBeInViewport({timeout: 150});
+  }).toPass({intervals: [0], timeout: 30_000});
+  const read = await tops();
+  expect(read).toEqual(read.toSorted((a, b) => a - b));
 });
 
 test('a refused form scrolls to its first error', async ({world, openAs}) => {

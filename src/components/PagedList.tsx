@@ -5,6 +5,7 @@ import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import type {ListState} from '../hooks';
 import {Banner} from './Banner';
 import {Column, Divider} from './layout';
+import {OrderedRow} from './rowOrder';
 import {ErrorState, ListSkeleton, Spinner, type ListShape} from './states';
 import {useCommonTexts} from './texts';
 import {space, useColors} from './theme';
@@ -22,8 +23,13 @@ interface PagedListProps<Item> {
   shape?: ListShape;
 }
 
-/** FlashList wraps its scroller in `Animated` itself, so its default one is wrapped twice. */
-export const PLAIN_SCROLLER = {renderScrollComponent: ScrollView, scrollEventThrottle: 1};
+/** For every `FlashList`. */
+export const LIST_DEFAULTS = {
+  // It wraps its scroller in `Animated` itself, so its default one is wrapped twice.
+  renderScrollComponent: ScrollView,
+  scrollEventThrottle: 1,
+  CellRendererComponent: OrderedRow,
+};
 
 function Gap() {
   return <View style={styles.gap} />;
@@ -81,7 +87,7 @@ export function PagedList<Item>({
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{disabled: true}}
-      {...PLAIN_SCROLLER}
+      {...LIST_DEFAULTS}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={

@@ -20,7 +20,7 @@ export {Dialogs} from './overlays/Dialogs';
 export {useConfirmDiscard, useDiscardGuard} from './overlays/discard';
 export {Sheet} from './overlays/Sheet';
 export {useToast} from './overlays/toast';
-export {PagedList, PLAIN_SCROLLER} from './PagedList';
+export {PagedList, LIST_DEFAULTS} from './PagedList';
 export {DETACHES_COVERED_SCREENS, TabScene, useHardwareBack} from './platform';
 export {Photo} from './Photo';
 export {forgetPhotos} from './photoCache';

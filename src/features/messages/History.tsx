@@ -2,7 +2,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {useCallback, useEffect, useMemo, useRef, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Badge, IconButton, PLAIN_SCROLLER, space, Spinner, Text} from '../../components';
+import {Badge, IconButton, LIST_DEFAULTS, space, Spinner, Text} from '../../components';
 import {
   chat,
   isShort,
@@ -100,7 +100,7 @@ export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inse
         onStartReachedThreshold={1}
         onViewableItemsChanged={onViewableItemsChanged}
         {...listProps}
-        {...PLAIN_SCROLLER}
+        {...LIST_DEFAULTS}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
