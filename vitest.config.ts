@@ -20,5 +20,6 @@ export default defineConfig(({mode}) => ({
     execArgv: ['--max-old-space-size=768'],
     testTimeout: mode === 'install' ? 600_000 : 120_000,
     hookTimeout: 120_000,
+    expect: {poll: {timeout: 10_000}},
   },
 }));
