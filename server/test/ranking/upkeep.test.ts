@@ -41,7 +41,7 @@ test('the index does not grow under churn', async () => {
   const index = new MemberIndex();
   const present: string[] = [];
   const towns = ['a', 'b', 'c', 'd'];
-  const wordsInUse = () => index.shelves.reduce((sum, shelf) => sum + shelf.towns.length, 0);
+  const wordsInUse = () => index.shelves.reduce((sum, shelf) => sum + shelf.groups.length, 0);
   const join = (year: number) => {
     const userId = randomUUID();
     index.add({
@@ -60,7 +60,7 @@ test('the index does not grow under churn', async () => {
     for (const userId of present.splice(0)) {
       index.remove(userId);
       expect(index.slotOf(idWords(userId))).toBeLessThan(0);
-      join(1950 + generation);
+      join(1950 + (present.length % 50));
     }
   }
   expect(wordsInUse()).toBe(wordsAtFirst);

@@ -1,10 +1,13 @@
+import type {Range} from '#contract/common/text';
+
 /** Dates are numbers that count 32 to a month, so that an age is a difference divided by `YEAR`. */
-export const YEAR = 512;
+const YEAR = 512;
 export const DATE_BITS = 17;
 
 const MONTH = 32;
 const FIRST_YEAR = 1890;
 const BAND_YEARS = 5;
+export const BANDS = Math.ceil(2 ** DATE_BITS / YEAR / BAND_YEARS);
 
 function numberOf(year: number, month: number, day: number): number {
   return (year - FIRST_YEAR) * YEAR + month * MONTH + day;
@@ -29,6 +32,11 @@ function bandOf(birthDate: string): BirthSpan {
   };
 }
 
+/** Which band a date falls in, counted from the first year. */
+export function bandNumber(date: number): number {
+  return Math.floor(date / (YEAR * BAND_YEARS));
+}
+
 /** When a member counts as born: on their birth date or, if they hide their age, all through its band. */
 export function birthSpan({birthDate, hideAge}: {birthDate: string; hideAge: boolean}): BirthSpan {
   if (hideAge) return bandOf(birthDate);
@@ -38,4 +46,14 @@ export function birthSpan({birthDate, hideAge}: {birthDate: string; hideAge: boo
 
 export function ageAt(born: number, today: number): number {
   return Math.floor((today - born) / YEAR);
+}
+
+export interface BirthLimits {
+  after: number;
+  by: number;
+}
+
+/** Someone of these ages was born after one date and by the other. */
+export function birthLimits({min, max}: Range, today: number): BirthLimits {
+  return {after: Math.max(0, today - (max + 1) * YEAR), by: today - min * YEAR};
 }

@@ -1,4 +1,8 @@
+import type {BirthLimits} from './ages.ts';
 import {WORDS_PER_COLUMN} from './columns.ts';
+import {COHORT_BITS, COHORT_MASK} from './groups.ts';
+import type {Reach} from './places.ts';
+import type {Sheet} from './sheet.ts';
 
 /**
  * Some words of one sheet, each with a mask of the members still in the running. Every step is a
@@ -9,14 +13,21 @@ export class Batch {
   readonly masks = new Int32Array(WORDS_PER_COLUMN);
   length = 0;
 
-  /** Takes up to `most` words, from `start` on, whose town is in reach. Returns where it stopped. */
-  load(towns: readonly number[], reach: Uint8Array, start: number, most: number): number {
+  /** Takes up to `most` words, from `start` on, whose cell and cohort are wanted. Returns where it stopped. */
+  load(
+    groups: readonly number[],
+    cells: Uint8Array,
+    cohorts: Uint8Array,
+    start: number,
+    most: number,
+  ): number {
     const {words} = this;
     let length = 0;
     let word = start;
-    for (; word < towns.length && length < most; word++) {
+    for (; word < groups.length && length < most; word++) {
       words[length] = word;
-      length += reach[towns[word]!]!;
+      const group = groups[word]!;
+      length += cells[group >> COHORT_BITS]! & cohorts[group & COHORT_MASK]!;
     }
     this.length = length;
     this.masks.fill(-1, 0, length);
@@ -54,11 +65,11 @@ export class Batch {
     }
   }
 
-  /** Keeps those who are in the first column and not in the second. */
-  keepDifference(kept: Int32Array, dropped: Int32Array): void {
+  keepBorn({bornEarliest, bornLatest}: Sheet, {after, by}: BirthLimits): void {
     const {words, masks, length} = this;
     for (let place = 0; place < length; place++) {
-      masks[place]! &= kept[words[place]!]! & ~dropped[words[place]!]!;
+      const youngEnough = bornLatest.after(after, words[place]!, masks[place]!);
+      masks[place] = youngEnough & ~bornEarliest.after(by, words[place]!, youngEnough);
     }
   }
 
@@ -67,6 +78,23 @@ export class Batch {
     const {words, masks, length} = this;
     for (let place = 0; place < length; place++) {
       if (numbers[words[place]!]! < min) masks[place] = 0;
+    }
+  }
+
+  /** Keeps those whose town is inside. Only a cell on the area's edge is checked member by member. */
+  keepInReach(groups: readonly number[], towns: Uint32Array, reach: Reach): void {
+    const {words, masks, length} = this;
+    const {townsInside, cellsWithTownOutside} = reach;
+    for (let place = 0; place < length; place++) {
+      const word = words[place]!;
+      if (cellsWithTownOutside[groups[word]! >> COHORT_BITS] === 0) continue;
+      let kept = 0;
+      for (let left = masks[place]!; left !== 0;) {
+        const bit = 31 - Math.clz32(left);
+        left ^= 1 << bit;
+        kept |= townsInside[towns[word * 32 + bit]!]! << bit;
+      }
+      masks[place] = kept;
     }
   }
 

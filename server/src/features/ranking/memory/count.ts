@@ -31,8 +31,8 @@ export function countWithTraits(
   const found = {total: 0, having: 0};
   const tally =
     (sign: number): Visit =>
-    (shelf, batch, sieve) => {
-      sieve.narrow(batch, shelf.sheet);
+    (shelf, batch, selection) => {
+      selection.narrow(shelf, batch);
       const admitted = batch.count();
       found.total += sign * admitted;
       if (columns.length === 0) return;

@@ -1,38 +1,30 @@
 import {WORDS_PER_COLUMN} from './columns.ts';
+import {groupOf} from './groups.ts';
 import {idWords, type IdWords} from './ids.ts';
 import type {Listing} from './listing.ts';
-import {townNumber} from './places.ts';
 import {ROWS_PER_SHEET, Sheet} from './sheet.ts';
-import {FLAGS, traitOf, type Trait} from './traits.ts';
+import {TRAIT_COUNT, traitOf, type Trait} from './traits.ts';
 
-/** Members who share some traits, so that a list that refuses one of them can skip them all. */
-interface Kind {
-  traits: Trait[];
-  byTown: Map<number, Neighbourhood>;
-}
-
-/** A sheet for one kind of member, in which the members of a word share a town. */
+/** A sheet for one gender, in which the members of a word share a group. */
 export interface Shelf {
   sheet: Sheet;
-  kind: Kind;
+  gender: Trait;
   /** The slot of its first row. */
   firstSlot: number;
-  /** The town of each word in use. */
-  towns: number[];
+  /** The group of each word in use. */
+  groups: number[];
   /** For each row, the next slot whose id begins alike. */
   links: Int32Array;
 }
 
-/** The words of one kind in one town. Their empty slots are filled before more are taken. */
+/** The words of one gender in one group. Their empty slots are filled before more are taken. */
 interface Neighbourhood {
   words: number;
   vacancies: number[];
 }
 
-/** A large town takes up to a cache line of words at a time, so that they are read together. */
+/** A large group takes up to a cache line of words at a time, so that they are read together. */
 const RUN_MAX = 16;
-/** Splitting a town that has fewer members would mostly add empty slots. */
-const SPLIT_FROM = 128;
 const ID_START_BITS = 20;
 const NONE = -1;
 
@@ -40,17 +32,20 @@ function startOf([first]: IdWords): number {
   return first >>> (32 - ID_START_BITS);
 }
 
+function keyOf(gender: Trait, group: number): number {
+  return group * TRAIT_COUNT + gender;
+}
+
 /** Every listed member. A slot numbers the rows of all shelves in turn. */
 export class MemberIndex {
   readonly shelves: Shelf[] = [];
-  readonly #kinds = new Map<string, Kind>();
+  readonly #neighbourhoods = new Map<number, Neighbourhood>();
   /** The first slot for each beginning of an id. A Map of ids would take ten times the memory. */
   readonly #firstSlots = new Int32Array(2 ** ID_START_BITS).fill(NONE);
 
   /** The member must not be in the index. */
   add(member: Listing): void {
-    const town = townNumber(member);
-    const slot = this.#takeSlot(this.#kindOf(member, town), town);
+    const slot = this.#takeSlot(traitOf('gender', member.gender), groupOf(member));
     const {shelf, row} = this.seatAt(slot);
     shelf.sheet.put(row, member);
     const start = startOf(shelf.sheet.id(row));
@@ -72,7 +67,7 @@ export class MemberIndex {
     }
     links[link] = shelf.links[row]!;
     shelf.sheet.clear(row);
-    shelf.kind.byTown.get(shelf.towns[row >> 5]!)!.vacancies.push(slot);
+    this.#neighbourhoods.get(keyOf(shelf.gender, shelf.groups[row >> 5]!))!.vacancies.push(slot);
   }
 
   /** Negative if the member is not here. */
@@ -90,43 +85,28 @@ export class MemberIndex {
     return {shelf: this.shelves[Math.floor(slot / ROWS_PER_SHEET)]!, row: slot % ROWS_PER_SHEET};
   }
 
-  /** Most members are closed to friendship, and are kept apart so that Find friends reads less. */
-  #kindOf({gender, openToFriendship}: Listing, town: number): Kind {
-    const mixed = this.#kindWith([traitOf('gender', gender)]);
-    const home = mixed.byTown.get(town);
-    const isSmall = !home || home.words * 32 - home.vacancies.length < SPLIT_FROM;
-    if (openToFriendship || isSmall) return mixed;
-    return this.#kindWith([...mixed.traits, FLAGS.closedToFriendship]);
-  }
-
-  #kindWith(traits: Trait[]): Kind {
-    const key = traits.join();
-    let kind = this.#kinds.get(key);
-    if (!kind) this.#kinds.set(key, (kind = {traits, byTown: new Map()}));
-    return kind;
-  }
-
-  #takeSlot(kind: Kind, town: number): number {
-    let home = kind.byTown.get(town);
-    if (!home) kind.byTown.set(town, (home = {words: 0, vacancies: []}));
+  #takeSlot(gender: Trait, group: number): number {
+    const key = keyOf(gender, group);
+    let home = this.#neighbourhoods.get(key);
+    if (!home) this.#neighbourhoods.set(key, (home = {words: 0, vacancies: []}));
     if (home.vacancies.length === 0) {
-      const {towns, firstSlot} = this.#shelfWithRoom(kind);
-      const run = Math.min(1 + (home.words >> 3), RUN_MAX, WORDS_PER_COLUMN - towns.length);
-      const first = firstSlot + towns.length * 32;
-      towns.push(...new Array<number>(run).fill(town));
+      const {groups, firstSlot} = this.#shelfWithRoom(gender);
+      const run = Math.min(1 + (home.words >> 3), RUN_MAX, WORDS_PER_COLUMN - groups.length);
+      const first = firstSlot + groups.length * 32;
+      groups.push(...new Array<number>(run).fill(group));
       home.words += run;
       home.vacancies = Array.from({length: run * 32}, (_, place) => first + place);
     }
     return home.vacancies.pop()!;
   }
 
-  #shelfWithRoom(kind: Kind): Shelf {
+  #shelfWithRoom(gender: Trait): Shelf {
     const {shelves} = this;
-    const open = shelves.find(one => one.kind === kind && one.towns.length < WORDS_PER_COLUMN);
+    const open = shelves.find(one => one.gender === gender && one.groups.length < WORDS_PER_COLUMN);
     if (open) return open;
     const firstSlot = shelves.length * ROWS_PER_SHEET;
     const links = new Int32Array(ROWS_PER_SHEET);
-    shelves.push({sheet: new Sheet(), kind, firstSlot, towns: [], links});
+    shelves.push({sheet: new Sheet(), gender, firstSlot, groups: [], links});
     return shelves.at(-1)!;
   }
 }

@@ -25,12 +25,28 @@ export interface Home extends Point {
 const numbers = new Map<string, number>();
 const vectors: number[] = [];
 
+/** A map cell is about 55 km each way in Poland. Smaller ones leave more slots empty. */
+const CELL_DEGREES = {lat: 0.5, lng: 0.8};
+const cellNumbers = new Map<string, number>();
+const cellOfTown: number[] = [];
+
+function cellNumber({lat, lng}: Point): number {
+  const key = `${Math.floor(lat / CELL_DEGREES.lat)} ${Math.floor(lng / CELL_DEGREES.lng)}`;
+  if (!cellNumbers.has(key)) cellNumbers.set(key, cellNumbers.size);
+  return cellNumbers.get(key)!;
+}
+
+export function cellOf(town: number): number {
+  return cellOfTown[town]!;
+}
+
 export function townNumber({cityId, lat, lng}: Home): number {
   let number = numbers.get(cityId);
   if (number === undefined) {
     number = numbers.size;
     numbers.set(cityId, number);
     vectors.push(...unitVector({lat, lng}));
+    cellOfTown.push(cellNumber({lat, lng}));
   }
   return number;
 }
@@ -49,14 +65,29 @@ export function kmBetween(from: number, to: number): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord / 2));
 }
 
-/** 1 at the number of each town inside the area; null is everywhere. */
-export function townsIn(area: Area | null): Uint8Array {
-  const towns = new Uint8Array(numbers.size);
-  if (!area) return towns.fill(1);
-  const [x, y, z] = unitVector(area.centre);
-  const limit = (2 * Math.sin(area.km / (2 * EARTH_RADIUS_KM))) ** 2;
-  for (let town = 0; town < towns.length; town++) {
-    if (squaredChord(town, x, y, z) <= limit) towns[town] = 1;
+/** Each holds 1 at the numbers that it is true of. */
+export interface Reach {
+  townsInside: Uint8Array;
+  cellsWithTownInside: Uint8Array;
+  cellsWithTownOutside: Uint8Array;
+}
+
+/** Null is everywhere. */
+export function reachOf(area: Area | null): Reach {
+  const townsInside = new Uint8Array(numbers.size);
+  const cellsWithTownInside = new Uint8Array(cellNumbers.size);
+  const cellsWithTownOutside = new Uint8Array(cellNumbers.size);
+  if (area) {
+    const [x, y, z] = unitVector(area.centre);
+    const limit = (2 * Math.sin(area.km / (2 * EARTH_RADIUS_KM))) ** 2;
+    for (let town = 0; town < townsInside.length; town++) {
+      const isInside = squaredChord(town, x, y, z) <= limit;
+      townsInside[town] = Number(isInside);
+      (isInside ? cellsWithTownInside : cellsWithTownOutside)[cellOf(town)] = 1;
+    }
+  } else {
+    townsInside.fill(1);
+    cellsWithTownInside.fill(1);
   }
-  return towns;
+  return {townsInside, cellsWithTownInside, cellsWithTownOutside};
 }

@@ -8,7 +8,7 @@ import {kmBetween, townNumber} from './places.ts';
 import {likingsOf, scoreAt} from './scorer.ts';
 import {Selection} from './selection.ts';
 import {shortlist} from './shortlist.ts';
-import type {Criteria, Sieve} from './sieve.ts';
+import type {Criteria} from './sieve.ts';
 import {strikesFor} from './strikes.ts';
 
 interface Ranking extends Window {
@@ -29,9 +29,9 @@ function boostedNear(index: MemberIndex, viewer: Viewer, time: number | null): S
   const slots = new Set<number>();
   if (time === null) return slots;
   const home = townNumber(viewer);
-  for (const {sheet, towns, firstSlot} of index.shelves) {
+  for (const {sheet, firstSlot} of index.shelves) {
     for (const row of sheet.boostedUntil.rowsAfter(time)) {
-      if (kmBetween(home, towns[row >> 5]!) <= BOOST_KM) slots.add(firstSlot + row);
+      if (kmBetween(home, sheet.towns[row]!) <= BOOST_KM) slots.add(firstSlot + row);
     }
   }
   return slots;
@@ -54,9 +54,10 @@ export function rank(
   const byScore = ranking.order === 'best';
   const boosted = boostedNear(index, viewer, ranking.boostsAt);
 
-  const offer = ({sheet, firstSlot}: Shelf, batch: Batch, sieve: Sieve, bonus: number) => {
+  const offer = (shelf: Shelf, batch: Batch, bonus: number) => {
+    const {sheet, firstSlot} = shelf;
     batch.compact();
-    sieve.narrow(batch, sheet);
+    selection.narrow(shelf, batch);
     batch.compact();
     batch.forEachRow(row => {
       const merit = byScore ? scoreAt(sheet, row, likings) : sheet.joinedAt.ofRow[row]!;
@@ -67,11 +68,11 @@ export function rank(
     });
   };
 
-  selection.visit(boosted, (...visited) => offer(...visited, BOOST));
-  selection.scan((shelf, batch, sieve) => {
+  selection.visit(boosted, (shelf, batch) => offer(shelf, batch, BOOST));
+  selection.scan((shelf, batch) => {
     if (byScore) shortlist(batch, shelf.sheet, strikes, leaders.floor);
     else batch.keepWords(shelf.sheet.joinedAt.latestInWord, leaders.floor);
-    offer(shelf, batch, sieve, 0);
+    offer(shelf, batch, 0);
   });
   return leaders.inOrder;
 }

@@ -16,6 +16,7 @@ import {
 import {DateColumn} from './dateColumn.ts';
 import {idWords, type IdWords} from './ids.ts';
 import type {Listing} from './listing.ts';
+import {townNumber} from './places.ts';
 import {allBut, answerTraits, FLAGS, refusedTraits, traitOf} from './traits.ts';
 
 export const ROWS_PER_SHEET = WORDS_PER_COLUMN * 32;
@@ -51,6 +52,7 @@ export class Sheet {
   readonly bornLatest = new DateColumn();
   /** How many values a member chose, in the upper four bits, and how many interests. */
   readonly #counts = new Uint8Array(ROWS_PER_SHEET);
+  readonly towns = new Uint32Array(ROWS_PER_SHEET);
   readonly joinedAt = new Times();
   readonly boostedUntil = new Times();
   readonly #ids = new Int32Array(ROWS_PER_SHEET * 4);
@@ -83,6 +85,7 @@ export class Sheet {
     this.bornEarliest.set(row, earliest);
     this.bornLatest.set(row, latest);
     this.#counts[row] = (member.values.length << 4) | member.interests.length;
+    this.towns[row] = townNumber(member);
     this.joinedAt.set(row, member.joinedAt);
     this.boostedUntil.set(row, member.boostedUntil ?? 0);
     this.#ids.set(idWords(member.userId), row * 4);

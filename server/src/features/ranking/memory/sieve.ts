@@ -1,5 +1,5 @@
 import type {Range} from '#contract/common/text';
-import {YEAR} from './ages.ts';
+import {birthLimits, type BirthLimits} from './ages.ts';
 import type {Batch} from './batch.ts';
 import {hasInterest, hasTrait, holdsValue, OCCUPIED, refusesTrait, seeksAges} from './columns.ts';
 import type {Area} from './places.ts';
@@ -25,8 +25,7 @@ export interface Criteria {
 export class Sieve {
   readonly #noneOf: Int32Array;
   readonly #oneOfEach: Int32Array[];
-  readonly #bornAfter: number;
-  readonly #bornBy: number;
+  readonly #born: BirthLimits;
 
   constructor({today, refused, ages, values, interests, ownTraits, ownAges}: Criteria) {
     this.#noneOf = new Int32Array([...refused.map(hasTrait), ...ownTraits.map(refusesTrait)]);
@@ -36,18 +35,13 @@ export class Sieve {
     // Only a row with a member in it seeks an age.
     lists.push(ownAges ? seeksAges(ownAges) : [OCCUPIED]);
     this.#oneOfEach = lists.map(list => new Int32Array(list));
-    this.#bornAfter = Math.max(0, today - (ages.max + 1) * YEAR);
-    this.#bornBy = today - ages.min * YEAR;
+    this.#born = birthLimits(ages, today);
   }
 
   /** Leaves in the batch those who meet the criteria. */
-  narrow(batch: Batch, {bits, bornEarliest, bornLatest}: Sheet): void {
-    if (batch.length === 0) return;
-    batch.keepDifference(
-      bornLatest.after(this.#bornAfter, batch),
-      bornEarliest.after(this.#bornBy, batch),
-    );
-    for (const columns of this.#oneOfEach) batch.keepInAny(bits, columns);
-    batch.dropInAny(bits, this.#noneOf);
+  narrow(batch: Batch, sheet: Sheet): void {
+    for (const columns of this.#oneOfEach) batch.keepInAny(sheet.bits, columns);
+    batch.dropInAny(sheet.bits, this.#noneOf);
+    batch.keepBorn(sheet, this.#born);
   }
 }
