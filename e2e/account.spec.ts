@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {unzipSync} from 'fflate';
-import {PUBLIC_PAGES} from '#contract/legal/pages';
+import {PUBLIC_PAGES} from '#contract/publicPages/pages';
 import {say} from '../server/test/support/chat.ts';
 import {expect, expectAccessible, test} from './support/test.ts';
 

@@ -1,6 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 import {MESSAGES_PER_PAGE, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
-import {blockMember} from '#contract/social/blocks';
+import {blockMember} from '#contract/blocks/endpoints';
 import {TencentStandIn} from '../server/test/stand-ins/tencent.ts';
 import {conversationsOf, historyOf, say} from '../server/test/support/chat.ts';
 import {button} from './support/screens.ts';

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 import {DAY_MS, HOUR_MS, warsawDate} from '#contract/common/calendar';
-import {blockMember} from '#contract/social/blocks';
+import {blockMember} from '#contract/blocks/endpoints';
 import {acceptedDate} from '../server/test/support/dating.ts';
 import {button} from './support/screens.ts';
 import {expect, expectAccessible, expectNothingClipped, test} from './support/test.ts';

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {getMe} from '#contract/account/me';
 import {approveCase, claimCase} from '#contract/moderation/queue';
 import {updateProfile} from '#contract/profile/endpoints';
-import {reportWithoutAccount} from '#contract/safety/reports';
+import {reportWithoutAccount} from '#contract/reports/endpoints';
 import {itemOf, queueOf} from '../server/test/support/moderation.ts';
 import {expect, expectAccessible, test} from './support/test.ts';
 

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {getMe} from '#contract/account/me';
 import {updateProfile} from '#contract/profile/endpoints';
-import {decideRevision} from '../server/src/features/profiles/index.ts';
+import {decideRevision} from '../server/src/features/profile/index.ts';
 import {portrait, upload} from '../server/test/support/photos.ts';
 import {button} from './support/screens.ts';
 import {expect, expectAccessible, expectNothingClipped, test} from './support/test.ts';

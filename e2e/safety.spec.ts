@@ -1,7 +1,7 @@
 import type {WebSocketRoute} from '@playwright/test';
 import {getMe} from '#contract/account/me';
 import {rejectCase} from '#contract/moderation/queue';
-import {noticesChanged} from '#contract/safety/notices';
+import {noticesChanged} from '#contract/moderationNotices/endpoints';
 import {say} from '../server/test/support/chat.ts';
 import {itemOf} from '../server/test/support/moderation.ts';
 import {portrait} from '../server/test/support/photos.ts';

@@ -17,7 +17,7 @@ await Promise.all(
   ['dist/server', 'dist/contract'].map(folder => rm(folder, {recursive: true, force: true})),
 );
 for (const file of globSync('{server,contract}/**/*.{ts,json}', {
-  exclude: ['server/test', 'server/tsconfig.json', '**/*.test.ts', '**/*.d.ts'],
+  exclude: ['server/test', 'server/tsconfig.json', '**/examples/**', '**/*.test.ts', '**/*.d.ts'],
 })) {
   const target = path.join('dist', file.replace(/\.ts$/, '.js'));
   await mkdir(path.dirname(target), {recursive: true});

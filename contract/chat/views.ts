@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {instant} from '../common/schemas.ts';
 import {memberRef} from '../members/views.ts';
-import {SCAM_WARNINGS} from '../safety/scamKinds.ts';
+import {SCAM_WARNINGS} from '../scams/kinds.ts';
 
 /** One line of a conversation: a text, a date card, or the event of closing or reopening it. */
 export const messageView = z.object({

@@ -3,7 +3,7 @@ import {REJECTION_REASONS} from '../catalogue/ids.ts';
 import {endpoint, pageOf, pageQuery} from '../common/endpoint.ts';
 import {commonErrors} from '../common/errors.ts';
 import {id, memberParams, text} from '../common/schemas.ts';
-import {SUSPENSION_REASONS} from '../safety/reasons.ts';
+import {SUSPENSION_REASONS} from './reasons.ts';
 import {moderationErrors} from './errors.ts';
 import {note} from './queue.ts';
 import {auditEntry, memberFile, memberSummary} from './views.ts';

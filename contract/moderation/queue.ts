@@ -4,7 +4,7 @@ import {endpoint, pageOf, pageQuery} from '../common/endpoint.ts';
 import {commonErrors} from '../common/errors.ts';
 import {id, idParams, instant, text} from '../common/schemas.ts';
 import {PHOTO_COUNT} from '../profile/limits.ts';
-import {REASONS} from '../safety/reasons.ts';
+import {REASONS} from './reasons.ts';
 import {moderationErrors} from './errors.ts';
 import {CASE_KINDS, caseView, queueItem} from './views.ts';
 

@@ -2,10 +2,10 @@ import * as z from 'zod';
 import {instant} from '../common/schemas.ts';
 import {photoView} from '../photos/views.ts';
 import {ownPhoto, revisionContent} from '../profile/views.ts';
-import {CONTACT_KINDS} from '../safety/contactDetails.ts';
-import {noticeView} from '../safety/notices.ts';
-import {REASONS, REPORT_REASONS} from '../safety/reasons.ts';
-import {POSES} from '../safety/verification.ts';
+import {CONTACT_KINDS} from '../scams/kinds.ts';
+import {noticeView} from '../moderationNotices/endpoints.ts';
+import {REASONS, REPORT_REASONS} from './reasons.ts';
+import {POSES} from '../verification/endpoints.ts';
 
 export const CASE_KINDS = [
   'profile',

@@ -11,10 +11,10 @@ import {
   PROMPT_ANSWER_LENGTH,
   PROMPTS_MAX,
 } from '#contract/profile/limits';
-import {reportMember} from '#contract/safety/reports';
-import {blockMember} from '#contract/social/blocks';
-import {addFavourite} from '#contract/social/favourites';
-import {requestFriendship} from '#contract/social/friends';
+import {reportMember} from '#contract/reports/endpoints';
+import {blockMember} from '#contract/blocks/endpoints';
+import {addFavourite} from '#contract/favourites/endpoints';
+import {requestFriendship} from '#contract/friends/endpoints';
 import {makeIntroductions} from '../../server/src/features/introductions/index.ts';
 import {allTowns} from '../../server/src/features/towns/index.ts';
 import {say} from '../../server/test/support/chat.ts';

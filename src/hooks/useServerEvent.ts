@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import {socketReady} from '#contract/chat/socket';
+import {socketReady} from '#contract/socket/frames';
 import type {ServerEvent} from '#contract/common/event';
 import {socket} from '../services/socket';
 

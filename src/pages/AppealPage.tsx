@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Appeal} from '../features/notices';
+import {Appeal} from '../features/moderationNotices';
 
 export default function AppealPage(props: {noticeId: string}): ReactNode {
   return <Appeal {...props} />;

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {CoinHistory} from '../features/coins';
+import {CoinHistory} from '../features/billing';
 
 export default function CoinHistoryPage(): ReactNode {
   return <CoinHistory />;

@@ -1,7 +1,7 @@
 import {useMemo, type ReactNode} from 'react';
 import {DateCard} from '../features/dates';
-import {Conversation, type Inserts} from '../features/messages';
-import {ScamWarning} from '../features/safety';
+import {Conversation, type Inserts} from '../features/chat';
+import {ScamWarning} from '../features/scams';
 import {useNavigate, type RouteParams} from '../hooks';
 
 export default function ConversationPage({userId, draft}: RouteParams['Conversation']): ReactNode {

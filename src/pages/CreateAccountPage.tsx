@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {SignIn} from '../features/session';
+import {SignIn} from '../features/auth';
 
 export default function CreateAccountPage(): ReactNode {
   return <SignIn intent="createAccount" />;

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {Discover} from '../features/discover';
+import {Discover} from '../features/discovery';
 import {Introductions} from '../features/introductions';
-import {PremiumStatus} from '../features/premium';
+import {PremiumStatus} from '../features/billing';
 import {ConsentBanner, ReviewBanner} from '../features/profile';
 
 export default function DiscoverPage(): ReactNode {

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {EditProfile, type ProfilePart} from '../features/profileEditing';
+import {EditProfile, type ProfilePart} from '../features/profile';
 
 export default function EditProfilePage({part}: {part?: ProfilePart}): ReactNode {
   return <EditProfile part={part} />;

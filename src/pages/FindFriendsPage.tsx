@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {FindFriends} from '../features/discover';
+import {FindFriends} from '../features/discovery';
 
 export default function FindFriendsPage(): ReactNode {
   return <FindFriends />;

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {MeMenu} from '../features/me';
+import {MeMenu} from '../features/menus';
 
 export default function MePage(): ReactNode {
   return <MeMenu />;

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ConversationList} from '../features/messages';
+import {ConversationList} from '../features/chat';
 
 export default function MessagesPage(): ReactNode {
   return <ConversationList />;

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {MyProfile} from '../features/profileEditing';
+import {MyProfile} from '../features/profile';
 
 export default function MyProfilePage(): ReactNode {
   return <MyProfile />;

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {NoticeList} from '../features/notices';
+import {NoticeList} from '../features/moderationNotices';
 
 export default function NoticesPage(): ReactNode {
   return <NoticeList />;

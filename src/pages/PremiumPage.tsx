@@ -1,15 +1,17 @@
 import {useState, type ReactNode} from 'react';
 import {Screen} from '../components';
-import {Coins} from '../features/coins';
-import {LegalLinks} from '../features/legal';
-import {PlanPicker, PremiumCard, usePremiumTexts} from '../features/premium';
 import {
+  Coins,
+  PlanPicker,
+  PremiumCard,
+  usePremiumTexts,
   CheckoutNotice,
   RestoreButton,
   ShopNote,
   useCheckoutNews,
   usePrices,
-} from '../features/purchases';
+} from '../features/billing';
+import {LegalLinks} from '../features/publicPages';
 
 export default function PremiumPage({first}: {first?: 'coins'}): ReactNode {
   const t = usePremiumTexts();

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {SavedSearches} from '../features/search';
+import {SavedSearches} from '../features/discovery';
 
 export default function SavedSearchesPage(): ReactNode {
   return <SavedSearches />;

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Settings} from '../features/settings';
+import {Settings} from '../features/menus';
 
 export default function SettingsPage(): ReactNode {
   return <Settings />;

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {SetupWizard} from '../features/setup';
+import {SetupWizard} from '../features/profile';
 
 export default function SetupPage(): ReactNode {
   return <SetupWizard />;

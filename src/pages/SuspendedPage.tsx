@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Suspension} from '../features/notices';
+import {Suspension} from '../features/moderationNotices';
 
 export default function SuspendedPage(): ReactNode {
   return <Suspension />;

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Welcome} from '../features/session';
+import {Welcome} from '../features/auth';
 
 export default function WelcomePage(): ReactNode {
   return <Welcome />;

@@ -1,4 +1,4 @@
-import type {Account} from '../features/session';
+import type {Account} from '../features/auth';
 import type {Audience} from './area';
 
 /** What an account can open, and where it starts. */

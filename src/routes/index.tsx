@@ -1,7 +1,7 @@
 import {useEffect, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Button, Dialogs, Loaded, makeStyles, space} from '../components';
-import {AccountGate, useSignOut, type Account} from '../features/session';
+import {AccountGate, useSignOut, type Account} from '../features/auth';
 import {tabs} from './catalogue';
 import {standingOf} from './guards';
 import {usePendingLink} from './links';

@@ -12,7 +12,7 @@ import {JAN_ID, meOf, OLA_ID, ownProfileOf} from '../../test/support/fixtures';
 import {happen, leaveAndReturn, pressAndroidBack} from '../../test/support/phone';
 import {renderApp} from '../../test/support/render';
 import {serveSamples} from '../../test/support/sampleApi';
-import * as menu from '../features/me/MeMenu';
+import * as menu from '../features/menus/me/MeMenu';
 import type {Audience} from './area';
 import {screens, tabs} from './catalogue';
 import * as tabBar from './TabBar';

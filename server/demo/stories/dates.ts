@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {DAY_MS, warsawDate} from '#contract/common/calendar';
 import {acceptDate, proposeDate} from '#contract/dates/endpoints';
-import {giveDateFeedback} from '#contract/dates/safety';
+import {giveDateFeedback} from '#contract/dateSafety/endpoints';
 import {later} from '../../src/services/clock.ts';
 import type {Character, Story} from '../cast.ts';
 

@@ -1,4 +1,4 @@
-import {setDealBreakers} from '#contract/discovery/dealBreakers';
+import {setDealBreakers} from '#contract/dealBreakers/endpoints';
 import {saveSearch} from '#contract/discovery/savedSearches';
 import {listIntroductions} from '#contract/introductions/endpoints';
 import {makeIntroductions, recordAnswer} from '../../src/features/introductions/index.ts';

@@ -1,5 +1,5 @@
-import {addFavourite} from '#contract/social/favourites';
-import {acceptFriendship, requestFriendship} from '#contract/social/friends';
+import {addFavourite} from '#contract/favourites/endpoints';
+import {acceptFriendship, requestFriendship} from '#contract/friends/endpoints';
 import type {Character, Story} from '../cast.ts';
 
 const about = ({id}: Character) => ({params: {userId: id}});

@@ -1,5 +1,5 @@
 import type {Feature} from '../services/feature.ts';
-import {feature as accounts} from './accounts/feature.ts';
+import {feature as account} from './account/feature.ts';
 import {feature as auth} from './auth/feature.ts';
 import {feature as billing} from './billing/feature.ts';
 import {feature as blocks} from './blocks/feature.ts';
@@ -8,27 +8,27 @@ import {feature as chat} from './chat/feature.ts';
 import {feature as dateSafety} from './dateSafety/feature.ts';
 import {feature as dates} from './dates/feature.ts';
 import {feature as dealBreakers} from './dealBreakers/feature.ts';
+import {feature as discovery} from './discovery/feature.ts';
 import {feature as favourites} from './favourites/feature.ts';
 import {feature as friends} from './friends/feature.ts';
 import {feature as introductions} from './introductions/feature.ts';
-import {feature as me} from './me/feature.ts';
 import {feature as metrics} from './metrics/feature.ts';
-import {feature as notices} from './notices/feature.ts';
+import {feature as moderationNotices} from './moderationNotices/feature.ts';
 import {feature as notifications} from './notifications/feature.ts';
 import {feature as photos} from './photos/feature.ts';
-import {feature as profiles} from './profiles/feature.ts';
+import {feature as profile} from './profile/feature.ts';
 import {feature as publicPages} from './publicPages/feature.ts';
 import {feature as ranking} from './ranking/feature.ts';
 import {feature as reports} from './reports/feature.ts';
 import {feature as sanctions} from './sanctions/feature.ts';
-import {feature as savedSearches} from './savedSearches/feature.ts';
 import {feature as socket} from './socket/feature.ts';
+import {feature as users} from './users/feature.ts';
 import {feature as verification} from './verification/feature.ts';
 import {feature as warningSigns} from './warningSigns/feature.ts';
 
 /** Reactions to one signal run in this order. */
 export const features: Feature[] = [
-  accounts,
+  users,
   auth,
   billing,
   blocks,
@@ -40,17 +40,17 @@ export const features: Feature[] = [
   favourites,
   friends,
   introductions,
-  me,
+  account,
   metrics,
-  notices,
+  moderationNotices,
   notifications,
   photos,
-  profiles,
+  profile,
   publicPages,
   ranking,
   reports,
   sanctions,
-  savedSearches,
+  discovery,
   socket,
   verification,
   warningSigns,

@@ -14,7 +14,7 @@ import {
   signedInDevices,
   signOutDevice,
 } from '../features/auth/index.ts';
-import {changeLanguage, deleteAccount, exportAccount, loadMe} from '../features/me/index.ts';
+import {changeLanguage, deleteAccount, exportAccount, loadMe} from '../features/account/index.ts';
 import type {Feature} from '../services/feature.ts';
 import {handle, type Route} from '../services/http/route.ts';
 import {visitorAddress} from '../services/http/visitorAddress.ts';

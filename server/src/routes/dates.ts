@@ -7,7 +7,12 @@ import {
   listDates,
   proposeDate,
 } from '#contract/dates/endpoints';
-import {checkIn, giveDateFeedback, shareDate, stopSharingDate} from '#contract/dates/safety';
+import {
+  checkIn,
+  giveDateFeedback,
+  shareDate,
+  stopSharingDate,
+} from '#contract/dateSafety/endpoints';
 import {answerDate, calendarFile, datePage, loadDate, propose} from '../features/dates/index.ts';
 import {recordCheckIn, recordFeedback, share, stopSharing} from '../features/dateSafety/index.ts';
 import {handle} from '../services/http/route.ts';

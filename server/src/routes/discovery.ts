@@ -2,7 +2,7 @@ import {
   getDealBreakers,
   previewDealBreakers,
   setDealBreakers,
-} from '#contract/discovery/dealBreakers';
+} from '#contract/dealBreakers/endpoints';
 import {countSearch, discover, findFriends, search} from '#contract/discovery/endpoints';
 import {
   changeSavedSearch,
@@ -12,17 +12,15 @@ import {
 } from '#contract/discovery/savedSearches';
 import {countHidden, loadDealBreakers, saveDealBreakers} from '../features/dealBreakers/index.ts';
 import {
+  addSavedSearch,
   countMembers,
   discoverFriends,
   discoverMembers,
-  searchMembers,
-} from '../features/discovery/index.ts';
-import {
-  addSavedSearch,
   loadSavedSearches,
   removeSavedSearch,
+  searchMembers,
   updateSavedSearch,
-} from '../features/savedSearches/index.ts';
+} from '../features/discovery/index.ts';
 import {handle} from '../services/http/route.ts';
 import {onePage} from '../services/paging.ts';
 

@@ -9,7 +9,7 @@ import {routes as dates} from './dates.ts';
 import {routes as discovery} from './discovery.ts';
 import {routes as introductions} from './introductions.ts';
 import {routes as moderation} from './moderation.ts';
-import {routes as notices} from './notices.ts';
+import {routes as moderationNotices} from './moderationNotices.ts';
 import {routes as notifications} from './notifications.ts';
 import {routes as photos} from './photos.ts';
 import {routes as profile} from './profile.ts';
@@ -28,7 +28,7 @@ export function allRoutes(features: Feature[]): Route[] {
     discovery,
     introductions,
     moderation,
-    notices,
+    moderationNotices,
     notifications,
     photos,
     profile,

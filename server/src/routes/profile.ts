@@ -5,7 +5,7 @@ import {
   editProfile,
   eraseConsentedData,
   loadMemberDetail,
-} from '../features/profiles/index.ts';
+} from '../features/profile/index.ts';
 import {handle} from '../services/http/route.ts';
 
 export const routes = [

@@ -1,5 +1,5 @@
-import {reportMember, reportWithoutAccount} from '#contract/safety/reports';
-import {drawPose, getVerification, sendSelfie} from '#contract/safety/verification';
+import {reportMember, reportWithoutAccount} from '#contract/reports/endpoints';
+import {drawPose, getVerification, sendSelfie} from '#contract/verification/endpoints';
 import {fileReport, receivePublicReport} from '../features/reports/index.ts';
 import {drawPoseFor, receiveSelfie, verificationOf} from '../features/verification/index.ts';
 import {handle} from '../services/http/route.ts';

@@ -2,7 +2,6 @@ import {EventEmitter} from 'node:events';
 import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {EventFrame, ServerEvent} from '#contract/common/event';
 import type {Database, Db} from './database/database.ts';
-import {pipelined} from './database/pipelined.ts';
 
 /** The payload on this channel is JSON of `{to: userIds, frame: {type, data}}`, under 8,000 bytes. */
 const EVENT_CHANNEL = 'member_events';
@@ -46,7 +45,7 @@ function payloadOf<Data>(event: ServerEvent<Data>, {to, data}: Addressed<Data>):
 async function publishEach<Data>(db: Db, event: ServerEvent<Data>, all: Addressed<Data>[]) {
   const payloads = all.map(one => payloadOf(event, one));
   const notify = sql`select pg_notify(${EVENT_CHANNEL}, unnest(${payloads}::text[]))`;
-  await pipelined(db, notify.compile(db));
+  await notify.execute(db);
 }
 
 async function publishToMany<Data>(
@@ -62,7 +61,7 @@ async function publishToMany<Data>(
       select id, (row_number() over () - 1) / ${sql.lit(RECIPIENTS_PER_PAYLOAD)} as part
       from ${audience} as audience) as numbered
     group by part`;
-  await pipelined(db, notify.compile(db));
+  await notify.execute(db);
 }
 
 /** `publish` as an expression, to share one round trip with other work. */

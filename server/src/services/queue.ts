@@ -2,7 +2,6 @@ import {isDeepStrictEqual} from 'node:util';
 import {CompiledQuery} from 'kysely';
 import {PgBoss, type QueueOptions} from 'pg-boss';
 import type {Database, Db} from './database/database.ts';
-import {pipelined} from './database/pipelined.ts';
 import {describeError, type Log} from './log.ts';
 
 export interface JobOf<Context, Data extends object> {
@@ -83,7 +82,7 @@ export async function startQueue<Context>(
 
   async function insert(db: Db, {name, data}: Queued): Promise<void> {
     const executeSql = (text: string, values?: unknown[]) =>
-      pipelined(db, CompiledQuery.raw(text, values)).then(() => ({rows: []}));
+      db.executeQuery(CompiledQuery.raw(text, values));
     await boss.insert(name, [{data}], {db: {executeSql}});
   }
 

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {getMe} from '#contract/account/me';
-import {PUBLIC_PAGES} from '#contract/legal/pages';
+import {PUBLIC_PAGES} from '#contract/publicPages/pages';
 import {getQueue} from '#contract/moderation/queue';
 import {MARKUP} from '../everyEndpoint/hostileValues.ts';
 import {mailedCode} from '../support/codes.ts';

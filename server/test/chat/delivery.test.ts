@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, onTestFinished, test} from 'vitest';
 import {MESSAGES_PER_PAGE} from '#contract/chat/rules';
-import {socketReady} from '#contract/chat/socket';
+import {socketReady} from '#contract/socket/frames';
 import {DAY_MS} from '#contract/common/calendar';
 import {proposeDate} from '#contract/dates/endpoints';
-import {blockMember} from '#contract/social/blocks';
+import {blockMember} from '#contract/blocks/endpoints';
 import {closedBy, isYourTurn, unreadCount} from '../../../src/features/chat/state/thread';
 import {unreadConversations} from '../../../src/features/chat/state/threadsSlice';
 import type {Actor} from '../../inProcess/actor.ts';

@@ -4,7 +4,7 @@ import {expect, test} from 'vitest';
 import {markRead} from '#contract/chat/endpoints';
 import {messageAdded} from '#contract/chat/events';
 import {NEW_CONVERSATIONS_PER_DAY} from '#contract/chat/rules';
-import {CLOSE_CODES} from '#contract/chat/socket';
+import {CLOSE_CODES} from '#contract/socket/frames';
 import {conversationsOf, historyOf, say} from '../support/chat.ts';
 import {openSocket} from '../support/socket.ts';
 import {startWorld} from '../support/world.ts';

@@ -1,5 +1,5 @@
 import {expect, onTestFinished, test, vi} from 'vitest';
-import {CLOSE_CODES, PING_EVERY_MS, socketPong, socketReady} from '#contract/chat/socket';
+import {CLOSE_CODES, PING_EVERY_MS, socketPong, socketReady} from '#contract/socket/frames';
 import {createSocketConnection} from '../../../src/services/socket/connection';
 
 test("the app's socket renews its token, notices silence and never repeats a refused token", async () => {

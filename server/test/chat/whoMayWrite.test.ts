@@ -15,7 +15,7 @@ import {proposeDate} from '#contract/dates/endpoints';
 import {suspendMember, takeDownMember} from '#contract/moderation/members';
 import {approveCase, getQueue, rejectCase} from '#contract/moderation/queue';
 import {updateProfile} from '#contract/profile/endpoints';
-import {blockMember, unblockMember} from '#contract/social/blocks';
+import {blockMember, unblockMember} from '#contract/blocks/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
 import {conversationsOf, historyOf, say} from '../support/chat.ts';
 import {notificationLog} from '../support/notifications.ts';

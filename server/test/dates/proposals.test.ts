@@ -11,7 +11,7 @@ import {
   proposeDate,
 } from '#contract/dates/endpoints';
 import {DATE_TABS, tabOf} from '#contract/dates/machine';
-import {blockMember, unblockMember} from '#contract/social/blocks';
+import {blockMember, unblockMember} from '#contract/blocks/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
 import {remindOfDates} from '../../src/features/dates/reminders.ts';
 import {memberDeleting, memberSuspended, profileTakenDown} from '../../src/features/signals.ts';

@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 import {getMe} from '#contract/account/me';
 import {sendMessage} from '#contract/chat/endpoints';
 import {acceptDate, declineDate, getDate, listDates, proposeDate} from '#contract/dates/endpoints';
-import {blockMember} from '#contract/social/blocks';
+import {blockMember} from '#contract/blocks/endpoints';
 import {giveCoins} from '../support/coins.ts';
 import {proposalTo, proposedDate} from '../support/dating.ts';
 import {startWorld} from '../support/world.ts';

@@ -1,8 +1,13 @@
 import {expect, test} from 'vitest';
 import {deleteMe} from '#contract/account/endpoints';
 import {cancelDate, getDate} from '#contract/dates/endpoints';
-import {checkIn, giveDateFeedback, shareDate, stopSharingDate} from '#contract/dates/safety';
-import {blockMember} from '#contract/social/blocks';
+import {
+  checkIn,
+  giveDateFeedback,
+  shareDate,
+  stopSharingDate,
+} from '#contract/dateSafety/endpoints';
+import {blockMember} from '#contract/blocks/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
 import {forgetExpiredLinks, remindToCheckIn} from '../../src/features/dateSafety/jobs.ts';
 import {memberSuspended} from '../../src/features/signals.ts';

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {blockMember} from '#contract/social/blocks';
+import {blockMember} from '#contract/blocks/endpoints';
 import type {Member} from './member.ts';
 import {count, pause, type Run} from './run.ts';
 

@@ -9,7 +9,7 @@ import {COIN_COSTS} from '#contract/billing/rules';
 import {DAY_MS} from '#contract/common/calendar';
 import {acceptDate, declineDate, proposeDate} from '#contract/dates/endpoints';
 import {discover} from '#contract/discovery/endpoints';
-import {blockMember, unblockMember} from '#contract/social/blocks';
+import {blockMember, unblockMember} from '#contract/blocks/endpoints';
 import {weighted} from '../../../bench/support/random.ts';
 import {expecting, insist} from './device.ts';
 import {editProfile, type Member} from './member.ts';

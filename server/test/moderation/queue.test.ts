@@ -17,7 +17,7 @@ import {
   releaseCase,
 } from '#contract/moderation/queue';
 import {updateProfile, withdrawConsent} from '#contract/profile/endpoints';
-import {reportMember} from '#contract/safety/reports';
+import {reportMember} from '#contract/reports/endpoints';
 import {forgetCases} from '../../src/features/cases/retention.ts';
 import {itemOf, noticesOf, queueOf, readCase} from '../support/moderation.ts';
 import {startWorld} from '../support/world.ts';

@@ -3,7 +3,7 @@ import {getMe, sessionEnded} from '#contract/account/me';
 import {getAuditLog, suspendMember} from '#contract/moderation/members';
 import {approveCase, claimCase, getQueue, rejectCase} from '#contract/moderation/queue';
 import {updateProfile} from '#contract/profile/endpoints';
-import {reportMember} from '#contract/safety/reports';
+import {reportMember} from '#contract/reports/endpoints';
 import {itemOf, noticesOf} from '../support/moderation.ts';
 import {openSocket} from '../support/socket.ts';
 import {startWorld} from '../support/world.ts';

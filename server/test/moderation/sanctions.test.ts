@@ -14,12 +14,17 @@ import {
 } from '#contract/moderation/members';
 import {approveCase, rejectCase, sanctionCase} from '#contract/moderation/queue';
 import {updateProfile} from '#contract/profile/endpoints';
-import {appealNotice, getScamAlert, getSuspension, markNoticesRead} from '#contract/safety/notices';
-import {reportMember} from '#contract/safety/reports';
-import {blockMember, unblockMember} from '#contract/social/blocks';
+import {
+  appealNotice,
+  getScamAlert,
+  getSuspension,
+  markNoticesRead,
+} from '#contract/moderationNotices/endpoints';
+import {reportMember} from '#contract/reports/endpoints';
+import {blockMember, unblockMember} from '#contract/blocks/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
 import {memberState} from '../../src/features/members/index.ts';
-import {forgetNotices} from '../../src/features/notices/feature.ts';
+import {forgetNotices} from '../../src/features/moderationNotices/feature.ts';
 import {forgetFormerMembers} from '../../src/features/sanctions/formerMembers.ts';
 import {warnPartners} from '../../src/features/sanctions/scamWarnings.ts';
 import {say} from '../support/chat.ts';

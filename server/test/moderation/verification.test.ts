@@ -2,7 +2,7 @@ import {expect, test} from 'vitest';
 import {search} from '#contract/discovery/endpoints';
 import {approveCase, rejectCase} from '#contract/moderation/queue';
 import {updateProfile} from '#contract/profile/endpoints';
-import {drawPose, FACE_POSES, getVerification, sendSelfie} from '#contract/safety/verification';
+import {drawPose, FACE_POSES, getVerification, sendSelfie} from '#contract/verification/endpoints';
 import {forgetSelfies} from '../../src/features/verification/feature.ts';
 import {itemOf, picture, queueOf, readCase, selfieSent} from '../support/moderation.ts';
 import {startWorld, type World} from '../support/world.ts';

@@ -9,7 +9,7 @@ import {
   getNotificationSettings,
   registerDevice,
 } from '#contract/notifications/endpoints';
-import {requestFriendship} from '#contract/social/friends';
+import {requestFriendship} from '#contract/friends/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
 import {forgetPushes} from '../../src/features/notifications/feature.ts';
 import {notificationRequested, type Notification} from '../../src/features/signals.ts';

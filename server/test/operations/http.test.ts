@@ -4,7 +4,7 @@ import {text} from 'node:stream/consumers';
 import {expect, test} from 'vitest';
 import {getMe} from '#contract/account/me';
 import {requestCode} from '#contract/auth/endpoints';
-import {reportWithoutAccount} from '#contract/safety/reports';
+import {reportWithoutAccount} from '#contract/reports/endpoints';
 import {claimDatabase} from '../../src/services/database/migrate.ts';
 import {startWorld} from '../support/world.ts';
 

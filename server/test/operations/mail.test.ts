@@ -1,6 +1,6 @@
 import {expect, onTestFinished, test} from 'vitest';
 import {dismissCase, getQueue} from '#contract/moderation/queue';
-import {reportWithoutAccount} from '#contract/safety/reports';
+import {reportWithoutAccount} from '#contract/reports/endpoints';
 import {createLog} from '../../src/services/log.ts';
 import {smtpMailer} from '../../src/services/mail.ts';
 import {startSmtp} from '../stand-ins/smtp.ts';

@@ -8,7 +8,7 @@ import {
   type Answers,
 } from '#contract/catalogue/ids';
 import {CHOICES} from '#contract/discovery/choices';
-import type {DealBreakers} from '#contract/discovery/dealBreakers';
+import type {DealBreakers} from '#contract/dealBreakers/endpoints';
 import type {SearchRequest} from '#contract/discovery/endpoints';
 import {TOWNS} from './lists.ts';
 

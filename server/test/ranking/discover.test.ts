@@ -6,11 +6,11 @@ import {
   previewDealBreakers,
   setDealBreakers,
   type DealBreakers,
-} from '#contract/discovery/dealBreakers';
+} from '#contract/dealBreakers/endpoints';
 import {CARDS_PER_PAGE, discover} from '#contract/discovery/endpoints';
 import {getMember} from '#contract/members/endpoints';
 import {updateProfile, withdrawConsent} from '#contract/profile/endpoints';
-import {blockMember} from '#contract/social/blocks';
+import {blockMember} from '#contract/blocks/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
 import {say} from '../support/chat.ts';
 import {giveCoins} from '../support/coins.ts';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {deleteMe} from '#contract/account/endpoints';
-import {setDealBreakers} from '#contract/discovery/dealBreakers';
+import {setDealBreakers} from '#contract/dealBreakers/endpoints';
 import {
   answerIntroduction,
   listIntroductions,
@@ -9,7 +9,7 @@ import {
 } from '#contract/introductions/endpoints';
 import {suspendMember} from '#contract/moderation/members';
 import {updateProfile} from '#contract/profile/endpoints';
-import {blockMember} from '#contract/social/blocks';
+import {blockMember} from '#contract/blocks/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
 import {takeStep} from '../../src/features/introductions/dailyJob.ts';
 import {feature} from '../../src/features/introductions/feature.ts';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {HOUR_MS} from '#contract/common/calendar';
-import {setDealBreakers} from '#contract/discovery/dealBreakers';
+import {setDealBreakers} from '#contract/dealBreakers/endpoints';
 import {CARDS_PER_PAGE, countSearch} from '#contract/discovery/endpoints';
 import {updateProfile} from '#contract/profile/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';

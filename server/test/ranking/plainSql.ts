@@ -1,7 +1,7 @@
 import {sql, type RawBuilder} from 'kysely';
 import {INTERESTS, VALUES} from '#contract/catalogue/ids';
 import {CHOICE_FIELDS, type ChoiceField} from '#contract/discovery/choices';
-import type {DealBreakers} from '#contract/discovery/dealBreakers';
+import type {DealBreakers} from '#contract/dealBreakers/endpoints';
 import type {SearchRequest} from '#contract/discovery/endpoints';
 import {townById} from '../../src/features/towns/index.ts';
 import type {Db} from '../../src/services/database/database.ts';

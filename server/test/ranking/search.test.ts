@@ -13,8 +13,8 @@ import {
 } from '#contract/discovery/savedSearches';
 import {changeNotificationSettings, registerDevice} from '#contract/notifications/endpoints';
 import {updateProfile, withdrawConsent} from '#contract/profile/endpoints';
-import {blockMember} from '#contract/social/blocks';
-import {sendSearchAlerts} from '../../src/features/savedSearches/alerts.ts';
+import {blockMember} from '#contract/blocks/endpoints';
+import {sendSearchAlerts} from '../../src/features/discovery/savedSearches/alerts.ts';
 import {startFirebase} from '../stand-ins/firebase.ts';
 import {notificationLog} from '../support/notifications.ts';
 import {startWorld} from '../support/world.ts';

@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 import {countSearch} from '#contract/discovery/endpoints';
 import {listSavedSearches, saveSearch} from '#contract/discovery/savedSearches';
 import {suspendMember} from '#contract/moderation/members';
-import {blockMember} from '#contract/social/blocks';
+import {blockMember} from '#contract/blocks/endpoints';
 import {makeIntroductions} from '../../src/features/introductions/index.ts';
 import {trimChangeLog} from '../../src/features/ranking/changeLog.ts';
 import {liveIndex} from '../../src/features/ranking/index.ts';

@@ -7,7 +7,12 @@ import {
   listDates,
   proposeDate,
 } from '#contract/dates/endpoints';
-import {checkIn, giveDateFeedback, shareDate, stopSharingDate} from '#contract/dates/safety';
+import {
+  checkIn,
+  giveDateFeedback,
+  shareDate,
+  stopSharingDate,
+} from '#contract/dateSafety/endpoints';
 import {acceptedDate, proposalTo, proposedDate} from '../support/dating.ts';
 import {sample, type Scenario, type Stage} from '../support/scenario.ts';
 

@@ -4,7 +4,7 @@ import {
   previewDealBreakers,
   setDealBreakers,
   type DealBreakers,
-} from '#contract/discovery/dealBreakers';
+} from '#contract/dealBreakers/endpoints';
 import {
   countSearch,
   discover,

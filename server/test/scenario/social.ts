@@ -1,10 +1,10 @@
-import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/social/blocks';
+import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/blocks/endpoints';
 import {
   addFavourite,
   getFavourite,
   listFavourites,
   removeFavourite,
-} from '#contract/social/favourites';
+} from '#contract/favourites/endpoints';
 import {
   acceptFriendship,
   declineFriendship,
@@ -12,7 +12,7 @@ import {
   getFriendship,
   listFriends,
   requestFriendship,
-} from '#contract/social/friends';
+} from '#contract/friends/endpoints';
 import {sample, type Scenario, type Stage} from '../support/scenario.ts';
 
 const about = ({id}: {id: string}) => ({params: {userId: id}});

@@ -2,19 +2,19 @@ import {randomUUID} from 'node:crypto';
 import {unzipSync} from 'fflate';
 import {expect, test} from 'vitest';
 import {exportMe} from '#contract/account/endpoints';
-import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/social/blocks';
+import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/blocks/endpoints';
 import {
   addFavourite,
   getFavourite,
   listFavourites,
   removeFavourite,
-} from '#contract/social/favourites';
+} from '#contract/favourites/endpoints';
 import {
   acceptFriendship,
   getFriendship,
   listFriends,
   requestFriendship,
-} from '#contract/social/friends';
+} from '#contract/friends/endpoints';
 import {startWorld} from '../support/world.ts';
 
 const about = ({id}: {id: string}) => ({params: {userId: id}});

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {sendMessage} from '#contract/chat/endpoints';
 import {takeDownMember} from '#contract/moderation/members';
-import {blockMember, unblockMember} from '#contract/social/blocks';
+import {blockMember, unblockMember} from '#contract/blocks/endpoints';
 import {
   acceptFriendship,
   declineFriendship,
@@ -11,7 +11,7 @@ import {
   listFriends,
   requestFriendship,
   type FriendList,
-} from '#contract/social/friends';
+} from '#contract/friends/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
 import {memberState} from '../../src/features/members/index.ts';
 import {notificationLog} from '../support/notifications.ts';

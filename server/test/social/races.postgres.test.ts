@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {blockMember, unblockMember} from '#contract/social/blocks';
-import {addFavourite, getFavourite} from '#contract/social/favourites';
-import {getFriendship, requestFriendship} from '#contract/social/friends';
+import {blockMember, unblockMember} from '#contract/blocks/endpoints';
+import {addFavourite, getFavourite} from '#contract/favourites/endpoints';
+import {getFriendship, requestFriendship} from '#contract/friends/endpoints';
 import {startWorld} from '../support/world.ts';
 
 const about = ({id}: {id: string}) => ({params: {userId: id}});

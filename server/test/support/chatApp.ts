@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {bindActionCreators, configureStore} from '@reduxjs/toolkit';
 import {onTestFinished} from 'vitest';
-import {SOCKET_PATH} from '#contract/chat/socket';
+import {SOCKET_PATH} from '#contract/socket/frames';
 import {pathOf, type Endpoint} from '#contract/common/endpoint';
 import type {ErrorBody} from '#contract/common/errors';
 import {liveSlice} from '../../../src/features/chat/state/liveSlice';

@@ -2,10 +2,10 @@ import {randomBytes, randomUUID} from 'node:crypto';
 import {PHOTO_SIZES} from '#contract/photos/views';
 import {submitProfile, type ProfileSubmission} from '#contract/profile/endpoints';
 import type {Language} from '#contract/common/wording';
-import {openAccount} from '../../src/features/accounts/index.ts';
+import {openAccount} from '../../src/features/users/index.ts';
 import {photoKey} from '../../src/features/photos/index.ts';
 import {mediaStore} from '../../src/services/media/index.ts';
-import {decideRevision} from '../../src/features/profiles/index.ts';
+import {decideRevision} from '../../src/features/profile/index.ts';
 import type {Server} from '../../src/server.ts';
 import {signedInActor, type Actor} from '../../inProcess/actor.ts';
 

@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {onTestFinished, vi} from 'vitest';
 import {WebSocket} from 'ws';
-import {SOCKET_PATH, socketReady} from '#contract/chat/socket';
+import {SOCKET_PATH, socketReady} from '#contract/socket/frames';
 import type {EventFrame} from '#contract/common/event';
 import type {Actor} from '../../inProcess/actor.ts';
 

@@ -4,7 +4,7 @@ import {getMe} from '#contract/account/me';
 import {useToast} from '../../components';
 import {useMutation, useNavigate} from '../../hooks';
 import {call} from '../../services/http';
-import {AddressProof, useMe} from '../session';
+import {AddressProof, useMe} from '../auth';
 import {useTexts} from './texts';
 
 export function ChangeEmail(): ReactNode {

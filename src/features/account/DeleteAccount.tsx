@@ -5,7 +5,7 @@ import {Button, Card, RowGroup, Screen, Text, useConfirm, useToast} from '../../
 import {useMutation, useNavigate, useOnline, useSay} from '../../hooks';
 import {endSession} from '../../services/session';
 import {ProfileSwitch} from '../profile';
-import {useMeIfActive} from '../session';
+import {useMeIfActive} from '../auth';
 import {ExportDataButton} from './ExportDataButton';
 import {useTexts} from './texts';
 

@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactNode} from 'react';
-import {listBlocks, type BlockedMember} from '#contract/social/blocks';
+import {listBlocks, type BlockedMember} from '#contract/blocks/endpoints';
 import {Button, EmptyState, ListRow, PagedList, Screen} from '../../components';
 import {useFormats, useList, useOnline} from '../../hooks';
 import {MemberAvatar, useMemberName} from '../members';

@@ -1,6 +1,7 @@
 import {defineTexts} from '../../hooks';
 
 export const useTexts = defineTexts('blocks', {
+  more: {en: 'Report or block', pl: 'Zgłoś lub zablokuj'},
   title: {en: 'Blocked users', pl: 'Zablokowane osoby'},
   thisMember: {en: 'This member', pl: 'Ta osoba'},
   report: {en: 'Report', pl: 'Zgłoś'},

@@ -1,4 +1,4 @@
-import {getBlock} from '#contract/social/blocks';
+import {getBlock} from '#contract/blocks/endpoints';
 import {useActionSheet} from '../../components';
 import {useNavigate, useOnline} from '../../hooks';
 import {call} from '../../services/http';

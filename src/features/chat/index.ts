@@ -1,27 +1,6 @@
 export {ChatSession} from './ChatSession';
-export {
-  useConversationList,
-  useDeliveryStatus,
-  useDraft,
-  useMessages,
-  useOlderFailure,
-  useOutbox,
-  usePartnerTyping,
-  useReceivedAfter,
-  useSetback,
-  useThread,
-  useThreadFailure,
-  useUnreadConversations,
-  useUnreadCount,
-} from './hooks';
-export {
-  closedBy,
-  isReachable,
-  isShort,
-  isWritten,
-  isYourTurn,
-  oldestSeq,
-  type ThreadSummary,
-} from './state/thread';
-export type {Outgoing} from './state/writingSlice';
+export {useUnreadConversations} from './hooks';
 export {chat} from './store';
+export {Conversation} from './ui/Conversation';
+export {ConversationList} from './ui/ConversationList';
+export type {Inserts} from './ui/MessageRow';

@@ -1,7 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 import Lock from 'lucide-react-native/icons/lock';
 import {useState, type ReactNode} from 'react';
-import {giveDateFeedback} from '#contract/dates/safety';
+import {giveDateFeedback} from '#contract/dateSafety/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {Banner, Button, RadioGroup, Section} from '../../components';
 import {useMutation, useNavigate, useOnline} from '../../hooks';

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactNode} from 'react';
 import {endOf} from '#contract/dates/machine';
-import {checkIn, checkInState} from '#contract/dates/safety';
+import {checkIn, checkInState} from '#contract/dateSafety/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {Banner, Button, Text} from '../../components';
 import {useFormats, useMutation, useNow, useOnline} from '../../hooks';

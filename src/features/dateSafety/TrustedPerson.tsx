@@ -1,6 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import type {ReactNode} from 'react';
-import {shareDate, stopSharingDate} from '#contract/dates/safety';
+import {shareDate, stopSharingDate} from '#contract/dateSafety/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {Banner, Button, Card, Row, Section, Text, useConfirm, useToast} from '../../components';
 import {useFormats, useMutation, useOnline} from '../../hooks';

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import type {DateView} from '#contract/dates/views';
 import {Button, Column, Row} from '../../components';
 import {useNavigate, useOnline} from '../../hooks';
-import {usePremium} from '../premium';
+import {usePremium} from '../billing';
 import type {Standing} from './standing';
 import {useTexts} from './texts';
 import {useAnswers} from './useAnswers';

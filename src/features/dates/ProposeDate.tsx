@@ -27,8 +27,8 @@ import {
 } from '../../components';
 import {useFormats, useNavigate, useNow, useQuery, useSay} from '../../hooks';
 import {MemberAvatar, useMemberName} from '../members';
-import {usePremium} from '../premium';
-import {useMe} from '../session';
+import {usePremium} from '../billing';
+import {useMe} from '../auth';
 import {useDate, useDates} from './dateCache';
 import {useTexts} from './texts';
 import {useProposalForm} from './useProposalForm';

@@ -6,7 +6,7 @@ import {
   previewDealBreakers,
   setDealBreakers,
   type DealBreakers,
-} from '#contract/discovery/dealBreakers';
+} from '#contract/dealBreakers/endpoints';
 import {
   Banner,
   Button,
@@ -22,8 +22,7 @@ import {
 } from '../../components';
 import {useDebounced, useForm, useFormats, useMutation, useOnline, useQuery} from '../../hooks';
 import {updateQueries} from '../../services/http';
-import {RANKINGS} from '../discover';
-import {useFilterWording} from '../search';
+import {RANKINGS, useFilterWording} from '../discovery';
 import {Question} from './Question';
 import {useTexts} from './texts';
 

@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ChoiceField} from '#contract/discovery/choices';
 import {Card, Checkbox, ChipGroup, Column, space, SwitchRow} from '../../components';
-import {useProfile} from '../profile';
-import {useFilterWording} from '../search';
+import {useProfile} from '../auth';
+import {useFilterWording} from '../discovery';
 import {useTexts} from './texts';
 
 interface Acceptance {

@@ -5,7 +5,7 @@ import {
   getFavourite,
   listFavourites,
   removeFavourite,
-} from '#contract/social/favourites';
+} from '#contract/favourites/endpoints';
 import {IconButton, useToast} from '../../components';
 import {useQuery} from '../../hooks';
 import {call, refresh} from '../../services/http';

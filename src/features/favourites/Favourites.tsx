@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import type {ReactNode} from 'react';
 import type {MemberCard} from '#contract/members/views';
-import {listFavourites} from '#contract/social/favourites';
+import {listFavourites} from '#contract/favourites/endpoints';
 import {EmptyState, PagedList, Screen, Text} from '../../components';
 import {useList, useNavigate} from '../../hooks';
 import {MemberCardView} from '../members';

@@ -2,7 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type {ReactNode} from 'react';
-import {getFriendship} from '#contract/social/friends';
+import {getFriendship} from '#contract/friends/endpoints';
 import {IconButton, useActionSheet} from '../../components';
 import {useQuery} from '../../hooks';
 import {useTexts} from './texts';

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {FriendList, FriendView} from '#contract/social/friends';
+import type {FriendList, FriendView} from '#contract/friends/endpoints';
 import {Button, IconButton, ListRow, Row, space, useActionSheet} from '../../components';
 import {useFormats, useNavigate, useOnline} from '../../hooks';
 import {MemberAvatar, useMemberName} from '../members';

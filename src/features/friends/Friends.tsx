@@ -1,7 +1,7 @@
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import {useCallback, type ReactNode} from 'react';
-import {FRIEND_LISTS, type FriendList, type FriendView} from '#contract/social/friends';
+import {FRIEND_LISTS, type FriendList, type FriendView} from '#contract/friends/endpoints';
 import {EmptyState, ListRow, PagedList, RowGroup, Screen, SegmentedTabs} from '../../components';
 import {useNavigate, useOpeningTab} from '../../hooks';
 import {FriendRow} from './FriendRow';

@@ -1,5 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {acceptFriendship, declineFriendship, listFriends} from '#contract/social/friends';
+import {acceptFriendship, declineFriendship, listFriends} from '#contract/friends/endpoints';
 import {serve} from '../../../test/support/api';
 import {JAN_ID} from '../../../test/support/fixtures';
 import {happen} from '../../../test/support/phone';

@@ -4,7 +4,7 @@ import {
   getFriendship,
   listFriends,
   type FriendList,
-} from '#contract/social/friends';
+} from '#contract/friends/endpoints';
 import {useCatchUp, useList, useServerEvent, type List} from '../../hooks';
 import {refresh} from '../../services/http';
 

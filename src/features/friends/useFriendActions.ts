@@ -6,10 +6,10 @@ import {
   listFriends,
   requestFriendship,
   type FriendList,
-} from '#contract/social/friends';
+} from '#contract/friends/endpoints';
 import {useConfirm, useToast} from '../../components';
 import {call, updateLists} from '../../services/http';
-import {useProfile} from '../profile';
+import {useProfile} from '../auth';
 import {refreshFriends} from './live';
 import {useTexts} from './texts';
 

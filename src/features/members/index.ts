@@ -1,7 +1,11 @@
+export {PhotoCarousel} from './detail/carousel/PhotoCarousel';
+export {MemberProfile} from './detail/MemberProfile';
+export {ProfileContent} from './detail/ProfileContent';
+export {Tags} from './detail/Tags';
 export {MemberAvatar} from './MemberAvatar';
 export {MemberCardView} from './MemberCardView';
 export {MemberHeading} from './MemberHeading';
-export {useOpenCard, useOpenedCard} from './openedCard';
+export {useOpenCard} from './openedCard';
 export {SharedValues} from './SharedValues';
 export {useLabel} from './useLabel';
 export {useActivity, useInCommon, useMemberName} from './wording';

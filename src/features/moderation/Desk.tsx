@@ -13,7 +13,7 @@ import {
   space,
 } from '../../components';
 import {useNavigate} from '../../hooks';
-import {useMe} from '../session';
+import {useMe} from '../auth';
 import {CasePane} from './case/CasePane';
 import {AuditLog} from './members/History';
 import {LookUp} from './members/LookUp';

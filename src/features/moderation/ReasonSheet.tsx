@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {textRule} from '#contract/common/text';
 import {NOTE_LENGTH} from '#contract/moderation/queue';
-import {REASON_LABELS, reasonRule, type Reason} from '#contract/safety/reasons';
+import {REASON_LABELS, reasonRule, type Reason} from '#contract/moderation/reasons';
 import {
   bind,
   Button,

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {Button, Sheet, Text, useCommonTexts} from '../../components';
-import {useMe} from '../session';
+import {useMe} from '../auth';
 import {askPermission, pushState} from './permission';
 import {useTexts} from './texts';
 import {useCurrentPath} from './useCurrentPath';

@@ -2,7 +2,7 @@ import {useLinkTo} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {reportError} from '../../services/crashReports';
 import {listenToPush, type ReceivedPush} from '../../services/push';
-import {useMe} from '../session';
+import {useMe} from '../auth';
 import {PushBanner} from './PushBanner';
 import {register, useRegistration} from './registration';
 import {useCurrentPath} from './useCurrentPath';

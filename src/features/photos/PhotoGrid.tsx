@@ -7,7 +7,7 @@ import {PHOTO_COUNT} from '#contract/profile/limits';
 import {Button, Field, FieldError, Row, type Binding} from '../../components';
 import {useSay} from '../../hooks';
 import {pickPhotos, type PhotoSource} from '../../services/photoPicker';
-import {PickerNotice, UploadFailure, type PickerProblem} from './notices';
+import {PickerNotice, UploadFailure, type PickerProblem} from './banners';
 import {useTexts} from './texts';
 import {EmptyTile, PhotoTile, TileGrid, UploadTile, type GridPhoto} from './tiles';
 import {usePhotoMenu} from './usePhotoMenu';

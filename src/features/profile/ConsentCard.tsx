@@ -4,7 +4,8 @@ import {withdrawConsent} from '#contract/profile/endpoints';
 import {Banner, Button, Card, Column, Text, useConfirm, useToast} from '../../components';
 import {useFormats, useMutation, useNavigate} from '../../hooks';
 import {useTexts} from './texts';
-import {adoptProfile, useProfile} from './useProfile';
+import {adoptProfile} from './saveProfile';
+import {useProfile} from '../auth';
 
 /** Says why Discover and Search are empty after consent was withdrawn, and leads back. */
 export function ConsentBanner(): ReactNode {

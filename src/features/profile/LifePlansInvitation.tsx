@@ -5,7 +5,7 @@ import {Button, Card, Column, Row, Text, useCommonTexts} from '../../components'
 import {useNavigate} from '../../hooks';
 import {addSlice} from '../../services/store';
 import {useTexts} from './texts';
-import {useProfile} from './useProfile';
+import {useProfile} from '../auth';
 
 const invitation = addSlice(
   createSlice({

@@ -2,7 +2,8 @@ import {useState, type ReactNode} from 'react';
 import {RowGroup, SwitchRow, useToast} from '../../components';
 import {useOnline} from '../../hooks';
 import {useTexts} from './texts';
-import {saveProfile, useProfile} from './useProfile';
+import {saveProfile} from './saveProfile';
+import {useProfile} from '../auth';
 
 const PRIVACY = ['hideAge', 'hideLastActive', 'hiddenFromSearch', 'paused', 'incognito'] as const;
 

@@ -6,7 +6,7 @@ import {REJECTION_LABELS} from '#contract/catalogue/labels';
 import {Banner} from '../../components';
 import {useNavigate, useSay} from '../../hooks';
 import {useTexts} from './texts';
-import {useProfile} from './useProfile';
+import {useProfile} from '../auth';
 
 /** Where the profile stands with the moderators. Nothing, once all of it is approved. */
 export function ReviewBanner({withoutAction}: {withoutAction?: boolean}): ReactNode {

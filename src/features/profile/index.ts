@@ -1,8 +1,12 @@
 export {ConsentBanner, ConsentCard} from './ConsentCard';
+export {EditProfile} from './editing/EditProfile';
+export {MyProfile} from './editing/MyProfile';
+export type {ProfilePart} from './editing/parts';
 export {InterestPicker} from './fields/InterestPicker';
 export {TownField, type Town} from './fields/TownField';
 export {LifePlansInvitation} from './LifePlansInvitation';
 export {PrivacySwitches, ProfileSwitch} from './PrivacySwitches';
 export {ReviewBanner} from './ReviewBanner';
-export {saveProfile, useProfile} from './useProfile';
+export {saveProfile} from './saveProfile';
+export {SetupWizard} from './setup/SetupWizard';
 export {useSoughtGenders} from './useSoughtGenders';

@@ -1,7 +1,7 @@
 import capitalize from 'lodash/capitalize';
 import {SOUGHT_GENDER_LABELS} from '#contract/catalogue/labels';
 import {useSay} from '../../hooks';
-import {useProfile} from './useProfile';
+import {useProfile} from '../auth';
 
 /** "Women, non-binary people" */
 export function useSoughtGenders(): string {

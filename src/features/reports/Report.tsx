@@ -7,9 +7,9 @@ import {
   REPORT_REASONS,
   reasonRule,
   type ReportReason,
-} from '#contract/safety/reasons';
-import {REPORT_TEXT_LENGTH, reportMember, reportTextRule} from '#contract/safety/reports';
-import {getBlock} from '#contract/social/blocks';
+} from '#contract/moderation/reasons';
+import {REPORT_TEXT_LENGTH, reportMember, reportTextRule} from '#contract/reports/endpoints';
+import {getBlock} from '#contract/blocks/endpoints';
 import {
   Banner,
   bind,

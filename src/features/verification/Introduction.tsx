@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import {useState, type ReactNode} from 'react';
-import {REASON_LABELS, type SelfieReason} from '#contract/safety/reasons';
+import {REASON_LABELS, type SelfieReason} from '#contract/moderation/reasons';
 import {Banner, Button, Checkbox, EmptyState, ListRow, RowGroup, Screen} from '../../components';
 import {useOnline, useSay} from '../../hooks';
 import {useTexts} from './texts';

@@ -3,7 +3,12 @@ import Camera from 'lucide-react-native/icons/camera';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getVerification, POSE_LABELS, sendSelfie, type Pose} from '#contract/safety/verification';
+import {
+  getVerification,
+  POSE_LABELS,
+  sendSelfie,
+  type Pose,
+} from '#contract/verification/endpoints';
 import {
   Banner,
   Button,

@@ -1,4 +1,4 @@
-import {drawPose, getVerification} from '#contract/safety/verification';
+import {drawPose, getVerification} from '#contract/verification/endpoints';
 import {useToast} from '../../components';
 import {useMutation} from '../../hooks';
 import {updateQueries} from '../../services/http';

@@ -1,5 +1,4 @@
-import {ExpiryWatch} from '../../features/premium';
-import {PurchaseCourier} from '../../features/purchases';
+import {ExpiryWatch, PurchaseCourier} from '../../features/billing';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {

@@ -1,5 +1,5 @@
 import {ChatSession, useUnreadConversations} from '../../features/chat';
-import {LiveAccount} from '../../features/live';
+import {LiveAccount} from '../../features/socket';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {

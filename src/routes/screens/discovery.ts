@@ -1,4 +1,4 @@
-import {RankingUpdates} from '../../features/discover';
+import {RankingUpdates} from '../../features/discovery';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {

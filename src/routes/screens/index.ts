@@ -1,11 +1,11 @@
 import {account} from './account';
+import {auth} from './auth';
 import {billing} from './billing';
 import {chat} from './chat';
 import {dates} from './dates';
 import {discovery} from './discovery';
 import {notifications} from './notifications';
 import {profile} from './profile';
-import {session} from './session';
 import {social} from './social';
 import {trust} from './trust';
 import type {Area} from '../area';
@@ -18,7 +18,7 @@ export const areas: Area[] = [
   discovery,
   notifications,
   profile,
-  session,
+  auth,
   social,
   trust,
 ];

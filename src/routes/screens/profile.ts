@@ -1,4 +1,4 @@
-import type {ProfilePart} from '../../features/profileEditing';
+import type {ProfilePart} from '../../features/profile';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {

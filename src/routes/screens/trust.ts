@@ -1,4 +1,4 @@
-import {NoticeUpdates} from '../../features/notices';
+import {NoticeUpdates} from '../../features/moderationNotices';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {

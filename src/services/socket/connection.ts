@@ -1,4 +1,4 @@
-import {CLOSE_CODES, PING_EVERY_MS, socketReady, type ClientFrame} from '#contract/chat/socket';
+import {CLOSE_CODES, PING_EVERY_MS, socketReady, type ClientFrame} from '#contract/socket/frames';
 import type {EventFrame, ServerEvent} from '#contract/common/event';
 import {backoffMs} from './backoff';
 

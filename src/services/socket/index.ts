@@ -1,5 +1,5 @@
 import {AppState} from 'react-native';
-import {SOCKET_PATH} from '#contract/chat/socket';
+import {SOCKET_PATH} from '#contract/socket/frames';
 import {isOnline, onConnectivityChange} from '../connectivity';
 import {accessToken, apiOrigin} from '../http';
 import {createSocketConnection} from './connection';

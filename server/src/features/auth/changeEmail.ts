@@ -1,10 +1,9 @@
 import {accountErrors} from '#contract/account/endpoints';
 import {meChanged} from '#contract/account/me';
 import type {Language, Wording} from '#contract/common/wording';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {lockMembers, roleOf} from '../accounts/index.ts';
+import {lockMembers, roleOf} from '../users/index.ts';
 import {emailChanged} from '../signals.ts';
 import {proveAddress} from './codes.ts';
 import {forgetCodeOf} from './codeStore.ts';
@@ -50,13 +49,11 @@ export async function changeEmail(
     const {email: previous, language} = accounts.find(({id}) => id === userId)!;
     if (previous === email) return;
 
-    await pipelined(
-      tx,
-      tx
-        .updateTable('users')
-        .set({email, authSubject, role: roleOf(deps, email)})
-        .where('id', '=', userId),
-    );
+    await tx
+      .updateTable('users')
+      .set({email, authSubject, role: roleOf(deps, email)})
+      .where('id', '=', userId)
+      .execute();
     await forgetCodeOf(tx, previous);
     await deps.emit(tx, emailChanged, {userId, email, previous});
     await deps.queue.enqueue(tx, tellPreviousAddress, {email: previous, language});

@@ -3,16 +3,15 @@ import {CODE_LIFETIME_MINUTES} from '#contract/auth/rules';
 import {MINUTE_MS} from '#contract/common/calendar';
 import {later} from '../../services/clock.ts';
 import type {Db} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 
 export function codeCutOff({clock}: Deps): Date {
   return later(clock.now(), -CODE_LIFETIME_MINUTES * MINUTE_MS);
 }
 
-export function forgetCodeOf(db: Db, email: string): Promise<void> {
+export async function forgetCodeOf(db: Db, email: string): Promise<void> {
   const key = `verification:sign-in-otp-${email}`;
-  return pipelined(db, db.deleteFrom('authCodes').where('key', '=', key));
+  await db.deleteFrom('authCodes').where('key', '=', key).execute();
 }
 
 /** Where better-auth keeps codes, which expire by our clock. */

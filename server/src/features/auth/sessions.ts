@@ -3,7 +3,6 @@ import {DAY_MS} from '#contract/common/calendar';
 import {commonErrors} from '#contract/common/errors';
 import {later} from '../../services/clock.ts';
 import type {Db} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {deviceSignedOut} from '../signals.ts';
@@ -94,7 +93,7 @@ export async function endAllSessions(
   userId: string,
   reason: 'suspended' | 'deleted',
 ): Promise<void> {
-  await pipelined(db, db.deleteFrom('sessions').where('userId', '=', userId));
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
   await events.publish(db, [userId], sessionEnded, {sessionId: null, reason});
 }
 

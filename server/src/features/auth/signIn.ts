@@ -1,6 +1,6 @@
 import type {Language} from '#contract/common/wording';
 import type {Deps} from '../../services/deps.ts';
-import {openAccount} from '../accounts/index.ts';
+import {openAccount} from '../users/index.ts';
 import {proveAddress} from './codes.ts';
 import {openSession, type Tokens} from './sessions.ts';
 

@@ -8,7 +8,7 @@ import type {Deps} from '../../services/deps.ts';
 import {publication} from '../../services/events.ts';
 import {readCursor, toPage} from '../../services/paging.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {lockMembers} from '../accounts/index.ts';
+import {lockMembers} from '../users/index.ts';
 
 const PAGE_SIZE = 20;
 

@@ -4,7 +4,7 @@ import {PLATFORMS} from '#contract/billing/products';
 import {DAY_MS} from '#contract/common/calendar';
 import {later} from '../../services/clock.ts';
 import type {Deps, Job} from '../../services/deps.ts';
-import {acceptNotice} from './notices.ts';
+import {acceptNotice} from './storeNotifications.ts';
 import {refreshPurchase} from './refreshPurchase.ts';
 import {stores} from './stores.ts';
 

@@ -6,7 +6,7 @@ import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {StoreOutage} from '../../services/stores/errors.ts';
 import type {PurchaseRef, PurchaseState, StoreNotice} from '../../services/stores/types.ts';
-import {lockMembers} from '../accounts/index.ts';
+import {lockMembers} from '../users/index.ts';
 import {appendToLedger} from './ledger.ts';
 import {
   coinsWorth,

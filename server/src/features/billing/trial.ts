@@ -4,7 +4,6 @@ import {TRIAL_NOTICE_DAYS} from '#contract/billing/rules';
 import {DAY_MS} from '#contract/common/calendar';
 import type {Wording} from '#contract/common/wording';
 import {later} from '../../services/clock.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import {on, type Deps, type Job} from '../../services/deps.ts';
 import {notificationRequested, profileSubmitted} from '../signals.ts';
 import {isSubscribedSql, TRIAL_MS} from './entitlement.ts';
@@ -13,14 +12,12 @@ const BATCH = 200;
 
 /** Once per account: a profile that is submitted again does not restart it. */
 export const startTrial = on(profileSubmitted, async (tx, {clock, events}, {userId}) => {
-  await pipelined(
-    tx,
-    tx
-      .updateTable('users')
-      .set({installTrialStart: clock.now()})
-      .where('id', '=', userId)
-      .where('installTrialStart', 'is', null),
-  );
+  await tx
+    .updateTable('users')
+    .set({installTrialStart: clock.now()})
+    .where('id', '=', userId)
+    .where('installTrialStart', 'is', null)
+    .execute();
   await events.publish(tx, [userId], meChanged, {});
 });
 

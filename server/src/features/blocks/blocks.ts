@@ -1,17 +1,17 @@
 import {conversationChanged} from '#contract/chat/events';
 import type {Page} from '#contract/common/endpoint';
-import type {BlockedMember} from '#contract/social/blocks';
-import {socialErrors} from '#contract/social/errors';
+import type {BlockedMember} from '#contract/blocks/endpoints';
+import {memberErrors} from '#contract/members/errors';
 import {pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
-import {lockMembers} from '../accounts/index.ts';
+import {lockMembers} from '../users/index.ts';
 import {presentMemberRef, seenMember} from '../members/index.ts';
 import {memberBlocked} from '../signals.ts';
 
 /** Works on anyone, visible or not: being blocked first must not prevent blocking back. */
 export async function block(deps: Deps, ownerId: string, targetId: string): Promise<void> {
-  if (ownerId === targetId) throw new Refusal(socialErrors.own_profile);
+  if (ownerId === targetId) throw new Refusal(memberErrors.own_profile);
   await deps.db.transaction().execute(async tx => {
     // A proposal or friend request in flight lands before this and is undone, or sees the block.
     await lockMembers(tx, ownerId, targetId);

@@ -1,7 +1,6 @@
 import type {AuditAction} from '#contract/moderation/views';
-import type {Reason} from '#contract/safety/reasons';
+import type {Reason} from '#contract/moderation/reasons';
 import type {Tx} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 
 interface Act {
@@ -16,8 +15,8 @@ export async function audit(
   {clock}: Deps,
   {action, moderatorId, userId, reason}: Act,
 ): Promise<void> {
-  await pipelined(
-    tx,
-    tx.insertInto('auditLog').values({at: clock.now(), action, moderatorId, userId, reason}),
-  );
+  await tx
+    .insertInto('auditLog')
+    .values({at: clock.now(), action, moderatorId, userId, reason})
+    .execute();
 }

@@ -1,7 +1,6 @@
 import {sql, type Selectable} from 'kysely';
 import type {CaseKind} from '#contract/moderation/views';
 import type {Tables, Tx} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 
 export type Case = Selectable<Tables['cases']>;
@@ -39,7 +38,7 @@ export function closingCases(tx: Tx, {clock}: Deps) {
 }
 
 export async function closeCase(tx: Tx, deps: Deps, id: string): Promise<void> {
-  await pipelined(tx, closingCases(tx, deps).where('id', '=', id));
+  await closingCases(tx, deps).where('id', '=', id).execute();
 }
 
 /** Takes a member's open items of these kinds off the queue, undecided. */
@@ -49,8 +48,5 @@ export async function withdrawCases(
   userId: string,
   kinds: CaseKind[],
 ): Promise<void> {
-  await pipelined(
-    tx,
-    closingCases(tx, deps).where('userId', '=', userId).where('kind', 'in', kinds),
-  );
+  await closingCases(tx, deps).where('userId', '=', userId).where('kind', 'in', kinds).execute();
 }

@@ -1,5 +1,5 @@
 import {DAY_MS} from '#contract/common/calendar';
-import {RETENTION_DAYS} from '#contract/safety/retention';
+import {RETENTION_DAYS} from '#contract/moderation/retention';
 import {later} from '../../services/clock.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {audit} from './audit.ts';

@@ -1,6 +1,6 @@
 import type {Generated} from 'kysely';
 import type {AuditAction, CaseKind} from '#contract/moderation/views';
-import type {Reason} from '#contract/safety/reasons';
+import type {Reason} from '#contract/moderation/reasons';
 
 declare module '../../services/database/database.ts' {
   interface Tables {

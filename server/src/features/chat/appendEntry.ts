@@ -5,14 +5,12 @@ import {NEW_CONVERSATIONS_PER_DAY} from '#contract/chat/rules';
 import type {Message} from '#contract/chat/views';
 import {DAY_MS} from '#contract/common/calendar';
 import {commonErrors} from '#contract/common/errors';
-import {containsLink} from '#contract/safety/contactDetails';
-import {scamWarningOf} from '#contract/safety/scam';
+import {containsLink, scamWarningOf} from '../scams/index.ts';
 import {later} from '../../services/clock.ts';
 import type {Tx} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {lockMembers} from '../accounts/index.ts';
+import {lockMembers} from '../users/index.ts';
 import {hasPremiumSql} from '../billing/index.ts';
 import {stateOf, type MemberState} from '../members/index.ts';
 import {canBeReached, pairOf, standingOf, type Standing} from './pair.ts';
@@ -97,7 +95,7 @@ async function startConversation(tx: Tx, {senderId, recipientId}: Entry, now: Da
     startedBy: senderId,
     startedAt: now,
   };
-  await pipelined(tx, tx.insertInto('conversations').values(row));
+  await tx.insertInto('conversations').values(row).execute();
   return conversation;
 }
 

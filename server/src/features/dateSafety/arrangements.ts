@@ -3,11 +3,10 @@ import {MINUTE_MS} from '#contract/common/calendar';
 import {dateChanged} from '#contract/dates/endpoints';
 import {dateErrors} from '#contract/dates/errors';
 import {endOf, statusAt} from '#contract/dates/machine';
-import {shareExpiry} from '#contract/dates/safety';
+import {shareExpiry} from '#contract/dateSafety/endpoints';
 import type {DateFeedback, DateView} from '#contract/dates/views';
 import {later} from '../../services/clock.ts';
 import type {Tables, Tx} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {loadDate, lockDate, notifyOfDate, partnerIn, type DateRow} from '../dates/index.ts';
@@ -45,13 +44,11 @@ function arrange(
       .executeTakeFirst();
 
     async function save(change: Arrangements): Promise<void> {
-      await pipelined(
-        tx,
-        tx
-          .insertInto('dateSafety')
-          .values({...change, dateId, userId})
-          .onConflict(conflict => conflict.columns(['dateId', 'userId']).doUpdateSet(change)),
-      );
+      await tx
+        .insertInto('dateSafety')
+        .values({...change, dateId, userId})
+        .onConflict(conflict => conflict.columns(['dateId', 'userId']).doUpdateSet(change))
+        .execute();
       // Only to the caller's own devices: even a bare event would tell the partner something.
       await deps.events.publish(tx, [userId], dateChanged, {id: dateId});
     }

@@ -1,4 +1,3 @@
-import {pipelined} from '../../services/database/pipelined.ts';
 import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {SHARE_PATH} from '../dates/index.ts';
@@ -13,14 +12,12 @@ export const feature: Feature = {
   reactions: [
     // A suspended member can neither check in nor revoke, so the page would raise a false alarm.
     on(memberSuspended, (tx, _, {userId}) =>
-      pipelined(
-        tx,
-        tx
-          .updateTable('dateSafety')
-          .set(NOT_SHARED)
-          .where('userId', '=', userId)
-          .where('shareToken', 'is not', null),
-      ),
+      tx
+        .updateTable('dateSafety')
+        .set(NOT_SHARED)
+        .where('userId', '=', userId)
+        .where('shareToken', 'is not', null)
+        .execute(),
     ),
   ],
 

@@ -1,4 +1,4 @@
-import {SHARE_LIFETIME_MS} from '#contract/dates/safety';
+import {SHARE_LIFETIME_MS} from '#contract/dateSafety/endpoints';
 import {later} from '../../services/clock.ts';
 import type {Job} from '../../services/deps.ts';
 import {notifyOfDate} from '../dates/index.ts';

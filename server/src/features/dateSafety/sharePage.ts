@@ -1,7 +1,7 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import type {Language} from '#contract/common/wording';
 import {endOf} from '#contract/dates/machine';
-import {checkInState, shareExpiry} from '#contract/dates/safety';
+import {checkInState, shareExpiry} from '#contract/dateSafety/endpoints';
 import type {Deps} from '../../services/deps.ts';
 import {html, type Html} from '../../services/pages/html.ts';
 import {pageLanguage, renderPage} from '../../services/pages/renderPage.ts';

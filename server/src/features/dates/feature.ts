@@ -2,7 +2,7 @@ import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {memberBlocked, memberDeleting, memberSuspended, profileTakenDown} from '../signals.ts';
 import {severDates} from './moves.ts';
-import {tellOfSevering} from './notices.ts';
+import {tellOfSevering} from './announce.ts';
 import {remindOfDates} from './reminders.ts';
 import {allDates} from './views.ts';
 

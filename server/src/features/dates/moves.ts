@@ -5,10 +5,9 @@ import {transition, type DateAction} from '#contract/dates/machine';
 import type {DateView} from '#contract/dates/views';
 import {anyId} from '../../services/database/anyId.ts';
 import type {Tx} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {notifyOfDate, tellOfSevering} from './notices.ts';
+import {notifyOfDate, tellOfSevering} from './announce.ts';
 import {involves, lockDate, partnerIn, roleIn} from './parties.ts';
 import {reminderTime} from './reminders.ts';
 import type {DateRow} from './tables.ts';
@@ -46,13 +45,11 @@ export async function applyMove(
       ? {status, acceptedAt: now, remindAt: reminderTime(startsAt, now)}
       : {status, remindAt: null};
   const ids = moved.map(({id}) => id);
-  await pipelined(
-    tx,
-    tx
-      .updateTable('dates')
-      .set(change)
-      .where(sql<boolean>`id = ${anyId(ids)}`),
-  );
+  await tx
+    .updateTable('dates')
+    .set(change)
+    .where(sql<boolean>`id = ${anyId(ids)}`)
+    .execute();
   await events.publishEach(
     tx,
     dateChanged,
@@ -62,12 +59,12 @@ export async function applyMove(
 }
 
 /** Accepting answers the proposer as a message would, so they can see a member in incognito. */
-function revealAccepter(tx: Tx, userId: string, dateId: string): Promise<void> {
+async function revealAccepter(tx: Tx, userId: string, dateId: string): Promise<void> {
   const reveal = sql`
     insert into acquaintances (owner_id, target_id, via)
     select recipient_id, proposer_id, 'wrote' from dates where id = ${dateId} and recipient_id = ${userId}
     on conflict do nothing`;
-  return pipelined(tx, reveal.compile(tx));
+  await reveal.execute(tx);
 }
 
 export function answerDate(

@@ -5,14 +5,13 @@ import {statusAt} from '#contract/dates/machine';
 import {startRule} from '#contract/dates/rules';
 import type {DateView} from '#contract/dates/views';
 import type {Tx} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal, refuseField} from '../../services/refusal.ts';
-import {lockMembers} from '../accounts/index.ts';
+import {lockMembers} from '../users/index.ts';
 import {spendCoins} from '../billing/index.ts';
 import {appendEntry} from '../chat/index.ts';
 import {applyMove} from './moves.ts';
-import {notifyOfDate} from './notices.ts';
+import {notifyOfDate} from './announce.ts';
 import {lockDate} from './parties.ts';
 import {loadDate} from './views.ts';
 
@@ -48,9 +47,9 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
     if (highlighted)
       await spendCoins(tx, deps, {userId: proposerId, clientId, reason: 'highlight_date'});
 
-    await pipelined(
-      tx,
-      tx.insertInto('dates').values({
+    await tx
+      .insertInto('dates')
+      .values({
         id,
         conversationId,
         proposerId,
@@ -61,8 +60,8 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
         note,
         highlighted,
         createdAt: now,
-      }),
-    );
+      })
+      .execute();
     await deps.events.publish(tx, [proposerId, recipientId], dateChanged, {id});
     await notifyOfDate(tx, deps, {
       notice: counterTo ? 'countered' : 'proposed',

@@ -1,7 +1,7 @@
 import {HOUR_MS, MINUTE_MS} from '#contract/common/calendar';
 import {later} from '../../services/clock.ts';
 import type {Job} from '../../services/deps.ts';
-import {notifyOfDate} from './notices.ts';
+import {notifyOfDate} from './announce.ts';
 
 export const REMINDER_LEAD_MS = 2 * HOUR_MS;
 const LATE_REMINDER_LEAD_MS = 30 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import {sql, type InferResult, type RawBuilder} from 'kysely';
 import type {Page} from '#contract/common/endpoint';
 import {DATE_LENGTH_MS, statusAt, type DateTab} from '#contract/dates/machine';
-import {shareExpiry} from '#contract/dates/safety';
+import {shareExpiry} from '#contract/dateSafety/endpoints';
 import type {DateSafety, DateView} from '#contract/dates/views';
 import type {MemberRef} from '#contract/members/views';
 import {later} from '../../services/clock.ts';

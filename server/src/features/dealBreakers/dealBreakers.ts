@@ -1,8 +1,8 @@
-import type {DealBreakers, DealBreakersPreview} from '#contract/discovery/dealBreakers';
+import type {DealBreakers, DealBreakersPreview} from '#contract/dealBreakers/endpoints';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
-import {lockMembers} from '../accounts/index.ts';
-import {requireConsentFor} from '../profiles/index.ts';
+import {lockMembers} from '../users/index.ts';
+import {requireConsentFor} from '../profile/index.ts';
 import {
   countWithTraits,
   discoverCriteria,

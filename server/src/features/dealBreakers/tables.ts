@@ -1,5 +1,5 @@
 import type {JSONColumnType} from 'kysely';
-import type {DealBreakers} from '#contract/discovery/dealBreakers';
+import type {DealBreakers} from '#contract/dealBreakers/endpoints';
 
 declare module '../../services/database/database.ts' {
   interface Tables {

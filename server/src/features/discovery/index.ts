@@ -1,2 +1,8 @@
 export {discoverFriends, discoverMembers} from './discover.ts';
 export {countMembers, searchMembers} from './search.ts';
+export {
+  addSavedSearch,
+  loadSavedSearches,
+  removeSavedSearch,
+  updateSavedSearch,
+} from './savedSearches/savedSearches.ts';

@@ -1,15 +1,15 @@
 import {sql} from 'kysely';
 import type {Page} from '#contract/common/endpoint';
 import type {MemberCard} from '#contract/members/views';
-import {socialErrors} from '#contract/social/errors';
+import {memberErrors} from '#contract/members/errors';
 import {PAGE_SIZE, pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {lockMembers} from '../accounts/index.ts';
+import {lockMembers} from '../users/index.ts';
 import {loadCards, loadViewer, requireVisible, stateOf} from '../members/index.ts';
 
 export async function favour({db, clock}: Deps, ownerId: string, targetId: string): Promise<void> {
-  if (ownerId === targetId) throw new Refusal(socialErrors.own_profile);
+  if (ownerId === targetId) throw new Refusal(memberErrors.own_profile);
   await db.transaction().execute(async tx => {
     await lockMembers(tx, ownerId, targetId);
     await requireVisible(tx, ownerId, targetId);

@@ -1,10 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import type {Wording} from '#contract/common/wording';
-import {friendshipChanged} from '#contract/social/friends';
+import {friendshipChanged} from '#contract/friends/endpoints';
 import type {Tx} from '../../services/database/database.ts';
 import {eitherWay} from '../../services/database/eitherWay.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {publication} from '../../services/events.ts';
 import {notificationRequested} from '../signals.ts';
@@ -41,18 +40,16 @@ export function notify(
 export async function tellBoth(tx: Tx, one: string, other: string): Promise<void> {
   const events = sql`select ${publication([one], friendshipChanged, {userId: other})},
     ${publication([other], friendshipChanged, {userId: one})}`;
-  await pipelined(tx, events.compile(tx));
+  await events.execute(tx);
 }
 
 /** Lets the target see the owner in incognito: nobody could answer a request from thin air. */
 export async function reveal(tx: Tx, ownerId: string, targetId: string): Promise<void> {
-  await pipelined(
-    tx,
-    tx
-      .insertInto('acquaintances')
-      .values({ownerId, targetId, via: 'friend'})
-      .onConflict(conflict => conflict.doNothing()),
-  );
+  await tx
+    .insertInto('acquaintances')
+    .values({ownerId, targetId, via: 'friend'})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
 }
 
 export async function befriend(
@@ -62,20 +59,18 @@ export async function befriend(
   requesterId: string,
 ): Promise<void> {
   const createdAt = deps.clock.now();
-  await pipelined(
-    tx,
-    tx
-      .updateTable('friendRequests')
-      .set({open: false, declined: false})
-      .where(eitherWay(REQUESTER_AND_ADDRESSEE, accepterId, requesterId)),
-  );
-  await pipelined(
-    tx,
-    tx.insertInto('friendships').values([
+  await tx
+    .updateTable('friendRequests')
+    .set({open: false, declined: false})
+    .where(eitherWay(REQUESTER_AND_ADDRESSEE, accepterId, requesterId))
+    .execute();
+  await tx
+    .insertInto('friendships')
+    .values([
       {ownerId: accepterId, targetId: requesterId, createdAt},
       {ownerId: requesterId, targetId: accepterId, createdAt},
-    ]),
-  );
+    ])
+    .execute();
   await reveal(tx, accepterId, requesterId);
   await tellBoth(tx, accepterId, requesterId);
   await notify(tx, deps, requesterId, accepterId, ACCEPTED);

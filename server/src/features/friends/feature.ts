@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {DAY_MS} from '#contract/common/calendar';
-import type {FriendList} from '#contract/social/friends';
+import type {FriendList} from '#contract/friends/endpoints';
 import {later} from '../../services/clock.ts';
 import {on, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';

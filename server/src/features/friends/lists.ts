@@ -1,6 +1,6 @@
 import {sql, type SelectQueryBuilder} from 'kysely';
 import type {Page} from '#contract/common/endpoint';
-import type {FriendList, Friendship, FriendView} from '#contract/social/friends';
+import type {FriendList, Friendship, FriendView} from '#contract/friends/endpoints';
 import type {Db} from '../../services/database/database.ts';
 import {pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';

@@ -2,18 +2,18 @@ import {sql} from 'kysely';
 import {chatErrors} from '#contract/chat/errors';
 import {DAY_MS} from '#contract/common/calendar';
 import {commonErrors} from '#contract/common/errors';
-import {socialErrors} from '#contract/social/errors';
+import {memberErrors} from '#contract/members/errors';
 import {
   FRIEND_REQUESTS_A_DAY,
   friendErrors,
   friendshipChanged,
   type Friendship,
-} from '#contract/social/friends';
+} from '#contract/friends/endpoints';
 import {later} from '../../services/clock.ts';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {lockMembers} from '../accounts/index.ts';
+import {lockMembers} from '../users/index.ts';
 import {isInTouch, stateOf, type MemberState} from '../members/index.ts';
 import {befriend, notify, part, REQUESTED, reveal, tellBoth} from './bonds.ts';
 
@@ -57,7 +57,7 @@ function requireReachable({own, other}: Standing): void {
 }
 
 export function askFriendship(deps: Deps, userId: string, otherId: string): Promise<Friendship> {
-  if (userId === otherId) throw new Refusal(socialErrors.own_profile);
+  if (userId === otherId) throw new Refusal(memberErrors.own_profile);
   return withStanding(deps, userId, otherId, async (tx, standing) => {
     requireReachable(standing);
     if (standing.wasAsked) await befriend(tx, deps, userId, otherId);

@@ -8,7 +8,7 @@ import {
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
-import {lockMembers} from '../accounts/index.ts';
+import {lockMembers} from '../users/index.ts';
 import {notificationRequested} from '../signals.ts';
 import {loadCurrent, oldestKeptDay, seenBy} from './introductions.ts';
 

@@ -4,7 +4,7 @@ import type {OwnProfile} from '#contract/profile/views';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import type {Case} from '../cases/index.ts';
-import {noticesWithAppeals, presentNotice} from '../notices/index.ts';
+import {noticesWithAppeals, presentNotice} from '../moderationNotices/index.ts';
 import {reportsIn} from '../reports/index.ts';
 import {accountsOf} from '../sanctions/index.ts';
 import {selfieToReview} from '../verification/index.ts';

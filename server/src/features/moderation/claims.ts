@@ -4,7 +4,6 @@ import {moderationErrors} from '#contract/moderation/errors';
 import {CLAIM_MINUTES} from '#contract/moderation/queue';
 import {later} from '../../services/clock.ts';
 import type {Db, Tx} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {closeCase, type Case} from '../cases/index.ts';
@@ -49,10 +48,11 @@ export async function claim(
   const claimedUntil = later(deps.clock.now(), CLAIM_MINUTES * MINUTE_MS);
   await deps.db.transaction().execute(async tx => {
     await lockCase(tx, deps, moderatorId, id);
-    await pipelined(
-      tx,
-      tx.updateTable('cases').set({claimedBy: moderatorId, claimedUntil}).where('id', '=', id),
-    );
+    await tx
+      .updateTable('cases')
+      .set({claimedBy: moderatorId, claimedUntil})
+      .where('id', '=', id)
+      .execute();
   });
   // Apart from the claim, so that two moderators swapping items never wait for each other.
   await deps.db
@@ -90,7 +90,7 @@ export function decideCase(
   return deps.db.transaction().execute(async tx => {
     // The member before the item, which is the order in which the member's own edits lock them.
     const lock = sql`select from users where id = (select user_id from cases where id = ${id}) for no key update`;
-    await pipelined(tx, lock.compile(tx));
+    await lock.execute(tx);
     const item = await lockCase(tx, deps, moderatorId, id);
     await closeCase(tx, deps, id);
     await deps.queue.bundling(tx, () => decide({tx, deps, moderatorId, item}));

@@ -6,8 +6,8 @@ import {
   sendNotice,
   withdrawRestrictions,
   type NoticeRow,
-} from '../notices/index.ts';
-import {approveRejectedPhoto, decideRevision} from '../profiles/index.ts';
+} from '../moderationNotices/index.ts';
+import {approveRejectedPhoto, decideRevision} from '../profile/index.ts';
 import {lift, restore} from '../sanctions/index.ts';
 import type {Deciding} from './claims.ts';
 

@@ -3,8 +3,8 @@ import {moderationErrors} from '#contract/moderation/errors';
 import type {Approval} from '#contract/moderation/queue';
 import {Refusal} from '../../services/refusal.ts';
 import {audit} from '../cases/index.ts';
-import {sendNotice} from '../notices/index.ts';
-import {decideRevision} from '../profiles/index.ts';
+import {sendNotice} from '../moderationNotices/index.ts';
+import {decideRevision} from '../profile/index.ts';
 import {notificationRequested} from '../signals.ts';
 import type {Deciding} from './claims.ts';
 

@@ -1,7 +1,7 @@
 import {REJECTION_REASONS} from '#contract/catalogue/ids';
 import {moderationErrors} from '#contract/moderation/errors';
 import type {Approval, CaseSanction, Rejection} from '#contract/moderation/queue';
-import {SELFIE_REASONS, SUSPENSION_REASONS, type Reason} from '#contract/safety/reasons';
+import {SELFIE_REASONS, SUSPENSION_REASONS, type Reason} from '#contract/moderation/reasons';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {audit, REPORT_KINDS, type Case} from '../cases/index.ts';

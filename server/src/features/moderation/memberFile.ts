@@ -6,7 +6,7 @@ import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {memberIdIn, REPORT_KINDS} from '../cases/index.ts';
-import {loadOwnProfile} from '../profiles/index.ts';
+import {loadOwnProfile} from '../profile/index.ts';
 import {accountsSql} from '../sanctions/index.ts';
 import {signsInConduct, signsInProfile} from '../warningSigns/index.ts';
 import {auditEntries} from './auditLog.ts';

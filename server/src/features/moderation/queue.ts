@@ -1,7 +1,7 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {QueueView} from '#contract/moderation/queue';
 import {CASE_KINDS, type CaseKind} from '#contract/moderation/views';
-import type {ReportReason} from '#contract/safety/reasons';
+import type {ReportReason} from '#contract/moderation/reasons';
 import type {Deps} from '../../services/deps.ts';
 import {readCursor, toPage} from '../../services/paging.ts';
 

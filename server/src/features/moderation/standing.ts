@@ -2,7 +2,7 @@ import {moderationErrors} from '#contract/moderation/errors';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
-import {sendNotice} from '../notices/index.ts';
+import {sendNotice} from '../moderationNotices/index.ts';
 import {currentAccountSql, lift, restore, suspend, takeDown, type Act} from '../sanctions/index.ts';
 
 /** Locks the account that the member uses now, which a moderator's own never is. */

@@ -3,7 +3,7 @@ import {addressProof, requestCode} from '#contract/auth/endpoints';
 import {parseInput} from '../../services/http/parseInput.ts';
 import {html} from '../../services/pages/html.ts';
 import {forgetCodeOf, proveAddress, sendCode} from '../auth/index.ts';
-import {deleteAccount} from '../me/index.ts';
+import {deleteAccount} from '../account/index.ts';
 import {formError, textField, type PublicForm} from './form.ts';
 
 const TEXT = {

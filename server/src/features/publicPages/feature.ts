@@ -1,7 +1,7 @@
 import formBody from '@fastify/formbody';
 import type {FastifyReply} from 'fastify';
 import type {Language} from '#contract/common/wording';
-import {PUBLIC_PAGES, publicPagePath, type PublicPage} from '#contract/legal/pages';
+import {PUBLIC_PAGES, publicPagePath, type PublicPage} from '#contract/publicPages/pages';
 import type {Feature} from '../../services/feature.ts';
 import {html, type Html} from '../../services/pages/html.ts';
 import {pageLanguage, renderPage} from '../../services/pages/renderPage.ts';

@@ -1,5 +1,5 @@
-import {REPORT_LABELS, REPORT_REASONS} from '#contract/safety/reasons';
-import {reportWithoutAccount} from '#contract/safety/reports';
+import {REPORT_LABELS, REPORT_REASONS} from '#contract/moderation/reasons';
+import {reportWithoutAccount} from '#contract/reports/endpoints';
 import {parseInput} from '../../services/http/parseInput.ts';
 import {html} from '../../services/pages/html.ts';
 import {refuseField} from '../../services/refusal.ts';

@@ -1,6 +1,6 @@
 import {DAY_MS} from '#contract/common/calendar';
-import type {ReportReason} from '#contract/safety/reasons';
-import {REPORTS_PER_DAY, type NewReport} from '#contract/safety/reports';
+import type {ReportReason} from '#contract/moderation/reasons';
+import {REPORTS_PER_DAY, type NewReport} from '#contract/reports/endpoints';
 import type {Deps} from '../../services/deps.ts';
 import {limitRate} from '../../services/rateLimit.ts';
 import {notFound} from '../../services/refusal.ts';

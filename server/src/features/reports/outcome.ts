@@ -3,7 +3,7 @@ import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import type {Case} from '../cases/index.ts';
-import {sendNotice} from '../notices/index.ts';
+import {sendNotice} from '../moderationNotices/index.ts';
 import {mailSender} from './publicReports.ts';
 
 /** Tells each of a case's reporters, once, how it ended. Other kinds of case have none. */

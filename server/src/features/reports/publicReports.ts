@@ -1,7 +1,7 @@
 import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
 import type {Language, Wording} from '#contract/common/wording';
-import type {PublicReport} from '#contract/safety/reports';
-import {statementOf} from '#contract/safety/statements';
+import type {PublicReport} from '#contract/reports/endpoints';
+import {statementOf} from '#contract/moderationNotices/statements';
 import type {Deps, Job} from '../../services/deps.ts';
 import {limitRate} from '../../services/rateLimit.ts';
 import {memberIdIn, openCase} from '../cases/index.ts';

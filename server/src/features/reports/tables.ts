@@ -2,7 +2,7 @@ import type {Generated, JSONColumnType} from 'kysely';
 import type {Language} from '#contract/common/wording';
 import type {EvidenceMessage} from '#contract/moderation/views';
 import type {RevisionContent} from '#contract/profile/views';
-import type {ReportReason} from '#contract/safety/reasons';
+import type {ReportReason} from '#contract/moderation/reasons';
 
 declare module '../../services/database/database.ts' {
   interface Tables {

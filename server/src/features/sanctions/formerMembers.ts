@@ -1,10 +1,9 @@
 import {sql, type Expression, type RawBuilder} from 'kysely';
-import type {Reason} from '#contract/safety/reasons';
+import type {Reason} from '#contract/moderation/reasons';
 import type {Db, Tx} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {REPORT_KINDS, retentionCutoff} from '../cases/index.ts';
-import {noticeInForce} from '../notices/index.ts';
+import {noticeInForce} from '../moderationNotices/index.ts';
 
 export interface Account {
   userId: string;
@@ -44,11 +43,16 @@ function isBlockedOrReported(userId: string): RawBuilder<boolean> {
       or exists (select from cases where user_id = member_id and kind = any(${REPORT_KINDS}) offset 0))`;
 }
 
-function keepAddress(tx: Tx, deps: Deps, {userId, email}: Account, condition = sql<boolean>`true`) {
+async function keepAddress(
+  tx: Tx,
+  deps: Deps,
+  {userId, email}: Account,
+  condition = sql<boolean>`true`,
+) {
   const keep = sql`
     insert into past_addresses (user_id, address_hash)
     select ${userId}, ${addressHashOf(deps, email)} where ${condition} on conflict do nothing`;
-  return pipelined(tx, keep.compile(tx));
+  await keep.execute(tx);
 }
 
 /** Keeps what a leaving member must not shed. Of anyone with nothing against them, keeps nothing. */

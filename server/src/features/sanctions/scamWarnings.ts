@@ -1,10 +1,9 @@
 import {sql} from 'kysely';
 import type {Tx} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Job} from '../../services/deps.ts';
-import {lockMembers} from '../accounts/index.ts';
+import {lockMembers} from '../users/index.ts';
 import {partnersOf} from '../chat/index.ts';
-import {sendNotice, wasWarnedOf} from '../notices/index.ts';
+import {sendNotice, wasWarnedOf} from '../moderationNotices/index.ts';
 import {accountsOf, accountsSql} from './formerMembers.ts';
 
 async function isSuspended(tx: Tx, userId: string): Promise<boolean> {
@@ -34,5 +33,5 @@ export const warnPartners: Job<{userId: string}> = {
 /** A member who is cleared must not stay marked as a scammer in other people's conversations. */
 export async function withdrawScamWarnings(tx: Tx, userId: string): Promise<void> {
   const withdraw = sql`delete from notices where about_user_id = any(${accountsSql(userId)})`;
-  await pipelined(tx, withdraw.compile(tx));
+  await withdraw.execute(tx);
 }

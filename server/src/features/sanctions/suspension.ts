@@ -1,10 +1,10 @@
 import {sql} from 'kysely';
-import type {Reason, SuspensionReason} from '#contract/safety/reasons';
+import type {Reason, SuspensionReason} from '#contract/moderation/reasons';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {endAllSessions} from '../auth/index.ts';
 import {audit, openCase, withdrawCases} from '../cases/index.ts';
-import {sendNotice, withdrawRestrictions} from '../notices/index.ts';
+import {sendNotice, withdrawRestrictions} from '../moderationNotices/index.ts';
 import {memberSuspended, suspensionLifted} from '../signals.ts';
 import {accountsSql, inheritFromAddress, type Account} from './formerMembers.ts';
 import {warnPartners, withdrawScamWarnings} from './scamWarnings.ts';

@@ -1,4 +1,4 @@
-import type {Reason} from '#contract/safety/reasons';
+import type {Reason} from '#contract/moderation/reasons';
 
 declare module '../../services/database/database.ts' {
   interface Tables {

@@ -2,8 +2,8 @@ import type {RejectionReason} from '#contract/catalogue/ids';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {audit} from '../cases/index.ts';
-import {sendNotice, withdrawRestrictions} from '../notices/index.ts';
-import {restoreProfile, takeDownProfile} from '../profiles/index.ts';
+import {sendNotice, withdrawRestrictions} from '../moderationNotices/index.ts';
+import {restoreProfile, takeDownProfile} from '../profile/index.ts';
 import type {Act, Sanction} from './suspension.ts';
 
 /** False if there is no profile, or it is already down. */

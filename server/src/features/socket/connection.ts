@@ -8,7 +8,7 @@ import {
   socketReady,
   type ClientFrame,
   type CloseReason,
-} from '#contract/chat/socket';
+} from '#contract/socket/frames';
 import {commonErrors} from '#contract/common/errors';
 import type {EventFrame} from '#contract/common/event';
 import type {Deps} from '../../services/deps.ts';

@@ -1,5 +1,5 @@
 import websocket from '@fastify/websocket';
-import {MAX_FRAME_BYTES, SOCKET_PATH} from '#contract/chat/socket';
+import {MAX_FRAME_BYTES, SOCKET_PATH} from '#contract/socket/frames';
 import type {Feature} from '../../services/feature.ts';
 import {gateway} from './gateway.ts';
 

@@ -8,13 +8,13 @@ import {
   POSES_PER_DAY,
   verificationErrors,
   type VerificationView,
-} from '#contract/safety/verification';
+} from '#contract/verification/endpoints';
 import {later} from '../../services/clock.ts';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {limitRate} from '../../services/rateLimit.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
-import {lockMembers} from '../accounts/index.ts';
+import {lockMembers} from '../users/index.ts';
 import {openCase} from '../cases/index.ts';
 import {acceptImage} from '../photos/index.ts';
 

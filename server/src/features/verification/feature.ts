@@ -1,6 +1,6 @@
 import {on, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
-import {lockMembers} from '../accounts/index.ts';
+import {lockMembers} from '../users/index.ts';
 import {retentionCutoff} from '../cases/index.ts';
 import {memberSuspended, profileTakenDown} from '../signals.ts';
 import {discardSelfie} from './review.ts';

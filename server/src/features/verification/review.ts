@@ -1,13 +1,12 @@
 import {moderationErrors} from '#contract/moderation/errors';
-import type {SelfieReason} from '#contract/safety/reasons';
-import type {Pose} from '#contract/safety/verification';
+import type {SelfieReason} from '#contract/moderation/reasons';
+import type {Pose} from '#contract/verification/endpoints';
 import type {Db, Tx} from '../../services/database/database.ts';
-import {pipelined} from '../../services/database/pipelined.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {audit, withdrawCases} from '../cases/index.ts';
-import {sendNotice} from '../notices/index.ts';
-import {grantBadge} from '../profiles/index.ts';
+import {sendNotice} from '../moderationNotices/index.ts';
+import {grantBadge} from '../profile/index.ts';
 import {hasApprovedPhoto} from './attempts.ts';
 
 export async function selfieToReview(
@@ -57,6 +56,6 @@ export async function decideSelfie(tx: Tx, deps: Deps, decision: SelfieDecision)
 
 /** Deletes a selfie undecided. The member can start again. */
 export async function discardSelfie(tx: Tx, deps: Deps, {userId}: {userId: string}): Promise<void> {
-  await pipelined(tx, tx.deleteFrom('verifications').where('userId', '=', userId));
+  await tx.deleteFrom('verifications').where('userId', '=', userId).execute();
   await withdrawCases(tx, deps, userId, ['verification']);
 }

@@ -1,5 +1,5 @@
-import type {SelfieReason} from '#contract/safety/reasons';
-import type {Pose} from '#contract/safety/verification';
+import type {SelfieReason} from '#contract/moderation/reasons';
+import type {Pose} from '#contract/verification/endpoints';
 
 declare module '../../services/database/database.ts' {
   interface Tables {

@@ -1,6 +1,6 @@
 import type {Signal} from '#contract/moderation/views';
 import type {RevisionContent} from '#contract/profile/views';
-import {contactDetailsIn} from '#contract/safety/contactDetails';
+import {contactDetailsIn} from '../scams/index.ts';
 import type {Deps} from '../../services/deps.ts';
 import {presentPhoto, similarPhotos} from '../photos/index.ts';
 import {MANY_RECIPIENTS, mostPasted} from './openers.ts';

@@ -27,7 +27,6 @@ export function openPostgres(url: string, log: Log, poolSize = 10): Database {
     ...connection,
     types,
     max: poolSize,
-    pipeline: true,
     idleTimeoutMillis: 600_000,
     options: OPTIONS,
   });

@@ -5,7 +5,7 @@ import {
   messageAdded,
   partnerTyping,
 } from '#contract/chat/events';
-import {socketReady} from '#contract/chat/socket';
+import {socketReady} from '#contract/socket/frames';
 import type {ApiError} from '../../../services/http/types';
 import {linkToTencent} from '../../../services/tencent/link';
 import type {TencentLink} from '../../../services/tencent/types';

@@ -9,7 +9,7 @@ import {
   sanctionCase,
 } from '#contract/moderation/queue';
 import type {CaseKind, CaseView} from '#contract/moderation/views';
-import {SELFIE_REASONS, SUSPENSION_REASONS, type Reason} from '#contract/safety/reasons';
+import {SELFIE_REASONS, SUSPENSION_REASONS, type Reason} from '#contract/moderation/reasons';
 import {Button, makeStyles, Row, space} from '../../../components';
 import {useOnline} from '../../../hooks';
 import {call, refresh} from '../../../services/http';

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {EvidenceMessage, ReportView} from '#contract/moderation/views';
-import {REPORT_LABELS} from '#contract/safety/reasons';
+import {REPORT_LABELS} from '#contract/moderation/reasons';
 import {
   Button,
   Card,

@@ -2,7 +2,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type {ReactNode} from 'react';
 import {getAuditLog} from '#contract/moderation/members';
 import type {AuditEntry, MemberFile} from '#contract/moderation/views';
-import {REASON_LABELS} from '#contract/safety/reasons';
+import {REASON_LABELS} from '#contract/moderation/reasons';
 import {EmptyState, ListRow, PagedList, RowGroup, Section} from '../../../components';
 import {useFormats, useList, useNavigate, useSay} from '../../../hooks';
 import {useActionTexts, useMemberTexts} from './texts';

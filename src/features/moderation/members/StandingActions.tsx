@@ -11,7 +11,7 @@ import {
 } from '#contract/moderation/members';
 import {getCase, getQueue} from '#contract/moderation/queue';
 import type {MemberFile} from '#contract/moderation/views';
-import {SUSPENSION_REASONS} from '#contract/safety/reasons';
+import {SUSPENSION_REASONS} from '#contract/moderation/reasons';
 import {Button, Row, useConfirm, useToast} from '../../../components';
 import {useOnline} from '../../../hooks';
 import {call, refresh, type Result} from '../../../services/http';

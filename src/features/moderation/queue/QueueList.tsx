@@ -10,7 +10,7 @@ import {View} from 'react-native';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '#contract/common/calendar';
 import type {QueueView} from '#contract/moderation/queue';
 import {CASE_KINDS, type QueueItem} from '#contract/moderation/views';
-import {REPORT_LABELS} from '#contract/safety/reasons';
+import {REPORT_LABELS} from '#contract/moderation/reasons';
 import {
   Column,
   EmptyState,

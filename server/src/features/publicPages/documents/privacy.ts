@@ -1,6 +1,6 @@
 import {UNLINKED_PURCHASE_DAYS} from '#contract/billing/rules';
 import {UNUSED_PHOTO_DAYS} from '#contract/photos/limits';
-import {RETENTION_DAYS as DAYS} from '#contract/safety/retention';
+import {RETENTION_DAYS as DAYS} from '#contract/moderation/retention';
 import type {Document} from './document.ts';
 
 export const privacy: Document = ({identity, contact}) => [

@@ -1,6 +1,6 @@
 import {TRIAL_DAYS} from '#contract/billing/rules';
 import {AGE} from '#contract/profile/limits';
-import {APPEAL_DAYS} from '#contract/safety/notices';
+import {APPEAL_DAYS} from '#contract/moderationNotices/endpoints';
 import type {Document} from './document.ts';
 
 export const terms: Document = ({identity, contact}) => [

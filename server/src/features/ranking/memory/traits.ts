@@ -1,6 +1,6 @@
 import {GENDERS, type Answers, type Gender, type Goal} from '#contract/catalogue/ids';
 import {CHOICE_FIELDS, CHOICES, type ChoiceField} from '#contract/discovery/choices';
-import type {DealBreakers} from '#contract/discovery/dealBreakers';
+import type {DealBreakers} from '#contract/dealBreakers/endpoints';
 
 /**
  * Everything that can rule a member out is a numbered trait: each answer, each question left

@@ -1,5 +1,0 @@
-import {defineErrors} from '../common/errors.ts';
-
-export const socialErrors = defineErrors({
-  own_profile: {status: 400, en: 'This is your own profile.', pl: 'To Twój własny profil.'},
-});

@@ -1,0 +1,54 @@
+import {randomUUID} from 'node:crypto';
+import {sql} from 'kysely';
+import {birthDateRule} from '#contract/profile/rules';
+import {contentOf, type Content} from '#contract/profile/content';
+import type {Tx} from '../../services/database/database.ts';
+import type {Deps} from '../../services/deps.ts';
+import {refuseField} from '../../services/refusal.ts';
+import {requireTown} from '../towns/index.ts';
+
+function columnsOf(content: Content) {
+  return {...contentOf(content), prompts: JSON.stringify(content.prompts)};
+}
+
+/** Stores the content as a revision that awaits review, and returns its id. */
+export async function addRevision(
+  tx: Tx,
+  deps: Deps,
+  userId: string,
+  content: Content,
+): Promise<string> {
+  const now = deps.clock.now();
+  refuseField('birthDate', birthDateRule(now)(content.birthDate));
+  const town = requireTown(content.cityId);
+
+  const place = {city: town.name, lat: town.lat, lng: town.lng};
+  const id = randomUUID();
+  await tx
+    .insertInto('profileRevisions')
+    .values({
+      ...columnsOf(content),
+      ...place,
+      id,
+      userId,
+      reviewStatus: 'pending_review',
+      createdAt: now,
+    })
+    .execute();
+  return id;
+}
+
+/** Only for taking things away: anything added must go through `addRevision`. */
+export async function trimRevision(tx: Tx, id: string, content: Content): Promise<void> {
+  await tx.updateTable('profileRevisions').set(columnsOf(content)).where('id', '=', id).execute();
+}
+
+/** A member keeps two revisions at most: the latest and the approved. */
+export async function dropSupersededRevisions(tx: Tx, userId: string): Promise<void> {
+  const superseded = sql`
+    delete from profile_revisions revision using profiles
+    where revision.user_id = ${userId} and profiles.user_id = ${userId}
+      and revision.id <> latest_revision_id and revision.id is distinct from approved_revision_id
+  `;
+  await superseded.execute(tx);
+}

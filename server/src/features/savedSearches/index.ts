@@ -1,6 +1,0 @@
-export {
-  addSavedSearch,
-  loadSavedSearches,
-  removeSavedSearch,
-  updateSavedSearch,
-} from './savedSearches.ts';

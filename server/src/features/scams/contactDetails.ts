@@ -1,0 +1,49 @@
+import {CONTACT_KINDS, type ContactKind} from '#contract/scams/kinds';
+import {anyOf, plainWords, undisguised} from './plainWords.ts';
+
+const OTHER_APPS = anyOf(
+  'wh?at?s ?app?\\w*|[lw]atsap\\w*|telegram\\w*|viber\\w*|snap(?:chat\\w*|ie|a)|insta(?:gram\\w*)?',
+  'messenger\\w*|skype\\w*|wechat|kik|hangouts?|google chat|gadu.gadu|discord\\w*',
+  '(?:on|to|via|na|przez|use) signal\\w*|(?:your|my|on) snap',
+);
+
+const ENDINGS = [
+  'com|net|org|info|biz|xyz|app|site|online|club|shop|vip|icu|dev|io|ly|gg|cc|tk|ml|ga|cf|gq|ws|ai',
+  'pl|eu|de|uk|ru|ua|cz|sk|lt|fr|nl|ch|se|ro|cn|ng|tv',
+].join('|');
+// People often leave out the space after a full stop. So an ending that is also a word counts only
+// in lower case, and one that begins many sentences (to, me, co, in) only before a path.
+const WORD_ENDING =
+  /\w\.(?:top|link|live|love|click|fun|store|space|website|page|pro|bio|date|dating|cam|chat|win|world|life|finance|trade|cash|money)\b/;
+const LINKS = [
+  /\b(?:https?:\/\/|www\.)\S/,
+  new RegExp(`[a-z0-9]\\.(?:${ENDINGS})\\b`),
+  /[a-z0-9]\.[a-z]{2,12}\/[a-z0-9@+]/,
+  /[a-z0-9] ?(?:[([](?:\.|dot|kropka)[)\]]| dot | kropka | \. ) ?(?:com|net|org|pl|eu|xyz)\b/,
+];
+const EMAIL =
+  /[a-z0-9] ?(?:@|[([](?:at|malpa)[)\]]| malpa ) ?[a-z0-9-]{1,40} ?(?:\.|\(?dot\)?|kropka) ?[a-z]{2,}/g;
+const PHONE = /\d(?:[ \-.()]{0,2}\d){8,}/;
+const YEAR_OR_DATE = /\b(?:\d{1,2}\.\d{1,2}\.)?(?:19|20)\d\d\b/g;
+const HANDLE =
+  /(?:^|\s)@[a-z0-9_.]{3,}|\b(?:ig|fb|snap|tg|gg|tiktok|facebook) ?[:@] ?[a-z0-9_.]{3,}/;
+
+/** Whether the text holds a web or mail address, also one written as `example (dot) com`. */
+export function containsLink(text: string): boolean {
+  const plain = undisguised(text);
+  return WORD_ENDING.test(text) || LINKS.some(pattern => pattern.test(plain));
+}
+
+/** The ways of reaching someone outside the service that the text gives. */
+export function contactDetailsIn(text: string): ContactKind[] {
+  const plain = undisguised(text);
+  const withoutEmail = plain.replace(EMAIL, ' ');
+  const hasEmail = withoutEmail !== plain;
+  const found: Record<ContactKind, boolean> = {
+    link: containsLink(hasEmail ? withoutEmail : text),
+    email: hasEmail,
+    phone: PHONE.test(plain.replace(YEAR_OR_DATE, 'year')),
+    handle: HANDLE.test(withoutEmail) || OTHER_APPS.test(plainWords(text)),
+  };
+  return CONTACT_KINDS.filter(kind => found[kind]);
+}

@@ -1,0 +1,2 @@
+export {contactDetailsIn, containsLink} from './contactDetails.ts';
+export {scamWarningOf} from './warningOf.ts';

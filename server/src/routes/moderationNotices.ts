@@ -1,0 +1,27 @@
+import {
+  appealNotice,
+  getScamAlert,
+  getSuspension,
+  listNotices,
+  markNoticesRead,
+} from '#contract/moderationNotices/endpoints';
+import {
+  fileAppeal,
+  listNoticesOf,
+  markRead,
+  suspensionOf,
+  wasWarnedOf,
+} from '../features/moderationNotices/index.ts';
+import {handle} from '../services/http/route.ts';
+
+export const routes = [
+  handle(listNotices, ({deps, caller, query}) => listNoticesOf(deps, caller.userId, query.cursor)),
+  handle(markNoticesRead, ({deps, caller, body}) => markRead(deps, caller.userId, body.ids)),
+  handle(appealNotice, ({deps, caller, params, body}) =>
+    fileAppeal(deps, caller.userId, params.id, body.text),
+  ),
+  handle(getSuspension, ({deps, caller}) => suspensionOf(deps, caller.userId)),
+  handle(getScamAlert, async ({deps, caller, params}) => ({
+    warned: await wasWarnedOf(deps.db, caller.userId, params.userId),
+  })),
+];

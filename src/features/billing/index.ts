@@ -1,0 +1,13 @@
+export {CoinHistory} from './coins/CoinHistory';
+export {Coins} from './coins/Coins';
+export {ExpiryWatch} from './premium/ExpiryWatch';
+export {PlanPicker} from './premium/PlanPicker';
+export {PremiumCard} from './premium/PremiumCard';
+export {PremiumStatus} from './premium/PremiumStatus';
+export {useTexts as usePremiumTexts} from './premium/texts';
+export {usePremium} from './premium/usePremium';
+export {CheckoutNotice, useCheckoutNews} from './purchases/CheckoutNotice';
+export {PurchaseCourier} from './purchases/PurchaseCourier';
+export {RestoreButton} from './purchases/RestoreButton';
+export {ShopNote} from './purchases/ShopNote';
+export {usePrices} from './purchases/usePrices';

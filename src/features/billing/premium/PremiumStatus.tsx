@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Gem from 'lucide-react-native/icons/gem';
+import type {ReactNode} from 'react';
+import {TRIAL_NOTICE_DAYS} from '#contract/billing/rules';
+import {
+  Banner,
+  Icon,
+  makeStyles,
+  radius,
+  space,
+  Text,
+  TOUCH_TARGET,
+  Touchable,
+} from '../../../components';
+import {useNavigate} from '../../../hooks';
+import {useTexts} from './texts';
+import {useStanding} from './useStanding';
+
+/** The trial's days, or a failed payment. Free members and subscribers are left in peace. */
+export function PremiumStatus(): ReactNode {
+  const t = useTexts();
+  const styles = useStyles();
+  const {open} = useNavigate();
+  const standing = useStanding();
+  const {title, detail} = standing;
+  const onPress = () => open('Premium');
+
+  if (standing.kind === 'paymentFailed') {
+    return (
+      <Banner
+        icon={CreditCard}
+        title={title}
+        message={detail}
+        action={{label: t('details'), onPress}}
+      />
+    );
+  }
+  if (standing.kind !== 'trial') return null;
+  if (standing.daysLeft <= TRIAL_NOTICE_DAYS) {
+    return (
+      <Banner
+        tone="accent"
+        icon={Gem}
+        title={title}
+        message={detail}
+        action={{label: t('seePlans'), onPress}}
+      />
+    );
+  }
+  return (
+    <Touchable onPress={onPress} style={styles.strip}>
+      <Icon icon={Gem} size={20} color="accent" />
+      <Text variant="captionStrong" color="accent" style={styles.title}>
+        {title}
+      </Text>
+      <Icon icon={ChevronRight} size={18} color="accent" />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.accentFill,
+  },
+  title: {flex: 1},
+}));

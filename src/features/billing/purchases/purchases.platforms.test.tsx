@@ -1,0 +1,162 @@
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {ErrorCode} from 'react-native-iap';
+import {getCoins, verifyPurchase} from '#contract/billing/endpoints';
+import {purchaseErrors} from '#contract/billing/errors';
+import type {StorePlatform} from '#contract/billing/products';
+import type {EntitlementView, SubscriptionView} from '#contract/billing/views';
+import {NO_RESPONSE, refuse, serve} from '../../../../test/support/api';
+import {meOf, OLA_ID} from '../../../../test/support/fixtures';
+import {leaveAndReturn} from '../../../../test/support/phone';
+import {renderApp} from '../../../../test/support/render';
+import {iap, openStore, purchaseOf} from '../../../../test/support/store';
+import {reportServerAnswered} from '../../../services/connectivity';
+
+const platform = Platform.OS as StorePlatform;
+const {entitlement: trial} = meOf();
+const user = userEvent.setup();
+
+function subscribed(facts: Partial<SubscriptionView> = {}): EntitlementView {
+  const endsAt = '2099-02-01T12:00:00.000Z';
+  const plan = {
+    productId: 'premium_1_month',
+    renewsAs: 'premium_1_month',
+    status: 'active',
+  } as const;
+  return {
+    ...trial,
+    tier: 'premium',
+    expiresAt: endsAt,
+    subscription: {...plan, platform, endsAt, ...facts},
+  };
+}
+
+async function openPremium(entitlement = trial) {
+  serve(getCoins, {coins: 0, shortfall: 0, items: [], nextCursor: null});
+  await renderApp({path: 'premium', me: meOf({entitlement})});
+  await screen.findByRole('button', {name: /^50 coins €2.99/});
+}
+
+const press = (name: string | RegExp) => user.press(screen.getByRole('button', {name}));
+
+test('a pack is bound to the account, waits while pending and is finished only once granted', async () => {
+  const store = openStore();
+  const claims = serve(verifyPurchase, {entitlement: trial, coins: 50});
+  await openPremium();
+
+  await press(/^50 coins/);
+  expect(iap.requestPurchase).toHaveBeenLastCalledWith({
+    type: 'in-app',
+    request: Platform.select<object>({
+      ios: {apple: {sku: 'coins_50', appAccountToken: OLA_ID}},
+      android: {google: {skus: ['coins_50'], obfuscatedAccountId: OLA_ID}},
+    }),
+  });
+  await store.fail(ErrorCode.UserCancelled);
+  expect(screen.queryByText(/could not complete/)).toBeNull();
+
+  await press(/^50 coins/);
+  await store.fail(ErrorCode.NetworkError);
+  expect(screen.getByText(/could not complete/)).toBeOnTheScreen();
+
+  await press(/^50 coins/);
+  if (platform === 'ios') await store.fail(ErrorCode.DeferredPayment);
+  else await store.report(purchaseOf('coins_50', {purchaseState: 'pending'}));
+  expect(screen.getByText(/waiting for your payment/)).toBeOnTheScreen();
+  expect([claims, iap.finishTransaction.mock.calls]).toEqual([[], []]);
+
+  const purchase = purchaseOf('coins_50');
+  await store.report(purchase);
+  await screen.findByText(/coins have been added/);
+  expect(screen.getByTestId('coin-balance')).toHaveTextContent(/50 coins/);
+  expect(claims.map(({body}) => body)).toEqual([
+    {platform, productId: 'coins_50', token: 'token-coins_50'},
+  ]);
+  expect(iap.finishTransaction.mock.calls).toEqual([[{purchase, isConsumable: true}]]);
+});
+
+test('an unconfirmed purchase is tried again at launch, on foreground and on reconnecting', async () => {
+  const store = openStore();
+  store.held.unfinished = [purchaseOf('coins_150')];
+  const atLaunch = serve(verifyPurchase, refuse(purchaseErrors.store_unavailable));
+  await openPremium();
+  await waitFor(() => expect(atLaunch).toHaveLength(1));
+
+  const onForeground = serve(verifyPurchase, NO_RESPONSE);
+  await leaveAndReturn();
+  await screen.findByText(/Offline/);
+  expect(onForeground).toHaveLength(1);
+  expect(iap.finishTransaction).not.toHaveBeenCalled();
+
+  serve(verifyPurchase, {entitlement: trial, coins: 150});
+  await act(async () => reportServerAnswered(true));
+  await waitFor(() => expect(store.held.unfinished).toEqual([]));
+});
+
+test('a change of plan uses the regular price and replaces the running plan', async () => {
+  const store = openStore();
+  store.held.plans = [purchaseOf('premium_1_month')];
+  serve(verifyPurchase, {entitlement: subscribed(), coins: 0});
+  await openPremium(subscribed());
+  expect(screen.getByText(/renews on 1 February 2099/)).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('radio', {name: /12 months.*€2.00 a month.*€24.00/}));
+  await press('Change plan');
+  const sku = 'premium_12_months';
+  const google = {
+    skus: [sku],
+    obfuscatedAccountId: OLA_ID,
+    subscriptionOffers: [{sku, offerToken: `${sku}:base`}],
+    purchaseToken: 'token-premium_1_month',
+    subscriptionProductReplacementParams: {
+      oldProductId: 'premium_1_month',
+      replacementMode: 'with-time-proration',
+    },
+  };
+  const request = platform === 'ios' ? {apple: {sku, appAccountToken: OLA_ID}} : {google};
+  await waitFor(() => expect(iap.requestPurchase).toHaveBeenCalledWith({type: 'subs', request}));
+
+  serve(verifyPurchase, {entitlement: subscribed({renewsAs: sku}), coins: 0});
+  // The change starts at the next renewal, so the store repeats the running plan's transaction.
+  expect(iap.purchaseUpdatedListener.mock.lastCall?.[1]).toEqual({dedupeTransactionIOS: false});
+  await store.report(purchaseOf('premium_1_month'));
+  await screen.findByText(/changes to 12 months/);
+  await screen.findByText(/Your subscription is active/);
+  expect(iap.finishTransaction).toHaveBeenLastCalledWith({
+    purchase: purchaseOf('premium_1_month'),
+    isConsumable: false,
+  });
+
+  await press('Manage subscription');
+  expect(iap.deepLinkToSubscriptions).toHaveBeenLastCalledWith({
+    skuAndroid: 'premium_1_month',
+    packageNameAndroid: 'com.datingservice.app',
+  });
+});
+
+test("another account's plan is neither changed nor restored, and one's own is", async () => {
+  const store = openStore();
+  await openPremium();
+  expect(screen.getByText(/Billing starts now/)).toBeOnTheScreen();
+  await press('Restore purchases');
+  await screen.findByText(/no active subscription/);
+  expect(iap.restorePurchases).toHaveBeenCalledTimes(1);
+
+  store.held.plans = [purchaseOf('premium_3_months')];
+  serve(verifyPurchase, refuse(purchaseErrors.wrong_account));
+  await press('Subscribe for €24.00');
+  await screen.findByText(purchaseErrors.wrong_account.en);
+  expect(iap.requestPurchase).not.toHaveBeenCalled();
+  expect(iap.finishTransaction).not.toHaveBeenCalled();
+
+  serve(verifyPurchase, {entitlement: subscribed(), coins: 0});
+  await press('Restore purchases');
+  await screen.findByText('Premium is active');
+});
+
+test('no plan is offered beside one that the other store bills', async () => {
+  openStore();
+  await openPremium(subscribed({platform: platform === 'ios' ? 'android' : 'ios'}));
+  expect(screen.queryByRole('radio')).toBeNull();
+  expect(screen.getByRole('button', {name: 'Manage subscription'})).toBeOnTheScreen();
+});

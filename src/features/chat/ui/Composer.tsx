@@ -1,0 +1,122 @@
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+import {useEffect, type ReactNode} from 'react';
+import {getMe} from '#contract/account/me';
+import {commonErrors} from '#contract/common/errors';
+import {Banner, Button, FieldError, Text} from '../../../components';
+import {useFormats, useNavigate, useOnline} from '../../../hooks';
+import {refresh} from '../../../services/http';
+import {chat} from '../store';
+import {useDeliveryStatus, useSetback} from '../hooks';
+import type {ThreadSummary} from '../state/thread';
+import {useMemberName} from '../../members';
+import {usePremium} from '../../billing';
+import {composerMode} from './composerMode';
+import {MessageInput} from './MessageInput';
+import {useTexts} from './texts';
+import {useClosure} from './useClosure';
+
+/** Why the last message came back, beside the text that it was. */
+function Setback({partnerId}: {partnerId: string}) {
+  const t = useTexts();
+  const formats = useFormats();
+  const navigate = useNavigate();
+  const setback = useSetback(partnerId);
+  const needsPremium = setback?.code === commonErrors.premium_required.code;
+
+  useEffect(() => {
+    if (!needsPremium) return;
+    chat.dismissSetback(partnerId);
+    refresh(getMe);
+    navigate.open('Premium');
+  }, [needsPremium, navigate, partnerId]);
+
+  if (!setback) return null;
+  const {code, message, retryAt} = setback;
+  const wait = retryAt ? ` ${t('limitEnds', {when: formats.dayAndTime(retryAt)})}` : '';
+  return <FieldError message={code === 'offline' ? t('notSent') : message + wait} />;
+}
+
+function Note({children}: {children: string}) {
+  return (
+    <Text variant="caption" color="muted" center>
+      {children}
+    </Text>
+  );
+}
+
+function Controls({thread}: {thread: ThreadSummary}) {
+  const t = useTexts();
+  const navigate = useNavigate();
+  const {partner, partnerCanReply, conversation} = thread;
+  const name = useMemberName()(partner);
+  const closure = useClosure(thread);
+  const online = useOnline();
+  const mode = composerMode({
+    thread,
+    online,
+    premium: usePremium().isPremium,
+    delivery: useDeliveryStatus(),
+  });
+
+  switch (mode) {
+    case 'deleted':
+      return <Note>{t('deleted')}</Note>;
+    case 'closedByPartner':
+      return <Note>{t('closedForYou')}</Note>;
+    case 'closedByYou':
+      return (
+        <Button
+          variant="secondary"
+          label={t('reopen')}
+          disabled={!online}
+          onPress={closure.reopen}
+        />
+      );
+    case 'locked':
+      return (
+        <>
+          <Note>{t('locked')}</Note>
+          <Button icon={Lock} label={t('getPremium')} onPress={() => navigate.open('Premium')} />
+          {conversation && (
+            <Button
+              variant="quiet"
+              label={t('sayNoThanks')}
+              disabled={!online}
+              onPress={closure.close}
+            />
+          )}
+        </>
+      );
+    default:
+      return (
+        <>
+          {mode === 'reconnecting' && <Banner message={t('reconnecting')} />}
+          {mode === 'evicted' && (
+            <Banner
+              message={t('evicted')}
+              action={{label: t('useHere'), onPress: chat.reclaimDelivery}}
+            />
+          )}
+          {mode === 'ready' && partnerCanReply === false && (
+            <Banner tone="neutral" icon={Info} message={t('cannotReply', {name})} />
+          )}
+          <MessageInput
+            partnerId={partner.userId}
+            canSend={mode === 'ready'}
+            canType={mode === 'ready' || mode === 'offline'}
+            canProposeDate={partner.state === 'visible'}
+          />
+        </>
+      );
+  }
+}
+
+export function Composer({thread}: {thread: ThreadSummary}): ReactNode {
+  return (
+    <>
+      <Setback partnerId={thread.partner.userId} />
+      <Controls thread={thread} />
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import {useEffect, type ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {EmptyState, ErrorState, Screen, space, Spinner} from '../../../components';
+import {chat} from '../store';
+import {isReachable, type ThreadSummary} from '../state/thread';
+import {useOutbox, useThread, useThreadFailure} from '../hooks';
+import {useMemberName} from '../../members';
+import {ScamSuspensionWarning} from '../../scams';
+import {Activity} from './Activity';
+import {Composer} from './Composer';
+import {Menu, Portrait} from './ConversationHeader';
+import {History} from './History';
+import type {Inserts} from './MessageRow';
+import {useTexts} from './texts';
+
+interface ConversationProps {
+  userId: string;
+  /** A text to put in the composer, such as a conversation starter. */
+  draft?: string;
+  inserts: Inserts;
+}
+
+function Messages({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}) {
+  const t = useTexts();
+  const outbox = useOutbox(thread.partner.userId);
+  if (thread.conversation || outbox.length > 0)
+    return <History thread={thread} inserts={inserts} />;
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.empty}
+    >
+      {isReachable(thread.partner) && (
+        <EmptyState icon={MessageCircle} title={t('firstTitle')} message={t('firstHint')} />
+      )}
+    </ScrollView>
+  );
+}
+
+export function Conversation({userId, draft, inserts}: ConversationProps): ReactNode {
+  const t = useTexts();
+  const nameOf = useMemberName();
+  const navigation = useNavigation<{setParams(params: {draft: undefined}): void}>();
+  const thread = useThread(userId);
+  const error = useThreadFailure(userId);
+
+  useEffect(() => chat.enter(userId), [userId]);
+  useEffect(() => {
+    if (!draft) return;
+    chat.suggest(userId, draft);
+    // Left in the address, it would come back with every reload.
+    navigation.setParams({draft: undefined});
+  }, [userId, draft, navigation]);
+
+  if (!thread) {
+    return (
+      <Screen title={t('conversation')}>
+        {error ? (
+          <ErrorState error={error} onRetry={() => void chat.refreshThread(userId)} />
+        ) : (
+          <Spinner />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={nameOf(thread.partner)}
+      leading={<Portrait thread={thread} />}
+      actions={<Menu thread={thread} />}
+      footer={
+        <>
+          {!isReachable(thread.partner) && <ScamSuspensionWarning userId={userId} />}
+          <Composer thread={thread} />
+        </>
+      }
+      scroll={false}
+    >
+      <Messages thread={thread} inserts={inserts} />
+      <Activity thread={thread} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.edge},
+});

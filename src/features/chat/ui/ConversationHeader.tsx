@@ -1,0 +1,45 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type {ReactNode} from 'react';
+import {IconButton, Touchable} from '../../../components';
+import {useNavigate} from '../../../hooks';
+import {useMemberMenu} from '../../blocks';
+import {closedBy, isReachable, type ThreadSummary} from '../state/thread';
+import {MemberAvatar} from '../../members';
+import {useTexts} from './texts';
+import {useClosure} from './useClosure';
+
+export function Menu({thread}: {thread: ThreadSummary}): ReactNode {
+  const t = useTexts();
+  const navigate = useNavigate();
+  const closure = useClosure(thread);
+  const {partner, conversation} = thread;
+  const {userId, displayName} = partner;
+  const canClose = conversation && isReachable(partner) && !closedBy(thread);
+  const viewProfile = {label: t('viewProfile'), onPress: () => navigate.open('Member', {userId})};
+  const openMenu = useMemberMenu({
+    userId,
+    displayName,
+    conversationId: conversation?.id,
+    actions: [
+      ...(partner.state === 'visible' ? [viewProfile] : []),
+      ...(canClose ? [{label: t('sayNoThanks'), onPress: closure.close}] : []),
+    ],
+    onBlocked: () => navigate.openTab('Messages'),
+  });
+  return <IconButton icon={Ellipsis} label={t('more')} onPress={openMenu} />;
+}
+
+export function Portrait({thread: {partner}}: {thread: ThreadSummary}): ReactNode {
+  const t = useTexts();
+  const navigate = useNavigate();
+  const avatar = <MemberAvatar member={partner} size={44} />;
+  if (partner.state !== 'visible') return avatar;
+  return (
+    <Touchable
+      aria-label={t('viewProfile')}
+      onPress={() => navigate.open('Member', {userId: partner.userId})}
+    >
+      {avatar}
+    </Touchable>
+  );
+}

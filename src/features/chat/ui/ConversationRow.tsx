@@ -1,0 +1,92 @@
+import {memo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Badge, Column, Row, space, Tag, Text, Touchable, type ColorName} from '../../../components';
+import {useNavigate} from '../../../hooks';
+import {isYourTurn, type ThreadSummary} from '../state/thread';
+import {useDraft, useOutbox, usePartnerTyping, useThread, useUnreadCount} from '../hooks';
+import {MemberAvatar, useMemberName} from '../../members';
+import {useDayName} from './days';
+import {useTexts} from './texts';
+
+function usePreview(thread: ThreadSummary, unread: number): {text: string; color?: ColorName} {
+  const t = useTexts();
+  const {userId} = thread.partner;
+  const isTyping = usePartnerTyping(userId);
+  const hasFailed = useOutbox(userId).some(({status}) => status === 'failed');
+  const draft = useDraft(userId).trim();
+  const last = thread.conversation?.lastMessage;
+
+  if (hasFailed) return {text: t('failed'), color: 'danger'};
+  if (isTyping) return {text: t('typingShort'), color: 'accent'};
+  if (last?.kind === 'closed') return {text: t('closedShort')};
+  if (draft && unread === 0) return {text: t('draft', {text: draft})};
+  if (last?.kind === 'reopened') return {text: t('reopenedShort')};
+  const text = last?.text ?? t('dateProposal');
+  return {text: last?.senderId === userId ? text : t('byYou', {text})};
+}
+
+function Summary({thread}: {thread: ThreadSummary}) {
+  const t = useTexts();
+  const navigate = useNavigate();
+  const dayName = useDayName('brief');
+  const {partner, conversation} = thread;
+  const name = useMemberName()(partner);
+  const unread = useUnreadCount(partner.userId);
+  const preview = usePreview(thread, unread);
+  const when = conversation && dayName(conversation.lastMessage.sentAt);
+
+  return (
+    <Touchable
+      onPress={() => navigate.open('Conversation', {userId: partner.userId})}
+      style={styles.row}
+    >
+      <MemberAvatar member={partner} size={56} />
+      <Column gap="xs" grow>
+        <Row wrap justify="space-between" align="baseline" style={styles.tight}>
+          <Text
+            variant="heading"
+            color={partner.displayName ? 'text' : 'muted'}
+            numberOfLines={1}
+            style={styles.shrinking}
+          >
+            {name}
+          </Text>
+          <Text variant="caption" color={unread > 0 ? 'accent' : 'muted'}>
+            {when}
+          </Text>
+        </Row>
+        <Row wrap style={styles.tight}>
+          <Text
+            variant={unread > 0 ? 'captionStrong' : 'caption'}
+            color={preview.color ?? (unread > 0 ? 'text' : 'muted')}
+            numberOfLines={1}
+            style={styles.shrinking}
+          >
+            {preview.text}
+          </Text>
+          {isYourTurn(thread) && <Tag label={t('yourTurn')} tone="accent" />}
+          {unread > 0 && (
+            <View role="img" aria-label={t('unread', {count: unread})}>
+              <Badge count={unread} />
+            </View>
+          )}
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+export const ConversationRow = memo(function ConversationRow({
+  partnerId,
+}: {
+  partnerId: string;
+}): ReactNode {
+  const thread = useThread(partnerId);
+  return thread && <Summary thread={thread} />;
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md},
+  tight: {rowGap: 2},
+  shrinking: {flexGrow: 1, flexBasis: 120},
+});

@@ -1,0 +1,105 @@
+import {memo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Message} from '#contract/chat/views';
+import type {MemberRef} from '#contract/members/views';
+import type {ScamWarning} from '#contract/scams/kinds';
+import {Column, space, Text} from '../../../components';
+import {useFormats} from '../../../hooks';
+import {isWritten} from '../state/thread';
+import {useMemberName} from '../../members';
+import {Bubble} from './Bubble';
+import {useDayName} from './days';
+import {useTexts} from './texts';
+
+/** What other features show inside a conversation. Keep the object stable. */
+export interface Inserts {
+  date: (dateId: string) => ReactNode;
+  warning: (warning: ScamWarning, conversationId: string) => ReactNode;
+}
+
+interface MessageRowProps {
+  message: Message;
+  partner: MemberRef;
+  /** What a screen reader calls the two. */
+  authors: {own: string; partner: string};
+  startsDay: boolean;
+  /** Messages written in one go share the time under the last of them. */
+  endsRun: boolean;
+  isRead: boolean;
+  inserts: Inserts;
+}
+
+function ClosureEvent({message, partner}: Pick<MessageRowProps, 'message' | 'partner'>) {
+  const t = useTexts();
+  const name = useMemberName()(partner);
+  const isOwn = message.senderId !== partner.userId;
+  const closed = message.kind === 'closed';
+  const own = closed ? 'youClosed' : 'youReopened';
+  const theirs = closed ? 'theyClosed' : 'theyReopened';
+  return (
+    <Column gap="xs" style={styles.event}>
+      {closed && (
+        <Text variant="name" center>
+          {t('noThanks')}
+        </Text>
+      )}
+      <Text variant="caption" color="muted" center>
+        {t(isOwn ? own : theirs, {name, gender: partner.gender})}
+      </Text>
+    </Column>
+  );
+}
+
+function DayHeading({moment}: {moment: string}) {
+  return (
+    <Text variant="caption" color="muted" level={2} center style={styles.day}>
+      {useDayName('heading')(moment)}
+    </Text>
+  );
+}
+
+function Stamp({sentAt, isOwn, isRead}: {sentAt: string; isOwn: boolean; isRead: boolean}) {
+  const t = useTexts();
+  const time = useFormats().time(sentAt);
+  return (
+    <Text variant="tiny" color="muted" style={[styles.stamp, isOwn && styles.own]}>
+      {isOwn ? `${time} · ${t(isRead ? 'read' : 'sent')}` : time}
+    </Text>
+  );
+}
+
+/** Scrolling renders one in nearly every frame, so a plain message is only its bubble. */
+export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
+  const {message, partner, authors, startsDay, endsRun, isRead, inserts} = props;
+  const {text, dateId, warning, sentAt} = message;
+  const isOwn = message.senderId !== partner.userId;
+  const insert = [styles.insert, isOwn && styles.own];
+  return (
+    <>
+      {startsDay && <DayHeading moment={sentAt} />}
+      {text !== null && (
+        <Bubble
+          text={text}
+          author={isOwn ? authors.own : authors.partner}
+          isOwn={isOwn}
+          hasTail={endsRun}
+        />
+      )}
+      {dateId && <View style={insert}>{inserts.date(dateId)}</View>}
+      {warning && <View style={insert}>{inserts.warning(warning, message.conversationId)}</View>}
+      {isWritten(message) ? (
+        endsRun && <Stamp sentAt={sentAt} isOwn={isOwn} isRead={isRead} />
+      ) : (
+        <ClosureEvent message={message} partner={partner} />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  day: {paddingTop: space.sm, paddingBottom: space.md},
+  insert: {width: '88%', marginBottom: space.xs},
+  stamp: {paddingBottom: space.md},
+  own: {alignSelf: 'flex-end'},
+  event: {paddingTop: space.md, paddingBottom: space.lg},
+});

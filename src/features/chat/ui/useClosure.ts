@@ -1,0 +1,27 @@
+import {useConfirm, useToast} from '../../../components';
+import {chat} from '../store';
+import type {ThreadSummary} from '../state/thread';
+import {useMemberName} from '../../members';
+import {useTexts} from './texts';
+
+export function useClosure({
+  partner,
+}: ThreadSummary): Record<'close' | 'reopen', () => Promise<void>> {
+  const t = useTexts();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const name = useMemberName()(partner);
+
+  async function setClosed(closed: boolean) {
+    const error = await chat.setClosed(partner.userId, closed);
+    if (error) toast(error.message);
+  }
+
+  return {
+    async close() {
+      const question = {title: t('closeTitle'), message: t('closeMessage', {name})};
+      if (await confirm({...question, confirmLabel: t('close')})) await setClosed(true);
+    },
+    reopen: () => setClosed(false),
+  };
+}

@@ -1,2 +1,0 @@
-export {CoinHistory} from './CoinHistory';
-export {Coins} from './Coins';

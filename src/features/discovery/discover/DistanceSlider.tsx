@@ -1,0 +1,19 @@
+import type {ReactNode} from 'react';
+import {DISTANCE_KM} from '#contract/profile/limits';
+import {Slider} from '../../../components';
+import {useTexts} from './texts';
+
+export const USUAL_DISTANCE_KM = 50;
+
+export function DistanceSlider(props: {value: number; onChange: (km: number) => void}): ReactNode {
+  const t = useTexts();
+  return (
+    <Slider
+      {...props}
+      {...DISTANCE_KM}
+      step={10}
+      label={t('distance')}
+      describe={km => t('km', {km})}
+    />
+  );
+}

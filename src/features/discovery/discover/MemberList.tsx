@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import type {MemberCard} from '#contract/members/views';
+import {Column, PagedList} from '../../../components';
+import type {ListState} from '../../../hooks';
+import {MemberCardView} from '../../members';
+
+interface MemberListProps {
+  list: ListState<MemberCard>;
+  header: ReactNode;
+  empty: ReactNode;
+  /** Follows the first card, so that it does not push every member off the screen. */
+  aside?: ReactNode;
+}
+
+export function MemberList({aside, ...props}: MemberListProps): ReactNode {
+  const first = props.list.items?.[0];
+  return (
+    <PagedList
+      {...props}
+      shape="cards"
+      keyOf={card => card.userId}
+      renderItem={card => (
+        <Column gap="lg">
+          <MemberCardView card={card} />
+          {card === first && aside}
+        </Column>
+      )}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import {useState, type ReactNode} from 'react';
+import {townLabel} from '#contract/catalogue/townLabels';
+import {
+  Button,
+  FormError,
+  ListRow,
+  RowGroup,
+  Sheet,
+  SwitchRow,
+  useCommonTexts,
+} from '../../../components';
+import {useNavigate, useSay} from '../../../hooks';
+import {saveProfile, useSoughtGenders} from '../../profile';
+import {useProfile} from '../../auth';
+import {DistanceSlider, USUAL_DISTANCE_KM} from './DistanceSlider';
+import {useTexts} from './texts';
+
+export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const say = useSay();
+  const {open} = useNavigate();
+  const {maxDistanceKm, city, ageMin, ageMax} = useProfile();
+  const [km, setKm] = useState(maxDistanceKm);
+  const [saving, setSaving] = useState<{busy: boolean; status?: string}>({busy: false});
+  const sought = useSoughtGenders();
+
+  async function saveAndClose(): Promise<boolean> {
+    setSaving({busy: true});
+    const error = km === maxDistanceKm ? undefined : (await saveProfile({maxDistanceKm: km})).error;
+    if (error) setSaving({busy: false, status: error.message});
+    else onClose();
+    return !error;
+  }
+
+  async function leaveFor(...destination: Parameters<typeof open>) {
+    if (await saveAndClose()) open(...destination);
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('preferences')}
+      onClose={onClose}
+      footer={<Button label={common('save')} busy={saving.busy} onPress={saveAndClose} />}
+    >
+      <SwitchRow
+        flush
+        label={t('limitDistance')}
+        hint={t('measuredFrom', {town: say(townLabel(city))})}
+        value={km !== null}
+        onChange={limited => setKm(limited ? (maxDistanceKm ?? USUAL_DISTANCE_KM) : null)}
+      />
+      {km !== null && <DistanceSlider value={km} onChange={setKm} />}
+      <RowGroup>
+        <ListRow
+          title={t('ageAndGender')}
+          subtitle={`${sought} · ${ageMin}–${ageMax}`}
+          onPress={() => leaveFor('EditProfile', {part: 'seeking'})}
+        />
+        <ListRow
+          title={t('dealBreakers')}
+          subtitle={t('dealBreakersHint')}
+          onPress={() => leaveFor('DealBreakers')}
+        />
+      </RowGroup>
+      <FormError form={saving} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,158 @@
+import range from 'lodash/range';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {useState, type ReactNode} from 'react';
+import {INTERESTS, LIFE_PLAN_FIELDS, VALUES} from '#contract/catalogue/ids';
+import type {ChoiceField} from '#contract/discovery/choices';
+import {activeFilters} from '#contract/discovery/filters';
+import {AGE} from '#contract/profile/limits';
+import {ageRangeRule} from '#contract/profile/rules';
+import {
+  Button,
+  Checkbox,
+  ChipGroup,
+  Column,
+  FieldError,
+  Row,
+  Select,
+  Sheet,
+} from '../../../components';
+import {useFormats, useSay} from '../../../hooks';
+import {InterestPicker} from '../../profile';
+import {useProfile} from '../../auth';
+import {criteria} from './criteria';
+import {PlaceFilter} from './PlaceFilter';
+import {useTexts} from './texts';
+import {useFilterWording} from './wording';
+
+const AGES = range(AGE.min, AGE.max + 1).map(value => ({value, label: String(value)}));
+const RARER_FIELDS = ['religion', 'smoking', ...LIFE_PLAN_FIELDS] as const;
+
+const {changed, cleared} = criteria.actions;
+const useFilters = () => criteria.useValue(state => state.filters);
+
+function AgeFilter() {
+  const t = useTexts();
+  const say = useSay();
+  const filters = useFilters();
+  const problem = ageRangeRule(filters);
+  return (
+    <Column gap="sm">
+      <Row wrap gap="md" align="flex-end">
+        {(['ageMin', 'ageMax'] as const).map(bound => (
+          <Column key={bound} style={{flexGrow: 1, flexBasis: 130}}>
+            <Select
+              label={t(bound)}
+              placeholder={t('anyAge')}
+              options={AGES}
+              value={filters[bound] ?? null}
+              onChange={age => changed({[bound]: age ?? undefined})}
+            />
+          </Column>
+        ))}
+      </Row>
+      <FieldError message={problem ? say(problem) : undefined} />
+    </Column>
+  );
+}
+
+function GenderFilter() {
+  const t = useTexts();
+  const {optionsOf} = useFilterWording();
+  const sought = useProfile().seekingGender;
+  const chosen = useFilters().gender;
+  if (sought.length < 2) return null;
+  return (
+    <ChipGroup
+      label={t('gender')}
+      hint={t('genderHint')}
+      options={optionsOf('gender', sought)}
+      value={chosen?.length ? chosen : sought}
+      onChange={gender => changed({gender: gender.length < sought.length ? gender : []})}
+    />
+  );
+}
+
+function ChoiceFilter({field}: {field: ChoiceField}) {
+  const {titleOf, answersTo} = useFilterWording();
+  const chosen = criteria.useValue(state => state.filters[field]);
+  return (
+    <ChipGroup<string>
+      label={titleOf(field)}
+      options={answersTo(field)}
+      value={chosen ?? []}
+      onChange={answers => changed({[field]: answers})}
+    />
+  );
+}
+
+/** Every change applies at once. `count` is how many members the filters find. */
+export function FilterSheet({count, onClose}: {count?: number; onClose: () => void}): ReactNode {
+  const t = useTexts();
+  const formats = useFormats();
+  const {optionsOf} = useFilterWording();
+  const filters = useFilters();
+  const [unfolded, setUnfolded] = useState(() =>
+    RARER_FIELDS.some(field => filters[field]?.length),
+  );
+  const result = count
+    ? t('show', {count, number: formats.number(count)})
+    : t(count === 0 ? 'none' : 'showResults');
+
+  return (
+    <Sheet
+      visible
+      title={t('filters')}
+      onClose={onClose}
+      footer={
+        <Row wrap justify="center">
+          <Button
+            variant="quiet"
+            compact
+            label={t('clear')}
+            disabled={activeFilters(filters).length === 0}
+            onPress={() => cleared()}
+          />
+          <Button label={result} onPress={onClose} style={{flexGrow: 1}} />
+        </Row>
+      }
+    >
+      <PlaceFilter />
+      <AgeFilter />
+      <GenderFilter />
+      <ChoiceFilter field="goal" />
+      <ChoiceFilter field="childrenWanted" />
+      <ChipGroup
+        label={t('values')}
+        aside={t('valuesHint')}
+        options={optionsOf('values', VALUES)}
+        value={filters.values ?? []}
+        onChange={values => changed({values})}
+      />
+      <InterestPicker
+        max={INTERESTS.length}
+        value={filters.interests ?? []}
+        onChange={interests => changed({interests})}
+      />
+      <Column gap="xs">
+        {(['hasPhotos', 'verified'] as const).map(name => (
+          <Checkbox
+            key={name}
+            label={t(name)}
+            value={filters[name] ?? false}
+            onChange={on => changed({[name]: on || undefined})}
+          />
+        ))}
+      </Column>
+      {unfolded ? (
+        RARER_FIELDS.map(field => <ChoiceFilter key={field} field={field} />)
+      ) : (
+        <Button
+          variant="secondary"
+          icon={ChevronDown}
+          label={t('more')}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+    </Sheet>
+  );
+}

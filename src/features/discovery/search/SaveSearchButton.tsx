@@ -1,0 +1,62 @@
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import {useState, type ReactNode} from 'react';
+import {textLength} from '#contract/common/text';
+import {listSavedSearches, saveSearch, SEARCH_NAME_LENGTH} from '#contract/discovery/savedSearches';
+import {Button, useToast} from '../../../components';
+import {useMutation} from '../../../hooks';
+import {criteria, filtersOf} from './criteria';
+import {NameSheet, type Naming} from './NameSheet';
+import {useTexts} from './texts';
+import {useFilterWording} from './wording';
+
+/** As many of the filters as a name has room for. */
+function suggestedName(summaries: string[]): string {
+  return summaries.reduce((name, summary) => {
+    const longer = name ? `${name}, ${summary}` : summary;
+    return textLength(longer) <= SEARCH_NAME_LENGTH.max ? longer : name;
+  }, '');
+}
+
+/** A search that finds nobody is worth saving only for its alert, which then starts switched on. */
+export function SaveSearchButton({findsNobody}: {findsNobody: boolean}): ReactNode {
+  const t = useTexts();
+  const toast = useToast();
+  const {summariesOf} = useFilterWording();
+  const current = criteria.useValue(state => state);
+  const filters = filtersOf(current);
+  const saving = useMutation(saveSearch, {refreshes: [listSavedSearches]});
+  const [initial, setInitial] = useState<Naming>();
+
+  function start() {
+    const name = suggestedName(summariesOf({filters, city: current.city})) || t('everyone');
+    setInitial({name, alert: findsNobody});
+  }
+
+  async function save(naming: Naming) {
+    const result = await saving.run({body: {...naming, filters}});
+    if (!result.error) toast(t('savedToast'));
+    return result;
+  }
+
+  return (
+    <>
+      <Button
+        variant="quiet"
+        compact
+        icon={BookmarkPlus}
+        label={t('saveShort')}
+        aria-label={t('save')}
+        onPress={start}
+      />
+      {initial && (
+        <NameSheet
+          title={t('save')}
+          hint={current.origin && t('savedWithoutPosition')}
+          initial={initial}
+          onSave={save}
+          onClose={() => setInitial(undefined)}
+        />
+      )}
+    </>
+  );
+}

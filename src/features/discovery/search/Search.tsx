@@ -1,0 +1,146 @@
+import {useNavigation} from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
+import {memo, useEffect, useMemo, useState, type ReactNode} from 'react';
+import {
+  countSearch,
+  search,
+  type SearchCount,
+  type SearchRequest,
+} from '#contract/discovery/endpoints';
+import {activeFilters} from '#contract/discovery/filters';
+import {listSavedSearches} from '#contract/discovery/savedSearches';
+import {ageRangeRule} from '#contract/profile/rules';
+import {
+  Chip,
+  FieldError,
+  IconButton,
+  RefreshButton,
+  Row,
+  Screen,
+  StatusText,
+} from '../../../components';
+import {useDebounced, useFormats, useList, useNavigate, useQuery, useSay} from '../../../hooks';
+import {refresh} from '../../../services/http';
+import {MemberList} from '../discover/MemberList';
+import {criteria, filtersOf} from './criteria';
+import {FilterSheet} from './FilterSheet';
+import {NoResults} from './NoResults';
+import {SaveSearchButton} from './SaveSearchButton';
+import {useTexts} from './texts';
+import {useFilterWording} from './wording';
+
+const KEPT_SEARCHES = 1;
+
+/** An alert's link names a saved search. It is applied once, and the address forgets it. */
+function useLinkedSearch(id: string | undefined) {
+  const navigation = useNavigation();
+  const saved = useQuery(listSavedSearches, id ? {} : null).data?.items;
+  useEffect(() => {
+    if (!id || !saved) return;
+    const linked = saved.find(candidate => candidate.id === id);
+    if (linked) criteria.actions.applied(linked);
+    navigation.dispatch({type: 'SET_PARAMS', payload: {params: {saved: undefined}}});
+  }, [id, saved, navigation]);
+}
+
+/** A kept answer is filed under its request, and the device's position must never be stored. */
+function readOptions({origin}: SearchRequest) {
+  return {holdPrevious: true, keep: origin ? undefined : KEPT_SEARCHES};
+}
+
+function ActiveFilters() {
+  const t = useTexts();
+  const say = useSay();
+  const {summaryOf} = useFilterWording();
+  const current = criteria.useValue(state => state);
+  const names = activeFilters(current.filters);
+  const problem = ageRangeRule(current.filters);
+  if (names.length === 0) return null;
+  return (
+    <>
+      <Row wrap>
+        {names.map(name => {
+          const filter = summaryOf(name, current);
+          return (
+            <Chip
+              key={name}
+              icon={X}
+              label={filter}
+              aria-label={t('remove', {filter})}
+              onPress={() => criteria.actions.removed(name)}
+            />
+          );
+        })}
+      </Row>
+      <FieldError message={problem ? say(problem) : undefined} />
+    </>
+  );
+}
+
+const Results = memo(function Results({body, tally}: {body: SearchRequest; tally?: SearchCount}) {
+  const t = useTexts();
+  const formats = useFormats();
+  const found = useList(search, {body}, readOptions(body));
+  const list = {
+    ...found,
+    refresh() {
+      found.refresh();
+      refresh(countSearch);
+    },
+  };
+  const header = (
+    <>
+      <ActiveFilters />
+      <Row gap="none">
+        <Row grow wrap gap="none" justify="space-between">
+          <StatusText variant="bodyStrong">
+            {tally && t('found', {count: tally.count, number: formats.number(tally.count)})}
+          </StatusText>
+          <SaveSearchButton findsNobody={tally?.count === 0} />
+        </Row>
+        <RefreshButton list={list} />
+      </Row>
+    </>
+  );
+  return <MemberList list={list} header={header} empty={<NoResults tally={tally} />} />;
+});
+
+export function Search({savedId}: {savedId?: string}): ReactNode {
+  const t = useTexts();
+  const {open} = useNavigate();
+  const [filtering, setFiltering] = useState(false);
+  useLinkedSearch(savedId);
+
+  const current = criteria.useValue(state => state);
+  const settled = useDebounced(current);
+  const body = useMemo(() => ({...filtersOf(settled), origin: settled.origin}), [settled]);
+  const tally = useQuery(countSearch, {body}, readOptions(body)).data;
+  const active = activeFilters(current.filters).length;
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      actions={
+        <Row wrap>
+          <IconButton
+            variant="raised"
+            icon={Bookmark}
+            label={t('saved')}
+            onPress={() => open('SavedSearches')}
+          />
+          <Chip
+            icon={SlidersHorizontal}
+            label={active > 0 ? t('filtersWithCount', {number: active}) : t('filters')}
+            onPress={() => setFiltering(true)}
+          />
+        </Row>
+      }
+    >
+      <Results body={body} tally={tally} />
+      {filtering && <FilterSheet count={tally?.count} onClose={() => setFiltering(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import Geolocation from '@react-native-community/geolocation';
+import {screen, userEvent} from '@testing-library/react-native';
+import {check} from 'react-native-permissions';
+import {commonErrors} from '#contract/common/errors';
+import {countSearch, search} from '#contract/discovery/endpoints';
+import {changeSavedSearch, listSavedSearches, saveSearch} from '#contract/discovery/savedSearches';
+import {refuse, serve} from '../../../../test/support/api';
+import {meOf, ownProfileOf} from '../../../../test/support/fixtures';
+import {happen, leaveAndReturn} from '../../../../test/support/phone';
+import {renderApp} from '../../../../test/support/render';
+import {criteria} from './criteria';
+
+const saved = {id: 'one', name: 'Near me', filters: {}, city: null, alert: false};
+
+const press = async (name: string | RegExp, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, {name}));
+
+async function openSearch() {
+  serve(search, {items: [], nextCursor: null});
+  serve(countSearch, {count: 0, widen: null});
+  await renderApp({path: 'search', me: meOf({profile: ownProfileOf({seekingGender: ['man']})})});
+}
+
+test('"Near me" comes back after location is allowed in the phone’s settings', async () => {
+  jest.mocked(check).mockResolvedValueOnce('blocked');
+  await openSearch();
+  await press('Filters');
+  await screen.findByText(/Location is turned off/);
+  expect(screen.queryByRole('radio', {name: 'Near me'})).toBeNull();
+
+  await press('Open phone settings');
+  await leaveAndReturn();
+  expect(screen.getByRole('radio', {name: 'Near me'})).toBeOnTheScreen();
+});
+
+test('a position that arrives late does not replace the place chosen since', async () => {
+  await openSearch();
+  await press('Filters');
+  await press('Near me', 'radio');
+  expect(screen.getByRole('radio', {name: 'Near me'})).toBeChecked();
+
+  await press('Anywhere', 'radio');
+  const [found] = jest.mocked(Geolocation.getCurrentPosition).mock.lastCall!;
+  await happen(() => found({coords: {latitude: 54.4, longitude: 18.6}} as never));
+  expect(screen.getByRole('radio', {name: 'Anywhere'})).toBeChecked();
+});
+
+test('a member who seeks one gender is offered no choice among genders', async () => {
+  await openSearch();
+  await press('Filters');
+  await screen.findByText('Relationship goal');
+  expect(screen.queryByText('Gender')).toBeNull();
+});
+
+test('a search that finds nobody is saved as it ran, named by its filters, with its alert on', async () => {
+  const saves = serve(saveSearch, saved);
+  await openSearch();
+  await happen(() => criteria.actions.changed({ageMin: 50, ageMax: 40, hasPhotos: true}));
+  await screen.findByText('Nobody matches');
+
+  await press('Save search');
+  await press('Save');
+  await screen.findByText('Search saved.');
+  expect(saves[0]?.body).toEqual({name: 'Has photos', alert: true, filters: {hasPhotos: true}});
+});
+
+test('an alert’s switch moves before the server answers, and goes back if it refuses', async () => {
+  let answer = () => {};
+  serve(listSavedSearches, {items: [saved], nextCursor: null});
+  serve(
+    changeSavedSearch,
+    () => new Promise(resolve => (answer = () => resolve(refuse(commonErrors.internal)))),
+  );
+  await renderApp({path: 'saved-searches'});
+
+  await press(/Tell me about/, 'switch');
+  expect(screen.getByRole('switch')).toBeChecked();
+  await happen(answer);
+  expect(screen.getByRole('switch')).not.toBeChecked();
+});

@@ -1,0 +1,76 @@
+import {ANSWER_FIELD_LABELS, ANSWER_LABELS} from '#contract/catalogue/answerLabels';
+import {INTEREST_LABELS} from '#contract/catalogue/interestLabels';
+import {GOAL_LABELS, SOUGHT_GENDER_LABELS, VALUE_LABELS} from '#contract/catalogue/labels';
+import {townLabel} from '#contract/catalogue/townLabels';
+import type {Wording} from '#contract/common/wording';
+import {CHOICES, type ChoiceField} from '#contract/discovery/choices';
+import {activeFilters, type FilterName} from '#contract/discovery/filters';
+import {AGE} from '#contract/profile/limits';
+import type {Option} from '../../../components';
+import {useSay} from '../../../hooks';
+import {useProfile} from '../../auth';
+import type {Criteria} from './criteria';
+import {useTexts} from './texts';
+
+type ListFilter = ChoiceField | 'gender' | 'values' | 'interests';
+
+const LABELS: Record<ListFilter, Record<string, Wording>> = {
+  ...ANSWER_LABELS,
+  goal: GOAL_LABELS,
+  gender: SOUGHT_GENDER_LABELS,
+  values: VALUE_LABELS,
+  interests: INTEREST_LABELS,
+};
+
+const NAMED_IN_SUMMARY = 2;
+
+interface FilterWording {
+  titleOf: (name: FilterName) => string;
+  optionsOf: <Id extends string>(name: ListFilter, ids: readonly Id[]) => Option<Id>[];
+  answersTo: (field: ChoiceField) => Option<string>[];
+  /** A filter with what it is set to, short enough for a chip. */
+  summaryOf: (name: FilterName, criteria: Criteria) => string;
+  summariesOf: (criteria: Criteria) => string[];
+}
+
+function isAnswerField(name: string): name is keyof typeof ANSWER_FIELD_LABELS {
+  return name in ANSWER_FIELD_LABELS;
+}
+
+export function useFilterWording(): FilterWording {
+  const t = useTexts();
+  const say = useSay();
+  const ownTown = useProfile().city;
+
+  const titleOf = (name: FilterName) =>
+    isAnswerField(name) ? say(ANSWER_FIELD_LABELS[name]) : t(name);
+  const optionsOf: FilterWording['optionsOf'] = (name, ids) =>
+    ids.map(value => ({value, label: say(LABELS[name][value]!)}));
+
+  function summaryOf(name: FilterName, {filters, city, origin}: Criteria): string {
+    if (name === 'hasPhotos' || name === 'verified') return t(name);
+    if (name === 'age') {
+      return t(filters.ageMax ? 'ages' : 'agesFrom', {
+        from: filters.ageMin ?? AGE.min,
+        to: filters.ageMax,
+      });
+    }
+    if (name === 'place') {
+      const [place, km] = [say(townLabel(city ?? ownTown)), filters.distanceKm];
+      return km ? t(origin ? 'aroundMe' : 'around', {place, km}) : place;
+    }
+    const labels = optionsOf<string>(name, filters[name] ?? []).map(({label}) => label);
+    const rest = labels.length - NAMED_IN_SUMMARY;
+    const chosen = labels.slice(0, NAMED_IN_SUMMARY).join(', ') + (rest > 0 ? ` +${rest}` : '');
+    // "Never" or "Anywhere" means little without its question.
+    return isAnswerField(name) ? `${titleOf(name)}: ${chosen}` : chosen;
+  }
+
+  return {
+    titleOf,
+    optionsOf,
+    summaryOf,
+    summariesOf: criteria => activeFilters(criteria.filters).map(name => summaryOf(name, criteria)),
+    answersTo: field => optionsOf<string>(field, CHOICES[field]),
+  };
+}

@@ -1,2 +1,0 @@
-export {MeMenu} from './MeMenu';
-export {useWaitingCount} from './useWaitingCount';

@@ -1,7 +1,0 @@
-import {useFriendRequestCount} from '../friends';
-import {useUnreadNotices} from '../notices';
-
-/** What waits for the member behind the Me tab. */
-export function useWaitingCount(): number {
-  return useFriendRequestCount() + useUnreadNotices();
-}

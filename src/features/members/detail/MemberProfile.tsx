@@ -1,0 +1,51 @@
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import type {ReactNode} from 'react';
+import {commonErrors} from '#contract/common/errors';
+import {getMember} from '#contract/members/endpoints';
+import type {MemberCard} from '#contract/members/views';
+import {EmptyState, ErrorState, radius, Screen, Skeleton, Spinner} from '../../../components';
+import {useNavigate, useQuery} from '../../../hooks';
+import {useOpenedCard} from '../openedCard';
+import {Detail, PHOTO_FRAME} from './Detail';
+import {useTexts} from './texts';
+
+const PROFILES_KEPT = 30;
+
+interface MemberProfileProps {
+  userId: string;
+  /** Round buttons of other features, over the photo. */
+  actions: (member: MemberCard) => ReactNode;
+}
+
+export function MemberProfile({userId, actions}: MemberProfileProps): ReactNode {
+  const t = useTexts();
+  const {openTab} = useNavigate();
+  const {data, error, isFetching, refetch} = useQuery(
+    getMember,
+    {params: {userId}},
+    {keep: PROFILES_KEPT},
+  );
+  const card = useOpenedCard(userId);
+  const member = data ?? (error ? undefined : card);
+  if (member)
+    return <Detail member={member} whole={data} onUnavailable={refetch} actions={actions} />;
+  return (
+    <Screen title={t('title')}>
+      {error?.code === commonErrors.unavailable.code ? (
+        <EmptyState
+          icon={UserRoundX}
+          title={error.message}
+          message={t('unavailableHint')}
+          action={{label: t('openDiscover'), onPress: () => openTab('Discover')}}
+        />
+      ) : error ? (
+        <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
+      ) : (
+        <>
+          <Skeleton aspectRatio={PHOTO_FRAME} borderRadius={radius.card} />
+          <Spinner />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import {memo, useState, type ReactNode} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
+import type {PhotoView} from '#contract/photos/views';
+import {Photo} from '../../../../components';
+import {useTexts} from '../texts';
+import {Pager} from './Pager';
+import {PhotoViewer} from './PhotoViewer';
+
+/** Fills its parent. Swipe between the photos, or tap one to see all of it. */
+export const PhotoCarousel = memo(function PhotoCarousel({
+  photos,
+}: {
+  photos: PhotoView[];
+}): ReactNode {
+  const t = useTexts();
+  const [enlarged, setEnlarged] = useState<number | null>(null);
+  if (photos.length === 0)
+    return <Photo photo={null} size="card" label={t('noPhoto')} style={StyleSheet.absoluteFill} />;
+  return (
+    <>
+      <Pager key={photos[0]!.id} photos={photos} fit="cover">
+        {({slides, index, isMoving}) => (
+          <Pressable
+            role="button"
+            aria-label={t('enlarge', {number: index + 1, total: photos.length})}
+            // With a mouse, letting go after a drag is also a click.
+            onPress={() => isMoving || setEnlarged(index)}
+            style={StyleSheet.absoluteFill}
+          >
+            {slides}
+          </Pressable>
+        )}
+      </Pager>
+      {enlarged !== null && (
+        <PhotoViewer photos={photos} startAt={enlarged} onClose={() => setEnlarged(null)} />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,3 @@
+export {MeMenu} from './me/MeMenu';
+export {useWaitingCount} from './me/useWaitingCount';
+export {Settings} from './settings/Settings';

@@ -1,3 +1,0 @@
-export {Conversation} from './Conversation';
-export {ConversationList} from './ConversationList';
-export type {Inserts} from './MessageRow';

@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+import {textRule} from '#contract/common/text';
+import {
+  APPEAL_LENGTH,
+  appealNotice,
+  getSuspension,
+  listNotices,
+} from '#contract/moderationNotices/endpoints';
+import {
+  bind,
+  Screen,
+  SubmitButton,
+  Text,
+  TextInput,
+  useDiscardGuard,
+  useToast,
+} from '../../components';
+import {useForm, useMutation, useNavigate} from '../../hooks';
+import {useTexts} from './texts';
+
+export function Appeal({noticeId}: {noticeId: string}): ReactNode {
+  const t = useTexts();
+  const toast = useToast();
+  const {back} = useNavigate();
+  const appeal = useMutation(appealNotice, {refreshes: [listNotices, getSuspension]});
+  const form = useForm({
+    initialValues: {text: ''},
+    rules: {text: textRule(APPEAL_LENGTH)},
+    async onSubmit(body) {
+      const {error} = await appeal.run({params: {id: noticeId}, body});
+      if (error) return error;
+      toast(t('appealSent'));
+      back();
+    },
+  });
+  useDiscardGuard(form.dirty && !form.isSubmitting);
+
+  return (
+    <Screen title={t('appealTitle')} footer={<SubmitButton form={form} label={t('appealSend')} />}>
+      <Text color="muted">{t('appealIntro')}</Text>
+      <TextInput
+        label={t('appealText')}
+        multiline
+        limit={APPEAL_LENGTH.max}
+        {...bind(form, 'text')}
+      />
+    </Screen>
+  );
+}

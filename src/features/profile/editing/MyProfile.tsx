@@ -1,0 +1,79 @@
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GOAL_PHRASES} from '#contract/catalogue/labels';
+import {townLabel} from '#contract/catalogue/townLabels';
+import {ageOn, warsawDate} from '#contract/common/calendar';
+import {PHOTO_ASPECT} from '#contract/photos/limits';
+import {Banner, radius, RowGroup, Screen, Section, SegmentedTabs} from '../../../components';
+import {useSay} from '../../../hooks';
+import {PhotoCarousel, ProfileContent, MemberHeading, useActivity} from '../../members';
+import {ConsentBanner} from '../ConsentCard';
+import {LifePlansInvitation} from '../LifePlansInvitation';
+import {PrivacySwitches, ProfileSwitch} from '../PrivacySwitches';
+import {ReviewBanner} from '../ReviewBanner';
+import {useProfile} from '../../auth';
+import {Overview} from './Overview';
+import {useTexts} from './texts';
+
+/** The approved version, or until there is one, the version that awaits approval. */
+function Preview() {
+  const t = useTexts();
+  const say = useSay();
+  const profile = useProfile();
+  const {approved, hideAge, hideLastActive, verified} = profile;
+  const shown = approved ?? profile;
+  const today = warsawDate(new Date());
+  const activity = useActivity({gender: shown.gender, lastActiveOn: hideLastActive ? null : today});
+  const photos = profile.photos.filter(({reviewStatus}) =>
+    approved ? reviewStatus === 'approved' : reviewStatus !== 'rejected',
+  );
+  return (
+    <>
+      {!approved && <Banner message={t('notVisible')} />}
+      <View style={styles.photos}>
+        <PhotoCarousel photos={photos} />
+      </View>
+      <MemberHeading
+        level={2}
+        member={{
+          displayName: shown.displayName,
+          age: hideAge ? null : ageOn(shown.birthDate, today),
+          verified,
+        }}
+        facts={[say(townLabel(shown.city)), say(GOAL_PHRASES[shown.goal]), activity]}
+      />
+      <ProfileContent profile={shown} />
+    </>
+  );
+}
+
+export function MyProfile(): ReactNode {
+  const t = useTexts();
+  const [view, setView] = useState<'mine' | 'preview'>('mine');
+  const views = (['mine', 'preview'] as const).map(value => ({value, label: t(value)}));
+  return (
+    <Screen title={t('title')}>
+      <SegmentedTabs options={views} value={view} onChange={setView} />
+      {view === 'preview' ? (
+        <Preview />
+      ) : (
+        <>
+          <ReviewBanner />
+          <ConsentBanner />
+          <LifePlansInvitation />
+          <Overview />
+          <RowGroup>
+            <ProfileSwitch name="openToFriendship" />
+          </RowGroup>
+          <Section title={t('privacy')}>
+            <PrivacySwitches />
+          </Section>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photos: {aspectRatio: PHOTO_ASPECT, borderRadius: radius.card, overflow: 'hidden'},
+});

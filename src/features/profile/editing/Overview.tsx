@@ -1,0 +1,164 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {ANSWER_FIELD_LABELS, answerLabel} from '#contract/catalogue/answerLabels';
+import {LIFE_PLAN_FIELDS, VIEW_FIELDS, type AnswerField} from '#contract/catalogue/ids';
+import {INTEREST_LABELS} from '#contract/catalogue/interestLabels';
+import {GENDER_LABELS, GOAL_LABELS, PROMPT_LABELS, VALUE_LABELS} from '#contract/catalogue/labels';
+import {townLabel} from '#contract/catalogue/townLabels';
+import {changedFields, type ReviewedField} from '#contract/profile/content';
+import {Button, Card, Column, Row, space, Tag, Text} from '../../../components';
+import {useFormats, useNavigate} from '../../../hooks';
+import {Tags, useLabel} from '../../members';
+import {PhotoTile, TileGrid} from '../../photos';
+import {useProfile} from '../../auth';
+import {useSoughtGenders} from '../useSoughtGenders';
+import type {ProfilePart} from './parts';
+import {useTexts} from './texts';
+
+function PartCard({part, children}: {part: ProfilePart; children: ReactNode}) {
+  const t = useTexts();
+  const {open} = useNavigate();
+  return (
+    <Card>
+      <Row wrap justify="space-between" style={styles.heading}>
+        <Text variant="heading" level={2}>
+          {t(part)}
+        </Text>
+        <Button
+          compact
+          variant="quiet"
+          label={t('edit')}
+          aria-label={t('editPart', {part: t(part)})}
+          onPress={() => open('EditProfile', {part})}
+        />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+interface EntryProps {
+  label?: string;
+  /** Others do not see this version of it yet. */
+  changed?: boolean;
+  /** The text stands in for an answer. */
+  blank?: boolean;
+  children: ReactNode;
+}
+
+function Entry({label, changed, blank, children}: EntryProps) {
+  const t = useTexts();
+  const rejected = useProfile().reviewStatus === 'rejected';
+  return (
+    <Column gap={changed || typeof children !== 'string' ? 'sm' : 'none'}>
+      {(!!label || changed) && (
+        <Row wrap>
+          {!!label && (
+            <Text variant="caption" color="muted">
+              {label}
+            </Text>
+          )}
+          {changed && rejected && <Tag label={t('rejected')} tone="danger" icon={CircleAlert} />}
+          {changed && !rejected && (
+            <Tag label={t('pending_review')} tone="notice" icon={Hourglass} />
+          )}
+        </Row>
+      )}
+      {typeof children === 'string' ? (
+        <Text color={blank ? 'muted' : 'text'}>{children}</Text>
+      ) : (
+        children
+      )}
+    </Column>
+  );
+}
+
+/** The member's latest answers part by part, with a mark on each that differs from the approved. */
+export function Overview(): ReactNode {
+  const t = useTexts();
+  const formats = useFormats();
+  const profile = useProfile();
+  const label = useLabel(profile.gender);
+  const sought = useSoughtGenders();
+  const {approved, ageMin, ageMax, maxDistanceKm: km} = profile;
+  const changes = approved ? changedFields(approved, profile) : [];
+  const changed = (field: ReviewedField) => changes.includes(field);
+
+  const entry = (
+    field: Exclude<ReviewedField, AnswerField | 'bio' | 'prompts'>,
+    value: ReactNode,
+  ) => (
+    <Entry label={t(field)} changed={changed(field)}>
+      {value}
+    </Entry>
+  );
+  const answers = (fields: AnswerField[]) =>
+    fields.map(field => {
+      const answer = profile[field];
+      return (
+        <Entry
+          key={field}
+          label={label(ANSWER_FIELD_LABELS[field])}
+          changed={changed(field)}
+          blank={!answer}
+        >
+          {answer ? label(answerLabel(field, answer)) : t('unanswered')}
+        </Entry>
+      );
+    });
+  const preferences = [
+    sought,
+    t('ages', {ageMin, ageMax}),
+    km === null ? t('anywhere') : t('within', {km}),
+  ];
+
+  return (
+    <>
+      <PartCard part="photos">
+        <TileGrid>
+          {profile.photos.map((photo, index) => (
+            <PhotoTile key={photo.id} photo={photo} number={index + 1} />
+          ))}
+        </TileGrid>
+      </PartCard>
+      <PartCard part="about">
+        {entry('displayName', profile.displayName)}
+        {entry('birthDate', formats.calendarDate(profile.birthDate))}
+        {entry('cityId', label(townLabel(profile.city)))}
+        {entry('gender', label(GENDER_LABELS[profile.gender]))}
+      </PartCard>
+      <PartCard part="story">
+        <Entry changed={changed('bio')} blank={!profile.bio}>
+          {profile.bio ?? t('noBio')}
+        </Entry>
+      </PartCard>
+      <PartCard part="tastes">
+        {entry('values', <Tags ids={profile.values} labels={VALUE_LABELS} />)}
+        {entry('interests', <Tags ids={profile.interests} labels={INTEREST_LABELS} />)}
+      </PartCard>
+      <PartCard part="seeking">
+        {entry('goal', label(GOAL_LABELS[profile.goal]))}
+        <Entry label={t('preferences')}>{preferences.filter(Boolean).join(' · ')}</Entry>
+      </PartCard>
+      <PartCard part="views">{answers(VIEW_FIELDS)}</PartCard>
+      <PartCard part="plans">
+        {answers(LIFE_PLAN_FIELDS)}
+        {profile.prompts.map(({prompt, answer}) => (
+          <Entry
+            key={prompt}
+            label={`${label(PROMPT_LABELS[prompt])}…`}
+            changed={approved?.prompts.every(
+              shown => shown.prompt !== prompt || shown.answer !== answer,
+            )}
+          >
+            {answer}
+          </Entry>
+        ))}
+      </PartCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({heading: {marginVertical: -space.sm, marginRight: -space.md}});

@@ -1,0 +1,87 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {useState, type ReactNode} from 'react';
+import {PROMPTS, type Prompt} from '#contract/catalogue/ids';
+import {PROMPT_LABELS} from '#contract/catalogue/labels';
+import {PROMPT_ANSWER_LENGTH, PROMPTS_MAX} from '#contract/profile/limits';
+import type {PromptAnswer} from '#contract/profile/views';
+import {
+  bind,
+  Button,
+  Column,
+  Section,
+  TextInput,
+  useActionSheet,
+  useConfirm,
+} from '../../../components';
+import {useSay, type Form} from '../../../hooks';
+import {useLabel} from '../../members';
+import type {Draft} from './draft';
+import {promptAnswerRule} from './rules';
+import {useTexts} from './texts';
+
+export function PromptFields({form}: {form: Form<Draft>}): ReactNode {
+  const t = useTexts();
+  const say = useSay();
+  const label = useLabel(form.values.gender);
+  const showMenu = useActionSheet();
+  const confirm = useConfirm();
+  const [added, setAdded] = useState<Prompt>();
+  const {value: answers, onChange} = bind(form, 'prompts');
+
+  function offerPrompts() {
+    const unused = PROMPTS.filter(prompt => !answers.some(answer => answer.prompt === prompt));
+    const actions = unused.map(prompt => ({
+      label: `${label(PROMPT_LABELS[prompt])}…`,
+      onPress() {
+        setAdded(prompt);
+        onChange([...answers, {prompt, answer: ''}]);
+      },
+    }));
+    showMenu({title: t('addPrompt'), actions});
+  }
+
+  async function remove({prompt, answer}: PromptAnswer) {
+    const question = {
+      title: t('removePromptTitle'),
+      confirmLabel: t('removePrompt'),
+      destructive: true,
+    };
+    if (answer.trim() && !(await confirm(question))) return;
+    onChange(answers.filter(other => other.prompt !== prompt));
+  }
+
+  return (
+    <Section title={t('prompts')} hint={t('promptsHint', {max: PROMPTS_MAX})}>
+      {answers.map(entry => {
+        const sentence = label(PROMPT_LABELS[entry.prompt]);
+        const problem = promptAnswerRule(entry.answer);
+        return (
+          <Column key={entry.prompt} gap="none">
+            <TextInput
+              label={`${sentence}…`}
+              multiline
+              autoFocus={entry.prompt === added}
+              limit={PROMPT_ANSWER_LENGTH.max}
+              value={entry.answer}
+              onChange={answer =>
+                onChange(answers.map(other => (other === entry ? {...entry, answer} : other)))
+              }
+              error={problem ? say(problem) : undefined}
+            />
+            <Button
+              compact
+              variant="quiet"
+              label={t('removePrompt')}
+              aria-label={t('removeNamedPrompt', {prompt: sentence})}
+              onPress={() => remove(entry)}
+              style={{alignSelf: 'flex-end'}}
+            />
+          </Column>
+        );
+      })}
+      {answers.length < PROMPTS_MAX && (
+        <Button variant="secondary" icon={Plus} label={t('addPrompt')} onPress={offerPrompts} />
+      )}
+    </Section>
+  );
+}

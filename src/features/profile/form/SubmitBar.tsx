@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {Button, FieldError, FormError} from '../../../components';
+import {useOnline} from '../../../hooks';
+import {useTexts} from './texts';
+import type {DraftForm} from './useDraftForm';
+
+interface SubmitBarProps extends DraftForm {
+  label: string;
+  /** For a step that sends nothing yet. */
+  worksOffline?: boolean;
+}
+
+/** The form's button. A field's error may be scrolled out of sight, so it is also flagged here. */
+export function SubmitBar({form, uploads, label, worksOffline}: SubmitBarProps): ReactNode {
+  const t = useTexts();
+  const online = useOnline();
+  const refused = form.submitCount > 0 && Object.keys(form.errors).length > 0;
+  return (
+    <>
+      <FieldError message={refused ? t('checkFields') : undefined} />
+      <FormError form={form} />
+      <Button
+        label={uploads.isSending ? t('sendingPhotos') : label}
+        busy={form.isSubmitting || uploads.isSending}
+        disabled={!online && !worksOffline}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import pick from 'lodash/pick';
+import {
+  ANSWER_FIELDS,
+  type Answers,
+  type Gender,
+  type Goal,
+  type Interest,
+  type Value,
+} from '#contract/catalogue/ids';
+import {cleanText} from '#contract/common/text';
+import {parseTypedDate, typedDateOf} from '#contract/profile/birthDate';
+import {changedFields, NO_ANSWERS, type Content} from '#contract/profile/content';
+import type {ProfileChanges, ProfileSubmission} from '#contract/profile/endpoints';
+import type {OwnProfile, PromptAnswer} from '#contract/profile/views';
+import type {GridPhoto} from '../../photos';
+import type {Town} from '../fields/TownField';
+
+/** A profile as the form holds it: unfinished, and with dates and numbers as they were typed. */
+export interface Draft extends Answers {
+  displayName: string;
+  birthDate: string;
+  gender: Gender | null;
+  town: Town | null;
+  seekingGender: Gender[];
+  ageMin: string;
+  ageMax: string;
+  maxDistanceKm: number | null;
+  goal: Goal | null;
+  values: Value[];
+  interests: Interest[];
+  bio: string;
+  prompts: PromptAnswer[];
+  photos: GridPhoto[];
+  consent: boolean;
+}
+
+export const EMPTY_DRAFT: Draft = {
+  ...NO_ANSWERS,
+  displayName: '',
+  birthDate: '',
+  gender: null,
+  town: null,
+  seekingGender: [],
+  ageMin: '',
+  ageMax: '',
+  maxDistanceKm: null,
+  goal: null,
+  values: [],
+  interests: [],
+  bio: '',
+  prompts: [],
+  photos: [],
+  consent: false,
+};
+
+export function draftOf(profile: OwnProfile): Draft {
+  return {
+    ...pick(profile, ANSWER_FIELDS),
+    ...pick(profile, 'displayName', 'gender', 'goal', 'values', 'interests', 'prompts', 'photos'),
+    ...pick(profile, 'seekingGender', 'maxDistanceKm'),
+    birthDate: typedDateOf(profile.birthDate),
+    town: {id: profile.cityId, name: profile.city},
+    ageMin: String(profile.ageMin),
+    ageMax: String(profile.ageMax),
+    bio: profile.bio ?? '',
+    consent: profile.consentedAt !== null,
+  };
+}
+
+function contentOf(draft: Draft): Content {
+  const {gender, goal, town, values, interests} = draft;
+  const birthDate = parseTypedDate(draft.birthDate);
+  if (!gender || !goal || !town || !birthDate)
+    throw new Error('The draft has not passed its rules');
+  return {
+    ...pick(draft, ANSWER_FIELDS),
+    ...{birthDate, gender, goal, values, interests},
+    displayName: cleanText(draft.displayName),
+    cityId: town.id,
+    bio: cleanText(draft.bio) || null,
+    prompts: draft.prompts
+      .map(({prompt, answer}) => ({prompt, answer: cleanText(answer)}))
+      .filter(({answer}) => answer !== ''),
+  };
+}
+
+function preferencesOf(draft: Draft) {
+  return {
+    seekingGender: draft.seekingGender,
+    ageMin: Number(draft.ageMin),
+    ageMax: Number(draft.ageMax),
+    maxDistanceKm: draft.maxDistanceKm,
+    photoIds: draft.photos.map(photo => photo.id),
+  };
+}
+
+export function submissionOf(draft: Draft): ProfileSubmission {
+  return {...contentOf(draft), ...preferencesOf(draft), consent: true};
+}
+
+/** Only what was edited, so that saving never undoes a change made on another device. */
+export function changesBetween(before: Draft, after: Draft): ProfileChanges {
+  const content = contentOf(after);
+  const earlier: Record<string, unknown> = preferencesOf(before);
+  return Object.fromEntries([
+    ...changedFields(contentOf(before), content).map(field => [field, content[field]]),
+    ...Object.entries(preferencesOf(after)).filter(
+      ([field, value]) => String(value) !== String(earlier[field]),
+    ),
+    ...(after.consent && !before.consent ? [['consent', true]] : []),
+  ]) as ProfileChanges;
+}

@@ -1,0 +1,188 @@
+import type {ReactNode} from 'react';
+import {ANSWER_FIELD_LABELS, answerLabel} from '#contract/catalogue/answerLabels';
+import {GENDERS, GOALS, OPTIONAL_ANSWERS, VALUES, type AnswerField} from '#contract/catalogue/ids';
+import {
+  GENDER_LABELS,
+  GOAL_LABELS,
+  SOUGHT_GENDER_LABELS,
+  VALUE_LABELS,
+  type Label,
+} from '#contract/catalogue/labels';
+import {ageOn, warsawDate} from '#contract/common/calendar';
+import {parseTypedDate, typedDateOf} from '#contract/profile/birthDate';
+import {BIO_LENGTH, DISTANCE_KM, INTEREST_COUNT, VALUE_COUNT} from '#contract/profile/limits';
+import {birthDateRule} from '#contract/profile/rules';
+import {
+  bind,
+  Checkbox,
+  ChipGroup,
+  Column,
+  RadioGroup,
+  Row,
+  Select,
+  TextInput,
+  useCommonTexts,
+} from '../../../components';
+import {useFormats, useSay, type Form} from '../../../hooks';
+import {useLabel} from '../../members';
+import {InterestPicker} from '../fields/InterestPicker';
+import {TownField} from '../fields/TownField';
+import type {Draft} from './draft';
+import {useTexts} from './texts';
+
+interface FieldsProps {
+  form: Form<Draft>;
+}
+
+function useOptions() {
+  const say = useSay();
+  return <Id extends string>(ids: readonly Id[], labels: Record<Id, Label>) =>
+    ids.map(value => ({value, label: say(labels[value])}));
+}
+
+/** Says the date back in words, so that a swapped day and month is noticed. */
+function BirthDateField({form}: FieldsProps) {
+  const t = useTexts();
+  const say = useSay();
+  const formats = useFormats();
+  const field = bind(form, 'birthDate');
+  const now = new Date();
+  const date = parseTypedDate(field.value);
+  const problem = date && birthDateRule(now)(date);
+  const understood = date &&
+    !problem && {date: formats.calendarDate(date), age: ageOn(date, warsawDate(now))};
+  return (
+    <TextInput
+      {...field}
+      label={t('birthDate')}
+      placeholder={t('birthDatePlaceholder')}
+      hint={understood ? t('birthDateRead', understood) : t('birthDateHint')}
+      error={problem ? say(problem) : field.error}
+      inputMode="decimal"
+      onBlur={() => date && field.onChange(typedDateOf(date))}
+    />
+  );
+}
+
+export function AboutFields({form}: FieldsProps): ReactNode {
+  const t = useTexts();
+  const options = useOptions();
+  return (
+    <>
+      <TextInput
+        label={t('name')}
+        autoCapitalize="words"
+        autoComplete="given-name"
+        autoCorrect={false}
+        {...bind(form, 'displayName')}
+      />
+      <BirthDateField form={form} />
+      <TownField label={t('town')} hint={t('townHint')} {...bind(form, 'town')} />
+      <RadioGroup
+        label={t('gender')}
+        options={options(GENDERS, GENDER_LABELS)}
+        {...bind(form, 'gender')}
+      />
+    </>
+  );
+}
+
+export function SeekingFields({form}: FieldsProps): ReactNode {
+  const t = useTexts();
+  const options = useOptions();
+  return (
+    <>
+      <ChipGroup
+        label={t('seekingGender')}
+        options={options(GENDERS, SOUGHT_GENDER_LABELS)}
+        {...bind(form, 'seekingGender')}
+      />
+      <Row gap="md" align="flex-start">
+        {(['ageMin', 'ageMax'] as const).map(name => (
+          <Column key={name} grow>
+            <TextInput
+              label={t(name)}
+              inputMode="numeric"
+              selectTextOnFocus
+              {...bind(form, name)}
+            />
+          </Column>
+        ))}
+      </Row>
+      <RadioGroup label={t('goal')} options={options(GOALS, GOAL_LABELS)} {...bind(form, 'goal')} />
+    </>
+  );
+}
+
+const DISTANCES = [DISTANCE_KM.min, 25, 50, 100, 200, DISTANCE_KM.max];
+
+export function DistanceField({form}: FieldsProps): ReactNode {
+  const t = useTexts();
+  const saved = form.initialValues.maxDistanceKm ?? DISTANCE_KM.min;
+  const distances = [...new Set([...DISTANCES, saved])].sort((a, b) => a - b);
+  return (
+    <Select
+      label={t('distance')}
+      placeholder={t('anywhere')}
+      options={distances.map(km => ({value: km, label: t('within', {km})}))}
+      {...bind(form, 'maxDistanceKm')}
+    />
+  );
+}
+
+export function TasteFields({form}: FieldsProps): ReactNode {
+  const t = useTexts();
+  const options = useOptions();
+  return (
+    <>
+      <ChipGroup
+        label={t('values')}
+        aside={t('valuesChosen', {chosen: form.values.values.length, ...VALUE_COUNT})}
+        options={options(VALUES, VALUE_LABELS)}
+        max={VALUE_COUNT.max}
+        {...bind(form, 'values')}
+      />
+      <InterestPicker {...INTEREST_COUNT} {...bind(form, 'interests')} />
+    </>
+  );
+}
+
+export function AnswerFields({
+  form,
+  fields,
+}: FieldsProps & {fields: readonly AnswerField[]}): ReactNode {
+  const t = useTexts();
+  const common = useCommonTexts();
+  const label = useLabel(form.values.gender);
+  return fields.map(field => (
+    <Select
+      key={field}
+      label={label(ANSWER_FIELD_LABELS[field])}
+      aside={common('optional')}
+      placeholder={t('noAnswer')}
+      options={OPTIONAL_ANSWERS[field].map(value => ({
+        value,
+        label: label(answerLabel(field, value)),
+      }))}
+      {...bind(form, field)}
+    />
+  ));
+}
+
+export function BioField({form}: FieldsProps): ReactNode {
+  const t = useTexts();
+  return (
+    <TextInput
+      label={t('bio')}
+      placeholder={t('bioPlaceholder')}
+      multiline
+      limit={BIO_LENGTH.max}
+      {...bind(form, 'bio')}
+    />
+  );
+}
+
+export function ConsentField({form}: FieldsProps): ReactNode {
+  const t = useTexts();
+  return <Checkbox label={t('consent')} hint={t('consentHint')} {...bind(form, 'consent')} />;
+}

@@ -1,0 +1,23 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {addSlice} from '../../../services/store';
+import {EMPTY_DRAFT, type Draft} from '../form/draft';
+
+interface Progress {
+  step: number;
+  draft: Draft;
+}
+
+const initialState: Progress = {step: 0, draft: EMPTY_DRAFT};
+
+/** The unfinished wizard, kept on the device until it is submitted or the member signs out. */
+export const progress = addSlice(
+  createSlice({
+    name: 'setup',
+    initialState,
+    reducers: {
+      saved: (_, {payload}: PayloadAction<Progress>) => payload,
+      finished: () => initialState,
+    },
+  }),
+  {lifetime: 'account'},
+);

@@ -1,0 +1,96 @@
+import {useEffect, useState} from 'react';
+import {getMe} from '#contract/account/me';
+import {ageOn, warsawDate} from '#contract/common/calendar';
+import {listUnusedPhotos} from '#contract/photos/endpoints';
+import {parseTypedDate} from '#contract/profile/birthDate';
+import {profileErrors, submitProfile} from '#contract/profile/endpoints';
+import {AGE} from '#contract/profile/limits';
+import type {Form} from '../../../hooks';
+import {call, updateQueries} from '../../../services/http';
+import {DRAFT_RULES} from '../form/rules';
+import {inDraftTerms, useDraftForm, type DraftForm} from '../form/useDraftForm';
+import {submissionOf, type Draft} from '../form/draft';
+import {progress} from './progress';
+
+export const STEPS = [
+  {name: 'about', fields: ['displayName', 'birthDate', 'town', 'gender']},
+  {name: 'seeking', fields: ['seekingGender', 'ageMin', 'ageMax', 'goal', 'consent']},
+  {name: 'tastes', fields: ['values', 'interests']},
+  {name: 'photos', fields: ['photos', 'bio']},
+] as const satisfies {name: string; fields: (keyof Draft)[]}[];
+
+const SUGGESTED_YEARS_APART = 8;
+
+function withSuggestedAges(draft: Draft): Draft {
+  const birthDate = parseTypedDate(draft.birthDate);
+  if (!birthDate || draft.ageMin || draft.ageMax) return draft;
+  const age = ageOn(birthDate, warsawDate(new Date()));
+  return {
+    ...draft,
+    ageMin: String(Math.max(AGE.min, age - SUGGESTED_YEARS_APART)),
+    ageMax: String(Math.min(AGE.max, age + SUGGESTED_YEARS_APART)),
+  };
+}
+
+/** A resumed draft's photo addresses may have expired, and after a week the photos themselves. */
+function useResumedPhotos(setValues: Form<Draft>['setValues']) {
+  useEffect(() => {
+    const resumed = progress.get().draft.photos;
+    if (resumed.length === 0) return;
+    void call(listUnusedPhotos).then(({data}) => {
+      if (!data) return;
+      void setValues(draft => ({
+        ...draft,
+        photos: draft.photos.flatMap(photo =>
+          resumed.some(({id}) => id === photo.id)
+            ? data.items.filter(({id}) => id === photo.id)
+            : photo,
+        ),
+      }));
+    });
+  }, [setValues]);
+}
+
+interface Wizard extends DraftForm {
+  step: number;
+  stepBack: () => void;
+}
+
+export function useWizard(): Wizard {
+  const [resumed] = useState(progress.get);
+  const [step, setStep] = useState(resumed.step);
+  const fields = STEPS[step]?.fields ?? [];
+  const {form, uploads} = useDraftForm({
+    initialValues: resumed.draft,
+    rules: Object.fromEntries(fields.map(field => [field, DRAFT_RULES[field]])),
+    onSubmit: async draft =>
+      step < STEPS.length - 1 ? goTo(step + 1, withSuggestedAges(draft)) : submit(draft),
+  });
+
+  function goTo(next: number, values: Draft): undefined {
+    form.resetForm({values});
+    setStep(next);
+  }
+
+  async function submit(draft: Draft) {
+    const {error} = await call(submitProfile, {body: submissionOf(draft)});
+    // A profile exists already when the answer to an earlier attempt was lost.
+    if (error && error.code !== profileErrors.profile_exists.code) {
+      const refusal = inDraftTerms(error);
+      const faulty = STEPS.findIndex(({fields: names}) =>
+        names.some(name => refusal.fields?.[name]),
+      );
+      if (faulty >= 0) setStep(faulty);
+      return refusal;
+    }
+    const me = await call(getMe);
+    if (me.error) return me.error;
+    updateQueries(getMe, () => me.data);
+    progress.actions.finished();
+  }
+
+  useResumedPhotos(form.setValues);
+  useEffect(() => void progress.actions.saved({step, draft: form.values}), [step, form.values]);
+
+  return {form, uploads, step, stepBack: () => goTo(step - 1, form.values)};
+}

@@ -1,0 +1,19 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type {ReactNode} from 'react';
+import {getScamAlert, noticesChanged} from '#contract/moderationNotices/endpoints';
+import {statementOf} from '#contract/moderationNotices/statements';
+import {Banner} from '../../components';
+import {useLanguage, useQuery, useServerEvent} from '../../hooks';
+
+const NOTICE = {kind: 'scam_contact', reason: null, note: null, afterReport: false} as const;
+
+/** For a conversation whose partner was suspended for a scam. Otherwise it shows nothing. */
+export function ScamSuspensionWarning({userId}: {userId: string}): ReactNode {
+  const language = useLanguage();
+  const alert = useQuery(getScamAlert, {params: {userId}}, {keep: 20});
+  useServerEvent(noticesChanged, alert.refetch);
+  if (!alert.data?.warned) return null;
+
+  const {title, effect} = statementOf(NOTICE, language);
+  return <Banner tone="danger" icon={ShieldAlert} title={title} message={effect} />;
+}

@@ -1,3 +1,0 @@
-export {SavedSearches} from './SavedSearches';
-export {Search} from './Search';
-export {useFilterWording} from './wording';

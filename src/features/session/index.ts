@@ -1,5 +1,0 @@
-export {AccountGate, useMe, useMeIfActive, type Account} from './account';
-export {AddressProof} from './AddressProof';
-export {SignIn} from './SignIn';
-export {openSession, useSignOut} from './signInOut';
-export {Welcome, WelcomeAddition} from './Welcome';
