@@ -59,8 +59,13 @@ export default {
     forbid('pages-are-thin', {path: '^src/pages/'}, {path: '^src/(routes|services)/'}),
     forbid(
       'features-meet-at-their-index',
-      {path: '^src/features/([^/]+)/'},
-      {path: '^src/features/', pathNot: '^src/features/($1/|[^/]+/index\\.tsx?$)'},
+      {path: '^(?:server/)?src/features/([^/]+)/'},
+      {path: '^(server/)?src/features/[^/]+/', pathNot: 'src/features/($1/|[^/]+/index\\.tsx?$)'},
+    ),
+    forbid(
+      'routes-use-a-feature-by-its-index',
+      {path: '^server/src/routes/'},
+      {path: '^server/src/features/[^/]+/(?!index\\.ts$)'},
     ),
 
     forbid(

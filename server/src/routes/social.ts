@@ -13,7 +13,7 @@ import {
   listFriends,
   requestFriendship,
 } from '#contract/friends/endpoints';
-import {block, blockedMembers, hasBlocked, unblock} from '../features/blocks/index.ts';
+import {block, blockedMembers, blockStatus, unblock} from '../features/blocks/index.ts';
 import {favour, favouriteCards, isFavourite, unfavour} from '../features/favourites/index.ts';
 import {
   acceptRequest,
@@ -27,9 +27,7 @@ import {handle} from '../services/http/route.ts';
 
 export const routes = [
   handle(listBlocks, ({deps, caller, query}) => blockedMembers(deps, caller.userId, query.cursor)),
-  handle(getBlock, async ({deps, caller, params}) => ({
-    blocked: await hasBlocked(deps, caller.userId, params.userId),
-  })),
+  handle(getBlock, ({deps, caller, params}) => blockStatus(deps, caller.userId, params.userId)),
   handle(blockMember, ({deps, caller, params}) => block(deps, caller.userId, params.userId)),
   handle(unblockMember, ({deps, caller, params}) => unblock(deps, caller.userId, params.userId)),
 

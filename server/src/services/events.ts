@@ -1,5 +1,6 @@
 import {EventEmitter} from 'node:events';
 import {sql, type Expression, type RawBuilder} from 'kysely';
+import {jsonBuildObject} from 'kysely/helpers/postgres';
 import type {EventFrame, ServerEvent} from '#contract/common/event';
 import type {Database, Db} from './database/database.ts';
 
@@ -55,8 +56,9 @@ async function publishToMany<Data>(
   data: Data,
 ) {
   const frame = JSON.stringify(frameOf(event, data));
+  const payload = jsonBuildObject({to: sql`json_agg(id)`, frame: sql`${frame}::text::json`});
   const notify = sql`
-    select pg_notify(${EVENT_CHANNEL}, json_build_object('to', json_agg(id), 'frame', ${frame}::text::json)::text)
+    select pg_notify(${EVENT_CHANNEL}, ${payload}::text)
     from (
       select id, (row_number() over () - 1) / ${sql.lit(RECIPIENTS_PER_PAYLOAD)} as part
       from ${audience} as audience) as numbered

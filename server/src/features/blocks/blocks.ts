@@ -6,7 +6,7 @@ import {pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../users/index.ts';
-import {presentMemberRef, seenMember} from '../members/index.ts';
+import {hasBlocked, presentMemberRef, seenMember} from '../members/index.ts';
 import {memberBlocked} from '../signals.ts';
 
 /** Works on anyone, visible or not: being blocked first must not prevent blocking back. */
@@ -45,14 +45,12 @@ export async function unblock(
   await events.publish(db, [ownerId], conversationChanged, {partnerId: targetId});
 }
 
-export async function hasBlocked({db}: Deps, ownerId: string, targetId: string): Promise<boolean> {
-  const row = await db
-    .selectFrom('blocks')
-    .select('targetId')
-    .where('ownerId', '=', ownerId)
-    .where('targetId', '=', targetId)
-    .executeTakeFirst();
-  return row !== undefined;
+export function blockStatus(
+  {db}: Deps,
+  ownerId: string,
+  targetId: string,
+): Promise<{blocked: boolean}> {
+  return db.selectNoFrom(hasBlocked(ownerId, targetId).as('blocked')).executeTakeFirstOrThrow();
 }
 
 export async function blockedMembers(

@@ -1,1 +1,1 @@
-export {block, blockedMembers, hasBlocked, unblock} from './blocks.ts';
+export {block, blockedMembers, blockStatus, unblock} from './blocks.ts';

@@ -12,7 +12,6 @@ import {
   rank,
   todayAt,
   type Criteria,
-  type Leader,
   type MemberIndex,
   type Position,
   type Viewer,
@@ -33,26 +32,6 @@ interface Cursor extends Position {
 
 const CURSOR_LIFETIME_MS = DAY_MS;
 
-/**
- * The cards that a page may need, by id. Members' rows lie scattered and one query waits for each
- * in turn, so two load half each.
- */
-async function cardsOf(
-  deps: Deps,
-  viewer: Viewer,
-  found: Leader[],
-): Promise<Map<string, MemberCard>> {
-  const ids = [
-    ...found.filter(member => !member.incognito).slice(0, CARDS_PER_PAGE),
-    ...found.filter(member => member.incognito),
-  ].map(member => member.userId);
-  const halves = [ids.slice(0, CARDS_PER_PAGE / 2), ids.slice(CARDS_PER_PAGE / 2)];
-  const loaded = await Promise.all(
-    halves.filter(half => half.length > 0).map(half => loadCards(deps.db, deps, viewer, half)),
-  );
-  return new Map(loaded.flat().map(card => [card.userId, card]));
-}
-
 export async function cardPage(
   deps: Deps,
   {index, viewer}: {index: MemberIndex; viewer: Viewer},
@@ -72,7 +51,9 @@ export async function cardPage(
     after,
     limit: CARDS_PER_PAGE + 1,
   });
-  const cards = await cardsOf(deps, viewer, found);
+  const ids = found.map(member => member.userId);
+  const loaded = await loadCards(deps.db, deps, viewer, ids);
+  const cards = new Map(loaded.map(card => [card.userId, card]));
   const page = toPage(
     deps.signer,
     key,

@@ -73,10 +73,10 @@ export async function loadCandidates(tx: Tx, userIds: string[], now: Date): Prom
     select id, last_active_at,
       (select count(*) from introductions where member_a = id and day = ${day})
         + (select count(*) from introductions where member_b = id and day = ${day}) as introduced_today,
-      to_json(array(
+      array(
         select member_b from introductions where member_a = id union all
         select target_id from blocks where owner_id = id union all
-        select target_id from acquaintances where owner_id = id)) as ruled_out
+        select target_id from acquaintances where owner_id = id) as ruled_out
     from users where id = any(${userIds})`.execute(tx);
   const histories = new Map(rows.map(row => [row.id, row]));
 

@@ -1,8 +1,9 @@
 import {sql, type Expression, type RawBuilder} from 'kysely';
+import {jsonBuildObject} from 'kysely/helpers/postgres';
 import type {MemberRef} from '#contract/members/views';
 import type {Deps} from '../../services/deps.ts';
-import {presentPhoto} from '../photos/signedUrls.ts';
-import {mainPhoto} from './mainPhoto.ts';
+import {presentPhoto} from '../photos/index.ts';
+import {mainPhoto} from './shownPhotos.ts';
 import {stateSeenBy, type Sight} from './visibility.ts';
 
 const ANONYMOUS = {displayName: null, gender: null, photo: null};
@@ -20,10 +21,14 @@ export function seenMember(
   memberId: string | Expression<string>,
   sight?: Sight,
 ): RawBuilder<SeenMember> {
+  const seen = jsonBuildObject({
+    state: stateSeenBy(viewerId, sight),
+    displayName: sql.ref('displayName'),
+    gender: sql.ref('gender'),
+    photo: mainPhoto,
+  });
   return sql`(
-    select json_build_object('state', ${stateSeenBy(viewerId, sight)},
-      'displayName', display_name, 'gender', gender, 'photo', ${mainPhoto})
-    from users
+    select ${seen} from users
     left join profiles on profiles.user_id = users.id
     left join profile_revisions on profile_revisions.id = profiles.approved_revision_id
     where users.id = ${memberId})`;

@@ -23,9 +23,7 @@ export async function loadMemberDetail(
   return {
     ...card,
     ...content,
-    photos: profile.photos
-      .filter(photo => photo.reviewStatus === 'approved')
-      .map(photo => presentPhoto(deps, photo)),
+    photos: profile.photos.filter(photo => photo.shown).map(photo => presentPhoto(deps, photo)),
     sharedInterests: sharedItems(viewer.interests, content.interests),
     scoreParts: scorePartsOf(overlapOf(viewer, content)),
   };

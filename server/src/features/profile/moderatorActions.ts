@@ -3,6 +3,7 @@ import {meChanged} from '#contract/account/me';
 import type {RejectionReason} from '#contract/catalogue/ids';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
+import {isShownPhoto} from '../members/index.ts';
 import {lockMembers} from '../users/index.ts';
 import {profileTakenDown, revisionSubmitted, revisionWithdrawn} from '../signals.ts';
 import {decideRevision} from './decideRevision.ts';
@@ -97,7 +98,7 @@ export async function grantBadge(tx: Tx, deps: Deps, userId: string): Promise<vo
     .updateTable('photos')
     .set({vouchedFor: true})
     .where('userId', '=', userId)
-    .where('reviewStatus', '=', 'approved')
+    .where(isShownPhoto)
     .execute();
   await tx
     .updateTable('profiles')

@@ -1,15 +1,26 @@
-import {sql} from 'kysely';
+import {expressionBuilder} from 'kysely';
+import {jsonBuildObject} from 'kysely/helpers/postgres';
 import {commonErrors} from '#contract/common/errors';
-import type {OwnPhoto, OwnProfile} from '#contract/profile/views';
-import type {Db} from '../../services/database/database.ts';
+import type {OwnProfile} from '#contract/profile/views';
+import type {Db, Tables} from '../../services/database/database.ts';
+import {columnRefs} from '../../services/database/json.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
+import {isShownPhoto} from '../members/index.ts';
 import {presentPhoto} from '../photos/index.ts';
 
-const placedPhotos = sql<Pick<OwnPhoto, 'id' | 'blurhash' | 'reviewStatus' | 'rejectReason'>[]>`(
-  select coalesce(json_agg(json_build_object('id', id, 'blurhash', blurhash,
-    'reviewStatus', review_status, 'rejectReason', reject_reason) order by position), '[]')
-  from photos where user_id = profiles.user_id and position is not null)`;
+const eb = expressionBuilder<Tables, 'photos' | 'profiles'>();
+
+const placedPhoto = jsonBuildObject({
+  ...columnRefs(eb, ['id', 'blurhash', 'reviewStatus', 'rejectReason']),
+  shown: isShownPhoto,
+});
+
+const placedPhotos = eb
+  .selectFrom('photos')
+  .select(eb.fn.jsonAgg(placedPhoto).orderBy('position').as('photos'))
+  .whereRef('photos.userId', '=', 'profiles.userId')
+  .where('position', 'is not', null);
 
 /** The profile's row under its latest revision, whose `id` and `createdAt` win, and the approved one. */
 export async function findProfile(db: Db, userId: string) {
@@ -22,7 +33,8 @@ export async function findProfile(db: Db, userId: string) {
     .execute();
   const latest = rows.find(row => row.id === row.latestRevisionId);
   if (!latest) return null;
-  return {...latest, approved: rows.find(row => row.id === row.approvedRevisionId) ?? null};
+  const approved = rows.find(row => row.id === row.approvedRevisionId) ?? null;
+  return {...latest, photos: latest.photos ?? [], approved};
 }
 
 export type StoredProfile = NonNullable<Awaited<ReturnType<typeof findProfile>>>;
@@ -36,7 +48,11 @@ export async function loadOwnProfile(
   return (
     profile && {
       ...profile,
-      photos: profile.photos.map(photo => ({...photo, ...presentPhoto(deps, photo)})),
+      photos: profile.photos.map(({reviewStatus, rejectReason, ...photo}) => ({
+        ...presentPhoto(deps, photo),
+        reviewStatus,
+        rejectReason,
+      })),
       consentedAt: profile.consentedAt?.toISOString() ?? null,
       verified: profile.verifiedAt !== null,
       boostedUntil: profile.boostedUntil?.toISOString() ?? null,

@@ -49,7 +49,7 @@ export async function readChanges(
   since: Bookmark,
 ): Promise<{memberIds: string[]; bookmark: Bookmark} | null> {
   const {rows} = await sql<Bookmark & {changes: string[]}>`
-    select ${bookmarkColumns}, to_json(array(${changesSince(since)} limit ${CHANGES_MAX})) as changes`.execute(
+    select ${bookmarkColumns}, array(${changesSince(since)} limit ${CHANGES_MAX}) as changes`.execute(
     db,
   );
   const {changes, ...bookmark} = rows[0]!;

@@ -1,19 +1,43 @@
-import {sql, type RawBuilder} from 'kysely';
+import {expressionBuilder, sql, type RawBuilder} from 'kysely';
+import {jsonBuildObject} from 'kysely/helpers/postgres';
+import type {DealBreakers} from '#contract/dealBreakers/endpoints';
+import {CHOICE_FIELDS} from '#contract/discovery/choices';
 import {anyId} from '../../services/database/anyId.ts';
-import type {Db} from '../../services/database/database.ts';
+import type {Db, Tables} from '../../services/database/database.ts';
+import {columnRefs} from '../../services/database/json.ts';
+import {hasShownPhoto} from '../members/index.ts';
 import type {PackedIds} from './memory/ids.ts';
 import type {AcquaintedViewer, Listing, Viewer} from './memory/listing.ts';
 
+const eb = expressionBuilder<Tables, 'profiles' | 'profileRevisions'>();
+
 // Members are read as JSON, which Node parses several times faster than rows that hold arrays.
-const matchable = sql`
-  profiles.user_id as "userId", gender, birth_date as "birthDate", hide_age as "hideAge",
-  city_id as "cityId", lat, lng, goal, "values", interests,
-  religion, children_wanted as "childrenWanted", smoking,
-  marital_status as "maritalStatus", has_children as "hasChildren",
-  marriage_timing as "marriageTiming", relocation, faith_practice as "faithPractice",
-  seeking_gender as "seekingGender", age_min as "ageMin", age_max as "ageMax",
-  max_distance_km as "maxDistanceKm",
-  coalesce((select rules from deal_breakers where user_id = profiles.user_id), '{}') as "dealBreakers"`;
+// Its type follows from these columns, so a field that is left out fails to compile.
+const matchable = {
+  ...columnRefs(eb, CHOICE_FIELDS),
+  ...columnRefs(eb, ['gender', 'birthDate', 'hideAge', 'values', 'interests']),
+  ...columnRefs(eb, ['cityId', 'lat', 'lng']),
+  ...columnRefs(eb, ['seekingGender', 'ageMin', 'ageMax', 'maxDistanceKm']),
+  userId: eb.ref('profiles.userId'),
+  dealBreakers: sql<DealBreakers>`
+    coalesce((select rules from deal_breakers where user_id = profiles.user_id), '{}')`,
+};
+
+const listing: RawBuilder<Listing> = jsonBuildObject({
+  ...matchable,
+  ...columnRefs(eb, ['incognito', 'hiddenFromSearch', 'openToFriendship']),
+  verified: sql<boolean>`verified_at is not null`,
+  hasPhotos: hasShownPhoto,
+  joinedAt: sql<number>`floor(date_part('epoch', first_approved_at))`,
+  boostedUntil: sql<number | null>`floor(date_part('epoch', boosted_until))`,
+});
+
+const asViewer: RawBuilder<Viewer> = jsonBuildObject({
+  ...matchable,
+  blocked: packed(sql`
+    select target_id from blocks where owner_id = profiles.user_id union all
+    select owner_id from blocks where target_id = profiles.user_id`),
+});
 
 /** Whether a member appears in lists at all, for a query with `users` and `profiles` in scope. */
 export const isListed = sql<boolean>`(
@@ -26,21 +50,14 @@ export async function loadListings(
   limit: number | null = null,
 ): Promise<Listing[]> {
   // `offset 0` keeps the joins index probes. A merge join would read `users` from its start.
-  const {rows} = await sql<{listings: Listing[] | null}>`
-    select json_agg(listing) as listings from (
-      select ${matchable}, incognito, verified_at is not null as verified,
-        hidden_from_search as "hiddenFromSearch", open_to_friendship as "openToFriendship",
-        floor(date_part('epoch', first_approved_at)) as "joinedAt",
-        floor(date_part('epoch', boosted_until)) as "boostedUntil",
-        exists (select from photos where user_id = profiles.user_id
-          and position is not null and review_status = 'approved' offset 0) as "hasPhotos"
-      from profiles,
-        lateral (select status from users where id = profiles.user_id offset 0) users,
-        lateral (select * from profile_revisions where id = approved_revision_id offset 0) revision
-      where ${isListed} and ${condition}
-      order by profiles.user_id limit ${limit}
-    ) listing`.execute(db);
-  return rows[0]?.listings ?? [];
+  const {rows} = await sql<{listing: Listing}>`
+    select ${listing} as listing
+    from profiles,
+      lateral (select status from users where id = profiles.user_id offset 0) users,
+      lateral (select * from profile_revisions where id = approved_revision_id offset 0) revision
+    where ${isListed} and ${condition}
+    order by profiles.user_id limit ${limit}`.execute(db);
+  return rows.map(row => row.listing);
 }
 
 export function withIds(userIds: readonly string[]): RawBuilder<boolean> {
@@ -54,15 +71,9 @@ function packed(ids: RawBuilder<unknown>): RawBuilder<PackedIds> {
 /** A member as they look for others: by their latest revision, approved or not. */
 export function viewerJson(userId: string | RawBuilder<unknown>): RawBuilder<Viewer | null> {
   return sql`(
-    select to_json(viewer) from (
-      select ${matchable},
-        ${packed(sql`
-          select target_id from blocks where owner_id = profiles.user_id union all
-          select owner_id from blocks where target_id = profiles.user_id`)} as blocked
-      from profiles
-      join profile_revisions on profile_revisions.id = profiles.latest_revision_id
-      where profiles.user_id = ${userId}
-    ) viewer)`;
+    select ${asViewer} from profiles
+    join profile_revisions on profile_revisions.id = profiles.latest_revision_id
+    where profiles.user_id = ${userId})`;
 }
 
 export async function withAcquaintances(db: Db, viewer: Viewer): Promise<AcquaintedViewer> {

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {EvidenceMessage, ReportView} from '#contract/moderation/views';
 import {NO_CONSENTED_ANSWERS} from '#contract/profile/content';
 import {revisionContent, type RevisionContent} from '#contract/profile/views';
@@ -7,6 +8,7 @@ import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound} from '../../services/refusal.ts';
 import {conversationAsEvidence} from '../chat/index.ts';
+import {isShownPhoto} from '../members/index.ts';
 import {presentPhoto} from '../photos/index.ts';
 
 interface FrozenProfile {
@@ -24,11 +26,15 @@ export async function freezeProfile(tx: Tx, userId: string): Promise<FrozenProfi
       ),
     )
     .selectAll('profileRevisions')
-    .select(
-      sql<FrozenProfile['photos']>`(
-        select coalesce(json_agg(json_build_object('id', id, 'blurhash', blurhash) order by position), '[]')
-        from photos where user_id = profiles.user_id and position is not null
-          and (review_status = 'approved' or approved_revision_id is null))`.as('photos'),
+    .select(({selectFrom, or, eb}) =>
+      jsonArrayFrom(
+        selectFrom('photos')
+          .select(['photos.id', 'blurhash'])
+          .whereRef('photos.userId', '=', 'profiles.userId')
+          .where('position', 'is not', null)
+          .where(or([isShownPhoto, eb('approvedRevisionId', 'is', null)]))
+          .orderBy('position'),
+      ).as('photos'),
     )
     .where('profiles.userId', '=', userId)
     .executeTakeFirst();

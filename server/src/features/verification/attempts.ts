@@ -16,14 +16,13 @@ import {limitRate} from '../../services/rateLimit.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../users/index.ts';
 import {openCase} from '../cases/index.ts';
+import {hasShownPhoto} from '../members/index.ts';
 import {acceptImage} from '../photos/index.ts';
 
 // Without a limit, one could draw until the pose fits a photo of somebody else.
 const DRAWS = {name: 'poses', max: POSES_PER_DAY, windowMs: DAY_MS};
 
-export const hasApprovedPhoto = sql<boolean>`profiles.approved_revision_id is not null and exists (
-  select from photos
-  where user_id = profiles.user_id and position is not null and review_status = 'approved')`;
+export const hasApprovedPhoto = sql<boolean>`profiles.approved_revision_id is not null and ${hasShownPhoto}`;
 
 export async function verificationOf(
   db: Db,
