@@ -5,7 +5,7 @@ import {handle, type Route} from '../services/http/route.ts';
 import {VERSION} from '../services/version.ts';
 
 export function systemRoutes(others: Route[]): Route[] {
-  let document: string | undefined;
+  let document: Promise<string> | undefined;
   const routes: Route[] = [
     handle(getLiveness, () => ({status: 'ok' as const})),
     handle(getHealth, async ({deps}) => {
@@ -14,7 +14,7 @@ export function systemRoutes(others: Route[]): Route[] {
     }),
     handle(getOpenApi, () => {
       const endpoints = [...others, ...routes].map(route => route.endpoint);
-      return (document ??= JSON.stringify(openApiDocument(endpoints, VERSION)));
+      return (document ??= openApiDocument(endpoints, VERSION).then(JSON.stringify));
     }),
   ];
   return routes;

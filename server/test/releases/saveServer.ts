@@ -16,6 +16,7 @@ import {getNotificationSettings} from '#contract/notifications/endpoints';
 import {listNotices} from '#contract/moderationNotices/endpoints';
 import {listBlocks} from '#contract/blocks/endpoints';
 import {listFavourites} from '#contract/favourites/endpoints';
+import {getOpenApi} from '#contract/system/endpoints';
 import {postgresProgram, startPostgres} from '../../../scripts/support/postgres.ts';
 import {openSession} from '../../src/features/auth/index.ts';
 import {say} from '../support/chat.ts';
@@ -72,6 +73,8 @@ for (const {url, cardUrl, thumbUrl} of answers[pathOf(getMe)].profile.photos) {
 const {publicUrl, secret} = settings;
 const savedAt = world.clock.now();
 save('server.json', JSON.stringify({savedAt, publicUrl, secret, refreshToken, answers}));
+
+writeFileSync(process.env.OPENAPI_FILE, (await hero.send(getOpenApi)).body);
 
 const media = (await storedKeys(world)).map(key => [
   key,

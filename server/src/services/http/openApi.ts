@@ -1,6 +1,14 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 import {API_PREFIX, type Access, type Endpoint} from '#contract/common/endpoint';
 import {commonErrors, errorBody, type ErrorKind} from '#contract/common/errors';
+import {contractExports, type ContractExport} from './contractExports.ts';
+import {
+  capitalised,
+  jsonSchema,
+  namedSchemas,
+  type JsonSchema,
+  type NamedSchemas,
+} from './namedSchemas.ts';
 
 const {unauthorized, suspended, forbidden, profile_required, invalid_input} = commonErrors;
 
@@ -18,54 +26,75 @@ const UPLOAD = {
   properties: {file: {type: 'string', contentMediaType: 'image/*'}},
 };
 
-export function openApiDocument(endpoints: Endpoint[], version: string): Record<string, unknown> {
-  const paths = Object.entries(Object.groupBy(endpoints, ({path}) => path)).map(
-    ([path, group = []]) => [
-      path,
-      Object.fromEntries(
-        group.map(endpoint => [endpoint.method.toLowerCase(), operation(endpoint)]),
-      ),
-    ],
-  );
+export async function openApiDocument(endpoints: Endpoint[], version: string): Promise<object> {
+  const contract = await contractExports();
+  const schemas = namedSchemas(contract);
+  const ids = operationIds(endpoints, contract);
+  const paths: Record<string, Record<string, object>> = {};
+  for (const [endpoint, id] of ids) {
+    (paths[endpoint.path] ??= {})[endpoint.method.toLowerCase()] = operation(endpoint, id, schemas);
+  }
   return {
     openapi: '3.1.0',
     info: {title: 'Dating Service', version},
     servers: [{url: API_PREFIX}],
-    paths: Object.fromEntries(paths),
+    paths,
     components: {
-      schemas: {Error: jsonSchema(errorBody, 'output')},
+      schemas: {Error: jsonSchema(errorBody, 'output'), ...schemas.used},
       securitySchemes: {bearer: {type: 'http', scheme: 'bearer', bearerFormat: 'JWT'}},
     },
   };
 }
 
-function operation(endpoint: Endpoint): object {
+/** An endpoint's name in the contract, after its area's where two areas use the same one. */
+function operationIds(endpoints: Endpoint[], contract: ContractExport[]): [Endpoint, string][] {
+  const named = endpoints.map(endpoint => {
+    const exported = contract.find(({value}) => value === endpoint);
+    if (!exported) throw new Error(`The contract does not export ${endpoint.path}`);
+    return {...exported, endpoint};
+  });
+  return named.map(({endpoint, area, name}) => {
+    const shared = named.some(other => other.name === name && other.endpoint !== endpoint);
+    return [endpoint, shared ? area + capitalised(name) : name];
+  });
+}
+
+function operation(endpoint: Endpoint, operationId: string, schemas: NamedSchemas): object {
+  const name = capitalised(operationId);
   const {summary, access, params, query, body, upload} = endpoint;
   const content = upload
     ? {'multipart/form-data': {schema: UPLOAD}}
-    : body && json(jsonSchema(body, 'input'));
+    : body && json(schemas.refer(jsonSchema(body, 'input'), `${name}Request`));
   return {
+    operationId,
     summary,
     'x-access': access,
     security: access === 'public' ? [] : [{bearer: []}],
-    parameters: [...parameters(params, 'path'), ...parameters(query, 'query')],
+    parameters: [...parameters(params, 'path', schemas), ...parameters(query, 'query', schemas)],
     requestBody: content && {required: true, content},
-    responses: {...success(endpoint), ...refusals(endpoint)},
+    responses: {...success(endpoint, `${name}Response`, schemas), ...refusals(endpoint)},
   };
 }
 
-function parameters(schema: z.ZodObject | undefined, place: 'path' | 'query'): object[] {
+function parameters(
+  schema: z.ZodObject | undefined,
+  place: 'path' | 'query',
+  schemas: NamedSchemas,
+): object[] {
   const {properties = {}, required = []} = schema ? jsonSchema(schema, 'input') : {};
   return Object.entries(properties).map(([name, property]) => ({
     name,
     in: place,
     required: required.includes(name),
-    schema: property,
+    schema: schemas.refer(property as JsonSchema),
   }));
 }
 
-function success({response, produces}: Endpoint): object {
-  if (response) return {200: {description: 'Done', content: json(jsonSchema(response, 'output'))}};
+function success({response, produces}: Endpoint, name: string, schemas: NamedSchemas): object {
+  if (response) {
+    const content = json(schemas.refer(jsonSchema(response, 'output'), name));
+    return {200: {description: 'Done', content}};
+  }
   return produces
     ? {200: {description: 'A file', content: {[produces]: {}}}}
     : {204: {description: 'Done'}};
@@ -86,10 +115,6 @@ function refusals({access, errors = [], params, query, body}: Endpoint): object 
       },
     ]),
   );
-}
-
-function jsonSchema(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.BaseSchema {
-  return {...z.toJSONSchema(schema, {io, unrepresentable: 'any'}), $schema: undefined};
 }
 
 function json(schema: object): object {
