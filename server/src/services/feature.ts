@@ -12,9 +12,12 @@ export interface Feature {
   settings?: SettingsGroup[];
   jobs?: Job[];
   reactions?: Reaction[];
-  /** Named sections of "Download my data". */
+  /**
+   * Named sections of "Download my data". A list that grows with a member's history is an async
+   * generator of batches of rows. In a list, a field such as `partnerId` gains the member's name.
+   */
   exportData?(deps: Deps, userId: string): Promise<Record<string, unknown>>;
-  exportFiles?(deps: Deps, userId: string): Promise<ExportedFile[]>;
+  exportFiles?(deps: Deps, userId: string): AsyncIterable<ExportedFile> | Promise<ExportedFile[]>;
   /** Runs before the server listens. Clean up in `http.addHook('onClose')`. */
   start?(deps: Deps, http: FastifyInstance): Promise<void> | void;
 }

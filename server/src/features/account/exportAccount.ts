@@ -1,12 +1,54 @@
+import {Readable} from 'node:stream';
+import {finished} from 'node:stream/promises';
 import {ZipFile} from 'yazl';
 import {HOUR_MS} from '#contract/common/calendar';
 import type {Deps} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {limitRate, type RateLimit} from '../../services/rateLimit.ts';
+import {loadAccount} from './me.ts';
+import {namePeople} from './namePeople.ts';
 
 const EXPORTS_PER_MEMBER: RateLimit = {name: 'exports', max: 5, windowMs: HOUR_MS};
 
-/** A ZIP archive of `data.json` and the member's photos, gathered from every feature. */
+type Batches = AsyncIterable<unknown[]> | unknown[][];
+
+function batchesIn(section: unknown): Batches | null {
+  if (Array.isArray(section)) return [section];
+  return section instanceof Object && Symbol.asyncIterator in section ? (section as Batches) : null;
+}
+
+function indented(value: unknown, indent: string): string {
+  return JSON.stringify(value ?? null, null, 2).replaceAll('\n', `\n${indent}`);
+}
+
+async function* listAsJson({db}: Deps, userId: string, batches: Batches): AsyncGenerator<string> {
+  let separator = '';
+  yield '[';
+  for await (const batch of batches) {
+    if (batch.length === 0) continue;
+    const rows = await namePeople(db, userId, batch);
+    yield separator + rows.map(row => `\n    ${indented(row, '    ')}`).join();
+    separator = ',';
+  }
+  yield separator ? '\n  ]' : ']';
+}
+
+async function* dataAsJson(deps: Deps, userId: string, sections: object): AsyncGenerator<string> {
+  let separator = '{';
+  for (const [name, section] of Object.entries(sections)) {
+    yield `${separator}\n  ${JSON.stringify(name)}: `;
+    const batches = batchesIn(section);
+    if (batches) yield* listAsJson(deps, userId, batches);
+    else yield indented(section, '  ');
+    separator = ',';
+  }
+  yield '\n}\n';
+}
+
+/**
+ * A ZIP archive of `data.json` and the member's files, gathered from every feature. It is read no
+ * faster than it is downloaded. A failure on the way breaks the download, so it never looks whole.
+ */
 export async function exportAccount(
   deps: Deps,
   features: Feature[],
@@ -14,17 +56,26 @@ export async function exportAccount(
 ): Promise<NodeJS.ReadableStream> {
   await limitRate(deps, EXPORTS_PER_MEMBER, userId);
   const mtime = deps.clock.now();
-  const data = {exportedAt: mtime, howWeUseIt: `${deps.settings.publicUrl}/legal/privacy`};
-  const archive = new ZipFile();
+  const sections = {exportedAt: mtime, howWeUseIt: `${deps.settings.publicUrl}/legal/privacy`};
+  for (const feature of features) Object.assign(sections, await feature.exportData?.(deps, userId));
 
-  // Everything is read before the first byte leaves, so a failure is an error and not a short file.
-  for (const feature of features) {
-    Object.assign(data, await feature.exportData?.(deps, userId));
-    for (const file of (await feature.exportFiles?.(deps, userId)) ?? []) {
-      archive.addBuffer(Buffer.from(file.bytes), file.name, {mtime, compress: false});
-    }
+  const archive = new ZipFile();
+  const output = archive.outputStream as Readable;
+  function add(name: string, content: AsyncIterable<string> | Uint8Array[]): Promise<void> {
+    const stream = Readable.from(content, {objectMode: false});
+    archive.addReadStream(stream, name, {mtime});
+    return finished(stream);
   }
-  archive.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json', {mtime});
-  archive.end();
-  return archive.outputStream;
+  async function write(): Promise<void> {
+    for (const feature of features) {
+      for await (const {name, bytes} of (await feature.exportFiles?.(deps, userId)) ?? [])
+        await add(name, [bytes]);
+    }
+    await add('data.json', dataAsJson(deps, userId, sections));
+    // Some sections would be missing for a member who left meanwhile.
+    await loadAccount(deps.db, userId);
+    archive.end();
+  }
+  write().catch((error: Error) => output.destroy(error));
+  return output;
 }

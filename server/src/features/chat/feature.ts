@@ -16,7 +16,7 @@ import {
 } from '../signals.ts';
 import {delivery} from './delivery/index.ts';
 import {tencentJobs} from './delivery/tencent.ts';
-import {messagesWrittenBy} from './history.ts';
+import {messagesWrittenBy} from './exportMessages.ts';
 
 /** Whoever the member blocked hears nothing, since any event would show that they are still here. */
 function tellPartners(db: Db, {events}: Deps, userId: string): Promise<void> {
@@ -80,5 +80,5 @@ export const feature: Feature = {
     }),
   ],
 
-  exportData: async ({db}, userId) => ({messages: await messagesWrittenBy(db, userId)}),
+  exportData: async ({db}, userId) => ({messages: messagesWrittenBy(db, userId)}),
 };

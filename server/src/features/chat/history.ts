@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import type {Message} from '#contract/chat/views';
 import type {Db} from '../../services/database/database.ts';
 import {pairOf} from './pair.ts';
@@ -49,20 +48,5 @@ export function partnersOf(
     .select(['side.partnerId as userId', 'side.id as conversationId'])
     .where('side.userId', '=', userId)
     .where('users.status', '<>', 'deleted')
-    .execute();
-}
-
-/** Only what the member wrote: their partners' words are the partners' own. */
-export function messagesWrittenBy(db: Db, userId: string): Promise<object[]> {
-  // Not a join, for which the planner may read all of the member's messages once per conversation.
-  const recipient = sql<string>`(
-    select case member_a when sender_id then member_b else member_a end
-    from conversations where id = conversation_id)`;
-  return db
-    .selectFrom('messages')
-    .select(['conversationId', recipient.as('recipientId'), 'kind', 'text', 'dateId', 'sentAt'])
-    .where('senderId', '=', userId)
-    .orderBy('conversationId')
-    .orderBy('seq')
     .execute();
 }

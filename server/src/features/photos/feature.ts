@@ -16,9 +16,6 @@ function photosOf(db: Db, userId: string) {
     .execute();
 }
 
-/** The archive is made in memory, and a week of unused uploads could fill that. */
-const EXPORTED_FILES_MAX = 30;
-
 const archiveName = (id: string) => `photos/${id}.webp`;
 
 export const feature: Feature = {
@@ -36,14 +33,12 @@ export const feature: Feature = {
     return {photos: photos.map(photo => ({...photo, file: archiveName(photo.id)}))};
   },
 
-  async exportFiles(deps, userId) {
-    const photos = await photosOf(deps.db, userId);
-    const files = photos.slice(0, EXPORTED_FILES_MAX).map(async ({id}) => {
+  async *exportFiles(deps, userId) {
+    for (const {id} of await photosOf(deps.db, userId)) {
       const bytes = await deps.use(mediaStore).get(photoKey(id, 'full'));
       // An upload that was cut short has a row and no file.
-      return bytes ? [{name: archiveName(id), bytes}] : [];
-    });
-    return (await Promise.all(files)).flat();
+      if (bytes) yield {name: archiveName(id), bytes};
+    }
   },
 
   start(deps, http) {

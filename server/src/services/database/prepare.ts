@@ -1,5 +1,6 @@
 import type {Settings} from '../settings.ts';
 import type {Db} from './database.ts';
+import {guardLeavers} from './guardLeavers.ts';
 import {claimDatabase, migrate} from './migrate.ts';
 
 /** Migrates the database and stamps it. One that belongs to the other mode is refused untouched. */
@@ -12,4 +13,5 @@ export async function prepareDatabase(db: Db, mode: Settings['mode']): Promise<v
     .catch(() => undefined);
   if (!stamp || stamp.mode === mode) await migrate(db);
   await claimDatabase(db, mode);
+  await guardLeavers(db);
 }
