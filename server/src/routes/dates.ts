@@ -7,14 +7,7 @@ import {
   listDates,
   proposeDate,
 } from '#contract/dates/endpoints';
-import {
-  checkIn,
-  giveDateFeedback,
-  shareDate,
-  stopSharingDate,
-} from '#contract/dateSafety/endpoints';
 import {answerDate, calendarFile, datePage, loadDate, propose} from '../features/dates/index.ts';
-import {recordCheckIn, recordFeedback, share, stopSharing} from '../features/dateSafety/index.ts';
 import {handle} from '../services/http/route.ts';
 
 export const routes = [
@@ -32,14 +25,5 @@ export const routes = [
   ),
   handle(getDateCalendar, ({deps, caller, params, language}) =>
     calendarFile(deps, caller.userId, params.id, language),
-  ),
-
-  handle(shareDate, ({deps, caller, params, body}) =>
-    share(deps, caller.userId, params.id, body.timeZone),
-  ),
-  handle(stopSharingDate, ({deps, caller, params}) => stopSharing(deps, caller.userId, params.id)),
-  handle(checkIn, ({deps, caller, params}) => recordCheckIn(deps, caller.userId, params.id)),
-  handle(giveDateFeedback, ({deps, caller, params, body}) =>
-    recordFeedback(deps, caller.userId, params.id, body),
   ),
 ];

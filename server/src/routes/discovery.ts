@@ -1,8 +1,3 @@
-import {
-  getDealBreakers,
-  previewDealBreakers,
-  setDealBreakers,
-} from '#contract/dealBreakers/endpoints';
 import {countSearch, discover, findFriends, search} from '#contract/discovery/endpoints';
 import {
   changeSavedSearch,
@@ -10,7 +5,6 @@ import {
   listSavedSearches,
   saveSearch,
 } from '#contract/discovery/savedSearches';
-import {countHidden, loadDealBreakers, saveDealBreakers} from '../features/dealBreakers/index.ts';
 import {
   addSavedSearch,
   countMembers,
@@ -44,8 +38,4 @@ export const routes = [
   handle(deleteSavedSearch, ({deps, caller, params}) =>
     removeSavedSearch(deps.db, caller.userId, params.id),
   ),
-
-  handle(getDealBreakers, ({deps, caller}) => loadDealBreakers(deps.db, caller.userId)),
-  handle(setDealBreakers, ({deps, caller, body}) => saveDealBreakers(deps.db, caller.userId, body)),
-  handle(previewDealBreakers, ({deps, caller, body}) => countHidden(deps, caller.userId, body)),
 ];

@@ -1,18 +1,9 @@
-import {getMember} from '#contract/members/endpoints';
 import {submitProfile, updateProfile, withdrawConsent} from '#contract/profile/endpoints';
-import {
-  createProfile,
-  editProfile,
-  eraseConsentedData,
-  loadMemberDetail,
-} from '../features/profile/index.ts';
+import {createProfile, editProfile, eraseConsentedData} from '../features/profile/index.ts';
 import {handle} from '../services/http/route.ts';
 
 export const routes = [
   handle(submitProfile, ({deps, caller, body}) => createProfile(deps, caller.userId, body)),
   handle(updateProfile, ({deps, caller, body}) => editProfile(deps, caller.userId, body)),
   handle(withdrawConsent, ({deps, caller}) => eraseConsentedData(deps, caller.userId)),
-  handle(getMember, ({deps, caller, params}) =>
-    loadMemberDetail(deps, caller.userId, params.userId),
-  ),
 ];

@@ -1,15 +1,12 @@
-import {randomUUID} from 'node:crypto';
 import * as members from '#contract/moderation/members';
 import * as queue from '#contract/moderation/queue';
 import {updateProfile} from '#contract/profile/endpoints';
 import * as notices from '#contract/moderationNotices/endpoints';
-import {reportMember, reportWithoutAccount} from '#contract/reports/endpoints';
-import {drawPose, getVerification, sendSelfie} from '#contract/verification/endpoints';
-import {say} from '../support/chat.ts';
-import {itemOf, noticesOf, picture, selfieSent, suspended} from '../support/moderation.ts';
+import {reportMember} from '#contract/reports/endpoints';
+import {itemOf, noticesOf, suspended, takenDown} from '../support/moderation.ts';
 import {sample, type Scenario, type Stage} from '../support/scenario.ts';
+import {about} from '../support/ties.ts';
 
-const about = ({id}: {id: string}) => ({params: {userId: id}});
 const TAKE_DOWN = {reason: 'advertising'} as const;
 
 async function anEdit(stage: Stage) {
@@ -22,12 +19,6 @@ async function aReport(stage: Stage) {
   const [reporter, reported] = [await stage.partner(), await stage.partner()];
   await reporter.call(reportMember, {body: {userId: reported.id, reason: 'fake'}});
   return {params: await itemOf(stage.world, 'report', reported)};
-}
-
-async function takenDown(stage: Stage) {
-  const partner = await stage.partner();
-  await stage.moderator.call(members.takeDownMember, {...about(partner), body: TAKE_DOWN});
-  return partner;
 }
 
 export const scenario: Scenario = {
@@ -61,48 +52,9 @@ export const scenario: Scenario = {
       ...about(await stage.partner()),
       body: TAKE_DOWN,
     })),
-    sample(members.restoreMember, async stage => about(await takenDown(stage))),
-
-    sample(
-      reportMember,
-      async stage => {
-        const [reporter, reported] = [await stage.partner(), await stage.partner()];
-        const {conversationId} = await say(reported, reporter, 'Hello');
-        const body = {userId: reported.id, conversationId, clientId: randomUUID(), text: 'Rude.'};
-        return {as: reporter, body: {...body, reason: 'offensive' as const}};
-      },
-      {ownIdInBody: true},
+    sample(members.restoreMember, async stage =>
+      about(await takenDown(stage.moderator, await stage.partner())),
     ),
-    sample(reportWithoutAccount, () => ({
-      body: {
-        reason: 'fake' as const,
-        location: 'Jan from Kraków',
-        explanation: 'He uses my photos.',
-        name: 'Adam Nowak',
-        email: `${randomUUID()}@example.test`,
-        goodFaith: true as const,
-      },
-    })),
-
-    sample(notices.listNotices),
-    sample(notices.getSuspension),
-    sample(notices.markNoticesRead, () => ({body: {ids: [randomUUID()]}})),
-    sample(notices.getScamAlert, async stage => about(await stage.partner()), {
-      openToOthers: 'The id names a member, and each caller learns only of their own warning.',
-    }),
-    sample(notices.appealNotice, async stage => {
-      const partner = await takenDown(stage);
-      const [notice] = await noticesOf(partner);
-      return {as: partner, params: {id: notice!.id}, body: {text: 'It was not an advert.'}};
-    }),
-
-    sample(getVerification),
-    sample(drawPose, async stage => ({as: await stage.partner(), body: {faceOnly: true}})),
-    sample(sendSelfie, async stage => {
-      const partner = await stage.partner();
-      const {id} = (await partner.call(drawPose, {body: {}})) as {id: string};
-      return {as: partner, params: {id}, file: await picture(1).toBuffer()};
-    }),
   ],
 
   async live(stage, {secret, theirs}) {
@@ -122,7 +74,6 @@ export const scenario: Scenario = {
       body: {text: `I object: ${secret}`},
     });
     await moderator.call(queue.approveCase, {params: await itemOf(world, 'appeal', hero)});
-    await selfieSent(hero);
   },
 
   keeps: {

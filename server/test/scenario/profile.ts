@@ -1,11 +1,8 @@
 import {getMe} from '#contract/account/me';
-import {findCities, getCatalogue} from '#contract/catalogue/endpoints';
-import {getMember} from '#contract/members/endpoints';
-import {getPhotoFile, listUnusedPhotos, uploadPhoto} from '#contract/photos/endpoints';
 import {submitProfile, updateProfile, withdrawConsent} from '#contract/profile/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
 import {submissionOf} from '../support/people.ts';
-import {fileCall, portrait, upload} from '../support/photos.ts';
+import {upload} from '../support/photos.ts';
 import {sample, type Scenario} from '../support/scenario.ts';
 
 async function photoIdsOf(member: Actor): Promise<string[]> {
@@ -14,14 +11,6 @@ async function photoIdsOf(member: Actor): Promise<string[]> {
 
 export const scenario: Scenario = {
   samples: [
-    sample(getCatalogue),
-    sample(findCities, () => ({query: {q: 'kra'}})),
-    sample(uploadPhoto, async () => ({file: await portrait()})),
-    sample(listUnusedPhotos),
-    sample(getPhotoFile, async ({hero}) => fileCall((await upload(hero)).cardUrl), {
-      openToOthers:
-        'The signed URL is the permission, and only those who may see the photo get it.',
-    }),
     sample(
       submitProfile,
       async ({world}) => {
@@ -43,9 +32,6 @@ export const scenario: Scenario = {
       {ownIdInBody: true},
     ),
     sample(withdrawConsent, async stage => ({as: await stage.partner()})),
-    sample(getMember, async stage => ({params: {userId: (await stage.partner()).id}}), {
-      openToOthers: 'An approved profile is there for other members to see.',
-    }),
   ],
 
   async live(stage, {secret, theirs}) {

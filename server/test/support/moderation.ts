@@ -1,5 +1,5 @@
 import sharp, {type Sharp} from 'sharp';
-import {suspendMember} from '#contract/moderation/members';
+import {suspendMember, takeDownMember} from '#contract/moderation/members';
 import {getCase, getQueue} from '#contract/moderation/queue';
 import type {CaseDetails, CaseKind, CaseView} from '#contract/moderation/views';
 import {listNotices, type Notice} from '#contract/moderationNotices/endpoints';
@@ -42,6 +42,14 @@ export async function queueOf(moderator: Client): Promise<string[]> {
 
 export async function noticesOf(member: Client): Promise<Notice[]> {
   return (await member.call(listNotices)).items;
+}
+
+export async function takenDown(moderator: Client, member: Actor): Promise<Actor> {
+  await moderator.call(takeDownMember, {
+    params: {userId: member.id},
+    body: {reason: 'advertising'},
+  });
+  return member;
 }
 
 /** Suspends a member, and signs them in again, as they must to read the notice. */

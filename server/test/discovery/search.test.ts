@@ -18,7 +18,7 @@ import {sendSearchAlerts} from '../../src/features/discovery/savedSearches/alert
 import {startFirebase} from '../stand-ins/firebase.ts';
 import {notificationLog} from '../support/notifications.ts';
 import {startWorld} from '../support/world.ts';
-import {namesIn, TOWNS} from './lists.ts';
+import {namesIn, TOWNS} from '../ranking/lists.ts';
 
 test('filters apply together, any choice within one, and an empty result says what to widen', async () => {
   const world = await startWorld();

@@ -19,8 +19,8 @@ import {say} from '../support/chat.ts';
 import {notificationLog} from '../support/notifications.ts';
 import type {Facts} from '../support/people.ts';
 import {startWorld, type World} from '../support/world.ts';
-import {dealBreakerChoices, profileFacts, switches} from './arbitraries.ts';
-import {oracleList, TOWNS} from './lists.ts';
+import {dealBreakerChoices, profileFacts, switches} from '../ranking/arbitraries.ts';
+import {oracleList, TOWNS} from '../ranking/lists.ts';
 
 const introductionsOf = async (member: Actor) => (await member.call(listIntroductions)).items;
 const namesFor = async (member: Actor) =>

@@ -1,0 +1,6 @@
+import {getHealth, getLiveness, getOpenApi} from '#contract/system/endpoints';
+import {sample, type Scenario} from '../support/scenario.ts';
+
+export const scenario: Scenario = {
+  samples: [sample(getHealth), sample(getLiveness), sample(getOpenApi)],
+};
