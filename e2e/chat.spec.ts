@@ -118,7 +118,7 @@ testWithTencent(
       open(jan, '/messages'),
     ]);
     await helloArrives(olas, jans);
-    expect(tencent.carried).toHaveLength(2);
+    await expect.poll(() => tencent.carried).toHaveLength(2);
 
     await composer(jans).fill('Half a thought');
     tencent.emit(jan.id.replaceAll('-', ''), 'kickedOut', {type: 'multipleAccount'});

@@ -18,6 +18,7 @@ interface Element {
 export interface CarriedMessage {
   From_Account: string;
   To_Account: string;
+  MsgSeq?: number;
   MsgRandom?: number;
   MsgBody: Element[];
   CloudCustomData?: string;
@@ -37,6 +38,11 @@ interface Account {
 }
 
 type Answer = {ErrorCode: number; [field: string]: unknown};
+
+/** How every call answers, except the mute call. */
+function outcome(ErrorCode: number): Answer {
+  return {ActionStatus: ErrorCode ? 'FAIL' : 'OK', ErrorInfo: ErrorCode ? 'Failed' : '', ErrorCode};
+}
 
 /** 0, or the code with which Tencent refuses this UserSig. */
 function checkUserSig(userSig: string, accountId: string): number {
@@ -72,6 +78,8 @@ export class TencentStandIn {
   /** The next REST calls are answered with these codes, inside HTTP 200. */
   readonly failures: number[] = [];
   down = false;
+  /** False while REST works but no SDK can connect, as behind a firewall. */
+  reachesApps = true;
   /** As set in the console. */
   webhook: {url: string; now: () => Date} | null = null;
   readonly #http = Fastify({forceCloseConnections: true});
@@ -83,8 +91,8 @@ export class TencentStandIn {
       async ({params, query, body}, reply) => {
         if (this.down) return reply.code(502).send('Bad Gateway');
         const refusal = this.failures.shift() ?? this.#checkRequest(query, body);
-        const answer = refusal ? {ErrorCode: refusal} : await this.#serve(params['*'], body);
-        return {ActionStatus: answer.ErrorCode ? 'FAIL' : 'OK', ErrorInfo: '', ...answer};
+        if (refusal) return outcome(refusal);
+        return this.#serve(params['*'], body);
       },
     );
     return {
@@ -101,7 +109,7 @@ export class TencentStandIn {
 
   /** The SDK's `login`. Gives 0 or an error code. */
   login(accountId: string, userSig: string, device: SdkListener): number {
-    if (this.down) return 2801;
+    if (this.down || !this.reachesApps) return 2801;
     const account = this.accounts.get(accountId);
     const refusal = checkUserSig(userSig, accountId);
     if (refusal || !account) return refusal || 70107;
@@ -142,7 +150,7 @@ export class TencentStandIn {
     const account = this.accounts.get(Set_Account ?? UserID);
     switch (path) {
       case 'im_open_login_svc/account_import': {
-        if (!ACCOUNT_ID.test(UserID)) return {ErrorCode: 70402};
+        if (!ACCOUNT_ID.test(UserID)) return outcome(70402);
         const fresh: Account = {
           muted: false,
           logins: new Set(),
@@ -150,30 +158,34 @@ export class TencentStandIn {
           devices: new Set(),
         };
         this.accounts.set(UserID, account ?? fresh);
-        return {ErrorCode: 0};
+        return outcome(0);
       }
       case 'openconfigsvr/setnospeaking':
         if (account) account.muted = Number(C2CmsgNospeakingTime) > 0;
-        return {ErrorCode: account ? 0 : 70107};
+        return account ? {ErrorCode: 0, ErrorInfo: ''} : {ErrorCode: 70107, ErrorInfo: 'Failed'};
       case 'im_open_login_svc/kick':
         if (account) account.voided = new Set(account.logins);
         this.emit(UserID, 'kickedOut', {type: 'REST_API_Kick'});
-        return {ErrorCode: account ? 0 : 70107};
+        return outcome(account ? 0 : 70107);
       case 'im_open_login_svc/account_delete': {
         const {DeleteItem} = body as {DeleteItem: {UserID: string}[]};
-        const ResultItem = DeleteItem.map(item => ({
-          ...item,
-          ResultCode: this.accounts.delete(item.UserID) ? 0 : 70107,
-        }));
-        return {ErrorCode: 0, ResultItem};
+        const ResultItem = DeleteItem.map(item =>
+          this.accounts.delete(item.UserID)
+            ? {...item, ResultCode: 0, ResultInfo: ''}
+            : {...item, ResultCode: 70107, ResultInfo: 'Err_TLS_PT_Open_Login_Account_Not_Exist'},
+        );
+        return {...outcome(0), ResultItem};
       }
       case 'openim/sendmsg': {
         const message = body as CarriedMessage;
-        if (message.MsgRandom === undefined) return {ErrorCode: 90005};
-        return {ErrorCode: await this.#carry(message)};
+        if (message.MsgRandom === undefined) return outcome(90005);
+        const refusal = await this.#carry(message);
+        if (refusal) return outcome(refusal);
+        const MsgTime = Math.floor(Date.now() / 1000);
+        return {...outcome(0), MsgTime, MsgKey: `${message.MsgSeq}_${message.MsgRandom}_${MsgTime}`};
       }
       default:
-        return {ErrorCode: 60009};
+        return outcome(60009);
     }
   }
 

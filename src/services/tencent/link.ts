@@ -1,4 +1,4 @@
-import type {TencentLink, TencentOptions, TencentSdk} from './types';
+import type {TencentLink, TencentOptions, TencentSdk, TencentStatus} from './types';
 
 // The values of the SDK's `EVENT`, repeated here so that it is loaded only when in use.
 export const EVENT = {
@@ -10,6 +10,8 @@ export const EVENT = {
   NET_STATE_CHANGE: 'netStateChange',
 };
 const EVICTIONS = ['multipleAccount', 'multipleDevice'];
+/** How long a lost link may take to come back before our own socket is relied on. */
+export const GRACE_MS = 10_000;
 
 /** Asks the server whether Tencent Cloud Chat is in use and, if it is, stays logged in to it. */
 export function linkToTencent(options: TencentOptions): TencentLink {
@@ -17,6 +19,8 @@ export function linkToTencent(options: TencentOptions): TencentLink {
   let phase: 'logging_in' | 'logged_in' | 'waiting' | 'evicted' | 'stopped' = 'logging_in';
   let sdk: TencentSdk | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
+  let grace: ReturnType<typeof setTimeout> | undefined;
+  let isLinked = false;
   let failures = 0;
   const isStopped = () => phase === 'stopped';
 
@@ -25,16 +29,31 @@ export function linkToTencent(options: TencentOptions): TencentLink {
     sdk?.destroy().catch(() => {});
   }
 
-  function tryLater() {
-    if (phase !== 'logging_in' && phase !== 'logged_in') return;
-    phase = 'waiting';
-    if (sdk) onStatus('disconnected');
-    retry = setTimeout(reconnect, retryDelayMs(failures++));
+  function report(status: TencentStatus) {
+    clearTimeout(grace);
+    onStatus(status);
   }
 
   function connected() {
-    onStatus('connected');
+    isLinked = true;
+    report('connected');
     onActivity();
+  }
+
+  function lost() {
+    if (!isLinked) return;
+    isLinked = false;
+    report('disconnected');
+    grace = setTimeout(() => report('connected'), GRACE_MS);
+  }
+
+  function tryLater() {
+    if (phase !== 'logging_in' && phase !== 'logged_in') return;
+    // A login that failed leaves delivery to our socket, so nobody need wait for the next one.
+    if (phase === 'logging_in') report('connected');
+    else lost();
+    phase = 'waiting';
+    retry = setTimeout(reconnect, retryDelayMs(failures++));
   }
 
   function listenTo(source: TencentSdk) {
@@ -53,21 +72,23 @@ export function linkToTencent(options: TencentOptions): TencentLink {
     on(EVENT.NET_STATE_CHANGE, ({state}) => {
       if (phase !== 'logged_in') return;
       if (state === 'connected') connected();
-      else onStatus('disconnected');
+      else lost();
     });
     on(EVENT.KICKED_OUT, ({type = ''}) => {
       if (!EVICTIONS.includes(type)) return tryLater();
       // Logging in again unasked would make two devices evict each other for ever.
       clearTimeout(retry);
       phase = 'evicted';
-      onStatus('evicted');
+      isLinked = false;
+      report('evicted');
     });
   }
 
   async function logIn() {
     const delivery = await fetchDelivery();
     if (!delivery) return tryLater();
-    if (isStopped() || !delivery.tencent) return;
+    if (isStopped()) return;
+    if (!delivery.tencent) return report('connected');
 
     const {sdkAppId, userId, userSig} = delivery.tencent;
     if (!sdk) {
@@ -91,6 +112,7 @@ export function linkToTencent(options: TencentOptions): TencentLink {
     stop() {
       phase = 'stopped';
       clearTimeout(retry);
+      clearTimeout(grace);
       release();
     },
   };

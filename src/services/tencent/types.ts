@@ -7,7 +7,10 @@ export interface TencentSdk {
   destroy(): Promise<unknown>;
 }
 
-/** `evicted`: another device of the member took the connection. */
+/**
+ * `connected`: messages arrive, through Tencent or else our socket. `disconnected`: the link was
+ * lost a moment ago. `evicted`: another device of the member took it.
+ */
 export type TencentStatus = 'connected' | 'disconnected' | 'evicted';
 
 export interface TencentOptions {

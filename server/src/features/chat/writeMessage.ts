@@ -41,9 +41,7 @@ export async function writeMessage(
   const {id, conversationId, seq, senderId, clientId, kind, text, dateId, warning, sentAt} =
     message;
   const isEvent = kind === 'closed' || kind === 'reopened';
-  const carrier = deps.use(delivery);
 
-  // One statement, because every round trip here is time that the recipient waits.
   const {rows} = await sql`
     with stored as (
       insert into messages
@@ -64,9 +62,9 @@ export async function writeMessage(
       unread_a = unread_a + (counts and member_a <> sender_id)::int,
       unread_b = unread_b + (counts and member_b <> sender_id)::int
     from stored where id = ${conversationId}
-    returning ${sql.join([sql`seq`, ...carrier.announcements(message, recipientId)])}`.execute(tx);
+    returning seq`.execute(tx);
   if (rows.length === 0) return null;
 
-  await carrier.dispatch(tx, message);
+  await deps.use(delivery).dispatch(tx, message, recipientId);
   return message;
 }

@@ -90,7 +90,7 @@ export class Connection {
     if (frame.type === 'auth') return this.#signIn(frame.data.token);
     if (!this.#caller) return this.close('unauthorized');
     if (frame.type === 'ping') return this.#send({type: socketPong.type, data: {}});
-    await announceTyping(this.#deps.db, this.#caller.userId, frame.data.partnerId);
+    await announceTyping(this.#deps, this.#caller.userId, frame.data.partnerId);
   }
 
   async #signIn(token: string): Promise<void> {

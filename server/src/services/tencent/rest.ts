@@ -26,7 +26,8 @@ export class TencentError extends Error {
   }
 }
 
-const outcome = z.looseObject({ActionStatus: z.enum(['OK', 'FAIL']), ErrorCode: z.number()});
+// The mute call answers without an `ActionStatus`.
+const outcome = z.looseObject({ActionStatus: z.enum(['OK', 'FAIL']).optional(), ErrorCode: z.number()});
 
 export function randomUint32(): number {
   return randomInt(2 ** 32);
@@ -61,7 +62,7 @@ export async function callTencent(
   for (let attempt = 0; ; attempt++) {
     const answer = await post(access, path, body);
     const {ActionStatus, ErrorCode} = answer;
-    if (ActionStatus === 'OK' && ErrorCode === 0) return answer;
+    if (ActionStatus !== 'FAIL' && ErrorCode === 0) return answer;
 
     const pauseMs = PAUSES_MS[attempt];
     const mayPass = RATE_LIMITED.includes(ErrorCode) || TRANSIENT.includes(ErrorCode);

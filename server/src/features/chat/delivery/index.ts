@@ -14,7 +14,7 @@ import {tencentClient, tencentDelivery} from './tencent.ts';
 
 export const delivery: Provider<Delivery> = deps => {
   const client = deps.use(tencentClient);
-  return client ? tencentDelivery(deps, client) : socketDelivery;
+  return client ? tencentDelivery(deps, client) : socketDelivery(deps);
 };
 
 export function answerTencent(deps: Deps, query: WebhookQuery): WebhookAnswer {

@@ -1,14 +1,11 @@
-import type {RawBuilder} from 'kysely';
 import type {DeliveryView} from '#contract/chat/views';
 import type {Tx} from '../../../services/database/database.ts';
 import type {StoredMessage} from '../tables.ts';
 
 /** How apps learn of a new message. The database holds it either way, so this may be late. */
 export interface Delivery {
-  /** SQL that the statement which stores the message evaluates, saving a round trip. */
-  announcements(message: StoredMessage, recipientId: string): RawBuilder<unknown>[];
   /** Runs once the message is stored, in the same transaction. */
-  dispatch(tx: Tx, message: StoredMessage): Promise<void>;
+  dispatch(tx: Tx, message: StoredMessage, recipientId: string): Promise<void>;
   /** What the member's app needs in order to listen. */
   describe(userId: string): Promise<DeliveryView>;
   disconnect(tx: Tx, userId: string): Promise<void>;

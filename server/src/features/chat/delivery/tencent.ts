@@ -8,6 +8,7 @@ import {
   type TencentClient,
 } from '../../../services/tencent/index.ts';
 import type {Delivery} from './port.ts';
+import {socketDelivery} from './socket.ts';
 
 /** Null also for a job that was queued before Tencent was switched off, which then does nothing. */
 export const tencentClient: Provider<TencentClient | null> = deps => {
@@ -95,8 +96,12 @@ export const tencentJobs: Job[] = [relay, kick, remove];
 export function tencentDelivery(deps: Deps, client: TencentClient): Delivery {
   const {queue, log} = deps;
   return {
-    announcements: () => [],
-    dispatch: (tx, {conversationId, seq}) => queue.enqueue(tx, relay, {conversationId, seq}),
+    // Our socket tells of it too, since no server can know whether Tencent reaches a given app.
+    async dispatch(tx, message, recipientId) {
+      const {conversationId, seq} = message;
+      await socketDelivery(deps).dispatch(tx, message, recipientId);
+      await queue.enqueue(tx, relay, {conversationId, seq});
+    },
     disconnect: (tx, userId) => queue.enqueue(tx, kick, {userId}),
     forget: (tx, userId) => queue.enqueue(tx, remove, {userId}),
 
