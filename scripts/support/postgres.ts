@@ -20,9 +20,9 @@ export function postgresProgram(name: string): string {
   return globSync(`/usr/lib/postgresql/*/bin/${name}`).sort().at(-1) ?? name;
 }
 
-// PostgreSQL refuses to run as root.
+// PostgreSQL and PgBouncer refuse to run as root.
 const NOBODY = 65534;
-const owner = process.getuid?.() === 0 ? {uid: NOBODY, gid: NOBODY} : undefined;
+export const unprivileged = process.getuid?.() === 0 ? {uid: NOBODY, gid: NOBODY} : undefined;
 
 /** A throwaway PostgreSQL on loopback. Only a `durable` one waits for the disk, as production does. */
 export async function startPostgres({
@@ -30,11 +30,11 @@ export async function startPostgres({
   settings = {} as Record<string, string>,
 } = {}): Promise<Postgres> {
   const folder = await mkdtemp(path.join(tmpdir(), 'dating-service-postgres-'));
-  if (owner) await chown(folder, owner.uid, owner.gid);
+  if (unprivileged) await chown(folder, unprivileged.uid, unprivileged.gid);
   const data = path.join(folder, 'data');
   const port = await freePort();
   const program = (name: string, ...args: string[]) =>
-    run(postgresProgram(name), ['-D', data, ...args], {...owner, cwd: folder});
+    run(postgresProgram(name), ['-D', data, ...args], {...unprivileged, cwd: folder});
 
   const all = {
     port,

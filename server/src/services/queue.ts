@@ -16,8 +16,6 @@ export interface JobOf<Context, Data extends object> {
 export interface Queue<Context> {
   /** Pass the transaction, so that the job exists only if it commits. */
   enqueue<Data extends object>(db: Db, job: JobOf<Context, Data>, data: Data): Promise<void>;
-  /** Jobs that `work` queues in this transaction are stored as one, which then queues each. */
-  bundling(tx: Db, work: () => Promise<void>): Promise<void>;
   startWorkers(context: Context): Promise<void>;
   stop(): Promise<void>;
   readonly boss: PgBoss;
@@ -59,7 +57,7 @@ export async function startQueue<Context>(
   featureJobs: readonly JobOf<Context, object>[],
   log: Log,
 ): Promise<Queue<Context>> {
-  const bundles = new WeakMap<Db, Queued[]>();
+  // Release 0.1.0 stored a decision's jobs as this one, and some may still be waiting.
   const unbundle: JobOf<Context, {bundle: Queued[]}> = {
     name: 'queue.unbundle',
     run: (_, {bundle}) =>
@@ -118,17 +116,7 @@ export async function startQueue<Context>(
   return {
     boss,
     jobs,
-    async enqueue(db, {name}, data) {
-      const bundle = bundles.get(db);
-      if (bundle) bundle.push({name, data});
-      else await insert(db, {name, data});
-    },
-    async bundling(tx, work) {
-      const bundle: Queued[] = [];
-      bundles.set(tx, bundle);
-      await work().finally(() => bundles.delete(tx));
-      if (bundle.length > 0) await insert(tx, {name: unbundle.name, data: {bundle}});
-    },
+    enqueue: (db, {name}, data) => insert(db, {name, data}),
     async startWorkers(context) {
       for (const job of jobs) await work(context, job);
     },

@@ -182,7 +182,11 @@ export class TencentStandIn {
         const refusal = await this.#carry(message);
         if (refusal) return outcome(refusal);
         const MsgTime = Math.floor(Date.now() / 1000);
-        return {...outcome(0), MsgTime, MsgKey: `${message.MsgSeq}_${message.MsgRandom}_${MsgTime}`};
+        return {
+          ...outcome(0),
+          MsgTime,
+          MsgKey: `${message.MsgSeq}_${message.MsgRandom}_${MsgTime}`,
+        };
       }
       default:
         return outcome(60009);

@@ -5,7 +5,6 @@ import {COIN_COSTS, type SpendReason} from '#contract/billing/rules';
 import type {CoinsView} from '#contract/billing/views';
 import type {Db, Tables, Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
-import {publication} from '../../services/events.ts';
 import {readCursor, toPage} from '../../services/paging.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../users/index.ts';
@@ -28,13 +27,11 @@ export async function coinsOf(db: Db, userId: string): Promise<number> {
 /** The caller holds the member's lock. */
 export async function appendToLedger(
   tx: Tx,
+  {events}: Deps,
   entry: Insertable<Tables['coinLedger']>,
 ): Promise<void> {
-  await tx
-    .insertInto('coinLedger')
-    .values(entry)
-    .returning(publication([entry.userId], meChanged, {}).as('published'))
-    .execute();
+  await tx.insertInto('coinLedger').values(entry).execute();
+  await events.publish(tx, [entry.userId], meChanged, {});
 }
 
 interface Spend {
@@ -47,7 +44,7 @@ interface Spend {
 /** Charges in the caller's transaction, so a refusal that follows costs the member nothing. */
 export async function spendCoins(
   tx: Tx,
-  {clock}: Deps,
+  deps: Deps,
   {userId, reason, clientId}: Spend,
 ): Promise<{coins: number; charged: boolean}> {
   // Simultaneous spends would otherwise see the same balance.
@@ -61,7 +58,13 @@ export async function spendCoins(
 
   const cost = COIN_COSTS[reason];
   if (balance < cost) throw new Refusal(coinErrors.insufficient_coins);
-  await appendToLedger(tx, {userId, delta: -cost, reason, clientId, createdAt: clock.now()});
+  await appendToLedger(tx, deps, {
+    userId,
+    delta: -cost,
+    reason,
+    clientId,
+    createdAt: deps.clock.now(),
+  });
   return {coins: balance - cost, charged: true};
 }
 

@@ -145,7 +145,7 @@ export async function recordPurchase(tx: Tx, deps: Deps, sighting: Sighting): Pr
   const delta = row.coins - (earlier?.coins ?? 0);
   if (userId && delta !== 0) {
     const reason = earlier?.granted ? 'refund' : 'purchase';
-    await appendToLedger(tx, {
+    await appendToLedger(tx, deps, {
       userId,
       delta,
       reason,

@@ -5,7 +5,11 @@ import {inTouchWith} from '../members/index.ts';
 import {pairOf} from './pair.ts';
 
 /** Passed on only inside an open conversation whose members can see each other. */
-export async function announceTyping({db, events}: Deps, userId: string, partnerId: string): Promise<void> {
+export async function announceTyping(
+  {db, events}: Deps,
+  userId: string,
+  partnerId: string,
+): Promise<void> {
   const {memberA, memberB} = pairOf(userId, partnerId);
   const {rows} = await sql`
     select id from conversations

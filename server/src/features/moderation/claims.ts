@@ -93,6 +93,6 @@ export function decideCase(
     await lock.execute(tx);
     const item = await lockCase(tx, deps, moderatorId, id);
     await closeCase(tx, deps, id);
-    await deps.queue.bundling(tx, () => decide({tx, deps, moderatorId, item}));
+    await decide({tx, deps, moderatorId, item});
   });
 }

@@ -24,11 +24,9 @@ function changeStanding<Change extends Act>(
   return (deps: Deps, act: Change): Promise<void> =>
     deps.db.transaction().execute(async tx => {
       const userId = await lockSubject(tx, act);
-      await deps.queue.bundling(tx, async () => {
-        if (!(await change(tx, deps, {...act, userId})))
-          throw new Refusal(moderationErrors.standing_changed);
-        if (announcement) await sendNotice(tx, deps, {userId, kind: announcement});
-      });
+      if (!(await change(tx, deps, {...act, userId})))
+        throw new Refusal(moderationErrors.standing_changed);
+      if (announcement) await sendNotice(tx, deps, {userId, kind: announcement});
     });
 }
 

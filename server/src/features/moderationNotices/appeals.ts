@@ -7,7 +7,6 @@ import {
 } from '#contract/moderationNotices/endpoints';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
-import {publication} from '../../services/events.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../users/index.ts';
 import {closingCases, openCase} from '../cases/index.ts';
@@ -59,6 +58,7 @@ export async function withdrawRestrictions(
       update appeals set status = ${status}
       where notice_id in (select id from withdrawn) and status = 'pending' returning case_id),
     closed as (${closing})
-    select ${publication([userId], noticesChanged, {})} from withdrawn limit 1`;
-  await withdraw.execute(tx);
+    select id from withdrawn`;
+  const {rows} = await withdraw.execute(tx);
+  if (rows.length > 0) await deps.events.publish(tx, [userId], noticesChanged, {});
 }

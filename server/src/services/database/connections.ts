@@ -1,5 +1,5 @@
 import type {PostgresPool, PostgresPoolClient} from 'kysely';
-import type pg from 'pg';
+import pg from 'pg';
 
 const PREPARED_STATEMENTS_MAX = 600;
 
@@ -17,10 +17,19 @@ export function connectionsOf(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
+      // When a value cannot be serialised, pg closes the statement but goes on using its name.
+      let isSpoilt = false;
       return {
-        query: (text: string, values: unknown[]) =>
-          client.query({text, values, name: values.length > 0 ? nameOf(text) : undefined}),
-        release: (broken?: boolean) => client.release(broken),
+        async query(text: string, values: unknown[]) {
+          const name = values.length > 0 && !isSpoilt ? nameOf(text) : undefined;
+          try {
+            return await client.query({text, values, name});
+          } catch (error) {
+            if (!(error instanceof pg.DatabaseError)) isSpoilt = true;
+            throw error;
+          }
+        },
+        release: (broken?: boolean) => client.release(broken || isSpoilt),
       } as unknown as PostgresPoolClient;
     },
   };

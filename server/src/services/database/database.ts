@@ -1,6 +1,5 @@
-import {Kysely, type Dialect, type Transaction} from 'kysely';
+import {CamelCasePlugin, Kysely, type Dialect, type Transaction} from 'kysely';
 import type {ConstructorOptions} from 'pg-boss';
-import {withCamelCase} from './camelCase.ts';
 
 /** Each feature adds its own tables here, in its `tables.ts`. Names are camelCase in queries. */
 export interface Tables {
@@ -24,7 +23,7 @@ export interface Database {
 }
 
 export function createDb(dialect: Dialect): Db {
-  return new Kysely(withCamelCase(dialect));
+  return new Kysely({dialect, plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})]});
 }
 
 const INT8 = 20;

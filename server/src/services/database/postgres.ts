@@ -5,12 +5,13 @@ import {connectionsOf} from './connections.ts';
 import {createDb, TYPE_PARSERS, type Database} from './database.ts';
 import {listenOnPostgres} from './listen.ts';
 
-const OPTIONS = [
+// Sent as statements, because PgBouncer refuses them as start-up parameters.
+const SESSION_SETTINGS = [
   // Compiling costs more than any of our queries take to run.
-  '-c jit=off',
+  'set jit = off',
   // A server that froze or lost its network would otherwise hold members' locks for hours.
-  '-c idle_in_transaction_session_timeout=20s',
-].join(' ');
+  "set idle_in_transaction_session_timeout = '20s'",
+].join('; ');
 
 export function openPostgres(url: string, log: Log, poolSize = 10): Database {
   const types = new pg.TypeOverrides();
@@ -28,7 +29,8 @@ export function openPostgres(url: string, log: Log, poolSize = 10): Database {
     types,
     max: poolSize,
     idleTimeoutMillis: 600_000,
-    options: OPTIONS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, whatever its types say
+    onConnect: client => client.query(SESSION_SETTINGS),
   });
   // Without listeners, a restart of PostgreSQL would end this process.
   pool.on('error', () => {});

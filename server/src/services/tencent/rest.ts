@@ -27,7 +27,10 @@ export class TencentError extends Error {
 }
 
 // The mute call answers without an `ActionStatus`.
-const outcome = z.looseObject({ActionStatus: z.enum(['OK', 'FAIL']).optional(), ErrorCode: z.number()});
+const outcome = z.looseObject({
+  ActionStatus: z.enum(['OK', 'FAIL']).optional(),
+  ErrorCode: z.number(),
+});
 
 export function randomUint32(): number {
   return randomInt(2 ** 32);
