@@ -31,7 +31,8 @@ const forbid = (name, from, to) => ({
 
 export default {
   forbidden: [
-    forbid('no-cycles', {}, {circular: true, viaOnly: {dependencyTypesNot: ['type-only']}}),
+    // Imports of types count too.
+    forbid('no-cycles', {}, {circular: true}),
     forbid('contract-stands-alone', {path: '^contract/'}, {path: '^(src|web|server)/'}),
     forbid('app-has-no-server', {path: '^(src|web)/'}, {path: '^server/'}),
     forbid('server-has-no-app', {path: '^server/'}, {path: '^(src|web)/'}),

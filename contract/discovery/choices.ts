@@ -7,6 +7,7 @@ import {CONSENTED_ANSWERS} from '../profile/content.ts';
 export const CHOICES = {goal: GOALS, ...OPTIONAL_ANSWERS};
 export type ChoiceField = keyof typeof CHOICES;
 export type Choice<Field extends ChoiceField> = (typeof CHOICES)[Field][number];
+export type ChoiceAnswers = {[Field in ChoiceField]: Choice<Field> | null};
 export const CHOICE_FIELDS = Object.keys(CHOICES) as ChoiceField[];
 
 export function someOf<const Id extends string>(ids: readonly Id[], min = 0) {

@@ -4,7 +4,7 @@ import {obeys} from '../common/schemas.ts';
 import {age} from '../profile/endpoints.ts';
 import {DISTANCE_KM} from '../profile/limits.ts';
 import {ageRangeRule} from '../profile/rules.ts';
-import {shapeOfChoices, someOf, type Choice, type ChoiceField} from './choices.ts';
+import {CHOICE_FIELDS, shapeOfChoices, someOf, type Choice, type ChoiceField} from './choices.ts';
 
 const choiceFilters =
   shapeOfChoices<{[Field in ChoiceField]: ReturnType<typeof someOf<Choice<Field>>>}>(someOf);
@@ -30,6 +30,10 @@ export const searchFilters = z
   .check(obeys(ageRangeRule, 'ageMax'));
 export type SearchFilters = z.infer<typeof searchFilters>;
 
+const choiceFilterFields = Object.fromEntries(CHOICE_FIELDS.map(field => [field, [field]])) as {
+  [Field in ChoiceField]: [Field];
+};
+
 /** The filters as a member sees them, each with the fields that clearing it removes. */
 export const FILTER_FIELDS = {
   place: ['cityId', 'distanceKm'],
@@ -37,15 +41,7 @@ export const FILTER_FIELDS = {
   gender: ['gender'],
   values: ['values'],
   interests: ['interests'],
-  goal: ['goal'],
-  religion: ['religion'],
-  childrenWanted: ['childrenWanted'],
-  smoking: ['smoking'],
-  maritalStatus: ['maritalStatus'],
-  hasChildren: ['hasChildren'],
-  marriageTiming: ['marriageTiming'],
-  relocation: ['relocation'],
-  faithPractice: ['faithPractice'],
+  ...choiceFilterFields,
   hasPhotos: ['hasPhotos'],
   verified: ['verified'],
 } as const satisfies Record<string, readonly (keyof SearchFilters)[]>;

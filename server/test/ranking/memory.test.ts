@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import {expect, test} from 'vitest';
+import {INTERESTS, VALUES} from '#contract/catalogue/ids';
 import {overlapOf, scoreOf} from '#contract/members/score';
 import {
   count,
@@ -15,10 +16,10 @@ import {
 import {ageAt, birthSpan} from '../../src/features/ranking/memory/ages.ts';
 import {Batch} from '../../src/features/ranking/memory/batch.ts';
 import {kmBetween, townNumber} from '../../src/features/ranking/memory/places.ts';
-import {likingsOf, scoreAt} from '../../src/features/ranking/memory/scorer.ts';
-import {Sheet} from '../../src/features/ranking/memory/sheet.ts';
+import {scoreColumnsOf, scoreAt} from '../../src/features/ranking/memory/scorer.ts';
+import {ColumnTable} from '../../src/features/ranking/memory/columnTable.ts';
 import {shortlist} from '../../src/features/ranking/memory/shortlist.ts';
-import {strikesFor} from '../../src/features/ranking/memory/strikes.ts';
+import {penaltiesFor} from '../../src/features/ranking/memory/penalties.ts';
 import {dealBreakerChoices, profileFacts} from './arbitraries.ts';
 
 const today = todayAt(new Date('2027-06-01'));
@@ -61,20 +62,20 @@ const asViewer = (member: Listing) => ({...member, blocked: '', acquaintances: '
 
 test('packed scores equal the contract’s, and a shortlist never drops one that is high enough', async () => {
   const members = await someMembers(700);
-  const sheet = new Sheet();
-  members.forEach((member, row) => sheet.put(row, member));
+  const table = new ColumnTable();
+  members.forEach((member, row) => table.put(row, member));
   const batch = new Batch();
   let dropped = 0;
 
   for (const viewer of members.slice(0, 60)) {
-    const likings = likingsOf(viewer);
+    const scoreColumns = scoreColumnsOf(viewer);
     const scores = members.map(member => scoreOf(overlapOf(viewer, member)));
-    expect(members.map((_, row) => scoreAt(sheet, row, likings))).toEqual(scores);
+    expect(members.map((_, row) => scoreAt(table, row, scoreColumns))).toEqual(scores);
 
     for (const needed of new Set(scores)) {
       const kept = new Set<number>();
       batch.loadRows(members.keys());
-      shortlist(batch, sheet, strikesFor(likings), needed);
+      shortlist(batch, table, penaltiesFor(scoreColumns), needed);
       batch.forEachRow(row => kept.add(row));
       expect(scores.filter((score, row) => score >= needed && !kept.has(row))).toEqual([]);
       dropped += members.length - kept.size;
@@ -83,12 +84,38 @@ test('packed scores equal the contract’s, and a shortlist never drops one that
   expect(dropped).toBeGreaterThan(100_000);
 });
 
-test('over several shelves, and after members are replaced, a page holds the best scores', async () => {
+test.each([
+  [5, 16],
+  [VALUES.length, INTERESTS.length],
+])('%i values and %i interests would rank right if the limits grew', async (values, interests) => {
+  const members = (await someMembers(200)).map((member, place) =>
+    place % 2 === 0
+      ? {...member, values: VALUES.slice(0, values), interests: INTERESTS.slice(0, interests)}
+      : member,
+  );
+  const index = indexOf(members);
+
+  for (const viewer of members.slice(0, 10).map(asViewer)) {
+    const scores = members
+      .filter(member => member.userId !== viewer.userId)
+      .map(member => scoreOf(overlapOf(viewer, member)))
+      .sort((a, b) => b - a);
+    const page = rank(index, viewer, friendCriteria(viewer, today), {
+      order: 'best',
+      boostsAt: null,
+      after: null,
+      limit: 120,
+    });
+    expect(page.map(position => position.rank)).toEqual(scores.slice(0, 120));
+  }
+});
+
+test('over several segments, and after members are replaced, a page holds the best scores', async () => {
   const members = await someMembers(6000, 2500);
   const index = indexOf(members.slice(0, 4500));
   for (const {userId} of members.splice(0, 1500)) index.remove(userId);
   for (const member of members.slice(3000)) index.add(member);
-  expect(index.shelves.length).toBeGreaterThan(3);
+  expect(index.segments.length).toBeGreaterThan(3);
 
   for (const viewer of members.slice(0, 40).map(asViewer)) {
     const criteria = friendCriteria(viewer, today);

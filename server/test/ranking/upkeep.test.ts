@@ -41,7 +41,7 @@ test('the index does not grow under churn', async () => {
   const index = new MemberIndex();
   const present: string[] = [];
   const towns = ['a', 'b', 'c', 'd'];
-  const wordsInUse = () => index.shelves.reduce((sum, shelf) => sum + shelf.groups.length, 0);
+  const wordsInUse = () => index.segments.reduce((sum, segment) => sum + segment.groups.length, 0);
   const join = (year: number) => {
     const userId = randomUUID();
     index.add({
@@ -65,7 +65,7 @@ test('the index does not grow under churn', async () => {
   }
   expect(wordsInUse()).toBe(wordsAtFirst);
   const found = present
-    .map(userId => index.seatAt(index.slotOf(idWords(userId))))
-    .map(({shelf, row}) => idString(shelf.sheet.id(row)));
+    .map(userId => index.locate(index.slotOf(idWords(userId))))
+    .map(({segment, row}) => idString(segment.table.id(row)));
   expect(found).toEqual(present);
 });

@@ -5,7 +5,7 @@ import {requireTown} from '../towns/index.ts';
 import {ageAt, birthSpan, dateNumber} from './memory/ages.ts';
 import type {Area} from './memory/places.ts';
 import type {Matchable} from './memory/listing.ts';
-import type {Criteria} from './memory/sieve.ts';
+import type {Criteria} from './memory/criteria.ts';
 import {allBut, answerTraits, FLAGS, refusedTraits} from './memory/traits.ts';
 
 const ANY_AGE = {min: 0, max: 200};

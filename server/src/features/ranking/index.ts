@@ -7,5 +7,5 @@ export {count, countWithTraits} from './memory/count.ts';
 export {isBoosted, rank} from './memory/rank.ts';
 export {refusedTraits} from './memory/traits.ts';
 export type {AcquaintedViewer, Listing, Viewer} from './memory/listing.ts';
-export type {Criteria} from './memory/sieve.ts';
+export type {Criteria} from './memory/criteria.ts';
 export {forEachFittingPair} from './pairs.ts';

@@ -2,10 +2,10 @@ import type {BirthLimits} from './ages.ts';
 import {WORDS_PER_COLUMN} from './columns.ts';
 import {COHORT_BITS, COHORT_MASK} from './groups.ts';
 import type {Reach} from './places.ts';
-import type {Sheet} from './sheet.ts';
+import type {ColumnTable} from './columnTable.ts';
 
 /**
- * Some words of one sheet, each with a mask of the members still in the running. Every step is a
+ * Some words of one table, each with a mask of the members still in the running. Every step is a
  * small loop over plain arrays, which V8 compiles early and keeps compiled.
  */
 export class Batch {
@@ -65,7 +65,7 @@ export class Batch {
     }
   }
 
-  keepBorn({bornEarliest, bornLatest}: Sheet, {after, by}: BirthLimits): void {
+  keepBorn({bornEarliest, bornLatest}: ColumnTable, {after, by}: BirthLimits): void {
     const {words, masks, length} = this;
     for (let place = 0; place < length; place++) {
       const youngEnough = bornLatest.after(after, words[place]!, masks[place]!);

@@ -4,7 +4,7 @@ import {SCORED_VIEWS} from '#contract/members/score';
 import {AGE} from '#contract/profile/limits';
 import {allBut, TRAIT_COUNT, type Trait} from './traits.ts';
 
-// A column holds one yes-or-no fact about every member of a sheet, 32 members to a word, so one
+// A column holds one yes-or-no fact about every member of a table, 32 members to a word, so one
 // operation tests 32 of them. A column is known by the place of its first word.
 
 /** Not a power of two, which would make all columns compete for the same lines of the cache. */
@@ -44,4 +44,4 @@ export function seeksAges({min, max}: Range): number[] {
   return columns;
 }
 
-export const WORDS_PER_SHEET = wordsUsed;
+export const WORDS_PER_TABLE = wordsUsed;

@@ -3,7 +3,7 @@ import {unpackIds} from './ids.ts';
 import type {AcquaintedViewer} from './listing.ts';
 import type {MemberIndex} from './memberIndex.ts';
 import {Selection, type Visit} from './selection.ts';
-import type {Criteria} from './sieve.ts';
+import type {Criteria} from './criteria.ts';
 import {FLAGS, type Trait} from './traits.ts';
 
 /** The slots of the incognito members who let the viewer see them. */
@@ -12,8 +12,8 @@ function unmasked(index: MemberIndex, viewer: AcquaintedViewer, hidden: Set<numb
   for (const id of unpackIds(viewer.acquaintances)) {
     const slot = index.slotOf(id);
     if (slot < 0 || hidden.has(slot)) continue;
-    const {shelf, row} = index.seatAt(slot);
-    if (shelf.sheet.isIncognito(row)) slots.add(slot);
+    const {segment, row} = index.locate(slot);
+    if (segment.table.isIncognito(row)) slots.add(slot);
   }
   return slots;
 }
@@ -31,12 +31,12 @@ export function countWithTraits(
   const found = {total: 0, having: 0};
   const tally =
     (sign: number): Visit =>
-    (shelf, batch, selection) => {
-      selection.narrow(shelf, batch);
+    (segment, batch, selection) => {
+      selection.narrow(segment, batch);
       const admitted = batch.count();
       found.total += sign * admitted;
       if (columns.length === 0) return;
-      batch.dropInAny(shelf.sheet.bits, columns);
+      batch.dropInAny(segment.table.bits, columns);
       found.having += sign * (admitted - batch.count());
     };
 

@@ -1,7 +1,7 @@
 import {DATE_BITS} from './ages.ts';
 import {WORDS_PER_COLUMN} from './columns.ts';
 
-/** A date for each row of a sheet, which is compared with another for 32 rows at once. */
+/** A date for each row of a table, which is compared with another for 32 rows at once. */
 export class DateColumn {
   /** For each word, the binary digits of its dates, the lowest first. */
   readonly #digits = new Int32Array(WORDS_PER_COLUMN * DATE_BITS);

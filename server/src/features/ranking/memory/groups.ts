@@ -1,7 +1,7 @@
 import {bandNumber, BANDS, birthLimits, dateNumber} from './ages.ts';
 import type {Listing} from './listing.ts';
 import {cellOf, townNumber} from './places.ts';
-import type {Criteria} from './sieve.ts';
+import type {Criteria} from './criteria.ts';
 import {FLAGS} from './traits.ts';
 
 // The members of a word belong to one group: a map cell, and in it a cohort, which is a band of

@@ -1,5 +1,5 @@
 import {compareIds, idString, idWords, type IdWords} from './ids.ts';
-import type {Sheet} from './sheet.ts';
+import type {ColumnTable} from './columnTable.ts';
 
 /** A member's place in a list: by rank, highest first, and then by id. */
 export interface Position {
@@ -43,10 +43,10 @@ export class Leaders {
     return this.#entries.map(({rank, id, incognito}) => ({rank, userId: idString(id), incognito}));
   }
 
-  offer(rank: number, sheet: Sheet, row: number): void {
+  offer(rank: number, table: ColumnTable, row: number): void {
     const after = this.#after;
     if (rank < this.floor || (after && rank > after.rank)) return;
-    const offered = {rank, id: sheet.id(row), incognito: sheet.isIncognito(row)};
+    const offered = {rank, id: table.id(row), incognito: table.isIncognito(row)};
     if (after && !this.#precedes(after, offered)) return;
 
     const entries = this.#entries;
@@ -64,7 +64,7 @@ export class Leaders {
     this.floor = entries.at(-1)!.rank;
   }
 
-  /** Ties go round the ring of ids from the viewer's own, so no id wins them for everyone. */
+  /** Ties are in order of id, ids above the viewer's first, so no id wins them for everyone. */
   #precedes(a: Place, b: Place): boolean {
     if (a.rank !== b.rank) return a.rank > b.rank;
     const aWraps = compareIds(a.id, this.#viewer) < 0;

@@ -1,10 +1,11 @@
-import type {Answers, Gender, Goal} from '#contract/catalogue/ids';
+import type {Gender, Goal} from '#contract/catalogue/ids';
+import type {DealBreakers} from '#contract/dealBreakers/endpoints';
+import type {ChoiceAnswers} from '#contract/discovery/choices';
 import type {PackedIds} from './ids.ts';
 import type {Home} from './places.ts';
-import type {Preferences} from './traits.ts';
 
 /** What matching knows about a member. */
-export interface Matchable extends Answers, Home, Preferences {
+export interface Matchable extends ChoiceAnswers, Home {
   userId: string;
   gender: Gender;
   birthDate: string;
@@ -12,6 +13,8 @@ export interface Matchable extends Answers, Home, Preferences {
   goal: Goal;
   values: readonly string[];
   interests: readonly string[];
+  seekingGender: readonly Gender[];
+  dealBreakers: DealBreakers;
   ageMin: number;
   ageMax: number;
   maxDistanceKm: number | null;

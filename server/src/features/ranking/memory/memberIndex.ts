@@ -2,12 +2,12 @@ import {WORDS_PER_COLUMN} from './columns.ts';
 import {groupOf} from './groups.ts';
 import {idWords, type IdWords} from './ids.ts';
 import type {Listing} from './listing.ts';
-import {ROWS_PER_SHEET, Sheet} from './sheet.ts';
+import {ROWS_PER_TABLE, ColumnTable} from './columnTable.ts';
 import {TRAIT_COUNT, traitOf, type Trait} from './traits.ts';
 
-/** A sheet for one gender, in which the members of a word share a group. */
-export interface Shelf {
-  sheet: Sheet;
+/** A table for one gender, in which the members of a word share a group. */
+export interface Segment {
+  table: ColumnTable;
   gender: Trait;
   /** The slot of its first row. */
   firstSlot: number;
@@ -18,7 +18,7 @@ export interface Shelf {
 }
 
 /** The words of one gender in one group. Their empty slots are filled before more are taken. */
-interface Neighbourhood {
+interface GroupSpace {
   words: number;
   vacancies: number[];
 }
@@ -36,20 +36,20 @@ function keyOf(gender: Trait, group: number): number {
   return group * TRAIT_COUNT + gender;
 }
 
-/** Every listed member. A slot numbers the rows of all shelves in turn. */
+/** Every listed member. A slot numbers the rows of all segments in turn. */
 export class MemberIndex {
-  readonly shelves: Shelf[] = [];
-  readonly #neighbourhoods = new Map<number, Neighbourhood>();
+  readonly segments: Segment[] = [];
+  readonly #spaces = new Map<number, GroupSpace>();
   /** The first slot for each beginning of an id. A Map of ids would take ten times the memory. */
   readonly #firstSlots = new Int32Array(2 ** ID_START_BITS).fill(NONE);
 
   /** The member must not be in the index. */
   add(member: Listing): void {
     const slot = this.#takeSlot(traitOf('gender', member.gender), groupOf(member));
-    const {shelf, row} = this.seatAt(slot);
-    shelf.sheet.put(row, member);
-    const start = startOf(shelf.sheet.id(row));
-    shelf.links[row] = this.#firstSlots[start]!;
+    const {segment, row} = this.locate(slot);
+    segment.table.put(row, member);
+    const start = startOf(segment.table.id(row));
+    segment.links[row] = this.#firstSlots[start]!;
     this.#firstSlots[start] = slot;
   }
 
@@ -57,56 +57,58 @@ export class MemberIndex {
     const id = idWords(userId);
     const slot = this.slotOf(id);
     if (slot === NONE) return;
-    const {shelf, row} = this.seatAt(slot);
+    const {segment, row} = this.locate(slot);
 
     let links: Int32Array = this.#firstSlots;
     let link = startOf(id);
     while (links[link] !== slot) {
-      const earlier = this.seatAt(links[link]!);
-      [links, link] = [earlier.shelf.links, earlier.row];
+      const earlier = this.locate(links[link]!);
+      [links, link] = [earlier.segment.links, earlier.row];
     }
-    links[link] = shelf.links[row]!;
-    shelf.sheet.clear(row);
-    this.#neighbourhoods.get(keyOf(shelf.gender, shelf.groups[row >> 5]!))!.vacancies.push(slot);
+    links[link] = segment.links[row]!;
+    segment.table.clear(row);
+    this.#spaces.get(keyOf(segment.gender, segment.groups[row >> 5]!))!.vacancies.push(slot);
   }
 
   /** Negative if the member is not here. */
   slotOf(id: IdWords): number {
     let slot = this.#firstSlots[startOf(id)]!;
     while (slot !== NONE) {
-      const {shelf, row} = this.seatAt(slot);
-      if (shelf.sheet.holds(row, id)) break;
-      slot = shelf.links[row]!;
+      const {segment, row} = this.locate(slot);
+      if (segment.table.holds(row, id)) break;
+      slot = segment.links[row]!;
     }
     return slot;
   }
 
-  seatAt(slot: number): {shelf: Shelf; row: number} {
-    return {shelf: this.shelves[Math.floor(slot / ROWS_PER_SHEET)]!, row: slot % ROWS_PER_SHEET};
+  locate(slot: number): {segment: Segment; row: number} {
+    return {segment: this.segments[Math.floor(slot / ROWS_PER_TABLE)]!, row: slot % ROWS_PER_TABLE};
   }
 
   #takeSlot(gender: Trait, group: number): number {
     const key = keyOf(gender, group);
-    let home = this.#neighbourhoods.get(key);
-    if (!home) this.#neighbourhoods.set(key, (home = {words: 0, vacancies: []}));
-    if (home.vacancies.length === 0) {
-      const {groups, firstSlot} = this.#shelfWithRoom(gender);
-      const run = Math.min(1 + (home.words >> 3), RUN_MAX, WORDS_PER_COLUMN - groups.length);
+    let space = this.#spaces.get(key);
+    if (!space) this.#spaces.set(key, (space = {words: 0, vacancies: []}));
+    if (space.vacancies.length === 0) {
+      const {groups, firstSlot} = this.#segmentWithRoom(gender);
+      const run = Math.min(1 + (space.words >> 3), RUN_MAX, WORDS_PER_COLUMN - groups.length);
       const first = firstSlot + groups.length * 32;
       groups.push(...new Array<number>(run).fill(group));
-      home.words += run;
-      home.vacancies = Array.from({length: run * 32}, (_, place) => first + place);
+      space.words += run;
+      space.vacancies = Array.from({length: run * 32}, (_, place) => first + place);
     }
-    return home.vacancies.pop()!;
+    return space.vacancies.pop()!;
   }
 
-  #shelfWithRoom(gender: Trait): Shelf {
-    const {shelves} = this;
-    const open = shelves.find(one => one.gender === gender && one.groups.length < WORDS_PER_COLUMN);
+  #segmentWithRoom(gender: Trait): Segment {
+    const {segments} = this;
+    const open = segments.find(
+      one => one.gender === gender && one.groups.length < WORDS_PER_COLUMN,
+    );
     if (open) return open;
-    const firstSlot = shelves.length * ROWS_PER_SHEET;
-    const links = new Int32Array(ROWS_PER_SHEET);
-    shelves.push({sheet: new Sheet(), gender, firstSlot, groups: [], links});
-    return shelves.at(-1)!;
+    const firstSlot = segments.length * ROWS_PER_TABLE;
+    const links = new Int32Array(ROWS_PER_TABLE);
+    segments.push({table: new ColumnTable(), gender, firstSlot, groups: [], links});
+    return segments.at(-1)!;
   }
 }

@@ -3,13 +3,13 @@ import type {DiscoverOrder} from '#contract/discovery/endpoints';
 import type {Batch} from './batch.ts';
 import {Leaders, type Leader, type Position, type Window} from './leaders.ts';
 import type {Viewer} from './listing.ts';
-import type {MemberIndex, Shelf} from './memberIndex.ts';
+import type {MemberIndex, Segment} from './memberIndex.ts';
 import {kmBetween, townNumber} from './places.ts';
-import {likingsOf, scoreAt} from './scorer.ts';
+import {scoreColumnsOf, scoreAt} from './scorer.ts';
 import {Selection} from './selection.ts';
 import {shortlist} from './shortlist.ts';
-import type {Criteria} from './sieve.ts';
-import {strikesFor} from './strikes.ts';
+import type {Criteria} from './criteria.ts';
+import {penaltiesFor} from './penalties.ts';
 
 interface Ranking extends Window {
   order: DiscoverOrder;
@@ -29,9 +29,9 @@ function boostedNear(index: MemberIndex, viewer: Viewer, time: number | null): S
   const slots = new Set<number>();
   if (time === null) return slots;
   const home = townNumber(viewer);
-  for (const {sheet, firstSlot} of index.shelves) {
-    for (const row of sheet.boostedUntil.rowsAfter(time)) {
-      if (kmBetween(home, sheet.towns[row]!) <= BOOST_KM) slots.add(firstSlot + row);
+  for (const {table, firstSlot} of index.segments) {
+    for (const row of table.boostedUntil.rowsAfter(time)) {
+      if (kmBetween(home, table.towns[row]!) <= BOOST_KM) slots.add(firstSlot + row);
     }
   }
   return slots;
@@ -48,31 +48,31 @@ export function rank(
   ranking: Ranking,
 ): Leader[] {
   const selection = new Selection(index, viewer, criteria);
-  const likings = likingsOf(viewer);
-  const strikes = strikesFor(likings);
+  const scoreColumns = scoreColumnsOf(viewer);
+  const penalties = penaltiesFor(scoreColumns);
   const leaders = new Leaders(viewer.userId, ranking);
   const byScore = ranking.order === 'best';
   const boosted = boostedNear(index, viewer, ranking.boostsAt);
 
-  const offer = (shelf: Shelf, batch: Batch, bonus: number) => {
-    const {sheet, firstSlot} = shelf;
+  const offer = (segment: Segment, batch: Batch, bonus: number) => {
+    const {table, firstSlot} = segment;
     batch.compact();
-    selection.narrow(shelf, batch);
+    selection.narrow(segment, batch);
     batch.compact();
     batch.forEachRow(row => {
-      const merit = byScore ? scoreAt(sheet, row, likings) : sheet.joinedAt.ofRow[row]!;
+      const merit = byScore ? scoreAt(table, row, scoreColumns) : table.joinedAt.ofRow[row]!;
       if (bonus + merit < leaders.floor) return;
       const slot = firstSlot + row;
       if (selection.hidden.has(slot) || bonus !== (boosted.has(slot) ? BOOST : 0)) return;
-      leaders.offer(bonus + merit, sheet, row);
+      leaders.offer(bonus + merit, table, row);
     });
   };
 
-  selection.visit(boosted, (shelf, batch) => offer(shelf, batch, BOOST));
-  selection.scan((shelf, batch) => {
-    if (byScore) shortlist(batch, shelf.sheet, strikes, leaders.floor);
-    else batch.keepWords(shelf.sheet.joinedAt.latestInWord, leaders.floor);
-    offer(shelf, batch, 0);
+  selection.visit(boosted, (segment, batch) => offer(segment, batch, BOOST));
+  selection.scan((segment, batch) => {
+    if (byScore) shortlist(batch, segment.table, penalties, leaders.floor);
+    else batch.keepWords(segment.table.joinedAt.latestInWord, leaders.floor);
+    offer(segment, batch, 0);
   });
   return leaders.inOrder;
 }

@@ -1,10 +1,10 @@
 import {SCORED_VIEWS, scoreOf, type Tastes} from '#contract/members/score';
 import {doesNotOppose, hasInterest, hasInterestAmongFew, hasTrait, holdsValue} from './columns.ts';
-import type {Sheet} from './sheet.ts';
+import type {ColumnTable} from './columnTable.ts';
 import {traitOf} from './traits.ts';
 
 /** The columns that a viewer's score depends on. */
-export interface Likings {
+export interface ScoreColumns {
   values: Int32Array;
   interests: Int32Array;
   interestsAmongFew: Int32Array;
@@ -15,7 +15,7 @@ export interface Likings {
   unopposedViews: Int32Array;
 }
 
-export function likingsOf(viewer: Tastes): Likings {
+export function scoreColumnsOf(viewer: Tastes): ScoreColumns {
   const answered = SCORED_VIEWS.filter(view => viewer[view] !== null);
   const answers = answered.map(view => traitOf(view, viewer[view]));
   return {
@@ -37,17 +37,17 @@ function columnsHolding(bits: Int32Array, row: number, columns: Int32Array): num
   return count;
 }
 
-export function scoreAt(sheet: Sheet, row: number, likings: Likings): number {
-  const {bits} = sheet;
-  const {values, interests, goal, sameViews, openViews} = likings;
+export function scoreAt(table: ColumnTable, row: number, scoreColumns: ScoreColumns): number {
+  const {bits} = table;
+  const {values, interests, goal, sameViews, openViews} = scoreColumns;
   const sharedValues = columnsHolding(bits, row, values);
   const sharedInterests = columnsHolding(bits, row, interests);
   return scoreOf({
     sharedValues,
-    unionOfValues: values.length + sheet.valueCount(row) - sharedValues,
+    unionOfValues: values.length + table.valueCounts[row]! - sharedValues,
     sharedInterests,
-    unionOfInterests: interests.length + sheet.interestCount(row) - sharedInterests,
-    sameGoal: sheet.has(row, goal),
+    unionOfInterests: interests.length + table.interestCounts[row]! - sharedInterests,
+    sameGoal: table.has(row, goal),
     matchedViews: columnsHolding(bits, row, sameViews),
     viewsBothAnswered: openViews.length - columnsHolding(bits, row, openViews),
   });

@@ -2,9 +2,10 @@ import {Batch} from './batch.ts';
 import {cohortsFor} from './groups.ts';
 import {idWords, unpackIds} from './ids.ts';
 import type {Viewer} from './listing.ts';
-import type {MemberIndex, Shelf} from './memberIndex.ts';
+import type {MemberIndex, Segment} from './memberIndex.ts';
 import {reachOf, type Reach} from './places.ts';
-import {Sieve, type Criteria} from './sieve.ts';
+import {ColumnFilter} from './columnFilter.ts';
+import type {Criteria} from './criteria.ts';
 
 /** The first batches are small, so that a page soon has a last place for the others to beat. */
 const FIRST_BATCH_WORDS = 8;
@@ -13,7 +14,7 @@ const FIRST_BATCH_WORDS = 8;
 const batch = new Batch();
 
 /** The batch is not yet narrowed, so that the visitor can first rule members out more cheaply. */
-export type Visit = (shelf: Shelf, batch: Batch, selection: Selection) => void;
+export type Visit = (segment: Segment, batch: Batch, selection: Selection) => void;
 
 /** The members of an index who meet a viewer's criteria. */
 export class Selection {
@@ -21,13 +22,13 @@ export class Selection {
   readonly hidden = new Set<number>();
   readonly #index: MemberIndex;
   readonly #criteria: Criteria;
-  readonly #sieve: Sieve;
+  readonly #filter: ColumnFilter;
   readonly #reach: Reach;
 
   constructor(index: MemberIndex, viewer: Viewer, criteria: Criteria) {
     this.#index = index;
     this.#criteria = criteria;
-    this.#sieve = new Sieve(criteria);
+    this.#filter = new ColumnFilter(criteria);
     this.#reach = reachOf(criteria.area);
     for (const id of [idWords(viewer.userId), ...unpackIds(viewer.blocked)]) {
       const slot = index.slotOf(id);
@@ -39,28 +40,28 @@ export class Selection {
   scan(visit: Visit): void {
     const cohorts = cohortsFor(this.#criteria);
     let most = FIRST_BATCH_WORDS;
-    for (const shelf of this.#index.shelves) {
-      if (this.#criteria.refused.includes(shelf.gender)) continue;
-      for (let word = 0; word < shelf.groups.length;) {
-        word = batch.load(shelf.groups, this.#reach.cellsWithTownInside, cohorts, word, most);
+    for (const segment of this.#index.segments) {
+      if (this.#criteria.refused.includes(segment.gender)) continue;
+      for (let word = 0; word < segment.groups.length;) {
+        word = batch.load(segment.groups, this.#reach.cellsWithTownInside, cohorts, word, most);
         most += batch.length;
-        visit(shelf, batch, this);
+        visit(segment, batch, this);
       }
     }
   }
 
   /** Visits these members as a scan does. */
   visit(slots: Set<number>, visit: Visit): void {
-    const all = [...slots].map(slot => this.#index.seatAt(slot));
-    for (const [shelf, seats] of Map.groupBy(all, seat => seat.shelf)) {
-      batch.loadRows(seats.map(seat => seat.row));
-      visit(shelf, batch, this);
+    const all = [...slots].map(slot => this.#index.locate(slot));
+    for (const [segment, located] of Map.groupBy(all, one => one.segment)) {
+      batch.loadRows(located.map(one => one.row));
+      visit(segment, batch, this);
     }
   }
 
   /** Leaves in the batch those who meet the criteria. */
-  narrow({sheet, groups}: Shelf, visited: Batch): void {
-    this.#sieve.narrow(visited, sheet);
-    visited.keepInReach(groups, sheet.towns, this.#reach);
+  narrow({table, groups}: Segment, visited: Batch): void {
+    this.#filter.narrow(visited, table);
+    visited.keepInReach(groups, table.towns, this.#reach);
   }
 }

@@ -1,25 +1,30 @@
 import type {Batch} from './batch.ts';
-import type {Sheet} from './sheet.ts';
-import {strikesIn, type Strikes} from './strikes.ts';
+import type {ColumnTable} from './columnTable.ts';
+import {unitsIn, type Penalties} from './penalties.ts';
 
-const STRIKES_MAX = 31;
+const UNITS_MAX = 31;
 
-/** Leaves in the batch those whose strikes still let them round up to the score. */
-export function shortlist(batch: Batch, {bits}: Sheet, strikes: Strikes, score: number): void {
-  const allowed = strikesIn(strikes.topScore + 0.5 - score, strikes.points);
+/** Leaves in the batch those whose penalties still let them round up to the score. */
+export function shortlist(
+  batch: Batch,
+  {bits}: ColumnTable,
+  penalties: Penalties,
+  score: number,
+): void {
+  const allowed = unitsIn(penalties.topScore + 0.5 - score, penalties.points);
   if (allowed < 0) batch.length = 0;
-  else if (allowed <= STRIKES_MAX) dropStruckOut(batch, bits, strikes, allowed | 0);
+  else if (allowed <= UNITS_MAX) dropOverAllowance(batch, bits, penalties, allowed | 0);
 }
 
 /**
- * Five words are the binary digits of 32 counters, which start so high that one strike too many
+ * Five words are the binary digits of 32 counters, which start so high that one unit too many
  * overflows them. Ranking spends its time here, so the three loops are written out to keep the
  * digits in registers, and `| 0` spares V8 its checks for overflow.
  */
-function dropStruckOut(
+function dropOverAllowance(
   {words, masks, length}: Batch,
   bits: Int32Array,
-  {quadruple, double, single}: Strikes,
+  {quadruple, double, single}: Penalties,
   allowed: number,
 ): void {
   for (let place = 0; place < length; place++) {

@@ -1,6 +1,6 @@
-import {GENDERS, type Answers, type Gender, type Goal} from '#contract/catalogue/ids';
+import {GENDERS} from '#contract/catalogue/ids';
 import {CHOICE_FIELDS, CHOICES, type ChoiceField} from '#contract/discovery/choices';
-import type {DealBreakers} from '#contract/dealBreakers/endpoints';
+import type {Listing, Matchable} from './listing.ts';
 
 /**
  * Everything that can rule a member out is a numbered trait: each answer, each question left
@@ -27,12 +27,20 @@ const traitsByField = Object.fromEntries([
   ...CHOICE_FIELDS.map(field => [field, newTraits([...CHOICES[field], null])]),
 ]) as Record<Field, Map<Answer, Trait>>;
 
+const flagTests: [Trait, (member: Listing) => boolean][] = [];
+
+function newFlag(isTrueOf: (member: Listing) => boolean): Trait {
+  const trait = newTrait();
+  flagTests.push([trait, isTrueOf]);
+  return trait;
+}
+
 export const FLAGS = {
-  noPhotos: newTrait(),
-  unverified: newTrait(),
-  hiddenFromSearch: newTrait(),
-  closedToFriendship: newTrait(),
-  incognito: newTrait(),
+  noPhotos: newFlag(member => !member.hasPhotos),
+  unverified: newFlag(member => !member.verified),
+  hiddenFromSearch: newFlag(member => member.hiddenFromSearch),
+  closedToFriendship: newFlag(member => !member.openToFriendship),
+  incognito: newFlag(member => member.incognito),
 };
 
 export const TRAIT_COUNT = traitsUsed;
@@ -50,17 +58,16 @@ export function allBut(field: Field, accepted: readonly Answer[]): Trait[] {
   return others;
 }
 
-export function answerTraits(member: Answers & {gender: Gender; goal: Goal}): Trait[] {
+export function answerTraits(member: Matchable): Trait[] {
   const answers = CHOICE_FIELDS.map(field => traitOf(field, member[field]));
   return [traitOf('gender', member.gender), ...answers];
 }
 
-export interface Preferences {
-  seekingGender: readonly Gender[];
-  dealBreakers: DealBreakers;
+export function flagTraits(member: Listing): Trait[] {
+  return flagTests.filter(([, isTrueOf]) => isTrueOf(member)).map(([trait]) => trait);
 }
 
-export function refusedTraits({seekingGender, dealBreakers}: Preferences): Trait[] {
+export function refusedTraits({seekingGender, dealBreakers}: Matchable): Trait[] {
   const refused = allBut('gender', seekingGender);
   for (const field of CHOICE_FIELDS) {
     const rule = dealBreakers[field];

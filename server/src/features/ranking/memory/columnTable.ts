@@ -1,3 +1,4 @@
+import {INTERESTS, VALUES} from '#contract/catalogue/ids';
 import {SCORED_VIEWS} from '#contract/members/score';
 import {birthSpan} from './ages.ts';
 import {
@@ -11,20 +12,25 @@ import {
   refusesTrait,
   seeksAges,
   WORDS_PER_COLUMN,
-  WORDS_PER_SHEET,
+  WORDS_PER_TABLE,
 } from './columns.ts';
 import {DateColumn} from './dateColumn.ts';
 import {idWords, type IdWords} from './ids.ts';
 import type {Listing} from './listing.ts';
 import {townNumber} from './places.ts';
-import {allBut, answerTraits, FLAGS, refusedTraits, traitOf} from './traits.ts';
+import {allBut, answerTraits, FLAGS, flagTraits, refusedTraits, traitOf} from './traits.ts';
 
-export const ROWS_PER_SHEET = WORDS_PER_COLUMN * 32;
+export const ROWS_PER_TABLE = WORDS_PER_COLUMN * 32;
 const INCOGNITO = hasTrait(FLAGS.incognito);
+
+/** Sized by the whole catalogue, which no limit on a member's choices can exceed. */
+function countsUpTo(most: number) {
+  return most < 2 ** 8 ? new Uint8Array(ROWS_PER_TABLE) : new Uint16Array(ROWS_PER_TABLE);
+}
 
 /** One number for each member, and for each word one that none of its members exceeds. */
 class Times {
-  readonly ofRow = new Uint32Array(ROWS_PER_SHEET);
+  readonly ofRow = new Uint32Array(ROWS_PER_TABLE);
   readonly latestInWord = new Uint32Array(WORDS_PER_COLUMN);
 
   set(row: number, time: number): void {
@@ -46,28 +52,23 @@ class Times {
 }
 
 /** A fixed number of rows, each empty or holding a member, stored column by column. */
-export class Sheet {
-  readonly bits = new Int32Array(WORDS_PER_SHEET);
+export class ColumnTable {
+  readonly bits = new Int32Array(WORDS_PER_TABLE);
   readonly bornEarliest = new DateColumn();
   readonly bornLatest = new DateColumn();
-  /** How many values a member chose, in the upper four bits, and how many interests. */
-  readonly #counts = new Uint8Array(ROWS_PER_SHEET);
-  readonly towns = new Uint32Array(ROWS_PER_SHEET);
+  readonly valueCounts = countsUpTo(VALUES.length);
+  readonly interestCounts = countsUpTo(INTERESTS.length);
+  readonly towns = new Uint32Array(ROWS_PER_TABLE);
   readonly joinedAt = new Times();
   readonly boostedUntil = new Times();
-  readonly #ids = new Int32Array(ROWS_PER_SHEET * 4);
+  readonly #ids = new Int32Array(ROWS_PER_TABLE * 4);
 
   /** The row must be empty. */
   put(row: number, member: Listing): void {
     const mark = (column: number) => (this.bits[column + (row >> 5)]! |= 1 << row);
 
     mark(OCCUPIED);
-    for (const trait of answerTraits(member)) mark(hasTrait(trait));
-    if (!member.hasPhotos) mark(hasTrait(FLAGS.noPhotos));
-    if (!member.verified) mark(hasTrait(FLAGS.unverified));
-    if (!member.openToFriendship) mark(hasTrait(FLAGS.closedToFriendship));
-    if (member.hiddenFromSearch) mark(hasTrait(FLAGS.hiddenFromSearch));
-    if (member.incognito) mark(hasTrait(FLAGS.incognito));
+    for (const trait of [...answerTraits(member), ...flagTraits(member)]) mark(hasTrait(trait));
     for (const trait of refusedTraits(member)) mark(refusesTrait(trait));
     for (const column of seeksAges({min: member.ageMin, max: member.ageMax})) mark(column);
     for (const value of member.values) mark(holdsValue(value));
@@ -84,7 +85,8 @@ export class Sheet {
     const {earliest, latest} = birthSpan(member);
     this.bornEarliest.set(row, earliest);
     this.bornLatest.set(row, latest);
-    this.#counts[row] = (member.values.length << 4) | member.interests.length;
+    this.valueCounts[row] = member.values.length;
+    this.interestCounts[row] = member.interests.length;
     this.towns[row] = townNumber(member);
     this.joinedAt.set(row, member.joinedAt);
     this.boostedUntil.set(row, member.boostedUntil ?? 0);
@@ -92,7 +94,7 @@ export class Sheet {
   }
 
   clear(row: number): void {
-    for (let at = row >> 5; at < WORDS_PER_SHEET; at += WORDS_PER_COLUMN) {
+    for (let at = row >> 5; at < WORDS_PER_TABLE; at += WORDS_PER_COLUMN) {
       this.bits[at]! &= ~(1 << row);
     }
   }
@@ -103,14 +105,6 @@ export class Sheet {
 
   isIncognito(row: number): boolean {
     return this.has(row, INCOGNITO);
-  }
-
-  valueCount(row: number): number {
-    return this.#counts[row]! >> 4;
-  }
-
-  interestCount(row: number): number {
-    return this.#counts[row]! & 15;
   }
 
   holds(row: number, id: IdWords): boolean {

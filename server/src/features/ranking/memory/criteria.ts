@@ -1,0 +1,18 @@
+import type {Range} from '#contract/common/text';
+import type {Area} from './places.ts';
+import type {Trait} from './traits.ts';
+
+/** Who is wanted. Discover, Search, Find friends, alerts and introductions differ only in this. */
+export interface Criteria {
+  today: number;
+  refused: readonly Trait[];
+  ages: Range;
+  area: Area | null;
+  /** At least one of each, unless the list is empty. */
+  values: readonly string[];
+  interests: readonly string[];
+  /** The viewer's traits, none of which the member may refuse. */
+  ownTraits: readonly Trait[];
+  /** The ages that the viewer counts as, one of which the member must seek; null to ignore. */
+  ownAges: Range | null;
+}
