@@ -3,6 +3,7 @@ import {accessSync, globSync} from 'node:fs';
 import {join, parse} from 'node:path';
 import {XMLParser, XMLValidator} from 'fast-xml-parser';
 import {APP_ID, COMPONENT_NAME, read, ROOT, SCHEME} from './project.ts';
+import {checkShrinking} from './shrinking.ts';
 
 const MAIN = 'android/app/src/main';
 const MANIFEST = `${MAIN}/AndroidManifest.xml`;
@@ -50,6 +51,7 @@ export function checkAndroidProject(): string {
   checkManifest();
   checkPermissions();
   checkGradle();
+  checkShrinking();
   assert(read(CODE, 'MainActivity.kt').includes(`String = "${COMPONENT_NAME}"`));
 
   const firebase = JSON.parse(read('firebase.json')) as Record<string, Record<string, string>>;
