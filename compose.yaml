@@ -11,7 +11,8 @@ services:
       PGPASSWORD: ${POSTGRES_PASSWORD:?set it in .env}
     # For a TLS proxy on this machine. It arrives from Docker's gateway: put that in TRUSTED_PROXIES.
     ports: ['127.0.0.1:3000:3000']
-    volumes: ['media:/data']
+    # Key files go in ./secrets, and settings name them as /secrets/<file>.
+    volumes: ['media:/data', './secrets:/secrets:ro']
     stop_grace_period: 30s
     depends_on:
       database: {condition: service_healthy}

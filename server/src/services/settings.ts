@@ -60,9 +60,12 @@ function listOf(expected: string, item: z.ZodType) {
 
 export const emailList = listOf('an e-mail address', z.email());
 
-const proxyList = listOf(
-  'an IP address or a range such as 10.0.0.0/8',
-  z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
+const proxyList = z.preprocess(
+  given => (String(given).trim().toLowerCase() === 'none' ? '' : given),
+  listOf(
+    'an IP address or a range such as 10.0.0.0/8',
+    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
+  ),
 );
 
 export function urlLike(example: string, protocol: RegExp) {
@@ -77,7 +80,7 @@ export const sharedSettings = z.object({
   PORT: port.default(3000),
   MODERATOR_EMAILS: emailList,
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
-  TRUSTED_PROXIES: proxyList,
+  TRUSTED_PROXIES: proxyList.default([]),
 });
 
 export const postgresUrl = urlLike('postgres://user:password@host/database', /^postgres(ql)?$/);

@@ -34,6 +34,17 @@ test('production names every setting that is missing, wrong or weak, all at once
   ]);
 });
 
+test('an https address needs its proxy named, or the word that there is none', async () => {
+  const aboutProxies = async (env: Record<string, string>) =>
+    (await complaints('serve', {PUBLIC_URL: 'https://dating.example', ...env})).filter(line =>
+      line.startsWith('TRUSTED_PROXIES'),
+    );
+  expect(await Promise.all([aboutProxies({}), aboutProxies({TRUSTED_PROXIES: 'none'})])).toEqual([
+    [expect.stringContaining('is required with an https PUBLIC_URL')],
+    [],
+  ]);
+});
+
 test('a server that could not store photos says so at start, not at the first upload', async () => {
   const folder = scratchFolder();
   const media = path.join(folder, 'media');
