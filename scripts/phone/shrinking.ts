@@ -18,7 +18,11 @@ export function checkShrinking(): void {
   const unruled = find('node_modules/{*,@*/*}/android/build.gradle{,.kts}')
     .filter(file => !read(file).includes('consumerProguardFiles'))
     .map(dirname)
-    .filter(folder => find(`${folder}/src/**/*.{java,kt}`).some(file => !/\/(androidTest|test)\//.test(file) && BY_NAME.test(read(file))))
+    .filter(folder =>
+      find(`${folder}/src/**/*.{java,kt}`).some(
+        file => !/\/(androidTest|test)\//.test(file) && BY_NAME.test(read(file)),
+      ),
+    )
     .map(folder => dirname(folder).replace('node_modules/', ''))
     .filter(name => !headings.includes(`# ${name}`));
   assert.deepEqual(unruled, [], `These use reflection, and ${RULES} does not cover them`);

@@ -22,20 +22,30 @@ interface Order {
 /** The App Store in both environments: the practice store's books, plus notices and outages. */
 export async function startAppStore(now: () => Date) {
   const authority = await createAuthority();
-  const control = {down: false};
+  const control = {down: false, released: true};
 
   function open(name: EnvironmentName) {
     const simulation: Simulation = {name, authority, now, customers: new Map()};
     const undelivered: string[] = [];
 
     async function answer(path: string, query: URLSearchParams) {
-      if (control.down) return Response.json({errorCode: 5000001}, {status: 500});
+      if (control.down) {
+        const errorMessage = 'An unknown error occurred. Please try again.';
+        return Response.json({errorCode: 5000001, errorMessage}, {status: 500});
+      }
+      if (name === Environment.PRODUCTION && !control.released) {
+        return new Response(null, {status: 401});
+      }
       if (!path.endsWith('/notifications/history')) return answerApi(simulation, path);
       const index = Number(query.get('paginationToken') ?? 0);
+      const hasMore = index + 1 < undelivered.length;
+      const sendAttempts = [{attemptDate: now().getTime(), sendAttemptResult: 'TIMED_OUT'}];
       return Response.json({
-        notificationHistory: undelivered.slice(index, index + 1).map(one => ({signedPayload: one})),
-        hasMore: index + 1 < undelivered.length,
-        paginationToken: String(index + 1),
+        notificationHistory: undelivered
+          .slice(index, index + 1)
+          .map(signedPayload => ({signedPayload, sendAttempts})),
+        hasMore,
+        paginationToken: hasMore ? String(index + 1) : undefined,
       });
     }
 

@@ -12,15 +12,16 @@ const PROJECT = 'dating-service-test';
 const ACCESS_TOKEN = 'test-access-token';
 const PAYLOAD_MAX_BYTES = 4096;
 
-const HTTP_STATUS = {
-  INVALID_ARGUMENT: 400,
-  THIRD_PARTY_AUTH_ERROR: 401,
-  SENDER_ID_MISMATCH: 403,
-  UNREGISTERED: 404,
-  QUOTA_EXCEEDED: 429,
-  INTERNAL: 500,
+/** Each of Cloud Messaging's codes, with the HTTP and RPC statuses that carry it. */
+const ERRORS = {
+  INVALID_ARGUMENT: {code: 400, status: 'INVALID_ARGUMENT'},
+  THIRD_PARTY_AUTH_ERROR: {code: 401, status: 'UNAUTHENTICATED'},
+  SENDER_ID_MISMATCH: {code: 403, status: 'PERMISSION_DENIED'},
+  UNREGISTERED: {code: 404, status: 'NOT_FOUND'},
+  QUOTA_EXCEEDED: {code: 429, status: 'RESOURCE_EXHAUSTED'},
+  INTERNAL: {code: 500, status: 'INTERNAL'},
 };
-type ErrorCode = keyof typeof HTTP_STATUS;
+type ErrorCode = keyof typeof ERRORS;
 
 /** A message of Cloud Messaging's HTTP v1 API, as far as we use it. */
 interface WireMessage {
@@ -65,17 +66,19 @@ export async function startFirebase(): Promise<FirebaseStandIn> {
     const wellFormed =
       request.url === `/v1/projects/${PROJECT}/messages:send` &&
       request.headers.authorization === `Bearer ${ACCESS_TOKEN}` &&
+      Object.values(message.data).every(value => typeof value === 'string') &&
+      /^\d+(\.\d{1,9})?s$/.test(message.android.ttl) &&
       Buffer.byteLength(body) <= PAYLOAD_MAX_BYTES &&
       Buffer.byteLength(message.apns.headers['apns-collapse-id'] ?? '') <= 64;
     const errorCode = wellFormed
       ? (failures.get(message.token) ?? failures.get('*'))
       : 'INVALID_ARGUMENT';
 
-    const code = errorCode ? HTTP_STATUS[errorCode] : 200;
+    const code = errorCode ? ERRORS[errorCode].code : 200;
     response.writeHead(code, {'content-type': 'application/json'});
     if (errorCode) {
       const details = [{'@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode}];
-      response.end(JSON.stringify({error: {code, message: errorCode, details}}));
+      response.end(JSON.stringify({error: {...ERRORS[errorCode], message: errorCode, details}}));
     } else {
       response.end(
         JSON.stringify({name: `projects/${PROJECT}/messages/${delivered.push(message)}`}),

@@ -14,7 +14,10 @@ export async function startSmtp() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, done) => done(state.down ? new Error('Try again later') : undefined),
+    onConnect: (_session, done) =>
+      done(
+        state.down ? Object.assign(new Error('Try again later'), {responseCode: 421}) : undefined,
+      ),
     onRcptTo: (_address, _session, done) =>
       done(state.refusal && Object.assign(new Error(), state.refusal)),
     onData(stream, {envelope}, done) {

@@ -92,7 +92,16 @@ export function createAppStore(environments: AppStoreEnvironment[]): AppStore {
     readNotice: ({signedPayload}) => readNotice(environments, signedPayload),
 
     async *missedNotices(since, now) {
-      for (const environment of environments) yield* undelivered(environment, since, now);
+      // Production answers 401 until the app's first release, while testers buy in Sandbox.
+      const failures: unknown[] = [];
+      for (const environment of environments) {
+        try {
+          yield* undelivered(environment, since, now);
+        } catch (error) {
+          failures.push(error);
+        }
+      }
+      if (failures.length > 0) throw failures[0];
     },
   };
 }

@@ -23,6 +23,11 @@ export function s3Store({bucket, region, endpoint, ...credentials}: S3Options): 
     endpoint,
     credentials,
     forcePathStyle: endpoint !== undefined,
+    // Some other stores refuse the checksum headers that Amazon's SDK adds unasked.
+    ...(endpoint && {
+      requestChecksumCalculation: 'WHEN_REQUIRED',
+      responseChecksumValidation: 'WHEN_REQUIRED',
+    }),
     // The SDK would otherwise wait for ever on a store that has stopped answering.
     requestHandler: {connectionTimeout: 2000, socketTimeout: 4000},
     maxAttempts: 2,
