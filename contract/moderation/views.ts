@@ -43,7 +43,7 @@ export const memberSummary = z.object({
 });
 export type MemberSummary = z.infer<typeof memberSummary>;
 
-const signal = z.discriminatedUnion('kind', [
+const warningSign = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('similar_photo'),
     photoId: z.string(),
@@ -54,7 +54,7 @@ const signal = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('contact_details'), found: z.array(z.enum(CONTACT_KINDS))}),
   z.object({kind: z.literal('rejoined')}),
 ]);
-export type Signal = z.infer<typeof signal>;
+export type WarningSign = z.infer<typeof warningSign>;
 
 export const AUDIT_ACTIONS = [
   'profile_approved',
@@ -114,7 +114,7 @@ export const memberFile = memberSummary.extend({
   /** The approved revision, or the latest when there is none. */
   profile: revisionContent.nullable(),
   photos: z.array(ownPhoto),
-  signals: z.array(signal),
+  signals: z.array(warningSign),
   /** These two include accounts that the member had before. */
   timesReported: z.number(),
   history: z.array(auditEntry),

@@ -7,7 +7,7 @@ import type {Caller} from '../../services/http/route.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {readAccessToken} from './accessToken.ts';
 
-interface Standing {
+interface CallerRow {
   role: Caller['role'];
   status: 'active' | 'suspended' | 'deleted';
   lastActiveAt: Date;
@@ -24,7 +24,7 @@ export async function authenticate(
   const claims = await readAccessToken(deps, token);
   if (!claims) throw new Refusal(commonErrors.unauthorized);
 
-  const {rows} = await sql<Standing>`
+  const {rows} = await sql<CallerRow>`
     select role, status, last_active_at,
       exists (select from sessions where id = ${claims.sessionId}) as signed_in,
       exists (select from profiles where user_id = users.id) as has_profile

@@ -4,16 +4,16 @@ import {later} from '../../services/clock.ts';
 import type {PurchaseState, PurchaseStatus, StoreNotice} from '../../services/stores/types.ts';
 
 /** `replaced`: a change of plan on Google Play carried it over to a new purchase. */
-export type Standing = PurchaseStatus | 'replaced';
+export type PurchaseStanding = PurchaseStatus | 'replaced';
 
-export const PAID_UP = ['active', 'grace'] as const satisfies Standing[];
+export const PAID_UP = ['active', 'grace'] as const satisfies PurchaseStanding[];
 
-export function isPaidUp(standing: Standing): boolean {
+export function isPaidUp(standing: PurchaseStanding): boolean {
   return PAID_UP.some(paid => paid === standing);
 }
 
 /** The coins that the owner should hold for this purchase, all refunds taken off. */
-export function coinsWorth(state: PurchaseState, standing: Standing): number {
+export function coinsWorth(state: PurchaseState, standing: PurchaseStanding): number {
   if (state.kind !== 'coins' || standing !== 'active') return 0;
   // Rounding first keeps a fraction such as 0.58 × 50 from falling just short of a whole coin.
   return Math.floor(Math.round(PACK_COINS[state.productId] * state.packs * 1e6) / 1e6);
@@ -64,7 +64,10 @@ export function ownerOf(state: PurchaseState, claims: Claims): string | null {
   return named === 'unknown' && !granted ? null : claimant;
 }
 
-export function owesAcknowledgement({acknowledged}: PurchaseState, standing: Standing): boolean {
+export function owesAcknowledgement(
+  {acknowledged}: PurchaseState,
+  standing: PurchaseStanding,
+): boolean {
   return !acknowledged && isPaidUp(standing);
 }
 
@@ -74,7 +77,7 @@ const FOLLOW_AFTER_END_MS = 59 * DAY_MS;
 /** When to ask the store again unprompted, in case its notification never comes. */
 export function nextCheck(
   state: PurchaseState,
-  {standing, owned}: {standing: Standing; owned: boolean},
+  {standing, owned}: {standing: PurchaseStanding; owned: boolean},
   now: Date,
 ): Date | null {
   const after = (delay: number) => later(now, delay);

@@ -50,8 +50,8 @@ export const fetchMissedNotices: Job[] = PLATFORMS.map(platform => ({
     const store = (await deps.use(stores))[platform];
     if (!store) return;
     const now = deps.clock.now();
-    for await (const notice of store.missedNotices(later(now, -LOOK_BACK_MS), now)) {
-      await acceptNotice(deps, notice);
+    for await (const notification of store.missedNotices(later(now, -LOOK_BACK_MS), now)) {
+      await acceptNotice(deps, notification);
     }
   },
 }));

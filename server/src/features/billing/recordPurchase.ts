@@ -15,7 +15,7 @@ import {
   ownerOf,
   voidedOrderOf,
   type Claims,
-  type Standing,
+  type PurchaseStanding,
 } from './purchaseRules.ts';
 import type {PurchaseRow} from './tables.ts';
 
@@ -33,7 +33,7 @@ export interface Verdict {
   /** The account that it counts for, or would if it were paid and not a test. */
   rightful: string | null;
   granted: boolean;
-  standing: Standing;
+  standing: PurchaseStanding;
 }
 
 const replacesOf = (state: PurchaseState) =>

@@ -2,14 +2,14 @@ import type {Generated} from 'kysely';
 import type {PlanId, ProductId, StorePlatform} from '#contract/billing/products';
 import type {LedgerEntry} from '#contract/billing/views';
 import type {PurchaseRef} from '../../services/stores/types.ts';
-import type {Standing} from './purchaseRules.ts';
+import type {PurchaseStanding} from './purchaseRules.ts';
 
 export interface PurchaseRow extends PurchaseRef {
   userId: string | null;
   /** Stays true after its owner is deleted. */
   granted: boolean;
   productId: ProductId;
-  standing: Standing;
+  standing: PurchaseStanding;
   /** What the ledger holds for it, refunds taken off. */
   coins: number;
   expiresAt: Date | null;

@@ -13,7 +13,7 @@ import {Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../users/index.ts';
 import {hasPremiumSql} from '../billing/index.ts';
 import {stateOf, type MemberState} from '../members/index.ts';
-import {canBeReached, pairOf, standingOf, type Standing} from './pair.ts';
+import {canBeReached, pairOf, profileStatusOf, type ProfileStatus} from './pair.ts';
 import {presentMessage} from './present.ts';
 import {writeMessage, type LockedConversation} from './writeMessage.ts';
 
@@ -38,7 +38,7 @@ export interface Appended {
 interface Facts {
   conversation: LockedConversation | null;
   recipient: MemberState;
-  standing: Standing | null;
+  profileStatus: ProfileStatus | null;
   premium: boolean;
   /** Set only for a first message past the daily limit: when its oldest conversation began. */
   limitedSince: Date | null;
@@ -49,7 +49,7 @@ async function lockAndRead(tx: Tx, {senderId, recipientId}: Entry, now: Date): P
   type Row = Omit<Facts, 'conversation'> & (LockedConversation | {id: null});
   const {rows} = await sql<Row>`
     select locked.*, ${stateOf(senderId, recipientId)} as recipient,
-      ${standingOf(senderId)} as standing, ${hasPremiumSql(senderId, now)} as premium,
+      ${profileStatusOf(senderId)} as profile_status, ${hasPremiumSql(senderId, now)} as premium,
       (select started_at from conversations
         where locked.id is null and started_by = ${senderId} and started_at > ${later(now, -DAY_MS)}
         order by started_at desc offset ${sql.lit(NEW_CONVERSATIONS_PER_DAY - 1)} limit 1) as limited_since
@@ -57,9 +57,9 @@ async function lockAndRead(tx: Tx, {senderId, recipientId}: Entry, now: Date): P
       select id, last_seq, last_message_at, closed_by from conversations
       where member_a = ${memberA} and member_b = ${memberB} for no key update
     ) as locked on true`.execute(tx);
-  const {recipient, standing, premium, limitedSince, ...locked} = rows[0] as Row;
+  const {recipient, profileStatus, premium, limitedSince, ...locked} = rows[0] as Row;
   const conversation = locked.id === null ? null : locked;
-  return {recipient, standing, premium, limitedSince, conversation};
+  return {recipient, profileStatus, premium, limitedSince, conversation};
 }
 
 function wordsOf({content}: Entry): string {
@@ -69,17 +69,17 @@ function wordsOf({content}: Entry): string {
 /** In this order, so that nobody is offered Premium for something that it would not allow. */
 function refusalOf(entry: Entry, facts: Facts): Refusal | null {
   const {senderId, recipientId} = entry;
-  const {conversation, recipient, standing, premium, limitedSince} = facts;
+  const {conversation, recipient, profileStatus, premium, limitedSince} = facts;
   if (senderId === recipientId || !canBeReached(recipient, conversation !== null)) {
     return new Refusal(commonErrors.unavailable);
   }
-  if (standing === null) return new Refusal(commonErrors.profile_required);
-  if (standing === 'rejected') return new Refusal(chatErrors.profile_rejected);
-  if (standing === 'taken_down') return new Refusal(chatErrors.profile_taken_down);
+  if (profileStatus === null) return new Refusal(commonErrors.profile_required);
+  if (profileStatus === 'rejected') return new Refusal(chatErrors.profile_rejected);
+  if (profileStatus === 'taken_down') return new Refusal(chatErrors.profile_taken_down);
   if (conversation?.closedBy) return new Refusal(chatErrors.conversation_closed);
   if (!premium) return new Refusal(commonErrors.premium_required);
 
-  const hasLink = standing === 'awaiting_approval' && containsLink(wordsOf(entry));
+  const hasLink = profileStatus === 'awaiting_approval' && containsLink(wordsOf(entry));
   if (hasLink) return new Refusal(chatErrors.links_not_allowed);
   return (
     limitedSince &&
@@ -121,7 +121,7 @@ export async function appendEntry(tx: Tx, deps: Deps, entry: Entry): Promise<App
     await lockMembers(tx, senderId, recipientId);
     facts = await lockAndRead(tx, entry, now);
   }
-  const quiet = facts.standing !== 'approved';
+  const quiet = facts.profileStatus !== 'approved';
 
   const refusal = refusalOf(entry, facts);
   if (!refusal) {

@@ -22,9 +22,9 @@ export async function changeClosure(
   if (kind === 'reopened') await limitRate(deps, REOPENINGS, `${userId} ${id}`);
   await deps.db.transaction().execute(async tx => {
     const conversation = await lockConversation(tx, userId, id);
-    const {partner, partnerId, closedBy, standing} = conversation;
+    const {partner, partnerId, closedBy, profileStatus} = conversation;
     if (!canBeReached(partner, true)) throw new Refusal(commonErrors.unavailable);
-    if (standing === 'taken_down') throw new Refusal(chatErrors.profile_taken_down);
+    if (profileStatus === 'taken_down') throw new Refusal(chatErrors.profile_taken_down);
     if ((closedBy !== null) === (kind === 'closed')) return;
     if (closedBy === partnerId) throw new Refusal(chatErrors.closed_by_partner);
 

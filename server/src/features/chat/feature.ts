@@ -29,7 +29,7 @@ function tellPartners(db: Db, {events}: Deps, userId: string): Promise<void> {
 }
 
 /** A job, so that a moderator's decision does not wait for a thousand partners. */
-const announceStanding: Job<{userId: string}> = {
+const announceProfileStatus: Job<{userId: string}> = {
   name: 'conversations.announce-standing',
   run: (deps, {userId}) => tellPartners(deps.db, deps, userId),
 };
@@ -47,12 +47,12 @@ const forgetAbandoned: Job<{userId: string}> = {
 
 export const feature: Feature = {
   settings: [tencentSettings],
-  jobs: [announceStanding, forgetAbandoned, ...tencentJobs],
+  jobs: [announceProfileStatus, forgetAbandoned, ...tencentJobs],
 
   reactions: [
     ...[revisionDecided, profileTakenDown, memberSuspended, suspensionLifted].map(signal =>
       on<{userId: string}>(signal, (tx, {queue}, {userId}) =>
-        queue.enqueue(tx, announceStanding, {userId}),
+        queue.enqueue(tx, announceProfileStatus, {userId}),
       ),
     ),
     on(memberBlocked, async (tx, {events}, {ownerId, targetId}) => {

@@ -2,14 +2,14 @@ import {sql} from 'kysely';
 import type {Tx} from '../../services/database/database.ts';
 import {notFound} from '../../services/refusal.ts';
 import {hasBlocked, stateOf, type MemberState} from '../members/index.ts';
-import {standingOf, type Standing} from './pair.ts';
+import {profileStatusOf, type ProfileStatus} from './pair.ts';
 import type {LockedConversation} from './writeMessage.ts';
 
 export interface OwnConversation extends LockedConversation {
   partnerId: string;
   partner: MemberState;
   blocked: boolean;
-  standing: Standing | null;
+  profileStatus: ProfileStatus | null;
   side: 'a' | 'b';
   readSeq: number;
 }
@@ -23,7 +23,7 @@ export async function lockConversation(
   const partnerId = sql.ref<string>('own.partner_id');
   const {rows} = await sql<OwnConversation>`
     select own.*, ${stateOf(userId, partnerId)} as partner, ${hasBlocked(userId, partnerId)} as blocked,
-      ${standingOf(userId)} as standing
+      ${profileStatusOf(userId)} as profile_status
     from (
       select id, last_seq, last_message_at, closed_by,
         case when member_a = ${userId} then 'a' else 'b' end as side,

@@ -10,10 +10,10 @@ export function canBeReached(state: MemberState, hasConversation: boolean): bool
   return state === 'visible' || (state === 'under_review' && hasConversation);
 }
 
-export type Standing = 'approved' | 'awaiting_approval' | 'rejected' | 'taken_down';
+export type ProfileStatus = 'approved' | 'awaiting_approval' | 'rejected' | 'taken_down';
 
 /** How far review lets a member write. A rejected edit of an approved profile changes nothing. */
-export function standingOf(userId: string): RawBuilder<Standing | null> {
+export function profileStatusOf(userId: string): RawBuilder<ProfileStatus | null> {
   return sql`(
     select case
       when taken_down_at is not null then 'taken_down'

@@ -8,7 +8,7 @@ import type {Deps} from '../../services/deps.ts';
 import {readCursor, toPage} from '../../services/paging.ts';
 import {hasPremiumSql} from '../billing/index.ts';
 import {hasBlocked, presentMemberRef, seenMember} from '../members/index.ts';
-import {canBeReached, standingOf} from './pair.ts';
+import {canBeReached, profileStatusOf} from './pair.ts';
 import {presentMessage} from './present.ts';
 
 /** The badge says "99+" from here on. */
@@ -89,12 +89,12 @@ export async function loadThread(
   partnerId: string,
 ): Promise<ThreadView> {
   const {db, clock} = deps;
-  const [row, {seen, standing, premium}] = await Promise.all([
+  const [row, {seen, profileStatus, premium}] = await Promise.all([
     withLastMessage(db, sidesOf(db, userId).where('partnerId', '=', partnerId)).executeTakeFirst(),
     db
       .selectNoFrom([
         seenMember(userId, partnerId).as('seen'),
-        standingOf(partnerId).as('standing'),
+        profileStatusOf(partnerId).as('profileStatus'),
         hasPremiumSql(partnerId, clock.now()).as('premium'),
       ])
       .executeTakeFirstOrThrow(),
@@ -110,6 +110,6 @@ export async function loadThread(
   return {
     partner,
     conversation: row ? presentConversation(row, partner) : null,
-    partnerCanReply: reachable ? premium && standing !== 'rejected' : null,
+    partnerCanReply: reachable ? premium && profileStatus !== 'rejected' : null,
   };
 }

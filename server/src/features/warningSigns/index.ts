@@ -1,4 +1,4 @@
-import type {Signal} from '#contract/moderation/views';
+import type {WarningSign} from '#contract/moderation/views';
 import type {RevisionContent} from '#contract/profile/views';
 import {contactDetailsIn} from '../scams/index.ts';
 import type {Deps} from '../../services/deps.ts';
@@ -7,12 +7,12 @@ import {MANY_RECIPIENTS, mostPasted} from './openers.ts';
 
 // These are things for a moderator to look at. Nothing follows from them by itself.
 
-export async function signsInConduct(deps: Deps, userId: string): Promise<Signal[]> {
+export async function signsInConduct(deps: Deps, userId: string): Promise<WarningSign[]> {
   const [matches, recipients] = await Promise.all([
     similarPhotos(deps.db, userId),
     mostPasted(deps.db, deps, userId),
   ]);
-  const signs: Signal[] = matches.map(({photoId, otherUserId, ...photo}) => ({
+  const signs: WarningSign[] = matches.map(({photoId, otherUserId, ...photo}) => ({
     kind: 'similar_photo',
     photoId,
     otherUserId,
@@ -22,7 +22,7 @@ export async function signsInConduct(deps: Deps, userId: string): Promise<Signal
   return signs;
 }
 
-export function signsInProfile({displayName, bio, prompts}: RevisionContent): Signal[] {
+export function signsInProfile({displayName, bio, prompts}: RevisionContent): WarningSign[] {
   const found = contactDetailsIn(
     [displayName, bio, ...prompts.map(({answer}) => answer)].join('\n'),
   );
