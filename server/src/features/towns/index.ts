@@ -1,2 +1,3 @@
-export {regionLabel, searchTowns} from './searchTowns.ts';
+export {regionLabel} from './regions.ts';
+export {searchTowns} from './searchTowns.ts';
 export {allTowns, requireTown, townById} from './towns.ts';

@@ -1,89 +1,64 @@
-import {POLISH_EXONYMS} from '#contract/catalogue/townLabels';
-import type {Language} from '#contract/common/wording';
-import {searchKey} from './searchKey.ts';
+import {flatKm} from './flatDistance.ts';
+import {FILED_LETTERS, forEachNamed, townInflectedAs} from './names.ts';
+import {regionWordsOf} from './regions.ts';
+import {Shortlist, SUGGESTIONS} from './shortlist.ts';
 import {allTowns, type Town} from './towns.ts';
+import {wordsOf} from './typedWords.ts';
 
-interface Entry {
-  town: Town;
-  /** Empty unless Polish has a name of its own for a city abroad. */
-  polishKey: string;
-  /** The town's key without its spaces. */
-  joinedKey: string;
-  /** Each between bars. */
-  otherKeys: string;
-}
+/** "Wieliczka k. Krakowa", "Zarzecze, gm. Nisko", "okolice Poznania". */
+const NEAR = /^(?:k|kolo|pod|obok|blisko|ok|okolic[ae]|gm|gmina|pow|powiat|near)$/;
 
-const SUGGESTIONS = 10;
-const REGION_WORDS_MAX = 3;
+/** What makes some of the words a likelier name than the others. */
+const BONUS = {comesFirst: 100, eachWord: 30, eachRegionWord: 1000};
 
-const countryNames = {
-  en: new Intl.DisplayNames('en', {type: 'region'}),
-  pl: new Intl.DisplayNames('pl', {type: 'region'}),
-};
-
-const entries: Entry[] = allTowns().map(town => ({
-  town,
-  polishKey: searchKey(POLISH_EXONYMS[town.name] ?? ''),
-  joinedKey: town.key.replaceAll(' ', ''),
-  otherKeys: `|${town.otherKeys}|`,
-}));
-
-/** How strongly a match counts against a town's population; 0 for no match. */
-function matcher(key: string): (entry: Entry) => number {
-  const [laterWord, otherStart, otherWhole] = [` ${key}`, `|${key}`, `|${key}|`];
-  const joined = key.replaceAll(' ', '');
-  return entry => {
-    if (entry.town.key === key || entry.polishKey === key) return 1000;
-    if (entry.town.key.startsWith(key) || entry.polishKey.startsWith(key)) return 1;
-    if (entry.otherKeys.includes(otherStart)) {
-      return entry.otherKeys.includes(otherWhole) ? 0.5 : 0.002;
+/** Reads every run of the words as a name, and the rest as its region or as unknown. */
+function townsAmong(words: string[]): Town[] {
+  const [explained, guessed] = [new Shortlist(), new Shortlist()];
+  for (let first = 0; first < words.length; first++) {
+    for (let end = first + 1; end <= words.length; end++) {
+      const key = words.slice(first, end).join('');
+      const rest = words.toSpliced(first, end - first).map(word => ` ${word}`);
+      if (rest.length > 0 && key.length < FILED_LETTERS) continue;
+      const bonus = (first === 0 ? BONUS.comesFirst : 1) * BONUS.eachWord ** (end - first);
+      forEachNamed(key, (town, weight, isWhole) => {
+        // A later word that merely begins some name says too little.
+        if (first > 0 && end < words.length && !isWhole) return;
+        const known = countIn(regionWordsOf(town), rest);
+        const list = known === rest.length ? explained : guessed;
+        list.offer(town, weight * bonus * BONUS.eachRegionWord ** (list === guessed ? known : 0));
+      });
     }
-    if (entry.joinedKey.startsWith(joined)) return 0.2;
-    return entry.town.key.includes(laterWord) ? 0.1 : 0;
-  };
-}
-
-/** The likeliest first, with Poland well ahead of the world. */
-function townsNamed(key: string): Town[] {
-  const strengthOf = matcher(key);
-  const matches = [];
-  for (const entry of entries) {
-    const strength = strengthOf(entry);
-    if (strength === 0) continue;
-    const {town} = entry;
-    const weight = strength * Math.max(town.population, 500) * (town.country === 'PL' ? 200 : 1);
-    matches.push({town, weight});
   }
-  return matches.sort((a, b) => b.weight - a.weight).map(match => match.town);
+  return explained.towns.length > 0 ? explained.towns : guessed.towns;
 }
 
-function liesIn({country, region}: Town, words: string[]): boolean {
-  const names = [region, country, countryNames.en.of(country), countryNames.pl.of(country)];
-  const place = ` ${searchKey(names.join(' '))}`;
-  return words.every(word => place.includes(` ${word}`));
+function countIn(text: string, parts: string[]): number {
+  return parts.reduce((count, part) => count + Number(text.includes(part)), 0);
 }
 
-/** The likeliest towns for what has been typed so far, which may end in a region or country. */
+/** Of the towns with just this name, the nearest to the neighbour first. */
+function namesakesNear(words: string[], neighbour: Town): Town[] {
+  const nearest = new Shortlist();
+  forEachNamed(words.join(''), (town, _, isWhole) => {
+    if (isWhole) nearest.offer(town, 1 / (1 + flatKm(neighbour, town)));
+  });
+  return nearest.towns;
+}
+
+/**
+ * The likeliest towns for what has been typed so far, which may also hold a postcode, district,
+ * region, country or neighbouring town, and words that mean nothing here.
+ */
 export function searchTowns(typed: string): Town[] {
-  const words = searchKey(typed)
-    .replace(/ wlkp\b/, ' wielkopolsk')
-    .replace(/ n /, ' nad ')
-    .replace(/ woj(ewodztwo)?\b/, '')
-    .split(' ');
-  if (!words[0]) return allTowns().slice(0, SUGGESTIONS);
+  if (!typed.trim()) return allTowns().slice(0, SUGGESTIONS);
+  const words = wordsOf(typed);
+  // The last "near" that has something after it, since Koło is a town too.
+  const near = words.slice(0, -1).findLastIndex(word => NEAR.test(word));
+  const neighbour = townInflectedAs(words.slice(near + 1));
+  const name = near >= 0 && neighbour ? words.slice(0, near) : words;
 
-  const shortest = Math.max(1, words.length - REGION_WORDS_MAX);
-  for (let length = words.length; length >= shortest; length--) {
-    const region = words.slice(length);
-    const named = townsNamed(words.slice(0, length).join(' '));
-    const found = region.length > 0 ? named.filter(town => liesIn(town, region)) : named;
-    if (found.length > 0) return found.slice(0, SUGGESTIONS);
-  }
-  return [];
-}
-
-/** What tells a town from its namesakes: the voivodeship at home, the country abroad. */
-export function regionLabel({country, region}: Town, language: Language): string {
-  if (country === 'PL') return region;
-  return [region, countryNames[language].of(country)].filter(Boolean).join(', ');
+  const namesakes = near > 0 && neighbour ? namesakesNear(name, neighbour) : [];
+  const found = namesakes.length > 0 ? namesakes : townsAmong(name);
+  // A hamlet that the list lacks is best placed at its neighbour.
+  return found.length === 0 && neighbour ? [neighbour] : found;
 }

@@ -8,23 +8,35 @@ export interface Town {
   name: string;
   /** ISO 3166 code. */
   country: string;
-  /** The voivodeship in Poland and the state in the USA; empty elsewhere. */
+  /** The voivodeship in Poland, the state in the USA, and for a namesake a larger town nearby. */
   region: string;
   lat: number;
   lng: number;
   population: number;
-  /** The `searchKey` of its name. */
-  key: string;
-  /** Those of its other spellings and its districts, with a bar between them. */
+  /** The `searchKey` of its name and of its Polish name, with a bar between them. */
+  ownKeys: string;
+  /** Those of its other spellings and abbreviations, without spaces. */
   otherKeys: string;
+  /** Those of its districts, without spaces. */
+  districtKeys: string;
 }
 
 function townOf(row: string): Town {
   const [id = '', name = '', country = '', region = '', lat, lng, population, ...keys] =
     row.split(';');
-  const [key = '', otherKeys = ''] = keys;
-  const figures = {lat: Number(lat), lng: Number(lng), population: Number(population)};
-  return {id, name, country, region, ...figures, key, otherKeys};
+  const [ownKeys = '', otherKeys = '', districtKeys = ''] = keys;
+  return {
+    id,
+    name,
+    country,
+    region,
+    lat: Number(lat),
+    lng: Number(lng),
+    population: Number(population),
+    ownKeys,
+    otherKeys,
+    districtKeys,
+  };
 }
 
 const towns = list.towns.map(townOf);
