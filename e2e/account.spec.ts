@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {unzipSync} from 'fflate';
 import {PUBLIC_PAGES} from '#contract/publicPages/pages';
+import {say as inLanguage} from '../server/src/services/say.ts';
 import {say} from '../server/test/support/chat.ts';
 import {expect, expectAccessible, test} from './support/test.ts';
 
@@ -61,9 +62,9 @@ test('a member changes their address, signs another device out and switches to P
 
 test('the public pages can be read on a phone, in the dark too', async ({visit}) => {
   const page = await visit({path: '/legal/privacy', locale: 'pl-PL', colorScheme: 'dark'});
-  for (const {pl} of Object.values(PUBLIC_PAGES)) {
-    await page.getByRole('link', {name: pl}).click();
-    await expect(page.getByRole('heading', {level: 1, name: pl})).toBeVisible();
+  for (const name of PUBLIC_PAGES.map(one => inLanguage(`publicPages:${one}`, 'pl'))) {
+    await page.getByRole('link', {name}).click();
+    await expect(page.getByRole('heading', {level: 1, name})).toBeVisible();
     await expectAccessible(page);
   }
 });

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {commonErrors} from '#contract/common/errors';
+import {say} from '../server/src/services/say.ts';
 import {expectAccessibleInBothSchemes} from './support/checks.ts';
 import {gatherLongest} from './support/longest.ts';
 import {listedPages, navigate} from './support/pages.ts';
@@ -129,7 +130,8 @@ test('when the server fails, every page says so or does without it, and offers a
   visit,
 }) => {
   const cast = await gatherLongest(world);
-  const {status, code, pl: message} = commonErrors.internal;
+  const {status, code} = commonErrors.internal;
+  const message = say(commonErrors.internal, 'pl');
 
   for (const [person, pages] of visitorsOf(cast)) {
     const page = await visit({locale: 'pl-PL', reducedMotion: 'reduce'});

@@ -14,9 +14,11 @@ const compilerOptions = {
 };
 
 await Promise.all(
-  ['dist/server', 'dist/contract'].map(folder => rm(folder, {recursive: true, force: true})),
+  ['dist/server', 'dist/contract', 'dist/locales'].map(folder =>
+    rm(folder, {recursive: true, force: true}),
+  ),
 );
-for (const file of globSync('{server,contract}/**/*.{ts,json}', {
+for (const file of globSync('{server,contract,locales}/**/*.{ts,json}', {
   exclude: ['server/test', 'server/tsconfig.json', '**/examples/**', '**/*.test.ts', '**/*.d.ts'],
 })) {
   const target = path.join('dist', file.replace(/\.ts$/, '.js'));

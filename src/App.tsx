@@ -5,6 +5,7 @@ import {UiProvider} from './components';
 import {CrashBoundary} from './features/crashes';
 import {Routes} from './routes';
 import {keepDataFresh} from './services/http';
+import {loadLanguage} from './services/i18n';
 import {persistor, store} from './services/store';
 
 /** `children` lets an entry point mount something of its own inside the providers. */
@@ -12,7 +13,7 @@ export function App({children}: {children?: ReactNode}): ReactNode {
   useEffect(() => keepDataFresh(), []);
   return (
     <Provider store={store}>
-      <PersistGate persistor={persistor}>
+      <PersistGate persistor={persistor} onBeforeLift={loadLanguage}>
         <UiProvider>
           <CrashBoundary around="app">
             <Routes />

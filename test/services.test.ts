@@ -7,7 +7,7 @@ import {uploadPhoto} from '#contract/photos/endpoints';
 import {NO_RESPONSE, refuse, serve} from './support/api';
 import {JAN_ID, meOf, OLA_ID, sessionOf} from './support/fixtures';
 import {isOnline} from '../src/services/connectivity';
-import {addTexts, chooseLanguage, i18n} from '../src/services/i18n';
+import {chooseLanguage, i18n} from '../src/services/i18n';
 import {adoptSession, endSession, session} from '../src/services/session';
 import {addSlice} from '../src/services/store';
 import {tokenVault} from '../src/services/tokens';
@@ -142,9 +142,12 @@ test('a new version of a slice ignores what the old one stored', () => {
 });
 
 test('Polish plurals and genders are right without the plural rules that Hermes lacks', () => {
-  addTexts('test', {
-    people: {en: {one: '', other: ''}, pl: {one: 'osoba', few: 'osoby', many: 'osób'}},
-    wrote: {en: '', pl: {woman: 'napisała', man: 'napisał', other: 'pisze'}},
+  i18n.addResourceBundle('pl', 'test', {
+    people_one: 'osoba',
+    people_few: 'osoby',
+    people_many: 'osób',
+    wrote_woman: 'napisała',
+    wrote: 'pisze',
   });
   const t = i18n.getFixedT('pl', 'test');
   expect([1, 2, 5, 12, 22].map(count => t('people', {count}))).toEqual([

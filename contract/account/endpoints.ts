@@ -4,12 +4,8 @@ import {endpoint, pageOf} from '../common/endpoint.ts';
 import {commonErrors, defineErrors} from '../common/errors.ts';
 import {idParams, instant} from '../common/schemas.ts';
 
-export const accountErrors = defineErrors({
-  email_taken: {
-    status: 409,
-    en: 'That address already has an account. Delete that account first, or use another address.',
-    pl: 'Ten adres ma już konto. Najpierw je usuń albo podaj inny adres.',
-  },
+export const accountErrors = defineErrors('account', {
+  email_taken: {status: 409},
 });
 
 const signedInDevice = z.object({

@@ -4,12 +4,8 @@ import {commonErrors, defineErrors} from '../common/errors.ts';
 import {obeys, text} from '../common/schemas.ts';
 import {cleanCode, cleanEmail, codeRule, emailRule} from './rules.ts';
 
-export const authErrors = defineErrors({
-  invalid_code: {
-    status: 400,
-    en: 'That code is wrong or has expired. Check it, or ask for a new one.',
-    pl: 'Kod jest nieprawidłowy albo wygasł. Sprawdź go lub poproś o nowy.',
-  },
+export const authErrors = defineErrors('auth', {
+  invalid_code: {status: 400},
 });
 
 export const email = z.string().overwrite(cleanEmail).check(obeys(emailRule));

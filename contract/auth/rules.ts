@@ -12,10 +12,7 @@ export function cleanEmail(email: string): string {
 export const emailRule: Rule<string> = email =>
   email.length <= EMAIL_MAX_LENGTH && regexes.email.test(cleanEmail(email))
     ? null
-    : {
-        en: 'Enter an e-mail address, such as name@example.com.',
-        pl: 'Wpisz adres e-mail, np. imie@example.com.',
-      };
+    : 'auth:emailRule.enterEMail';
 
 /** Codes are often pasted or typed in two groups. */
 export function cleanCode(code: string): string {
@@ -25,7 +22,4 @@ export function cleanCode(code: string): string {
 export const codeRule: Rule<string> = code =>
   new RegExp(`^\\d{${CODE_LENGTH}}$`).test(cleanCode(code))
     ? null
-    : {
-        en: `Enter the ${CODE_LENGTH} digits from the e-mail.`,
-        pl: `Wpisz ${CODE_LENGTH} cyfr z wiadomości e-mail.`,
-      };
+    : {key: 'auth:codeRule.enterDigitsFrom', values: {codeLength: CODE_LENGTH}};

@@ -1,4 +1,4 @@
-import type {Wording} from '../common/wording.ts';
+import type {Language} from '../common/wording.ts';
 
 /** Cities abroad that Polish calls otherwise. `scripts/build-towns.ts` checks each against GeoNames. */
 // prettier-ignore
@@ -61,7 +61,7 @@ export const POLISH_EXONYMS: Readonly<Record<string, string>> = {
   Zhytomyr: 'Żytomierz', Zürich: 'Zurych',
 };
 
-/** A town's name, as the API gives it, in both languages. */
-export function townLabel(name: string): Wording {
-  return {en: name, pl: POLISH_EXONYMS[name] ?? name};
+/** A town's name, as the API gives it, in the reader's language. */
+export function townLabel(name: string, language: Language): string {
+  return (language === 'pl' && POLISH_EXONYMS[name]) || name;
 }

@@ -2,13 +2,13 @@ import * as z from 'zod';
 import {cleanText, countRule, textRule, type Range} from './text.ts';
 import type {Rule} from './wording.ts';
 
-/** A schema check from a rule. The issue carries both wordings; the server picks one. */
+/** A schema check from a rule. The issue carries its wording, which the server translates. */
 export function obeys<Value>(rule: Rule<Value>, field?: string) {
   return z.superRefine<Value>((value, context) => {
     const wording = rule(value);
     if (!wording) return;
     const path = field ? [field] : [];
-    context.addIssue({code: 'custom', path, message: wording.en, params: {wording}});
+    context.addIssue({code: 'custom', path, params: {wording}});
   });
 }
 

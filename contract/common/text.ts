@@ -33,25 +33,15 @@ const BLANK = /^[\s\u00ad\u200b-\u200f\u2060\u2800\u3164]*$/;
 export function textRule({min, max}: Range): Rule<string> {
   return text => {
     if (UNSTORABLE.test(text)) {
-      return {
-        en: 'This text contains a character that cannot be saved.',
-        pl: 'Ten tekst zawiera znak, którego nie da się zapisać.',
-      };
+      return 'common:textRule.textContainsCharacter';
     }
     const length = textLength(text);
-    if (min > 0 && BLANK.test(text))
-      return {en: 'This cannot be empty.', pl: 'To pole nie może być puste.'};
+    if (min > 0 && BLANK.test(text)) return 'common:textRule.cannotEmpty';
     if (length < min) {
-      return {
-        en: `Use at least ${min} characters.`,
-        pl: `Za krótko. Minimalna liczba znaków: ${min}.`,
-      };
+      return {key: 'common:textRule.useAtLeast', values: {min}};
     }
     if (length > max) {
-      return {
-        en: `Use at most ${max} characters.`,
-        pl: `Za długo. Maksymalna liczba znaków: ${max}.`,
-      };
+      return {key: 'common:textRule.useAtMost', values: {max}};
     }
     return null;
   };
@@ -61,5 +51,5 @@ export function countRule({min, max}: Range): Rule<readonly unknown[]> {
   return ({length}) =>
     length >= min && length <= max
       ? null
-      : {en: `Choose from ${min} to ${max}.`, pl: `Wybierz od ${min} do ${max}.`};
+      : {key: 'common:countRule.chooseFrom', values: {min, max}};
 }

@@ -29,17 +29,12 @@ const timeZoneRule: Rule<string> = timeZone => {
     new Intl.DateTimeFormat('en', {timeZone});
     return null;
   } catch {
-    return {en: 'This time zone is unknown.', pl: 'Nie znamy tej strefy czasowej.'};
+    return 'dateSafety:timeZoneRule.timeZoneUnknown';
   }
 };
 
 const feedbackRule: Rule<DateFeedback> = ({met, again}) =>
-  again && !met
-    ? {
-        en: 'You can only meet again if you met.',
-        pl: 'Na to pytanie odpowiesz tylko wtedy, gdy doszło do spotkania.',
-      }
-    : null;
+  again && !met ? 'dateSafety:feedbackRule.youCanOnly' : null;
 
 export const shareDate = endpoint({
   method: 'PUT',

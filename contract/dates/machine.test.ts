@@ -80,10 +80,10 @@ test('a proposal lapses at its start, and a date is done three real hours later,
 });
 
 test('a start is between an hour and a year ahead', () => {
-  const problem = (ms: number) => startRule(startsAt)(after(ms))?.en;
-  expect(problem(-1)).toMatch(/in the past/);
-  expect(problem(HOUR_MS - 1)).toMatch(/at least an hour/);
+  const problem = (ms: number) => startRule(startsAt)(after(ms)) ?? undefined;
+  expect(problem(-1)).toBe('dates:startRule.inThePast');
+  expect(problem(HOUR_MS - 1)).toBe('dates:startRule.tooSoon');
   expect(problem(HOUR_MS)).toBeUndefined();
-  expect(problem(367 * 24 * HOUR_MS)).toMatch(/within a year/);
-  expect(problem(NaN)).toMatch(/Choose a day and a time/);
+  expect(problem(367 * 24 * HOUR_MS)).toBe('dates:startRule.tooFar');
+  expect(problem(NaN)).toBe('dates:startRule.missing');
 });

@@ -10,22 +10,15 @@ const MAX_NOTICE_MS = 366 * DAY_MS;
 export function startRule(now: Date): Rule<Date> {
   return startsAt => {
     const notice = startsAt.getTime() - now.getTime();
-    if (Number.isNaN(notice))
-      return {en: 'Choose a day and a time.', pl: 'Wybierz dzień i godzinę.'};
+    if (Number.isNaN(notice)) return 'dates:startRule.missing';
     if (notice < 0) {
-      return {
-        en: 'A date cannot start in the past.',
-        pl: 'Randka nie może zaczynać się w przeszłości.',
-      };
+      return 'dates:startRule.inThePast';
     }
     if (notice < MIN_NOTICE_MS) {
-      return {
-        en: 'Choose a time at least an hour from now.',
-        pl: 'Wybierz termin najwcześniej za godzinę.',
-      };
+      return 'dates:startRule.tooSoon';
     }
     if (notice > MAX_NOTICE_MS) {
-      return {en: 'Choose a day within a year.', pl: 'Wybierz termin w ciągu najbliższego roku.'};
+      return 'dates:startRule.tooFar';
     }
     return null;
   };

@@ -7,12 +7,8 @@ import {searchFilters} from './filters.ts';
 export const SAVED_SEARCHES_MAX = 5;
 export const SEARCH_NAME_LENGTH = {min: 1, max: 40};
 
-export const savedSearchErrors = defineErrors({
-  saved_search_limit: {
-    status: 409,
-    en: `You can keep ${SAVED_SEARCHES_MAX} saved searches. Delete one to save another.`,
-    pl: `Możesz mieć ${SAVED_SEARCHES_MAX} zapisanych wyszukiwań. Usuń jedno, aby zapisać kolejne.`,
-  },
+export const savedSearchErrors = defineErrors('discovery', {
+  saved_search_limit: {status: 409, values: {savedSearchesMax: SAVED_SEARCHES_MAX}},
 });
 
 const savedSearch = z.object({

@@ -9,17 +9,9 @@ import {memberErrors} from '../members/errors.ts';
 
 export const FRIEND_REQUESTS_A_DAY = 30;
 
-export const friendErrors = defineErrors({
-  friend_request_limit: {
-    status: 429,
-    en: `You can send ${FRIEND_REQUESTS_A_DAY} friend requests in 24 hours. Try again later.`,
-    pl: `W ciągu doby możesz wysłać ${FRIEND_REQUESTS_A_DAY} zaproszeń. Spróbuj później.`,
-  },
-  no_friend_request: {
-    status: 404,
-    en: 'This friend request is no longer open.',
-    pl: 'To zaproszenie jest już nieaktualne.',
-  },
+export const friendErrors = defineErrors('friends', {
+  friend_request_limit: {status: 429, values: {friendRequestsADay: FRIEND_REQUESTS_A_DAY}},
+  no_friend_request: {status: 404},
 });
 
 export const FRIEND_LISTS = ['friends', 'received', 'sent'] as const;

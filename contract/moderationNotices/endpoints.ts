@@ -52,12 +52,8 @@ export const noticeView = z.object({
 });
 export type Notice = z.infer<typeof noticeView>;
 
-export const noticeErrors = defineErrors({
-  appeal_not_possible: {
-    status: 409,
-    en: 'This decision cannot be appealed, or has been already.',
-    pl: 'Od tej decyzji nie można się odwołać albo odwołanie zostało już złożone.',
-  },
+export const noticeErrors = defineErrors('moderationNotices', {
+  appeal_not_possible: {status: 409},
 });
 
 export const listNotices = endpoint({

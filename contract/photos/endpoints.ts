@@ -5,27 +5,11 @@ import {id} from '../common/schemas.ts';
 import {PHOTO_MAX_MEGABYTES, PHOTO_MAX_MEGAPIXELS} from './limits.ts';
 import {PHOTO_SIZES, photoView} from './views.ts';
 
-export const photoErrors = defineErrors({
-  photo_too_large: {
-    status: 413,
-    en: `This file is over ${PHOTO_MAX_MEGABYTES} MB. Choose a smaller one.`,
-    pl: `Ten plik ma ponad ${PHOTO_MAX_MEGABYTES} MB. Wybierz mniejszy.`,
-  },
-  too_many_pixels: {
-    status: 413,
-    en: `This photo has over ${PHOTO_MAX_MEGAPIXELS} megapixels. Choose a smaller one.`,
-    pl: `To zdjęcie ma ponad ${PHOTO_MAX_MEGAPIXELS} megapikseli. Wybierz mniejsze.`,
-  },
-  not_an_image: {
-    status: 415,
-    en: 'This is not a photo that we can read. Use JPEG, PNG, WebP, AVIF or HEIC.',
-    pl: 'Nie potrafimy odczytać tego pliku. Użyj zdjęcia JPEG, PNG, WebP, AVIF lub HEIC.',
-  },
-  damaged_image: {
-    status: 400,
-    en: 'This photo is damaged or incomplete. Choose another.',
-    pl: 'To zdjęcie jest uszkodzone lub niekompletne. Wybierz inne.',
-  },
+export const photoErrors = defineErrors('photos', {
+  photo_too_large: {status: 413, values: {photoMaxMegabytes: PHOTO_MAX_MEGABYTES}},
+  too_many_pixels: {status: 413, values: {photoMaxMegapixels: PHOTO_MAX_MEGAPIXELS}},
+  not_an_image: {status: 415},
+  damaged_image: {status: 400},
 });
 
 export const uploadPhoto = endpoint({

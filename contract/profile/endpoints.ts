@@ -17,8 +17,8 @@ import {
 import {ageRangeRule, nameRule, promptsRule} from './rules.ts';
 import {answersShape, ownProfile} from './views.ts';
 
-export const profileErrors = defineErrors({
-  profile_exists: {status: 409, en: 'You already have a profile.', pl: 'Masz już profil.'},
+export const profileErrors = defineErrors('profile', {
+  profile_exists: {status: 409},
 });
 
 export const age = z.int().min(AGE.min).max(AGE.max);

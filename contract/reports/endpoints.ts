@@ -10,9 +10,7 @@ export const REPORT_TEXT_LENGTH = {min: 0, max: 1000};
 export const REPORTS_PER_DAY = 30;
 
 export const reportTextRule: Rule<{reason?: ReportReason | null; text?: string}> = report =>
-  report.reason === 'other' && !report.text?.trim()
-    ? {en: 'Tell us in a few words what happened.', pl: 'Opisz w kilku słowach, co się stało.'}
-    : null;
+  report.reason === 'other' && !report.text?.trim() ? 'reports:reportTextRule.tellUsFew' : null;
 
 export const reportMember = endpoint({
   method: 'POST',
@@ -36,10 +34,7 @@ export type NewReport = z.infer<typeof reportMember.body>;
 
 const senderRule: Rule<{reason: ReportReason; name?: string; email?: string}> = report =>
   report.reason !== 'underage' && !(report.name && report.email)
-    ? {
-        en: 'Give your name and e-mail address. Only a report about a child can be anonymous.',
-        pl: 'Podaj imię, nazwisko i adres e-mail. Anonimowo można zgłosić tylko sprawę dotyczącą dziecka.',
-      }
+    ? 'reports:senderRule.giveNameAnd'
     : null;
 
 export const reportWithoutAccount = endpoint({

@@ -2,7 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {globSync, statSync} from 'node:fs';
 
 const FOLDERS = {production: 'dist/web', demo: 'dist/web-demo'};
-const SOURCES = ['{src,web,contract,assets}/**', 'package-lock.json', 'vite.config.ts'];
+const SOURCES = ['{src,web,contract,locales,assets}/**', 'package-lock.json', 'vite.config.ts'];
 
 export function buildWebIfStale(variant: keyof typeof FOLDERS): void {
   const builtAt = statSync(`${FOLDERS[variant]}/index.html`, {throwIfNoEntry: false})?.mtimeMs ?? 0;

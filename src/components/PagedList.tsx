@@ -3,11 +3,11 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useRef, type ReactElement, type ReactNode} from 'react';
 import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import type {ListState} from '../hooks';
+import {useTexts} from '../hooks';
 import {Banner} from './Banner';
 import {Column, Divider} from './layout';
 import {OrderedRow} from './rowOrder';
 import {ErrorState, ListSkeleton, Spinner, type ListShape} from './states';
-import {useCommonTexts} from './texts';
 import {space, useColors} from './theme';
 
 interface PagedListProps<Item> {
@@ -44,7 +44,7 @@ export function PagedList<Item>({
   header,
   shape = 'rows',
 }: PagedListProps<Item>): ReactNode {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const colors = useColors();
   const scroller = useRef<FlashListRef<Item>>(null);
   useScrollToTop(scroller);

@@ -1,7 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type {ReactNode} from 'react';
+import {useTexts} from '../hooks';
 import {IconButton} from './Button';
-import {useCommonTexts} from './texts';
 
 /** Does what pulling a list down does, for those who cannot pull and in a browser. */
 export function RefreshButton({
@@ -9,7 +9,7 @@ export function RefreshButton({
 }: {
   list: {isRefreshing: boolean; refresh: () => void};
 }): ReactNode {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   return (
     <IconButton
       icon={RotateCw}

@@ -32,7 +32,6 @@ export {useScrolling} from './ScrollArea';
 export {SegmentedTabs} from './SegmentedTabs';
 export {EmptyState, ErrorState, ListSkeleton, Loaded, Skeleton, Spinner} from './states';
 export {StatusText, Text} from './Text';
-export {useCommonTexts} from './texts';
 export {
   COLUMN_WIDTH,
   makeStyles,

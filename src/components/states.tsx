@@ -3,12 +3,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {ActivityIndicator, View, type ViewStyle} from 'react-native';
 
-import {useAnnouncement, type Query} from '../hooks';
+import {useAnnouncement, useTexts, type Query} from '../hooks';
 import {Button} from './Button';
 import {Icon, type Glyph} from './Icon';
 import {Column, Row} from './layout';
 import {Text} from './Text';
-import {useCommonTexts} from './texts';
 import {makeStyles, radius, space, useColors} from './theme';
 
 interface EmptyStateProps {
@@ -51,7 +50,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({error, onRetry, isRetrying}: ErrorStateProps): ReactNode {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const action = {label: t('retry'), onPress: onRetry, busy: isRetrying};
   const offline = error.code === 'offline';
   // The screen's own banner announces being offline.
@@ -66,7 +65,7 @@ export function ErrorState({error, onRetry, isRetrying}: ErrorStateProps): React
 }
 
 export function Spinner(): ReactNode {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const colors = useColors();
   return (
     <ActivityIndicator
@@ -86,7 +85,7 @@ export function Skeleton(shape: ViewStyle): ReactNode {
 export type ListShape = 'rows' | 'cards' | 'textCards';
 
 export function ListSkeleton({shape = 'rows'}: {shape?: ListShape}): ReactNode {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const lines = (
     <Column gap="sm" grow={shape === 'rows'}>
       <Skeleton width="45%" height={16} />

@@ -15,5 +15,5 @@ export {useReconnect} from './useReconnect';
 export {useReducedMotion} from './useReducedMotion';
 export {useSettingsAction} from './useSettingsAction';
 export {useSubmitAttempt} from './useSubmitAttempt';
-export {defineTexts, useFormats, useLanguage, useSay} from './useTexts';
+export {useFormats, useLanguage, useSay, useTexts, useTownName, type Say} from './useTexts';
 export {useCatchUp, useServerEvent} from './useServerEvent';

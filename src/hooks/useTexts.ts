@@ -1,43 +1,49 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {languageOf, type Language, type Wording} from '#contract/common/wording';
+import {townLabel} from '#contract/catalogue/townLabels';
 import {
-  addTexts,
-  formatsFor,
-  i18n,
-  type Formats,
-  type Texts,
+  languageOf,
+  translate,
+  type KeyIn,
+  type Language,
+  type Namespace,
+  type TextKey,
   type TextValues,
-} from '../services/i18n';
+  type Wording,
+} from '#contract/common/wording';
+import {formatsFor, i18n, type Formats} from '../services/i18n';
 
-export type Translate<Key extends string> = (key: Key, values?: TextValues) => string;
-
-/** Declares a feature's texts in both languages, and returns the hook that reads them. */
-export function defineTexts<T extends Texts>(
-  namespace: string,
-  texts: T,
-): () => Translate<keyof T & string> {
-  addTexts(namespace, texts);
-  return function useTexts() {
-    const {t} = useTranslation(namespace, {i18n});
-    return useCallback(
-      (key: string, values = {}) =>
-        t(key, {count: values.count, context: values.gender ?? undefined, replace: values}),
-      [t],
-    );
-  };
-}
+export type Say = (wording: Wording, values?: TextValues) => string;
+type Translate<N extends Namespace> = (key: KeyIn<N>, values?: TextValues) => string;
 
 export function useLanguage(): Language {
   return languageOf(useTranslation(undefined, {i18n}).i18n.language);
 }
 
-/** Picks the member's language from a wording in the contract. */
-export function useSay(): (wording: Wording) => string {
+/** Says any text by its full key, such as `catalogue:value.love`. `gender` is its subject's. */
+export function useSay(gender?: TextValues['gender']): Say {
   const language = useLanguage();
-  return useCallback(wording => wording[language], [language]);
+  return useCallback(
+    (wording, values) => translate(i18n, language, wording, {gender, ...values}),
+    [language, gender],
+  );
+}
+
+/** Reads one resource file, by the keys within it. */
+export function useTexts<N extends Namespace>(namespace: N): Translate<N> {
+  const say = useSay();
+  return useCallback(
+    (key, values) => say(`${namespace}:${key as string}` as TextKey, values),
+    [say, namespace],
+  );
 }
 
 export function useFormats(): Formats {
   return formatsFor(useLanguage());
+}
+
+/** Gives a town's name in the member's language. */
+export function useTownName(): (name: string) => string {
+  const language = useLanguage();
+  return name => townLabel(name, language);
 }

@@ -4,7 +4,6 @@ import {
   Coins,
   PlanPicker,
   PremiumCard,
-  usePremiumTexts,
   CheckoutNotice,
   RestoreButton,
   ShopNote,
@@ -12,9 +11,10 @@ import {
   usePrices,
 } from '../features/billing';
 import {LegalLinks} from '../features/publicPages';
+import {useTexts} from '../hooks';
 
 export default function PremiumPage({first}: {first?: 'coins'}): ReactNode {
-  const t = usePremiumTexts();
+  const t = useTexts('premium');
   const prices = usePrices();
   const news = useCheckoutNews();
   // The page keeps its order once it is open, so that nothing moves under its scroll position.

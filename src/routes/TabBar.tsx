@@ -7,7 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Badge, COLUMN_WIDTH, Icon, makeStyles, space, Text, Touchable} from '../components';
-import {defineTexts} from '../hooks';
+import {useTexts} from '../hooks';
 import {tabs} from './catalogue';
 
 const ICONS = {
@@ -18,15 +18,6 @@ const ICONS = {
   Me: UserRound,
 };
 
-const useTexts = defineTexts('tabs', {
-  Discover: {en: 'Discover', pl: 'Odkrywaj'},
-  Search: {en: 'Search', pl: 'Szukaj'},
-  Messages: {en: 'Messages', pl: 'Wiadomości'},
-  Dates: {en: 'Dates', pl: 'Randki'},
-  Me: {en: 'Me', pl: 'Ja'},
-  withNews: {en: '{{tab}}, {{number}} new', pl: '{{tab}}, {{number}} do sprawdzenia'},
-});
-
 interface TabProps {
   tab: (typeof tabs)[number];
   selected: boolean;
@@ -34,7 +25,7 @@ interface TabProps {
 }
 
 function Tab({tab: {name, useBadge = () => 0}, selected, onPress}: TabProps) {
-  const t = useTexts();
+  const t = useTexts('tabs');
   const styles = useStyles();
   const count = useBadge();
   const color = selected ? 'accent' : 'muted';

@@ -2,7 +2,7 @@ import {memo, useEffect, useReducer, useState, type ComponentType, type ReactNod
 import {StyleSheet, View} from 'react-native';
 import {ErrorState, Screen, Spinner} from '../components';
 import {CrashBoundary} from '../features/crashes';
-import {defineTexts, useOnline, useReconnect} from '../hooks';
+import {useOnline, useReconnect, useTexts} from '../hooks';
 import {reloadApp} from '../services/device';
 import type {PageLoader} from './area';
 
@@ -11,17 +11,9 @@ export interface DeferredPage {
   preload: () => Promise<void>;
 }
 
-const useTexts = defineTexts('deferred', {
-  title: {en: 'One moment', pl: 'Chwileczkę'},
-  reload: {
-    en: 'Trying again will reload the app.',
-    pl: 'Przy kolejnej próbie wczytamy aplikację od nowa.',
-  },
-});
-
 /** With a connection, only a reload is sure to help: a new release may have replaced the file. */
 function LoadFailure({onRetry}: {onRetry: () => void}) {
-  const t = useTexts();
+  const t = useTexts('deferred');
   const online = useOnline();
   useReconnect(onRetry);
   return (

@@ -4,6 +4,7 @@ import {API_PREFIX, type Endpoint, type OutputOf} from '#contract/common/endpoin
 import {commonErrors, type ErrorKind} from '#contract/common/errors';
 import {getHealth} from '#contract/system/endpoints';
 import {http} from '../../src/services/http/transport';
+import {say} from '../../src/services/i18n';
 
 export interface SeenRequest {
   url: string;
@@ -79,7 +80,7 @@ async function respond(config: InternalAxiosRequestConfig): Promise<AxiosRespons
     return schema ? response(200, schema.parse(answer)) : response(204, '');
   }
   const {kind} = answer;
-  const refusal = kind ? response(kind.status, {code: kind.code, message: kind.en}) : undefined;
+  const refusal = kind ? response(kind.status, {code: kind.code, message: say(kind)}) : undefined;
   throw new AxiosError('Refused', undefined, config, undefined, refusal);
 }
 

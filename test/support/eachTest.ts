@@ -1,10 +1,10 @@
 import {cleanup, configure} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {reportServerAnswered} from '../../src/services/connectivity';
-import {chooseLanguage} from '../../src/services/i18n';
 import {endSession, signOutTokens} from '../../src/services/session';
 import {persistor, sessionClosed, store} from '../../src/services/store';
 import {resetApi} from './api';
+import {speak} from './language';
 
 // A page is compiled when a test first opens it.
 configure({asyncUtilTimeout: 15_000});
@@ -26,11 +26,11 @@ beforeAll(
     }),
 );
 
-beforeEach(() => {
+beforeEach(async () => {
   Object.assign(AppState, {currentState: 'active'});
   resetApi();
   reportServerAnswered(true);
-  chooseLanguage('en');
+  await speak('en');
 });
 
 afterEach(async () => {

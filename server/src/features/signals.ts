@@ -1,6 +1,6 @@
-import type {Wording} from '#contract/common/wording';
 import type {NotificationKind} from '#contract/notifications/kinds';
 import type {Signal} from '../services/deps.ts';
+import type {Saying} from '../services/say.ts';
 
 interface OfMember {
   userId: string;
@@ -59,8 +59,8 @@ export interface Notification extends OfMember {
   kind: NotificationKind;
   /** The same key is pushed to a member only once. */
   key: string;
-  /** Fixed text. `{name}` stands for the name of `aboutId`, which is filled in when it is sent. */
-  text: Wording;
+  /** Fixed text. `{{name}}` stands for the name of `aboutId`, which is filled in when it is sent. */
+  text: Saying;
   /** Nothing is sent unless the recipient may see this member. */
   aboutId?: string;
   /** The deep link's path, such as `/dates`. */

@@ -1,10 +1,10 @@
 import {commonErrors, type ErrorKind} from '#contract/common/errors';
-import type {Wording} from '#contract/common/wording';
+import type {Saying} from './say.ts';
 
 export interface RefusalDetails {
   /** Says more than the kind's own wording. */
-  wording?: Wording;
-  fields?: Record<string, Wording>;
+  wording?: Saying;
+  fields?: Record<string, Saying>;
   retryAt?: Date;
 }
 
@@ -21,11 +21,11 @@ export class Refusal extends Error {
 }
 
 /** Throws `invalid_input` for the field when a rule found a problem with it. */
-export function refuseField(field: string, problem: Wording | null): void {
+export function refuseField(field: string, problem: Saying | null): void {
   if (problem) throw invalidField(field, problem);
 }
 
-export function invalidField(field: string, wording: Wording): Refusal {
+export function invalidField(field: string, wording: Saying): Refusal {
   return new Refusal(commonErrors.invalid_input, {wording, fields: {[field]: wording}});
 }
 

@@ -8,6 +8,7 @@ import {
   type Notification,
 } from '../../src/features/signals.ts';
 import {on} from '../../src/services/deps.ts';
+import {say} from '../../src/services/say.ts';
 import {startStores} from '../stand-ins/stores.ts';
 import {startWorld} from '../support/world.ts';
 import {entitlementOf, startMarket, verify} from './market.ts';
@@ -87,7 +88,6 @@ test('three days before the trial ends, members who have not subscribed are told
   world.clock.advance({hours: 1});
   await world.run(noticeEndingTrials);
   await world.run(noticeEndingTrials);
-  expect(told).toMatchObject([
-    {userId: ola.id, link: '/premium', text: {pl: expect.stringContaining('31 marca') as string}},
-  ]);
+  expect(told).toMatchObject([{userId: ola.id, link: '/premium'}]);
+  expect(say(told[0]!.text, 'pl')).toContain('31 marca');
 });

@@ -48,7 +48,7 @@ test('towns are found as people type them, and namesakes can be told apart', asy
 test('a city abroad is found and named in Polish, and its namesake is not mistaken for it', async () => {
   const {stranger} = await startWorld();
   const inPolish = async (q: string) =>
-    (await stranger.call(findCities, {query: {q}})).items.map(({name}) => townLabel(name).pl);
+    (await stranger.call(findCities, {query: {q}})).items.map(({name}) => townLabel(name, 'pl'));
 
   for (const typed of ['Monachium', 'monach', 'München', 'Munich'])
     expect((await inPolish(typed))[0], typed).toBe('Monachium');

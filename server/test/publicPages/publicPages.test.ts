@@ -2,6 +2,7 @@ import {expect, test} from 'vitest';
 import {getMe} from '#contract/account/me';
 import {PUBLIC_PAGES} from '#contract/publicPages/pages';
 import {getQueue} from '#contract/moderation/queue';
+import {say} from '../../src/services/say.ts';
 import {MARKUP} from '../everyEndpoint/hostileValues.ts';
 import {mailedCode} from '../support/codes.ts';
 import {startWorld} from '../support/world.ts';
@@ -21,10 +22,10 @@ test('each public page opens in both languages, with the operator’s details as
   const read = async (path, headers) =>
     (await fetch(`${world.url}/legal/${path}`, {headers})).text();
 
-  for (const [page, title] of Object.entries(PUBLIC_PAGES)) {
-    expect(await read(page, {})).toContain(`<h1>${title.en}</h1>`);
+  for (const page of PUBLIC_PAGES) {
+    expect(await read(page, {})).toContain(`<h1>${say(`publicPages:${page}`, 'en')}</h1>`);
     expect(await read(page, {'accept-language': 'pl-PL,en;q=0.8'})).toContain(
-      `<h1>${title.pl}</h1>`,
+      `<h1>${say(`publicPages:${page}`, 'pl')}</h1>`,
     );
     expect(await read(`${page}?lang=pl`, {})).not.toMatch(/undefined|NaN|\[object/);
   }

@@ -1,6 +1,7 @@
 import {notificationRequested, type Notification} from '../../src/features/signals.ts';
 import type {Extension} from '../../src/server.ts';
 import {on} from '../../src/services/deps.ts';
+import {say} from '../../src/services/say.ts';
 
 /** Records the notifications that features ask for. `textsFor` reads a member's, in English. */
 export function notificationLog(): {
@@ -16,6 +17,6 @@ export function notificationLog(): {
     textsFor: ({id}) =>
       requested
         .filter(({userId, kind}) => userId === id && kind !== 'reviews')
-        .map(({text}) => text.en),
+        .map(({text}) => say(text, 'en', {name: '{name}'})),
   };
 }

@@ -2,8 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type {ReactNode} from 'react';
 import {Platform, View} from 'react-native';
 import PickerSelect from 'react-native-picker-select';
+import {useTexts} from '../../hooks';
 import {Icon} from '../Icon';
-import {useCommonTexts} from '../texts';
 import {useColors, useIsDark} from '../theme';
 import type {Option} from './choices';
 import {Field, useBoxStyles, type FieldProps} from './Field';
@@ -20,7 +20,7 @@ const NOTHING = '';
 
 /** One of many options, in the system's picker. */
 export function Select<Value extends string | number>(props: SelectProps<Value>): ReactNode {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const {options, value, onChange, placeholder = t('choose'), ...field} = props;
   const box = useBoxStyles();
   const colors = useColors();

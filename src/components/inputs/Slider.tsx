@@ -2,9 +2,9 @@ import NativeSlider from '@react-native-community/slider';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
+import {useTexts} from '../../hooks';
 import {IconButton} from '../Button';
 import {Row} from '../layout';
-import {useCommonTexts} from '../texts';
 import {TOUCH_TARGET, useColors} from '../theme';
 import {Field, type FieldProps} from './Field';
 
@@ -21,7 +21,7 @@ export interface SliderProps extends FieldProps {
 /** Its two buttons do all that dragging does. */
 export function Slider(props: SliderProps): ReactNode {
   const {value, onChange, min, max, step = 1, describe = String, ...field} = props;
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const colors = useColors();
   const {label} = field;
   return (

@@ -2,14 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useReducedMotion} from '../../hooks';
+import {useReducedMotion, useTexts} from '../../hooks';
 import {IconButton} from '../Button';
 import {Footer} from '../Footer';
 import {Row} from '../layout';
 import {AboveKeyboard} from '../platform';
 import {ScrollArea} from '../ScrollArea';
 import {Text} from '../Text';
-import {useCommonTexts} from '../texts';
 import {COLUMN_WIDTH, makeStyles, space} from '../theme';
 
 interface SheetProps {
@@ -22,7 +21,7 @@ interface SheetProps {
 
 /** A panel over the bottom of the screen. The backdrop, Escape and Android's back close it. */
 export function Sheet({visible, title, onClose, footer, children}: SheetProps): ReactNode {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();

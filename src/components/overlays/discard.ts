@@ -1,10 +1,10 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useCommonTexts} from '../texts';
+import {useTexts} from '../../hooks';
 import {useConfirm} from './confirm';
 
 /** Asks whether what was typed may be thrown away. */
 export function useConfirmDiscard(): () => Promise<boolean> {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const confirm = useConfirm();
   return () =>
     confirm({

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useTexts} from '../../hooks';
 import {IconButton} from '../Button';
 import {Row} from '../layout';
 import {Text} from '../Text';
-import {useCommonTexts} from '../texts';
 import {space} from '../theme';
 
 interface BackButtonProps {
@@ -14,7 +14,7 @@ interface BackButtonProps {
 }
 
 export function BackButton({onPress, variant}: BackButtonProps): ReactNode {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const navigation = useNavigation();
   return (
     <IconButton

@@ -1,15 +1,14 @@
 import {useIsFocused} from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
-import {useAnnouncement, useOnline} from '../../hooks';
+import {useAnnouncement, useOnline, useTexts} from '../../hooks';
 import {Icon} from '../Icon';
 import {Row} from '../layout';
 import {Text} from '../Text';
-import {useCommonTexts} from '../texts';
 import {makeStyles, space} from '../theme';
 
 export function OfflineBanner(): ReactNode {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const styles = useStyles();
   const focused = useIsFocused();
   const shown = !useOnline() && focused;

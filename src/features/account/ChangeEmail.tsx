@@ -2,13 +2,12 @@ import type {ReactNode} from 'react';
 import {confirmEmailChange, requestEmailChange} from '#contract/account/endpoints';
 import {getMe} from '#contract/account/me';
 import {useToast} from '../../components';
-import {useMutation, useNavigate} from '../../hooks';
+import {useMutation, useNavigate, useTexts} from '../../hooks';
 import {call} from '../../services/http';
 import {AddressProof, useMe} from '../auth';
-import {useTexts} from './texts';
 
 export function ChangeEmail(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('account');
   const toast = useToast();
   const {back} = useNavigate();
   const me = useMe();

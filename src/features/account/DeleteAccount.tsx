@@ -2,16 +2,15 @@ import type {ReactNode} from 'react';
 import {deleteMe} from '#contract/account/endpoints';
 import {DELETION_WARNINGS} from '#contract/account/farewell';
 import {Button, Card, RowGroup, Screen, Text, useConfirm, useToast} from '../../components';
-import {useMutation, useNavigate, useOnline, useSay} from '../../hooks';
+import {useMutation, useNavigate, useOnline, useSay, useTexts} from '../../hooks';
 import {endSession} from '../../services/session';
 import {ProfileSwitch} from '../profile';
 import {useMeIfActive} from '../auth';
 import {ExportDataButton} from './ExportDataButton';
-import {useTexts} from './texts';
 
 /** Leads to the screen that says what deleting means. */
 export function DeleteAccountButton(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('account');
   const {open} = useNavigate();
   return (
     <Button variant="danger" label={t('deleteAccount')} onPress={() => open('DeleteAccount')} />
@@ -19,7 +18,7 @@ export function DeleteAccountButton(): ReactNode {
 }
 
 export function DeleteAccount(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('account');
   const say = useSay();
   const confirm = useConfirm();
   const toast = useToast();
@@ -59,7 +58,7 @@ export function DeleteAccount(): ReactNode {
       </Text>
       <Card>
         {DELETION_WARNINGS.map(warning => (
-          <Text key={warning.en}>{say(warning)}</Text>
+          <Text key={say(warning)}>{say(warning)}</Text>
         ))}
       </Card>
       {canPause && (

@@ -11,11 +11,10 @@ import {
   useConfirm,
   useToast,
 } from '../../components';
-import {useFormats, useMutation, useQuery} from '../../hooks';
-import {useTexts} from './texts';
+import {useFormats, useMutation, useQuery, useTexts} from '../../hooks';
 
 function DeviceRow({device}: {device: SignedInDevice}) {
-  const t = useTexts();
+  const t = useTexts('account');
   const formats = useFormats();
   const confirm = useConfirm();
   const toast = useToast();
@@ -53,7 +52,7 @@ const thisDeviceFirst = (a: SignedInDevice, b: SignedInDevice) =>
   Number(b.current) - Number(a.current);
 
 export function Devices(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('account');
   const sessions = useQuery(listSessions, {});
   return (
     <Screen title={t('devices')}>

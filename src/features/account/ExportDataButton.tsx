@@ -2,11 +2,10 @@ import Download from 'lucide-react-native/icons/download';
 import type {ReactNode} from 'react';
 import {exportMe} from '#contract/account/endpoints';
 import {Button, useToast} from '../../components';
-import {useDownload} from '../../hooks';
-import {useTexts} from './texts';
+import {useDownload, useTexts} from '../../hooks';
 
 export function ExportDataButton(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('account');
   const toast = useToast();
   const download = useDownload(exportMe);
 

@@ -14,9 +14,8 @@ import {
   useHardwareBack,
   useToast,
 } from '../../components';
-import {useForm} from '../../hooks';
+import {useForm, useTexts} from '../../hooks';
 import type {ApiError} from '../../services/http';
-import {useTexts} from './texts';
 
 function Lead({heading, children}: {heading: string; children: string}) {
   return (
@@ -43,7 +42,7 @@ type StepProps = AddressProofProps & {email: string};
 
 function EmailStep(props: StepProps & {onSent: (email: string) => void}) {
   const {title, heading, explanation, email, sendCode, onSent, children} = props;
-  const t = useTexts();
+  const t = useTexts('auth');
   const form = useForm({
     initialValues: {email},
     rules: {email: value => emailRule(value.trim())},
@@ -73,7 +72,7 @@ function EmailStep(props: StepProps & {onSent: (email: string) => void}) {
 }
 
 function CodeStep({title, email, sendCode, submitCode, onBack}: StepProps & {onBack: () => void}) {
-  const t = useTexts();
+  const t = useTexts('auth');
   const toast = useToast();
   const [resending, setResending] = useState(false);
   useHardwareBack(onBack);

@@ -1,15 +1,15 @@
 import type {ReactNode} from 'react';
 import {requestCode, signIn} from '#contract/auth/endpoints';
 import {Column, Text} from '../../components';
+import {useTexts} from '../../hooks';
 import {call} from '../../services/http';
 import {LegalLinks} from '../publicPages';
 import {AddressProof} from './AddressProof';
 import {openSession} from './signInOut';
-import {useTexts} from './texts';
 
 /** Joining and signing in are the same two steps, so neither reveals who has an account. */
 export function SignIn({intent}: {intent: 'createAccount' | 'signIn'}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('auth');
   return (
     <AddressProof
       title={t(intent)}

@@ -2,39 +2,37 @@ import Languages from 'lucide-react-native/icons/languages';
 import {createContext, use, type ReactNode} from 'react';
 import {Image, StyleSheet} from 'react-native';
 import {TRIAL_DAYS} from '#contract/billing/rules';
+import {LANGUAGES, LOCALES} from '#contract/common/wording';
 import couple from '../../../assets/images/welcome.png';
 import {Banner, Button, Column, Screen, space, Text} from '../../components';
-import {useLanguage, useNavigate} from '../../hooks';
+import {useLanguage, useNavigate, useTexts} from '../../hooks';
 import {chooseLanguage} from '../../services/i18n';
 import {session} from '../../services/session';
-import {useTexts} from './texts';
 
 /** Lets an entry point add something under the two buttons. */
 export const WelcomeAddition = createContext<ReactNode>(null);
 
-const OTHER_LANGUAGE = {
-  en: {language: 'pl', name: 'Polski'},
-  pl: {language: 'en', name: 'English'},
-} as const;
-
 export function Welcome(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('auth');
   const navigate = useNavigate();
-  const other = OTHER_LANGUAGE[useLanguage()];
+  const language = useLanguage();
   const expired = session.useValue(({expiredUserId}) => expiredUserId !== null);
   const signIn = {label: t('signIn'), onPress: () => navigate.open('SignIn')};
   const createAccount = {label: t('createAccount'), onPress: () => navigate.open('CreateAccount')};
   return (
     <Screen title={t('welcome')} header={null}>
       <Column grow gap="none" style={styles.picture}>
-        <Button
-          variant="quiet"
-          compact
-          icon={Languages}
-          label={other.name}
-          onPress={() => chooseLanguage(other.language)}
-          style={styles.language}
-        />
+        {LANGUAGES.filter(other => other !== language).map(other => (
+          <Button
+            key={other}
+            variant="quiet"
+            compact
+            icon={Languages}
+            label={LOCALES[other].name}
+            onPress={() => chooseLanguage(other)}
+            style={styles.language}
+          />
+        ))}
         <Image aria-hidden source={couple} resizeMode="contain" style={styles.couple} />
       </Column>
       <Column>

@@ -7,6 +7,7 @@ import {meOf, OLA_ID, sessionOf} from '../../../test/support/fixtures';
 import {happen, pressAndroidBack} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
 import {reportServerAnswered} from '../../services/connectivity';
+import {say} from '../../services/i18n';
 import {signOutTokens} from '../../services/session';
 import {tokenVault} from '../../services/tokens';
 
@@ -27,7 +28,7 @@ test('a deep link waits through sign-in, and the refresh token goes to the keych
   await user.paste(screen.getByLabelText('E-mail address'), 'ola@example.test');
   await user.press(screen.getByRole('button', {name: 'Send code'}));
   await user.paste(await screen.findByLabelText('Six-digit code'), '654321');
-  await screen.findByText(authErrors.invalid_code.en);
+  await screen.findByText(say(authErrors.invalid_code));
 
   await user.paste(screen.getByLabelText('Six-digit code'), '123456');
   expect(await screen.findByRole('heading', {name: 'Me'})).toBeOnTheScreen();

@@ -1,12 +1,11 @@
 import {useEffect} from 'react';
 import {signOut, type SessionView} from '#contract/auth/endpoints';
 import {useConfirm} from '../../components';
-import {useForeground, useOnline} from '../../hooks';
+import {useForeground, useOnline, useTexts} from '../../hooks';
 import {deviceName} from '../../services/device';
 import {call, type ApiError, type Result} from '../../services/http';
 import {adoptSession, endSession, signOutTokens} from '../../services/session';
 import {tokenVault} from '../../services/tokens';
-import {useTexts} from './texts';
 
 /** Signs in through a call that opens a session, handing it the options of this device. */
 export async function openSession(
@@ -19,7 +18,7 @@ export async function openSession(
 
 /** Asks first. The device then forgets the account at once, with or without a connection. */
 export function useSignOut(): {label: string; signOut: () => Promise<void>} {
-  const t = useTexts();
+  const t = useTexts('auth');
   const confirm = useConfirm();
   return {
     label: t('signOut'),

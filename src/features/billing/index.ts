@@ -4,7 +4,6 @@ export {ExpiryWatch} from './premium/ExpiryWatch';
 export {PlanPicker} from './premium/PlanPicker';
 export {PremiumCard} from './premium/PremiumCard';
 export {PremiumStatus} from './premium/PremiumStatus';
-export {useTexts as usePremiumTexts} from './premium/texts';
 export {usePremium} from './premium/usePremium';
 export {CheckoutNotice, useCheckoutNews} from './purchases/CheckoutNotice';
 export {PurchaseCourier} from './purchases/PurchaseCourier';

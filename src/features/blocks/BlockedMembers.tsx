@@ -2,13 +2,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactNode} from 'react';
 import {listBlocks, type BlockedMember} from '#contract/blocks/endpoints';
 import {Button, EmptyState, ListRow, PagedList, Screen} from '../../components';
-import {useFormats, useList, useOnline} from '../../hooks';
+import {useFormats, useList, useOnline, useTexts} from '../../hooks';
 import {MemberAvatar, useMemberName} from '../members';
-import {useTexts} from './texts';
 import {useBlocking} from './useBlocking';
 
 function BlockedRow({member, blockedAt}: BlockedMember) {
-  const t = useTexts();
+  const t = useTexts('blocks');
   const {date} = useFormats();
   const online = useOnline();
   const change = useBlocking();
@@ -36,7 +35,7 @@ function BlockedRow({member, blockedAt}: BlockedMember) {
 const renderRow = (blocked: BlockedMember) => <BlockedRow {...blocked} />;
 
 export function BlockedMembers(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('blocks');
   return (
     <Screen title={t('title')} scroll={false}>
       <PagedList

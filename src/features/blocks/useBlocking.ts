@@ -6,8 +6,8 @@ import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/blocks
 import {getFavourite, listFavourites} from '#contract/favourites/endpoints';
 import {getFriendship, listFriends} from '#contract/friends/endpoints';
 import {useConfirm, useToast} from '../../components';
+import {useTexts} from '../../hooks';
 import {call, refresh, updateLists} from '../../services/http';
-import {useTexts} from './texts';
 
 /** Reloads everything on which a member can appear. Conversations follow the server's event. */
 function refreshAfterBlock(): void {
@@ -29,7 +29,7 @@ const CHANGES = {
 
 /** Asks, then blocks or unblocks and says how it went. Resolves to whether it happened. */
 export function useBlocking(): (change: keyof typeof CHANGES, userId: string) => Promise<boolean> {
-  const t = useTexts();
+  const t = useTexts('blocks');
   const confirm = useConfirm();
   const toast = useToast();
 

@@ -1,8 +1,7 @@
 import {getBlock} from '#contract/blocks/endpoints';
 import {useActionSheet} from '../../components';
-import {useNavigate, useOnline} from '../../hooks';
+import {useNavigate, useOnline, useTexts} from '../../hooks';
 import {call} from '../../services/http';
-import {useTexts} from './texts';
 import {useBlocking} from './useBlocking';
 
 const PATIENCE_MS = 1_500;
@@ -37,7 +36,7 @@ export function useMemberMenu({
   actions = [],
   onBlocked,
 }: MemberMenu): () => Promise<void> {
-  const t = useTexts();
+  const t = useTexts('blocks');
   const {open} = useNavigate();
   const showMenu = useActionSheet();
   const change = useBlocking();

@@ -2,25 +2,16 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {EmptyState, makeStyles, Screen, space, useCommonTexts} from '../../components';
-import {defineTexts, useAnnouncement} from '../../hooks';
-
-const useTexts = defineTexts('crashes', {
-  heading: {en: 'Sorry', pl: 'Przepraszamy'},
-  title: {en: 'Something went wrong', pl: 'Coś poszło nie tak'},
-  message: {
-    en: 'The fault is ours. Your profile and conversations are safe.',
-    pl: 'To błąd po naszej stronie. Twój profil i rozmowy są bezpieczne.',
-  },
-});
+import {EmptyState, makeStyles, Screen, space} from '../../components';
+import {useAnnouncement, useTexts} from '../../hooks';
 
 interface Props {
   onRetry: () => void;
 }
 
 function Notice({onRetry, level}: Props & {level?: 1}) {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('crashes');
+  const common = useTexts('common');
   useAnnouncement(t('title'));
   return (
     <EmptyState
@@ -34,7 +25,7 @@ function Notice({onRetry, level}: Props & {level?: 1}) {
 }
 
 export function PageCrashed(props: Props): ReactNode {
-  const t = useTexts();
+  const t = useTexts('crashes');
   return (
     <Screen title={t('heading')}>
       <Notice {...props} />

@@ -4,14 +4,13 @@ import {useState, type ReactNode} from 'react';
 import {giveDateFeedback} from '#contract/dateSafety/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {Banner, Button, RadioGroup, Section} from '../../components';
-import {useMutation, useNavigate, useOnline} from '../../hooks';
+import {useMutation, useNavigate, useOnline, useTexts} from '../../hooks';
 import {useSettle} from '../dates';
-import {useTexts} from './texts';
 
 type Answer = 'yes' | 'no' | null;
 
 function Questions({dateId}: {dateId: string}) {
-  const t = useTexts();
+  const t = useTexts('dateSafety');
   const online = useOnline();
   const settle = useSettle();
   const {run, isRunning} = useMutation(giveDateFeedback);
@@ -40,7 +39,7 @@ function Questions({dateId}: {dateId: string}) {
 }
 
 export function Afterwards({date: {id, partner, safety}}: {date: DateView}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dateSafety');
   const {open} = useNavigate();
   if (!safety?.feedback) return <Questions dateId={id} />;
   return safety.mutualYes ? (

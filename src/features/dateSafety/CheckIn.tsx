@@ -5,9 +5,8 @@ import {endOf} from '#contract/dates/machine';
 import {checkIn, checkInState} from '#contract/dateSafety/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {Banner, Button, Text} from '../../components';
-import {useFormats, useMutation, useNow, useOnline} from '../../hooks';
+import {useFormats, useMutation, useNow, useOnline, useTexts} from '../../hooks';
 import {useSettle} from '../dates';
-import {useTexts} from './texts';
 
 const TONES = {
   not_started: 'neutral',
@@ -17,7 +16,7 @@ const TONES = {
 } as const;
 
 export function CheckIn({date}: {date: DateView}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dateSafety');
   const {time} = useFormats();
   const online = useOnline();
   const settle = useSettle();

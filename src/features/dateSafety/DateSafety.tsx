@@ -6,10 +6,9 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type {ReactNode} from 'react';
 import type {DateView} from '#contract/dates/views';
 import {Button, ListRow, RowGroup, Section} from '../../components';
-import {useNavigate, useNow} from '../../hooks';
+import {useNavigate, useNow, useTexts} from '../../hooks';
 import {standingOf} from '../dates';
 import {Afterwards} from './Afterwards';
-import {useTexts} from './texts';
 import {TrustedPerson} from './TrustedPerson';
 
 const ADVICE = [
@@ -20,7 +19,7 @@ const ADVICE = [
 ] as const;
 
 export function DateSafety({date}: {date: DateView}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dateSafety');
   const {open} = useNavigate();
   const {status} = standingOf(date, useNow());
   const {partner, conversationId, safety} = date;

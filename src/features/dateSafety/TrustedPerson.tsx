@@ -3,14 +3,13 @@ import type {ReactNode} from 'react';
 import {shareDate, stopSharingDate} from '#contract/dateSafety/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {Banner, Button, Card, Row, Section, Text, useConfirm, useToast} from '../../components';
-import {useFormats, useMutation, useOnline} from '../../hooks';
+import {useFormats, useMutation, useOnline, useTexts} from '../../hooks';
 import {shareLink} from '../../services/sharing';
 import {useSettle} from '../dates';
 import {CheckIn} from './CheckIn';
-import {useTexts} from './texts';
 
 export function TrustedPerson({date}: {date: DateView}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dateSafety');
   const toast = useToast();
   const confirm = useConfirm();
   const settle = useSettle();

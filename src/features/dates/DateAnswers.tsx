@@ -2,15 +2,14 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {DateView} from '#contract/dates/views';
 import {Button, Column, Row} from '../../components';
-import {useNavigate, useOnline} from '../../hooks';
+import {useNavigate, useOnline, useTexts} from '../../hooks';
 import {usePremium} from '../billing';
 import type {Standing} from './standing';
-import {useTexts} from './texts';
 import {useAnswers} from './useAnswers';
 
 /** The buttons of an open proposal: the recipient's three answers, or the proposer's way out. */
 export function DateAnswers({date, standing}: {date: DateView; standing: Standing}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dates');
   const {open} = useNavigate();
   const {isPremium} = usePremium();
   const {answer, sending} = useAnswers(date.id);

@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
 import type {DateView} from '#contract/dates/views';
-import {Button, Card, Divider, makeStyles, Skeleton, Text, useCommonTexts} from '../../components';
-import {useNavigate, useNow} from '../../hooks';
+import {Button, Card, Divider, makeStyles, Skeleton, Text} from '../../components';
+import {useNavigate, useNow, useTexts} from '../../hooks';
 import {DateAnswers} from './DateAnswers';
 import {useDate} from './dateCache';
 import {DateSummary} from './DateSummary';
 import {standingOf, type Standing} from './standing';
-import {useTexts} from './texts';
 
 /** Names the way to the date's own page by what waits there. */
 function nextStep({safety}: DateView, {status, started}: Standing) {
@@ -24,7 +23,7 @@ interface DateCardViewProps {
 }
 
 export function DateCardView({date, partner, leadsOn = true}: DateCardViewProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dates');
   const styles = useStyles();
   const {open} = useNavigate();
   const standing = standingOf(date, useNow());
@@ -53,8 +52,8 @@ export function DateCardView({date, partner, leadsOn = true}: DateCardViewProps)
 
 /** A proposal inside a conversation. */
 export function DateCard({dateId}: {dateId: string}): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('dates');
+  const common = useTexts('common');
   const {data, error, refetch} = useDate(dateId);
   if (data) return <DateCardView date={data} />;
   return error ? (

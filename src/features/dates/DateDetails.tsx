@@ -3,16 +3,15 @@ import type {ReactNode} from 'react';
 import {getDateCalendar} from '#contract/dates/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {Button, Loaded, Screen, useToast} from '../../components';
-import {useDownload, useNow, useOnline} from '../../hooks';
+import {useDownload, useNow, useOnline, useTexts} from '../../hooks';
 import {useDate} from './dateCache';
 import {DateCardView} from './DateCard';
 import {PartnerRow} from './PartnerRow';
 import {standingOf} from './standing';
-import {useTexts} from './texts';
 import {useAnswers} from './useAnswers';
 
 function Details({date, children}: {date: DateView; children: ReactNode}) {
-  const t = useTexts();
+  const t = useTexts('dates');
   const toast = useToast();
   const disabled = !useOnline();
   const {answer, sending} = useAnswers(date.id);
@@ -60,7 +59,7 @@ interface DateDetailsProps {
 
 export function DateDetails({dateId, children}: DateDetailsProps): ReactNode {
   return (
-    <Screen title={useTexts()('date')}>
+    <Screen title={useTexts('dates')('date')}>
       <Loaded query={useDate(dateId)}>
         {date => <Details date={date}>{children(date)}</Details>}
       </Loaded>

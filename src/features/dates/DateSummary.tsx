@@ -12,9 +12,8 @@ import {DAY_MS} from '#contract/common/calendar';
 import {tabOf, type DateStatus} from '#contract/dates/machine';
 import type {DateView} from '#contract/dates/views';
 import {Column, Icon, Row, Tag, Text, type ColorName, type Glyph} from '../../components';
-import {useFormats, useNow} from '../../hooks';
+import {useFormats, useNow, useTexts} from '../../hooks';
 import type {Standing} from './standing';
-import {useTexts} from './texts';
 
 const SHOW_YEAR_AFTER_MS = 90 * DAY_MS;
 
@@ -29,7 +28,7 @@ const LOOKS: Record<DateStatus, {icon: Glyph; color: ColorName}> = {
 };
 
 export function DateSummary({date, standing}: {date: DateView; standing: Standing}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dates');
   const formats = useFormats();
   const {status, started} = standing;
   const {icon, color} = LOOKS[status];

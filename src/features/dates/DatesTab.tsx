@@ -4,19 +4,18 @@ import type {ReactNode} from 'react';
 import {DATE_TABS, type DateTab} from '#contract/dates/machine';
 import type {DateView} from '#contract/dates/views';
 import {EmptyState, PagedList, Screen, SegmentedTabs} from '../../components';
-import {useNavigate, useOpeningTab} from '../../hooks';
+import {useNavigate, useOpeningTab, useTexts} from '../../hooks';
 import {useDates} from './dateCache';
 import {DateCardView} from './DateCard';
 import {useProposalsToAnswer} from './live';
 import {PartnerRow} from './PartnerRow';
-import {useTexts} from './texts';
 
 const renderDate = (date: DateView) => (
   <DateCardView date={date} partner={<PartnerRow partner={date.partner} />} />
 );
 
 export function DatesTab(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dates');
   const {openTab} = useNavigate();
   const toAnswer = useProposalsToAnswer();
   const [tab, setTab] = useOpeningTab<DateTab>(toAnswer > 0 ? 'pending' : 'upcoming', {

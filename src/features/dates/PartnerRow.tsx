@@ -2,13 +2,12 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {MemberRef} from '#contract/members/views';
 import {Column, ListRow, space} from '../../components';
-import {useNavigate} from '../../hooks';
+import {useNavigate, useTexts} from '../../hooks';
 import {MemberAvatar, useMemberName} from '../members';
-import {useTexts} from './texts';
 
 /** Who a date is with, at the top of its card. It leads to their conversation. */
 export function PartnerRow({partner}: {partner: MemberRef}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dates');
   const {open} = useNavigate();
   const name = useMemberName()(partner);
   return (

@@ -21,16 +21,14 @@ import {
   SubmitButton,
   SwitchRow,
   TextInput,
-  useCommonTexts,
   useDiscardGuard,
   type Binding,
 } from '../../components';
-import {useFormats, useNavigate, useNow, useQuery, useSay} from '../../hooks';
+import {useFormats, useNavigate, useNow, useQuery, useSay, useTexts} from '../../hooks';
 import {MemberAvatar, useMemberName} from '../members';
 import {usePremium} from '../billing';
 import {useMe} from '../auth';
 import {useDate, useDates} from './dateCache';
-import {useTexts} from './texts';
 import {useProposalForm} from './useProposalForm';
 
 interface FormProps {
@@ -40,8 +38,8 @@ interface FormProps {
 
 /** Who it is for, and whatever would make the server refuse, said before anything is typed. */
 function Recipient({userId, countered}: FormProps) {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('dates');
+  const common = useTexts('common');
   const say = useSay();
   const nameOf = useMemberName();
   const {open} = useNavigate();
@@ -87,7 +85,7 @@ function Recipient({userId, countered}: FormProps) {
 }
 
 function Highlight({error, ...toggle}: Binding<boolean>) {
-  const t = useTexts();
+  const t = useTexts('dates');
   const {open} = useNavigate();
   const {coins} = useMe();
   const cost = COIN_COSTS.highlight_date;
@@ -113,8 +111,8 @@ function Highlight({error, ...toggle}: Binding<boolean>) {
 }
 
 function ProposalForm({userId, countered}: FormProps) {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('dates');
+  const common = useTexts('common');
   const now = useNow();
   const form = useProposalForm(userId, countered);
   useDiscardGuard(form.dirty && !form.isSubmitting);
@@ -143,7 +141,7 @@ function ProposalForm({userId, countered}: FormProps) {
 }
 
 export function ProposeDate({userId, counterTo}: {userId: string; counterTo?: string}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dates');
   const countered = useDate(counterTo);
   if (!counterTo || countered.data)
     return <ProposalForm userId={userId} countered={countered.data} />;

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {acceptDate, cancelDate, declineDate} from '#contract/dates/endpoints';
 import {useConfirm, useToast} from '../../components';
+import {useTexts} from '../../hooks';
 import {call} from '../../services/http';
-import {useTexts} from './texts';
 import {useSettle} from './useSettle';
 
 const ENDPOINTS = {
@@ -20,7 +20,7 @@ interface Answers {
 }
 
 export function useAnswers(id: string): Answers {
-  const t = useTexts();
+  const t = useTexts('dates');
   const confirm = useConfirm();
   const toast = useToast();
   const settle = useSettle();

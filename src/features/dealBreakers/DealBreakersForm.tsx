@@ -16,22 +16,28 @@ import {
   Screen,
   StatusText,
   Text,
-  useCommonTexts,
   useDiscardGuard,
   useToast,
 } from '../../components';
-import {useDebounced, useForm, useFormats, useMutation, useOnline, useQuery} from '../../hooks';
+import {
+  useDebounced,
+  useForm,
+  useFormats,
+  useMutation,
+  useOnline,
+  useQuery,
+  useTexts,
+} from '../../hooks';
 import {updateQueries} from '../../services/http';
 import {RANKINGS, useFilterWording} from '../discovery';
 import {Question} from './Question';
-import {useTexts} from './texts';
 
 const unansweredIn = (draft: DealBreakers) =>
   CHOICE_FIELDS.find(field => draft[field]?.accepted.length === 0);
 
 /** How many members the choices would hide, before they are saved. */
 function Effect({draft}: {draft: DealBreakers}) {
-  const t = useTexts();
+  const t = useTexts('dealBreakers');
   const {number} = useFormats();
   const {titleOf} = useFilterWording();
   const body = useDebounced(draft);
@@ -56,8 +62,8 @@ function Effect({draft}: {draft: DealBreakers}) {
 }
 
 function Editor({saved}: {saved: DealBreakers}) {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('dealBreakers');
+  const common = useTexts('common');
   const toast = useToast();
   const online = useOnline();
   const saving = useMutation(setDealBreakers, {refreshes: RANKINGS});
@@ -104,7 +110,7 @@ function Editor({saved}: {saved: DealBreakers}) {
 }
 
 export function DealBreakersForm(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dealBreakers');
   const query = useQuery(getDealBreakers);
   // Starts afresh if another device changed them, so that saving cannot undo that unseen.
   if (query.data) return <Editor key={JSON.stringify(query.data)} saved={query.data} />;

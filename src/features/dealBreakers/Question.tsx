@@ -2,9 +2,9 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ChoiceField} from '#contract/discovery/choices';
 import {Card, Checkbox, ChipGroup, Column, space, SwitchRow} from '../../components';
+import {useTexts} from '../../hooks';
 import {useProfile} from '../auth';
 import {useFilterWording} from '../discovery';
-import {useTexts} from './texts';
 
 interface Acceptance {
   accepted: string[];
@@ -21,7 +21,7 @@ interface QuestionProps {
 const hintOn = ({accepted}: Acceptance) => (accepted.length > 0 ? 'onlyThese' : 'chooseSome');
 
 export function Question({field, value, onChange}: QuestionProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('dealBreakers');
   const {titleOf, answersTo} = useFilterWording();
   const own = useProfile()[field];
   const likeMine = {accepted: own ? [own] : [], acceptUnanswered: true};

@@ -7,12 +7,11 @@ import {
   removeFavourite,
 } from '#contract/favourites/endpoints';
 import {IconButton, useToast} from '../../components';
-import {useQuery} from '../../hooks';
+import {useQuery, useTexts} from '../../hooks';
 import {call, refresh} from '../../services/http';
-import {useTexts} from './texts';
 
 export function FavouriteButton({userId}: {userId: string}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('favourites');
   const toast = useToast();
   const query = useQuery(getFavourite, {params: {userId}}, {keep: 30});
   // The star answers the tap at once, and goes back if the server refuses.

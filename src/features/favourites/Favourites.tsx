@@ -3,14 +3,13 @@ import type {ReactNode} from 'react';
 import type {MemberCard} from '#contract/members/views';
 import {listFavourites} from '#contract/favourites/endpoints';
 import {EmptyState, PagedList, Screen, Text} from '../../components';
-import {useList, useNavigate} from '../../hooks';
+import {useList, useNavigate, useTexts} from '../../hooks';
 import {MemberCardView} from '../members';
-import {useTexts} from './texts';
 
 const renderCard = (card: MemberCard) => <MemberCardView card={card} />;
 
 export function Favourites(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('favourites');
   const {openTab} = useNavigate();
   return (
     <Screen title={t('title')} scroll={false}>

@@ -4,8 +4,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type {ReactNode} from 'react';
 import {getFriendship} from '#contract/friends/endpoints';
 import {IconButton, useActionSheet} from '../../components';
-import {useQuery} from '../../hooks';
-import {useTexts} from './texts';
+import {useQuery, useTexts} from '../../hooks';
 import {useFriendActions} from './useFriendActions';
 
 const ICONS = {
@@ -16,7 +15,7 @@ const ICONS = {
 };
 
 export function FriendButton({userId}: {userId: string}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('friends');
   const showMenu = useActionSheet();
   const {ask, isSending, on} = useFriendActions(userId);
   const {data, error} = useQuery(getFriendship, {params: {userId}}, {keep: 30});

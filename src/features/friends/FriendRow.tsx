@@ -3,13 +3,12 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {FriendList, FriendView} from '#contract/friends/endpoints';
 import {Button, IconButton, ListRow, Row, space, useActionSheet} from '../../components';
-import {useFormats, useNavigate, useOnline} from '../../hooks';
+import {useFormats, useNavigate, useOnline, useTexts} from '../../hooks';
 import {MemberAvatar, useMemberName} from '../members';
-import {useTexts} from './texts';
 import {useFriendActions} from './useFriendActions';
 
 export function FriendRow({member, since, list}: FriendView & {list: FriendList}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('friends');
   const {date} = useFormats();
   const {open} = useNavigate();
   const showMenu = useActionSheet();

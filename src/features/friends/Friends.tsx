@@ -3,13 +3,12 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import {useCallback, type ReactNode} from 'react';
 import {FRIEND_LISTS, type FriendList, type FriendView} from '#contract/friends/endpoints';
 import {EmptyState, ListRow, PagedList, RowGroup, Screen, SegmentedTabs} from '../../components';
-import {useNavigate, useOpeningTab} from '../../hooks';
+import {useNavigate, useOpeningTab, useTexts} from '../../hooks';
 import {FriendRow} from './FriendRow';
 import {useFriendRequestCount, useFriends} from './live';
-import {useTexts} from './texts';
 
 export function Friends(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('friends');
   const {open} = useNavigate();
   const requests = useFriendRequestCount();
   const [list, setList] = useOpeningTab<FriendList>(requests > 0 ? 'received' : 'friends', {

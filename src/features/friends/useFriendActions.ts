@@ -8,10 +8,10 @@ import {
   type FriendList,
 } from '#contract/friends/endpoints';
 import {useConfirm, useToast} from '../../components';
+import {useTexts} from '../../hooks';
 import {call, updateLists} from '../../services/http';
 import {useProfile} from '../auth';
 import {refreshFriends} from './live';
-import {useTexts} from './texts';
 
 const MOVES = {
   ask: {endpoint: requestFriendship, done: 'asked'},
@@ -37,7 +37,7 @@ interface FriendActions {
 }
 
 export function useFriendActions(userId: string): FriendActions {
-  const t = useTexts();
+  const t = useTexts('friends');
   const toast = useToast();
   const confirm = useConfirm();
   const {incognito} = useProfile();

@@ -1,12 +1,10 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {townLabel} from '#contract/catalogue/townLabels';
 import type {Introduction} from '#contract/introductions/endpoints';
 import {Banner, Button, Column, Photo, radius, Row, Sheet, Text} from '../../components';
-import {useNavigate, useOnline, useSay} from '../../hooks';
+import {useNavigate, useOnline, useTexts, useTownName} from '../../hooks';
 import {MemberHeading, SharedValues, useActivity, useInCommon, useOpenCard} from '../members';
-import {useTexts} from './texts';
 import {useAnswer} from './useAnswer';
 
 interface IntroductionSheetProps {
@@ -17,8 +15,8 @@ interface IntroductionSheetProps {
 export function IntroductionSheet({introduction, onClose}: IntroductionSheetProps): ReactNode {
   const {member, answer, mutual} = introduction;
   const {userId, displayName: name} = member;
-  const t = useTexts();
-  const say = useSay();
+  const t = useTexts('introductions');
+  const townName = useTownName();
   const inCommon = useInCommon(member);
   const openCard = useOpenCard();
   const activity = useActivity(member);
@@ -57,7 +55,7 @@ export function IntroductionSheet({introduction, onClose}: IntroductionSheetProp
       <Row gap="lg" wrap>
         <Photo photo={member.photo} size="card" style={styles.photo} />
         <Column gap="xs" style={styles.heading}>
-          <MemberHeading member={member} facts={[say(townLabel(member.city)), activity]} />
+          <MemberHeading member={member} facts={[townName(member.city), activity]} />
           <Text variant="captionStrong" color="shared">
             {inCommon}
           </Text>

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import type {Introduction} from '#contract/introductions/endpoints';
 import {Card, Column, makeStyles, space, Text} from '../../components';
+import {useTexts} from '../../hooks';
 import {MemberAvatar, useInCommon} from '../members';
-import {useTexts} from './texts';
 
 interface IntroductionTileProps {
   introduction: Introduction;
@@ -10,7 +10,7 @@ interface IntroductionTileProps {
 }
 
 export function IntroductionTile({introduction, onPress}: IntroductionTileProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('introductions');
   const styles = useStyles();
   const {member, answer, mutual} = introduction;
   const inCommon = useInCommon(member);

@@ -6,8 +6,8 @@ import {
 } from '#contract/introductions/endpoints';
 import type {MemberCard} from '#contract/members/views';
 import {useToast} from '../../components';
+import {useTexts} from '../../hooks';
 import {call, updateQueries} from '../../services/http';
-import {useTexts} from './texts';
 
 interface Answering {
   send: (answer: IntroductionAnswer) => Promise<void>;
@@ -16,7 +16,7 @@ interface Answering {
 }
 
 export function useAnswer({userId, displayName}: MemberCard): Answering {
-  const t = useTexts();
+  const t = useTexts('introductions');
   const toast = useToast();
   const [sending, setSending] = useState<IntroductionAnswer | null>(null);
   const [problem, setProblem] = useState<string | null>(null);

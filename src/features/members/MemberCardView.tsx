@@ -1,20 +1,18 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {townLabel} from '#contract/catalogue/townLabels';
 import type {MemberCard} from '#contract/members/views';
 import {Card, Column, makeStyles, Photo, radius, Row, space, Tag, Text} from '../../components';
-import {useSay} from '../../hooks';
+import {useTexts, useTownName} from '../../hooks';
 import {MemberHeading} from './MemberHeading';
 import {useOpenCard} from './openedCard';
 import {SharedValues} from './SharedValues';
-import {useTexts} from './texts';
 import {useActivity, useInCommon} from './wording';
 
 /** A member in a list. The whole card is one button, which opens their profile. */
 export const MemberCardView = memo(function MemberCardView({card}: {card: MemberCard}) {
-  const t = useTexts();
-  const say = useSay();
+  const t = useTexts('members');
+  const townName = useTownName();
   const styles = useStyles();
   const openCard = useOpenCard();
   const inCommon = useInCommon(card);
@@ -24,7 +22,7 @@ export const MemberCardView = memo(function MemberCardView({card}: {card: Member
       {/* Reversed, so that a screen reader says the name before the score on the photo. */}
       <View style={styles.reversed}>
         <Column style={styles.details}>
-          <MemberHeading member={card} facts={[say(townLabel(card.city)), activity]} />
+          <MemberHeading member={card} facts={[townName(card.city), activity]} />
           <SharedValues member={card} />
         </Column>
         <View>

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {MemberCard} from '#contract/members/views';
 import {Column, Icon, Row, Text} from '../../components';
-import {useTexts} from './texts';
+import {useTexts} from '../../hooks';
 
 interface MemberHeadingProps {
   member: Pick<MemberCard, 'displayName' | 'age' | 'verified'>;
@@ -14,7 +14,7 @@ interface MemberHeadingProps {
 
 /** "Jan, 36" with the badge, over a line of facts. */
 export function MemberHeading({member, facts, level}: MemberHeadingProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('members');
   const {displayName, age, verified} = member;
   return (
     <Column gap="none">

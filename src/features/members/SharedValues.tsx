@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import type {ReactNode} from 'react';
-import {VALUE_LABELS} from '#contract/catalogue/labels';
 import type {MemberCard} from '#contract/members/views';
 import {Row, Tag} from '../../components';
 import {useSay} from '../../hooks';
@@ -11,7 +10,7 @@ export function SharedValues({member: {sharedValues}}: {member: MemberCard}): Re
   return (
     <Row wrap gap="xs">
       {sharedValues.map(value => (
-        <Tag key={value} label={say(VALUE_LABELS[value])} tone="shared" icon={Check} />
+        <Tag key={value} label={say(`catalogue:value.${value}`)} tone="shared" icon={Check} />
       ))}
     </Row>
   );

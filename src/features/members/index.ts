@@ -7,5 +7,4 @@ export {MemberCardView} from './MemberCardView';
 export {MemberHeading} from './MemberHeading';
 export {useOpenCard} from './openedCard';
 export {SharedValues} from './SharedValues';
-export {useLabel} from './useLabel';
 export {useActivity, useInCommon, useMemberName} from './wording';

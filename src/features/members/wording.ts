@@ -1,13 +1,13 @@
 import {useCallback} from 'react';
 import {DAY_MS, warsawDate} from '#contract/common/calendar';
 import type {MemberCard, MemberRef} from '#contract/members/views';
-import {useTexts} from './texts';
+import {useTexts} from '../../hooks';
 
 const RECENT_DAYS = 31;
 
 /** A member's name, or what stands for it when they cannot be seen. */
 export function useMemberName(): (member: Pick<MemberRef, 'state' | 'displayName'>) => string {
-  const t = useTexts();
+  const t = useTexts('members');
   return useCallback(
     ({state, displayName}) => (state === 'visible' ? (displayName ?? '') : t(state)),
     [t],
@@ -16,7 +16,7 @@ export function useMemberName(): (member: Pick<MemberRef, 'state' | 'displayName
 
 /** "86% in common" */
 export function useInCommon({score}: Pick<MemberCard, 'score'>): string {
-  return useTexts()('inCommon', {score});
+  return useTexts('members')('inCommon', {score});
 }
 
 function daysSince(day: string): number {
@@ -28,7 +28,7 @@ export function useActivity({
   lastActiveOn,
   gender,
 }: Pick<MemberCard, 'lastActiveOn' | 'gender'>): string | null {
-  const t = useTexts();
+  const t = useTexts('members');
   if (!lastActiveOn) return null;
   const count = daysSince(lastActiveOn);
   const days = count <= 0 ? 'today' : count === 1 ? 'yesterday' : 'daysAgo';

@@ -1,14 +1,14 @@
 import {useEffect, type ReactNode} from 'react';
 import {Button, Screen} from '../../components';
-import {useNavigate} from '../../hooks';
+import {useNavigate, useTexts} from '../../hooks';
 import {CasePane} from './case/CasePane';
 import {useQueue} from './queue/useQueue';
 import {useReview} from './queue/useReview';
-import {useItemTitle, useTexts} from './texts';
+import {useItemTitle} from './useItemTitle';
 
 /** The queue on a phone: one item after another, starting with this one. */
 export function CaseScreen({id}: {id: string}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('moderation');
   const titleOf = useItemTitle();
   const {backTo} = useNavigate();
   const {items} = useQueue();

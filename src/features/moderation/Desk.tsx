@@ -12,7 +12,7 @@ import {
   SegmentedTabs,
   space,
 } from '../../components';
-import {useNavigate} from '../../hooks';
+import {useNavigate, useTexts} from '../../hooks';
 import {useMe} from '../auth';
 import {CasePane} from './case/CasePane';
 import {AuditLog} from './members/History';
@@ -24,7 +24,6 @@ import {useQueue, useQueueReloading} from './queue/useQueue';
 import {useReview} from './queue/useReview';
 import {ShortcutHelp} from './ShortcutHelp';
 import {useIsWide} from './shortcuts';
-import {useTexts} from './texts';
 
 const SECTIONS = ['queue', 'members', 'log'] as const;
 const LIST_WIDTH = 360;
@@ -32,7 +31,7 @@ const READING_WIDTH = 720;
 
 /** The queue beside its open item. */
 function WideQueue({tabs}: {tabs: ReactNode}) {
-  const t = useTexts();
+  const t = useTexts('moderation');
   const styles = useStyles();
   const queue = useQueue();
   const review = useReview(queue.items);
@@ -82,7 +81,7 @@ function NarrowQueue() {
 }
 
 export function Desk(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('moderation');
   const styles = useStyles();
   const {open} = useNavigate();
   const {profile} = useMe();

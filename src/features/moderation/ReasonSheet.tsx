@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {textRule} from '#contract/common/text';
 import {NOTE_LENGTH} from '#contract/moderation/queue';
-import {REASON_LABELS, reasonRule, type Reason} from '#contract/moderation/reasons';
+import {reasonRule, type Reason} from '#contract/moderation/reasons';
 import {
   bind,
   Button,
@@ -11,13 +11,11 @@ import {
   Tag,
   Text,
   TextInput,
-  useCommonTexts,
   useConfirmDiscard,
 } from '../../components';
-import {useForm, useSay} from '../../hooks';
+import {useForm, useSay, useTexts} from '../../hooks';
 import type {ApiError} from '../../services/http';
 import {useShortcuts, useShowsKeys} from './shortcuts';
-import {useTexts} from './texts';
 
 export interface Grounds<Why> {
   reason: Why;
@@ -42,8 +40,8 @@ export function ReasonSheet<Why extends Reason>({
   onSubmit,
   onClose,
 }: ReasonSheetProps<Why>): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('moderation');
+  const common = useTexts('common');
   const say = useSay();
   const confirmDiscard = useConfirmDiscard();
   const showsKeys = useShowsKeys();
@@ -77,7 +75,7 @@ export function ReasonSheet<Why extends Reason>({
 
   const options = reasons.map((value, index) => ({
     value,
-    label: say(REASON_LABELS[value]),
+    label: say(`moderation:decisionReason.${value}`),
     detail: showsKeys && <Tag label={String(index + 1)} />,
   }));
   const footer = (

@@ -1,12 +1,12 @@
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import {useState, type ReactNode} from 'react';
 import {Column, IconButton, Row, RowGroup, Sheet, SwitchRow, Tag, Text} from '../../components';
+import {useTexts} from '../../hooks';
 import {keyboard} from '../../services/keyboard';
 import {KEYS, preference, useShortcuts} from './shortcuts';
-import {useTexts} from './texts';
 
 function ShortcutSheet({onClose}: {onClose: () => void}) {
-  const t = useTexts();
+  const t = useTexts('moderation');
   const enabled = preference.useValue(state => state.enabled);
   useShortcuts({}, {inSheet: true});
   const rows = [
@@ -40,7 +40,7 @@ function ShortcutSheet({onClose}: {onClose: () => void}) {
 }
 
 export function ShortcutHelp(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('moderation');
   const [open, setOpen] = useState(false);
   useShortcuts({'?': () => setOpen(true)});
   if (!keyboard.hasKeys) return null;

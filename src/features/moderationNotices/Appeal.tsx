@@ -15,11 +15,10 @@ import {
   useDiscardGuard,
   useToast,
 } from '../../components';
-import {useForm, useMutation, useNavigate} from '../../hooks';
-import {useTexts} from './texts';
+import {useForm, useMutation, useNavigate, useTexts} from '../../hooks';
 
 export function Appeal({noticeId}: {noticeId: string}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('moderationNotices');
   const toast = useToast();
   const {back} = useNavigate();
   const appeal = useMutation(appealNotice, {refreshes: [listNotices, getSuspension]});

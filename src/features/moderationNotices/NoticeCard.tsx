@@ -2,8 +2,7 @@ import type {ReactNode} from 'react';
 import type {Notice} from '#contract/moderationNotices/endpoints';
 import {statementOf} from '#contract/moderationNotices/statements';
 import {Card, Column, Row, Tag, Text} from '../../components';
-import {useFormats, useLanguage} from '../../hooks';
-import {useTexts} from './texts';
+import {useFormats, useSay, useTexts} from '../../hooks';
 
 const APPEAL_TONES = {
   pending: 'notice',
@@ -19,9 +18,9 @@ interface NoticeCardProps {
 }
 
 export function NoticeCard({notice, isNew, children}: NoticeCardProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('moderationNotices');
   const formats = useFormats();
-  const {title, effect, facts, grounds} = statementOf(notice, useLanguage());
+  const {title, effect, facts, grounds} = statementOf(notice, useSay());
   const {appeal} = notice;
   return (
     <Card>

@@ -2,14 +2,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useEffect, useEffectEvent, useRef, type ReactNode} from 'react';
 import {listNotices, markNoticesRead, type Notice} from '#contract/moderationNotices/endpoints';
 import {Button, EmptyState, PagedList, Row, Screen} from '../../components';
-import {useList, useNavigate, useOnline} from '../../hooks';
+import {useList, useNavigate, useOnline, useTexts} from '../../hooks';
 import {call, refresh} from '../../services/http';
 import {useMe} from '../auth';
 import {NoticeCard} from './NoticeCard';
-import {useTexts} from './texts';
 
 function NextSteps({notice}: {notice: Notice}) {
-  const t = useTexts();
+  const t = useTexts('moderationNotices');
   const {open} = useNavigate();
   const {profile} = useMe();
   const {id, kind, appeal, aboutUserId} = notice;
@@ -58,7 +57,7 @@ function useMarkRead(notices: Notice[] = []) {
 }
 
 export function NoticeList(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('moderationNotices');
   const list = useList(listNotices, {}, {keep: 1});
   useMarkRead(list.items);
   return (

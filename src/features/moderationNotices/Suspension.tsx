@@ -4,16 +4,15 @@ import {getMe} from '#contract/account/me';
 import {commonErrors} from '#contract/common/errors';
 import {getSuspension, type SuspensionView} from '#contract/moderationNotices/endpoints';
 import {Button, EmptyState, Loaded, Screen, Section, Spinner, Text} from '../../components';
-import {useNavigate, useQuery} from '../../hooks';
+import {useNavigate, useQuery, useTexts} from '../../hooks';
 import {refresh} from '../../services/http';
 import {endSession} from '../../services/session';
 import {DeleteAccountButton, ExportDataButton} from '../account';
 import {useSignOut} from '../auth';
 import {NoticeCard} from './NoticeCard';
-import {useTexts} from './texts';
 
 function Statement({notice, appealAnswer}: SuspensionView) {
-  const t = useTexts();
+  const t = useTexts('moderationNotices');
   const {open} = useNavigate();
   const lifted = notice === null;
   // An answer from `getMe` is what takes the app back to its tabs.
@@ -31,7 +30,7 @@ function Statement({notice, appealAnswer}: SuspensionView) {
 }
 
 export function Suspension(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('moderationNotices');
   const {label, signOut} = useSignOut();
   const suspension = useQuery(getSuspension);
 

@@ -6,13 +6,12 @@ import {
 } from '#contract/notifications/endpoints';
 import {NOTIFICATION_KINDS, type NotificationKind} from '#contract/notifications/kinds';
 import {Banner, Loaded, RowGroup, Section, SwitchRow, useToast} from '../../components';
-import {useOnline, useQuery, useSettingsAction} from '../../hooks';
+import {useOnline, useQuery, useSettingsAction, useTexts} from '../../hooks';
 import {call, updateQueries} from '../../services/http';
 import {askPermission, usePushPermission} from './permission';
-import {useTexts} from './texts';
 
 function PermissionNotice() {
-  const t = useTexts();
+  const t = useTexts('notifications');
   const permission = usePushPermission();
   const settings = useSettingsAction();
   if (permission === null || permission === 'granted') return null;
@@ -33,7 +32,7 @@ function PermissionNotice() {
 }
 
 export function NotificationSettings(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('notifications');
   const toast = useToast();
   const online = useOnline();
   const query = useQuery(getNotificationSettings, {}, {keep: 1});

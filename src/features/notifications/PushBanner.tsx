@@ -13,8 +13,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import {useAnnouncement} from '../../hooks';
-import {useTexts} from './texts';
+import {useAnnouncement, useTexts} from '../../hooks';
 
 interface Props {
   text: string;
@@ -23,7 +22,7 @@ interface Props {
 }
 
 export function PushBanner({text, onOpen, onDismiss}: Props): ReactNode {
-  const t = useTexts();
+  const t = useTexts('notifications');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAnnouncement(text);

@@ -1,16 +1,16 @@
 import type {ReactNode} from 'react';
-import {Button, Sheet, Text, useCommonTexts} from '../../components';
+import {Button, Sheet, Text} from '../../components';
+import {useTexts} from '../../hooks';
 import {useMe} from '../auth';
 import {askPermission, pushState} from './permission';
-import {useTexts} from './texts';
 import {useCurrentPath} from './useCurrentPath';
 
 const WAITING_FOR_SOMEONE = ['/messages', '/dates'];
 
 /** The system asks only once or twice, so we explain first, when there is something to wait for. */
 export function PushInvitation(): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('notifications');
+  const common = useTexts('common');
   const {profile} = useMe();
   const path = useCurrentPath() ?? '';
   const due = pushState.useValue(({permission, invited}) => permission === 'askable' && !invited);

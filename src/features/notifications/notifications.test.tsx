@@ -14,6 +14,7 @@ import {JAN_ID, OLA_ID} from '../../../test/support/fixtures';
 import {happen, leaveAndReturn} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
 import {serveSamples} from '../../../test/support/sampleApi';
+import {say} from '../../services/i18n';
 import {endSession} from '../../services/session';
 import {getPushAddress, startPush} from '../../services/push';
 
@@ -123,7 +124,7 @@ test('a switch changes its own kind only, and goes back when the server refuses'
   await renderApp({path: 'settings'});
 
   await press('Friend requests', 'switch');
-  await screen.findByText(commonErrors.internal.en);
+  await screen.findByText(say(commonErrors.internal));
   expect(changes.map(({body}) => body)).toEqual([{friends: false}]);
   expect(screen.getByRole('switch', {name: 'Friend requests'})).toBeChecked();
 

@@ -2,13 +2,11 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {REJECTION_LABELS} from '#contract/catalogue/labels';
 import {PHOTO_COUNT} from '#contract/profile/limits';
 import {Button, Field, FieldError, Row, type Binding} from '../../components';
-import {useSay} from '../../hooks';
+import {useSay, useTexts} from '../../hooks';
 import {pickPhotos, type PhotoSource} from '../../services/photoPicker';
 import {PickerNotice, UploadFailure, type PickerProblem} from './banners';
-import {useTexts} from './texts';
 import {EmptyTile, PhotoTile, TileGrid, UploadTile, type GridPhoto} from './tiles';
 import {usePhotoMenu} from './usePhotoMenu';
 import type {Uploads} from './useUploads';
@@ -19,7 +17,7 @@ export function PhotoGrid({
   error,
   uploads,
 }: Binding<GridPhoto[]> & {uploads: Uploads}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('photos');
   const say = useSay();
   const openMenu = usePhotoMenu(photos, onChange);
   const [problem, setProblem] = useState<PickerProblem | null>(null);
@@ -67,7 +65,7 @@ export function PhotoGrid({
               key={id}
               message={t('rejectedBecause', {
                 number: index + 1,
-                reason: say(REJECTION_LABELS[rejectReason]).toLowerCase(),
+                reason: say(`moderation:decisionReason.${rejectReason}`).toLowerCase(),
               })}
             />
           ),

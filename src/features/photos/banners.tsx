@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {photoErrors} from '#contract/photos/endpoints';
-import {Banner, FieldError, useCommonTexts} from '../../components';
-import {useSettingsAction} from '../../hooks';
+import {Banner, FieldError} from '../../components';
+import {useSettingsAction, useTexts} from '../../hooks';
 import type {PhotoSource} from '../../services/photoPicker';
-import {useTexts} from './texts';
 import type {Upload} from './useUploads';
 
 export interface PickerProblem {
@@ -12,7 +11,7 @@ export interface PickerProblem {
 }
 
 export function PickerNotice({source, status}: PickerProblem): ReactNode {
-  const t = useTexts();
+  const t = useTexts('photos');
   const action = useSettingsAction();
   if (status === 'unavailable') return <FieldError message={t(`${source}Unavailable`)} />;
 
@@ -30,8 +29,8 @@ export function UploadFailure({
   number: number;
   onRetry: () => void;
 }): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('photos');
+  const common = useTexts('common');
   if (!error) return null;
   // Sending the same file again helps only when the file was not the problem.
   const action = error.code in photoErrors ? undefined : {label: common('retry'), onPress: onRetry};

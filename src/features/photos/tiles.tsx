@@ -19,7 +19,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
-import {useTexts} from './texts';
+import {useTexts} from '../../hooks';
 import type {Upload} from './useUploads';
 
 /** A photo that was only just uploaded has no review status yet. */
@@ -41,7 +41,7 @@ interface PhotoTileProps {
 }
 
 export function PhotoTile({photo, number, onPress}: PhotoTileProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('photos');
   const styles = useStyles();
   const status = photo.reviewStatus === 'approved' ? undefined : photo.reviewStatus;
   const label = [t('photo', {number}), number === 1 && t('main'), status && t(status)]
@@ -96,7 +96,7 @@ interface UploadTileProps {
 }
 
 export function UploadTile({upload, number, onDrop}: UploadTileProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('photos');
   const styles = useStyles();
   return (
     <Cell>

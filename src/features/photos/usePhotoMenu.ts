@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {useActionSheet, useConfirm} from '../../components';
-import {useTexts} from './texts';
+import {useTexts} from '../../hooks';
 import type {GridPhoto} from './tiles';
 
 /** Returns what opens the menu that moves or removes a photo. */
@@ -8,7 +8,7 @@ export function usePhotoMenu(
   photos: GridPhoto[],
   onChange: (photos: GridPhoto[]) => void,
 ): (photo: GridPhoto, index: number) => void {
-  const t = useTexts();
+  const t = useTexts('photos');
   const showMenu = useActionSheet();
   const confirm = useConfirm();
   // An upload may finish while the menu is open.

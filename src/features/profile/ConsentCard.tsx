@@ -2,14 +2,13 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import type {ReactNode} from 'react';
 import {withdrawConsent} from '#contract/profile/endpoints';
 import {Banner, Button, Card, Column, Text, useConfirm, useToast} from '../../components';
-import {useFormats, useMutation, useNavigate} from '../../hooks';
-import {useTexts} from './texts';
+import {useFormats, useMutation, useNavigate, useTexts} from '../../hooks';
 import {adoptProfile} from './saveProfile';
 import {useProfile} from '../auth';
 
 /** Says why Discover and Search are empty after consent was withdrawn, and leads back. */
 export function ConsentBanner(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profile');
   const {open} = useNavigate();
   const {seekingGender, consentedAt} = useProfile();
   if (seekingGender.length > 0) return null;
@@ -25,7 +24,7 @@ export function ConsentBanner(): ReactNode {
 
 /** When consent was given, and the way to withdraw it. */
 export function ConsentCard(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profile');
   const formats = useFormats();
   const confirm = useConfirm();
   const toast = useToast();

@@ -1,10 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {ReactNode} from 'react';
 import {LIFE_PLAN_FIELDS} from '#contract/catalogue/ids';
-import {Button, Card, Column, Row, Text, useCommonTexts} from '../../components';
-import {useNavigate} from '../../hooks';
+import {Button, Card, Column, Row, Text} from '../../components';
+import {useNavigate, useTexts} from '../../hooks';
 import {addSlice} from '../../services/store';
-import {useTexts} from './texts';
 import {useProfile} from '../auth';
 
 const invitation = addSlice(
@@ -18,8 +17,8 @@ const invitation = addSlice(
 
 /** Shown until the member has answered any life plan or prompt, or has said "Not now". */
 export function LifePlansInvitation(): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('profile');
+  const common = useTexts('common');
   const {open} = useNavigate();
   const profile = useProfile();
   const declined = invitation.useValue(state => state.declined);

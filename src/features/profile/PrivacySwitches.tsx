@@ -1,7 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {RowGroup, SwitchRow, useToast} from '../../components';
-import {useOnline} from '../../hooks';
-import {useTexts} from './texts';
+import {useOnline, useTexts} from '../../hooks';
 import {saveProfile} from './saveProfile';
 import {useProfile} from '../auth';
 
@@ -13,7 +12,7 @@ export function ProfileSwitch({
 }: {
   name: (typeof PRIVACY)[number] | 'openToFriendship';
 }): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profile');
   const toast = useToast();
   const online = useOnline();
   const saved = useProfile()[name];

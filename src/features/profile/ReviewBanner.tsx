@@ -2,20 +2,18 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type {ReactNode} from 'react';
 import type {RejectionReason} from '#contract/catalogue/ids';
-import {REJECTION_LABELS} from '#contract/catalogue/labels';
 import {Banner} from '../../components';
-import {useNavigate, useSay} from '../../hooks';
-import {useTexts} from './texts';
+import {useNavigate, useSay, useTexts} from '../../hooks';
 import {useProfile} from '../auth';
 
 /** Where the profile stands with the moderators. Nothing, once all of it is approved. */
 export function ReviewBanner({withoutAction}: {withoutAction?: boolean}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profile');
   const say = useSay();
   const {open} = useNavigate();
   const {reviewStatus, rejectReason, approved, photos} = useProfile();
   const because = (reason: RejectionReason | null) =>
-    reason && t('reason', {reason: say(REJECTION_LABELS[reason])});
+    reason && t('reason', {reason: say(`moderation:decisionReason.${reason}`)});
   const action = (label: string, part?: 'photos') =>
     withoutAction ? undefined : {label, onPress: () => open('EditProfile', {part})};
 

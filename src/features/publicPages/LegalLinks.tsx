@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {Linking} from 'react-native';
-import {PUBLIC_PAGES, publicPagePath, type PublicPage} from '#contract/publicPages/pages';
+import {publicPagePath, type PublicPage} from '#contract/publicPages/pages';
 import {Button, ListRow, Row, RowGroup} from '../../components';
-import {useLanguage} from '../../hooks';
+import {useLanguage, useTexts} from '../../hooks';
 import {apiOrigin} from '../../services/http';
 
 interface LinksProps {
@@ -10,9 +10,10 @@ interface LinksProps {
 }
 
 function useLinks(pages: PublicPage[]) {
+  const t = useTexts('publicPages');
   const language = useLanguage();
   return pages.map(page => ({
-    title: PUBLIC_PAGES[page][language],
+    title: t(page),
     open: () => Linking.openURL(apiOrigin + publicPagePath(page, language)),
   }));
 }

@@ -2,12 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useState, type ReactNode} from 'react';
 import {textRule} from '#contract/common/text';
-import {
-  REPORT_LABELS,
-  REPORT_REASONS,
-  reasonRule,
-  type ReportReason,
-} from '#contract/moderation/reasons';
+import {REPORT_REASONS, reasonRule, type ReportReason} from '#contract/moderation/reasons';
 import {REPORT_TEXT_LENGTH, reportMember, reportTextRule} from '#contract/reports/endpoints';
 import {getBlock} from '#contract/blocks/endpoints';
 import {
@@ -20,14 +15,12 @@ import {
   SubmitButton,
   Text,
   TextInput,
-  useCommonTexts,
   useDiscardGuard,
 } from '../../components';
-import {useAnnouncement, useForm, useNavigate, useQuery, useSay} from '../../hooks';
+import {useAnnouncement, useForm, useNavigate, useQuery, useSay, useTexts} from '../../hooks';
 import {call} from '../../services/http';
 import {randomId} from '../../services/ids';
 import {useBlocking} from '../blocks';
-import {useTexts} from './texts';
 
 export interface ReportProps {
   userId: string;
@@ -35,8 +28,8 @@ export interface ReportProps {
 }
 
 function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () => void}) {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('reports');
+  const common = useTexts('common');
   const say = useSay();
   const [clientId] = useState(randomId);
   const form = useForm({
@@ -60,7 +53,10 @@ function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () 
       <Text color="muted">{t('anonymous')}</Text>
       <RadioList
         label={t('reason')}
-        options={REPORT_REASONS.map(value => ({value, label: say(REPORT_LABELS[value])}))}
+        options={REPORT_REASONS.map(value => ({
+          value,
+          label: say(`moderation:reportReason.${value}`),
+        }))}
         {...bind(form, 'reason')}
       />
       <TextInput
@@ -83,8 +79,8 @@ function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () 
 }
 
 function ReportSent({userId}: {userId: string}) {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('reports');
+  const common = useTexts('common');
   const {back} = useNavigate();
   const changeBlock = useBlocking();
   const blocked = useQuery(getBlock, {params: {userId}}).data?.blocked;

@@ -3,17 +3,17 @@ import type {ReactNode} from 'react';
 import {getScamAlert, noticesChanged} from '#contract/moderationNotices/endpoints';
 import {statementOf} from '#contract/moderationNotices/statements';
 import {Banner} from '../../components';
-import {useLanguage, useQuery, useServerEvent} from '../../hooks';
+import {useQuery, useSay, useServerEvent} from '../../hooks';
 
 const NOTICE = {kind: 'scam_contact', reason: null, note: null, afterReport: false} as const;
 
 /** For a conversation whose partner was suspended for a scam. Otherwise it shows nothing. */
 export function ScamSuspensionWarning({userId}: {userId: string}): ReactNode {
-  const language = useLanguage();
+  const say = useSay();
   const alert = useQuery(getScamAlert, {params: {userId}}, {keep: 20});
   useServerEvent(noticesChanged, alert.refetch);
   if (!alert.data?.warned) return null;
 
-  const {title, effect} = statementOf(NOTICE, language);
+  const {title, effect} = statementOf(NOTICE, say);
   return <Banner tone="danger" icon={ShieldAlert} title={title} message={effect} />;
 }

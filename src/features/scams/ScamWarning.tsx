@@ -2,7 +2,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type {ReactNode} from 'react';
 import type {ScamWarning as Warning} from '#contract/scams/kinds';
 import {Banner} from '../../components';
-import {useTexts} from './texts';
+import {useTexts} from '../../hooks';
 
 interface ScamWarningProps {
   warning: Warning;
@@ -11,7 +11,7 @@ interface ScamWarningProps {
 
 /** Stands beside a received message. It advises, and accuses nobody. */
 export function ScamWarning({warning, onReport}: ScamWarningProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('scams');
   return (
     <Banner
       icon={ShieldAlert}

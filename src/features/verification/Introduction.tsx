@@ -3,14 +3,13 @@ import Camera from 'lucide-react-native/icons/camera';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import {useState, type ReactNode} from 'react';
-import {REASON_LABELS, type SelfieReason} from '#contract/moderation/reasons';
+import {type SelfieReason} from '#contract/moderation/reasons';
 import {Banner, Button, Checkbox, EmptyState, ListRow, RowGroup, Screen} from '../../components';
-import {useOnline, useSay} from '../../hooks';
-import {useTexts} from './texts';
+import {useOnline, useSay, useTexts} from '../../hooks';
 import {useDrawPose} from './useDrawPose';
 
 export function Introduction({lastRefusal}: {lastRefusal: SelfieReason | null}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('verification');
   const say = useSay();
   const online = useOnline();
   const {draw, isDrawing} = useDrawPose();
@@ -28,7 +27,12 @@ export function Introduction({lastRefusal}: {lastRefusal: SelfieReason | null}):
         />
       }
     >
-      {lastRefusal && <Banner title={t('lastRefusal')} message={say(REASON_LABELS[lastRefusal])} />}
+      {lastRefusal && (
+        <Banner
+          title={t('lastRefusal')}
+          message={say(`moderation:decisionReason.${lastRefusal}`)}
+        />
+      )}
       <EmptyState icon={BadgeCheck} title={t('introTitle')} message={t('introMessage')} />
       <RowGroup>
         <ListRow icon={Camera} title={t('stepPose')} />

@@ -3,12 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  getVerification,
-  POSE_LABELS,
-  sendSelfie,
-  type Pose,
-} from '#contract/verification/endpoints';
+import {getVerification, sendSelfie, type Pose} from '#contract/verification/endpoints';
 import {
   Banner,
   Button,
@@ -20,9 +15,8 @@ import {
   Text,
   useToast,
 } from '../../components';
-import {useFormats, useMutation, useOnline, useSay, useSettingsAction} from '../../hooks';
+import {useFormats, useMutation, useOnline, useSay, useSettingsAction, useTexts} from '../../hooks';
 import {pickPhotos, type PickedPhoto} from '../../services/photoPicker';
-import {useTexts} from './texts';
 import {useDrawPose} from './useDrawPose';
 
 const FRAME_WIDTH = 220;
@@ -36,7 +30,7 @@ export function Posing({
   pose: Pose;
   expiresAt: string;
 }): ReactNode {
-  const t = useTexts();
+  const t = useTexts('verification');
   const say = useSay();
   const styles = useStyles();
   const formats = useFormats();
@@ -92,7 +86,7 @@ export function Posing({
           {t('yourPose')}
         </Text>
         <Text variant="title" level={2} center>
-          {say(POSE_LABELS[pose])}
+          {say(`verification:pose.${pose}`)}
         </Text>
         <Text color="muted" center>
           {t('poseHint', {time: formats.time(expiresAt)})}

@@ -5,15 +5,14 @@ import type {ReactNode} from 'react';
 import {noticesChanged} from '#contract/moderationNotices/endpoints';
 import {getVerification} from '#contract/verification/endpoints';
 import {EmptyState, Loaded, Screen} from '../../components';
-import {useQuery, useServerEvent} from '../../hooks';
+import {useQuery, useServerEvent, useTexts} from '../../hooks';
 import {Introduction} from './Introduction';
 import {Posing} from './Posing';
-import {useTexts} from './texts';
 
 const ICONS = {needs_photo: ImageIcon, pending: Hourglass, verified: BadgeCheck};
 
 export function Verification(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('verification');
   const verification = useQuery(getVerification);
   useServerEvent(noticesChanged, verification.refetch);
   const view = verification.data;

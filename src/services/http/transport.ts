@@ -9,20 +9,8 @@ const TIMEOUT_MS = 10_000;
 
 export const http = axios.create({baseURL: apiOrigin, timeout: TIMEOUT_MS});
 
-const LOCAL_ERRORS = {
-  offline: {
-    en: 'No connection. Try again when you are back online.',
-    pl: 'Brak połączenia. Spróbuj ponownie, gdy wróci internet.',
-  },
-  not_saved: {
-    en: 'The file could not be saved. Check that this device has free space.',
-    pl: 'Nie udało się zapisać pliku. Sprawdź, czy na urządzeniu jest wolne miejsce.',
-  },
-  cancelled: {en: 'Cancelled.', pl: 'Anulowano.'},
-};
-
-export function localError(code: keyof typeof LOCAL_ERRORS): ApiError {
-  return {status: 0, code, message: say(LOCAL_ERRORS[code])};
+export function localError(code: 'offline' | 'not_saved' | 'cancelled'): ApiError {
+  return {status: 0, code, message: say(`common:localErrors.${code}`)};
 }
 
 function errorOf(thrown: unknown): ApiError {

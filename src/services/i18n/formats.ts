@@ -1,7 +1,6 @@
 import memoize from 'lodash/memoize';
-import type {Language} from '#contract/common/wording';
+import {LOCALES, type Language} from '#contract/common/wording';
 
-const LOCALES = {en: 'en-GB', pl: 'pl-PL'};
 const TIME = {hour: '2-digit', minute: '2-digit'} as const;
 
 type Moment = Date | string;
@@ -25,7 +24,7 @@ export interface Formats {
 }
 
 export const formatsFor = memoize((language: Language): Formats => {
-  const locale = LOCALES[language];
+  const {locale} = LOCALES[language];
   function formatter(options: Intl.DateTimeFormatOptions) {
     const format = new Intl.DateTimeFormat(locale, options);
     return (moment: Moment) => format.format(new Date(moment));

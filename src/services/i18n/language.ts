@@ -2,9 +2,19 @@ import './pluralRules';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
-import type {Language, Wording} from '#contract/common/wording';
+import {
+  I18N_OPTIONS,
+  languageOf,
+  LOCALES,
+  translate,
+  type Language,
+  type TextValues,
+  type Wording,
+} from '#contract/common/wording';
 import {deviceLanguage} from '../device';
 import {addSlice} from '../store';
+
+const RETRY_MS = 3000;
 
 const choice = addSlice(
   createSlice({
@@ -16,24 +26,29 @@ const choice = addSlice(
 );
 
 export const i18n = i18next.createInstance().use(initReactI18next);
+void i18n.init({...I18N_OPTIONS, resources: {}, react: {useSuspense: false}});
 
 export function currentLanguage(): Language {
   return choice.get() ?? deviceLanguage();
 }
 
-void i18n.init({
-  lng: currentLanguage(),
-  resources: {},
-  initAsync: false,
-  fallbackLng: false,
-  keySeparator: false,
-  nsSeparator: false,
-  // React never treats text as markup, so escaping would only garble names.
-  interpolation: {escapeValue: false},
-  react: {useSuspense: false},
-});
+export function addTexts(language: Language, files: Record<string, object>): void {
+  for (const [namespace, texts] of Object.entries(files))
+    i18n.addResourceBundle(language, namespace, texts);
+}
 
-choice.watch(currentLanguage, language => void i18n.changeLanguage(language));
+/** Loads the current language, and no other, then shows the app in it. */
+export async function loadLanguage(): Promise<void> {
+  const language = currentLanguage();
+  const texts = await LOCALES[language].load().catch(() => null);
+  if (!texts) await new Promise<void>(resolve => setTimeout(resolve, RETRY_MS));
+  if (!texts || language !== currentLanguage()) return loadLanguage();
+
+  addTexts(language, texts.default);
+  await i18n.changeLanguage(language);
+}
+
+choice.watch(currentLanguage, () => void loadLanguage());
 
 /** Until this is called, the app follows the device's language. */
 export function chooseLanguage(language: Language): void {
@@ -41,6 +56,6 @@ export function chooseLanguage(language: Language): void {
 }
 
 /** For code outside React. Components use `useSay`, which follows a change of language. */
-export function say(wording: Wording): string {
-  return wording[currentLanguage()];
+export function say(wording: Wording, values?: TextValues): string {
+  return translate(i18n, languageOf(i18n.language), wording, values);
 }

@@ -1,29 +1,21 @@
 import {accountErrors} from '#contract/account/endpoints';
 import {meChanged} from '#contract/account/me';
-import type {Language, Wording} from '#contract/common/wording';
+import type {Language} from '#contract/common/wording';
 import type {Deps, Job} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
+import {say} from '../../services/say.ts';
 import {lockMembers, roleOf} from '../users/index.ts';
 import {emailChanged} from '../signals.ts';
 import {proveAddress} from './codes.ts';
 import {forgetCodeOf} from './codeStore.ts';
-
-const SUBJECT: Wording = {
-  en: 'Your e-mail address was changed',
-  pl: 'Twój adres e-mail został zmieniony',
-};
-const TEXT: Wording = {
-  en: 'Your account now signs in with another address. If this was not you, write to us at once:',
-  pl: 'Do Twojego konta loguje się teraz innym adresem. Jeśli to nie Twoja zmiana, napisz do nas od razu:',
-};
 
 export const tellPreviousAddress: Job<{email: string; language: Language}> = {
   name: 'auth.tell-previous-address',
   run: ({mailer, settings}, {email, language}) =>
     mailer.send({
       to: email,
-      subject: SUBJECT[language],
-      text: `${TEXT[language]} ${settings.publicUrl}/legal/contact\n`,
+      subject: say('server/auth:changeEmail.subject', language),
+      text: `${say('server/auth:changeEmail.text', language)} ${settings.publicUrl}/legal/contact\n`,
     }),
 };
 

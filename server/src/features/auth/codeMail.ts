@@ -1,21 +1,22 @@
 import {CODE_LIFETIME_MINUTES} from '#contract/auth/rules';
 import type {Language, Wording} from '#contract/common/wording';
 import type {Mail} from '../../services/mail.ts';
+import {say} from '../../services/say.ts';
 
 const SUBJECTS = {
-  signIn: {en: 'Your sign-in code', pl: 'Twój kod logowania'},
-  changeEmail: {en: 'Your code to confirm this address', pl: 'Twój kod potwierdzający ten adres'},
-  deleteAccount: {en: 'Your code to delete your account', pl: 'Twój kod do usunięcia konta'},
+  signIn: 'server/auth:codeMail.subjects.signIn',
+  changeEmail: 'server/auth:codeMail.subjects.changeEmail',
+  deleteAccount: 'server/auth:codeMail.subjects.deleteAccount',
 } satisfies Record<string, Wording>;
 
 export type CodePurpose = keyof typeof SUBJECTS;
 
 const ADVICE: Wording = {
-  en: `It works once, for ${CODE_LIFETIME_MINUTES} minutes. Do not give it to anyone: we will never ask for it. If you did not ask for a code, you can ignore this message.`,
-  pl: `Kod działa tylko raz, przez ${CODE_LIFETIME_MINUTES} minut. Nie podawaj go nikomu: nigdy o niego nie prosimy. Jeśli to nie Ty prosisz o kod, zignoruj tę wiadomość.`,
+  key: 'server/auth:codeMail.advice',
+  values: {codeLifetimeMinutes: CODE_LIFETIME_MINUTES},
 };
 
 export function codeMail(to: string, code: string, purpose: CodePurpose, language: Language): Mail {
-  const subject = SUBJECTS[purpose][language];
-  return {to, subject, text: `${subject}: ${code}\n\n${ADVICE[language]}\n`};
+  const subject = say(SUBJECTS[purpose], language);
+  return {to, subject, text: `${subject}: ${code}\n\n${say(ADVICE, language)}\n`};
 }

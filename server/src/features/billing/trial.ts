@@ -2,9 +2,10 @@ import {sql} from 'kysely';
 import {meChanged} from '#contract/account/me';
 import {TRIAL_NOTICE_DAYS} from '#contract/billing/rules';
 import {DAY_MS} from '#contract/common/calendar';
-import type {Wording} from '#contract/common/wording';
+import {LOCALES} from '#contract/common/wording';
 import {later} from '../../services/clock.ts';
 import {on, type Deps, type Job} from '../../services/deps.ts';
+import {say, type Saying} from '../../services/say.ts';
 import {notificationRequested, profileSubmitted} from '../signals.ts';
 import {isSubscribedSql, TRIAL_MS} from './entitlement.ts';
 
@@ -21,13 +22,12 @@ export const startTrial = on(profileSubmitted, async (tx, {clock, events}, {user
   await events.publish(tx, [userId], meChanged, {});
 });
 
-function endingText(end: Date): Wording {
-  const day = (locale: string) =>
-    end.toLocaleDateString(locale, {day: 'numeric', month: 'long', timeZone: 'Europe/Warsaw'});
-  return {
-    en: `Your free Premium ends on ${day('en-GB')}. You will not be charged.`,
-    pl: `Twój okres próbny Premium kończy się ${day('pl')}. Nie pobierzemy żadnej opłaty.`,
-  };
+function endingText(end: Date): Saying {
+  const options = {day: 'numeric', month: 'long', timeZone: 'Europe/Warsaw'} as const;
+  return language =>
+    say('server/billing:trialEnding', language, {
+      day: end.toLocaleDateString(LOCALES[language].locale, options),
+    });
 }
 
 function noticeBatch(deps: Deps, now: Date): Promise<number> {

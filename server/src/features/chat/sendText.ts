@@ -31,7 +31,7 @@ export function sendText(
       userId: recipientId,
       kind: 'messages',
       key: `message:${id}`,
-      text: {en: '{name} sent you a message.', pl: '{name} przesyła Ci wiadomość.'},
+      text: 'server/chat:push',
       aboutId: senderId,
       link: `/messages/${senderId}`,
     });

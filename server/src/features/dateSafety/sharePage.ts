@@ -1,11 +1,11 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
-import type {Language} from '#contract/common/wording';
+import {LOCALES, type KeyIn, type Language} from '#contract/common/wording';
 import {endOf} from '#contract/dates/machine';
 import {checkInState, shareExpiry} from '#contract/dateSafety/endpoints';
 import type {Deps} from '../../services/deps.ts';
 import {html, type Html} from '../../services/pages/html.ts';
 import {pageLanguage, renderPage} from '../../services/pages/renderPage.ts';
-import {PAGE_TEXTS} from './pageTexts.ts';
+import {say} from '../../services/say.ts';
 
 const REFRESH_SECONDS = 60;
 
@@ -36,8 +36,7 @@ async function findSharedDate({db, clock}: Deps, token: string): Promise<SharedD
 
 function describe(date: SharedDate, language: Language, now: Date): Html {
   const {firstName, startsAt, checkedInAt, timeZone} = date;
-  const texts = PAGE_TEXTS[language];
-  const format = new Intl.DateTimeFormat(texts.locale, {
+  const format = new Intl.DateTimeFormat(LOCALES[language].locale, {
     timeZone,
     weekday: 'long',
     day: 'numeric',
@@ -46,12 +45,18 @@ function describe(date: SharedDate, language: Language, now: Date): Html {
     minute: '2-digit',
     timeZoneName: 'short',
   });
-  const due = format.format(endOf(startsAt));
+  const values = {
+    name: firstName,
+    due: format.format(endOf(startsAt)),
+    at: format.format(checkedInAt ?? now),
+    until: format.format(shareExpiry(startsAt)),
+  };
+  const t = (key: KeyIn<'server/dateSafety'>) => say(`server/dateSafety:${key}`, language, values);
   const [tone, heading, detail] = {
-    not_started: ['card', texts.notStarted, texts.expected(firstName, due)],
-    awaited: ['card', texts.awaited, texts.expected(firstName, due)],
-    safe: ['good', texts.safe(firstName), texts.checkedIn(format.format(checkedInAt ?? now))],
-    overdue: ['notice', texts.overdue, texts.missed(firstName, due)],
+    not_started: ['card', t('notStarted'), t('expected')],
+    awaited: ['card', t('awaited'), t('expected')],
+    safe: ['good', t('safe'), t('checkedIn')],
+    overdue: ['notice', t('overdue'), t('missed')],
   }[checkInState(startsAt, checkedInAt !== null, now)];
 
   return html`<section class="${tone}" role="status">
@@ -60,11 +65,11 @@ function describe(date: SharedDate, language: Language, now: Date): Html {
     </section>
     <section class="card">
       <p>
-        <span class="muted">${texts.when}</span><br /><strong>${format.format(startsAt)}</strong>
+        <span class="muted">${t('when')}</span><br /><strong>${format.format(startsAt)}</strong>
       </p>
-      <p><span class="muted">${texts.where}</span><br /><strong>${date.place}</strong></p>
+      <p><span class="muted">${t('where')}</span><br /><strong>${date.place}</strong></p>
     </section>
-    <p class="muted">${texts.about(format.format(shareExpiry(startsAt)))}</p>`;
+    <p class="muted">${t('about')}</p>`;
 }
 
 export async function sendSharePage(
@@ -74,21 +79,20 @@ export async function sendSharePage(
   reply: FastifyReply,
 ): Promise<FastifyReply> {
   const language = pageLanguage(request);
-  const texts = PAGE_TEXTS[language];
   const date = await findSharedDate(deps, token);
   reply.header('x-robots-tag', 'noindex');
   if (!date)
     return renderPage(reply.code(404), {
       language,
-      title: texts.goneTitle,
-      body: html`<p>${texts.gone}</p>`,
+      title: say('server/dateSafety:goneTitle', language),
+      body: html`<p>${say('server/dateSafety:gone', language)}</p>`,
     });
 
   // A tab left open must not go on saying that all is as planned.
   reply.header('refresh', REFRESH_SECONDS);
   return renderPage(reply, {
     language,
-    title: texts.title(date.firstName),
+    title: say('server/dateSafety:title', language, {name: date.firstName}),
     body: describe(date, language, deps.clock.now()),
   });
 }

@@ -4,6 +4,7 @@ import {dateErrors} from '#contract/dates/errors';
 import {endOf} from '#contract/dates/machine';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
+import {say} from '../../services/say.ts';
 import {REMINDER_LEAD_MS} from './reminders.ts';
 import {loadDate} from './views.ts';
 
@@ -22,7 +23,7 @@ export async function calendarFile(
   if (date.status !== 'accepted') throw new Refusal(dateErrors.date_not_accepted);
 
   const start = new Date(date.startsAt);
-  const title = {en: 'Date', pl: 'Randka'}[language];
+  const title = say('server/dates:calendarFile.date', language);
   const name = date.partner.displayName;
   const calendar = ical({prodId: {company: 'dating-service', product: 'dates', language}});
   calendar.createEvent({

@@ -11,15 +11,6 @@ import {notificationRequested} from '../signals.ts';
 const OWNER_AND_TARGET = ['ownerId', 'targetId'] as const;
 const REQUESTER_AND_ADDRESSEE = ['requesterId', 'addresseeId'] as const;
 
-export const REQUESTED: Wording = {
-  en: '{name} would like to be friends.',
-  pl: '{name} zaprasza Cię do znajomych.',
-};
-const ACCEPTED: Wording = {
-  en: '{name} accepted your friend request.',
-  pl: '{name} przyjmuje Twoje zaproszenie do znajomych.',
-};
-
 export function notify(
   tx: Tx,
   deps: Deps,
@@ -73,7 +64,7 @@ export async function befriend(
     .execute();
   await reveal(tx, accepterId, requesterId);
   await tellBoth(tx, accepterId, requesterId);
-  await notify(tx, deps, requesterId, accepterId, ACCEPTED);
+  await notify(tx, deps, requesterId, accepterId, 'server/friends:accepted');
 }
 
 /** Ends whatever there was between two members: their friendship, or a request either way. */

@@ -15,7 +15,7 @@ import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../users/index.ts';
 import {isInTouch, stateOf, type MemberState} from '../members/index.ts';
-import {befriend, notify, part, REQUESTED, reveal, tellBoth} from './bonds.ts';
+import {befriend, notify, part, reveal, tellBoth} from './bonds.ts';
 
 interface Standing {
   own: MemberState;
@@ -99,7 +99,8 @@ async function sendRequest(
     .executeTakeFirstOrThrow();
   await reveal(tx, requesterId, addresseeId);
   await tellBoth(tx, requesterId, addresseeId);
-  if (!earlier && !declined) await notify(tx, deps, addresseeId, requesterId, REQUESTED);
+  if (!earlier && !declined)
+    await notify(tx, deps, addresseeId, requesterId, 'server/friends:requested');
 }
 
 export function acceptRequest(deps: Deps, userId: string, otherId: string): Promise<Friendship> {

@@ -12,18 +12,13 @@ import {lockMembers} from '../users/index.ts';
 import {notificationRequested} from '../signals.ts';
 import {loadCurrent, oldestKeptDay, seenBy} from './introductions.ts';
 
-const MUTUAL_NEWS = {
-  en: 'You and {name} are both interested.',
-  pl: 'Ty i {name} chcecie się poznać.',
-};
-
 async function announce(tx: Tx, deps: Deps, userId: string, memberId: string): Promise<void> {
   await deps.events.publish(tx, [userId, memberId], introductionsChanged, {});
   await deps.emit(tx, notificationRequested, {
     userId: memberId,
     kind: 'matches',
     key: `introduction:${userId}`,
-    text: MUTUAL_NEWS,
+    text: 'server/introductions:mutualNews',
     aboutId: userId,
     link: '/discover',
   });

@@ -1,4 +1,3 @@
-import type {Wording} from '#contract/common/wording';
 import {invalidField} from '../../services/refusal.ts';
 import {audit} from '../cases/index.ts';
 import {
@@ -10,11 +9,6 @@ import {
 import {approveRejectedPhoto, decideRevision} from '../profile/index.ts';
 import {lift, restore} from '../sanctions/index.ts';
 import type {Deciding} from './claims.ts';
-
-const ANSWER_NEEDED: Wording = {
-  en: 'Tell the member why the decision stands.',
-  pl: 'Wyjaśnij tej osobie, dlaczego decyzja zostaje podtrzymana.',
-};
 
 async function undo(
   {tx, deps, moderatorId}: Deciding,
@@ -46,7 +40,7 @@ export async function decideAppeal(
   status: 'accepted' | 'refused',
   note?: string,
 ): Promise<void> {
-  if (status === 'refused' && !note) throw invalidField('note', ANSWER_NEEDED);
+  if (status === 'refused' && !note) throw invalidField('note', 'server/moderation:answerNeeded');
   const {tx, deps, moderatorId, item} = deciding;
   const notice = await noticesWithAppeals(tx)
     .where('appeals.caseId', '=', item.id)

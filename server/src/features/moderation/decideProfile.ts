@@ -55,7 +55,7 @@ export async function decideProfile(
     userId,
     kind: 'reviews',
     key: `approved:${revisionId}`,
-    text: {en: 'Your profile is approved.', pl: 'Twój profil został zatwierdzony.'},
+    text: 'server/moderation:decideProfile.profileApproved',
     link: '/me',
   });
 }

@@ -8,6 +8,7 @@ import {
 import {statementOf} from '#contract/moderationNotices/statements';
 import type {Tables, Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
+import {say} from '../../services/say.ts';
 import {notificationRequested} from '../signals.ts';
 
 type NewNotice = Omit<Insertable<Tables['notices']>, 'createdAt'>;
@@ -42,7 +43,7 @@ export async function sendNotice(tx: Tx, deps: Deps, notice: NewNotice): Promise
     userId,
     kind: 'reviews',
     key: `notice:${id}`,
-    text: {en: 'You have a message from our moderators.', pl: 'Masz wiadomość od moderatorów.'},
+    text: 'server/moderationNotices:sendNotice.youHaveMessage',
     link: '/notices',
   });
 }
@@ -58,7 +59,9 @@ export const mailNotice: Job<{id: string}> = {
       .executeTakeFirst();
     if (!notice?.email) return;
 
-    const {title, effect, facts, grounds} = statementOf(notice, notice.language);
+    const {title, effect, facts, grounds} = statementOf(notice, wording =>
+      say(wording, notice.language),
+    );
     const paragraphs = [
       effect,
       ...facts.map(({label, text}) => `${label}: ${text}`),

@@ -1,18 +1,23 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import {DAY_MS} from '#contract/common/calendar';
-import type {Language} from '#contract/common/wording';
+import {LANGUAGES, type Language} from '#contract/common/wording';
 import type {Db, Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {pushSender} from '../../services/firebase/index.ts';
+import {say} from '../../services/say.ts';
 import {loadMemberRef} from '../members/index.ts';
 import type {Notification} from '../signals.ts';
 import {loadSettings} from './settings.ts';
 
 /** Older news is better found in the app than announced. */
 const LIFETIME_MS = DAY_MS;
+/** Stands for a member's name until the push is sent. */
+const NAME = '{name}';
 
-interface PushRequest extends Omit<Notification, 'key'> {
+interface PushRequest extends Omit<Notification, 'key' | 'text'> {
+  /** Worded when queued, since a later release may run the job. */
+  text: Record<Language, string>;
   keyHash: string;
   requestId: string;
   requestedAt: number;
@@ -22,11 +27,14 @@ interface PushRequest extends Omit<Notification, 'key'> {
 export async function requestPush(
   tx: Tx,
   deps: Deps,
-  {key, ...notification}: Notification,
+  {key, text, ...notification}: Notification,
 ): Promise<void> {
   if (!deps.use(pushSender)) return;
   await deps.queue.enqueue(tx, sendPush, {
     ...notification,
+    text: Object.fromEntries(
+      LANGUAGES.map(language => [language, say(text, language, {name: NAME})]),
+    ) as PushRequest['text'],
     keyHash: deps.signer.sign('push-key', key),
     requestId: randomUUID(),
     requestedAt: deps.clock.now().getTime(),
@@ -95,7 +103,7 @@ async function sentenceOf(
 ): Promise<string | null> {
   if (!aboutId) return text[language];
   const {displayName} = await loadMemberRef(deps, userId, aboutId);
-  return displayName === null ? null : text[language].replaceAll('{name}', () => displayName);
+  return displayName === null ? null : text[language].replaceAll(NAME, () => displayName);
 }
 
 /** The first request for a key keeps it, through all of its own retries. */

@@ -22,10 +22,7 @@ export async function arrangePhotos(
     select id, true as kept from placed union all select id, false from removed`.execute(tx);
   const removed = rows.filter(photo => !photo.kept);
   if (rows.length - removed.length !== photoIds.length) {
-    throw invalidField('photoIds', {
-      en: 'One of these photos is no longer available. Remove it and add it again.',
-      pl: 'Jedno ze zdjęć nie jest już dostępne. Usuń je i dodaj ponownie.',
-    });
+    throw invalidField('photoIds', 'server/photos:arrangePhotos.oneThesePhotos');
   }
   await eraseLater(tx, deps, removed);
 }

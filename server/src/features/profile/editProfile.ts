@@ -7,7 +7,7 @@ import {
   type Content,
 } from '#contract/profile/content';
 import type {ProfileChanges} from '#contract/profile/endpoints';
-import {ageRangeRule, CONSENT_NEEDED} from '#contract/profile/rules';
+import {ageRangeRule} from '#contract/profile/rules';
 import type {OwnProfile} from '#contract/profile/views';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
@@ -63,7 +63,7 @@ function preferencesOf(current: StoredProfile, changes: ProfileChanges, now: Dat
 
   const consentedAt = current.consentedAt ?? (changes.consent ? now : null);
   if (!consentedAt && (seekingGender || CONSENTED_ANSWERS.some(field => changes[field]))) {
-    throw invalidField('consent', CONSENT_NEEDED);
+    throw invalidField('consent', 'profile:consentNeeded');
   }
 
   const turnsToFriendship = changes.goal === 'friendship' && current.goal !== 'friendship';

@@ -1,5 +1,4 @@
 import {CONSENTED_CHOICES} from '#contract/discovery/choices';
-import {CONSENT_NEEDED} from '#contract/profile/rules';
 import type {Tx} from '../../services/database/database.ts';
 import {invalidField} from '../../services/refusal.ts';
 
@@ -18,5 +17,5 @@ export async function requireConsentFor(
     .select('userId')
     .where('userId', '=', userId)
     .where('consentedAt', 'is not', null)
-    .executeTakeFirstOrThrow(() => invalidField('consent', CONSENT_NEEDED));
+    .executeTakeFirstOrThrow(() => invalidField('consent', 'profile:consentNeeded'));
 }

@@ -2,25 +2,10 @@ import {DELETION_WARNINGS} from '#contract/account/farewell';
 import {addressProof, requestCode} from '#contract/auth/endpoints';
 import {parseInput} from '../../services/http/parseInput.ts';
 import {html} from '../../services/pages/html.ts';
+import {say} from '../../services/say.ts';
 import {forgetCodeOf, proveAddress, sendCode} from '../auth/index.ts';
 import {deleteAccount} from '../account/index.ts';
 import {formError, textField, type PublicForm} from './form.ts';
-
-const TEXT = {
-  lead: {
-    en: 'You can delete your Dating Service account here, without the app. The privacy page lists the little that we keep afterwards.',
-    pl: 'Tutaj usuniesz konto w Dating Service bez aplikacji. Na stronie o prywatności opisujemy, co zostaje po jego usunięciu.',
-  },
-  email: {en: 'Your account’s e-mail address', pl: 'Adres e-mail Twojego konta'},
-  sendCode: {en: 'Send me a code', pl: 'Wyślij mi kod'},
-  code: {
-    en: 'The code that we have just mailed you',
-    pl: 'Kod, który właśnie do Ciebie wysłaliśmy',
-  },
-  delete: {en: 'Delete my account for good', pl: 'Usuń moje konto na zawsze'},
-  deleted: {en: 'Your account has been deleted.', pl: 'Twoje konto zostało usunięte.'},
-  none: {en: 'There is no account with this address.', pl: 'Nie ma konta z tym adresem.'},
-};
 
 export const deletionForm: PublicForm = {
   render(state) {
@@ -28,15 +13,17 @@ export const deletionForm: PublicForm = {
     const step = values.codeSent
       ? html`<input type="hidden" name="codeSent" value="yes" />
           <input type="hidden" name="email" value="${values.email}" />
-          ${textField(state, 'code', TEXT.code)}`
-      : textField(state, 'email', TEXT.email, 'email');
-    return html`<p>${TEXT.lead[language]}</p>
+          ${textField(state, 'code', 'server/publicPages:deletionForm.code')}`
+      : textField(state, 'email', 'server/publicPages:deletionForm.email', 'email');
+    return html`<p>${say('server/publicPages:deletionForm.lead', language)}</p>
       <div class="notice">
-        ${DELETION_WARNINGS.map(warning => html`<p>${warning[language]}</p>`)}
+        ${DELETION_WARNINGS.map(warning => html`<p>${say(warning, language)}</p>`)}
       </div>
       <form method="post">
         ${step} ${formError(state)}
-        <button>${(values.codeSent ? TEXT.delete : TEXT.sendCode)[language]}</button>
+        <button>
+          ${say(values.codeSent ? 'server/publicPages:deletionForm.delete' : 'server/publicPages:deletionForm.sendCode', language)}
+        </button>
       </form>`;
   },
 
@@ -55,6 +42,8 @@ export const deletionForm: PublicForm = {
       .where('email', '=', proof.email)
       .executeTakeFirst();
     await (user ? deleteAccount(deps, user.id) : forgetCodeOf(deps.db, proof.email));
-    return html`<p class="good" role="status">${(user ? TEXT.deleted : TEXT.none)[language]}</p>`;
+    return html`<p class="good" role="status">
+      ${say(user ? 'server/publicPages:deletionForm.deleted' : 'server/publicPages:deletionForm.none', language)}
+    </p>`;
   },
 };

@@ -5,36 +5,33 @@ import {PUBLIC_PAGES, publicPagePath, type PublicPage} from '#contract/publicPag
 import type {Feature} from '../../services/feature.ts';
 import {html, type Html} from '../../services/pages/html.ts';
 import {pageLanguage, renderPage} from '../../services/pages/renderPage.ts';
+import {say} from '../../services/say.ts';
 import {deletionForm} from './deletionForm.ts';
-import {contact} from './documents/contact.ts';
-import {renderSections, type Document} from './documents/document.ts';
-import {privacy} from './documents/privacy.ts';
-import {ranking} from './documents/ranking.ts';
-import {safety} from './documents/safety.ts';
-import {terms} from './documents/terms.ts';
+import {renderDocument, type DocumentName} from './documents.ts';
 import {submitForm, type PublicForm} from './form.ts';
 import {operatorOf, operatorSettings} from './operator.ts';
 import {reportForm} from './reportForm.ts';
 
-const CONTENTS: Record<PublicPage, Document | PublicForm> = {
-  privacy,
-  terms,
-  safety,
-  ranking,
-  contact,
+const CONTENTS: Record<PublicPage, DocumentName | PublicForm> = {
+  privacy: 'privacy',
+  terms: 'terms',
+  safety: 'safety',
+  ranking: 'ranking',
+  contact: 'contact',
   report: reportForm,
   'delete-account': deletionForm,
 };
-const PAGES = Object.keys(CONTENTS) as PublicPage[];
 
 function show(reply: FastifyReply, page: PublicPage, language: Language, content: Html) {
-  const links = PAGES.map(
+  const links = PUBLIC_PAGES.map(
     other =>
-      html`<a href="${publicPagePath(other, language)}">${PUBLIC_PAGES[other][language]}</a>`,
+      html`<a href="${publicPagePath(other, language)}"
+        >${say(`publicPages:${other}`, language)}</a
+      >`,
   );
   const body = html`${content}
     <nav>${links}</nav>`;
-  return renderPage(reply, {language, title: PUBLIC_PAGES[page][language], body});
+  return renderPage(reply, {language, title: say(`publicPages:${page}`, language), body});
 }
 
 export const feature: Feature = {
@@ -44,17 +41,17 @@ export const feature: Feature = {
     // Registered apart, so that the API goes on refusing form posts from other sites.
     await http.register(async pages => {
       await pages.register(formBody);
-      for (const page of PAGES) {
+      for (const page of PUBLIC_PAGES) {
         const content = CONTENTS[page];
         pages.get(publicPagePath(page), (request, reply) => {
           const language = pageLanguage(request);
           const body =
-            typeof content === 'function'
-              ? renderSections(content(operatorOf(deps, language)), language)
+            typeof content === 'string'
+              ? renderDocument(content, operatorOf(deps, language), language)
               : content.render({language, values: {}});
           return show(reply, page, language, body);
         });
-        if (typeof content === 'function') continue;
+        if (typeof content === 'string') continue;
         pages.post(publicPagePath(page), async (request, reply) => {
           const language = pageLanguage(request);
           return show(

@@ -4,6 +4,7 @@ import type {Deps} from '../../services/deps.ts';
 import {visitorAddress} from '../../services/http/visitorAddress.ts';
 import {html, type Html} from '../../services/pages/html.ts';
 import {Refusal} from '../../services/refusal.ts';
+import {say} from '../../services/say.ts';
 
 /** What a visitor typed, and what was wrong with it. */
 export interface FormState {
@@ -40,11 +41,11 @@ export async function submitForm(
 
 export function fieldError({refusal, language}: FormState, name: string): Html {
   const problem = refusal?.details.fields?.[name];
-  return html`${problem && html`<p class="error" role="alert">${problem[language]}</p>`}`;
+  return html`${problem && html`<p class="error" role="alert">${say(problem, language)}</p>`}`;
 }
 
 export function formError({refusal, language}: FormState): Html {
-  return html`${refusal && !refusal.details.fields && html`<p class="error" role="alert">${refusal.kind[language]}</p>`}`;
+  return html`${refusal && !refusal.details.fields && html`<p class="error" role="alert">${say(refusal.kind, language)}</p>`}`;
 }
 
 export function textField(
@@ -54,7 +55,8 @@ export function textField(
   type: 'text' | 'email' = 'text',
 ): Html {
   return html`<label
-      >${label[state.language]} <input type="${type}" name="${name}" value="${state.values[name]}"
+      >${say(label, state.language)}
+      <input type="${type}" name="${name}" value="${state.values[name]}"
     /></label>
     ${fieldError(state, name)}`;
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type {Language} from '#contract/common/wording';
 import {defineSettings, type Deps} from '../../services/deps.ts';
+import {say} from '../../services/say.ts';
 
 export const operatorSettings = defineSettings(
   z.object({
@@ -18,12 +19,10 @@ export interface Operator {
   childSafetyContact: string;
 }
 
-const UNPUBLISHED = {en: 'not published yet', pl: 'jeszcze nie podano'};
-
 /** What is not configured is said to be missing, never made up. */
 export function operatorOf(deps: Deps, language: Language): Operator {
   const given = deps.use(operatorSettings);
-  const missing = `(${UNPUBLISHED[language]})`;
+  const missing = `(${say('server/publicPages:unpublished', language)})`;
   return {
     identity: [given.OPERATOR_NAME, given.OPERATOR_ADDRESS].filter(Boolean).join(', ') || missing,
     contact: given.CONTACT_EMAIL ?? missing,

@@ -1,28 +1,16 @@
 import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
-import type {Language, Wording} from '#contract/common/wording';
+import type {Language} from '#contract/common/wording';
 import type {PublicReport} from '#contract/reports/endpoints';
 import {statementOf} from '#contract/moderationNotices/statements';
 import type {Deps, Job} from '../../services/deps.ts';
 import {limitRate} from '../../services/rateLimit.ts';
+import {say} from '../../services/say.ts';
 import {memberIdIn, openCase} from '../cases/index.ts';
 import {isUrgent} from './fileReport.ts';
 
 const BY_IP = {name: 'public-reports-ip', max: 20, windowMs: HOUR_MS};
 // Nobody has proved that the address is theirs, so it must not become a way to flood a mailbox.
 const BY_ADDRESS = {name: 'public-reports-address', max: 5, windowMs: DAY_MS};
-
-const RECEIPT: Record<'title' | 'effect', Wording> = {
-  title: {en: 'We received your report', pl: 'Otrzymaliśmy Twoje zgłoszenie'},
-  effect: {
-    en: 'A moderator will read it, and we will write to you with the decision. If someone is in danger, call 112.',
-    pl: 'Przeczyta je moderator, a o decyzji poinformujemy Cię e-mailem. Jeśli komuś grozi niebezpieczeństwo, zadzwoń pod 112.',
-  },
-};
-const REFERENCE: Wording = {en: 'Reference', pl: 'Numer zgłoszenia'};
-const REDRESS: Wording = {
-  en: 'A person made this decision. If you disagree, send a new report with this reference, or go to a certified out-of-court dispute body or to a court.',
-  pl: 'Decyzję podjął człowiek. Jeśli się z nią nie zgadzasz, wyślij nowe zgłoszenie z tym numerem albo zwróć się do certyfikowanego organu pozasądowego rozstrzygania sporów lub do sądu.',
-};
 
 export async function receivePublicReport(
   deps: Deps,
@@ -73,12 +61,17 @@ export const mailSender: Job<{caseId: string; outcome?: 'report_upheld' | 'repor
     const {senderEmail, language} = report;
 
     const {title, effect} = outcome
-      ? statementOf({kind: outcome, reason: null, note: null, afterReport: true}, language)
-      : {title: RECEIPT.title[language], effect: RECEIPT.effect[language]};
+      ? statementOf({kind: outcome, reason: null, note: null, afterReport: true}, wording =>
+          say(wording, language),
+        )
+      : {
+          title: say('server/reports:receipt.title', language),
+          effect: say('server/reports:receipt.effect', language),
+        };
     const paragraphs = [
       effect,
-      `${REFERENCE[language]}: ${caseId}`,
-      ...(outcome ? [REDRESS[language]] : []),
+      `${say('server/reports:reference', language)}: ${caseId}`,
+      ...(outcome ? [say('server/reports:redress', language)] : []),
     ];
     if (senderEmail)
       await mailer.send({to: senderEmail, subject: title, text: paragraphs.join('\n\n')});

@@ -1,4 +1,3 @@
-import {TOWN_NOT_CHOSEN} from '#contract/profile/rules';
 import {invalidField} from '../../services/refusal.ts';
 import list from './towns.json' with {type: 'json'};
 
@@ -48,7 +47,7 @@ export function townById(id: string): Town | undefined {
 
 export function requireTown(cityId: string): Town {
   const town = byId.get(cityId);
-  if (!town) throw invalidField('cityId', TOWN_NOT_CHOSEN);
+  if (!town) throw invalidField('cityId', 'profile:townNotChosen');
   return town;
 }
 

@@ -2,6 +2,7 @@ import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {commonErrors, type ErrorBody} from '#contract/common/errors';
 import {languageOf} from '#contract/common/wording';
 import {Refusal} from '../refusal.ts';
+import {say} from '../say.ts';
 
 // The network's codes, then PostgreSQL's for a lost connection, a shutdown and a lost race. A write
 // that names a member while they are being deleted loses its race as a foreign key violation.
@@ -23,9 +24,9 @@ export function answerError(
   const fields = details.fields && Object.entries(details.fields);
   const body: ErrorBody = {
     code: kind.code,
-    message: (details.wording ?? kind)[language],
+    message: say(details.wording ?? kind, language),
     fields:
-      fields && Object.fromEntries(fields.map(([name, wording]) => [name, wording[language]])),
+      fields && Object.fromEntries(fields.map(([name, wording]) => [name, say(wording, language)])),
     retryAt: details.retryAt?.toISOString(),
   };
   if (details.retryAt) reply.header('retry-after', details.retryAt.toUTCString());
@@ -37,8 +38,9 @@ function refusalFor({statusCode = 500, code = '', message}: FastifyError): Refus
   if (statusCode === 413) return new Refusal(commonErrors.too_large);
   if (statusCode === 429) return new Refusal(commonErrors.rate_limited);
   if (statusCode < 500) {
-    const {en, pl} = commonErrors.invalid_input;
-    return new Refusal(commonErrors.invalid_input, {wording: {en: `${en} ${message}`, pl}});
+    return new Refusal(commonErrors.invalid_input, {
+      wording: {key: 'server/http:unreadable', values: {cause: message}},
+    });
   }
   const passing = PASSING_CODES.test(String(code)) || PASSING_MESSAGES.test(message);
   return new Refusal(passing ? commonErrors.service_unavailable : commonErrors.internal);

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import {API_PREFIX, type Access, type Endpoint} from '#contract/common/endpoint';
 import {commonErrors, errorBody, type ErrorKind} from '#contract/common/errors';
+import {say} from '../say.ts';
 import {contractExports, type ContractExport} from './contractExports.ts';
 import {
   capitalised,
@@ -110,7 +111,7 @@ function refusals({access, errors = [], params, query, body}: Endpoint): object 
     [...Map.groupBy(kinds, kind => kind.status)].map(([status, group]) => [
       status,
       {
-        description: group.map(({code, en}) => `\`${code}\`: ${en}`).join('\n\n'),
+        description: group.map(kind => `\`${kind.code}\`: ${say(kind, 'en')}`).join('\n\n'),
         content: json({$ref: '#/components/schemas/Error'}),
       },
     ]),

@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import {commonErrors} from '#contract/common/errors';
-import type {Wording} from '#contract/common/wording';
+import type {Language, Wording} from '#contract/common/wording';
 import {Refusal} from '../refusal.ts';
+import {say, type Saying} from '../say.ts';
 
 const PROBLEMS_MAX = 10;
-const polish = z.locales.pl().localeError;
 
-/** Parses a request's part, or refuses it with each wrong field explained in both languages. */
+/** Parses a request's part, or refuses it with each wrong field explained. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
@@ -14,18 +14,23 @@ export function parseInput<Schema extends z.ZodType>(
   const result = schema.safeParse(input);
   if (result.success) return result.data;
 
-  const inPolish = schema.safeParse(input, {error: polish}).error?.issues ?? [];
+  // zod words its own issues while it parses.
+  let worded: z.core.$ZodIssue[] | undefined;
+  const issuesIn = (language: Language) =>
+    (worded ??= schema.safeParse(input, {error: z.locales[language]().localeError}).error?.issues);
   const problems = result.error.issues.slice(0, PROBLEMS_MAX).map((issue, index) => {
     const own =
       issue.code === 'custom' ? (issue.params?.wording as Wording | undefined) : undefined;
-    const wording = own ?? {en: issue.message, pl: inPolish[index]?.message ?? issue.message};
+    const wording: Saying =
+      own ?? (language => issuesIn(language)?.[index]?.message ?? issue.message);
     return {field: issue.path.join('.'), wording};
   });
 
-  const summary = (language: keyof Wording) =>
-    problems.map(({field, wording}) => (field ? `${field}: ` : '') + wording[language]).join('\n');
   throw new Refusal(commonErrors.invalid_input, {
-    wording: {en: summary('en'), pl: summary('pl')},
+    wording: language =>
+      problems
+        .map(({field, wording}) => (field ? `${field}: ` : '') + say(wording, language))
+        .join('\n'),
     fields: Object.fromEntries(problems.toReversed().map(({field, wording}) => [field, wording])),
   });
 }

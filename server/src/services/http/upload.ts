@@ -18,10 +18,7 @@ export async function acceptUploads(http: FastifyInstance): Promise<void> {
 }
 
 function noFile(): Refusal {
-  return invalidField('file', {
-    en: 'Send one complete photo as the multipart field "file".',
-    pl: 'Prześlij jedno całe zdjęcie w polu „file” formularza multipart.',
-  });
+  return invalidField('file', 'server/http:noFile.sendOneComplete');
 }
 
 async function* chunksOf(request: FastifyRequest): AsyncGenerator<Buffer> {

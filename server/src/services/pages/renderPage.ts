@@ -1,5 +1,5 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
-import {languageOf, type Language} from '#contract/common/wording';
+import {languageOf, LANGUAGES, LOCALES, type Language} from '#contract/common/wording';
 import {html, type Html} from './html.ts';
 
 const STYLE = html`<style>
@@ -149,8 +149,9 @@ export function renderPage(
   reply: FastifyReply,
   page: {language: Language; title: string; body: Html},
 ): FastifyReply {
-  const other =
-    page.language === 'pl' ? {code: 'en', name: 'English'} : {code: 'pl', name: 'Polski'};
+  const translations = LANGUAGES.filter(other => other !== page.language).map(
+    other => html`<a href="?lang=${other}" lang="${other}">${LOCALES[other].name}</a>`,
+  );
   const document = html`<!doctype html>
     <html lang="${page.language}">
       <head>
@@ -162,7 +163,7 @@ export function renderPage(
       <body>
         <header>
           <a href="/">Dating Service</a>
-          <a href="?lang=${other.code}" lang="${other.code}">${other.name}</a>
+          ${translations}
         </header>
         <main>
           <h1>${page.title}</h1>

@@ -3,7 +3,7 @@ import {
   useActionSheet as useSystemSheet,
 } from '@expo/react-native-action-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useCommonTexts} from '../../texts';
+import {useTexts} from '../../../hooks';
 import {typography, useColors} from '../../theme';
 import type {ActionSheets} from './types';
 
@@ -14,7 +14,7 @@ export const MenuProvider: ActionSheets['MenuProvider'] = ({children}) => (
 );
 
 export const useActionSheet: ActionSheets['useActionSheet'] = () => {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const {showActionSheetWithOptions} = useSystemSheet();

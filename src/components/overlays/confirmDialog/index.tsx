@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 import {Alert} from 'react-native';
-import {useCommonTexts} from '../../texts';
+import {useTexts} from '../../../hooks';
 import type {ConfirmDialogView} from './types';
 
 export const ConfirmDialog: ConfirmDialogView = ({question, onAnswer}) => {
-  const cancel = useCommonTexts()('cancel');
+  const cancel = useTexts('common')('cancel');
   useEffect(() => {
     const {title, message, confirmLabel, cancelLabel = cancel, destructive} = question;
     Alert.alert(

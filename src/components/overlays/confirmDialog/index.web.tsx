@@ -1,13 +1,13 @@
 import {Modal, ScrollView} from 'react-native';
+import {useTexts} from '../../../hooks';
 import {Button} from '../../Button';
 import {Card} from '../../layout';
 import {Text} from '../../Text';
-import {useCommonTexts} from '../../texts';
 import {makeStyles, space} from '../../theme';
 import type {ConfirmDialogView} from './types';
 
 export const ConfirmDialog: ConfirmDialogView = ({question, onAnswer}) => {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   const styles = useStyles();
   const {title, message, confirmLabel, cancelLabel = t('cancel'), destructive} = question;
   return (

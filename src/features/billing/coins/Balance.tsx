@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CoinsIcon from 'lucide-react-native/icons/coins';
 import type {ReactNode} from 'react';
 import {Banner, Card, Column, Icon, Row, Text} from '../../../components';
+import {useTexts} from '../../../hooks';
 import {useMe} from '../../auth';
-import {useTexts} from './texts';
 
 export function Balance({
   shortfall = 0,
@@ -12,7 +12,7 @@ export function Balance({
   shortfall?: number;
   action?: ReactNode;
 }): ReactNode {
-  const t = useTexts();
+  const t = useTexts('coins');
   const {coins} = useMe();
   return (
     <Card>

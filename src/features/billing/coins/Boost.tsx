@@ -16,15 +16,14 @@ import {
   Text,
   useConfirm,
 } from '../../../components';
-import {useMutation, useNow, useOnline, useSay} from '../../../hooks';
+import {useMutation, useNow, useOnline, useSay, useTexts} from '../../../hooks';
 import {randomId} from '../../../services/ids';
 import {useMe} from '../../auth';
-import {useTexts} from './texts';
 
 const cost = COIN_COSTS.boost;
 
 function BoostButton() {
-  const t = useTexts();
+  const t = useTexts('coins');
   const say = useSay();
   const confirm = useConfirm();
   const online = useOnline();
@@ -67,7 +66,7 @@ function BoostButton() {
 }
 
 export function Boost({until}: {until: string | null}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('coins');
   const now = useNow();
   const msLeft = until ? Math.min(BOOST_MS, Date.parse(until) - now.getTime()) : 0;
   const running = msLeft > 0;

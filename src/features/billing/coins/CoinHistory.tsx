@@ -5,15 +5,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {ReactNode} from 'react';
 import type {LedgerEntry} from '#contract/billing/views';
 import {EmptyState, ListRow, PagedList, Screen, Text} from '../../../components';
-import {useFormats, useNavigate} from '../../../hooks';
+import {useFormats, useNavigate, useTexts} from '../../../hooks';
 import {Balance} from './Balance';
-import {useTexts} from './texts';
 import {useLedger} from './useLedger';
 
 const ICONS = {purchase: CoinsIcon, boost: Rocket, highlight_date: CalendarHeart, refund: Undo2};
 
 function Entry({reason, delta, createdAt}: LedgerEntry) {
-  const t = useTexts();
+  const t = useTexts('coins');
   const {date, time} = useFormats();
   const gain = delta > 0;
   return (
@@ -35,7 +34,7 @@ const keyOf = ({id}: LedgerEntry) => id;
 const renderEntry = (entry: LedgerEntry) => <Entry {...entry} />;
 
 export function CoinHistory(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('coins');
   const {backTo} = useNavigate();
   const ledger = useLedger();
   return (

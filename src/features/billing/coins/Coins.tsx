@@ -1,18 +1,17 @@
 import type {ReactNode} from 'react';
 import {COIN_COSTS} from '#contract/billing/rules';
 import {Button, Section} from '../../../components';
-import {useNavigate} from '../../../hooks';
+import {useNavigate, useTexts} from '../../../hooks';
 import {PriceList} from '../purchases/PriceList';
 import type {PriceQuery} from '../purchases/usePrices';
 import {useMe} from '../../auth';
 import {Balance} from './Balance';
 import {Boost} from './Boost';
 import {Packs} from './Packs';
-import {useTexts} from './texts';
 import {useLedger} from './useLedger';
 
 export function Coins({prices}: {prices: PriceQuery}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('coins');
   const {open} = useNavigate();
   const {profile} = useMe();
   const {firstPage} = useLedger();

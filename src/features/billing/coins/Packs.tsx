@@ -2,14 +2,13 @@ import type {ReactNode} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {PACK_COINS, PACK_IDS} from '#contract/billing/products';
 import {makeStyles, radius, Row, space, Text, Touchable, useColors} from '../../../components';
-import {useOnline} from '../../../hooks';
+import {useOnline, useTexts} from '../../../hooks';
 import type {Prices} from '../../../services/purchases/types';
 import {buy, useCheckout} from '../purchases/checkout';
 import {useMe} from '../../auth';
-import {useTexts} from './texts';
 
 export function Packs({prices}: {prices: Prices}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('coins');
   const styles = useStyles();
   const colors = useColors();
   const online = useOnline();

@@ -13,9 +13,8 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import {useLanguage} from '../../../hooks';
+import {useLanguage, useTexts} from '../../../hooks';
 import type {Price} from '../../../services/purchases/types';
-import {useTexts} from './texts';
 
 interface PlanOptionProps {
   planId: PlanId;
@@ -33,7 +32,7 @@ export function PlanOption({
   current,
   onSelect,
 }: PlanOptionProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('premium');
   const styles = useStyles();
   const language = useLanguage();
   const months = PLAN_MONTHS[planId];

@@ -7,7 +7,7 @@ import {
   type StorePlatform,
 } from '#contract/billing/products';
 import {Button, Column, Section, Text} from '../../../components';
-import {useOnline} from '../../../hooks';
+import {useOnline, useTexts} from '../../../hooks';
 import {getShop} from '../../../services/purchases';
 import type {Prices} from '../../../services/purchases/types';
 import {buy, useCheckout} from '../purchases/checkout';
@@ -16,10 +16,9 @@ import {useStoreName} from '../purchases/useStoreName';
 import type {PriceQuery} from '../purchases/usePrices';
 import {useMe} from '../../auth';
 import {PlanOption} from './PlanOption';
-import {useTexts} from './texts';
 
 function Plans({prices, platform}: {prices: Prices; platform: StorePlatform}) {
-  const t = useTexts();
+  const t = useTexts('premium');
   const online = useOnline();
   const store = useStoreName(platform);
   const {userId, entitlement} = useMe();
@@ -65,7 +64,7 @@ function Plans({prices, platform}: {prices: Prices; platform: StorePlatform}) {
 }
 
 export function PlanPicker({prices}: {prices: PriceQuery}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('premium');
   const {subscription} = useMe().entitlement;
   const shop = getShop();
   // Beside a plan in the other store, or one that waits for a payment, a new one would bill twice.

@@ -15,8 +15,8 @@ import {
   Text,
   type Glyph,
 } from '../../../components';
+import {useTexts} from '../../../hooks';
 import {ManageButton} from '../purchases/ManageButton';
-import {useTexts} from './texts';
 import {usePremium} from './usePremium';
 import {useStanding} from './useStanding';
 
@@ -33,7 +33,7 @@ function Benefit({icon, label}: {icon: Glyph; label: string}) {
 
 /** Where the member stands, and what Premium gives. */
 export function PremiumCard(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('premium');
   const styles = useStyles();
   const {subscription} = usePremium();
   const standing = useStanding();

@@ -13,13 +13,12 @@ import {
   TOUCH_TARGET,
   Touchable,
 } from '../../../components';
-import {useNavigate} from '../../../hooks';
-import {useTexts} from './texts';
+import {useNavigate, useTexts} from '../../../hooks';
 import {useStanding} from './useStanding';
 
 /** The trial's days, or a failed payment. Free members and subscribers are left in peace. */
 export function PremiumStatus(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('premium');
   const styles = useStyles();
   const {open} = useNavigate();
   const standing = useStanding();

@@ -1,8 +1,7 @@
 import {PLAN_MONTHS, type PlanId} from '#contract/billing/products';
 import {trialDaysLeft} from '#contract/billing/rules';
-import {useFormats, useNow} from '../../../hooks';
+import {useFormats, useNow, useTexts} from '../../../hooks';
 import {useStoreName} from '../purchases/useStoreName';
-import {useTexts} from './texts';
 import {usePremium} from './usePremium';
 
 export type Standing = {title: string; detail: string} & (
@@ -11,7 +10,7 @@ export type Standing = {title: string; detail: string} & (
 
 /** Where the member stands with Premium, in words. */
 export function useStanding(): Standing {
-  const t = useTexts();
+  const t = useTexts('premium');
   const {date} = useFormats();
   const now = useNow();
   const {tier, expiresAt, trialEndsAt, subscription} = usePremium();

@@ -4,19 +4,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import {useEffect, type ReactNode} from 'react';
-import {
-  Banner,
-  Column,
-  IconButton,
-  Row,
-  useCommonTexts,
-  type Glyph,
-  type Tone,
-} from '../../../components';
-import {useAnnouncement} from '../../../hooks';
+import {Banner, Column, IconButton, Row, type Glyph, type Tone} from '../../../components';
+import {useAnnouncement, useTexts} from '../../../hooks';
 import {useCheckout} from './checkout';
 import {checkout, type Outcome} from './state';
-import {useTexts} from './texts';
 
 const GOOD = {tone: 'shared', icon: CircleCheck} as const;
 const WAITING = {tone: 'notice', icon: Hourglass} as const;
@@ -41,7 +32,7 @@ interface News {
 
 /** How the latest purchase went. It stays until it is closed, or the screen is. */
 export function useCheckoutNews(): News | null {
-  const t = useTexts();
+  const t = useTexts('purchases');
   const {step, outcome} = useCheckout();
   useEffect(() => () => void checkout.actions.dismissed(), []);
   const news = step === 'confirming' ? {kind: step} : outcome;
@@ -49,7 +40,7 @@ export function useCheckoutNews(): News | null {
 }
 
 export function CheckoutNotice({kind, message}: News): ReactNode {
-  const t = useCommonTexts();
+  const t = useTexts('common');
   useAnnouncement(message);
   return (
     <Row align="flex-start" gap="xs">

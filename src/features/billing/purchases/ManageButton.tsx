@@ -3,8 +3,8 @@ import type {ReactNode} from 'react';
 import {Linking} from 'react-native';
 import type {SubscriptionView} from '#contract/billing/views';
 import {Button, useToast} from '../../../components';
+import {useTexts} from '../../../hooks';
 import {getShop} from '../../../services/purchases';
-import {useTexts} from './texts';
 
 /** For a subscription that was bought on another kind of device. */
 const STORE_PAGES = {
@@ -13,7 +13,7 @@ const STORE_PAGES = {
 };
 
 export function ManageButton({subscription}: {subscription: SubscriptionView}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('purchases');
   const toast = useToast();
   const {platform, productId} = subscription;
 

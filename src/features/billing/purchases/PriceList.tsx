@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {Banner, Spinner, useCommonTexts} from '../../../components';
+import {Banner, Spinner} from '../../../components';
+import {useTexts} from '../../../hooks';
 import type {Prices} from '../../../services/purchases/types';
-import {useTexts} from './texts';
 import type {PriceQuery} from './usePrices';
 
 interface PriceListProps {
@@ -11,8 +11,8 @@ interface PriceListProps {
 
 /** Shows what is for sale once the store has priced it. */
 export function PriceList({query, children}: PriceListProps): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('purchases');
+  const common = useTexts('common');
   switch (query.status) {
     case 'ready':
       return children(query.prices);

@@ -1,12 +1,11 @@
 import type {ReactNode} from 'react';
 import {Button} from '../../../components';
-import {useOnline} from '../../../hooks';
+import {useOnline, useTexts} from '../../../hooks';
 import {getShop} from '../../../services/purchases';
 import {restore, useCheckout} from './checkout';
-import {useTexts} from './texts';
 
 export function RestoreButton(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('purchases');
   const online = useOnline();
   const {step} = useCheckout();
   const shop = getShop();

@@ -2,13 +2,12 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactNode} from 'react';
 import {Banner} from '../../../components';
-import {useSay} from '../../../hooks';
+import {useSay, useTexts} from '../../../hooks';
 import {getShop} from '../../../services/purchases';
-import {useTexts} from './texts';
 
 /** Says so when this is not a place where real purchases are made. */
 export function ShopNote(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('purchases');
   const say = useSay();
   const shop = getShop();
   if (!shop) {

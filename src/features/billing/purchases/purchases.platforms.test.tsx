@@ -11,6 +11,7 @@ import {leaveAndReturn} from '../../../../test/support/phone';
 import {renderApp} from '../../../../test/support/render';
 import {iap, openStore, purchaseOf} from '../../../../test/support/store';
 import {reportServerAnswered} from '../../../services/connectivity';
+import {say} from '../../../services/i18n';
 
 const platform = Platform.OS as StorePlatform;
 const {entitlement: trial} = meOf();
@@ -145,7 +146,7 @@ test("another account's plan is neither changed nor restored, and one's own is",
   store.held.plans = [purchaseOf('premium_3_months')];
   serve(verifyPurchase, refuse(purchaseErrors.wrong_account));
   await press('Subscribe for €24.00');
-  await screen.findByText(purchaseErrors.wrong_account.en);
+  await screen.findByText(say(purchaseErrors.wrong_account));
   expect(iap.requestPurchase).not.toHaveBeenCalled();
   expect(iap.finishTransaction).not.toHaveBeenCalled();
 

@@ -1,15 +1,14 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space, Text} from '../../../components';
-import {useAnnouncement} from '../../../hooks';
+import {useAnnouncement, useTexts} from '../../../hooks';
 import {usePartnerTyping, useReceivedAfter} from '../hooks';
 import type {ThreadSummary} from '../state/thread';
 import {useMemberName} from '../../members';
-import {useTexts} from './texts';
 
 /** Shows that the partner is typing, and tells a screen reader when they have written. */
 export function Activity({thread}: {thread: ThreadSummary}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('chat');
   const {partner, conversation} = thread;
   const name = useMemberName()(partner);
   const isTyping = usePartnerTyping(partner.userId);

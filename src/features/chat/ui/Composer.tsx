@@ -4,7 +4,7 @@ import {useEffect, type ReactNode} from 'react';
 import {getMe} from '#contract/account/me';
 import {commonErrors} from '#contract/common/errors';
 import {Banner, Button, FieldError, Text} from '../../../components';
-import {useFormats, useNavigate, useOnline} from '../../../hooks';
+import {useFormats, useNavigate, useOnline, useTexts} from '../../../hooks';
 import {refresh} from '../../../services/http';
 import {chat} from '../store';
 import {useDeliveryStatus, useSetback} from '../hooks';
@@ -13,12 +13,11 @@ import {useMemberName} from '../../members';
 import {usePremium} from '../../billing';
 import {composerMode} from './composerMode';
 import {MessageInput} from './MessageInput';
-import {useTexts} from './texts';
 import {useClosure} from './useClosure';
 
 /** Why the last message came back, beside the text that it was. */
 function Setback({partnerId}: {partnerId: string}) {
-  const t = useTexts();
+  const t = useTexts('chat');
   const formats = useFormats();
   const navigate = useNavigate();
   const setback = useSetback(partnerId);
@@ -46,7 +45,7 @@ function Note({children}: {children: string}) {
 }
 
 function Controls({thread}: {thread: ThreadSummary}) {
-  const t = useTexts();
+  const t = useTexts('chat');
   const navigate = useNavigate();
   const {partner, partnerCanReply, conversation} = thread;
   const name = useMemberName()(partner);

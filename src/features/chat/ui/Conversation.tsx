@@ -3,6 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useEffect, type ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {EmptyState, ErrorState, Screen, space, Spinner} from '../../../components';
+import {useTexts} from '../../../hooks';
 import {chat} from '../store';
 import {isReachable, type ThreadSummary} from '../state/thread';
 import {useOutbox, useThread, useThreadFailure} from '../hooks';
@@ -13,7 +14,6 @@ import {Composer} from './Composer';
 import {Menu, Portrait} from './ConversationHeader';
 import {History} from './History';
 import type {Inserts} from './MessageRow';
-import {useTexts} from './texts';
 
 interface ConversationProps {
   userId: string;
@@ -23,7 +23,7 @@ interface ConversationProps {
 }
 
 function Messages({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}) {
-  const t = useTexts();
+  const t = useTexts('chat');
   const outbox = useOutbox(thread.partner.userId);
   if (thread.conversation || outbox.length > 0)
     return <History thread={thread} inserts={inserts} />;
@@ -41,7 +41,7 @@ function Messages({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}) 
 }
 
 export function Conversation({userId, draft, inserts}: ConversationProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('chat');
   const nameOf = useMemberName();
   const navigation = useNavigation<{setParams(params: {draft: undefined}): void}>();
   const thread = useThread(userId);

@@ -1,15 +1,14 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type {ReactNode} from 'react';
 import {IconButton, Touchable} from '../../../components';
-import {useNavigate} from '../../../hooks';
+import {useNavigate, useTexts} from '../../../hooks';
 import {useMemberMenu} from '../../blocks';
 import {closedBy, isReachable, type ThreadSummary} from '../state/thread';
 import {MemberAvatar} from '../../members';
-import {useTexts} from './texts';
 import {useClosure} from './useClosure';
 
 export function Menu({thread}: {thread: ThreadSummary}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('chat');
   const navigate = useNavigate();
   const closure = useClosure(thread);
   const {partner, conversation} = thread;
@@ -30,7 +29,7 @@ export function Menu({thread}: {thread: ThreadSummary}): ReactNode {
 }
 
 export function Portrait({thread: {partner}}: {thread: ThreadSummary}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('chat');
   const navigate = useNavigate();
   const avatar = <MemberAvatar member={partner} size={44} />;
   if (partner.state !== 'visible') return avatar;

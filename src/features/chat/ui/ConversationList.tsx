@@ -2,11 +2,10 @@ import {useFocusEffect} from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {ReactNode} from 'react';
 import {EmptyState, PagedList, Screen} from '../../../components';
-import {useNavigate} from '../../../hooks';
+import {useNavigate, useTexts} from '../../../hooks';
 import {chat} from '../store';
 import {useConversationList} from '../hooks';
 import {ConversationRow} from './ConversationRow';
-import {useTexts} from './texts';
 
 const keyOf = (partnerId: string) => partnerId;
 // No event tells of a partner's new photo or of an unblocking.
@@ -14,7 +13,7 @@ const refreshQuietly = () => void chat.refreshList();
 const renderItem = (partnerId: string) => <ConversationRow partnerId={partnerId} />;
 
 export function ConversationList(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('chat');
   const navigate = useNavigate();
   const list = useConversationList();
   useFocusEffect(refreshQuietly);

@@ -1,15 +1,14 @@
 import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Badge, Column, Row, space, Tag, Text, Touchable, type ColorName} from '../../../components';
-import {useNavigate} from '../../../hooks';
+import {useNavigate, useTexts} from '../../../hooks';
 import {isYourTurn, type ThreadSummary} from '../state/thread';
 import {useDraft, useOutbox, usePartnerTyping, useThread, useUnreadCount} from '../hooks';
 import {MemberAvatar, useMemberName} from '../../members';
 import {useDayName} from './days';
-import {useTexts} from './texts';
 
 function usePreview(thread: ThreadSummary, unread: number): {text: string; color?: ColorName} {
-  const t = useTexts();
+  const t = useTexts('chat');
   const {userId} = thread.partner;
   const isTyping = usePartnerTyping(userId);
   const hasFailed = useOutbox(userId).some(({status}) => status === 'failed');
@@ -26,7 +25,7 @@ function usePreview(thread: ThreadSummary, unread: number): {text: string; color
 }
 
 function Summary({thread}: {thread: ThreadSummary}) {
-  const t = useTexts();
+  const t = useTexts('chat');
   const navigate = useNavigate();
   const dayName = useDayName('brief');
   const {partner, conversation} = thread;

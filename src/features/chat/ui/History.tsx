@@ -3,6 +3,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {useCallback, useEffect, useMemo, useRef, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Badge, IconButton, LIST_DEFAULTS, space, Spinner, Text} from '../../../components';
+import {useTexts} from '../../../hooks';
 import {chat} from '../store';
 import {isShort, oldestSeq, type ThreadSummary} from '../state/thread';
 import {useMessages, useOlderFailure, useOutbox, useUnreadCount} from '../hooks';
@@ -10,12 +11,11 @@ import {useMemberName} from '../../members';
 import {endsRun, isStored, keyOf, startsDay, typeOf, type Line} from './lines';
 import {MessageRow, type Inserts} from './MessageRow';
 import {OutgoingRow} from './OutgoingRow';
-import {useTexts} from './texts';
 import {useFollowEnd} from './useFollowEnd';
 import {useReadOnScreen} from './useReadOnScreen';
 
 function Older({partnerId}: {partnerId: string}) {
-  const t = useTexts();
+  const t = useTexts('chat');
   const failure = useOlderFailure(partnerId);
   return (
     <View style={styles.older}>
@@ -31,7 +31,7 @@ function Older({partnerId}: {partnerId: string}) {
 }
 
 function ToNewest({partnerId, onPress}: {partnerId: string; onPress: () => void}) {
-  const t = useTexts();
+  const t = useTexts('chat');
   return (
     <View style={styles.toNewest}>
       <Badge count={useUnreadCount(partnerId)} />
@@ -41,7 +41,7 @@ function ToNewest({partnerId, onPress}: {partnerId: string; onPress: () => void}
 }
 
 export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('chat');
   const {partner} = thread;
   const {userId: partnerId} = partner;
   const readSeq = thread.conversation?.partnerReadSeq ?? 0;

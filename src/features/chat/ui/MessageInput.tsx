@@ -16,10 +16,9 @@ import {
   typography,
   useColors,
 } from '../../../components';
-import {useNavigate, useSay} from '../../../hooks';
+import {useNavigate, useSay, useTexts} from '../../../hooks';
 import {chat} from '../store';
 import {useDraft} from '../hooks';
-import {useTexts} from './texts';
 
 const COUNT_FROM = 900;
 const checkLength = textRule(MESSAGE_LENGTH);
@@ -38,7 +37,7 @@ export function MessageInput({
   canType,
   canProposeDate,
 }: MessageInputProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('chat');
   const say = useSay();
   const styles = useStyles();
   const colors = useColors();

@@ -4,12 +4,11 @@ import type {Message} from '#contract/chat/views';
 import type {MemberRef} from '#contract/members/views';
 import type {ScamWarning} from '#contract/scams/kinds';
 import {Column, space, Text} from '../../../components';
-import {useFormats} from '../../../hooks';
+import {useFormats, useTexts} from '../../../hooks';
 import {isWritten} from '../state/thread';
 import {useMemberName} from '../../members';
 import {Bubble} from './Bubble';
 import {useDayName} from './days';
-import {useTexts} from './texts';
 
 /** What other features show inside a conversation. Keep the object stable. */
 export interface Inserts {
@@ -30,7 +29,7 @@ interface MessageRowProps {
 }
 
 function ClosureEvent({message, partner}: Pick<MessageRowProps, 'message' | 'partner'>) {
-  const t = useTexts();
+  const t = useTexts('chat');
   const name = useMemberName()(partner);
   const isOwn = message.senderId !== partner.userId;
   const closed = message.kind === 'closed';
@@ -59,7 +58,7 @@ function DayHeading({moment}: {moment: string}) {
 }
 
 function Stamp({sentAt, isOwn, isRead}: {sentAt: string; isOwn: boolean; isRead: boolean}) {
-  const t = useTexts();
+  const t = useTexts('chat');
   const time = useFormats().time(sentAt);
   return (
     <Text variant="tiny" color="muted" style={[styles.stamp, isOwn && styles.own]}>

@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, Row, space, Text, useCommonTexts} from '../../../components';
-import {useAnnouncement, useOnline} from '../../../hooks';
+import {Button, Row, space, Text} from '../../../components';
+import {useAnnouncement, useOnline, useTexts} from '../../../hooks';
 import {chat} from '../store';
 import type {Outgoing} from '../state/writingSlice';
 import {Bubble} from './Bubble';
-import {useTexts} from './texts';
 
 export function OutgoingRow({
   outgoing,
@@ -14,8 +13,8 @@ export function OutgoingRow({
   outgoing: Outgoing;
   partnerId: string;
 }): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('chat');
+  const common = useTexts('common');
   const online = useOnline();
   const {text, status, clientId} = outgoing;
   const isFailed = status === 'failed';

@@ -1,6 +1,5 @@
 import {useCallback} from 'react';
-import {useFormats} from '../../../hooks';
-import {useTexts} from './texts';
+import {useFormats, useTexts} from '../../../hooks';
 
 /** By the device's own calendar. */
 export function isSameDay(one: Date | string, other: Date | string): boolean {
@@ -17,7 +16,7 @@ function ageOf(moment: string): 'today' | 'yesterday' | 'thisYear' | 'older' {
 
 /** Names a moment's day, as a heading between messages or briefly in the list. */
 export function useDayName(style: 'heading' | 'brief'): (moment: string) => string {
-  const t = useTexts();
+  const t = useTexts('chat');
   const formats = useFormats();
   return useCallback(
     moment => {

@@ -15,6 +15,7 @@ import type {MemberRef} from '#contract/members/views';
 import {NO_RESPONSE, refuse, serve} from '../../../../test/support/api';
 import {meOf, OLA_ID} from '../../../../test/support/fixtures';
 import {renderApp} from '../../../../test/support/render';
+import {say} from '../../../services/i18n';
 import {endSession} from '../../../services/session';
 import {chat} from '../store';
 
@@ -76,7 +77,7 @@ test('a refused message returns to the composer, and a new one is announced', as
 
   serve(sendMessage, refuse(chatErrors.links_not_allowed));
   await pressSend();
-  await screen.findByText(chatErrors.links_not_allowed.en);
+  await screen.findByText(say(chatErrors.links_not_allowed));
   expect(await composer()).toHaveDisplayValue('See example.com');
 
   serve(sendMessage, refuse(commonErrors.premium_required));

@@ -1,13 +1,13 @@
 import {useConfirm, useToast} from '../../../components';
+import {useTexts} from '../../../hooks';
 import {chat} from '../store';
 import type {ThreadSummary} from '../state/thread';
 import {useMemberName} from '../../members';
-import {useTexts} from './texts';
 
 export function useClosure({
   partner,
 }: ThreadSummary): Record<'close' | 'reopen', () => Promise<void>> {
-  const t = useTexts();
+  const t = useTexts('chat');
   const confirm = useConfirm();
   const toast = useToast();
   const name = useMemberName()(partner);

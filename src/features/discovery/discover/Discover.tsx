@@ -12,16 +12,15 @@ import {
   SegmentedTabs,
   useToast,
 } from '../../../components';
-import {useList} from '../../../hooks';
+import {useList, useTexts} from '../../../hooks';
 import {LifePlansInvitation, saveProfile} from '../../profile';
 import {useProfile} from '../../auth';
 import {MemberList} from './MemberList';
 import {NobodyToShow} from './NobodyToShow';
 import {PreferencesSheet} from './PreferencesSheet';
-import {useTexts} from './texts';
 
 function PausedBanner() {
-  const t = useTexts();
+  const t = useTexts('discover');
   const toast = useToast();
   async function resume() {
     const {error} = await saveProfile({paused: false});
@@ -35,7 +34,7 @@ function PausedBanner() {
 
 /** `children` stand above the list and scroll away with it. */
 export function Discover({children}: {children: ReactNode}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('discover');
   const {maxDistanceKm: km, paused} = useProfile();
   const [order, setOrder] = useState<DiscoverOrder>('best');
   const [choosing, setChoosing] = useState(false);

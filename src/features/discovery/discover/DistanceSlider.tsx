@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {DISTANCE_KM} from '#contract/profile/limits';
 import {Slider} from '../../../components';
-import {useTexts} from './texts';
+import {useTexts} from '../../../hooks';
 
 export const USUAL_DISTANCE_KM = 50;
 
 export function DistanceSlider(props: {value: number; onChange: (km: number) => void}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('discover');
   return (
     <Slider
       {...props}

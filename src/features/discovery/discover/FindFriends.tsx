@@ -2,13 +2,12 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type {ReactNode} from 'react';
 import {findFriends} from '#contract/discovery/endpoints';
 import {EmptyState, RefreshButton, RowGroup, Screen, Text} from '../../../components';
-import {useList} from '../../../hooks';
+import {useList, useTexts} from '../../../hooks';
 import {ProfileSwitch} from '../../profile';
 import {MemberList} from './MemberList';
-import {useTexts} from './texts';
 
 export function FindFriends(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('discover');
   const list = useList(findFriends, {}, {keep: 1});
   return (
     <Screen title={t('findFriends')} scroll={false} actions={<RefreshButton list={list} />}>

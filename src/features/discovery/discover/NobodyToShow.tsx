@@ -6,13 +6,12 @@ import {shallowEqual} from 'react-redux';
 import type {EmptyDiscover} from '#contract/discovery/endpoints';
 import {listSavedSearches, saveSearch} from '#contract/discovery/savedSearches';
 import {Banner, Button, Column, EmptyState, useToast} from '../../../components';
-import {useMutation, useNavigate, useQuery} from '../../../hooks';
+import {useMutation, useNavigate, useQuery, useTexts} from '../../../hooks';
 import {useProfile} from '../../auth';
-import {useTexts} from './texts';
 
 /** Saves Discover's own preferences as a search with its alert on. */
 function AlertOffer({variant}: {variant: 'primary' | 'secondary'}) {
-  const t = useTexts();
+  const t = useTexts('discover');
   const toast = useToast();
   const {ageMin, ageMax, maxDistanceKm} = useProfile();
   const filters = {ageMin, ageMax, ...(maxDistanceKm && {distanceKm: maxDistanceKm})};
@@ -49,7 +48,7 @@ export function NobodyToShow({
   why: {reason, count},
   onChangePreferences,
 }: NobodyToShowProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('discover');
   const {open} = useNavigate();
   const fixes = {
     distance: onChangePreferences,

@@ -1,24 +1,14 @@
 import {useState, type ReactNode} from 'react';
-import {townLabel} from '#contract/catalogue/townLabels';
-import {
-  Button,
-  FormError,
-  ListRow,
-  RowGroup,
-  Sheet,
-  SwitchRow,
-  useCommonTexts,
-} from '../../../components';
-import {useNavigate, useSay} from '../../../hooks';
+import {Button, FormError, ListRow, RowGroup, Sheet, SwitchRow} from '../../../components';
+import {useNavigate, useTexts, useTownName} from '../../../hooks';
 import {saveProfile, useSoughtGenders} from '../../profile';
 import {useProfile} from '../../auth';
 import {DistanceSlider, USUAL_DISTANCE_KM} from './DistanceSlider';
-import {useTexts} from './texts';
 
 export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
-  const say = useSay();
+  const t = useTexts('discover');
+  const common = useTexts('common');
+  const townName = useTownName();
   const {open} = useNavigate();
   const {maxDistanceKm, city, ageMin, ageMax} = useProfile();
   const [km, setKm] = useState(maxDistanceKm);
@@ -47,7 +37,7 @@ export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
       <SwitchRow
         flush
         label={t('limitDistance')}
-        hint={t('measuredFrom', {town: say(townLabel(city))})}
+        hint={t('measuredFrom', {town: townName(city)})}
         value={km !== null}
         onChange={limited => setKm(limited ? (maxDistanceKm ?? USUAL_DISTANCE_KM) : null)}
       />

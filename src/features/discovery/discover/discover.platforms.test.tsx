@@ -4,6 +4,7 @@ import {countSearch, discover, search} from '#contract/discovery/endpoints';
 import {NO_RESPONSE, refuse, serve} from '../../../../test/support/api';
 import {cardOf} from '../../../../test/support/fixtures';
 import {renderApp} from '../../../../test/support/render';
+import {say} from '../../../services/i18n';
 
 const pageWith = (displayName: string, nextCursor: string | null = null) => ({
   items: [cardOf({displayName})],
@@ -29,7 +30,7 @@ test('Discover starts again after a lapsed cursor, refreshes when pulled, and st
   });
   await renderApp();
   await screen.findByText(/^Marek/);
-  expect(screen.queryByText(commonErrors.invalid_cursor.en)).toBeNull();
+  expect(screen.queryByText(say(commonErrors.invalid_cursor))).toBeNull();
 
   serve(discover, pageWith('Piotr'));
   await pullToRefresh();

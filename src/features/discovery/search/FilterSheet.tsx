@@ -16,12 +16,11 @@ import {
   Select,
   Sheet,
 } from '../../../components';
-import {useFormats, useSay} from '../../../hooks';
+import {useFormats, useSay, useTexts} from '../../../hooks';
 import {InterestPicker} from '../../profile';
 import {useProfile} from '../../auth';
 import {criteria} from './criteria';
 import {PlaceFilter} from './PlaceFilter';
-import {useTexts} from './texts';
 import {useFilterWording} from './wording';
 
 const AGES = range(AGE.min, AGE.max + 1).map(value => ({value, label: String(value)}));
@@ -31,7 +30,7 @@ const {changed, cleared} = criteria.actions;
 const useFilters = () => criteria.useValue(state => state.filters);
 
 function AgeFilter() {
-  const t = useTexts();
+  const t = useTexts('search');
   const say = useSay();
   const filters = useFilters();
   const problem = ageRangeRule(filters);
@@ -56,7 +55,7 @@ function AgeFilter() {
 }
 
 function GenderFilter() {
-  const t = useTexts();
+  const t = useTexts('search');
   const {optionsOf} = useFilterWording();
   const sought = useProfile().seekingGender;
   const chosen = useFilters().gender;
@@ -87,7 +86,7 @@ function ChoiceFilter({field}: {field: ChoiceField}) {
 
 /** Every change applies at once. `count` is how many members the filters find. */
 export function FilterSheet({count, onClose}: {count?: number; onClose: () => void}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('search');
   const formats = useFormats();
   const {optionsOf} = useFilterWording();
   const filters = useFilters();

@@ -7,12 +7,10 @@ import {
   SubmitButton,
   SwitchRow,
   TextInput,
-  useCommonTexts,
   useConfirmDiscard,
 } from '../../../components';
-import {useForm} from '../../../hooks';
+import {useForm, useTexts} from '../../../hooks';
 import type {ApiError} from '../../../services/http';
-import {useTexts} from './texts';
 
 export interface Naming {
   name: string;
@@ -29,8 +27,8 @@ interface NameSheetProps {
 
 /** Names a new saved search, or renames one. */
 export function NameSheet({title, initial, hint, onSave, onClose}: NameSheetProps): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('search');
+  const common = useTexts('common');
   const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     initialValues: {name: initial.name, alert: initial.alert},

@@ -3,14 +3,13 @@ import type {ReactNode} from 'react';
 import type {SearchCount} from '#contract/discovery/endpoints';
 import {activeFilters} from '#contract/discovery/filters';
 import {EmptyState} from '../../../components';
-import {useFormats} from '../../../hooks';
+import {useFormats, useTexts} from '../../../hooks';
 import {criteria} from './criteria';
-import {useTexts} from './texts';
 import {useFilterWording} from './wording';
 
 /** Says which filter to widen, and how many members that would bring. */
 export function NoResults({tally}: {tally: SearchCount | undefined}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('search');
   const formats = useFormats();
   const {titleOf} = useFilterWording();
   const filtered = criteria.useValue(({filters}) => activeFilters(filters).length > 1);

@@ -1,12 +1,11 @@
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {Banner, Checkbox, Column, RadioGroup} from '../../../components';
-import {useForeground, useSettingsAction} from '../../../hooks';
+import {useForeground, useSettingsAction, useTexts} from '../../../hooks';
 import {isLocationDenied, locate} from '../../../services/location';
 import {DistanceSlider, USUAL_DISTANCE_KM} from '../discover/DistanceSlider';
 import {TownField, type Town} from '../../profile';
 import {useProfile} from '../../auth';
 import {criteria} from './criteria';
-import {useTexts} from './texts';
 
 type Mode = 'anywhere' | 'town' | 'device';
 type Locating = 'idle' | 'locating' | 'denied' | 'unavailable';
@@ -23,7 +22,7 @@ function useLocating() {
 }
 
 export function PlaceFilter(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('search');
   const profile = useProfile();
   const settings = useSettingsAction();
   const {filters, city, origin} = criteria.useValue(state => state);

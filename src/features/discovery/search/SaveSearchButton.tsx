@@ -3,10 +3,9 @@ import {useState, type ReactNode} from 'react';
 import {textLength} from '#contract/common/text';
 import {listSavedSearches, saveSearch, SEARCH_NAME_LENGTH} from '#contract/discovery/savedSearches';
 import {Button, useToast} from '../../../components';
-import {useMutation} from '../../../hooks';
+import {useMutation, useTexts} from '../../../hooks';
 import {criteria, filtersOf} from './criteria';
 import {NameSheet, type Naming} from './NameSheet';
-import {useTexts} from './texts';
 import {useFilterWording} from './wording';
 
 /** As many of the filters as a name has room for. */
@@ -19,7 +18,7 @@ function suggestedName(summaries: string[]): string {
 
 /** A search that finds nobody is worth saving only for its alert, which then starts switched on. */
 export function SaveSearchButton({findsNobody}: {findsNobody: boolean}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('search');
   const toast = useToast();
   const {summariesOf} = useFilterWording();
   const current = criteria.useValue(state => state);

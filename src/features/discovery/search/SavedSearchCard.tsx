@@ -17,11 +17,10 @@ import {
   useConfirm,
   useToast,
 } from '../../../components';
-import {useNavigate, useOnline} from '../../../hooks';
+import {useNavigate, useOnline, useTexts} from '../../../hooks';
 import {call, refresh, updateQueries} from '../../../services/http';
 import {criteria} from './criteria';
 import {NameSheet, type Naming} from './NameSheet';
-import {useTexts} from './texts';
 import {useFilterWording} from './wording';
 
 /** Shows a change at once, and not one more round trip later. */
@@ -31,7 +30,7 @@ function show(update: (items: SavedSearch[]) => SavedSearch[]) {
 }
 
 export function SavedSearchCard({saved}: {saved: SavedSearch}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('search');
   const toast = useToast();
   const confirm = useConfirm();
   const showMenu = useActionSheet();

@@ -2,12 +2,11 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import type {ReactNode} from 'react';
 import {listSavedSearches, SAVED_SEARCHES_MAX} from '#contract/discovery/savedSearches';
 import {EmptyState, ListSkeleton, Loaded, Screen, Text} from '../../../components';
-import {useNavigate, useQuery} from '../../../hooks';
+import {useNavigate, useQuery, useTexts} from '../../../hooks';
 import {SavedSearchCard} from './SavedSearchCard';
-import {useTexts} from './texts';
 
 export function SavedSearches(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('search');
   const {openTab} = useNavigate();
   const query = useQuery(listSavedSearches, {}, {keep: 1});
   const toSearch = {label: t('openSearch'), onPress: () => openTab('Search')};

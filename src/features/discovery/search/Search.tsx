@@ -21,14 +21,21 @@ import {
   Screen,
   StatusText,
 } from '../../../components';
-import {useDebounced, useFormats, useList, useNavigate, useQuery, useSay} from '../../../hooks';
+import {
+  useDebounced,
+  useFormats,
+  useList,
+  useNavigate,
+  useQuery,
+  useSay,
+  useTexts,
+} from '../../../hooks';
 import {refresh} from '../../../services/http';
 import {MemberList} from '../discover/MemberList';
 import {criteria, filtersOf} from './criteria';
 import {FilterSheet} from './FilterSheet';
 import {NoResults} from './NoResults';
 import {SaveSearchButton} from './SaveSearchButton';
-import {useTexts} from './texts';
 import {useFilterWording} from './wording';
 
 const KEPT_SEARCHES = 1;
@@ -51,7 +58,7 @@ function readOptions({origin}: SearchRequest) {
 }
 
 function ActiveFilters() {
-  const t = useTexts();
+  const t = useTexts('search');
   const say = useSay();
   const {summaryOf} = useFilterWording();
   const current = criteria.useValue(state => state);
@@ -80,7 +87,7 @@ function ActiveFilters() {
 }
 
 const Results = memo(function Results({body, tally}: {body: SearchRequest; tally?: SearchCount}) {
-  const t = useTexts();
+  const t = useTexts('search');
   const formats = useFormats();
   const found = useList(search, {body}, readOptions(body));
   const list = {
@@ -108,7 +115,7 @@ const Results = memo(function Results({body, tally}: {body: SearchRequest; tally
 });
 
 export function Search({savedId}: {savedId?: string}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('search');
   const {open} = useNavigate();
   const [filtering, setFiltering] = useState(false);
   useLinkedSearch(savedId);

@@ -1,26 +1,16 @@
-import {ANSWER_FIELD_LABELS, ANSWER_LABELS} from '#contract/catalogue/answerLabels';
-import {INTEREST_LABELS} from '#contract/catalogue/interestLabels';
-import {GOAL_LABELS, SOUGHT_GENDER_LABELS, VALUE_LABELS} from '#contract/catalogue/labels';
-import {townLabel} from '#contract/catalogue/townLabels';
-import type {Wording} from '#contract/common/wording';
+import {OPTIONAL_ANSWERS, type AnswerField} from '#contract/catalogue/ids';
+import type {TextKey} from '#contract/common/wording';
 import {CHOICES, type ChoiceField} from '#contract/discovery/choices';
 import {activeFilters, type FilterName} from '#contract/discovery/filters';
 import {AGE} from '#contract/profile/limits';
 import type {Option} from '../../../components';
-import {useSay} from '../../../hooks';
+import {useSay, useTexts, useTownName} from '../../../hooks';
 import {useProfile} from '../../auth';
 import type {Criteria} from './criteria';
-import {useTexts} from './texts';
 
 type ListFilter = ChoiceField | 'gender' | 'values' | 'interests';
 
-const LABELS: Record<ListFilter, Record<string, Wording>> = {
-  ...ANSWER_LABELS,
-  goal: GOAL_LABELS,
-  gender: SOUGHT_GENDER_LABELS,
-  values: VALUE_LABELS,
-  interests: INTEREST_LABELS,
-};
+const CATALOGUES = {goal: 'goal', gender: 'soughtGender', values: 'value', interests: 'interest'};
 
 const NAMED_IN_SUMMARY = 2;
 
@@ -33,19 +23,24 @@ interface FilterWording {
   summariesOf: (criteria: Criteria) => string[];
 }
 
-function isAnswerField(name: string): name is keyof typeof ANSWER_FIELD_LABELS {
-  return name in ANSWER_FIELD_LABELS;
+function isAnswerField(name: string): name is AnswerField {
+  return name in OPTIONAL_ANSWERS;
+}
+
+function labelOf(name: ListFilter, id: string) {
+  return `catalogue:${isAnswerField(name) ? `answer.${name}` : CATALOGUES[name]}.${id}` as TextKey;
 }
 
 export function useFilterWording(): FilterWording {
-  const t = useTexts();
+  const t = useTexts('search');
   const say = useSay();
+  const townName = useTownName();
   const ownTown = useProfile().city;
 
   const titleOf = (name: FilterName) =>
-    isAnswerField(name) ? say(ANSWER_FIELD_LABELS[name]) : t(name);
+    isAnswerField(name) ? say(`catalogue:answerField.${name}`) : t(name);
   const optionsOf: FilterWording['optionsOf'] = (name, ids) =>
-    ids.map(value => ({value, label: say(LABELS[name][value]!)}));
+    ids.map(value => ({value, label: say(labelOf(name, value))}));
 
   function summaryOf(name: FilterName, {filters, city, origin}: Criteria): string {
     if (name === 'hasPhotos' || name === 'verified') return t(name);
@@ -56,7 +51,7 @@ export function useFilterWording(): FilterWording {
       });
     }
     if (name === 'place') {
-      const [place, km] = [say(townLabel(city ?? ownTown)), filters.distanceKm];
+      const [place, km] = [townName(city ?? ownTown), filters.distanceKm];
       return km ? t(origin ? 'aroundMe' : 'around', {place, km}) : place;
     }
     const labels = optionsOf<string>(name, filters[name] ?? []).map(({label}) => label);

@@ -1,7 +1,5 @@
 import {memo, useDeferredValue, useMemo, useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
-import {GOAL_PHRASES} from '#contract/catalogue/labels';
-import {townLabel} from '#contract/catalogue/townLabels';
 import type {MemberDetail} from '#contract/members/endpoints';
 import type {MemberCard} from '#contract/members/views';
 import {
@@ -14,7 +12,7 @@ import {
   space,
   Spinner,
 } from '../../../components';
-import {useSay} from '../../../hooks';
+import {useSay, useTexts, useTownName} from '../../../hooks';
 import {MemberHeading} from '../MemberHeading';
 import {useActivity} from '../wording';
 import {useProfile} from '../../auth';
@@ -23,7 +21,6 @@ import {PlanDifferences} from './match/PlanDifferences';
 import {ScoreCard} from './match/ScoreCard';
 import {StarterList} from './match/StarterList';
 import {ProfileContent} from './ProfileContent';
-import {useTexts} from './texts';
 import {useContact} from './useContact';
 
 export const PHOTO_FRAME = 0.9;
@@ -49,8 +46,9 @@ export const Detail = memo(function Detail({
   onUnavailable,
   actions,
 }: DetailProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('memberDetail');
   const say = useSay();
+  const townName = useTownName();
   const styles = useStyles();
   const viewer = useProfile();
   const {userId, displayName, photo} = member;
@@ -99,8 +97,8 @@ export const Detail = memo(function Detail({
             level={1}
             member={member}
             facts={[
-              say(townLabel(member.city)),
-              whole ? say(GOAL_PHRASES[whole.goal]) : null,
+              townName(member.city),
+              whole ? say(`catalogue:goalPhrases.${whole.goal}`) : null,
               activity,
             ]}
           />

@@ -4,10 +4,9 @@ import {commonErrors} from '#contract/common/errors';
 import {getMember} from '#contract/members/endpoints';
 import type {MemberCard} from '#contract/members/views';
 import {EmptyState, ErrorState, radius, Screen, Skeleton, Spinner} from '../../../components';
-import {useNavigate, useQuery} from '../../../hooks';
+import {useNavigate, useQuery, useTexts} from '../../../hooks';
 import {useOpenedCard} from '../openedCard';
 import {Detail, PHOTO_FRAME} from './Detail';
-import {useTexts} from './texts';
 
 const PROFILES_KEPT = 30;
 
@@ -18,7 +17,7 @@ interface MemberProfileProps {
 }
 
 export function MemberProfile({userId, actions}: MemberProfileProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('memberDetail');
   const {openTab} = useNavigate();
   const {data, error, isFetching, refetch} = useQuery(
     getMember,

@@ -1,18 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 import type {ReactNode} from 'react';
-import {ANSWER_FIELD_LABELS, answerLabel} from '#contract/catalogue/answerLabels';
+import {answerLabel} from '#contract/catalogue/labels';
 import {ANSWER_FIELDS} from '#contract/catalogue/ids';
-import {INTEREST_LABELS} from '#contract/catalogue/interestLabels';
-import {PROMPT_LABELS, VALUE_LABELS} from '#contract/catalogue/labels';
 import type {PublicContent} from '#contract/profile/views';
 import {Card, Column, Icon, Row, Section, Text} from '../../../components';
-import {useLabel} from '../useLabel';
+import {useSay, useTexts} from '../../../hooks';
 import {Tags} from './Tags';
-import {useTexts} from './texts';
 
 function Answers({profile, viewer}: ProfileContentProps) {
-  const t = useTexts();
-  const label = useLabel(profile.gender);
+  const t = useTexts('memberDetail');
+  const label = useSay(profile.gender);
   const rows = ANSWER_FIELDS.flatMap(field => {
     const answer = profile[field];
     return answer
@@ -27,7 +24,7 @@ function Answers({profile, viewer}: ProfileContentProps) {
           <Row key={field} accessible>
             <Column gap="none" grow>
               <Text variant="caption" color="muted">
-                {label(ANSWER_FIELD_LABELS[field])}
+                {label(`catalogue:answerField.${field}`)}
               </Text>
               <Text color={same ? 'shared' : 'text'}>{text}</Text>
             </Column>
@@ -47,21 +44,29 @@ interface ProfileContentProps {
 
 /** Everything that a member has written or chosen, as others read it. */
 export function ProfileContent({profile, viewer}: ProfileContentProps): ReactNode {
-  const t = useTexts();
-  const label = useLabel(profile.gender);
+  const t = useTexts('memberDetail');
+  const label = useSay(profile.gender);
   return (
     <>
       {!!profile.bio && <Text>{profile.bio}</Text>}
       <Section title={t('values')}>
-        <Tags ids={profile.values} labels={VALUE_LABELS} shared={viewer?.values} />
+        <Tags
+          ids={profile.values}
+          labelOf={id => `catalogue:value.${id}`}
+          shared={viewer?.values}
+        />
       </Section>
       <Section title={t('interests')}>
-        <Tags ids={profile.interests} labels={INTEREST_LABELS} shared={viewer?.interests} />
+        <Tags
+          ids={profile.interests}
+          labelOf={id => `catalogue:interest.${id}`}
+          shared={viewer?.interests}
+        />
       </Section>
       {profile.prompts.map(({prompt, answer}) => (
         <Card key={prompt} accessible>
           <Text variant="captionStrong" color="accent">
-            {label(PROMPT_LABELS[prompt])}…
+            {label(`catalogue:prompt.${prompt}`)}…
           </Text>
           <Text variant="name">{answer}</Text>
         </Card>

@@ -1,20 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import type {Label} from '#contract/catalogue/labels';
+import type {Wording} from '#contract/common/wording';
 import {Row, Tag} from '../../../components';
-import {useSay} from '../../../hooks';
-import {useTexts} from './texts';
+import {useSay, useTexts} from '../../../hooks';
 
 interface TagsProps<Id> {
   ids: readonly Id[];
-  labels: Record<Id & string, Label>;
+  labelOf: (id: Id) => Wording;
   shared?: readonly Id[];
 }
 
 /** What is shared comes first, in green and with a tick. */
-export function Tags<Id extends string>({ids, labels, shared = []}: TagsProps<Id>): ReactNode {
-  const t = useTexts();
+export function Tags<Id extends string>({ids, labelOf, shared = []}: TagsProps<Id>): ReactNode {
+  const t = useTexts('memberDetail');
   const say = useSay();
   const common = ids.filter(id => shared.includes(id));
   return (
@@ -24,16 +23,16 @@ export function Tags<Id extends string>({ids, labels, shared = []}: TagsProps<Id
           key={id}
           accessible
           role="group"
-          aria-label={t('sharedItem', {item: say(labels[id])})}
+          aria-label={t('sharedItem', {item: say(labelOf(id))})}
           style={{maxWidth: '100%'}}
         >
-          <Tag label={say(labels[id])} tone="shared" icon={Check} />
+          <Tag label={say(labelOf(id))} tone="shared" icon={Check} />
         </View>
       ))}
       {ids
         .filter(id => !common.includes(id))
         .map(id => (
-          <Tag key={id} label={say(labels[id])} />
+          <Tag key={id} label={say(labelOf(id))} />
         ))}
     </Row>
   );

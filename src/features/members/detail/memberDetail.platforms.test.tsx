@@ -8,6 +8,7 @@ import {refuse, serve} from '../../../../test/support/api';
 import {JAN_ID} from '../../../../test/support/fixtures';
 import {renderApp} from '../../../../test/support/render';
 import {serveSamples} from '../../../../test/support/sampleApi';
+import {say} from '../../../services/i18n';
 
 beforeEach(() => serveSamples());
 
@@ -15,7 +16,9 @@ test('a profile that fails to load says so to a screen reader', async () => {
   serve(getMember, refuse(commonErrors.internal));
   await renderApp({path: `members/${JAN_ID}`});
   await screen.findByText('This did not load');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(commonErrors.internal.en);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    say(commonErrors.internal),
+  );
 });
 
 test('a profile does not guess at a friendship or a favourite that failed to load', async () => {

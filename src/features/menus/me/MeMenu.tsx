@@ -10,7 +10,6 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {townLabel} from '#contract/catalogue/townLabels';
 import type {OwnProfile} from '#contract/profile/views';
 import {
   Badge,
@@ -25,15 +24,14 @@ import {
   Tag,
   Text,
 } from '../../../components';
-import {useNavigate, useSay} from '../../../hooks';
+import {useNavigate, useTexts, useTownName} from '../../../hooks';
 import {useFriendRequestCount} from '../../friends';
 import {useUnreadNotices} from '../../moderationNotices';
 import {useMe} from '../../auth';
-import {useTexts} from './texts';
 
 function ProfileCard({profile}: {profile: OwnProfile}) {
-  const t = useTexts();
-  const say = useSay();
+  const t = useTexts('me');
+  const townName = useTownName();
   const {open} = useNavigate();
   const {reviewStatus, paused, verified} = profile;
   return (
@@ -43,7 +41,7 @@ function ProfileCard({profile}: {profile: OwnProfile}) {
         <Column gap="xs" grow>
           <Text variant="name">{profile.displayName}</Text>
           <Text variant="caption" color="muted">
-            {t('myProfile')} · {say(townLabel(profile.city))}
+            {t('myProfile')} · {townName(profile.city)}
           </Text>
           <Row wrap gap="xs">
             {reviewStatus !== 'approved' && (
@@ -63,7 +61,7 @@ function ProfileCard({profile}: {profile: OwnProfile}) {
 }
 
 export function MeMenu(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('me');
   const {open} = useNavigate();
   const {profile, role} = useMe();
   const notices = useUnreadNotices();

@@ -4,24 +4,21 @@ import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactNode} from 'react';
+import {LANGUAGES, LOCALES} from '#contract/common/wording';
 import {ListRow, RadioGroup, RowGroup, Screen, Section} from '../../../components';
-import {useLanguage, useNavigate} from '../../../hooks';
+import {useLanguage, useNavigate, useTexts} from '../../../hooks';
 import {chooseLanguage} from '../../../services/i18n';
 import {ExportDataButton} from '../../account';
 import {LegalRows} from '../../publicPages';
 import {NotificationSettings} from '../../notifications';
 import {ConsentCard, PrivacySwitches} from '../../profile';
 import {useMe, useSignOut} from '../../auth';
-import {useTexts} from './texts';
 
 // Each language names itself, so that it can be found from the other one.
-const LANGUAGE_OPTIONS = [
-  {value: 'pl', label: 'Polski'},
-  {value: 'en', label: 'English'},
-] as const;
+const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({value, label: LOCALES[value].name}));
 
 export function Settings(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('settings');
   const language = useLanguage();
   const {open} = useNavigate();
   const {email, profile} = useMe();

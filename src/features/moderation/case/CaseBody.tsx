@@ -2,17 +2,14 @@ import {Image} from 'expo-image';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {CaseDetails, CaseView} from '#contract/moderation/views';
-import {REPORT_LABELS} from '#contract/moderation/reasons';
 import {statementOf} from '#contract/moderationNotices/statements';
-import {POSE_LABELS} from '#contract/verification/endpoints';
 import {Banner, Card, Column, radius, Row, Section, Text} from '../../../components';
-import {useLanguage, useSay} from '../../../hooks';
+import {useSay, useTexts} from '../../../hooks';
 import {useIsWide} from '../shortcuts';
 import {Photos, type Verdicts} from './Photos';
 import {Fact} from './ProfileFacts';
 import {Reports} from './Reports';
 import {Revision} from './Revision';
-import {useCaseTexts} from './texts';
 
 type Details<Kind> = Extract<CaseDetails, {kind: Kind}>;
 
@@ -29,12 +26,12 @@ function Beside({children: [first, second]}: {children: [ReactNode, ReactNode]})
 }
 
 function Selfie({pose, selfie, member}: Details<'verification'> & Pick<CaseView, 'member'>) {
-  const t = useCaseTexts();
+  const t = useTexts('moderationCase');
   const say = useSay();
   const wide = useIsWide();
   return (
     <Beside>
-      <Section title={t('poseAsked')} hint={say(POSE_LABELS[pose])}>
+      <Section title={t('poseAsked')} hint={say(`verification:pose.${pose}`)}>
         <Image
           source={{uri: selfie}}
           accessibilityLabel={t('selfie')}
@@ -51,12 +48,12 @@ function Selfie({pose, selfie, member}: Details<'verification'> & Pick<CaseView,
 }
 
 function PublicReport({reason, location, explanation, senderName}: Details<'public_report'>) {
-  const t = useCaseTexts();
+  const t = useTexts('moderationCase');
   const say = useSay();
   return (
     <Card>
       <Text variant="heading" level={2}>
-        {say(REPORT_LABELS[reason])}
+        {say(`moderation:reportReason.${reason}`)}
       </Text>
       <Fact wide label={t('location')}>
         {location}
@@ -72,8 +69,8 @@ function PublicReport({reason, location, explanation, senderName}: Details<'publ
 }
 
 function Appeal({text, notice, decidedByYou, submitted, photos, reports}: Details<'appeal'>) {
-  const t = useCaseTexts();
-  const {title, facts} = statementOf(notice, useLanguage());
+  const t = useTexts('moderationCase');
+  const {title, facts} = statementOf(notice, useSay());
   return (
     <>
       {decidedByYou && <Banner message={t('decidedByYou')} />}
@@ -118,7 +115,7 @@ interface CaseBodyProps extends Pick<CaseView, 'details' | 'member'> {
 
 /** What there is to judge in an item of each kind. */
 export function CaseBody({details, member, verdicts, onTogglePhoto}: CaseBodyProps): ReactNode {
-  const t = useCaseTexts();
+  const t = useTexts('moderationCase');
   switch (details.kind) {
     case 'profile':
       return (

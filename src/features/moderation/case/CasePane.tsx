@@ -7,7 +7,7 @@ import {getMemberFile} from '#contract/moderation/members';
 import {getCase} from '#contract/moderation/queue';
 import type {CaseView} from '#contract/moderation/views';
 import {Banner, Button, Column, Loaded, Photo, Row, Section, space} from '../../../components';
-import {useAnnouncement, useQuery} from '../../../hooks';
+import {useAnnouncement, useQuery, useTexts} from '../../../hooks';
 import {History} from '../members/History';
 import {LookUp} from '../members/LookUp';
 import {MemberHeading} from '../members/MemberHeading';
@@ -16,11 +16,9 @@ import {Failures} from '../queue/Failures';
 import type {Review} from '../queue/useReview';
 import {ReasonSheet} from '../ReasonSheet';
 import {useShortcuts} from '../shortcuts';
-import {useTexts} from '../texts';
 import {CaseBody} from './CaseBody';
 import {Decisions} from './Decisions';
 import type {Verdicts} from './Photos';
-import {useCaseTexts} from './texts';
 
 /** Reads an upcoming item and draws its photos out of sight, so that it opens with no wait. */
 function Preload({id}: {id: string}) {
@@ -31,8 +29,8 @@ function Preload({id}: {id: string}) {
 }
 
 function OpenCase({view, review}: {view: CaseView; review: Review}) {
-  const t = useTexts();
-  const words = useCaseTexts();
+  const t = useTexts('moderation');
+  const words = useTexts('moderationCase');
   const {details} = view;
   const [verdicts, setVerdicts] = useState<Verdicts>({});
   const [askingAbout, setAskingAbout] = useState<string>();
@@ -106,7 +104,7 @@ function OpenCase({view, review}: {view: CaseView; review: Review}) {
 }
 
 function Case({id, review}: {id: string; review: Review}) {
-  const t = useTexts();
+  const t = useTexts('moderation');
   const query = useQuery(getCase, {params: {id}});
   const {data, error} = query;
   const decided = error?.code === moderationErrors.already_decided.code;

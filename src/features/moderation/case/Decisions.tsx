@@ -11,12 +11,11 @@ import {
 import type {CaseKind, CaseView} from '#contract/moderation/views';
 import {SELFIE_REASONS, SUSPENSION_REASONS, type Reason} from '#contract/moderation/reasons';
 import {Button, makeStyles, Row, space} from '../../../components';
-import {useOnline} from '../../../hooks';
+import {useOnline, useTexts} from '../../../hooks';
 import {call, refresh} from '../../../services/http';
 import type {Review} from '../queue/useReview';
 import {ReasonSheet, type Grounds} from '../ReasonSheet';
 import {KEYS, useShortcuts, useShowsKeys} from '../shortcuts';
-import {useTexts} from '../texts';
 import type {Verdicts} from './Photos';
 
 type Clearing = 'approve' | 'accept' | 'dismiss';
@@ -48,7 +47,7 @@ interface DecisionsProps extends CaseView {
 
 /** The bar under an item. What clears a member takes one press; what goes against them asks why. */
 export function Decisions({id, details, member, verdicts, review}: DecisionsProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('moderation');
   const styles = useStyles();
   const showsKeys = useShowsKeys();
   const locked = !useOnline() || review.claimRefusal !== undefined;

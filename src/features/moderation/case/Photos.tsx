@@ -1,6 +1,5 @@
 import {useState, type ReactNode} from 'react';
 import type {RejectionReason} from '#contract/catalogue/ids';
-import {REJECTION_LABELS} from '#contract/catalogue/labels';
 import type {PhotoView} from '#contract/photos/views';
 import type {OwnPhoto} from '#contract/profile/views';
 import {
@@ -14,9 +13,8 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import {useSay} from '../../../hooks';
+import {useSay, useTexts} from '../../../hooks';
 import {useShortcuts} from '../shortcuts';
-import {useCaseTexts} from './texts';
 
 const COLORS = {pending_review: 'notice', approved: 'muted', rejected: 'danger'} as const;
 
@@ -41,7 +39,7 @@ interface PhotosProps {
 
 /** Uncropped and uncovered, because an edge can hold what is wrong with a photo. */
 export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNode {
-  const t = useCaseTexts();
+  const t = useTexts('moderationCase');
   const say = useSay();
   const styles = useStyles();
   const [enlargedId, setEnlargedId] = useState<string>();
@@ -65,7 +63,7 @@ export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNod
             )}
             {reason && (
               <Text variant="caption" color="danger" center>
-                {say(REJECTION_LABELS[reason])}
+                {say(`moderation:decisionReason.${reason}`)}
               </Text>
             )}
             {onToggle && photo.reviewStatus === 'pending_review' && (

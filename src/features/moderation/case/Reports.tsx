@@ -1,7 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {EvidenceMessage, ReportView} from '#contract/moderation/views';
-import {REPORT_LABELS} from '#contract/moderation/reasons';
 import {
   Button,
   Card,
@@ -13,15 +12,14 @@ import {
   space,
   Text,
 } from '../../../components';
-import {useFormats, useSay} from '../../../hooks';
+import {useFormats, useSay, useTexts} from '../../../hooks';
 import {Photos} from './Photos';
 import {ProfileFacts} from './ProfileFacts';
-import {useCaseTexts} from './texts';
 
 const MESSAGES_AT_A_TIME = 40;
 
 function Transcript({messages}: {messages: EvidenceMessage[]}) {
-  const t = useCaseTexts();
+  const t = useTexts('moderationCase');
   const styles = useStyles();
   const formats = useFormats();
   const [hidden, setHidden] = useState(Math.max(0, messages.length - MESSAGES_AT_A_TIME));
@@ -57,7 +55,7 @@ function Transcript({messages}: {messages: EvidenceMessage[]}) {
 }
 
 function ReportCard({report, isFirst}: {report: ReportView; isFirst: boolean}) {
-  const t = useCaseTexts();
+  const t = useTexts('moderationCase');
   const say = useSay();
   const formats = useFormats();
   const {reason, text, createdAt, messages, profile, photos} = report;
@@ -67,7 +65,7 @@ function ReportCard({report, isFirst}: {report: ReportView; isFirst: boolean}) {
     <Card>
       <Row wrap justify="space-between" align="baseline">
         <Text variant="heading" level={2}>
-          {say(REPORT_LABELS[reason])}
+          {say(`moderation:reportReason.${reason}`)}
         </Text>
         <Text variant="caption" color="muted">
           {formats.dayAndTime(createdAt)}

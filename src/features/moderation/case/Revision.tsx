@@ -4,12 +4,12 @@ import type {ReactNode} from 'react';
 import {changedFields} from '#contract/profile/content';
 import type {RevisionContent} from '#contract/profile/views';
 import {Banner, Card, Column, makeStyles, Section, Text} from '../../../components';
+import {useTexts} from '../../../hooks';
 import {ProfileFacts} from './ProfileFacts';
-import {useCaseTexts} from './texts';
 import {useFieldWords} from './useFieldWords';
 
 function Change({label, before, after}: {label: string; before: string; after: string}) {
-  const t = useCaseTexts();
+  const t = useTexts('moderationCase');
   const styles = useStyles();
   const parts = diffWords(before, after);
   const side = (own: 'added' | 'removed', other: 'added' | 'removed') =>
@@ -46,7 +46,7 @@ export function Revision({
   submitted: RevisionContent;
   approved: RevisionContent | null;
 }): ReactNode {
-  const t = useCaseTexts();
+  const t = useTexts('moderationCase');
   const {nameOf, valueOf} = useFieldWords();
   const changed = approved ? changedFields(approved, submitted) : [];
   return (

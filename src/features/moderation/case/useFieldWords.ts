@@ -1,13 +1,9 @@
-import {ANSWER_FIELD_LABELS, answerLabel} from '#contract/catalogue/answerLabels';
-import type {AnswerField} from '#contract/catalogue/ids';
-import {INTEREST_LABELS} from '#contract/catalogue/interestLabels';
-import {GENDER_LABELS, GOAL_LABELS, PROMPT_LABELS, VALUE_LABELS} from '#contract/catalogue/labels';
-import {townLabel} from '#contract/catalogue/townLabels';
+import {answerLabel} from '#contract/catalogue/labels';
+import {OPTIONAL_ANSWERS, type AnswerField} from '#contract/catalogue/ids';
 import {ageOn, warsawDate} from '#contract/common/calendar';
 import type {ReviewedField} from '#contract/profile/content';
 import type {RevisionContent} from '#contract/profile/views';
-import {useFormats, useSay} from '../../../hooks';
-import {useCaseTexts} from './texts';
+import {useFormats, useSay, useTexts, useTownName} from '../../../hooks';
 
 interface FieldWords {
   nameOf: (field: ReviewedField) => string;
@@ -15,11 +11,12 @@ interface FieldWords {
   valueOf: (content: RevisionContent, field: ReviewedField) => string;
 }
 
-const isAnswer = (field: ReviewedField): field is AnswerField => field in ANSWER_FIELD_LABELS;
+const isAnswer = (field: ReviewedField): field is AnswerField => field in OPTIONAL_ANSWERS;
 
 export function useFieldWords(): FieldWords {
-  const t = useCaseTexts();
+  const t = useTexts('moderationCase');
   const say = useSay();
+  const townName = useTownName();
   const formats = useFormats();
 
   function valueOf(content: RevisionContent, field: ReviewedField): string {
@@ -30,18 +27,18 @@ export function useFieldWords(): FieldWords {
         return t('age', {date: formats.calendarDate(content.birthDate), age});
       }
       case 'gender':
-        return say(GENDER_LABELS[content.gender]);
+        return say(`catalogue:gender.${content.gender}`);
       case 'cityId':
-        return say(townLabel(content.city));
+        return townName(content.city);
       case 'goal':
-        return say(GOAL_LABELS[content.goal]);
+        return say(`catalogue:goal.${content.goal}`);
       case 'values':
-        return content.values.map(id => say(VALUE_LABELS[id])).join(', ');
+        return content.values.map(id => say(`catalogue:value.${id}`)).join(', ');
       case 'interests':
-        return content.interests.map(id => say(INTEREST_LABELS[id])).join(', ');
+        return content.interests.map(id => say(`catalogue:interest.${id}`)).join(', ');
       case 'prompts':
         return content.prompts
-          .map(({prompt, answer}) => `${say(PROMPT_LABELS[prompt])}: ${answer}`)
+          .map(({prompt, answer}) => `${say(`catalogue:prompt.${prompt}`)}: ${answer}`)
           .join('\n');
       default:
         return content[field] ?? '';
@@ -50,6 +47,6 @@ export function useFieldWords(): FieldWords {
   return {
     valueOf,
     nameOf: (field: ReviewedField) =>
-      isAnswer(field) ? say(ANSWER_FIELD_LABELS[field]) : t(field),
+      isAnswer(field) ? say(`catalogue:answerField.${field}`) : t(field),
   };
 }

@@ -2,21 +2,19 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type {ReactNode} from 'react';
 import {getAuditLog} from '#contract/moderation/members';
 import type {AuditEntry, MemberFile} from '#contract/moderation/views';
-import {REASON_LABELS} from '#contract/moderation/reasons';
 import {EmptyState, ListRow, PagedList, RowGroup, Section} from '../../../components';
-import {useFormats, useList, useNavigate, useSay} from '../../../hooks';
-import {useActionTexts, useMemberTexts} from './texts';
+import {useFormats, useList, useNavigate, useSay, useTexts} from '../../../hooks';
 
 function Entry({entry, flush, named}: {entry: AuditEntry; flush?: boolean; named?: boolean}) {
-  const t = useMemberTexts();
-  const actionText = useActionTexts();
+  const t = useTexts('moderationMember');
+  const actionText = useTexts('moderationAction');
   const say = useSay();
   const formats = useFormats();
   const {open} = useNavigate();
   const {action, reason, at, userId, displayName, moderatorId, moderatorEmail} = entry;
   const by = moderatorEmail ?? t(moderatorId ? 'formerModerator' : 'automatic');
   const lines = [
-    reason && say(REASON_LABELS[reason]),
+    reason && say(`moderation:decisionReason.${reason}`),
     `${formats.date(at)}, ${formats.time(at)}`,
     by,
   ];
@@ -31,7 +29,7 @@ function Entry({entry, flush, named}: {entry: AuditEntry; flush?: boolean; named
 }
 
 export function History({member: {userId, history}}: {member: MemberFile}): ReactNode {
-  const t = useMemberTexts();
+  const t = useTexts('moderationMember');
   const {open} = useNavigate();
   if (history.length === 0) return null;
   return (
@@ -48,7 +46,7 @@ export function History({member: {userId, history}}: {member: MemberFile}): Reac
 
 /** Every decision, or those about one member. */
 export function AuditLog({userId}: {userId?: string}): ReactNode {
-  const t = useMemberTexts();
+  const t = useTexts('moderationMember');
   return (
     <PagedList
       list={useList(getAuditLog, {query: {userId}})}

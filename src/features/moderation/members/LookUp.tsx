@@ -4,16 +4,14 @@ import {useState, type ReactNode} from 'react';
 import {textRule} from '#contract/common/text';
 import {LOOKUP_LENGTH, lookUpMembers} from '#contract/moderation/members';
 import {EmptyState, ListRow, ListSkeleton, Loaded, RowGroup, TextInput} from '../../../components';
-import {useDebounced, useQuery} from '../../../hooks';
-import {useTexts} from '../texts';
+import {useDebounced, useQuery, useTexts} from '../../../hooks';
 import {useWhereAndSince} from './MemberHeading';
-import {useMemberTexts} from './texts';
 
 const TYPING_PAUSE_MS = 250;
 
 export function LookUp({onPick}: {onPick: (userId: string) => void}): ReactNode {
-  const t = useMemberTexts();
-  const deskTexts = useTexts();
+  const t = useTexts('moderationMember');
+  const deskTexts = useTexts('moderation');
   const whereAndSince = useWhereAndSince();
   const [typed, setTyped] = useState('');
   const query = useDebounced(typed, TYPING_PAUSE_MS);

@@ -1,16 +1,15 @@
 import type {ReactNode} from 'react';
 import {getMemberFile} from '#contract/moderation/members';
 import {Loaded, Screen} from '../../../components';
-import {useQuery} from '../../../hooks';
+import {useQuery, useTexts} from '../../../hooks';
 import {CurrentProfile} from '../case/CaseBody';
 import {AuditLog, History} from './History';
 import {MemberHeading} from './MemberHeading';
 import {Signals} from './Signals';
 import {StandingActions} from './StandingActions';
-import {useMemberTexts} from './texts';
 
 export function MemberFileScreen({userId}: {userId: string}): ReactNode {
-  const t = useMemberTexts();
+  const t = useTexts('moderationMember');
   return (
     <Screen title={t('file')} wide>
       <Loaded query={useQuery(getMemberFile, {params: {userId}})}>
@@ -29,7 +28,7 @@ export function MemberFileScreen({userId}: {userId: string}): ReactNode {
 }
 
 export function MemberHistory({userId}: {userId: string}): ReactNode {
-  const t = useMemberTexts();
+  const t = useTexts('moderationMember');
   return (
     <Screen title={t('history')} scroll={false}>
       <AuditLog userId={userId} />

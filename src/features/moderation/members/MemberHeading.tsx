@@ -1,11 +1,8 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type {ReactNode} from 'react';
-import {townLabel} from '#contract/catalogue/townLabels';
 import type {MemberFile, MemberSummary} from '#contract/moderation/views';
 import {Button, Column, Row, Tag, Text} from '../../../components';
-import {useFormats, useNavigate, useSay} from '../../../hooks';
-import {useTexts} from '../texts';
-import {useMemberTexts} from './texts';
+import {useFormats, useNavigate, useTexts, useTownName} from '../../../hooks';
 
 const TONES = {
   no_profile: 'neutral',
@@ -17,19 +14,19 @@ const TONES = {
 } as const;
 
 export function useWhereAndSince(): (member: MemberSummary) => string {
-  const t = useMemberTexts();
+  const t = useTexts('moderationMember');
   const formats = useFormats();
-  const say = useSay();
+  const townName = useTownName();
   return ({city, joinedAt}) =>
-    [city && say(townLabel(city)), t('joined', {date: formats.date(joinedAt)})]
+    [city && townName(city), t('joined', {date: formats.date(joinedAt)})]
       .filter(Boolean)
       .join(' · ');
 }
 
 /** `linked` adds the way to the member's file. */
 export function MemberHeading({member, linked}: {member: MemberFile; linked?: boolean}): ReactNode {
-  const t = useMemberTexts();
-  const deskTexts = useTexts();
+  const t = useTexts('moderationMember');
+  const deskTexts = useTexts('moderation');
   const whereAndSince = useWhereAndSince();
   const {open} = useNavigate();
   const {userId, displayName, standing, verified, timesReported} = member;

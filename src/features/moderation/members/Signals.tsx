@@ -3,11 +3,10 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {MemberFile} from '#contract/moderation/views';
 import {Banner, Photo, Row, space, Text, Touchable} from '../../../components';
-import {useNavigate} from '../../../hooks';
-import {useMemberTexts} from './texts';
+import {useNavigate, useTexts} from '../../../hooks';
 
 export function Signals({member: {signals, photos}}: {member: MemberFile}): ReactNode {
-  const t = useMemberTexts();
+  const t = useTexts('moderationMember');
   const {open} = useNavigate();
   if (signals.length === 0) return null;
 

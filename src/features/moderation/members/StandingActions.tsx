@@ -13,11 +13,9 @@ import {getCase, getQueue} from '#contract/moderation/queue';
 import type {MemberFile} from '#contract/moderation/views';
 import {SUSPENSION_REASONS} from '#contract/moderation/reasons';
 import {Button, Row, useConfirm, useToast} from '../../../components';
-import {useOnline} from '../../../hooks';
+import {useOnline, useTexts} from '../../../hooks';
 import {call, refresh, type Result} from '../../../services/http';
 import {ReasonSheet} from '../ReasonSheet';
-import {useTexts} from '../texts';
-import {useMemberTexts} from './texts';
 
 const UNDOING = {lift: liftSuspension, restore: restoreMember};
 
@@ -28,8 +26,8 @@ async function changed(request: Promise<Result<unknown>>) {
 }
 
 export function StandingActions({userId, displayName, standing}: MemberFile): ReactNode {
-  const t = useMemberTexts();
-  const deskTexts = useTexts();
+  const t = useTexts('moderationMember');
+  const deskTexts = useTexts('moderation');
   const confirm = useConfirm();
   const toast = useToast();
   const look = {compact: true, disabled: !useOnline()};

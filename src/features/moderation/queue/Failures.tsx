@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
 import {Banner} from '../../../components';
-import {useTexts} from '../texts';
+import {useTexts} from '../../../hooks';
 import {desk} from './deskState';
 
 /** Decisions that the server refused after the desk had moved on. They stay until acted on. */
 export function Failures({onOpen}: {onOpen: (id: string) => void}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('moderation');
   return desk
     .useValue(state => state.failures)
     .map(({id, name, message, stillOpen}) => (

@@ -2,13 +2,13 @@ import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {CASE_KINDS} from '#contract/moderation/views';
 import {Chip, Row, space} from '../../../components';
-import {useTexts} from '../texts';
+import {useTexts} from '../../../hooks';
 import {desk} from './deskState';
 import type {Queue} from './useQueue';
 
 /** The count of each kind of item, which also filters the list. */
 export function KindFilter({queue: {firstPage}}: {queue: Queue}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('moderation');
   const chosen = desk.useValue(state => state.kind);
   const kinds = CASE_KINDS.filter(kind => firstPage?.counts[kind] || kind === chosen);
   if (kinds.length === 0) return null;

@@ -10,7 +10,6 @@ import {View} from 'react-native';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '#contract/common/calendar';
 import type {QueueView} from '#contract/moderation/queue';
 import {CASE_KINDS, type QueueItem} from '#contract/moderation/views';
-import {REPORT_LABELS} from '#contract/moderation/reasons';
 import {
   Column,
   EmptyState,
@@ -24,8 +23,8 @@ import {
   Text,
   Touchable,
 } from '../../../components';
-import {useSay} from '../../../hooks';
-import {useItemTitle, useTexts} from '../texts';
+import {useSay, useTexts} from '../../../hooks';
+import {useItemTitle} from '../useItemTitle';
 import type {Queue} from './useQueue';
 
 const ICONS = {
@@ -38,7 +37,7 @@ const ICONS = {
 };
 
 function useAge(): (since: string) => string {
-  const t = useTexts();
+  const t = useTexts('moderation');
   return since => {
     const waited = Math.max(0, Date.now() - Date.parse(since));
     if (waited < HOUR_MS) return t('minutes', {count: Math.floor(waited / MINUTE_MS)});
@@ -56,13 +55,13 @@ function QueueRow({
   isOpen: boolean;
   onPress: () => void;
 }) {
-  const t = useTexts();
+  const t = useTexts('moderation');
   const say = useSay();
   const styles = useStyles();
   const ageOf = useAge();
   const {kind, urgent, reportReasons} = item;
   const what = useItemTitle()(item);
-  const why = [...new Set(reportReasons)].map(reason => say(REPORT_LABELS[reason]));
+  const why = [...new Set(reportReasons)].map(reason => say(`moderation:reportReason.${reason}`));
 
   return (
     <Touchable
@@ -96,7 +95,7 @@ function QueueRow({
 }
 
 function Summary({counts, oldestOpenedAt}: QueueView) {
-  const t = useTexts();
+  const t = useTexts('moderation');
   const ageOf = useAge();
   if (!oldestOpenedAt) return null;
   const total = CASE_KINDS.reduce((sum, kind) => sum + counts[kind], 0);
@@ -115,7 +114,7 @@ interface QueueListProps {
 }
 
 export function QueueList({queue, openId, onOpen, children}: QueueListProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('moderation');
   return (
     <PagedList
       list={queue}

@@ -1,15 +1,7 @@
 import {Fragment, useEffect, useState, type ReactNode} from 'react';
 import {LIFE_PLAN_FIELDS, VIEW_FIELDS} from '#contract/catalogue/ids';
-import {
-  bind,
-  Divider,
-  Screen,
-  Text,
-  useCommonTexts,
-  useDiscardGuard,
-  useToast,
-} from '../../../components';
-import {useNavigate} from '../../../hooks';
+import {bind, Divider, Screen, Text, useDiscardGuard, useToast} from '../../../components';
+import {useNavigate, useTexts} from '../../../hooks';
 import {PhotoGrid} from '../../photos';
 import {ReviewBanner} from '../ReviewBanner';
 import {saveProfile} from '../saveProfile';
@@ -29,7 +21,6 @@ import {inDraftTerms, useDraftForm, type DraftForm} from '../form/useDraftForm';
 import {PromptFields} from '../form/PromptFields';
 import {SubmitBar} from '../form/SubmitBar';
 import {PARTS, type ProfilePart} from './parts';
-import {useTexts} from './texts';
 
 function PartFields({part, form, uploads}: DraftForm & {part: ProfilePart}): ReactNode {
   switch (part) {
@@ -65,8 +56,8 @@ const RULES_WITHOUT_CONSENT = {...DRAFT_RULES, seekingGender: undefined};
 
 /** One part of the profile, or all of it. */
 export function EditProfile({part}: {part?: ProfilePart}): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('profileEditing');
+  const common = useTexts('common');
   const toast = useToast();
   const {back} = useNavigate();
   const profile = useProfile();

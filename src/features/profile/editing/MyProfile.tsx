@@ -1,11 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {GOAL_PHRASES} from '#contract/catalogue/labels';
-import {townLabel} from '#contract/catalogue/townLabels';
 import {ageOn, warsawDate} from '#contract/common/calendar';
 import {PHOTO_ASPECT} from '#contract/photos/limits';
 import {Banner, radius, RowGroup, Screen, Section, SegmentedTabs} from '../../../components';
-import {useSay} from '../../../hooks';
+import {useSay, useTexts, useTownName} from '../../../hooks';
 import {PhotoCarousel, ProfileContent, MemberHeading, useActivity} from '../../members';
 import {ConsentBanner} from '../ConsentCard';
 import {LifePlansInvitation} from '../LifePlansInvitation';
@@ -13,12 +11,12 @@ import {PrivacySwitches, ProfileSwitch} from '../PrivacySwitches';
 import {ReviewBanner} from '../ReviewBanner';
 import {useProfile} from '../../auth';
 import {Overview} from './Overview';
-import {useTexts} from './texts';
 
 /** The approved version, or until there is one, the version that awaits approval. */
 function Preview() {
-  const t = useTexts();
+  const t = useTexts('profileEditing');
   const say = useSay();
+  const townName = useTownName();
   const profile = useProfile();
   const {approved, hideAge, hideLastActive, verified} = profile;
   const shown = approved ?? profile;
@@ -40,7 +38,7 @@ function Preview() {
           age: hideAge ? null : ageOn(shown.birthDate, today),
           verified,
         }}
-        facts={[say(townLabel(shown.city)), say(GOAL_PHRASES[shown.goal]), activity]}
+        facts={[townName(shown.city), say(`catalogue:goalPhrases.${shown.goal}`), activity]}
       />
       <ProfileContent profile={shown} />
     </>
@@ -48,7 +46,7 @@ function Preview() {
 }
 
 export function MyProfile(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profileEditing');
   const [view, setView] = useState<'mine' | 'preview'>('mine');
   const views = (['mine', 'preview'] as const).map(value => ({value, label: t(value)}));
   return (

@@ -2,23 +2,19 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {ANSWER_FIELD_LABELS, answerLabel} from '#contract/catalogue/answerLabels';
+import {answerLabel} from '#contract/catalogue/labels';
 import {LIFE_PLAN_FIELDS, VIEW_FIELDS, type AnswerField} from '#contract/catalogue/ids';
-import {INTEREST_LABELS} from '#contract/catalogue/interestLabels';
-import {GENDER_LABELS, GOAL_LABELS, PROMPT_LABELS, VALUE_LABELS} from '#contract/catalogue/labels';
-import {townLabel} from '#contract/catalogue/townLabels';
 import {changedFields, type ReviewedField} from '#contract/profile/content';
 import {Button, Card, Column, Row, space, Tag, Text} from '../../../components';
-import {useFormats, useNavigate} from '../../../hooks';
-import {Tags, useLabel} from '../../members';
+import {useFormats, useNavigate, useSay, useTexts, useTownName} from '../../../hooks';
+import {Tags} from '../../members';
 import {PhotoTile, TileGrid} from '../../photos';
 import {useProfile} from '../../auth';
 import {useSoughtGenders} from '../useSoughtGenders';
 import type {ProfilePart} from './parts';
-import {useTexts} from './texts';
 
 function PartCard({part, children}: {part: ProfilePart; children: ReactNode}) {
-  const t = useTexts();
+  const t = useTexts('profileEditing');
   const {open} = useNavigate();
   return (
     <Card>
@@ -49,7 +45,7 @@ interface EntryProps {
 }
 
 function Entry({label, changed, blank, children}: EntryProps) {
-  const t = useTexts();
+  const t = useTexts('profileEditing');
   const rejected = useProfile().reviewStatus === 'rejected';
   return (
     <Column gap={changed || typeof children !== 'string' ? 'sm' : 'none'}>
@@ -77,10 +73,11 @@ function Entry({label, changed, blank, children}: EntryProps) {
 
 /** The member's latest answers part by part, with a mark on each that differs from the approved. */
 export function Overview(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profileEditing');
   const formats = useFormats();
   const profile = useProfile();
-  const label = useLabel(profile.gender);
+  const label = useSay(profile.gender);
+  const townName = useTownName();
   const sought = useSoughtGenders();
   const {approved, ageMin, ageMax, maxDistanceKm: km} = profile;
   const changes = approved ? changedFields(approved, profile) : [];
@@ -100,7 +97,7 @@ export function Overview(): ReactNode {
       return (
         <Entry
           key={field}
-          label={label(ANSWER_FIELD_LABELS[field])}
+          label={label(`catalogue:answerField.${field}`)}
           changed={changed(field)}
           blank={!answer}
         >
@@ -126,8 +123,8 @@ export function Overview(): ReactNode {
       <PartCard part="about">
         {entry('displayName', profile.displayName)}
         {entry('birthDate', formats.calendarDate(profile.birthDate))}
-        {entry('cityId', label(townLabel(profile.city)))}
-        {entry('gender', label(GENDER_LABELS[profile.gender]))}
+        {entry('cityId', townName(profile.city))}
+        {entry('gender', label(`catalogue:gender.${profile.gender}`))}
       </PartCard>
       <PartCard part="story">
         <Entry changed={changed('bio')} blank={!profile.bio}>
@@ -135,11 +132,14 @@ export function Overview(): ReactNode {
         </Entry>
       </PartCard>
       <PartCard part="tastes">
-        {entry('values', <Tags ids={profile.values} labels={VALUE_LABELS} />)}
-        {entry('interests', <Tags ids={profile.interests} labels={INTEREST_LABELS} />)}
+        {entry('values', <Tags ids={profile.values} labelOf={id => `catalogue:value.${id}`} />)}
+        {entry(
+          'interests',
+          <Tags ids={profile.interests} labelOf={id => `catalogue:interest.${id}`} />,
+        )}
       </PartCard>
       <PartCard part="seeking">
-        {entry('goal', label(GOAL_LABELS[profile.goal]))}
+        {entry('goal', label(`catalogue:goal.${profile.goal}`))}
         <Entry label={t('preferences')}>{preferences.filter(Boolean).join(' · ')}</Entry>
       </PartCard>
       <PartCard part="views">{answers(VIEW_FIELDS)}</PartCard>
@@ -148,7 +148,7 @@ export function Overview(): ReactNode {
         {profile.prompts.map(({prompt, answer}) => (
           <Entry
             key={prompt}
-            label={`${label(PROMPT_LABELS[prompt])}…`}
+            label={`${label(`catalogue:prompt.${prompt}`)}…`}
             changed={approved?.prompts.every(
               shown => shown.prompt !== prompt || shown.answer !== answer,
             )}

@@ -6,11 +6,9 @@ import {
   type Interest,
   type InterestGroup,
 } from '#contract/catalogue/ids';
-import {INTEREST_GROUP_LABELS, INTEREST_LABELS} from '#contract/catalogue/interestLabels';
 import {foldText} from '#contract/common/text';
 import {Button, ChipGroup, Column, StatusText, TextInput} from '../../../components';
-import {useSay} from '../../../hooks';
-import {useTexts} from './texts';
+import {useSay, useTexts, type Say} from '../../../hooks';
 
 interface InterestPickerProps {
   value: readonly Interest[];
@@ -27,29 +25,28 @@ const COMMON: Interest[] = [
   'mountains', 'cooking', 'books', 'cycling', 'travelling', 'theatre', 'gardening', 'dogs', 'dancing',
 ];
 
-const keyOf = (text: string) => foldText(text).replace(/[\s-]+/g, '');
+const keyOf = (text: string) => foldText(text).replace(/[\s_-]+/g, '');
 
-/** Either language finds an interest, with or without diacritics. */
-function interestsMatching(typed: string): Interest[] {
+/** Its label or its English id finds an interest, with or without diacritics. */
+function interestsMatching(typed: string, say: Say): Interest[] {
   const key = keyOf(typed);
-  return INTERESTS.filter(interest => {
-    const {en, pl} = INTEREST_LABELS[interest];
-    return keyOf(en).includes(key) || keyOf(pl).includes(key);
-  });
+  return INTERESTS.filter(interest =>
+    [say(`catalogue:interest.${interest}`), interest].some(name => keyOf(name).includes(key)),
+  );
 }
 
 export function InterestPicker({value, onChange, min, max, error}: InterestPickerProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profileFields');
   const say = useSay();
   const [typed, setTyped] = useState('');
   const [browsing, setBrowsing] = useState(false);
   // A chip stays in its place when it is unticked, so that a slip can be undone.
   const [offered, setOffered] = useState(() => [...new Set([...value, ...COMMON])]);
   const shortList = [...new Set([...offered, ...value])];
-  const matches = typed.trim() ? interestsMatching(typed) : null;
+  const matches = typed.trim() ? interestsMatching(typed, say) : null;
 
   function chips(label: string, interests: readonly Interest[], hideLabel = false) {
-    const options = interests.map(id => ({value: id, label: say(INTEREST_LABELS[id])}));
+    const options = interests.map(id => ({value: id, label: say(`catalogue:interest.${id}`)}));
     function change(chosen: Interest[]) {
       setOffered(shortList);
       setTyped('');
@@ -77,7 +74,9 @@ export function InterestPicker({value, onChange, min, max, error}: InterestPicke
         </StatusText>
       )}
       {browsing && !matches?.length
-        ? GROUPS.map(group => chips(say(INTEREST_GROUP_LABELS[group]), INTEREST_GROUPS[group]))
+        ? GROUPS.map(group =>
+            chips(say(`catalogue:interestGroup.${group}`), INTEREST_GROUPS[group]),
+          )
         : chips(t('interests'), matches?.length ? matches : shortList, true)}
       {!matches?.length && (
         <Button

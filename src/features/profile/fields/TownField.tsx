@@ -2,7 +2,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {useRef, useState, type ReactNode} from 'react';
 import {Keyboard, View, type ViewInstance} from 'react-native';
 import {CITY_QUERY_MAX, findCities, type City} from '#contract/catalogue/endpoints';
-import {townLabel} from '#contract/catalogue/townLabels';
 import {
   Banner,
   ListRow,
@@ -11,11 +10,9 @@ import {
   Spinner,
   StatusText,
   TextInput,
-  useCommonTexts,
   useScrolling,
 } from '../../../components';
-import {useDebounced, useQuery, useSay} from '../../../hooks';
-import {useTexts} from './texts';
+import {useDebounced, useQuery, useTexts, useTownName} from '../../../hooks';
 
 export type Town = Pick<City, 'id' | 'name'>;
 
@@ -32,9 +29,9 @@ interface TownFieldProps {
 const TYPING_PAUSE_MS = 150;
 
 export function TownField({value, onChange, placeholder, ...field}: TownFieldProps): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
-  const say = useSay();
+  const t = useTexts('profileFields');
+  const common = useTexts('common');
+  const townName = useTownName();
   const {bringToTop} = useScrolling();
   const frame = useRef<ViewInstance>(null);
   const [typed, setTyped] = useState('');
@@ -57,7 +54,7 @@ export function TownField({value, onChange, placeholder, ...field}: TownFieldPro
         hint={found ? undefined : field.hint}
         icon={MapPin}
         placeholder={placeholder ?? t('townPlaceholder')}
-        value={value ? say(townLabel(value.name)) : typed}
+        value={value ? townName(value.name) : typed}
         onChange={text => {
           setTyped(text);
           if (value) onChange(null);
@@ -90,7 +87,7 @@ export function TownField({value, onChange, placeholder, ...field}: TownFieldPro
             {found.map(town => (
               <ListRow
                 key={town.id}
-                title={say(townLabel(town.name))}
+                title={townName(town.name)}
                 inPlace
                 subtitle={town.region}
                 onPress={() => choose(town)}

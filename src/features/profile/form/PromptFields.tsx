@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactNode} from 'react';
 import {PROMPTS, type Prompt} from '#contract/catalogue/ids';
-import {PROMPT_LABELS} from '#contract/catalogue/labels';
 import {PROMPT_ANSWER_LENGTH, PROMPTS_MAX} from '#contract/profile/limits';
 import type {PromptAnswer} from '#contract/profile/views';
 import {
@@ -13,16 +12,14 @@ import {
   useActionSheet,
   useConfirm,
 } from '../../../components';
-import {useSay, type Form} from '../../../hooks';
-import {useLabel} from '../../members';
+import {useSay, useTexts, type Form} from '../../../hooks';
 import type {Draft} from './draft';
 import {promptAnswerRule} from './rules';
-import {useTexts} from './texts';
 
 export function PromptFields({form}: {form: Form<Draft>}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profileForm');
   const say = useSay();
-  const label = useLabel(form.values.gender);
+  const label = useSay(form.values.gender);
   const showMenu = useActionSheet();
   const confirm = useConfirm();
   const [added, setAdded] = useState<Prompt>();
@@ -31,7 +28,7 @@ export function PromptFields({form}: {form: Form<Draft>}): ReactNode {
   function offerPrompts() {
     const unused = PROMPTS.filter(prompt => !answers.some(answer => answer.prompt === prompt));
     const actions = unused.map(prompt => ({
-      label: `${label(PROMPT_LABELS[prompt])}…`,
+      label: `${label(`catalogue:prompt.${prompt}`)}…`,
       onPress() {
         setAdded(prompt);
         onChange([...answers, {prompt, answer: ''}]);
@@ -53,7 +50,7 @@ export function PromptFields({form}: {form: Form<Draft>}): ReactNode {
   return (
     <Section title={t('prompts')} hint={t('promptsHint', {max: PROMPTS_MAX})}>
       {answers.map(entry => {
-        const sentence = label(PROMPT_LABELS[entry.prompt]);
+        const sentence = label(`catalogue:prompt.${entry.prompt}`);
         const problem = promptAnswerRule(entry.answer);
         return (
           <Column key={entry.prompt} gap="none">

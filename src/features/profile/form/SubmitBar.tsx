@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {Button, FieldError, FormError} from '../../../components';
-import {useOnline} from '../../../hooks';
-import {useTexts} from './texts';
+import {useOnline, useTexts} from '../../../hooks';
 import type {DraftForm} from './useDraftForm';
 
 interface SubmitBarProps extends DraftForm {
@@ -12,7 +11,7 @@ interface SubmitBarProps extends DraftForm {
 
 /** The form's button. A field's error may be scrolled out of sight, so it is also flagged here. */
 export function SubmitBar({form, uploads, label, worksOffline}: SubmitBarProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profileForm');
   const online = useOnline();
   const refused = form.submitCount > 0 && Object.keys(form.errors).length > 0;
   return (

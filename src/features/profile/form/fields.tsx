@@ -1,14 +1,8 @@
 import type {ReactNode} from 'react';
-import {ANSWER_FIELD_LABELS, answerLabel} from '#contract/catalogue/answerLabels';
+import {answerLabel} from '#contract/catalogue/labels';
 import {GENDERS, GOALS, OPTIONAL_ANSWERS, VALUES, type AnswerField} from '#contract/catalogue/ids';
-import {
-  GENDER_LABELS,
-  GOAL_LABELS,
-  SOUGHT_GENDER_LABELS,
-  VALUE_LABELS,
-  type Label,
-} from '#contract/catalogue/labels';
 import {ageOn, warsawDate} from '#contract/common/calendar';
+import type {Wording} from '#contract/common/wording';
 import {parseTypedDate, typedDateOf} from '#contract/profile/birthDate';
 import {BIO_LENGTH, DISTANCE_KM, INTEREST_COUNT, VALUE_COUNT} from '#contract/profile/limits';
 import {birthDateRule} from '#contract/profile/rules';
@@ -21,14 +15,11 @@ import {
   Row,
   Select,
   TextInput,
-  useCommonTexts,
 } from '../../../components';
-import {useFormats, useSay, type Form} from '../../../hooks';
-import {useLabel} from '../../members';
+import {useFormats, useSay, useTexts, type Form} from '../../../hooks';
 import {InterestPicker} from '../fields/InterestPicker';
 import {TownField} from '../fields/TownField';
 import type {Draft} from './draft';
-import {useTexts} from './texts';
 
 interface FieldsProps {
   form: Form<Draft>;
@@ -36,13 +27,13 @@ interface FieldsProps {
 
 function useOptions() {
   const say = useSay();
-  return <Id extends string>(ids: readonly Id[], labels: Record<Id, Label>) =>
-    ids.map(value => ({value, label: say(labels[value])}));
+  return <Id extends string>(ids: readonly Id[], labelOf: (id: Id) => Wording) =>
+    ids.map(value => ({value, label: say(labelOf(value))}));
 }
 
 /** Says the date back in words, so that a swapped day and month is noticed. */
 function BirthDateField({form}: FieldsProps) {
-  const t = useTexts();
+  const t = useTexts('profileForm');
   const say = useSay();
   const formats = useFormats();
   const field = bind(form, 'birthDate');
@@ -65,7 +56,7 @@ function BirthDateField({form}: FieldsProps) {
 }
 
 export function AboutFields({form}: FieldsProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profileForm');
   const options = useOptions();
   return (
     <>
@@ -80,7 +71,7 @@ export function AboutFields({form}: FieldsProps): ReactNode {
       <TownField label={t('town')} hint={t('townHint')} {...bind(form, 'town')} />
       <RadioGroup
         label={t('gender')}
-        options={options(GENDERS, GENDER_LABELS)}
+        options={options(GENDERS, id => `catalogue:gender.${id}`)}
         {...bind(form, 'gender')}
       />
     </>
@@ -88,13 +79,13 @@ export function AboutFields({form}: FieldsProps): ReactNode {
 }
 
 export function SeekingFields({form}: FieldsProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profileForm');
   const options = useOptions();
   return (
     <>
       <ChipGroup
         label={t('seekingGender')}
-        options={options(GENDERS, SOUGHT_GENDER_LABELS)}
+        options={options(GENDERS, id => `catalogue:soughtGender.${id}`)}
         {...bind(form, 'seekingGender')}
       />
       <Row gap="md" align="flex-start">
@@ -109,7 +100,11 @@ export function SeekingFields({form}: FieldsProps): ReactNode {
           </Column>
         ))}
       </Row>
-      <RadioGroup label={t('goal')} options={options(GOALS, GOAL_LABELS)} {...bind(form, 'goal')} />
+      <RadioGroup
+        label={t('goal')}
+        options={options(GOALS, id => `catalogue:goal.${id}`)}
+        {...bind(form, 'goal')}
+      />
     </>
   );
 }
@@ -117,7 +112,7 @@ export function SeekingFields({form}: FieldsProps): ReactNode {
 const DISTANCES = [DISTANCE_KM.min, 25, 50, 100, 200, DISTANCE_KM.max];
 
 export function DistanceField({form}: FieldsProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profileForm');
   const saved = form.initialValues.maxDistanceKm ?? DISTANCE_KM.min;
   const distances = [...new Set([...DISTANCES, saved])].sort((a, b) => a - b);
   return (
@@ -131,14 +126,14 @@ export function DistanceField({form}: FieldsProps): ReactNode {
 }
 
 export function TasteFields({form}: FieldsProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profileForm');
   const options = useOptions();
   return (
     <>
       <ChipGroup
         label={t('values')}
         aside={t('valuesChosen', {chosen: form.values.values.length, ...VALUE_COUNT})}
-        options={options(VALUES, VALUE_LABELS)}
+        options={options(VALUES, id => `catalogue:value.${id}`)}
         max={VALUE_COUNT.max}
         {...bind(form, 'values')}
       />
@@ -151,13 +146,13 @@ export function AnswerFields({
   form,
   fields,
 }: FieldsProps & {fields: readonly AnswerField[]}): ReactNode {
-  const t = useTexts();
-  const common = useCommonTexts();
-  const label = useLabel(form.values.gender);
+  const t = useTexts('profileForm');
+  const common = useTexts('common');
+  const label = useSay(form.values.gender);
   return fields.map(field => (
     <Select
       key={field}
-      label={label(ANSWER_FIELD_LABELS[field])}
+      label={label(`catalogue:answerField.${field}`)}
       aside={common('optional')}
       placeholder={t('noAnswer')}
       options={OPTIONAL_ANSWERS[field].map(value => ({
@@ -170,7 +165,7 @@ export function AnswerFields({
 }
 
 export function BioField({form}: FieldsProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profileForm');
   return (
     <TextInput
       label={t('bio')}
@@ -183,6 +178,6 @@ export function BioField({form}: FieldsProps): ReactNode {
 }
 
 export function ConsentField({form}: FieldsProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('profileForm');
   return <Checkbox label={t('consent')} hint={t('consentHint')} {...bind(form, 'consent')} />;
 }

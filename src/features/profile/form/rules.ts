@@ -11,29 +11,12 @@ import {
   PROMPT_ANSWER_LENGTH,
   VALUE_COUNT,
 } from '#contract/profile/limits';
-import {
-  ageRangeRule,
-  birthDateRule,
-  CONSENT_NEEDED,
-  nameRule,
-  TOWN_NOT_CHOSEN,
-} from '#contract/profile/rules';
+import {ageRangeRule, birthDateRule, nameRule} from '#contract/profile/rules';
 import type {FormRules} from '../../../hooks';
 import type {Draft} from './draft';
-
-const CHOOSE_ONE: Wording = {en: 'Choose one.', pl: 'Wybierz jedną odpowiedź.'};
-const CHOOSE_SOME: Wording = {
-  en: 'Choose at least one.',
-  pl: 'Wybierz co najmniej jedną odpowiedź.',
-};
-const ADD_PHOTO: Wording = {en: 'Add at least one photo.', pl: 'Dodaj co najmniej jedno zdjęcie.'};
-const NOT_A_DATE: Wording = {
-  en: 'Enter a real day, month and full year, such as 24.03.1990.',
-  pl: 'Wpisz istniejący dzień, miesiąc i pełny rok, np. 24.03.1990.',
-};
 const NOT_AN_AGE: Wording = {
-  en: `Enter an age from ${AGE.min} to ${AGE.max}.`,
-  pl: `Wpisz wiek od ${AGE.min} do ${AGE.max} lat.`,
+  key: 'profileForm:notAnAge',
+  values: {ageMin: AGE.min, ageMax: AGE.max},
 };
 
 const typedAgeRule: Rule<string> = typed => {
@@ -48,21 +31,21 @@ export const DRAFT_RULES: FormRules<Draft> = {
   displayName: name => textRule(NAME_LENGTH)(name) ?? nameRule(name),
   birthDate(typed) {
     const date = parseTypedDate(typed);
-    return date ? birthDateRule(new Date())(date) : NOT_A_DATE;
+    return date ? birthDateRule(new Date())(date) : 'profileForm:notADate';
   },
-  gender: gender => (gender ? null : CHOOSE_ONE),
-  town: town => (town ? null : TOWN_NOT_CHOSEN),
-  seekingGender: genders => (genders.length > 0 ? null : CHOOSE_SOME),
+  gender: gender => (gender ? null : 'profileForm:chooseOne'),
+  town: town => (town ? null : 'profile:townNotChosen'),
+  seekingGender: genders => (genders.length > 0 ? null : 'profileForm:chooseSome'),
   ageMin: typedAgeRule,
   ageMax: (typed, {ageMin}) =>
     typedAgeRule(typed) ?? ageRangeRule({ageMin: Number(ageMin), ageMax: Number(typed)}),
-  goal: goal => (goal ? null : CHOOSE_ONE),
+  goal: goal => (goal ? null : 'profileForm:chooseOne'),
   values: countRule(VALUE_COUNT),
   interests: countRule(INTEREST_COUNT),
   bio: textRule(BIO_LENGTH),
   prompts: answers => answers.map(({answer}) => promptAnswerRule(answer)).find(Boolean) ?? null,
-  photos: photos => (photos.length < PHOTO_COUNT.min ? ADD_PHOTO : null),
-  consent: (given, draft) => (given || !needsConsent(draft) ? null : CONSENT_NEEDED),
+  photos: photos => (photos.length < PHOTO_COUNT.min ? 'profileForm:addPhoto' : null),
+  consent: (given, draft) => (given || !needsConsent(draft) ? null : 'profile:consentNeeded'),
 };
 
 export function needsConsent(draft: Draft): boolean {

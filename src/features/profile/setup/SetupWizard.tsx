@@ -16,7 +16,7 @@ import {
   Text,
   useHardwareBack,
 } from '../../../components';
-import {useAnnouncement, useNavigate} from '../../../hooks';
+import {useAnnouncement, useNavigate, useTexts} from '../../../hooks';
 import {PhotoGrid} from '../../photos';
 import {
   AboutFields,
@@ -28,11 +28,10 @@ import {
 } from '../form/fields';
 import {SubmitBar} from '../form/SubmitBar';
 import {useMe} from '../../auth';
-import {useTexts} from './texts';
 import {STEPS, useWizard} from './useWizard';
 
 function StepHeader({step, onBack}: {step: number; onBack: (() => void) | null}) {
-  const t = useTexts();
+  const t = useTexts('setup');
   const styles = useStyles();
   const {open} = useNavigate();
   return (
@@ -64,7 +63,7 @@ function StepHeader({step, onBack}: {step: number; onBack: (() => void) | null})
 }
 
 export function SetupWizard(): ReactNode {
-  const t = useTexts();
+  const t = useTexts('setup');
   const {back} = useNavigate();
   const {role} = useMe();
   const {form, uploads, step, stepBack} = useWizard();

@@ -9,6 +9,7 @@ import {meOf, OLA_ID, photo, sessionOf} from '../../../../test/support/fixtures'
 import {happen, pressAndroidBack} from '../../../../test/support/phone';
 import {renderApp} from '../../../../test/support/render';
 import {reportServerAnswered} from '../../../services/connectivity';
+import {say} from '../../../services/i18n';
 import {adoptSession} from '../../../services/session';
 import {EMPTY_DRAFT} from '../form/draft';
 import {progress} from './progress';
@@ -80,7 +81,7 @@ test('a search for a town that failed can be tried again as it was typed', async
   serve(findCities, refuse(commonErrors.internal));
   await openStep(0);
   await user.paste(await screen.findByLabelText('Town'), 'Krak');
-  await screen.findByText(commonErrors.internal.en);
+  await screen.findByText(say(commonErrors.internal));
 
   serve(findCities, {
     items: [{id: '3094802', name: 'Kraków', region: 'Małopolskie'}],

@@ -1,17 +1,7 @@
-import type {Wording} from '#contract/common/wording';
 import type {Job} from '../../../services/deps.ts';
 import {pushSender} from '../../../services/firebase/index.ts';
+import {say} from '../../../services/say.ts';
 import {loadSettings} from '../../notifications/index.ts';
-
-export const NEWS: Wording = {
-  en: 'Someone new matches your saved search.',
-  pl: 'Dołączyła nowa osoba, która pasuje do Twojego zapisanego wyszukiwania.',
-};
-
-const WHY: Wording = {
-  en: 'You asked to be told. To stop these messages, switch the alert off in your saved searches.',
-  pl: 'Piszemy na Twoją prośbę. Aby nie dostawać takich wiadomości, wyłącz powiadomienie w zapisanych wyszukiwaniach.',
-};
 
 export function linkTo(searchId: string): string {
   return `/search?saved=${searchId}`;
@@ -36,7 +26,15 @@ export const mailAlert: Job<{id: string}> = {
     if (!(await loadSettings(db, owner.id)).matches) return;
 
     const {email, language} = owner;
-    const paragraphs = [NEWS[language], settings.publicUrl + linkTo(id), WHY[language]];
-    await mailer.send({to: email, subject: NEWS[language], text: paragraphs.join('\n\n')});
+    const paragraphs = [
+      say('server/discovery:alertMail.news', language),
+      settings.publicUrl + linkTo(id),
+      say('server/discovery:alertMail.why', language),
+    ];
+    await mailer.send({
+      to: email,
+      subject: say('server/discovery:alertMail.news', language),
+      text: paragraphs.join('\n\n'),
+    });
   },
 };

@@ -15,7 +15,7 @@ import {
 } from '../../ranking/index.ts';
 import {notificationRequested} from '../../signals.ts';
 import {townById} from '../../towns/index.ts';
-import {linkTo, mailAlert, NEWS} from './alertMail.ts';
+import {linkTo, mailAlert} from './alertMail.ts';
 
 const BATCH = 200;
 /** An approval is stamped before it commits, so the newest ones are left for the next run. */
@@ -77,7 +77,12 @@ async function checkBatch(tx: Tx, deps: Deps, run: Run, newcomers: MemberIndex, 
 
   for (const {id, userId} of withNews) {
     const key = `search-alert:${id}:${run.until.getTime()}`;
-    const notification = {userId, key, text: NEWS, link: linkTo(id)};
+    const notification = {
+      userId,
+      key,
+      text: 'server/discovery:alertMail.news',
+      link: linkTo(id),
+    } as const;
     await deps.emit(tx, notificationRequested, {...notification, kind: 'matches'});
     await deps.queue.enqueue(tx, mailAlert, {id});
   }

@@ -5,8 +5,7 @@ import {View, type LayoutRectangle} from 'react-native';
 import type {CarouselRef} from 'react-native-reanimated-carousel';
 import type {PhotoView} from '#contract/photos/views';
 import {IconButton, makeStyles, radius, Row, space, Text} from '../../../../components';
-import {useReducedMotion} from '../../../../hooks';
-import {useTexts} from '../texts';
+import {useReducedMotion, useTexts} from '../../../../hooks';
 import {Slides} from './Slides';
 
 interface Paging {
@@ -30,7 +29,7 @@ interface PagerProps {
 
 /** Fills its parent. Its buttons do what swiping does. */
 export function Pager({photos, fit, startAt = 0, locked, onTurn, children}: PagerProps): ReactNode {
-  const t = useTexts();
+  const t = useTexts('memberDetail');
   const styles = useStyles();
   const animated = !useReducedMotion();
   const carousel = useRef<CarouselRef>(null);

@@ -2,7 +2,7 @@ import {memo, useState, type ReactNode} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import type {PhotoView} from '#contract/photos/views';
 import {Photo} from '../../../../components';
-import {useTexts} from '../texts';
+import {useTexts} from '../../../../hooks';
 import {Pager} from './Pager';
 import {PhotoViewer} from './PhotoViewer';
 
@@ -12,7 +12,7 @@ export const PhotoCarousel = memo(function PhotoCarousel({
 }: {
   photos: PhotoView[];
 }): ReactNode {
-  const t = useTexts();
+  const t = useTexts('memberDetail');
   const [enlarged, setEnlarged] = useState<number | null>(null);
   if (photos.length === 0)
     return <Photo photo={null} size="card" label={t('noPhoto')} style={StyleSheet.absoluteFill} />;

@@ -6,9 +6,8 @@ import {Modal, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {PhotoView} from '#contract/photos/views';
-import {IconButton, space, useCommonTexts} from '../../../../components';
-import {useReducedMotion} from '../../../../hooks';
-import {useTexts} from '../texts';
+import {IconButton, space} from '../../../../components';
+import {useReducedMotion, useTexts} from '../../../../hooks';
 import {Pager} from './Pager';
 import {Zoom} from './Zoom';
 
@@ -21,8 +20,8 @@ interface PhotoViewerProps {
 /** Shows each photo whole, over everything else, and zooms into it. */
 export function PhotoViewer({photos, startAt, onClose}: PhotoViewerProps): ReactNode {
   const [zoomed, setZoomed] = useState(false);
-  const t = useTexts();
-  const common = useCommonTexts();
+  const t = useTexts('memberDetail');
+  const common = useTexts('common');
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
   return (

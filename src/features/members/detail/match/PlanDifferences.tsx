@@ -1,13 +1,12 @@
 import type {ReactNode} from 'react';
 import type {MemberDetail} from '#contract/members/endpoints';
 import {Card, Column, Section, Text} from '../../../../components';
-import {useSay} from '../../../../hooks';
+import {useSay, useTexts} from '../../../../hooks';
 import {useProfile} from '../../../auth';
-import {useTexts} from '../texts';
 import {comparePlans} from './comparePlans';
 
 export function PlanDifferences({member}: {member: MemberDetail}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('memberDetail');
   const say = useSay();
   const {differences, unanswered} = comparePlans(useProfile(), member);
   const topics = unanswered.map(topic => say(topic).toLowerCase()).join(', ');
@@ -19,7 +18,7 @@ export function PlanDifferences({member}: {member: MemberDetail}): ReactNode {
       {differences.length > 0 && (
         <Card>
           {differences.map(({topic, mine, theirs}) => (
-            <Column key={topic.en} gap="none" accessible>
+            <Column key={topic} gap="none" accessible>
               <Text variant="captionStrong" color="notice">
                 {say(topic)}
               </Text>

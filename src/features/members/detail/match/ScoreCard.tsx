@@ -3,12 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import type {MemberDetail} from '#contract/members/endpoints';
 import {SCORE_WEIGHTS, type ScorePart} from '#contract/members/score';
 import {Card, Column, ProgressBar, Row, Text} from '../../../../components';
-import {useTexts} from '../texts';
+import {useTexts} from '../../../../hooks';
 
 const PARTS = Object.keys(SCORE_WEIGHTS) as ScorePart[];
 
 export function ScoreCard({member: {score, scoreParts}}: {member: MemberDetail}): ReactNode {
-  const t = useTexts();
+  const t = useTexts('memberDetail');
   return (
     <Card>
       <Row wrap justify="space-between" align="baseline">

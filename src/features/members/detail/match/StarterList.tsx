@@ -2,9 +2,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {ReactNode} from 'react';
 import type {MemberDetail} from '#contract/members/endpoints';
 import {ListRow, RowGroup, Section} from '../../../../components';
-import {useSay} from '../../../../hooks';
+import {useSay, useTexts} from '../../../../hooks';
 import {useProfile} from '../../../auth';
-import {useTexts} from '../texts';
 import {startersFor} from './starters';
 
 export function StarterList({
@@ -14,9 +13,9 @@ export function StarterList({
   member: MemberDetail;
   onChoose: (text: string) => void;
 }): ReactNode {
-  const t = useTexts();
+  const t = useTexts('memberDetail');
   const say = useSay();
-  const starters = startersFor(useProfile(), member).map(say);
+  const starters = startersFor(useProfile(), member, say);
   return (
     <Section title={t('starters')} hint={t('startersHint')}>
       <RowGroup>

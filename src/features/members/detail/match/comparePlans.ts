@@ -1,13 +1,13 @@
-import {ANSWER_FIELD_LABELS, answerLabel} from '#contract/catalogue/answerLabels';
+import {answerLabel} from '#contract/catalogue/labels';
 import type {Answers, Goal} from '#contract/catalogue/ids';
-import {GOAL_LABELS, type Label} from '#contract/catalogue/labels';
+import type {TextKey} from '#contract/common/wording';
 
 type Plans = Answers & {goal: Goal};
 
 export interface Difference {
-  topic: Label;
-  mine: Label;
-  theirs: Label;
+  topic: TextKey;
+  mine: TextKey;
+  theirs: TextKey;
 }
 
 // Weightiest first. Marital status and having children are facts, not plans to agree on.
@@ -16,24 +16,26 @@ const COMPARED = [
   'childrenWanted', 'marriageTiming', 'religion', 'faithPractice', 'relocation', 'smoking',
 ] as const;
 
-const GOAL_TOPIC: Label = {en: 'Hoping for', pl: 'Cel'};
-
 /** Only what both have answered can differ. `unanswered` is what the viewer alone left open. */
 export function comparePlans(
   me: Plans,
   them: Plans,
-): {differences: Difference[]; unanswered: Label[]} {
+): {differences: Difference[]; unanswered: TextKey[]} {
   const differences: Difference[] = [];
-  const unanswered: Label[] = [];
+  const unanswered: TextKey[] = [];
   if (me.goal !== them.goal) {
     differences.push({
-      topic: GOAL_TOPIC,
-      mine: GOAL_LABELS[me.goal],
-      theirs: GOAL_LABELS[them.goal],
+      topic: 'starters:goalTopic',
+      mine: `catalogue:goal.${me.goal}`,
+      theirs: `catalogue:goal.${them.goal}`,
     });
   }
   for (const field of COMPARED) {
-    const [topic, mine, theirs] = [ANSWER_FIELD_LABELS[field], me[field], them[field]];
+    const [topic, mine, theirs] = [
+      `catalogue:answerField.${field}` as const,
+      me[field],
+      them[field],
+    ];
     if (!theirs || mine === theirs) continue;
     if (mine)
       differences.push({topic, mine: answerLabel(field, mine), theirs: answerLabel(field, theirs)});

@@ -1,4 +1,6 @@
 import {NO_ANSWERS} from '#contract/profile/content';
+import {speak} from '../../../../../test/support/language';
+import {say} from '../../../../services/i18n';
 import {comparePlans} from './comparePlans';
 import {startersFor} from './starters';
 
@@ -15,19 +17,20 @@ const stranger: Person = {
   interests: ['cats'],
 };
 
-test('starters come from what is shared, and claim nothing that is not', () => {
+test('starters come from what is shared, and claim nothing that is not', async () => {
   const jan: Person = {
     ...stranger,
     goal: 'marriage',
     values: ['kindness'],
     interests: ['cats', 'diy'],
   };
-  expect(startersFor(ola, jan).map(({en}) => en.split('. ')[0])).toEqual([
+  expect(startersFor(ola, jan, say).map(text => text.split('. ')[0])).toEqual([
     'Something we have in common: DIY',
     'I chose kindness too',
     'We are both hoping for marriage',
   ]);
-  expect(startersFor(ola, stranger).map(({pl}) => pl.split('. ')[0])).toEqual([
+  await speak('pl');
+  expect(startersFor(ola, stranger, say).map(text => text.split('. ')[0])).toEqual([
     'Widzę w Twoim profilu: koty',
     'Widzę w Twoim profilu: wiara',
   ]);
@@ -44,8 +47,8 @@ test('plans differ only where both have answered', () => {
     },
     {...NO_ANSWERS, goal: 'marriage', childrenWanted: 'no', smoking: 'never', relocation: 'no'},
   );
-  expect(differences).toMatchObject([
-    {mine: {en: 'Want children'}, theirs: {en: 'Do not want children'}},
+  expect(differences.map(({mine, theirs}) => [say(mine), say(theirs)])).toEqual([
+    ['Want children', 'Do not want children'],
   ]);
-  expect(unanswered).toMatchObject([{en: 'Willing to move'}]);
+  expect(unanswered.map(topic => say(topic))).toEqual(['Willing to move']);
 });
