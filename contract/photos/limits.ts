@@ -8,5 +8,7 @@ export const CARD_MAX_BYTES = 60_000;
 /** Width over height of the frame in which cards and the carousel show a photo. */
 export const PHOTO_ASPECT = 4 / 5;
 export const UPLOADS_PER_DAY = 200;
+/** Until a moderator first approves the account: a full profile, five times over. */
+export const NEWCOMER_UPLOADS_PER_DAY = 30;
 /** Long enough to come back to an unfinished wizard. */
 export const UNUSED_PHOTO_DAYS = 7;

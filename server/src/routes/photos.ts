@@ -1,23 +1,25 @@
 import {getPhotoFile, listUnusedPhotos, uploadPhoto} from '#contract/photos/endpoints';
+import {isPhotoPublished} from '../features/members/index.ts';
 import {
   acceptImage,
-  isSignedPhotoUrl,
+  audienceOf,
+  isPhotoKept,
+  limitUploads,
   photoKey,
   readPhoto,
   storePhoto,
   unusedPhotos,
-  UPLOAD_RATE,
 } from '../features/photos/index.ts';
 import {handle} from '../services/http/route.ts';
 import {withUpload} from '../services/http/upload.ts';
 import {onePage} from '../services/paging.ts';
-import {limitRate} from '../services/rateLimit.ts';
 import {notFound} from '../services/refusal.ts';
 
 export const routes = [
   handle(uploadPhoto, async ({deps, caller, request}) => {
-    await limitRate(deps, UPLOAD_RATE, caller.userId);
-    const photo = await storePhoto(deps, caller.userId, await withUpload(request, acceptImage));
+    await limitUploads(deps, caller.userId);
+    const image = await withUpload(request, caller.userId, acceptImage);
+    const photo = await storePhoto(deps, caller.userId, image);
     return {...photo, fileHandle: photoKey(photo.id, 'full')};
   }),
 
@@ -25,11 +27,18 @@ export const routes = [
     onePage(await unusedPhotos(deps, caller.userId)),
   ),
 
-  handle(getPhotoFile, async ({deps, params, query, reply}) => {
-    if (!isSignedPhotoUrl(deps, params.id, query)) throw notFound();
-    const bytes = await readPhoto(deps, params.id, params.size);
-    const secondsLeft = Math.floor((query.expires - deps.clock.now().getTime()) / 1000);
-    reply.header('cache-control', `private, max-age=${secondsLeft}, immutable`);
+  handle(getPhotoFile, async ({deps, params: {id, size}, query, request, reply}) => {
+    const audience = audienceOf(deps, id, query);
+    const allowed = await (audience === 'members'
+      ? isPhotoPublished(deps.db, id)
+      : audience && isPhotoKept(deps.db, id));
+    if (!allowed) throw notFound();
+
+    // A browser may keep the bytes, but must ask each time whether it may still show them.
+    const etag = `"${id}-${size}"`;
+    const unchanged = request.headers['if-none-match'] === etag;
+    const bytes = unchanged ? '' : await readPhoto(deps, id, size);
+    reply.code(unchanged ? 304 : 200).headers({etag, 'cache-control': 'private, no-cache'});
     return bytes;
   }),
 ];

@@ -1,9 +1,12 @@
 import {randomBytes} from 'node:crypto';
 import {readFileSync} from 'node:fs';
+import {setImmediate} from 'node:timers/promises';
 import {crc32} from 'node:zlib';
 import sharp, {type Sharp} from 'sharp';
 import {expect, test} from 'vitest';
 import {CARD_MAX_BYTES} from '#contract/photos/limits';
+import {admission} from '../../src/services/images/admission.ts';
+import {heicToPng} from '../../src/services/images/heic.ts';
 import {processImage, type ProcessedImage} from '../../src/services/images/index.ts';
 import {portrait} from '../support/photos.ts';
 
@@ -69,6 +72,37 @@ test('so does a HEIC, which is not turned twice', async () => {
   await expectUprightAndBare(await processed(file));
 });
 
+test('a HEIC of 48 megapixels, in tiles as an iPhone makes it, is accepted', async () => {
+  const {files} = await processed(readFileSync(new URL('48mp.heic', import.meta.url)));
+  expect(await sharp(files.full).metadata()).toMatchObject({width: 1600, height: 1200});
+});
+
+test('a HEIC cannot take more memory than its header was admitted for', async () => {
+  const file = readFileSync(new URL('48mp.heic', import.meta.url));
+  const header = {isHeic: true, hasAlpha: false, colourProfile: undefined, memoryBytes: 50e6};
+  await expect(heicToPng(file, header)).rejects.toThrow();
+});
+
+test('decodes start in order, as far as they fit the memory and the places', async () => {
+  const admit = admission(10, 2);
+  const started = [];
+  const decodes = [6, 6, 1, 1].map((bytes, at) => {
+    const end = Promise.withResolvers<void>();
+    const done = admit(bytes, () => (started.push(at), end.promise)).catch(() => {});
+    return {...end, done};
+  });
+  await setImmediate();
+  expect(started).toEqual([0]);
+
+  decodes[0].reject(new Error('damaged'));
+  await decodes[0].done;
+  expect(started).toEqual([0, 1, 2]);
+
+  decodes[2].resolve();
+  await decodes[2].done;
+  expect(started).toEqual([0, 1, 2, 3]);
+});
+
 test('transparency turns white, and CMYK, greyscale and 16 bits turn into sRGB', async () => {
   const clear = await processed(await blank(64, 64, '#00000000').png().toBuffer());
   await expectColour(clear.files.full, 32, WHITE);
@@ -116,6 +150,7 @@ test('what is not a whole photo of a sensible size is named for what it is', asy
     [jpeg.subarray(0, -600), 'damaged_image'],
     [heic.subarray(0, -60), 'damaged_image'],
     [giant, 'too_many_pixels'],
+    [readFileSync(new URL('108mp.heic', import.meta.url)), 'too_many_pixels'],
   ] as const;
   for (const [bytes, problem] of problems) expect(await processImage(bytes)).toEqual({problem});
 });

@@ -18,7 +18,7 @@ test('a photo is served only at its signed URL, which lasts between one day and 
 
   const response = await fetch(photo.cardUrl);
   expect(response.headers.get('content-type')).toBe('image/webp');
-  expect(response.headers.get('cache-control')).toMatch(/^private, max-age=\d{5,6}, immutable$/);
+  expect(response.headers.get('cache-control')).toBe('private, no-cache');
   expect(await status(photo.url.split('?')[0]!)).toBe(400);
   expect(await status(photo.url.replace(photo.id, other.id))).toBe(404);
   expect(await status(photo.url.replace('expires=1', 'expires=2'))).toBe(404);

@@ -32,5 +32,5 @@ export function fileCall(
 }
 
 export function storedKeys(world: World): Promise<string[]> {
-  return Array.fromAsync(world.deps.use(mediaStore).keys());
+  return Array.fromAsync(world.deps.use(mediaStore).keys('photos/'));
 }

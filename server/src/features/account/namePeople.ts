@@ -1,13 +1,12 @@
 import {sql} from 'kysely';
+import {id as uuid} from '#contract/common/schemas';
 import {anyId} from '../../services/database/anyId.ts';
 import type {Db} from '../../services/database/database.ts';
 import {seenMember} from '../members/index.ts';
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-
 function isId(field: [string, unknown]): field is [string, string] {
   const [key, value] = field;
-  return key.endsWith('Id') && typeof value === 'string' && UUID.test(value);
+  return key.endsWith('Id') && uuid.safeParse(value).success;
 }
 
 function fieldsOf(row: unknown): [string, unknown][] {

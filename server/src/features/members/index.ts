@@ -1,7 +1,7 @@
 export {hasBlocked} from './blocked.ts';
 export {loadCards, loadViewer} from './cards.ts';
 export {loadMemberRef, presentMemberRef, seenMember} from './memberRefs.ts';
-export {hasShownPhoto, isShownPhoto} from './shownPhotos.ts';
+export {hasShownPhoto, isPhotoPublished, isPublishedPhoto, isShownPhoto} from './shownPhotos.ts';
 export {
   inTouchWith,
   isInTouch,

@@ -11,7 +11,7 @@ export function photoKey(id: string, size: PhotoSize): string {
 }
 
 /** A photo's files belong to its row, or else to a hold. */
-async function isKept(db: Db, id: string): Promise<boolean> {
+export async function isPhotoKept(db: Db, id: string): Promise<boolean> {
   const {rows} = await sql`
     select 1 from photos where id = ${id}
     union all select 1 from photo_holds where photo_id = ${id} limit 1`.execute(db);
@@ -19,11 +19,8 @@ async function isKept(db: Db, id: string): Promise<boolean> {
 }
 
 export async function readPhoto(deps: Deps, id: string, size: PhotoSize): Promise<Buffer> {
-  const [kept, bytes] = await Promise.all([
-    isKept(deps.db, id),
-    deps.use(mediaStore).get(photoKey(id, size)),
-  ]);
-  if (!kept || !bytes) throw notFound();
+  const bytes = await deps.use(mediaStore).get(photoKey(id, size));
+  if (!bytes) throw notFound();
   return bytes;
 }
 
@@ -32,7 +29,7 @@ export const erasePhotoFiles: Job<{photoIds: string[]}> = {
   async run(deps, {photoIds}) {
     const store = deps.use(mediaStore);
     for (const id of photoIds) {
-      if (await isKept(deps.db, id)) continue;
+      if (await isPhotoKept(deps.db, id)) continue;
       await Promise.all(PHOTO_SIZES.map(size => store.remove(photoKey(id, size))));
     }
   },

@@ -1,7 +1,7 @@
 export {arrangePhotos} from './arrangePhotos.ts';
-export {photoKey, readPhoto} from './files.ts';
+export {isPhotoKept, photoKey, readPhoto} from './files.ts';
 export {holdPhotos, releasePhotos} from './holds.ts';
-export {isSignedPhotoUrl, presentPhoto} from './signedUrls.ts';
+export {audienceOf, presentPhoto, presentPrivatePhoto} from './signedUrls.ts';
 export {unusedPhotos} from './unused.ts';
-export {acceptImage, storePhoto, UPLOAD_RATE} from './uploads.ts';
+export {acceptImage, limitUploads, storePhoto} from './uploads.ts';
 export {similarPhotos} from './lookalikes.ts';

@@ -4,7 +4,7 @@ import type {PhotoView} from '#contract/photos/views';
 import {later} from '../../services/clock.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {eraseLater} from './files.ts';
-import {presentPhoto} from './signedUrls.ts';
+import {presentPrivatePhoto} from './signedUrls.ts';
 
 const SWEEP_BATCH = 200;
 
@@ -16,7 +16,7 @@ export async function unusedPhotos(deps: Deps, userId: string): Promise<PhotoVie
     .where('position', 'is', null)
     .orderBy('createdAt')
     .execute();
-  return photos.map(photo => presentPhoto(deps, photo));
+  return photos.map(photo => presentPrivatePhoto(deps, photo));
 }
 
 function sweepBatch(deps: Deps, uploadedBefore: Date): Promise<number> {

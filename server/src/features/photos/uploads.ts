@@ -1,22 +1,28 @@
 import {DAY_MS} from '#contract/common/calendar';
 import {commonErrors} from '#contract/common/errors';
 import {photoErrors} from '#contract/photos/endpoints';
-import {UPLOADS_PER_DAY} from '#contract/photos/limits';
+import {NEWCOMER_UPLOADS_PER_DAY, UPLOADS_PER_DAY} from '#contract/photos/limits';
 import {PHOTO_SIZES, type PhotoView} from '#contract/photos/views';
 import type {Deps} from '../../services/deps.ts';
 import {processImage, type ProcessedImage} from '../../services/images/index.ts';
 import {mediaStore} from '../../services/media/index.ts';
-import type {RateLimit} from '../../services/rateLimit.ts';
+import {limitRate} from '../../services/rateLimit.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {eraseLater, photoKey} from './files.ts';
 import {markLookalikes} from './lookalikes.ts';
-import {presentPhoto} from './signedUrls.ts';
+import {presentPrivatePhoto} from './signedUrls.ts';
 
-export const UPLOAD_RATE: RateLimit = {
-  name: 'photo-upload',
-  max: UPLOADS_PER_DAY,
-  windowMs: DAY_MS,
-};
+/** Counts one upload, be it a photo or a selfie. */
+export async function limitUploads(deps: Deps, userId: string): Promise<void> {
+  const approved = await deps.db
+    .selectFrom('profiles')
+    .select('userId')
+    .where('userId', '=', userId)
+    .where('firstApprovedAt', 'is not', null)
+    .executeTakeFirst();
+  const max = approved ? UPLOADS_PER_DAY : NEWCOMER_UPLOADS_PER_DAY;
+  await limitRate(deps, {name: 'photo-upload', max, windowMs: DAY_MS}, userId);
+}
 
 export async function acceptImage(bytes: Uint8Array): Promise<ProcessedImage> {
   const result = await processImage(bytes);
@@ -57,5 +63,5 @@ export async function storePhoto(
     });
     throw error;
   }
-  return presentPhoto(deps, photo);
+  return presentPrivatePhoto(deps, photo);
 }

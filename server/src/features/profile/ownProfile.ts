@@ -6,14 +6,15 @@ import type {Db, Tables} from '../../services/database/database.ts';
 import {columnRefs} from '../../services/database/json.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {isShownPhoto} from '../members/index.ts';
-import {presentPhoto} from '../photos/index.ts';
+import {isPublishedPhoto, isShownPhoto} from '../members/index.ts';
+import {presentPhoto, presentPrivatePhoto} from '../photos/index.ts';
 
 const eb = expressionBuilder<Tables, 'photos' | 'profiles'>();
 
 const placedPhoto = jsonBuildObject({
   ...columnRefs(eb, ['id', 'blurhash', 'reviewStatus', 'rejectReason']),
   shown: isShownPhoto,
+  published: isPublishedPhoto,
 });
 
 const placedPhotos = eb
@@ -49,7 +50,7 @@ export async function loadOwnProfile(
     profile && {
       ...profile,
       photos: profile.photos.map(({reviewStatus, rejectReason, ...photo}) => ({
-        ...presentPhoto(deps, photo),
+        ...(photo.published ? presentPhoto : presentPrivatePhoto)(deps, photo),
         reviewStatus,
         rejectReason,
       })),

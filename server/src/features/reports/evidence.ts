@@ -9,7 +9,7 @@ import type {Deps} from '../../services/deps.ts';
 import {notFound} from '../../services/refusal.ts';
 import {conversationAsEvidence} from '../chat/index.ts';
 import {isShownPhoto} from '../members/index.ts';
-import {presentPhoto} from '../photos/index.ts';
+import {presentPrivatePhoto} from '../photos/index.ts';
 
 interface FrozenProfile {
   profile: RevisionContent | null;
@@ -84,6 +84,6 @@ export async function reportsIn(deps: Deps, caseIds: string[]): Promise<ReportVi
   return rows.map(row => ({
     ...row,
     createdAt: row.createdAt.toISOString(),
-    photos: row.photos.map(photo => presentPhoto(deps, photo)),
+    photos: row.photos.map(photo => presentPrivatePhoto(deps, photo)),
   }));
 }

@@ -2,7 +2,7 @@ import type {WarningSign} from '#contract/moderation/views';
 import type {RevisionContent} from '#contract/profile/views';
 import {contactDetailsIn} from '../scams/index.ts';
 import type {Deps} from '../../services/deps.ts';
-import {presentPhoto, similarPhotos} from '../photos/index.ts';
+import {presentPrivatePhoto, similarPhotos} from '../photos/index.ts';
 import {MANY_RECIPIENTS, mostPasted} from './openers.ts';
 
 // These are things for a moderator to look at. Nothing follows from them by itself.
@@ -16,7 +16,7 @@ export async function signsInConduct(deps: Deps, userId: string): Promise<Warnin
     kind: 'similar_photo',
     photoId,
     otherUserId,
-    otherPhoto: presentPhoto(deps, photo),
+    otherPhoto: presentPrivatePhoto(deps, photo),
   }));
   if (recipients >= MANY_RECIPIENTS) signs.push({kind: 'pasted_opener', recipients});
   return signs;

@@ -2,6 +2,7 @@ import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {API_PREFIX, type Access} from '#contract/common/endpoint';
 import {languageOf} from '#contract/common/wording';
 import type {Deps} from '../deps.ts';
+import {Refusal} from '../refusal.ts';
 import {floodGuard} from './floodGuard.ts';
 import {parseInput} from './parseInput.ts';
 import type {Call, Caller, Route} from './route.ts';
@@ -11,6 +12,10 @@ export type Authenticate = (
   token: string,
   access: Exclude<Access, 'public'>,
 ) => Promise<Caller>;
+
+function tokenOf(request: FastifyRequest): string {
+  return request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+}
 
 export async function bindRoutes(
   http: FastifyInstance,
@@ -30,8 +35,7 @@ export async function bindRoutes(
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
         if (access === 'public') return;
-        const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-        callers.set(request, await authenticate(deps, token, access));
+        callers.set(request, await authenticate(deps, tokenOf(request), access));
       },
       preParsing: guardAgainstFloods,
       async handler(request, reply) {
@@ -45,9 +49,18 @@ export async function bindRoutes(
           query: query && parseInput(query, request.query),
           body: body && parseInput(body, request.body ?? {}),
         };
-        const answer = await route.handler(call as Call<Route['endpoint']>);
-        if (response) return response.parse(answer);
-        return produces ? reply.type(produces).send(answer) : reply.code(204).send();
+        try {
+          const answer = await route.handler(call as Call<Route['endpoint']>);
+          if (response) return response.parse(answer);
+          return produces ? reply.type(produces).send(answer) : reply.code(204).send();
+        } catch (error) {
+          if (error instanceof Refusal || access === 'public') throw error;
+          // The caller's own deletion can pull the rows from under any request.
+          const now = await authenticate(deps, tokenOf(request), access).catch(
+            (why: unknown) => why,
+          );
+          throw now instanceof Refusal ? now : error;
+        }
       },
     });
   }

@@ -6,10 +6,13 @@ import {PHOTO_MAX_BYTES} from '#contract/photos/limits';
 import {invalidField, Refusal} from '../refusal.ts';
 
 const FRAMING_BYTES = 64 * 1024;
-const MEMORY_BUDGET_BYTES = 5 * PHOTO_MAX_BYTES;
+const MEMORY_BUDGET_BYTES = 4 * PHOTO_MAX_BYTES;
+/** A connection that was lost without a word must not keep its account's turn for long. */
+const STALL_MS = 30_000;
 
 // Counted as bytes arrive, so a slow upload takes no more of the budget than it has sent.
 let bytesHeld = 0;
+const lastUploadOf = new Map<string, Promise<unknown>>();
 
 export async function acceptUploads(http: FastifyInstance): Promise<void> {
   await http.register(multipart, {
@@ -22,24 +25,30 @@ function noFile(): Refusal {
 }
 
 async function* chunksOf(request: FastifyRequest): AsyncGenerator<Buffer> {
+  const stall = setTimeout(() => request.raw.destroy(), STALL_MS);
   try {
+    // Its sender may have given up while it waited for its turn.
+    if (request.raw.destroyed) throw noFile();
     const part = await request.file();
     if (part?.fieldname !== 'file') throw noFile();
-    yield* part.file;
+    for await (const chunk of part.file) {
+      stall.refresh();
+      yield chunk as Buffer;
+    }
   } catch {
     // Whatever breaks the stream here is the sender's doing: bad framing, or a dropped connection.
     throw noFile();
+  } finally {
+    clearTimeout(stall);
   }
 }
 
-/** Reads the request's `file` into memory and keeps it counted there until `use` is done. */
-export async function withUpload<Result>(
+const tooLarge = () => new Refusal(photoErrors.photo_too_large);
+
+async function receive<Result>(
   request: FastifyRequest,
   use: (bytes: Buffer) => Promise<Result>,
 ): Promise<Result> {
-  const tooLarge = () => new Refusal(photoErrors.photo_too_large);
-  if (Number(request.headers['content-length']) > PHOTO_MAX_BYTES + FRAMING_BYTES) throw tooLarge();
-
   const chunks: Buffer[] = [];
   let size = 0;
   try {
@@ -55,5 +64,27 @@ export async function withUpload<Result>(
     bytesHeld -= size;
     // Discards what is left of a refused body, so that the sender gets to read the answer.
     request.raw.unpipe().resume();
+  }
+}
+
+/**
+ * Reads the request's `file` into memory and keeps it counted there until `use` is done. An account's
+ * uploads take turns, and wait unread, so that they take one place in memory and in any queue.
+ */
+export async function withUpload<Result>(
+  request: FastifyRequest,
+  accountId: string,
+  use: (bytes: Buffer) => Promise<Result>,
+): Promise<Result> {
+  if (Number(request.headers['content-length']) > PHOTO_MAX_BYTES + FRAMING_BYTES) throw tooLarge();
+
+  const upload = Promise.allSettled([lastUploadOf.get(accountId)]).then(() =>
+    receive(request, use),
+  );
+  lastUploadOf.set(accountId, upload);
+  try {
+    return await upload;
+  } finally {
+    if (lastUploadOf.get(accountId) === upload) lastUploadOf.delete(accountId);
   }
 }

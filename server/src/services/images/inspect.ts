@@ -1,11 +1,15 @@
 import sharp from 'sharp';
 import {PHOTO_MAX_PIXELS} from '#contract/photos/limits';
+import {DECODING_BUDGET_BYTES, decodingBytes} from './memory.ts';
 
 export type ImageProblem = 'not_an_image' | 'too_many_pixels' | 'damaged_image';
 
 export interface ImageHeader {
   isHeic: boolean;
+  hasAlpha: boolean;
   colourProfile: Uint8Array | undefined;
+  /** What decoding it may take. */
+  memoryBytes: number;
 }
 
 // JPEG, PNG, WebP, and the container of AVIF and HEIC. sharp would also parse SVG and TIFF.
@@ -23,5 +27,8 @@ export async function inspectImage(
     .catch(() => null);
   if (!metadata) return {problem: 'damaged_image'};
   if (metadata.width * metadata.height > PHOTO_MAX_PIXELS) return {problem: 'too_many_pixels'};
-  return {isHeic: metadata.compression === 'hevc', colourProfile: metadata.icc};
+  const memoryBytes = decodingBytes(metadata, bytes.length);
+  if (memoryBytes > DECODING_BUDGET_BYTES) return {problem: 'too_many_pixels'};
+  const {compression, hasAlpha, icc} = metadata;
+  return {isHeic: compression === 'hevc', hasAlpha, colourProfile: icc, memoryBytes};
 }

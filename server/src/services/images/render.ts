@@ -7,10 +7,13 @@ import {
   PHOTO_MAX_PIXELS,
 } from '#contract/photos/limits';
 import type {PhotoSize} from '#contract/photos/views';
-import type {ImageHeader} from './inspect.ts';
+import type {ImageHeader, ImageProblem} from './inspect.ts';
 import {perceptualHash, SAMPLE_EDGE} from './perceptualHash.ts';
 
 export const WORKER_URL = import.meta.url;
+
+// The cache would keep decoded pictures alive, and no picture comes twice.
+sharp.cache(false);
 
 export interface RenderTask extends ImageHeader {
   bytes: Uint8Array;
@@ -34,9 +37,11 @@ const CARD_STEPS = [
   {width: 200, quality: 30},
 ];
 
-async function decode({bytes, isHeic, colourProfile}: RenderTask) {
+async function decode(task: RenderTask) {
   // The HEIC decoder is large, and most workers never need it.
-  const input = isHeic ? await (await import('./heic.ts')).heicToPng(bytes, colourProfile) : bytes;
+  const input = task.isHeic
+    ? await (await import('./heic.ts')).heicToPng(task.bytes, task)
+    : task.bytes;
   return sharp(input, {autoOrient: true, failOn: 'error', limitInputPixels: PHOTO_MAX_PIXELS})
     .resize(PHOTO_FULL_EDGE, PHOTO_FULL_EDGE, {fit: 'inside', withoutEnlargement: true})
     .flatten({background: '#ffffff'})
@@ -59,9 +64,11 @@ async function cardOf(picture: Sharp): Promise<Buffer> {
 }
 
 /** Runs in a worker. Every size is made from bare pixels, so no metadata can reach it. */
-export default async function render(task: RenderTask): Promise<ProcessedImage | null> {
+export default async function render(
+  task: RenderTask,
+): Promise<ProcessedImage | {problem: ImageProblem}> {
   const decoded = await decode(task).catch(() => null);
-  if (!decoded) return null;
+  if (!decoded) return {problem: 'damaged_image'};
   const {width, height, channels} = decoded.info;
   const picture = sharp(decoded.data, {raw: {width, height, channels}});
 

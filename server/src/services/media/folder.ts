@@ -27,8 +27,9 @@ export function folderStore(root: string): MediaStore {
     },
     get: key => readFile(join(root, key)).catch(nullIfMissing),
     remove: key => rm(join(root, key), {force: true}),
-    async *keys() {
-      for await (const entry of await opendir(root, {recursive: true})) {
+    async *keys(folder = '') {
+      const entries = await opendir(join(root, folder), {recursive: true}).catch(nullIfMissing);
+      for await (const entry of entries ?? []) {
         if (!entry.isFile()) continue;
         yield relative(root, join(entry.parentPath, entry.name)).replaceAll(sep, '/');
       }

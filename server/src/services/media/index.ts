@@ -1,7 +1,7 @@
 import {join} from 'node:path';
 import * as z from 'zod';
 import {commonErrors} from '#contract/common/errors';
-import {defineSettings, type Provider} from '../deps.ts';
+import {defineSettings, type Deps, type Provider} from '../deps.ts';
 import {Refusal} from '../refusal.ts';
 import {allOrNone} from '../settings.ts';
 import {folderStore} from './folder.ts';
@@ -21,10 +21,31 @@ export const mediaSettings = defineSettings(
   ),
 );
 
+/** Whatever stops a store, from an outage to a full disk, is answered as a passing failure. */
+function refusingInOutage({log}: Deps, opening: Promise<MediaStore>): MediaStore {
+  const outage = (err: unknown): never => {
+    log.error({err}, 'media store failed');
+    throw new Refusal(commonErrors.service_unavailable);
+  };
+  return {
+    put: (key, bytes) => opening.then(store => store.put(key, bytes)).catch(outage),
+    get: key => opening.then(store => store.get(key)).catch(outage),
+    remove: key => opening.then(store => store.remove(key)).catch(outage),
+    async *keys(folder) {
+      yield* (await opening).keys(folder);
+    },
+    close: async () => (await opening).close(),
+  };
+}
+
+function inFolder(deps: Deps, name: string): MediaStore {
+  return refusingInOutage(deps, Promise.resolve(folderStore(join(deps.settings.dataDir, name))));
+}
+
 /** S3 when it is configured, and otherwise a folder under `DATA_DIR`. */
 export const mediaStore: Provider<MediaStore> = deps => {
   const settings = deps.use(mediaSettings);
-  if (!settings) return folderStore(join(deps.settings.dataDir, 'media'));
+  if (!settings) return inFolder(deps, 'media');
 
   // The SDK costs tens of megabytes, which a server that does not use it should not pay.
   const store = import('./s3.ts').then(({s3Store}) =>
@@ -36,17 +57,9 @@ export const mediaStore: Provider<MediaStore> = deps => {
       secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
     }),
   );
-  const outage = (err: unknown): never => {
-    deps.log.error({err}, 'media store failed');
-    throw new Refusal(commonErrors.service_unavailable);
-  };
-  return {
-    put: (key, bytes) => store.then(s3 => s3.put(key, bytes)).catch(outage),
-    get: key => store.then(s3 => s3.get(key)).catch(outage),
-    remove: key => store.then(s3 => s3.remove(key)).catch(outage),
-    async *keys() {
-      yield* (await store).keys();
-    },
-    close: async () => (await store).close(),
-  };
+  return refusingInOutage(deps, store);
 };
+
+/** For what must survive a restore, so on a disk it lies outside the folder that a backup replaces. */
+export const recordStore: Provider<MediaStore> = deps =>
+  deps.use(mediaSettings) ? deps.use(mediaStore) : inFolder(deps, '.');

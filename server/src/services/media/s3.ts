@@ -50,8 +50,8 @@ export function s3Store({bucket, region, endpoint, ...credentials}: S3Options): 
     async remove(key) {
       await client.send(new DeleteObjectCommand(at(key)));
     },
-    async *keys() {
-      for await (const page of paginateListObjectsV2({client}, {Bucket: bucket})) {
+    async *keys(folder) {
+      for await (const page of paginateListObjectsV2({client}, {Bucket: bucket, Prefix: folder})) {
         yield* (page.Contents ?? []).flatMap(object => object.Key ?? []);
       }
     },

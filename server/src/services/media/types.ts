@@ -5,7 +5,7 @@ export interface MediaStore {
   get(key: string): Promise<Buffer | null>;
   /** Succeeds when the file is already gone, so a job can repeat it. */
   remove(key: string): Promise<void>;
-  /** Every key, in no particular order. */
-  keys(): AsyncIterable<string>;
+  /** Every key, or those in a folder such as `photos/`, in no particular order. */
+  keys(folder?: string): AsyncIterable<string>;
   close(): Promise<void>;
 }

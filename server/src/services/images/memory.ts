@@ -1,0 +1,36 @@
+import type {Metadata} from 'sharp';
+
+const MB = 2 ** 20;
+
+/** What all decodes together may take. With the uploads that wait, it keeps a server under 1 GB. */
+export const DECODING_BUDGET_BYTES = 500 * MB;
+
+/** The scaled-down picture and its encoders. */
+const RENDERING_BYTES = 40 * MB;
+/** A decoder that streams still holds about this many rows. */
+const ROWS_IN_FLIGHT = 1024;
+
+function pixelBytes(header: Metadata): number {
+  const {format, width, height, channels, depth, isProgressive, hasAlpha} = header;
+  const pixels = width * height;
+  const sampleBytes = depth === 'uchar' ? 1 : 2;
+  const rows = width * Math.min(height, ROWS_IN_FLIGHT) * channels * sampleBytes;
+
+  if (format === 'jpeg') {
+    // A progressive file is held whole, as two-byte coefficients.
+    const samples = header.chromaSubsampling === '4:2:0' ? 1.5 : channels;
+    return isProgressive ? pixels * samples * 2 : Math.min(rows, 16 * MB);
+  }
+  if (format === 'png') return 4 * rows + (isProgressive ? pixels * channels * sampleBytes : 0);
+  if (format === 'webp') return pixels * 5;
+  if (header.compression === 'hevc') {
+    // A phone's HEIC takes under 8 bytes a pixel. A camera's richer one gets 16, as far as they fit.
+    return Math.max(pixels * (hasAlpha ? 12 : 8), Math.min(pixels * 16, 360 * MB));
+  }
+  return pixels * channels * sampleBytes * 5;
+}
+
+/** The most memory that decoding this file should take, from measurements of each decoder. */
+export function decodingBytes(header: Metadata, fileBytes: number): number {
+  return RENDERING_BYTES + 2 * fileBytes + pixelBytes(header);
+}
