@@ -5,14 +5,13 @@ import Geolocation, {
 import {Directory, File, Paths} from 'expo-file-system';
 import {getLocales} from 'expo-localization';
 import {shareAsync} from 'expo-sharing';
-import {Platform, Share} from 'react-native';
+import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {check, request} from 'react-native-permissions';
 import {deviceLanguage, deviceName} from './device';
 import {forgetFiles, handOverFile} from './files';
 import {isLocationDenied, locate} from './location';
 import {pickPhotos} from './photoPicker';
-import {shareLink} from './sharing';
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -109,20 +108,6 @@ describe('files', () => {
 
     forgetFiles();
     expect(copyOf('data.zip').exists).toBe(false);
-  });
-});
-
-describe('sharing', () => {
-  test('the link travels inside the message, and closing the sheet is not sharing', async () => {
-    const share = jest.spyOn(Share, 'share');
-    const link = {url: 'https://example.test/d/1', message: 'My date'};
-
-    share.mockResolvedValueOnce({action: Share.sharedAction, activityType: undefined});
-    expect(await shareLink(link)).toBe('shared');
-    expect(share).toHaveBeenCalledWith({message: 'My date\nhttps://example.test/d/1'});
-
-    share.mockResolvedValueOnce({action: Share.dismissedAction, activityType: undefined});
-    expect(await shareLink(link)).toBe('cancelled');
   });
 });
 

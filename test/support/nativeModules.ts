@@ -48,5 +48,8 @@ jest.mock('expo-modules-core', () => ({uuid: {v4: jest.requireActual('node:crypt
 
 // On Android the date picker looks for its native modules as it is imported.
 for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
-  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({
+    open: jest.fn(() => new Promise(() => {})),
+    dismiss: jest.fn(async () => false),
+  }));
 }

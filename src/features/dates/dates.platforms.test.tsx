@@ -1,4 +1,4 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent} from '@testing-library/react-native';
 import {coinErrors} from '#contract/billing/errors';
 import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
 import {acceptDate, listDates, proposeDate} from '#contract/dates/endpoints';
@@ -6,10 +6,9 @@ import type {DateView} from '#contract/dates/views';
 import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {JAN_ID} from '../../../test/support/fixtures';
 import {happen} from '../../../test/support/phone';
+import {openPicker} from '../../../test/support/pickers';
 import {renderApp} from '../../../test/support/render';
 import {refreshDates} from './dateCache';
-
-jest.mock('@react-native-community/datetimepicker', () => 'SystemPicker');
 
 function proposalAt(place: string, startsInMs: number): DateView {
   return {
@@ -34,8 +33,8 @@ test('the native picker sets the day, and a retry after a timeout is the same pr
   const send = () => user.press(screen.getByRole('button', {name: 'Send proposal'}));
   const picked = new Date(Date.now() + 5 * DAY_MS);
 
-  await user.press(await screen.findByRole('button', {name: /^Day: /}));
-  await fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, picked);
+  const answer = await openPicker('date', /^Day: /);
+  await answer(picked);
   await user.paste(screen.getByLabelText('Place'), 'The tea room');
   await user.press(screen.getByRole('switch'));
   await send();

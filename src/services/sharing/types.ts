@@ -1,6 +1,6 @@
 /**
  * A phone opens its share sheet. A browser copies the link, which the screen should then say;
- * `unavailable` means that it refused to.
+ * `unavailable` means that either of them refused.
  */
 export type ShareLink = (link: {
   url: string;

@@ -1,5 +1,5 @@
-import SystemPicker from '@react-native-community/datetimepicker';
-import {useState} from 'react';
+import SystemPicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {useEffect, useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
 import {useFormats, useLanguage} from '../../../hooks';
 import {Text} from '../../Text';
@@ -15,19 +15,33 @@ export const DateTimePicker: DateTimePickerView = ({mode, value, onChange, minim
   const language = useLanguage();
   const [open, setOpen] = useState(false);
   const shown = mode === 'date' ? formats.day(value) : formats.time(value);
-  // Android's picker is a dialog that closes itself; on iOS it unfolds under the field.
   const isDialog = Platform.OS === 'android';
-  const inline = mode === 'date' ? 'inline' : 'spinner';
+  const picker = {
+    mode,
+    value,
+    minimumDate: mode === 'date' ? minimum : undefined,
+    onValueChange: (_: unknown, picked: Date) => onChange(picked),
+  };
+
+  useEffect(() => {
+    if (!isDialog) return;
+    // It rejects when the activity, and so the dialog, is gone already.
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => {});
+  }, [isDialog, mode]);
+
+  function show() {
+    Keyboard.dismiss();
+    // As a component, Android's dialog would jump back to `value` at every render.
+    if (isDialog) DateTimePickerAndroid.open({...picker, is24Hour: true});
+    else setOpen(!open);
+  }
 
   return (
     <Field {...field}>
       <Touchable
         aria-label={`${field.label}: ${shown}`}
-        aria-expanded={open}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(!open);
-        }}
+        aria-expanded={isDialog ? undefined : open}
+        onPress={show}
         style={[box.box, !!field.error && box.invalid, {justifyContent: 'center'}]}
       >
         <Text>{shown}</Text>
@@ -35,18 +49,10 @@ export const DateTimePicker: DateTimePickerView = ({mode, value, onChange, minim
       {open && (
         <SystemPicker
           testID={`${mode}-picker`}
-          mode={mode}
-          value={value}
-          minimumDate={mode === 'date' ? minimum : undefined}
-          display={isDialog ? 'default' : inline}
+          {...picker}
+          display={mode === 'date' ? 'inline' : 'spinner'}
           locale={language}
-          is24Hour
           accentColor={colors.accent}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, picked) => {
-            if (isDialog) setOpen(false);
-            onChange(picked);
-          }}
         />
       )}
     </Field>
