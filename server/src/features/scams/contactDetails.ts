@@ -1,11 +1,6 @@
 import {CONTACT_KINDS, type ContactKind} from '#contract/scams/kinds';
-import {anyOf, plainWords, undisguised} from './plainWords.ts';
-
-const OTHER_APPS = anyOf(
-  'wh?at?s ?app?\\w*|[lw]atsap\\w*|telegram\\w*|viber\\w*|snap(?:chat\\w*|ie|a)|insta(?:gram\\w*)?',
-  'messenger\\w*|skype\\w*|wechat|kik|hangouts?|google chat|gadu.gadu|discord\\w*',
-  '(?:on|to|via|na|przez|use) signal\\w*|(?:your|my|on) snap',
-);
+import {givesHandle} from './handles.ts';
+import {undisguised} from './plainWords.ts';
 
 const ENDINGS = [
   'com|net|org|info|biz|xyz|app|site|online|club|shop|vip|icu|dev|io|ly|gg|cc|tk|ml|ga|cf|gq|ws|ai',
@@ -25,12 +20,13 @@ const EMAIL =
   /[a-z0-9] ?(?:@|[([](?:at|malpa)[)\]]| malpa ) ?[a-z0-9-]{1,40} ?(?:\.|\(?dot\)?|kropka) ?[a-z]{2,}/g;
 const PHONE = /\d(?:[ \-.()]{0,2}\d){8,}/;
 const YEAR_OR_DATE = /\b(?:\d{1,2}\.\d{1,2}\.)?(?:19|20)\d\d\b/g;
-const HANDLE =
-  /(?:^|\s)@[a-z0-9_.]{3,}|\b(?:ig|fb|snap|tg|gg|tiktok|facebook) ?[:@] ?[a-z0-9_.]{3,}/;
+// Technologies and degrees. None is an address that a member could own.
+const DOTTED_NAME =
+  /(?<![\w.@-])(?:(?:asp|vb|ado|ml|dot|paint|battle|akka|quartz)\.net|(?:socket|draw)\.io|[a-z0-9]+\.(?:js|ts|jsx|tsx|css)|[bm]\.(?:sc|eng|com|tech|phil|arch|ed|in)|mgr\.inz)\b/g;
 
 /** Whether the text holds a web or mail address, also one written as `example (dot) com`. */
 export function containsLink(text: string): boolean {
-  const plain = undisguised(text);
+  const plain = undisguised(text).replace(DOTTED_NAME, 'name');
   return WORD_ENDING.test(text) || LINKS.some(pattern => pattern.test(plain));
 }
 
@@ -43,7 +39,7 @@ export function contactDetailsIn(text: string): ContactKind[] {
     link: containsLink(hasEmail ? withoutEmail : text),
     email: hasEmail,
     phone: PHONE.test(plain.replace(YEAR_OR_DATE, 'year')),
-    handle: HANDLE.test(withoutEmail) || OTHER_APPS.test(plainWords(text)),
+    handle: givesHandle(text, withoutEmail),
   };
   return CONTACT_KINDS.filter(kind => found[kind]);
 }

@@ -1,4 +1,5 @@
 import {CUES} from './cues.ts';
+import {CYRILLIC_GRAMMAR, CYRILLIC_MEANINGS} from './cyrillic.ts';
 import {ENDINGS, GRAMMAR} from './grammar.ts';
 import {entryAt, lexiconOf, type Match} from './lexicon.ts';
 import {sentencesOf} from './sentences.ts';
@@ -13,8 +14,8 @@ export type Passage = Concept[][];
 /** The story, the sum and the request are often separate sentences, but seldom far apart. */
 const SENTENCES_PER_PASSAGE = 3;
 
-const meanings = lexiconOf({...SUBJECTS, ...CUES});
-const grammar = lexiconOf(GRAMMAR);
+const meanings = lexiconOf<Concept>({...SUBJECTS, ...CUES}, CYRILLIC_MEANINGS);
+const grammar = lexiconOf<Concept>(GRAMMAR, CYRILLIC_GRAMMAR);
 
 /** In the order of their words. A word can have both a meaning and a part in the grammar. */
 function conceptsIn(words: string[]): Concept[] {

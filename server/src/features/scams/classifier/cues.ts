@@ -46,8 +46,15 @@ export const CUES = {
     '(is|are) (due|overdue), would be enough, will do, could (|really) use, looking for, zalegam',
     'szukam',
   ],
+  // The writer's own want, as against what somebody or something else needs.
+  lack: [
+    '(i|^) (|really|just|urgently|badly|desperately|still|only|do) need, (im|am) in need of',
+    '(i have|ive got|ive) no, i (dont|do not) have (any|enough)',
+    'potrzebuje, potrzeb(a|ne|na|ny) (|sa|jest) mi, mi (|sa|jest) potrzeb*, (brakuje|brak|zabraklo) mi',
+    'przydal(|a|o|y)by mi sie',
+  ],
   errand: [
-    'i (|still|just|really) (need|have|had|want) to, i must, ive got to, musze, musial(am|em)',
+    '(i|^) (|still|just|really) need to, i (|still|just|really) (have|had|want) to, i must, ive got to, musze, musial(am|em)',
     'powin(nam|ienem)',
   ],
   hardship: [
@@ -204,7 +211,7 @@ export const CUES = {
   everyday: [
     'job, work(|s|ed|ing), office, boss, colleague*, client*, salary, raise, bonus, mortgage',
     'budget*, saving, spen(d*|t), cost*, price*, cheap*, expensive, afford, charity, group',
-    'present, christmas, thesis, pension',
+    'present, christmas, thesis, pension, cash machine*, cashpoint*',
     'prac(a|e|y|uje|ujesz), biur*, szef*, klient*, pensj*, podwyzk*, premi(a|e|i), hipote*',
     'budzet*, oszczedz*, odklad*, wyda(l*|je|jesz|c|wac|tk*), koszt*, cen(a|y|e), drogo',
     'tani(|o|e|ej), grup*, swieta, studi*, remont*, (przy|na) kasie',

@@ -1,9 +1,11 @@
+import {foldText} from '#contract/common/text';
+
 /**
- * Word lists name their entries in lower case without diacritics, separated by commas.
+ * Word lists name their entries in lower case, separated by commas.
  * `wysl(ij|esz)` stands for both words and `pozycz*` for every word with that beginning. `^` is the
  * start of a clause, and `#sum` and its like are the marks that `sentencesOf` leaves.
  */
-type WordLists<Concept extends string> = Record<Concept, string[]>;
+type WordLists<Concept extends string> = Partial<Record<Concept, string[]>>;
 
 /** A tree of letters. It holds no spaces, so `b l i k`, `bl ik` and `blik` follow one path. */
 interface Lexicon<Concept> {
@@ -36,10 +38,13 @@ function spellingsOf(entry: string): string[] {
   return choices.split('|').flatMap(choice => spellingsOf(entry.replace(group, choice)));
 }
 
-export function lexiconOf<Concept extends string>(lists: WordLists<Concept>): Lexicon<Concept> {
+export function lexiconOf<Concept extends string>(
+  ...languages: WordLists<Concept>[]
+): Lexicon<Concept> {
   const root: Lexicon<Concept> = {next: new Map()};
-  for (const concept of Object.keys(lists) as Concept[]) {
-    for (const spelling of lists[concept].flatMap(line => line.split(', ')).flatMap(spellingsOf)) {
+  const lists = languages.flatMap(language => Object.entries(language) as [Concept, string[]][]);
+  for (const [concept, lines] of lists) {
+    for (const spelling of foldText(lines.join(', ')).split(', ').flatMap(spellingsOf)) {
       let node = root;
       for (const letter of spelling.replace(/[ *]/g, '')) {
         const child = node.next.get(letter) ?? {next: new Map()};

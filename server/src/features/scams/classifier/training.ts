@@ -18,6 +18,7 @@ const NEVER_REASSURING = new Set<string>([
   ...HANDING,
   ...PRESSURE,
   'need',
+  'lack',
   'request',
   'profit',
   'recruiting',
