@@ -198,6 +198,16 @@ test('the stand-in refuses a wrong key and a hyphenated id', async () => {
   });
 });
 
+test('the privacy page names each host that the SDK downloads from', () => {
+  const source = readFileSync('node_modules/@tencentcloud/chat/index.js', 'utf8');
+  const hosts = [...source.matchAll(/="(web\.sdk\.[\w.]+)"/g)].map(([, host]) => host);
+  expect(hosts).not.toEqual([]);
+  for (const language of ['en', 'pl']) {
+    const page = readFileSync(`locales/${language}/server/legal.json`, 'utf8');
+    for (const host of hosts) expect(page).toContain(host);
+  }
+});
+
 test("the app's event names are those that the SDK declares", () => {
   const declarations = readFileSync('node_modules/@tencentcloud/chat/index.d.ts', 'utf8');
   for (const [name, value] of Object.entries(EVENT))
