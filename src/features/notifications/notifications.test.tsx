@@ -36,6 +36,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   jest.mocked(getApps).mockReturnValue([{}] as ReturnType<typeof getApps>);
   serveSamples();
+  startPush();
 });
 
 test("without Firebase's files the app runs, never asks, and says so in Settings", async () => {

@@ -37,7 +37,20 @@ function relayTo(listener: (push: ReceivedPush) => void) {
   };
 }
 
+let askedForInitial = false;
+
+/**
+ * iOS keeps every tapped push as the initial one, so asking again would open it again. Android
+ * gives each once, and its process outlives the screen, so there a later start has its own.
+ */
+async function takeInitialPush(): Promise<RemoteMessage | null> {
+  if (askedForInitial && Platform.OS === 'ios') return null;
+  askedForInitial = true;
+  return getInitialNotification(getMessaging());
+}
+
 export const startPush: PushService['startPush'] = () => {
+  askedForInitial = false;
   // The system shows a push in the background, but Android starts this task for it all the same.
   if (hasFirebase()) setBackgroundMessageHandler(getMessaging(), () => Promise.resolve());
 };
@@ -63,7 +76,7 @@ export const dropPushAddress: PushService['dropPushAddress'] = async () => {
 export const listenToPush: PushService['listenToPush'] = ({onAddress, onArrive, onOpen}) => {
   if (!hasFirebase()) return () => undefined;
   const messaging = getMessaging();
-  void getInitialNotification(messaging).then(relayTo(onOpen));
+  void takeInitialPush().then(relayTo(onOpen));
   const stops = [
     onTokenRefresh(messaging, token => onAddress(addressOf(token))),
     onMessage(messaging, relayTo(onArrive)),
