@@ -48,6 +48,8 @@ export async function sendNotice(tx: Tx, deps: Deps, notice: NewNotice): Promise
   });
 }
 
+const STANDINGS: NoticeKind[] = ['suspended', 'taken_down'];
+
 export const mailNotice: Job<{id: string}> = {
   name: 'notices.mail',
   async run({db, mailer, settings}, {id}) {
@@ -56,6 +58,8 @@ export const mailNotice: Job<{id: string}> = {
       .innerJoin('users', 'users.id', 'notices.userId')
       .select(['kind', 'reason', 'note', 'afterReport', 'email', 'language'])
       .where('notices.id', '=', id)
+      // After an outage, "you are suspended" could otherwise arrive when it is no longer true.
+      .where(({or, eb}) => or([eb('withdrawnAt', 'is', null), eb('kind', 'not in', STANDINGS)]))
       .executeTakeFirst();
     if (!notice?.email) return;
 
