@@ -1,7 +1,7 @@
 import {DAY_MS, HOUR_MS} from '../common/calendar.ts';
 
 export const TRIAL_DAYS = 30;
-export const TRIAL_NOTICE_DAYS = 3;
+export const TRIAL_REMINDER_DAYS = 3;
 
 export const COIN_COSTS = {boost: 20, highlight_date: 10} as const;
 export type SpendReason = keyof typeof COIN_COSTS;

@@ -5,7 +5,7 @@ import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {DETACHES_COVERED_SCREENS, TabScene, useColors, useIsDark} from '../components';
 import {useReducedMotion} from '../hooks';
 import {backgrounds, screens, tabs} from './catalogue';
-import type {Standing} from './guards';
+import type {Admission} from './guards';
 import {linkingFor, stateOfLink, type PendingLink} from './links';
 import {TabBar} from './TabBar';
 
@@ -43,13 +43,13 @@ function useNavigationTheme() {
   );
 }
 
-/** Mounted afresh for each standing, so that no screen outlives the right to see it. */
-export function Navigator(props: {standing: Standing; link: PendingLink}): ReactNode {
-  const [standing] = useState(props.standing);
-  const {audiences, home} = standing;
+/** Mounted afresh for each admission, so that no screen outlives the right to see it. */
+export function Navigator(props: {admission: Admission; link: PendingLink}): ReactNode {
+  const [admission] = useState(props.admission);
+  const {audiences, home} = admission;
   const {url, clear} = props.link;
-  const [linked] = useState(() => (url ? stateOfLink(url, standing) : undefined));
-  const linking = useMemo(() => linkingFor(standing), [standing]);
+  const [linked] = useState(() => (url ? stateOfLink(url, admission) : undefined));
+  const linking = useMemo(() => linkingFor(admission), [admission]);
   const open = useMemo(() => screens.filter(({access}) => audiences.includes(access)), [audiences]);
   const reducedMotion = useReducedMotion();
 

@@ -2,12 +2,12 @@ import type {Account} from '../features/auth';
 import type {Audience} from './area';
 
 /** What an account can open, and where it starts. */
-export interface Standing {
+export interface Admission {
   audiences: Audience[];
   home: 'Welcome' | 'Suspended' | 'Setup' | 'Moderation' | 'Tabs';
 }
 
-export function standingOf(account: Exclude<Account, {state: 'loading'}>): Standing {
+export function admissionOf(account: Exclude<Account, {state: 'loading'}>): Admission {
   if (account.state === 'signedOut') return {audiences: ['guest'], home: 'Welcome'};
   if (account.state === 'suspended')
     return {audiences: ['suspended', 'anyAccount'], home: 'Suspended'};

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {Button, Dialogs, Loaded, makeStyles, space} from '../components';
 import {AccountGate, useSignOut, type Account} from '../features/auth';
 import {tabs} from './catalogue';
-import {standingOf} from './guards';
+import {admissionOf} from './guards';
 import {usePendingLink} from './links';
 import {Navigator} from './Navigator';
 
@@ -31,11 +31,11 @@ function RoutesFor({account}: {account: Account}) {
   }
   if (link.url === undefined) return null;
 
-  const standing = standingOf(account);
+  const admission = admissionOf(account);
   const userId = account.state === 'active' ? account.me.userId : null;
   return (
-    <Dialogs key={[userId, ...standing.audiences].join()}>
-      <Navigator standing={standing} link={link} />
+    <Dialogs key={[userId, ...admission.audiences].join()}>
+      <Navigator admission={admission} link={link} />
     </Dialogs>
   );
 }

@@ -3,12 +3,12 @@ import {useCallback, useEffect, useState} from 'react';
 import {Linking} from 'react-native';
 import {apiOrigin} from '../services/device';
 import {screens, tabs} from './catalogue';
-import type {Standing} from './guards';
+import type {Admission} from './guards';
 
 const APP_SCHEME = 'datingservice://';
 
 /** Only the screens that an account can open have addresses, and its home is always beneath them. */
-export function linkingFor({audiences, home}: Standing): LinkingOptions<ParamListBase> {
+export function linkingFor({audiences, home}: Admission): LinkingOptions<ParamListBase> {
   const paths = (entries: {name: string; path: string}[]) =>
     Object.fromEntries(entries.map(({name, path}) => [name, path]));
   const open = paths(screens.filter(({access}) => audiences.includes(access)));
@@ -22,13 +22,16 @@ export function linkingFor({audiences, home}: Standing): LinkingOptions<ParamLis
 }
 
 /** The navigation state that a link leads to, if this account can open it. */
-export function stateOfLink(url: string, standing: Standing): ReturnType<typeof getStateFromPath> {
+export function stateOfLink(
+  url: string,
+  admission: Admission,
+): ReturnType<typeof getStateFromPath> {
   const path = url
     .replace(APP_SCHEME, '/')
     .replace(/^https?:\/\/[^/]+/, '')
     .replace(/#.*/, '');
   try {
-    return getStateFromPath(path, linkingFor(standing).config);
+    return getStateFromPath(path, linkingFor(admission).config);
   } catch {
     // Broken percent-encoding.
     return undefined;

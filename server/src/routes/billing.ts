@@ -9,8 +9,8 @@ import {
   boostProfile,
   claimPurchase,
   coinHistory,
-  receiveAppStoreNotice,
-  receiveGooglePlayNotice,
+  receiveAppStoreNotification,
+  receiveGooglePlayNotification,
 } from '../features/billing/index.ts';
 import {handle} from '../services/http/route.ts';
 
@@ -18,8 +18,11 @@ export const routes = [
   handle(getCoins, ({deps, caller, query}) => coinHistory(deps, caller.userId, query.cursor)),
   handle(spendOnBoost, ({deps, caller, body}) => boostProfile(deps, caller.userId, body.clientId)),
   handle(verifyPurchase, ({deps, caller, body}) => claimPurchase(deps, caller.userId, body)),
-  handle(appStoreNotification, ({deps, body}) => receiveAppStoreNotice(deps, body)),
+  handle(appStoreNotification, ({deps, body}) => receiveAppStoreNotification(deps, body)),
   handle(googlePlayNotification, ({deps, body, request}) =>
-    receiveGooglePlayNotice(deps, {...body.message, authorization: request.headers.authorization}),
+    receiveGooglePlayNotification(deps, {
+      ...body.message,
+      authorization: request.headers.authorization,
+    }),
   ),
 ];

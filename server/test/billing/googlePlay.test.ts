@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {googlePlayNotification} from '#contract/billing/endpoints';
-import {checkDuePurchases, fetchMissedNotices} from '../../src/features/billing/reconcile.ts';
+import {checkDuePurchases, fetchMissedNotifications} from '../../src/features/billing/reconcile.ts';
 import {coinsOf, entitlementOf, startMarket, TESTER, verify} from './market.ts';
 
 const CONSUMED = 'CONSUMPTION_STATE_CONSUMED';
@@ -168,7 +168,7 @@ test('reconciliation finds voided purchases and payments that completed unannoun
   );
   slow.purchase.purchaseStateContext = {purchaseState: 'PURCHASED'};
   world.clock.advance({hours: 1});
-  for (const job of [...fetchMissedNotices, checkDuePurchases]) await world.run(job);
+  for (const job of [...fetchMissedNotifications, checkDuePurchases]) await world.run(job);
 
   expect([await coinsOf(ola), (await entitlementOf(ola)).tier]).toEqual([50, 'free']);
   expect(slow.offer.consumptionState).toBe(CONSUMED);

@@ -15,8 +15,10 @@ test('a store without settings keeps the app retrying, and half its settings sto
   const world = await startWorld();
   const claim = {platform: 'android', productId: 'coins_50', token: 'token'} as const;
   await expect(verify(await world.account(), {claim})).rejects.toMatchObject({status: 503});
-  const notice = world.stranger.call(appStoreNotification, {body: {signedPayload: 'anything'}});
-  await expect(notice).rejects.toMatchObject({status: 404});
+  const notification = world.stranger.call(appStoreNotification, {
+    body: {signedPayload: 'anything'},
+  });
+  await expect(notification).rejects.toMatchObject({status: 404});
 
   const {deps} = world;
   const given = (env: Record<string, string>) => ({...deps, settings: {...deps.settings, env}});

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {trialDaysLeft} from '#contract/billing/rules';
 import {requirePremium} from '../../src/features/billing/index.ts';
-import {noticeEndingTrials} from '../../src/features/billing/trial.ts';
+import {remindOfEndingTrials} from '../../src/features/billing/trial.ts';
 import {
   notificationRequested,
   profileSubmitted,
@@ -82,12 +82,12 @@ test('three days before the trial ends, members who have not subscribed are told
   await verify(jan, await apple.buy('premium_3_months', jan.id));
 
   world.clock.advance({days: 26, hours: 23});
-  await world.run(noticeEndingTrials);
+  await world.run(remindOfEndingTrials);
   expect(told).toEqual([]);
 
   world.clock.advance({hours: 1});
-  await world.run(noticeEndingTrials);
-  await world.run(noticeEndingTrials);
+  await world.run(remindOfEndingTrials);
+  await world.run(remindOfEndingTrials);
   expect(told).toMatchObject([{userId: ola.id, link: '/premium'}]);
   expect(say(told[0]!.text, 'pl')).toContain('31 marca');
 });

@@ -19,7 +19,7 @@ interface Order {
   appleId?: string;
 }
 
-/** The App Store in both environments: the practice store's books, plus notices and outages. */
+/** The App Store in both environments: the practice store's books, plus notifications and outages. */
 export async function startAppStore(now: () => Date) {
   const authority = await createAuthority();
   const control = {down: false, released: true};

@@ -5,7 +5,7 @@ export {PlanPicker} from './premium/PlanPicker';
 export {PremiumCard} from './premium/PremiumCard';
 export {PremiumStatus} from './premium/PremiumStatus';
 export {usePremium} from './premium/usePremium';
-export {CheckoutNotice, useCheckoutNews} from './purchases/CheckoutNotice';
+export {CheckoutBanner, useCheckoutNews} from './purchases/CheckoutBanner';
 export {PurchaseCourier} from './purchases/PurchaseCourier';
 export {RestoreButton} from './purchases/RestoreButton';
 export {ShopNote} from './purchases/ShopNote';

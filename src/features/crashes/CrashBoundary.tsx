@@ -3,7 +3,7 @@ import {getMe} from '#contract/account/me';
 import {isOnline} from '../../services/connectivity';
 import {reportError} from '../../services/crashReports';
 import {forgetAnswers} from '../../services/http';
-import {AppCrashed, PageCrashed} from './CrashNotice';
+import {AppCrashed, PageCrashed} from './Crashed';
 
 interface Props {
   /** Around a page, the way back and the tabs go on working. Around the app, it starts afresh. */
@@ -30,7 +30,7 @@ export class CrashBoundary extends Component<Props, {crashed: boolean}> {
 
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
-    const Notice = this.props.around === 'page' ? PageCrashed : AppCrashed;
-    return <Notice onRetry={this.retry} />;
+    const Apology = this.props.around === 'page' ? PageCrashed : AppCrashed;
+    return <Apology onRetry={this.retry} />;
   }
 }

@@ -7,7 +7,7 @@ import type {ReactNode} from 'react';
 import type {DateView} from '#contract/dates/views';
 import {Button, ListRow, RowGroup, Section} from '../../components';
 import {useNavigate, useNow, useTexts} from '../../hooks';
-import {standingOf} from '../dates';
+import {progressOf} from '../dates';
 import {Afterwards} from './Afterwards';
 import {TrustedPerson} from './TrustedPerson';
 
@@ -21,7 +21,7 @@ const ADVICE = [
 export function DateSafety({date}: {date: DateView}): ReactNode {
   const t = useTexts('dateSafety');
   const {open} = useNavigate();
-  const {status} = standingOf(date, useNow());
+  const {status} = progressOf(date, useNow());
   const {partner, conversationId, safety} = date;
   return (
     <>

@@ -4,11 +4,11 @@ import type {DateView} from '#contract/dates/views';
 import {Button, Column, Row} from '../../components';
 import {useNavigate, useOnline, useTexts} from '../../hooks';
 import {usePremium} from '../billing';
-import type {Standing} from './standing';
+import type {DateProgress} from './progress';
 import {useAnswers} from './useAnswers';
 
 /** The buttons of an open proposal: the recipient's three answers, or the proposer's way out. */
-export function DateAnswers({date, standing}: {date: DateView; standing: Standing}): ReactNode {
+export function DateAnswers({date, progress}: {date: DateView; progress: DateProgress}): ReactNode {
   const t = useTexts('dates');
   const {open} = useNavigate();
   const {isPremium} = usePremium();
@@ -25,8 +25,8 @@ export function DateAnswers({date, standing}: {date: DateView; standing: Standin
     open('ProposeDate', {userId: date.partner.userId, counterTo: date.id});
   }
 
-  if (standing.status !== 'proposed') return null;
-  if (!standing.can('accept'))
+  if (progress.status !== 'proposed') return null;
+  if (!progress.can('accept'))
     return <Button compact variant="quiet" label={t('withdraw')} {...does('withdraw')} />;
   return (
     <Column gap="xs">

@@ -5,10 +5,10 @@ import {useNavigate, useNow, useTexts} from '../../hooks';
 import {DateAnswers} from './DateAnswers';
 import {useDate} from './dateCache';
 import {DateSummary} from './DateSummary';
-import {standingOf, type Standing} from './standing';
+import {progressOf, type DateProgress} from './progress';
 
 /** Names the way to the date's own page by what waits there. */
-function nextStep({safety}: DateView, {status, started}: Standing) {
+function nextStep({safety}: DateView, {status, started}: DateProgress) {
   if (!safety || (status === 'cancelled' && !safety.share)) return null;
   if (started && safety.share && !safety.checkedInAt) return 'checkIn';
   return status === 'done' && !safety.feedback ? 'howWasIt' : 'details';
@@ -26,18 +26,18 @@ export function DateCardView({date, partner, leadsOn = true}: DateCardViewProps)
   const t = useTexts('dates');
   const styles = useStyles();
   const {open} = useNavigate();
-  const standing = standingOf(date, useNow());
-  const step = leadsOn && nextStep(date, standing);
+  const progress = progressOf(date, useNow());
+  const step = leadsOn && nextStep(date, progress);
   return (
     <Card
       role="group"
       aria-label={`${t('date')}: ${date.place}`}
-      style={date.highlighted && standing.status === 'proposed' && styles.highlighted}
+      style={date.highlighted && progress.status === 'proposed' && styles.highlighted}
     >
       {partner}
       {!!partner && <Divider />}
-      <DateSummary date={date} standing={standing} />
-      <DateAnswers key={date.id} date={date} standing={standing} />
+      <DateSummary date={date} progress={progress} />
+      <DateAnswers key={date.id} date={date} progress={progress} />
       {step && (
         <Button
           compact

@@ -7,7 +7,7 @@ import {useDownload, useNow, useOnline, useTexts} from '../../hooks';
 import {useDate} from './dateCache';
 import {DateCardView} from './DateCard';
 import {PartnerRow} from './PartnerRow';
-import {standingOf} from './standing';
+import {progressOf} from './progress';
 import {useAnswers} from './useAnswers';
 
 function Details({date, children}: {date: DateView; children: ReactNode}) {
@@ -16,7 +16,7 @@ function Details({date, children}: {date: DateView; children: ReactNode}) {
   const disabled = !useOnline();
   const {answer, sending} = useAnswers(date.id);
   const download = useDownload(getDateCalendar);
-  const {status, can} = standingOf(date, useNow());
+  const {status, can} = progressOf(date, useNow());
   const liesAhead = status === 'accepted' && can('cancel');
 
   async function addToCalendar() {

@@ -13,7 +13,7 @@ import {tabOf, type DateStatus} from '#contract/dates/machine';
 import type {DateView} from '#contract/dates/views';
 import {Column, Icon, Row, Tag, Text, type ColorName, type Glyph} from '../../components';
 import {useFormats, useNow, useTexts} from '../../hooks';
-import type {Standing} from './standing';
+import type {DateProgress} from './progress';
 
 const SHOW_YEAR_AFTER_MS = 90 * DAY_MS;
 
@@ -27,10 +27,10 @@ const LOOKS: Record<DateStatus, {icon: Glyph; color: ColorName}> = {
   cancelled: {icon: CalendarX, color: 'muted'},
 };
 
-export function DateSummary({date, standing}: {date: DateView; standing: Standing}): ReactNode {
+export function DateSummary({date, progress}: {date: DateView; progress: DateProgress}): ReactNode {
   const t = useTexts('dates');
   const formats = useFormats();
-  const {status, started} = standing;
+  const {status, started} = progress;
   const {icon, color} = LOOKS[status];
   const ink = tabOf(status) === 'past' && status !== 'done' ? 'muted' : 'text';
   const isLongAgo = useNow().getTime() - Date.parse(date.startsAt) > SHOW_YEAR_AFTER_MS;

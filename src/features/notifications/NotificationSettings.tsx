@@ -10,7 +10,7 @@ import {useOnline, useQuery, useSettingsAction, useTexts} from '../../hooks';
 import {call, updateQueries} from '../../services/http';
 import {askPermission, usePushPermission} from './permission';
 
-function PermissionNotice() {
+function PermissionBanner() {
   const t = useTexts('notifications');
   const permission = usePushPermission();
   const settings = useSettingsAction();
@@ -48,7 +48,7 @@ export function NotificationSettings(): ReactNode {
 
   return (
     <Section title={t('title')} hint={t('discreet')}>
-      <PermissionNotice />
+      <PermissionBanner />
       <Loaded query={query}>
         {settings => (
           <RowGroup>

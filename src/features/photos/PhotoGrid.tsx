@@ -6,7 +6,7 @@ import {PHOTO_COUNT} from '#contract/profile/limits';
 import {Button, Field, FieldError, Row, type Binding} from '../../components';
 import {useSay, useTexts} from '../../hooks';
 import {pickPhotos, type PhotoSource} from '../../services/photoPicker';
-import {PickerNotice, UploadFailure, type PickerProblem} from './banners';
+import {PickerBanner, UploadFailure, type PickerProblem} from './banners';
 import {EmptyTile, PhotoTile, TileGrid, UploadTile, type GridPhoto} from './tiles';
 import {usePhotoMenu} from './usePhotoMenu';
 import type {Uploads} from './useUploads';
@@ -77,7 +77,7 @@ export function PhotoGrid({
           onRetry={() => uploads.send(item.upload.picked)}
         />
       ))}
-      {problem && <PickerNotice {...problem} />}
+      {problem && <PickerBanner {...problem} />}
       {room > 0 && (
         <Row wrap style={styles.buttons}>
           <Button

@@ -10,7 +10,7 @@ export interface PickerProblem {
   status: 'denied' | 'unavailable';
 }
 
-export function PickerNotice({source, status}: PickerProblem): ReactNode {
+export function PickerBanner({source, status}: PickerProblem): ReactNode {
   const t = useTexts('photos');
   const action = useSettingsAction();
   if (status === 'unavailable') return <FieldError message={t(`${source}Unavailable`)} />;

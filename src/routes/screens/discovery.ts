@@ -4,7 +4,6 @@ import type {Area} from '../area';
 declare module '../../hooks/useNavigate' {
   interface RouteParams {
     FindFriends: undefined;
-    DealBreakers: undefined;
     SavedSearches: undefined;
   }
 }
@@ -19,11 +18,6 @@ export const discovery: Area = {
       path: 'find-friends',
       access: 'member',
       page: () => import('../../pages/FindFriendsPage'),
-    },
-    DealBreakers: {
-      path: 'deal-breakers',
-      access: 'member',
-      page: () => import('../../pages/DealBreakersPage'),
     },
     SavedSearches: {
       path: 'saved-searches',

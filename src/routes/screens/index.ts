@@ -1,24 +1,38 @@
 import {account} from './account';
 import {auth} from './auth';
 import {billing} from './billing';
+import {blocks} from './blocks';
 import {chat} from './chat';
 import {dates} from './dates';
+import {dealBreakers} from './dealBreakers';
 import {discovery} from './discovery';
+import {favourites} from './favourites';
+import {friends} from './friends';
+import {members} from './members';
+import {moderation} from './moderation';
+import {moderationNotices} from './moderationNotices';
 import {notifications} from './notifications';
 import {profile} from './profile';
-import {social} from './social';
-import {trust} from './trust';
+import {reports} from './reports';
+import {verification} from './verification';
 import type {Area} from '../area';
 
 export const areas: Area[] = [
   account,
+  auth,
   billing,
+  blocks,
   chat,
   dates,
+  dealBreakers,
   discovery,
+  favourites,
+  friends,
+  members,
+  moderation,
+  moderationNotices,
   notifications,
   profile,
-  auth,
-  social,
-  trust,
+  reports,
+  verification,
 ];

@@ -4,7 +4,6 @@ import type {Area} from '../area';
 declare module '../../hooks/useNavigate' {
   interface RouteParams {
     Setup: undefined;
-    Member: {userId: string};
     MyProfile: undefined;
     /** Without a part, all of the profile. */
     EditProfile: {part?: ProfilePart} | undefined;
@@ -14,11 +13,6 @@ declare module '../../hooks/useNavigate' {
 export const profile: Area = {
   screens: {
     Setup: {path: 'setup', access: 'newcomer', page: () => import('../../pages/SetupPage')},
-    Member: {
-      path: 'members/:userId',
-      access: 'member',
-      page: () => import('../../pages/MemberPage'),
-    },
     MyProfile: {path: 'profile', access: 'member', page: () => import('../../pages/MyProfilePage')},
     EditProfile: {
       path: 'profile/edit',

@@ -1,19 +1,19 @@
 import type {Feature} from '../../services/feature.ts';
 import {entitlementOf} from './entitlement.ts';
-import {checkDuePurchases, fetchMissedNotices, forgetOldRecords} from './reconcile.ts';
+import {checkDuePurchases, fetchMissedNotifications, forgetOldRecords} from './reconcile.ts';
 import {refreshPurchase} from './refreshPurchase.ts';
 import {appStoreSettings, googlePlaySettings, testerSettings} from './settings.ts';
 import {stores} from './stores.ts';
-import {noticeEndingTrials, startTrial} from './trial.ts';
+import {remindOfEndingTrials, startTrial} from './trial.ts';
 
 export const feature: Feature = {
   settings: [appStoreSettings, googlePlaySettings, testerSettings],
   jobs: [
     refreshPurchase,
     checkDuePurchases,
-    ...fetchMissedNotices,
+    ...fetchMissedNotifications,
     forgetOldRecords,
-    noticeEndingTrials,
+    remindOfEndingTrials,
   ],
   reactions: [startTrial],
 

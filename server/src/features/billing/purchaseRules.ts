@@ -1,7 +1,11 @@
 import {PACK_COINS} from '#contract/billing/products';
 import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
 import {later} from '../../services/clock.ts';
-import type {PurchaseState, PurchaseStatus, StoreNotice} from '../../services/stores/types.ts';
+import type {
+  PurchaseState,
+  PurchaseStatus,
+  StoreNotification,
+} from '../../services/stores/types.ts';
 
 /** `replaced`: a change of plan on Google Play carried it over to a new purchase. */
 export type PurchaseStanding = PurchaseStatus | 'replaced';
@@ -25,7 +29,7 @@ export function coinsWorth(state: PurchaseState, standing: PurchaseStanding): nu
  */
 export function voidedOrderOf(
   state: PurchaseState,
-  news: StoreNotice['voided'],
+  news: StoreNotification['voided'],
   remembered: string | null,
 ): string | null {
   const current = state.orderId ?? '';

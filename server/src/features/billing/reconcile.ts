@@ -4,14 +4,14 @@ import {PLATFORMS} from '#contract/billing/products';
 import {DAY_MS} from '#contract/common/calendar';
 import {later} from '../../services/clock.ts';
 import type {Deps, Job} from '../../services/deps.ts';
-import {acceptNotice} from './storeNotifications.ts';
+import {acceptNotification} from './storeNotifications.ts';
 import {refreshPurchase} from './refreshPurchase.ts';
 import {stores} from './stores.ts';
 
 const BATCH = 200;
 /** Both stores keep thirty days of what we may have missed. */
 const LOOK_BACK_MS = 29 * DAY_MS;
-const KEEP_NOTICES_MS = 45 * DAY_MS;
+const KEEP_NOTIFICATIONS_MS = 45 * DAY_MS;
 /** Longer than the longest plan, so that a deleted member's subscription can still be moved. */
 const KEEP_UNLINKED_MS = UNLINKED_PURCHASE_DAYS * DAY_MS;
 
@@ -43,15 +43,15 @@ export const checkDuePurchases: Job = {
 };
 
 /** One job for each store, so that an outage of one does not hold up the other. */
-export const fetchMissedNotices: Job[] = PLATFORMS.map(platform => ({
+export const fetchMissedNotifications: Job[] = PLATFORMS.map(platform => ({
   name: `billing.fetch-missed-notices.${platform}`,
   cron: '23 * * * *',
   async run(deps) {
     const store = (await deps.use(stores))[platform];
     if (!store) return;
     const now = deps.clock.now();
-    for await (const notification of store.missedNotices(later(now, -LOOK_BACK_MS), now)) {
-      await acceptNotice(deps, notification);
+    for await (const notification of store.missedNotifications(later(now, -LOOK_BACK_MS), now)) {
+      await acceptNotification(deps, notification);
     }
   },
 }));
@@ -63,7 +63,7 @@ export const forgetOldRecords: Job = {
     const now = clock.now();
     await db
       .deleteFrom('storeNotices')
-      .where('receivedAt', '<', later(now, -KEEP_NOTICES_MS))
+      .where('receivedAt', '<', later(now, -KEEP_NOTIFICATIONS_MS))
       .execute();
     await db
       .deleteFrom('purchases')

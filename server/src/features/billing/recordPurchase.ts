@@ -5,7 +5,7 @@ import {anyId} from '../../services/database/anyId.ts';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {StoreOutage} from '../../services/stores/errors.ts';
-import type {PurchaseRef, PurchaseState, StoreNotice} from '../../services/stores/types.ts';
+import type {PurchaseRef, PurchaseState, StoreNotification} from '../../services/stores/types.ts';
 import {lockMembers} from '../users/index.ts';
 import {appendToLedger} from './ledger.ts';
 import {
@@ -26,7 +26,7 @@ export interface Sighting {
   askedAt: Date;
   isTester(email: string): boolean;
   claimant?: string;
-  voided?: StoreNotice['voided'];
+  voided?: StoreNotification['voided'];
 }
 
 export interface Verdict {

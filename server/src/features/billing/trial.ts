@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {meChanged} from '#contract/account/me';
-import {TRIAL_NOTICE_DAYS} from '#contract/billing/rules';
+import {TRIAL_REMINDER_DAYS} from '#contract/billing/rules';
 import {DAY_MS} from '#contract/common/calendar';
 import {LOCALES} from '#contract/common/wording';
 import {later} from '../../services/clock.ts';
@@ -30,14 +30,14 @@ function endingText(end: Date): Saying {
     });
 }
 
-function noticeBatch(deps: Deps, now: Date): Promise<number> {
+function remindBatch(deps: Deps, now: Date): Promise<number> {
   const endedIfStartedBy = later(now, -TRIAL_MS);
   return deps.db.transaction().execute(async tx => {
     const ending = await tx
       .selectFrom('users')
       .select(['id', 'installTrialStart'])
       .where('installTrialStart', '>', endedIfStartedBy)
-      .where('installTrialStart', '<=', later(endedIfStartedBy, TRIAL_NOTICE_DAYS * DAY_MS))
+      .where('installTrialStart', '<=', later(endedIfStartedBy, TRIAL_REMINDER_DAYS * DAY_MS))
       .where('status', '=', 'active')
       .where(sql<boolean>`not exists (select from trial_notices where user_id = users.id)`)
       .where(sql<boolean>`not ${isSubscribedSql(sql.ref('users.id'), now)}`)
@@ -59,12 +59,12 @@ function noticeBatch(deps: Deps, now: Date): Promise<number> {
   });
 }
 
-export const noticeEndingTrials: Job = {
+export const remindOfEndingTrials: Job = {
   name: 'billing.notice-ending-trials',
   // By day only: it is not news to be woken for.
   cron: '11 9-20 * * *',
   async run(deps) {
     const now = deps.clock.now();
-    while ((await noticeBatch(deps, now)) === BATCH);
+    while ((await remindBatch(deps, now)) === BATCH);
   },
 };

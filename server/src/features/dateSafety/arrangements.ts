@@ -103,6 +103,6 @@ export function recordFeedback(
     if (!safety?.mutualYes) return;
     const partnerId = partnerIn(date, userId);
     await deps.events.publish(tx, [partnerId], dateChanged, {id: dateId});
-    await notifyOfDate(tx, deps, {notice: 'mutualYes', dateId, userId: partnerId, aboutId: userId});
+    await notifyOfDate(tx, deps, {news: 'mutualYes', dateId, userId: partnerId, aboutId: userId});
   });
 }

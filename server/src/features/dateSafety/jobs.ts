@@ -15,7 +15,7 @@ export const remindToCheckIn: Job = {
         .where('remindAt', '<=', deps.clock.now())
         .returning(['dateId', 'userId'])
         .execute();
-      for (const waiting of due) await notifyOfDate(tx, deps, {notice: 'checkIn', ...waiting});
+      for (const waiting of due) await notifyOfDate(tx, deps, {news: 'checkIn', ...waiting});
     }),
 };
 

@@ -56,7 +56,7 @@ function describe(date: SharedDate, language: Language, now: Date): Html {
     not_started: ['card', t('notStarted'), t('expected')],
     awaited: ['card', t('awaited'), t('expected')],
     safe: ['good', t('safe'), t('checkedIn')],
-    overdue: ['notice', t('overdue'), t('missed')],
+    overdue: ['warning', t('overdue'), t('missed')],
   }[checkInState(startsAt, checkedInAt !== null, now)];
 
   return html`<section class="${tone}" role="status">

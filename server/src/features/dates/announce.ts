@@ -2,8 +2,8 @@ import type {Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {notificationRequested} from '../signals.ts';
 
-interface Notice {
-  notice:
+interface DateNews {
+  news:
     | 'proposed'
     | 'countered'
     | 'accepted'
@@ -22,23 +22,23 @@ interface Notice {
 export function notifyOfDate(
   tx: Tx,
   deps: Deps,
-  {notice, dateId, userId, aboutId}: Notice,
+  {news, dateId, userId, aboutId}: DateNews,
 ): Promise<void> {
   return deps.emit(tx, notificationRequested, {
     userId,
     aboutId,
     kind: 'dates',
-    key: `date ${dateId} ${notice}`,
-    text: `server/dates:push.${notice}`,
+    key: `date ${dateId} ${news}`,
+    text: `server/dates:push.${news}`,
     link: `/dates/${dateId}`,
   });
 }
 
 /** A job, so that a suspension does not wait for a push to each of many partners. */
-export const tellOfSevering: Job<{toTell: Pick<Notice, 'dateId' | 'userId'>[]}> = {
+export const tellOfSevering: Job<{toTell: Pick<DateNews, 'dateId' | 'userId'>[]}> = {
   name: 'dates.tell-of-severing',
   run: (deps, {toTell}) =>
     deps.db.transaction().execute(async tx => {
-      for (const one of toTell) await notifyOfDate(tx, deps, {...one, notice: 'severed'});
+      for (const one of toTell) await notifyOfDate(tx, deps, {...one, news: 'severed'});
     }),
 };

@@ -13,7 +13,7 @@ import {reminderTime} from './reminders.ts';
 import type {DateRow} from './tables.ts';
 import {loadDate, underTab} from './views.ts';
 
-const NOTICE_OF = {accept: 'accepted', decline: 'declined', cancel: 'cancelled'} as const;
+const NEWS_OF = {accept: 'accepted', decline: 'declined', cancel: 'cancelled'} as const;
 
 interface Move {
   action: DateAction;
@@ -71,7 +71,7 @@ export function answerDate(
   deps: Deps,
   userId: string,
   id: string,
-  action: keyof typeof NOTICE_OF,
+  action: keyof typeof NEWS_OF,
 ): Promise<DateView> {
   return deps.db.transaction().execute(async tx => {
     // Before the date is locked, which is the order in which a counter-proposal takes the two rows.
@@ -79,7 +79,7 @@ export function answerDate(
     const date = await lockDate(tx, userId, id);
     if (await applyMove(tx, deps, [date], {action, userId, now: deps.clock.now()})) {
       await notifyOfDate(tx, deps, {
-        notice: NOTICE_OF[action],
+        news: NEWS_OF[action],
         dateId: id,
         userId: partnerIn(date, userId),
         aboutId: userId,

@@ -64,7 +64,7 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
       .execute();
     await deps.events.publish(tx, [proposerId, recipientId], dateChanged, {id});
     await notifyOfDate(tx, deps, {
-      notice: counterTo ? 'countered' : 'proposed',
+      news: counterTo ? 'countered' : 'proposed',
       dateId: id,
       userId: recipientId,
       aboutId: proposerId,

@@ -36,7 +36,7 @@ export const remindOfDates: Job = {
         .execute();
       for (const date of due.filter(({startsAt}) => startsAt > now)) {
         for (const userId of [date.proposerId, date.recipientId]) {
-          await notifyOfDate(tx, deps, {notice: 'reminder', dateId: date.id, userId});
+          await notifyOfDate(tx, deps, {news: 'reminder', dateId: date.id, userId});
         }
       }
     }),

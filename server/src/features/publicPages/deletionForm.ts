@@ -16,7 +16,7 @@ export const deletionForm: PublicForm = {
           ${textField(state, 'code', 'server/publicPages:deletionForm.code')}`
       : textField(state, 'email', 'server/publicPages:deletionForm.email', 'email');
     return html`<p>${say('server/publicPages:deletionForm.lead', language)}</p>
-      <div class="notice">
+      <div class="warning">
         ${DELETION_WARNINGS.map(warning => html`<p>${say(warning, language)}</p>`)}
       </div>
       <form method="post">

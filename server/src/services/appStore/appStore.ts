@@ -6,7 +6,7 @@ import {
 } from '@apple/app-store-server-library';
 import {isPack, isPlan} from '#contract/billing/products';
 import {StoreOutage, StoreRejection} from '../stores/errors.ts';
-import type {AppStore, PurchaseRef, PurchaseState, StoreNotice} from '../stores/types.ts';
+import type {AppStore, PurchaseRef, PurchaseState, StoreNotification} from '../stores/types.ts';
 import {ask, inAnyEnvironment, type AppStoreEnvironment} from './environment.ts';
 import {coinsState, subscriptionState} from './states.ts';
 
@@ -43,10 +43,10 @@ async function lookUpSubscription({client, verifier}: AppStoreEnvironment, id: s
   );
 }
 
-async function readNotice(
+async function readNotification(
   environments: AppStoreEnvironment[],
   signedPayload: string,
-): Promise<StoreNotice | null> {
+): Promise<StoreNotification | null> {
   const [environment, {notificationUUID, data}] = await inAnyEnvironment(environments, verifier =>
     verifier.verifyAndDecodeNotification(signedPayload),
   );
@@ -63,8 +63,8 @@ async function* undelivered(environment: AppStoreEnvironment, since: Date, now: 
   do {
     const page = await ask(environment.client.getNotificationHistory(token ?? null, request));
     for (const {signedPayload} of page.notificationHistory ?? []) {
-      const notice = signedPayload && (await readNotice([environment], signedPayload));
-      if (notice) yield notice;
+      const notification = signedPayload && (await readNotification([environment], signedPayload));
+      if (notification) yield notification;
     }
     token = page.hasMore ? page.paginationToken : undefined;
   } while (token);
@@ -89,9 +89,9 @@ export function createAppStore(environments: AppStoreEnvironment[]): AppStore {
       return (kind === 'coins' ? lookUpCoins : lookUpSubscription)(environment, id);
     },
 
-    readNotice: ({signedPayload}) => readNotice(environments, signedPayload),
+    readNotification: ({signedPayload}) => readNotification(environments, signedPayload),
 
-    async *missedNotices(since, now) {
+    async *missedNotifications(since, now) {
       // Production answers 401 until the app's first release, while testers buy in Sandbox.
       const failures: unknown[] = [];
       for (const environment of environments) {

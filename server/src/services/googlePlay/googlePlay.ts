@@ -7,8 +7,8 @@ import {createRemoteJWKSet} from 'jose';
 import * as z from 'zod';
 import {isPack, isPlan} from '#contract/billing/products';
 import {STORE_TIMEOUT_MS, StoreOutage, StoreRejection} from '../stores/errors.ts';
-import type {GooglePlay, StoreNotice} from '../stores/types.ts';
-import {authenticatePush, noticeOf, playRef, type PushIdentity} from './notifications.ts';
+import type {GooglePlay, StoreNotification} from '../stores/types.ts';
+import {authenticatePush, notificationOf, playRef, type PushIdentity} from './notifications.ts';
 import {coinsState, subscriptionState} from './states.ts';
 
 /** A token becomes part of a URL path. */
@@ -85,14 +85,14 @@ export function createGooglePlay({packageName, api, push}: Connection): GooglePl
       );
     },
 
-    async readNotice({authorization, data, messageId}, now) {
+    async readNotification({authorization, data, messageId}, now) {
       await authenticatePush(push, authorization, now);
-      return noticeOf(packageName, messageId, data);
+      return notificationOf(packageName, messageId, data);
     },
 
     // The list does not say what kind each purchase is, so it is read with and without
     // subscriptions. The longer one goes first: a pack voided in between is then in both or neither.
-    async *missedNotices(since): AsyncIterable<StoreNotice> {
+    async *missedNotifications(since): AsyncIterable<StoreNotification> {
       const all = await voidedSince(since, true);
       const packs = await voidedSince(since, false);
       const packTokens = new Set(packs.map(pack => pack.purchaseToken));

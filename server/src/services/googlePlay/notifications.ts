@@ -1,7 +1,7 @@
 import {errors, jwtVerify, type JWTVerifyGetKey} from 'jose';
 import * as z from 'zod';
 import {StoreOutage, StoreRejection} from '../stores/errors.ts';
-import type {PurchaseRef, StoreNotice} from '../stores/types.ts';
+import type {PurchaseRef, StoreNotification} from '../stores/types.ts';
 
 export interface PushIdentity {
   keys: JWTVerifyGetKey;
@@ -65,7 +65,11 @@ function decode(data: string) {
 }
 
 /** Null for whatever is not about our purchases, since Pub/Sub would resend a refusal for days. */
-export function noticeOf(packageName: string, id: string, data: string): StoreNotice | null {
+export function notificationOf(
+  packageName: string,
+  id: string,
+  data: string,
+): StoreNotification | null {
   const message = decode(data);
   if (message?.packageName !== packageName) return null;
   const {

@@ -15,8 +15,8 @@ const STYLE = html`<style>
     --on-accent: #fff;
     --good: #2f6b4f;
     --good-fill: #e6f0e9;
-    --notice: #6a4708;
-    --notice-fill: #fbebcb;
+    --warning: #6a4708;
+    --warning-fill: #fbebcb;
     --danger: #b3261e;
   }
   @media (prefers-color-scheme: dark) {
@@ -31,8 +31,8 @@ const STYLE = html`<style>
       --on-accent: #1a1517;
       --good: #9ad3b2;
       --good-fill: #20352a;
-      --notice: #f3d28e;
-      --notice-fill: #3b2e12;
+      --warning: #f3d28e;
+      --warning-fill: #3b2e12;
       --danger: #ffb4ab;
     }
   }
@@ -83,7 +83,7 @@ const STYLE = html`<style>
   }
   .card,
   .good,
-  .notice {
+  .warning {
     margin: 16px 0;
     padding: 16px;
     border-radius: 18px;
@@ -96,9 +96,9 @@ const STYLE = html`<style>
     background: var(--good-fill);
     color: var(--good);
   }
-  .notice {
-    background: var(--notice-fill);
-    color: var(--notice);
+  .warning {
+    background: var(--warning-fill);
+    color: var(--warning);
   }
   .error {
     color: var(--danger);
@@ -144,7 +144,7 @@ export function pageLanguage(request: FastifyRequest): Language {
   return languageOf(typeof lang === 'string' ? lang : request.headers['accept-language']);
 }
 
-/** A page for people without the app. Classes: `card`, `good`, `notice`, `muted`, `error`. */
+/** A page for people without the app. Classes: `card`, `good`, `warning`, `muted`, `error`. */
 export function renderPage(
   reply: FastifyReply,
   page: {language: Language; title: string; body: Html},

@@ -44,7 +44,7 @@ export interface SubscriptionState extends CommonState {
 export type PurchaseState = CoinsState | SubscriptionState;
 
 /** Word from a store that a purchase changed. What changed is then asked of the store. */
-export interface StoreNotice {
+export interface StoreNotification {
   id: string;
   ref: PurchaseRef;
   /** Set when Google Play refunded an order in full, which the purchase itself may not show. */
@@ -57,9 +57,9 @@ export interface Store<Message> {
   identify(claim: {productId: string; token: string}): Promise<PurchaseRef>;
   lookUp(ref: PurchaseRef): Promise<PurchaseState>;
   /** Authenticates a notification. Null when it is genuine but concerns no purchase. */
-  readNotice(message: Message, now: Date): Promise<StoreNotice | null>;
-  /** Notices since then that may never have reached us. */
-  missedNotices(since: Date, now: Date): AsyncIterable<StoreNotice>;
+  readNotification(message: Message, now: Date): Promise<StoreNotification | null>;
+  /** Notifications since then that may never have reached us. */
+  missedNotifications(since: Date, now: Date): AsyncIterable<StoreNotification>;
   acknowledge?(ref: PurchaseRef, state: PurchaseState): Promise<void>;
 }
 

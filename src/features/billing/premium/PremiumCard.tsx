@@ -18,7 +18,7 @@ import {
 import {useTexts} from '../../../hooks';
 import {ManageButton} from '../purchases/ManageButton';
 import {usePremium} from './usePremium';
-import {useStanding} from './useStanding';
+import {usePremiumSummary} from './usePremiumSummary';
 
 function Benefit({icon, label}: {icon: Glyph; label: string}) {
   return (
@@ -36,23 +36,23 @@ export function PremiumCard(): ReactNode {
   const t = useTexts('premium');
   const styles = useStyles();
   const {subscription} = usePremium();
-  const standing = useStanding();
+  const summary = usePremiumSummary();
   return (
     <Card flush>
-      <Column style={styles.standing}>
+      <Column style={styles.summary}>
         <Row gap="lg" wrap align="flex-start">
           <View style={styles.arch}>
             <Icon icon={Gem} size={24} color="onAccent" />
           </View>
           <Column gap="xs" style={styles.words}>
             <Text variant="name" level={2}>
-              {standing.title}
+              {summary.title}
             </Text>
-            <Text variant="caption">{standing.detail}</Text>
+            <Text variant="caption">{summary.detail}</Text>
           </Column>
         </Row>
-        {standing.kind === 'trial' && (
-          <ProgressBar share={standing.daysLeft / TRIAL_DAYS} label={t('trialProgress')} />
+        {summary.kind === 'trial' && (
+          <ProgressBar share={summary.daysLeft / TRIAL_DAYS} label={t('trialProgress')} />
         )}
         {subscription && <ManageButton subscription={subscription} />}
       </Column>
@@ -68,7 +68,7 @@ export function PremiumCard(): ReactNode {
 }
 
 const useStyles = makeStyles(colors => ({
-  standing: {padding: space.lg, backgroundColor: colors.accentFill},
+  summary: {padding: space.lg, backgroundColor: colors.accentFill},
   arch: {
     width: 48,
     height: 60,

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gem from 'lucide-react-native/icons/gem';
 import type {ReactNode} from 'react';
-import {TRIAL_NOTICE_DAYS} from '#contract/billing/rules';
+import {TRIAL_REMINDER_DAYS} from '#contract/billing/rules';
 import {
   Banner,
   Icon,
@@ -14,18 +14,18 @@ import {
   Touchable,
 } from '../../../components';
 import {useNavigate, useTexts} from '../../../hooks';
-import {useStanding} from './useStanding';
+import {usePremiumSummary} from './usePremiumSummary';
 
 /** The trial's days, or a failed payment. Free members and subscribers are left in peace. */
 export function PremiumStatus(): ReactNode {
   const t = useTexts('premium');
   const styles = useStyles();
   const {open} = useNavigate();
-  const standing = useStanding();
-  const {title, detail} = standing;
+  const summary = usePremiumSummary();
+  const {title, detail} = summary;
   const onPress = () => open('Premium');
 
-  if (standing.kind === 'paymentFailed') {
+  if (summary.kind === 'paymentFailed') {
     return (
       <Banner
         icon={CreditCard}
@@ -35,8 +35,8 @@ export function PremiumStatus(): ReactNode {
       />
     );
   }
-  if (standing.kind !== 'trial') return null;
-  if (standing.daysLeft <= TRIAL_NOTICE_DAYS) {
+  if (summary.kind !== 'trial') return null;
+  if (summary.daysLeft <= TRIAL_REMINDER_DAYS) {
     return (
       <Banner
         tone="accent"

@@ -11,7 +11,7 @@ import {useAnnouncement, useQuery, useTexts} from '../../../hooks';
 import {History} from '../members/History';
 import {LookUp} from '../members/LookUp';
 import {MemberHeading} from '../members/MemberHeading';
-import {Signals} from '../members/Signals';
+import {WarningSigns} from '../members/WarningSigns';
 import {Failures} from '../queue/Failures';
 import type {Review} from '../queue/useReview';
 import {ReasonSheet} from '../ReasonSheet';
@@ -65,7 +65,7 @@ function OpenCase({view, review}: {view: CaseView; review: Review}) {
           />
         )}
         {member && <MemberHeading member={member} linked />}
-        {member && <Signals member={member} />}
+        {member && <WarningSigns member={member} />}
         <CaseBody
           details={details}
           member={member}

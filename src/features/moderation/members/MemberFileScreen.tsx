@@ -5,7 +5,7 @@ import {useQuery, useTexts} from '../../../hooks';
 import {CurrentProfile} from '../case/CaseBody';
 import {AuditLog, History} from './History';
 import {MemberHeading} from './MemberHeading';
-import {Signals} from './Signals';
+import {WarningSigns} from './WarningSigns';
 import {StandingActions} from './StandingActions';
 
 export function MemberFileScreen({userId}: {userId: string}): ReactNode {
@@ -17,7 +17,7 @@ export function MemberFileScreen({userId}: {userId: string}): ReactNode {
           <>
             <MemberHeading member={member} />
             <StandingActions {...member} />
-            <Signals member={member} />
+            <WarningSigns member={member} />
             <CurrentProfile member={member} />
             <History member={member} />
           </>

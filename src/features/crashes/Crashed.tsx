@@ -9,7 +9,7 @@ interface Props {
   onRetry: () => void;
 }
 
-function Notice({onRetry, level}: Props & {level?: 1}) {
+function Apology({onRetry, level}: Props & {level?: 1}) {
   const t = useTexts('crashes');
   const common = useTexts('common');
   useAnnouncement(t('title'));
@@ -28,7 +28,7 @@ export function PageCrashed(props: Props): ReactNode {
   const t = useTexts('crashes');
   return (
     <Screen title={t('heading')}>
-      <Notice {...props} />
+      <Apology {...props} />
     </Screen>
   );
 }
@@ -38,7 +38,7 @@ export function AppCrashed(props: Props): ReactNode {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Notice {...props} level={1} />
+        <Apology {...props} level={1} />
       </ScrollView>
     </SafeAreaView>
   );

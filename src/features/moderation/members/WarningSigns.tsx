@@ -5,17 +5,17 @@ import type {MemberFile} from '#contract/moderation/views';
 import {Banner, Photo, Row, space, Text, Touchable} from '../../../components';
 import {useNavigate, useTexts} from '../../../hooks';
 
-export function Signals({member: {signals, photos}}: {member: MemberFile}): ReactNode {
+export function WarningSigns({member: {signals, photos}}: {member: MemberFile}): ReactNode {
   const t = useTexts('moderationMember');
   const {open} = useNavigate();
   if (signals.length === 0) return null;
 
-  const matches = signals.filter(signal => signal.kind === 'similar_photo');
-  const sentences = signals.flatMap(signal => {
-    if (signal.kind === 'pasted_opener') return t(signal.kind, {count: signal.recipients});
-    if (signal.kind === 'contact_details')
-      return t(signal.kind, {found: signal.found.map(kind => t(kind)).join(', ')});
-    return signal.kind === 'rejoined' ? t(signal.kind) : [];
+  const matches = signals.filter(sign => sign.kind === 'similar_photo');
+  const sentences = signals.flatMap(sign => {
+    if (sign.kind === 'pasted_opener') return t(sign.kind, {count: sign.recipients});
+    if (sign.kind === 'contact_details')
+      return t(sign.kind, {found: sign.found.map(kind => t(kind)).join(', ')});
+    return sign.kind === 'rejoined' ? t(sign.kind) : [];
   });
   if (matches.length > 0) sentences.push(t('similar_photo'));
 

@@ -39,7 +39,7 @@ export function useCheckoutNews(): News | null {
   return news && {kind: news.kind, message: news.kind === 'refused' ? news.message : t(news.kind)};
 }
 
-export function CheckoutNotice({kind, message}: News): ReactNode {
+export function CheckoutBanner({kind, message}: News): ReactNode {
   const t = useTexts('common');
   useAnnouncement(message);
   return (

@@ -4,12 +4,12 @@ import {useFormats, useNow, useTexts} from '../../../hooks';
 import {useStoreName} from '../purchases/useStoreName';
 import {usePremium} from './usePremium';
 
-export type Standing = {title: string; detail: string} & (
+export type PremiumSummary = {title: string; detail: string} & (
   {kind: 'trial'; daysLeft: number} | {kind: 'free' | 'subscribed' | 'paymentFailed' | 'paused'}
 );
 
 /** Where the member stands with Premium, in words. */
-export function useStanding(): Standing {
+export function usePremiumSummary(): PremiumSummary {
   const t = useTexts('premium');
   const {date} = useFormats();
   const now = useNow();

@@ -1,0 +1,17 @@
+import type {Area} from '../area';
+
+declare module '../../hooks/useNavigate' {
+  interface RouteParams {
+    DealBreakers: undefined;
+  }
+}
+
+export const dealBreakers: Area = {
+  screens: {
+    DealBreakers: {
+      path: 'deal-breakers',
+      access: 'member',
+      page: () => import('../../pages/DealBreakersPage'),
+    },
+  },
+};
