@@ -1,7 +1,7 @@
 export {discoverCriteria, friendCriteria, searchCriteria, todayAt} from './criteria.ts';
 export {isListed, loadListings, viewerJson, withAcquaintances, withIds} from './listings.ts';
 export {liveIndex} from './liveIndex.ts';
-export type {Leader, Position} from './memory/leaders.ts';
+export type {Position} from './memory/leaders.ts';
 export {MemberIndex} from './memory/memberIndex.ts';
 export {count, countWithTraits} from './memory/count.ts';
 export {isBoosted, rank} from './memory/rank.ts';
