@@ -1,4 +1,5 @@
 import {ageOn, warsawDate} from '../common/calendar.ts';
+import {withoutInvisible} from '../common/text.ts';
 import type {Rule} from '../common/wording.ts';
 import {AGE} from './limits.ts';
 
@@ -21,7 +22,8 @@ export const ageRangeRule: Rule<{ageMin?: number; ageMax?: number}> = ({ageMin, 
     : null;
 
 export const nameRule: Rule<string> = name =>
-  /\p{L}/u.test(name) && !/[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/u.test(name.trim())
+  /\p{L}/u.test(withoutInvisible(name)) &&
+  !/[\p{Cc}\u2028\u2029\u202a-\u202e\u2066-\u2069]/u.test(name.trim())
     ? null
     : 'profile:nameRule.writeNameLetters';
 

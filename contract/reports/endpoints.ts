@@ -3,6 +3,7 @@ import {email} from '../auth/endpoints.ts';
 import {endpoint} from '../common/endpoint.ts';
 import {commonErrors} from '../common/errors.ts';
 import {id, obeys, text} from '../common/schemas.ts';
+import {cleanText} from '../common/text.ts';
 import type {Rule} from '../common/wording.ts';
 import {REPORT_REASONS, type ReportReason} from '../moderation/reasons.ts';
 
@@ -10,7 +11,9 @@ export const REPORT_TEXT_LENGTH = {min: 0, max: 1000};
 export const REPORTS_PER_DAY = 30;
 
 export const reportTextRule: Rule<{reason?: ReportReason | null; text?: string}> = report =>
-  report.reason === 'other' && !report.text?.trim() ? 'reports:reportTextRule.tellUsFew' : null;
+  report.reason === 'other' && !cleanText(report.text ?? '')
+    ? 'reports:reportTextRule.tellUsFew'
+    : null;
 
 export const reportMember = endpoint({
   method: 'POST',

@@ -1,5 +1,6 @@
-import {Fragment, type ReactNode} from 'react';
+import {Children, Fragment, type ReactNode} from 'react';
 import {StyleSheet, Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
+import {legibleText} from '#contract/common/text';
 import {useAnnouncement} from '../hooks';
 import {makeStyles, MAX_SCALE, typography, type ColorName, type TextVariant} from './theme';
 
@@ -13,6 +14,12 @@ interface TextProps extends NativeTextProps {
   center?: boolean;
   /** Makes it a heading: 1 for the screen's title, 2 for a section. */
   level?: 1 | 2 | 3;
+}
+
+/** Any string may hold what a member wrote. */
+function legible(content: ReactNode): ReactNode {
+  if (typeof content === 'string') return legibleText(content);
+  return Array.isArray(content) ? Children.map(content as ReactNode[], legible) : content;
 }
 
 /** The title face draws "&" as a flourish that few people recognise. */
@@ -37,6 +44,7 @@ export function Text({
 }: TextProps): ReactNode {
   const inks = useInks();
   const heading = level && ({role: 'heading', 'aria-level': level} as const);
+  const content = legible(children);
   return (
     <NativeText
       {...heading}
@@ -44,7 +52,7 @@ export function Text({
       {...props}
       style={[typography[variant], inks[color], center && styles.center, style]}
     >
-      {TITLES.includes(variant) ? withPlainAmpersands(children) : children}
+      {TITLES.includes(variant) ? withPlainAmpersands(content) : content}
     </NativeText>
   );
 }

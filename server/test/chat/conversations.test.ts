@@ -74,7 +74,16 @@ test('text is held to 1,000 characters, however many bytes they take', async () 
   const world = await startWorld();
   const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
 
-  for (const text of ['', ' \n ', '\u200b \u3164', 'a'.repeat(1001), 'a\u0000b', 'a\ud800']) {
+  for (const text of [
+    '\ufe0f',
+    '\u2063',
+    '',
+    ' \n ',
+    '\u200b \u3164',
+    'a'.repeat(1001),
+    'a\u0000b',
+    'a\ud800',
+  ]) {
     await expect(say(ola, jan, text)).rejects.toMatchObject({
       status: 400,
       fields: {text: expect.any(String) as string},
@@ -87,7 +96,7 @@ test('text is held to 1,000 characters, however many bytes they take', async () 
 
   // The last takes six bytes for each character in the event that carries it.
   for (const character of ['a', '\u{1F600}', '\u0001']) {
-    const text = character.repeat(1000);
+    const text = `a${character.repeat(999)}`;
     expect(await say(ola, jan, text)).toMatchObject({text});
   }
 });

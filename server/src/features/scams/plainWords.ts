@@ -1,6 +1,5 @@
-import {foldText} from '#contract/common/text';
+import {foldText, withoutInvisible} from '#contract/common/text';
 
-const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const SPACED_OUT = /\b[a-z0-9](?:[ .\-_*][a-z0-9](?![a-z0-9])){2,}/g;
 // prettier-ignore
 const LETTER_FOR: Record<string, string> = {0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', 7: 't', $: 's', '@': 'a', '!': 'i'};
@@ -22,7 +21,7 @@ const DISGUISED_WORDS = new RegExp(
   'g',
 );
 
-const folded = (text: string) => foldText(text.normalize('NFKC').replace(INVISIBLE, ''));
+const folded = (text: string) => foldText(withoutInvisible(text.normalize('NFKC')));
 const inLatin = (text: string) =>
   text.replace(/[^ -~]/g, letter => LATIN_FOR.get(letter) ?? letter);
 

@@ -1,4 +1,4 @@
-import {foldText} from '#contract/common/text';
+import {foldText, withoutInvisible} from '#contract/common/text';
 
 /** Cyrillic as Polish would spell it, and the Latin letters that are no letter with an accent. */
 // prettier-ignore
@@ -9,11 +9,11 @@ const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ð: 'd', þ: 'th', ı: 'i', ħ: 'h', ə: 'e',
 };
 
-const UNSPOKEN = /['‘’ʻʼ`\p{Default_Ignorable_Code_Point}]/gu;
+const APOSTROPHE = /['‘’ʻʼ`]/g;
 
 /** "Bielsko-Biała" and " bielsko  biala" have the same key, and so have "Варшава" and "Warszawa". */
 export function searchKey(name: string): string {
-  return foldText(name.normalize('NFKC').replace(UNSPOKEN, ''))
+  return foldText(withoutInvisible(name.normalize('NFKC')).replace(APOSTROPHE, ''))
     .replace(/[^ -~]/g, letter => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
