@@ -1,5 +1,5 @@
 import {EventEmitter} from 'node:events';
-import {sql, type Expression, type RawBuilder} from 'kysely';
+import {sql, type Expression} from 'kysely';
 import {jsonBuildObject} from 'kysely/helpers/postgres';
 import type {EventFrame, ServerEvent} from '#contract/common/event';
 import type {Database, Db} from './database/database.ts';
@@ -43,7 +43,11 @@ function payloadOf<Data>(event: ServerEvent<Data>, {to, data}: Addressed<Data>):
   return JSON.stringify({to, frame: frameOf(event, data)});
 }
 
-async function publishEach<Data>(db: Db, event: ServerEvent<Data>, all: Addressed<Data>[]) {
+export async function publishEach<Data>(
+  db: Db,
+  event: ServerEvent<Data>,
+  all: Addressed<Data>[],
+): Promise<void> {
   const payloads = all.map(one => payloadOf(event, one));
   const notify = sql`select pg_notify(${EVENT_CHANNEL}, unnest(${payloads}::text[]))`;
   await notify.execute(db);
@@ -64,15 +68,6 @@ async function publishToMany<Data>(
       from ${audience} as audience) as numbered
     group by part`;
   await notify.execute(db);
-}
-
-/** `publish` as an expression, to share one round trip with other work. */
-export function publication<Data>(
-  to: string[],
-  event: ServerEvent<Data>,
-  data: Data,
-): RawBuilder<unknown> {
-  return sql`pg_notify(${EVENT_CHANNEL}, ${payloadOf(event, {to, data})})`;
 }
 
 export async function startEvents(database: Database): Promise<Events & {stop(): Promise<void>}> {

@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {meChanged} from '#contract/account/me';
 import {MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import {features} from '../../src/features/index.ts';
-import {publication} from '../../src/services/events.ts';
+import {publishEach} from '../../src/services/events.ts';
 import {compare, forEach, hide, type Invariant, type Scene} from './invariant.ts';
 
 const EVENT_WITHIN_MS = 1000;
@@ -113,7 +113,7 @@ const sockets: Invariant = {
     const deaf = new Set(regulars);
     const stops = regulars.map(one => one.app.socket.on(meChanged, () => deaf.delete(one)));
     const ids = regulars.map(({id}) => id);
-    await sql`select ${publication(ids, meChanged, {})}`.execute(site.db);
+    await publishEach(site.db, meChanged, [{to: ids, data: {}}]);
     for (let waited = 0; deaf.size > 0 && waited < EVENT_WITHIN_MS; waited += 20) await sleep(20);
     for (const stop of stops) stop();
     return [...deaf].map(({name}) => `${name} heard nothing`);

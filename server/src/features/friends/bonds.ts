@@ -1,11 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {sql} from 'kysely';
 import type {Wording} from '#contract/common/wording';
 import {friendshipChanged} from '#contract/friends/endpoints';
 import type {Tx} from '../../services/database/database.ts';
 import {eitherWay} from '../../services/database/eitherWay.ts';
 import type {Deps} from '../../services/deps.ts';
-import {publication} from '../../services/events.ts';
 import {notificationRequested} from '../signals.ts';
 
 const OWNER_AND_TARGET = ['ownerId', 'targetId'] as const;
@@ -28,10 +26,11 @@ export function notify(
   });
 }
 
-export async function tellBoth(tx: Tx, one: string, other: string): Promise<void> {
-  const events = sql`select ${publication([one], friendshipChanged, {userId: other})},
-    ${publication([other], friendshipChanged, {userId: one})}`;
-  await events.execute(tx);
+export function tellBoth(tx: Tx, {events}: Deps, one: string, other: string): Promise<void> {
+  return events.publishEach(tx, friendshipChanged, [
+    {to: [one], data: {userId: other}},
+    {to: [other], data: {userId: one}},
+  ]);
 }
 
 /** Lets the target see the owner in incognito: nobody could answer a request from thin air. */
@@ -63,12 +62,12 @@ export async function befriend(
     ])
     .execute();
   await reveal(tx, accepterId, requesterId);
-  await tellBoth(tx, accepterId, requesterId);
+  await tellBoth(tx, deps, accepterId, requesterId);
   await notify(tx, deps, requesterId, accepterId, 'server/friends:accepted');
 }
 
 /** Ends whatever there was between two members: their friendship, or a request either way. */
-export async function part(tx: Tx, one: string, other: string): Promise<void> {
+export async function part(tx: Tx, deps: Deps, one: string, other: string): Promise<void> {
   const ended = await tx
     .with('requests', db =>
       db
@@ -85,5 +84,5 @@ export async function part(tx: Tx, one: string, other: string): Promise<void> {
     .returning('ownerId')
     .execute();
   // An event with nothing behind it would tell a stranger that they were blocked.
-  if (ended.length > 0) await tellBoth(tx, one, other);
+  if (ended.length > 0) await tellBoth(tx, deps, one, other);
 }

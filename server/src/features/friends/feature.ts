@@ -22,7 +22,9 @@ const forgetClosedRequests: Job = {
 
 export const feature: Feature = {
   jobs: [forgetClosedRequests],
-  reactions: [on(memberBlocked, (tx, _, {ownerId, targetId}) => part(tx, ownerId, targetId))],
+  reactions: [
+    on(memberBlocked, (tx, deps, {ownerId, targetId}) => part(tx, deps, ownerId, targetId)),
+  ],
 
   async exportData({db}, userId) {
     const exported = async (list: FriendList) =>

@@ -98,7 +98,7 @@ async function sendRequest(
     .returning('declined')
     .executeTakeFirstOrThrow();
   await reveal(tx, requesterId, addresseeId);
-  await tellBoth(tx, requesterId, addresseeId);
+  await tellBoth(tx, deps, requesterId, addresseeId);
   if (!earlier && !declined)
     await notify(tx, deps, addresseeId, requesterId, 'server/friends:requested');
 }
@@ -129,6 +129,6 @@ export async function declineRequest(
 
 export function withdrawOrRemove(deps: Deps, userId: string, otherId: string): Promise<void> {
   return withRelation(deps, userId, otherId, async (tx, {friends, asked}) => {
-    if (friends || asked) await part(tx, userId, otherId);
+    if (friends || asked) await part(tx, deps, userId, otherId);
   });
 }
