@@ -71,7 +71,9 @@ const polish = all.filter(place => place.countryCode === 'PL');
 const abroad = all.filter(
   place => place.countryCode !== 'PL' && place.population >= WORLD_TOWN_POPULATION,
 );
-const isSection = (place: Place) => place.featureCode === 'PPLX';
+// "Marseille 03" is a section too, whatever its code says.
+const isSection = ({featureCode, name, population}: Place) =>
+  featureCode === 'PPLX' || (/ \d+$/.test(name) && population < CITY_POPULATION);
 const worldCities = abroad.filter(
   place => !isSection(place) && place.population >= CITY_POPULATION,
 );

@@ -1,4 +1,5 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
+import {legibleText} from '#contract/common/text';
 import {LOCALES, type KeyIn, type Language} from '#contract/common/wording';
 import {endOf} from '#contract/dates/machine';
 import {checkInState, shareExpiry} from '#contract/dateSafety/endpoints';
@@ -67,7 +68,9 @@ function describe(date: SharedDate, language: Language, now: Date): Html {
       <p>
         <span class="muted">${t('when')}</span><br /><strong>${format.format(startsAt)}</strong>
       </p>
-      <p><span class="muted">${t('where')}</span><br /><strong>${date.place}</strong></p>
+      <p>
+        <span class="muted">${t('where')}</span><br /><strong>${legibleText(date.place)}</strong>
+      </p>
     </section>
     <p class="muted">${t('about')}</p>`;
 }

@@ -9,11 +9,13 @@ interface Name {
 }
 
 const HOME_ADVANTAGE = 200;
+const CITY_POPULATION = 100_000;
 const SMALLEST_POPULATION = 500;
 
 /** How strongly a name counts against its town's population, typed whole and only begun. */
 const STRENGTHS = {
-  own: {whole: 1000, begun: 1},
+  own: {whole: 10_000, begun: 1},
+  ownOfSmallTownAbroad: {whole: 1000, begun: 1},
   laterWords: {whole: 0.1, begun: 0.1},
   district: {whole: 1, begun: 0.002},
   other: {whole: 1, begun: 0.002},
@@ -39,9 +41,14 @@ function fileNames(): Map<string, Name[]> {
       drawer.push(name);
   };
   for (const town of allTowns()) {
+    const isKnown = town.country === 'PL' || town.population >= CITY_POPULATION;
     for (const ownKey of town.ownKeys.split('|')) {
       const words = ownKey.split(' ');
-      const name: Name = {key: words.join(''), town, kind: 'own'};
+      const name: Name = {
+        key: words.join(''),
+        town,
+        kind: isKnown ? 'own' : 'ownOfSmallTownAbroad',
+      };
       // One or two letters suggest only the towns whose own name begins so.
       for (let letters = 1; letters <= FILED_LETTERS; letters++) file(name, letters);
       for (let first = 1; first < words.length; first++)
@@ -79,6 +86,10 @@ export function forEachNamed(
     if (!isWhole) begun++;
     report(town, prominenceOf(town) * STRENGTHS[kind][isWhole ? 'whole' : 'begun'], isWhole);
   }
+}
+
+export function isWholeName(key: string): boolean {
+  return drawerOf(key).some(name => name.key === key);
 }
 
 const LONGEST_ENDING = 3;

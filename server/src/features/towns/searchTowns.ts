@@ -1,5 +1,5 @@
 import {flatKm} from './flatDistance.ts';
-import {FILED_LETTERS, forEachNamed, townInflectedAs} from './names.ts';
+import {FILED_LETTERS, forEachNamed, isWholeName, townInflectedAs} from './names.ts';
 import {regionWordsOf} from './regions.ts';
 import {Shortlist, SUGGESTIONS} from './shortlist.ts';
 import {allTowns, type Town} from './towns.ts';
@@ -18,12 +18,14 @@ function townsAmong(words: string[]): Town[] {
     for (let end = first + 1; end <= words.length; end++) {
       const key = words.slice(first, end).join('');
       const rest = words.toSpliced(first, end - first).map(word => ` ${word}`);
-      if (rest.length > 0 && key.length < FILED_LETTERS) continue;
+      if (rest.length > 0 && key.length < FILED_LETTERS && first > 0) continue;
       const bonus = (first === 0 ? BONUS.comesFirst : 1) * BONUS.eachWord ** (end - first);
       forEachNamed(key, (town, weight, isWhole) => {
-        // A later word that merely begins some name says too little.
-        if (first > 0 && end < words.length && !isWhole) return;
+        // A middle word, or a letter or two, that merely begins some name says too little.
+        const isSlight = key.length < FILED_LETTERS || (first > 0 && end < words.length);
+        if (isSlight && !isWhole && rest.length > 0) return;
         const known = countIn(regionWordsOf(town), rest);
+        if (key.length < FILED_LETTERS && known < rest.length) return;
         const list = known === rest.length ? explained : guessed;
         list.offer(town, weight * bonus * BONUS.eachRegionWord ** (list === guessed ? known : 0));
       });
@@ -52,6 +54,7 @@ function namesakesNear(words: string[], neighbour: Town): Town[] {
 export function searchTowns(typed: string): Town[] {
   if (!typed.trim()) return allTowns().slice(0, SUGGESTIONS);
   const words = wordsOf(typed);
+  if (isWholeName(words.join(''))) return townsAmong(words);
   // The last "near" that has something after it, since Koło is a town too.
   const near = words.slice(0, -1).findLastIndex(word => NEAR.test(word));
   const neighbour = townInflectedAs(words.slice(near + 1));

@@ -32,6 +32,10 @@ test.each([
   ['St Albans, United Kingdom', 'St. Albans, England; Saint Albans UK'],
   ['Kyiv, Ukraine', 'Київ; Киев; Kijów; Kiev'],
   ['Berlin, Germany', 'ber; Berlin Kreuzberg; Kreuzberg; 10115 Berlin, Deutschland'],
+  ['Słupia pod Kępnem, wielkopolskie', 'Słupia pod Kępnem'],
+  ['Brochów, mazowieckie', 'Brochów'],
+  ['Waterloo, Canada', 'Waterloo'],
+  ['Bo, Sierra Leone', 'Bo, Sierra Leone'],
   ['Tromsø, Norway', 'Tromso'],
   ['New York City, NY, United States', 'NYC; New York, USA; Nowy Jork'],
 ])('%s is found as people write it', (town, spellings) => {
