@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StatusBar} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {TapWatcher} from './overlays/doubleTap';
 import {ToastProvider} from './overlays/toast';
 import {PlatformRoot} from './platform';
 import {useIsDark} from './theme';
@@ -11,7 +12,9 @@ export function UiProvider({children}: {children: ReactNode}): ReactNode {
     <PlatformRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
-        <ToastProvider>{children}</ToastProvider>
+        <TapWatcher>
+          <ToastProvider>{children}</ToastProvider>
+        </TapWatcher>
       </SafeAreaProvider>
     </PlatformRoot>
   );

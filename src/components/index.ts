@@ -18,6 +18,7 @@ export {useActionSheet} from './overlays/actionSheet';
 export {useConfirm} from './overlays/confirm';
 export {Dialogs} from './overlays/Dialogs';
 export {useConfirmDiscard, useDiscardGuard} from './overlays/discard';
+export {Overlay} from './overlays/Overlay';
 export {Sheet} from './overlays/Sheet';
 export {useToast} from './overlays/toast';
 export {PagedList, LIST_DEFAULTS} from './PagedList';

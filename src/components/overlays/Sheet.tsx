@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
-import {Modal, Pressable, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion, useTexts} from '../../hooks';
 import {IconButton} from '../Button';
@@ -10,6 +10,7 @@ import {AboveKeyboard} from '../platform';
 import {ScrollArea} from '../ScrollArea';
 import {Text} from '../Text';
 import {COLUMN_WIDTH, makeStyles, space} from '../theme';
+import {Overlay} from './Overlay';
 
 interface SheetProps {
   visible: boolean;
@@ -26,7 +27,7 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps): 
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
   return (
-    <Modal
+    <Overlay
       visible={visible}
       transparent
       statusBarTranslucent
@@ -54,7 +55,7 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps): 
           </View>
         </View>
       </AboveKeyboard>
-    </Modal>
+    </Overlay>
   );
 }
 

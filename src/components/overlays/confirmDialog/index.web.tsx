@@ -1,9 +1,10 @@
-import {Modal, ScrollView} from 'react-native';
+import {ScrollView} from 'react-native';
 import {useTexts} from '../../../hooks';
 import {Button} from '../../Button';
 import {Card} from '../../layout';
 import {Text} from '../../Text';
 import {makeStyles, space} from '../../theme';
+import {Overlay} from '../Overlay';
 import type {ConfirmDialogView} from './types';
 
 export const ConfirmDialog: ConfirmDialogView = ({question, onAnswer}) => {
@@ -11,7 +12,7 @@ export const ConfirmDialog: ConfirmDialogView = ({question, onAnswer}) => {
   const styles = useStyles();
   const {title, message, confirmLabel, cancelLabel = t('cancel'), destructive} = question;
   return (
-    <Modal transparent aria-label={title} onRequestClose={() => onAnswer(false)}>
+    <Overlay transparent aria-label={title} onRequestClose={() => onAnswer(false)}>
       <ScrollView contentContainerStyle={styles.backdrop}>
         <Card style={styles.dialog}>
           <Text variant="name" level={2}>
@@ -26,7 +27,7 @@ export const ConfirmDialog: ConfirmDialogView = ({question, onAnswer}) => {
           <Button label={cancelLabel} variant="quiet" onPress={() => onAnswer(false)} />
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 };
 

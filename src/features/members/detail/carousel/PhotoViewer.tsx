@@ -2,11 +2,11 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useState, type ReactNode} from 'react';
-import {Modal, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {PhotoView} from '#contract/photos/views';
-import {IconButton, space} from '../../../../components';
+import {IconButton, Overlay, space} from '../../../../components';
 import {useReducedMotion, useTexts} from '../../../../hooks';
 import {Pager} from './Pager';
 import {Zoom} from './Zoom';
@@ -25,7 +25,7 @@ export function PhotoViewer({photos, startAt, onClose}: PhotoViewerProps): React
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
   return (
-    <Modal
+    <Overlay
       statusBarTranslucent
       navigationBarTranslucent
       animationType={animationType}
@@ -77,7 +77,7 @@ export function PhotoViewer({photos, startAt, onClose}: PhotoViewerProps): React
           </Pager>
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 
