@@ -6,7 +6,7 @@ import {id, memberParams, text} from '../common/schemas.ts';
 import {SUSPENSION_REASONS} from './reasons.ts';
 import {moderationErrors} from './errors.ts';
 import {note} from './queue.ts';
-import {auditEntry, memberFile, memberSummary} from './views.ts';
+import {auditEntry, memberFile, memberNote, memberSummary} from './views.ts';
 
 export const LOOKUP_LENGTH = {min: 2, max: 254};
 
@@ -21,10 +21,12 @@ export const lookUpMembers = endpoint({
   // Not a GET, so that names and addresses stay out of access logs.
   method: 'POST',
   path: '/moderation/lookup',
-  summary: 'Find members by the start of a name, a whole e-mail address, an id or a profile link',
+  summary:
+    'Find members by the start of a name (and a town), a whole e-mail address, an id or a profile link',
   access: 'moderator',
-  body: z.object({query: text(LOOKUP_LENGTH)}),
-  response: z.object({items: z.array(memberSummary)}),
+  body: pageQuery.extend({query: text(LOOKUP_LENGTH)}),
+  response: pageOf(memberSummary),
+  errors: [commonErrors.invalid_cursor],
 });
 
 export const getMemberFile = endpoint({
@@ -65,6 +67,36 @@ export const restoreMember = endpoint({
   method: 'DELETE',
   path: '/moderation/members/{userId}/takedown',
   summary: 'Show a taken-down profile again',
+});
+
+const photoParams = memberParams.extend({photoId: id});
+
+export const takeDownMemberPhoto = endpoint({
+  ...standingChange,
+  method: 'PUT',
+  path: '/moderation/members/{userId}/photos/{photoId}/takedown',
+  summary: 'Hide one approved photo. No later edit brings it back',
+  params: photoParams,
+  body: z.object({reason: z.enum(REJECTION_REASONS), note}),
+});
+
+export const restoreMemberPhoto = endpoint({
+  ...standingChange,
+  method: 'DELETE',
+  path: '/moderation/members/{userId}/photos/{photoId}/takedown',
+  summary: 'Show a photo that was taken down or rejected',
+  params: photoParams,
+});
+
+export const listMemberNotes = endpoint({
+  method: 'GET',
+  path: '/moderation/members/{userId}/notes',
+  summary: 'Decisions against a member with the moderators’ words and any appeal, newest first',
+  access: 'moderator',
+  params: memberParams,
+  query: pageQuery,
+  response: pageOf(memberNote),
+  errors: [moderationErrors.own_case, commonErrors.invalid_cursor],
 });
 
 export const getAuditLog = endpoint({

@@ -38,6 +38,8 @@ export const memberSummary = z.object({
   userId: z.string(),
   displayName: z.string().nullable(),
   city: z.string().nullable(),
+  age: z.number().nullable(),
+  photo: photoView.nullable(),
   standing: z.enum(['no_profile', 'unapproved', 'approved', 'taken_down', 'suspended', 'deleted']),
   joinedAt: instant,
 });
@@ -60,10 +62,13 @@ export const AUDIT_ACTIONS = [
   'profile_approved',
   'profile_rejected',
   'photo_rejected',
+  'photo_taken_down',
+  'photo_restored',
   'selfie_approved',
   'selfie_rejected',
   'dismissed',
   'report_upheld',
+  'report_reopened',
   'taken_down',
   'restored',
   'suspended',
@@ -121,12 +126,41 @@ export const memberFile = memberSummary.extend({
 });
 export type MemberFile = z.infer<typeof memberFile>;
 
+/** A decision against a member as they were told it, with any appeal. */
+export const memberNote = noticeView.extend({
+  appealText: z.string().nullable(),
+  appealAnswer: z.string().nullable(),
+});
+export type MemberNote = z.infer<typeof memberNote>;
+
+const publicReport = z.object({
+  kind: z.literal('public_report'),
+  reason: z.enum(REPORT_REASONS),
+  location: z.string(),
+  explanation: z.string(),
+  senderName: z.string().nullable(),
+  /** What was frozen when the report was tied to a member. */
+  reports: z.array(reportView),
+});
+
+export const reportDetails = z.discriminatedUnion('kind', [
+  z.object({kind: z.literal('report'), reports: z.array(reportView)}),
+  publicReport,
+]);
+export type ReportDetails = z.infer<typeof reportDetails>;
+
+/** The birth dates that the member gave before the present one. */
+const earlierBirthDates = z.array(z.string());
+
 const caseDetails = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('profile'),
     submitted: revisionContent,
     approved: revisionContent.nullable(),
     photos: z.array(ownPhoto),
+    earlierBirthDates,
+    /** The rejections and take-downs that this edit follows, the latest first. */
+    notes: z.array(memberNote),
   }),
   z.object({
     kind: z.literal('verification'),
@@ -134,23 +168,19 @@ const caseDetails = z.discriminatedUnion('kind', [
     /** A `data:` URL, so that the selfie has no address of its own and no cache keeps it. */
     selfie: z.string(),
   }),
-  z.object({kind: z.literal('report'), reports: z.array(reportView)}),
-  z.object({
-    kind: z.literal('public_report'),
-    reason: z.enum(REPORT_REASONS),
-    location: z.string(),
-    explanation: z.string(),
-    senderName: z.string().nullable(),
-  }),
+  ...reportDetails.options,
   z.object({
     kind: z.literal('appeal'),
     text: z.string(),
     notice: noticeView,
     decidedByYou: z.boolean(),
-    /** What the decision was about: the rejected revision or photo, or the reports. */
+    /** What the decision was about: the rejected revision or photo, or the reports that led to it. */
     submitted: revisionContent.nullable(),
+    approved: revisionContent.nullable(),
+    earlierBirthDates,
     photos: z.array(ownPhoto),
     reports: z.array(reportView),
+    publicReport: publicReport.nullable(),
   }),
   z.object({kind: z.literal('signal')}),
 ]);

@@ -13,6 +13,7 @@ export const APPEAL_DAYS = 184;
 export const RESTRICTIONS = [
   'profile_rejected',
   'photo_rejected',
+  'photo_taken_down',
   'taken_down',
   'suspended',
 ] as const;
@@ -22,6 +23,7 @@ export const NOTICE_KINDS = [
   ...RESTRICTIONS,
   'suspension_lifted',
   'profile_restored',
+  'photo_restored',
   'verified',
   'selfie_rejected',
   'appeal_accepted',
@@ -34,6 +36,10 @@ export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 export function isRestriction(kind: NoticeKind): kind is Restriction {
   return RESTRICTIONS.some(restriction => restriction === kind);
+}
+
+export function isAboutPhoto(kind: NoticeKind): boolean {
+  return kind === 'photo_rejected' || kind === 'photo_taken_down';
 }
 
 export const noticeView = z.object({

@@ -1,3 +1,4 @@
+import * as decided from '#contract/moderation/decidedReports';
 import * as members from '#contract/moderation/members';
 import * as queue from '#contract/moderation/queue';
 import * as desk from '../features/moderation/index.ts';
@@ -23,9 +24,17 @@ export const routes = [
     desk.sanction(deps, caller.userId, params.id, body),
   ),
 
-  handle(members.lookUpMembers, async ({deps, caller, body}) => ({
-    items: await desk.lookUp(deps, caller.userId, body.query),
-  })),
+  handle(decided.listDecidedReports, ({deps, caller, query}) =>
+    desk.listDecidedReports(deps, caller.userId, query),
+  ),
+  handle(decided.getDecidedReport, ({deps, caller, params}) =>
+    desk.loadDecidedReport(deps, caller.userId, params.id),
+  ),
+  handle(decided.reopenReport, ({deps, caller, params}) =>
+    desk.reopenReport(deps, caller.userId, params.id),
+  ),
+
+  handle(members.lookUpMembers, ({deps, caller, body}) => desk.lookUp(deps, caller.userId, body)),
   handle(
     members.getMemberFile,
     async ({deps, caller, params}) =>
@@ -42,6 +51,15 @@ export const routes = [
   ),
   handle(members.restoreMember, ({deps, caller, params}) =>
     desk.restoreAccount(deps, {...params, moderatorId: caller.userId}),
+  ),
+  handle(members.takeDownMemberPhoto, ({deps, caller, params, body}) =>
+    desk.takeDownAccountPhoto(deps, {...params, ...body, moderatorId: caller.userId}),
+  ),
+  handle(members.restoreMemberPhoto, ({deps, caller, params}) =>
+    desk.restoreAccountPhoto(deps, {...params, moderatorId: caller.userId}),
+  ),
+  handle(members.listMemberNotes, ({deps, caller, params, query}) =>
+    desk.listNotes(deps, caller.userId, params.userId, query.cursor),
   ),
   handle(members.getAuditLog, ({deps, caller, query}) =>
     desk.readAuditLog(deps, caller.userId, query),

@@ -1,3 +1,5 @@
+import {getMe} from '#contract/account/me';
+import * as decided from '#contract/moderation/decidedReports';
 import * as members from '#contract/moderation/members';
 import * as queue from '#contract/moderation/queue';
 import {updateProfile} from '#contract/profile/endpoints';
@@ -21,6 +23,18 @@ async function aReport(stage: Stage) {
   return {params: await itemOf(stage.world, 'report', reported)};
 }
 
+async function aDismissedReport(stage: Stage) {
+  const report = await aReport(stage);
+  await stage.moderator.call(queue.dismissCase, {...report, body: {}});
+  return report;
+}
+
+async function aPhoto(stage: Stage) {
+  const partner = await stage.partner();
+  const {profile} = await partner.call(getMe);
+  return {params: {userId: partner.id, photoId: profile!.photos[0]!.id}};
+}
+
 export const scenario: Scenario = {
   samples: [
     sample(queue.getQueue),
@@ -38,9 +52,23 @@ export const scenario: Scenario = {
       body: {...TAKE_DOWN, action: 'take_down' as const},
     })),
 
+    sample(decided.listDecidedReports),
+    sample(decided.getDecidedReport, aDismissedReport),
+    sample(decided.reopenReport, aDismissedReport),
+
     sample(members.lookUpMembers, () => ({body: {query: 'an'}})),
     sample(members.getMemberFile, ({hero}) => about(hero)),
+    sample(members.listMemberNotes, ({hero}) => about(hero)),
     sample(members.getAuditLog),
+    sample(members.takeDownMemberPhoto, async stage => ({
+      ...(await aPhoto(stage)),
+      body: TAKE_DOWN,
+    })),
+    sample(members.restoreMemberPhoto, async stage => {
+      const photo = await aPhoto(stage);
+      await stage.moderator.call(members.takeDownMemberPhoto, {...photo, body: TAKE_DOWN});
+      return photo;
+    }),
     sample(members.suspendMember, async stage => ({
       ...about(await stage.partner()),
       body: {reason: 'scam' as const},

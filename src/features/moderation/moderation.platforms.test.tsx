@@ -26,11 +26,20 @@ function caseOf(name: string): CaseView {
       userId: name,
       displayName: name,
       city: null,
+      age: 30,
+      photo: null,
       standing: 'unapproved',
       joinedAt: openedAt,
       profile,
     },
-    details: {kind: 'profile', submitted: profile, approved: null, photos: []},
+    details: {
+      kind: 'profile',
+      submitted: profile,
+      approved: null,
+      photos: [],
+      earlierBirthDates: [],
+      notes: [],
+    },
   };
 }
 

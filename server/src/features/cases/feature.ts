@@ -35,9 +35,16 @@ export const feature: Feature = {
       .select(['at', 'action', 'reason'])
       .where('userId', '=', userId)
       // A dismissal's date could point at whoever made the report.
-      .where('action', '<>', 'dismissed')
+      .where('action', 'not in', ['dismissed', 'report_reopened'])
       .orderBy('id')
       .execute();
-    return {moderationDecisions};
+    const corrected = await db
+      .selectFrom('profileRevisions')
+      .select('formerBirthDate')
+      .distinct()
+      .where('userId', '=', userId)
+      .execute();
+    const formerBirthDates = corrected.flatMap(row => row.formerBirthDate ?? []);
+    return {moderationDecisions, formerBirthDates};
   },
 };

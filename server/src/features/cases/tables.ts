@@ -20,6 +20,8 @@ declare module '../../services/database/database.ts' {
       claimedUntil: Date | null;
       /** When it was decided, replaced or withdrawn. */
       closedAt: Date | null;
+      /** Of a decided report. */
+      outcome: 'upheld' | 'dismissed' | null;
     };
 
     /** Ids and codes only, since an entry can be neither changed nor erased. */

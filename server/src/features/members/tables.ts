@@ -10,6 +10,8 @@ declare module '../../services/database/database.ts' {
       userId: string;
       reviewStatus: ReviewStatus;
       rejectReason: RejectionReason | null;
+      /** What the member gave before they last changed it, for moderators. */
+      formerBirthDate: string | null;
       createdAt: Date;
       /** The town's centre. */
       lat: number;

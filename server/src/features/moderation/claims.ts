@@ -12,7 +12,8 @@ import {isOwnCase} from './queue.ts';
 
 const UNCLAIMED = {claimedBy: null, claimedUntil: null};
 
-export async function requireOpenCase(
+/** Open or closed, but never the moderator's own. */
+export async function requireCase(
   db: Db,
   moderatorId: string,
   id: string,
@@ -27,6 +28,13 @@ export async function requireOpenCase(
     .$if(lock, query => query.forNoKeyUpdate())
     .executeTakeFirstOrThrow(notFound);
   if (item.own) throw new Refusal(moderationErrors.own_case);
+  return item;
+}
+
+export async function requireOpenCase(
+  ...args: Parameters<typeof requireCase>
+): ReturnType<typeof requireCase> {
+  const item = await requireCase(...args);
   if (item.closedAt) throw new Refusal(moderationErrors.already_decided);
   return item;
 }
@@ -80,6 +88,12 @@ export interface Deciding {
   item: Case;
 }
 
+/** Comes before locking the item, which is the order in which the member's own edits lock them. */
+export async function lockMemberOf(tx: Tx, caseId: string): Promise<void> {
+  const lock = sql`select from users where id = (select user_id from cases where id = ${caseId}) for no key update`;
+  await lock.execute(tx);
+}
+
 /** Runs a decision with the item locked, and closes it. Whoever comes second is refused. */
 export function decideCase(
   deps: Deps,
@@ -88,9 +102,7 @@ export function decideCase(
   decide: (deciding: Deciding) => Promise<void>,
 ): Promise<void> {
   return deps.db.transaction().execute(async tx => {
-    // The member before the item, which is the order in which the member's own edits lock them.
-    const lock = sql`select from users where id = (select user_id from cases where id = ${id}) for no key update`;
-    await lock.execute(tx);
+    await lockMemberOf(tx, id);
     const item = await lockCase(tx, deps, moderatorId, id);
     await closeCase(tx, deps, id);
     await decide({tx, deps, moderatorId, item});

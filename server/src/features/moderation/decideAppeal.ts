@@ -1,3 +1,4 @@
+import {isAboutPhoto} from '#contract/moderationNotices/endpoints';
 import {invalidField} from '../../services/refusal.ts';
 import {audit} from '../cases/index.ts';
 import {
@@ -6,13 +7,14 @@ import {
   withdrawRestrictions,
   type NoticeRow,
 } from '../moderationNotices/index.ts';
-import {approveRejectedPhoto, decideRevision} from '../profile/index.ts';
+import {decideRevision} from '../profile/index.ts';
 import {lift, restore} from '../sanctions/index.ts';
 import type {Deciding} from './claims.ts';
+import {restorePhoto} from './photoTakeDown.ts';
 
 async function undo(
   {tx, deps, moderatorId}: Deciding,
-  {id, kind, userId, subjectId}: NoticeRow,
+  {kind, userId, subjectId}: NoticeRow,
 ): Promise<void> {
   if (kind === 'suspended') await lift(tx, deps, {userId, moderatorId});
   if (kind === 'taken_down') await restore(tx, deps, {userId, moderatorId});
@@ -25,14 +27,7 @@ async function undo(
       onAppeal: true,
     });
   }
-  if (kind === 'photo_rejected') {
-    await tx
-      .updateTable('notices')
-      .set({withdrawnAt: deps.clock.now()})
-      .where('id', '=', id)
-      .execute();
-    await approveRejectedPhoto(tx, deps, userId, subjectId!);
-  }
+  if (isAboutPhoto(kind)) await restorePhoto(tx, deps, {userId, moderatorId, photoId: subjectId!});
 }
 
 export async function decideAppeal(

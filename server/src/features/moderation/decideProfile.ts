@@ -7,6 +7,7 @@ import {sendNotice} from '../moderationNotices/index.ts';
 import {decideRevision} from '../profile/index.ts';
 import {notificationRequested} from '../signals.ts';
 import type {Deciding} from './claims.ts';
+import {takeDownPhoto} from './photoTakeDown.ts';
 
 interface ProfileDecision extends Approval {
   /** Null approves. */
@@ -21,6 +22,9 @@ export async function decideProfile(
   const userId = item.userId!;
   const revisionId = item.revisionId!;
   const photos = await rejectable(tx, userId, rejectedPhotos);
+  const act = {userId, moderatorId};
+  // Only those that were approved before are affected.
+  for (const photo of rejectedPhotos) await takeDownPhoto(tx, deps, {...act, ...photo});
   const decided = await decideRevision(tx, deps, {
     userId,
     revisionId,
@@ -29,7 +33,6 @@ export async function decideProfile(
   });
   if (!decided) throw new Refusal(moderationErrors.already_decided);
 
-  const act = {userId, moderatorId};
   for (const photo of photos) {
     await audit(tx, deps, {...act, action: 'photo_rejected', reason: photo.reason});
     await sendNotice(tx, deps, {
@@ -60,7 +63,7 @@ export async function decideProfile(
   });
 }
 
-/** Only the revision's own new photos can be rejected with it. One since removed is passed over. */
+/** Those of the named photos that are new with the revision. One since removed is passed over. */
 async function rejectable(
   tx: Deciding['tx'],
   userId: string,

@@ -6,11 +6,12 @@ import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {audit, REPORT_KINDS, type Case} from '../cases/index.ts';
 import {answerReporters} from '../reports/index.ts';
-import {suspend, takeDown} from '../sanctions/index.ts';
+import {suspend, takeDown, type Sanction} from '../sanctions/index.ts';
 import {decideSelfie} from '../verification/index.ts';
-import {decideCase} from './claims.ts';
+import {decideCase, type Deciding} from './claims.ts';
 import {decideAppeal} from './decideAppeal.ts';
 import {decideProfile} from './decideProfile.ts';
+import {takeDownPhoto} from './photoTakeDown.ts';
 import {lockSubject} from './standing.ts';
 
 const wrongDecision = () => new Refusal(moderationErrors.wrong_decision);
@@ -70,17 +71,42 @@ export function reject(
   });
 }
 
+async function settleReports(
+  {tx, deps, item}: Deciding,
+  outcome: 'upheld' | 'dismissed',
+  reportsSeen?: number,
+): Promise<void> {
+  if (!isReport(item)) return;
+  await answerReporters(tx, deps, item, {upheld: outcome === 'upheld', reportsSeen});
+  await tx.updateTable('cases').set({outcome}).where('id', '=', item.id).execute();
+}
+
 export function dismiss(
   deps: Deps,
   moderatorId: string,
   id: string,
   reportsSeen?: number,
 ): Promise<void> {
-  return decideCase(deps, moderatorId, id, async ({tx, item}) => {
+  return decideCase(deps, moderatorId, id, async deciding => {
+    const {tx, item} = deciding;
     if (!isReport(item) && item.kind !== 'signal') throw wrongDecision();
-    await answerReporters(tx, deps, item, {upheld: false, reportsSeen});
+    await settleReports(deciding, 'dismissed', reportsSeen);
     await audit(tx, deps, {action: 'dismissed', moderatorId, userId: item.userId});
   });
+}
+
+function restrict(
+  {tx, deps, item}: Deciding,
+  act: Omit<Sanction, 'reason'>,
+  {action, reason, photoId}: CaseSanction,
+): Promise<boolean> {
+  if (action === 'suspend')
+    return suspend(tx, deps, {...act, reason: oneOf(SUSPENSION_REASONS, reason)});
+  const grounds = {...act, reason: oneOf(REJECTION_REASONS, reason)};
+  if (action === 'take_down') return takeDown(tx, deps, grounds);
+  // It would close a profile or a selfie undecided.
+  if (!photoId || !(isReport(item) || item.kind === 'signal')) throw wrongDecision();
+  return takeDownPhoto(tx, deps, {...grounds, photoId});
 }
 
 export function sanction(
@@ -89,19 +115,18 @@ export function sanction(
   id: string,
   decision: CaseSanction,
 ): Promise<void> {
-  const {action, reason, note, reportsSeen} = decision;
-  return decideCase(deps, moderatorId, id, async ({tx, item}) => {
+  const {reason, note, reportsSeen} = decision;
+  return decideCase(deps, moderatorId, id, async deciding => {
+    const {tx, item} = deciding;
     const named = item.userId ?? decision.userId;
     if (!named || item.kind === 'appeal') throw wrongDecision();
     const userId = await lockSubject(tx, {userId: named, moderatorId});
     if (!item.userId) await tx.updateTable('cases').set({userId}).where('id', '=', id).execute();
-    await answerReporters(tx, deps, item, {upheld: true, reportsSeen});
+    await settleReports(deciding, 'upheld', reportsSeen);
 
-    const act = {userId, moderatorId, note, afterReport: isReport(item)};
-    const changed =
-      action === 'suspend'
-        ? await suspend(tx, deps, {...act, reason: oneOf(SUSPENSION_REASONS, reason)})
-        : await takeDown(tx, deps, {...act, reason: oneOf(REJECTION_REASONS, reason)});
+    const cause = isReport(item) ? {afterReport: true, reportCaseId: id} : {};
+    const act = {userId, moderatorId, note, ...cause};
+    const changed = await restrict(deciding, act, decision);
     if (changed) return;
     // A report is rightly upheld against someone who is already restricted, or gone.
     if (!isReport(item)) throw new Refusal(moderationErrors.standing_changed);

@@ -21,6 +21,11 @@ export function latestNameOf(userId: string): RawBuilder<string | null> {
     where profiles.user_id = ${sql.ref(userId)})`;
 }
 
+export const reportReasons = sql<ReportReason[]>`case kind
+  when 'report' then array(select reason from reports where case_id = cases.id order by created_at)
+  when 'public_report' then array(select reason from public_reports where case_id = cases.id)
+  else '{}' end`;
+
 export async function loadQueue(
   {db, clock, signer}: Deps,
   moderatorId: string,
@@ -41,10 +46,7 @@ export async function loadQueue(
         select first_approved_at is not null from profiles where user_id = cases.user_id) is true`.as(
         'isEdit',
       ),
-      sql<ReportReason[]>`case kind
-        when 'report' then array(select reason from reports where case_id = cases.id order by created_at)
-        when 'public_report' then array(select reason from public_reports where case_id = cases.id)
-        else '{}' end`.as('reportReasons'),
+      reportReasons.as('reportReasons'),
       sql<boolean>`(claimed_by <> ${moderatorId} and claimed_until > ${clock.now()}) is true`.as(
         'claimedByOther',
       ),

@@ -4,6 +4,7 @@ import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
 import {sendNotice} from '../moderationNotices/index.ts';
 import {currentAccountSql, lift, restore, suspend, takeDown, type Act} from '../sanctions/index.ts';
+import {restorePhoto, takeDownPhoto} from './photoTakeDown.ts';
 
 /** Locks the account that the member uses now, which a moderator's own never is. */
 export async function lockSubject(tx: Tx, {userId, moderatorId}: Act): Promise<string> {
@@ -19,7 +20,7 @@ export async function lockSubject(tx: Tx, {userId, moderatorId}: Act): Promise<s
 
 function changeStanding<Change extends Act>(
   change: (tx: Tx, deps: Deps, act: Change) => Promise<boolean>,
-  announcement?: 'suspension_lifted' | 'profile_restored',
+  announcement?: 'suspension_lifted' | 'profile_restored' | 'photo_restored',
 ) {
   return (deps: Deps, act: Change): Promise<void> =>
     deps.db.transaction().execute(async tx => {
@@ -34,3 +35,5 @@ export const suspendAccount = changeStanding(suspend);
 export const liftAccount = changeStanding(lift, 'suspension_lifted');
 export const takeDownAccount = changeStanding(takeDown);
 export const restoreAccount = changeStanding(restore, 'profile_restored');
+export const takeDownAccountPhoto = changeStanding(takeDownPhoto);
+export const restoreAccountPhoto = changeStanding(restorePhoto, 'photo_restored');

@@ -35,7 +35,7 @@ export const feature: Feature = {
     on(revisionSubmitted, lapse('profile_rejected', 'taken_down')),
     on(revisionWithdrawn, lapse('profile_rejected')),
     on(profileTakenDown, lapse('profile_rejected')),
-    on(photosChanged, lapse('photo_rejected')),
+    on(photosChanged, lapse('photo_rejected', 'photo_taken_down')),
   ],
 
   async exportData({db}, userId) {

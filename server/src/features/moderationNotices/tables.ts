@@ -12,6 +12,8 @@ declare module '../../services/database/database.ts' {
       reason: Reason | null;
       note: string | null;
       afterReport: Generated<boolean>;
+      /** The item of reports that led to it. */
+      reportCaseId: string | null;
       aboutUserId: string | null;
       /** The revision or photo that was rejected or taken down. */
       subjectId: string | null;

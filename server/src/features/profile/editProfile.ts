@@ -12,6 +12,7 @@ import type {OwnProfile} from '#contract/profile/views';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {invalidField, refuseField} from '../../services/refusal.ts';
+import {isShownPhoto} from '../members/index.ts';
 import {lockMembers} from '../users/index.ts';
 import {arrangePhotos} from '../photos/index.ts';
 import {photosChanged, revisionSubmitted, revisionWithdrawn} from '../signals.ts';
@@ -105,7 +106,7 @@ async function badgeAfterPhotoChange(
     .selectFrom('photos')
     .select('id')
     .where('userId', '=', userId)
-    .where('position', 'is not', null)
+    .where(isShownPhoto)
     .where('vouchedFor', '=', true)
     .executeTakeFirst();
   return compared ? verifiedAt : null;

@@ -6,6 +6,7 @@ export {loadMemberDetail} from './memberDetail.ts';
 export {
   approveRejectedPhoto,
   grantBadge,
+  rejectApprovedPhoto,
   restoreProfile,
   takeDownProfile,
 } from './moderatorActions.ts';

@@ -74,22 +74,53 @@ export async function restoreProfile(tx: Tx, deps: Deps, userId: string): Promis
   return true;
 }
 
-/** Does nothing if the member has removed the photo meanwhile. */
-export async function approveRejectedPhoto(
+/** False unless the member has this photo, with the other status. */
+async function reverseDecision(
+  tx: Tx,
+  deps: Deps,
+  {userId, photoId}: {userId: string; photoId: string},
+  rejectReason: RejectionReason | null,
+): Promise<boolean> {
+  await lockMembers(tx, userId);
+  const photo = await tx
+    .updateTable('photos')
+    .set({reviewStatus: rejectReason ? 'rejected' : 'approved', rejectReason})
+    .where('id', '=', photoId)
+    .where('userId', '=', userId)
+    .where('position', 'is not', null)
+    .where('reviewStatus', '=', rejectReason ? 'approved' : 'rejected')
+    .returning('vouchedFor')
+    .executeTakeFirst();
+  if (!photo) return false;
+
+  // The badge goes with the last of the photos that the selfie was compared with, and returns with it.
+  if (photo.vouchedFor) {
+    const verifiedAt = sql<Date | null>`case
+      when exists (select from photos where user_id = ${userId} and vouched_for and ${isShownPhoto})
+      then coalesce(verified_at, ${deps.clock.now()}) end`;
+    await tx.updateTable('profiles').set({verifiedAt}).where('userId', '=', userId).execute();
+  }
+  await deps.events.publish(tx, [userId], meChanged, {});
+  return true;
+}
+
+export function rejectApprovedPhoto(
   tx: Tx,
   deps: Deps,
   userId: string,
   photoId: string,
-): Promise<void> {
-  await lockMembers(tx, userId);
-  await tx
-    .updateTable('photos')
-    .set({reviewStatus: 'approved', rejectReason: null})
-    .where('id', '=', photoId)
-    .where('userId', '=', userId)
-    .where('reviewStatus', '=', 'rejected')
-    .execute();
-  await deps.events.publish(tx, [userId], meChanged, {});
+  reason: RejectionReason,
+): Promise<boolean> {
+  return reverseDecision(tx, deps, {userId, photoId}, reason);
+}
+
+export function approveRejectedPhoto(
+  tx: Tx,
+  deps: Deps,
+  userId: string,
+  photoId: string,
+): Promise<boolean> {
+  return reverseDecision(tx, deps, {userId, photoId}, null);
 }
 
 export async function grantBadge(tx: Tx, deps: Deps, userId: string): Promise<void> {

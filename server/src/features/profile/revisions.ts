@@ -33,6 +33,10 @@ export async function addRevision(
       userId,
       reviewStatus: 'pending_review',
       createdAt: now,
+      formerBirthDate: sql`(
+        select coalesce(nullif(birth_date, ${content.birthDate}), former_birth_date)
+        from profiles join profile_revisions on id = latest_revision_id
+        where profiles.user_id = ${userId})`,
     })
     .execute();
   return id;

@@ -19,6 +19,7 @@ export interface Sanction<Why = SuspensionReason> extends Act {
   reason: Why;
   note?: string;
   afterReport?: boolean;
+  reportCaseId?: string;
 }
 
 /** Shuts an active account out at once, and tells its owner. False for any other account. */
