@@ -1,15 +1,19 @@
 import {defineConfig} from 'vitest/config';
 
-const INSTALL_TESTS = 'server/**/*.install.test.ts';
+/** These need something built first, so each runs only in its own mode. */
+const BY_MODE: Record<string, string> = {
+  install: 'server/**/*.install.test.ts',
+  phone: 'scripts/**/*.phone.test.ts',
+};
 const EMBEDDED_TESTS = 'server/test/operations/demo.test.ts';
 const POSTGRES_TESTS = 'server/**/*.postgres.test.ts';
 
 export default defineConfig(({mode}) => ({
   test: {
     include:
-      mode === 'install' ? [INSTALL_TESTS] : ['{contract,server,scripts,bench}/**/*.test.ts'],
+      [BY_MODE[mode] ?? '{contract,server,scripts,bench}/**/*.test.ts'],
     exclude: [
-      ...(mode === 'install' ? [] : [INSTALL_TESTS]),
+      ...(BY_MODE[mode] ? [] : Object.values(BY_MODE)),
       process.env.TEST_POSTGRES_URL ? EMBEDDED_TESTS : POSTGRES_TESTS,
     ],
     setupFiles: ['server/test/support/setup.ts'],

@@ -1,3 +1,4 @@
+import {execFileSync} from 'node:child_process';
 import {mkdirSync, rmSync} from 'node:fs';
 import {checkAndroidProject} from './phone/androidProject.ts';
 import {compile, makeBundle} from './phone/bundles.ts';
@@ -22,3 +23,5 @@ for (const platform of PLATFORMS) {
   compilations.push(compile(platform).then(size => console.log(`${platform} bytecode: ${size}`)));
 }
 await Promise.all(compilations);
+
+execFileSync(process.execPath, ['node_modules/.bin/vitest', 'run', '--mode', 'phone'], {stdio: 'inherit'});

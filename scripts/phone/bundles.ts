@@ -4,7 +4,7 @@ import {join, relative} from 'node:path';
 import {OUTPUT, ROOT, run, type Platform} from './project.ts';
 
 const BYTECODE_MAX_MB = 11;
-const API_URL = process.env.API_URL || 'https://api.dating-service.example';
+export const API_URL = process.env.API_URL || 'https://api.dating-service.example';
 
 const HERMES_HOST = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC = join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMES_HOST, 'hermesc');
@@ -14,7 +14,18 @@ const NOT_FOR_PHONES = /\.web\.tsx?$|\.test\.tsx?$|demo|practice/i;
 const FOREIGN_LIBRARY =
   /^node_modules\/(react-native-web|react-dom|fastify|kysely|pg|better-auth|firebase-admin)\//;
 
-const bundleOf = (platform: Platform) => join(OUTPUT, `${platform}.js`);
+export const bundleOf = (platform: Platform): string => join(OUTPUT, `${platform}.js`);
+
+/** The file of each module, in the order in which the bundle defines them. */
+export function modulesOf(platform: Platform): string[] {
+  const lines = readFileSync(bundleOf(platform), 'utf8').split('\n');
+  const {sections} = JSON.parse(readFileSync(`${bundleOf(platform)}.map`, 'utf8')) as {
+    sections: {offset: {line: number}; map: {sources: [string]}}[];
+  };
+  return sections
+    .filter(({offset}) => lines[offset.line]?.startsWith('__d('))
+    .map(({map}) => relative(ROOT, map.sources[0]));
+}
 
 /** Runs Metro as Xcode and Gradle do for a release, and checks what went in. */
 export async function makeBundle(platform: Platform): Promise<string> {
@@ -31,11 +42,7 @@ export async function makeBundle(platform: Platform): Promise<string> {
   const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, String(value)]);
   await run(process.execPath, ['node_modules/react-native/cli.js', 'bundle', ...flags], {API_URL});
 
-  const {sections} = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as {
-    sections: {map: {sources: string[]}}[];
-  };
-  const sources = sections.flatMap(({map}) => map.sources);
-  const files = sources.filter(file => file.startsWith(ROOT)).map(file => relative(ROOT, file));
+  const files = modulesOf(platform);
   const strays = files.filter(file =>
     file.startsWith('node_modules/')
       ? FOREIGN_LIBRARY.test(file)
