@@ -8,7 +8,11 @@ const NOT_THE_APP = ['.data', '.toolchain', 'dist', 'ios', 'android'];
 
 const config = mergeConfig(getDefaultConfig(__dirname), {
   // These change what Babel writes, which Metro's cache would not notice.
-  cacheVersion: JSON.stringify([process.env.API_URL, process.env.SENTRY_DSN, readFileSync(require.resolve('./scripts/phone/loadImports.js'), 'utf8')]),
+  cacheVersion: JSON.stringify([
+    process.env.API_URL,
+    process.env.SENTRY_DSN,
+    readFileSync(require.resolve('./scripts/phone/loadImports.js'), 'utf8'),
+  ]),
   server: {
     // A debug build asks for each page separately. Expo's loader for those works only with Expo's
     // own command line and would fail them all, so the app is served whole.

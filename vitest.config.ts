@@ -10,8 +10,7 @@ const POSTGRES_TESTS = 'server/**/*.postgres.test.ts';
 
 export default defineConfig(({mode}) => ({
   test: {
-    include:
-      [BY_MODE[mode] ?? '{contract,server,scripts,bench}/**/*.test.ts'],
+    include: [BY_MODE[mode] ?? '{contract,server,scripts,bench}/**/*.test.ts'],
     exclude: [
       ...(BY_MODE[mode] ? [] : Object.values(BY_MODE)),
       process.env.TEST_POSTGRES_URL ? EMBEDDED_TESTS : POSTGRES_TESTS,

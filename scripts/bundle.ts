@@ -24,4 +24,6 @@ for (const platform of PLATFORMS) {
 }
 await Promise.all(compilations);
 
-execFileSync(process.execPath, ['node_modules/.bin/vitest', 'run', '--mode', 'phone'], {stdio: 'inherit'});
+execFileSync(process.execPath, ['node_modules/.bin/vitest', 'run', '--mode', 'phone'], {
+  stdio: 'inherit',
+});

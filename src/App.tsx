@@ -3,20 +3,29 @@ import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {UiProvider} from './components';
 import {CrashBoundary} from './features/crashes';
+import {UpdateGate} from './features/updates';
 import {Routes} from './routes';
 import {keepDataFresh} from './services/http';
 import {loadLanguage} from './services/i18n';
 import {persistor, store} from './services/store';
+import {dropIncompleteCopies} from './services/updates';
+
+function prepare() {
+  dropIncompleteCopies();
+  return loadLanguage();
+}
 
 /** `children` lets an entry point mount something of its own inside the providers. */
 export function App({children}: {children?: ReactNode}): ReactNode {
   useEffect(() => keepDataFresh(), []);
   return (
     <Provider store={store}>
-      <PersistGate persistor={persistor} onBeforeLift={loadLanguage}>
+      <PersistGate persistor={persistor} onBeforeLift={prepare}>
         <UiProvider>
           <CrashBoundary around="app">
-            <Routes />
+            <UpdateGate>
+              <Routes />
+            </UpdateGate>
           </CrashBoundary>
           {children}
         </UiProvider>

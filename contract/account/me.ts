@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {whenUnknown} from '../common/unknown.ts';
 import {entitlementView} from '../billing/views.ts';
 import {endpoint} from '../common/endpoint.ts';
 import {serverEvent} from '../common/event.ts';
@@ -8,8 +9,8 @@ import {ownProfile} from '../profile/views.ts';
 const meView = z.object({
   userId: z.string(),
   email: z.string(),
-  role: z.enum(['member', 'moderator']),
-  language: z.enum(LANGUAGES),
+  role: whenUnknown(z.enum(['member', 'moderator']), () => 'member'),
+  language: whenUnknown(z.enum(LANGUAGES), () => 'en'),
   profile: ownProfile.nullable(),
   entitlement: entitlementView,
   coins: z.number(),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {allOrNothing, whenUnknown} from '../common/unknown.ts';
 import {pageOf} from '../common/endpoint.ts';
 import {instant} from '../common/schemas.ts';
 import {PLAN_IDS, PLATFORMS} from './products.ts';
@@ -15,12 +16,12 @@ const subscriptionView = z.object({
 export type SubscriptionView = z.infer<typeof subscriptionView>;
 
 export const entitlementView = z.object({
-  tier: z.enum(['free', 'trial', 'premium']),
+  tier: whenUnknown(z.enum(['free', 'trial', 'premium']), () => 'premium'),
   /** The later of the trial's end and the subscription's. */
   expiresAt: instant.nullable(),
   /** Null until the profile is submitted. */
   trialEndsAt: instant.nullable(),
-  subscription: subscriptionView.nullable(),
+  subscription: whenUnknown(allOrNothing(subscriptionView.nullable()), () => null),
 });
 export type EntitlementView = z.infer<typeof entitlementView>;
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {whenUnknown} from '../common/unknown.ts';
 import {instant} from '../common/schemas.ts';
 import {memberRef} from '../members/views.ts';
 import {SCAM_WARNINGS} from '../scams/kinds.ts';
@@ -20,6 +21,14 @@ export const messageView = z.object({
   sentAt: instant,
   readAt: instant.nullable(),
 });
+// Leaving one out would put a gap in `seq`.
+whenUnknown(messageView, (message, text) => ({
+  ...message,
+  kind: 'text',
+  text,
+  dateId: null,
+  warning: null,
+}));
 export type Message = z.infer<typeof messageView>;
 
 export const conversationView = z.object({

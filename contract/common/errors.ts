@@ -43,6 +43,7 @@ export const commonErrors = defineErrors('common', {
   not_found: {status: 404},
   too_large: {status: 413},
   suspended: {status: 423},
+  update_required: {status: 426},
   rate_limited: {status: 429},
   internal: {status: 500},
   service_unavailable: {status: 503},

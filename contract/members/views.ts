@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {whenUnknown} from '../common/unknown.ts';
 import {GENDERS, GOALS, VALUES} from '../catalogue/ids.ts';
 import {photoView} from '../photos/views.ts';
 
@@ -24,7 +25,10 @@ export type MemberCard = z.infer<typeof memberCard>;
 /** The other person in a conversation, date or list. Only `visible` carries a name or photo. */
 export const memberRef = z.object({
   userId: z.string(),
-  state: z.enum(['visible', 'under_review', 'unavailable', 'deleted']),
+  state: whenUnknown(
+    z.enum(['visible', 'under_review', 'unavailable', 'deleted']),
+    () => 'unavailable',
+  ),
   displayName: z.string().nullable(),
   gender: z.enum(GENDERS).nullable(),
   photo: photoView.nullable(),

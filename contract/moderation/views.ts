@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {allOrNothing} from '../common/unknown.ts';
 import {instant} from '../common/schemas.ts';
 import {photoView} from '../photos/views.ts';
 import {ownPhoto, revisionContent} from '../profile/views.ts';
@@ -192,4 +193,6 @@ export const caseView = z.object({
   member: memberFile.nullable(),
   details: caseDetails,
 });
+// Nobody may decide a case of which their app hides a part.
+allOrNothing(caseView);
 export type CaseView = z.infer<typeof caseView>;

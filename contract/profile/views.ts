@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {whenUnknown} from '../common/unknown.ts';
 import {
   GENDERS,
   GOALS,
@@ -44,7 +45,10 @@ export type PublicContent = z.infer<typeof publicContent>;
 export const revisionContent = publicContent.extend({birthDate: z.string(), cityId: z.string()});
 export type RevisionContent = z.infer<typeof revisionContent>;
 
-const reviewStatus = z.enum(['pending_review', 'approved', 'rejected']);
+const reviewStatus = whenUnknown(
+  z.enum(['pending_review', 'approved', 'rejected']),
+  () => 'pending_review',
+);
 export type ReviewStatus = z.infer<typeof reviewStatus>;
 const review = {reviewStatus, rejectReason: z.enum(REJECTION_REASONS).nullable()};
 

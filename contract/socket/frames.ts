@@ -11,7 +11,10 @@ export const PING_EVERY_MS = 25_000;
 
 /** The token travels in a frame because URLs end up in logs. A later one renews the socket. */
 export const clientFrame = z.discriminatedUnion('type', [
-  z.object({type: z.literal('auth'), data: z.object({token: z.string()})}),
+  z.object({
+    type: z.literal('auth'),
+    data: z.object({token: z.string(), appVersion: z.string().optional()}),
+  }),
   z.object({type: z.literal('ping')}),
   z.object({type: z.literal('typing'), data: z.object({partnerId: id})}),
 ]);
@@ -27,6 +30,7 @@ export const CLOSE_CODES = {
   unauthorized: 4401,
   timed_out: 4408,
   suspended: 4423,
+  update_required: 4426,
   rate_limited: 4429,
   try_again: 4503,
 } as const;

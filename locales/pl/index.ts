@@ -40,6 +40,7 @@ import settings from './settings.json' with {type: 'json'};
 import setup from './setup.json' with {type: 'json'};
 import starters from './starters.json' with {type: 'json'};
 import tabs from './tabs.json' with {type: 'json'};
+import updates from './updates.json' with {type: 'json'};
 import verification from './verification.json' with {type: 'json'};
 
 export default {
@@ -85,5 +86,6 @@ export default {
   setup,
   starters,
   tabs,
+  updates,
   verification,
 };

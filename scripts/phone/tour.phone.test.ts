@@ -25,14 +25,20 @@ describe.each(PLATFORMS)('the %s bundle', platform => {
       });
       const until = async (found, what) => {
         const failure = () => Promise.reject(new Error(`No ${what} in:\n${app.text()}`));
-        return vi.waitUntil(() => (expect(app.errors).toEqual([]), found()), PATIENCE).catch(failure);
+        return vi
+          .waitUntil(() => (expect(app.errors).toEqual([]), found()), PATIENCE)
+          .catch(failure);
       };
       return {
         ...app,
         until,
         sees: text => until(() => app.text().includes(text), `"${text}"`),
         field: () => until(() => app.fields().at(-1), 'field'),
-        tabs: () => app.withRole('tablist').slice(-1).flatMap(bar => app.withRole('tab', bar)),
+        tabs: () =>
+          app
+            .withRole('tablist')
+            .slice(-1)
+            .flatMap(bar => app.withRole('tab', bar)),
       };
     }
 
@@ -87,7 +93,9 @@ describe.each(PLATFORMS)('the %s bundle', platform => {
 
     await say(jan, ola, 'Asleep until March.');
     await app.sees('Asleep until March.');
-    const loadedOnDemand = app.loaded.slice(preloaded).filter(file => !file.startsWith('src/pages'));
+    const loadedOnDemand = app.loaded
+      .slice(preloaded)
+      .filter(file => !file.startsWith('src/pages'));
     expect(loadedOnDemand.filter(isScreenCode)).toEqual([]);
 
     app.type(await app.field(), 'And the honey');

@@ -10,6 +10,7 @@ import {prepareDatabase} from './services/database/prepare.ts';
 import type {Deps, Override} from './services/deps.ts';
 import {startEvents} from './services/events.ts';
 import type {Feature} from './services/feature.ts';
+import {appVersionSettings} from './services/http/appVersion.ts';
 import {bindRoutes} from './services/http/bindRoutes.ts';
 import {createHttp} from './services/http/createHttp.ts';
 import {floodSettings} from './services/http/floodGuard.ts';
@@ -23,6 +24,7 @@ import {createSigner} from './services/signer.ts';
 
 /** An entry point checks these with its own, before it opens the database. */
 export const FEATURE_SETTINGS = [
+  appVersionSettings,
   floodSettings,
   ...features.flatMap(part => part.settings ?? []),
 ].map(group => group.schema);

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {ActivityIndicator, View, type ViewStyle} from 'react-native';
@@ -55,6 +56,9 @@ export function ErrorState({error, onRetry, isRetrying}: ErrorStateProps): React
   const offline = error.code === 'offline';
   // The screen's own banner announces being offline.
   useAnnouncement(offline ? null : error.message);
+  if (error.code === 'not_understood') {
+    return <EmptyState icon={CircleArrowUp} title={error.message} action={action} />;
+  }
   return offline ? (
     <EmptyState icon={WifiOff} title={t('notSaved')} message={t('notSavedHint')} action={action} />
   ) : (

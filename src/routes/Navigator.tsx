@@ -6,13 +6,12 @@ import {DETACHES_COVERED_SCREENS, TabScene, useColors, useIsDark} from '../compo
 import {useReducedMotion} from '../hooks';
 import {backgrounds, screens, tabs} from './catalogue';
 import type {Admission} from './guards';
+import {preloadInTurn} from './deferred';
 import {linkingFor, stateOfLink, type PendingLink} from './links';
 import {TabBar} from './TabBar';
 
 const Stack = createStackNavigator();
 const BottomTabs = createBottomTabNavigator();
-
-const PRELOAD_AFTER_MS = 1_000;
 
 function Tabs() {
   return (
@@ -60,9 +59,7 @@ export function Navigator(props: {admission: Admission; link: PendingLink}): Rea
   // Once the first screen has had its turn, the others load, so that no tap waits for code.
   useEffect(() => {
     const pages = home === 'Tabs' ? [...tabs, ...open] : open;
-    const preload = () => pages.forEach(page => void page.preload().catch(() => {}));
-    const timer = setTimeout(preload, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
+    return preloadInTurn(pages);
   }, [home, open]);
 
   return (

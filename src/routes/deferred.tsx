@@ -62,4 +62,19 @@ export function deferred(load: PageLoader<object>): DeferredPage {
   return {Component, preload};
 }
 
+const PRELOAD_AFTER_MS = 1_000;
+const PRELOAD_GAP_MS = 20;
+
+/** A page's code holds up a phone while it loads, so taps get a turn between pages. Returns a way to stop. */
+export function preloadInTurn(pages: DeferredPage[]): () => void {
+  let timer = setTimeout(() => preloadFrom(0), PRELOAD_AFTER_MS);
+  function preloadFrom(index: number) {
+    const page = pages[index];
+    if (!page) return;
+    page.preload().catch(() => {});
+    timer = setTimeout(() => preloadFrom(index + 1), PRELOAD_GAP_MS);
+  }
+  return () => clearTimeout(timer);
+}
+
 const styles = StyleSheet.create({waiting: {flex: 1, justifyContent: 'center'}});

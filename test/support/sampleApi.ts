@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type {Endpoint} from '#contract/common/endpoint';
+import type {ServerEvent} from '#contract/common/event';
 import {serve} from './api';
 import {JAN_ID, photo} from './fixtures';
 
@@ -12,9 +13,15 @@ const {globSync} = jest.requireActual<{globSync(pattern: string, options: object
 const isEndpoint = (value: unknown): value is Endpoint =>
   typeof value === 'object' && value !== null && 'method' in value && 'access' in value;
 
-const endpoints = globSync('contract/**/*.ts', {exclude: ['**/*.test.ts']})
-  .flatMap(file => Object.values(jest.requireActual<object>(`../../${file}`)))
-  .filter(isEndpoint);
+const isEvent = (value: unknown): value is ServerEvent =>
+  typeof value === 'object' && value !== null && 'type' in value && 'data' in value;
+
+const exported = globSync('contract/**/*.ts', {exclude: ['**/*.test.ts']}).flatMap(file =>
+  Object.values(jest.requireActual<object>(`../../${file}`)),
+);
+
+export const endpoints = exported.filter(isEndpoint);
+export const events = exported.filter(isEvent);
 
 /** A cursor would page for ever, and credentials would start Tencent's real SDK. */
 const LEFT_NULL = ['nextCursor', 'tencent'];
@@ -52,6 +59,42 @@ function sampleOf(schema: Schema, field = ''): unknown {
     default:
       return Math.max(2, schema.minimum ?? 0);
   }
+}
+
+/** No release has this id. */
+export const LATER_ID = 'added_later';
+
+export interface LaterSample {
+  /** Where the new id stands, such as `.items[].goal`. */
+  at: string;
+  value: unknown;
+}
+
+/** What a later server may send: one sample for each enum and union, with a new member in it. */
+export function laterSamplesOf(schema: Schema, at = '', field = ''): LaterSample[] {
+  const variants = schema.anyOf ?? schema.oneOf;
+  if (variants) return variants.flatMap(variant => laterSamplesOf(variant, at, field));
+  if (schema.enum || typeof schema.const === 'string') return [{at, value: LATER_ID}];
+
+  if (schema.type === 'array') {
+    const items = schema.items as Schema;
+    return laterSamplesOf(items, `${at}[]`, field).map(later => ({
+      ...later,
+      value: [sampleOf(items, field), later.value],
+    }));
+  }
+  if (schema.type !== 'object') return [];
+
+  const sample = sampleOf(schema, field) as object;
+  const fields = Object.entries(schema.properties ?? {}).flatMap(([name, part]) =>
+    laterSamplesOf(part as Schema, `${at}.${name}`, name).map(later => ({
+      ...later,
+      value: {...sample, [name]: later.value},
+    })),
+  );
+  if (!(schema.propertyNames as Schema | undefined)?.enum) return fields;
+  const entry = sampleOf(schema.additionalProperties as Schema, field);
+  return [...fields, {at: `${at}{}`, value: {...sample, [LATER_ID]: entry}}];
 }
 
 // Fixed paths go last, so that they are matched before paths with a parameter in the same place.

@@ -25,10 +25,13 @@ export function runBundle(platform: Platform, context: Context): string[] {
 
   const defineWatched: Define = (factory, ...rest) => {
     const file = files[defined++] ?? '';
-    define((...args) => {
-      loaded.push(file);
-      factory(...args);
-    }, ...rest);
+    define(
+      (...args) => {
+        loaded.push(file);
+        factory(...args);
+      },
+      ...rest,
+    );
   };
   // Metro's prelude sets `__d`, with which each module is then defined.
   Object.defineProperty(context, '__d', {get: () => defineWatched, set: own => (define = own)});

@@ -6,7 +6,15 @@ import type {Thread} from './thread.ts';
 
 /** Libraries look for these and would take a stand-in at its word. */
 const ABSENT = Object.fromEntries(
-  ['BlobModule','EXDevLauncher','NativeUnimoduleProxy','ExpoGo','ExpoObserve','ExpoAppMetrics','ExpoUpdates'].map(name => [name, null]),
+  [
+    'BlobModule',
+    'EXDevLauncher',
+    'NativeUnimoduleProxy',
+    'ExpoGo',
+    'ExpoObserve',
+    'ExpoAppMetrics',
+    'ExpoUpdates',
+  ].map(name => [name, null]),
 );
 
 const withConstants = (constants: object, methods = {}) =>
@@ -70,7 +78,8 @@ class EventEmitter {
 /** Expo's modules hang on a global of their own. */
 export function expoGlobal(): object {
   const module = (known = {}) => inert(Object.assign(new EventEmitter(), known), memberOf);
-  const memberOf = (name: string) => (/^[A-Z]/.test(name) ? class extends EventEmitter {} : () => {});
+  const memberOf = (name: string) =>
+    /^[A-Z]/.test(name) ? class extends EventEmitter {} : () => {};
   return {
     EventEmitter,
     NativeModule: EventEmitter,
@@ -107,7 +116,13 @@ export function workletGlobals(): object {
 /** A store with nothing on sale and nothing bought. Any other Nitro module does nothing. */
 export function nitroGlobal(): object {
   const store = inert({initConnection: answering(true)}, () => answering([]));
-  const {version} = JSON.parse(read('node_modules/react-native-nitro-modules/package.json')) as {version: string};
-  const nitro: object = inert({version, box: () => ({unbox: () => nitro}), createHybridObject: (name: string) => (name === 'RnIap' ? store : inert({}))});
+  const {version} = JSON.parse(read('node_modules/react-native-nitro-modules/package.json')) as {
+    version: string;
+  };
+  const nitro: object = inert({
+    version,
+    box: () => ({unbox: () => nitro}),
+    createHybridObject: (name: string) => (name === 'RnIap' ? store : inert({})),
+  });
   return nitro;
 }

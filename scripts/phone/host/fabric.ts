@@ -72,8 +72,13 @@ export function createFabric(thread: Thread): Fabric {
 
   const uiManager = inert({
     ...measuring,
-    createNode: (tag: number, name: string, _root: number, props: Props, handle: unknown): View =>
-      ({tag, name, props: {...props}, children: [], handle}),
+    createNode: (
+      tag: number,
+      name: string,
+      _root: number,
+      props: Props,
+      handle: unknown,
+    ): View => ({tag, name, props: {...props}, children: [], handle}),
     cloneNodeWithNewProps: (view: View, props: Props) => clone(view, props, view.children),
     cloneNodeWithNewChildren: (view: View) => clone(view, {}, []),
     cloneNodeWithNewChildrenAndProps: (view: View, props: Props) => clone(view, props, []),

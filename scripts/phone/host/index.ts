@@ -56,7 +56,7 @@ export function launch({platform, serverUrl, disk, storage}: Launch): RunningApp
     void thread.post(() => callable.get('RCTDeviceEventEmitter')?.().emit(event, payload));
   const network = connectNetwork({platform, apiUrl: API_URL, serverUrl, emit, onError});
   const nextTurn = () => new Promise<void>(resolve => thread.post(() => resolve()));
-  const storageReady = async () => storage === 'slow' ? nextTurn().then(nextTurn) : undefined;
+  const storageReady = async () => (storage === 'slow' ? nextTurn().then(nextTurn) : undefined);
 
   const modules = {
     ...deviceModules(platform, thread),
@@ -65,7 +65,9 @@ export function launch({platform, serverUrl, disk, storage}: Launch): RunningApp
     NativeDOMCxx: fabric.dom,
     ExceptionsManager: inert({
       reportException: ({message, stack}: {message: string; stack: {methodName: string}[]}) =>
- onError(`${message.split('\n')[0]}, in ${stack.map(frame => frame.methodName).join(' < ')}`),
+        onError(
+          `${message.split('\n')[0]}, in ${stack.map(frame => frame.methodName).join(' < ')}`,
+        ),
     }),
   };
   const context = createContext({
@@ -83,11 +85,16 @@ export function launch({platform, serverUrl, disk, storage}: Launch): RunningApp
     nativeModuleProxy: inert(modules, () => inert({})),
     nativeFabricUIManager: fabric.uiManager,
     __nativeComponentRegistry__hasComponent: () => true,
-    nativeLoggingHook: (line: string, level: number) => level >= LOG_LEVEL_ERROR && onError(line.split('\n')[0]),
+    nativeLoggingHook: (line: string, level: number) =>
+      level >= LOG_LEVEL_ERROR && onError(line.split('\n')[0]),
   });
   runInContext(AS_HERMES, context);
   const loaded = runBundle(platform, context);
-  context.RN$AppRegistry.runApplication(COMPONENT_NAME, {rootTag: 1, initialProps: {}, fabric: true});
+  context.RN$AppRegistry.runApplication(COMPONENT_NAME, {
+    rootTag: 1,
+    initialProps: {},
+    fabric: true,
+  });
 
   return {
     ...screenOf(fabric),

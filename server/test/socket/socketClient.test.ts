@@ -1,5 +1,6 @@
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {CLOSE_CODES, PING_EVERY_MS, socketPong, socketReady} from '#contract/socket/frames';
+import {RELEASE} from '#contract/system/release';
 import {createSocketConnection} from '../../../src/services/socket/connection';
 
 test("the app's socket renews its token, notices silence and never repeats a refused token", async () => {
@@ -22,7 +23,7 @@ test("the app's socket renews its token, notices silence and never repeats a ref
   onTestFinished(() => void vi.unstubAllGlobals().useRealTimers());
 
   let token = 'first';
-  const auth = (given: string) => ({type: 'auth', data: {token: given}});
+  const auth = (given: string) => ({type: 'auth', data: {token: given, appVersion: RELEASE}});
   const socket = createSocketConnection({
     url: () => 'ws://127.0.0.1',
     token: refused => Promise.resolve(refused === token ? 'refreshed' : token),

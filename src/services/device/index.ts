@@ -1,5 +1,5 @@
 import {getLocales} from 'expo-localization';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {
   getBundleId,
   getModel,
@@ -28,5 +28,12 @@ export const installationId: Device['installationId'] = () => getUniqueId();
 export const appId: Device['appId'] = () => getBundleId();
 
 export const reloadApp: Device['reloadApp'] = null;
+
+export const updateApp: Device['updateApp'] = (appStoreUrl = 'https://apps.apple.com') =>
+  Linking.openURL(
+    Platform.OS === 'ios'
+      ? appStoreUrl
+      : `https://play.google.com/store/apps/details?id=${getBundleId()}`,
+  );
 
 export const openSystemSettings: Device['openSystemSettings'] = () => Linking.openSettings();

@@ -39,6 +39,21 @@ export const installationId: Device['installationId'] = async () => {
 
 export const appId: Device['appId'] = () => null;
 
-export const reloadApp: Device['reloadApp'] = () => location.reload();
+/** Until its successor has taken over, the service worker answers a reload with the stored app. */
+async function replaceStoredApp(): Promise<void> {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  await registration?.update();
+  const next = registration?.installing ?? registration?.waiting;
+  while (next && next.state !== 'activated' && next.state !== 'redundant') {
+    await new Promise(changed => next.addEventListener('statechange', changed, {once: true}));
+  }
+}
+
+export const updateApp: Device['updateApp'] = async () => {
+  await replaceStoredApp().catch(() => {});
+  location.reload();
+};
+
+export const reloadApp: Device['reloadApp'] = () => void updateApp();
 
 export const openSystemSettings: Device['openSystemSettings'] = null;

@@ -11,6 +11,8 @@ export interface Device {
   appId(): string | null;
   /** Fetches the newest web app. Null on a phone, which holds all of its code. */
   reloadApp: (() => void) | null;
+  /** Opens the app's page in the phone's store, or in a browser loads the newest web app. */
+  updateApp(appStoreUrl?: string): Promise<void>;
   /** Null in a browser, where a page cannot open them. */
   openSystemSettings: (() => Promise<void>) | null;
 }

@@ -11,7 +11,7 @@ import {
   session,
 } from '../session';
 import {tokenVault} from '../tokens';
-import {localError, transmit} from './transport';
+import {expectAnswers, localError, transmit} from './transport';
 import type {ApiRequest, CallOptions, InputArgs, Result} from './types';
 
 const {unauthorized, suspended} = commonErrors;
@@ -22,6 +22,7 @@ export function routeOf({method, path}: Endpoint): string {
 
 export function requestOf(endpoint: Endpoint, input: object = {}): ApiRequest {
   const {params, query, body} = input as Partial<Record<string, Record<string, unknown>>>;
+  expectAnswers(routeOf(endpoint), endpoint);
   return {
     route: routeOf(endpoint),
     method: endpoint.method,

@@ -1,15 +1,20 @@
 import axios, {isAxiosError, isCancel, type AxiosRequestConfig} from 'axios';
+import type {Endpoint} from '#contract/common/endpoint';
 import {commonErrors, errorBody, type ErrorBody} from '#contract/common/errors';
+import {APP_STORE_HEADER, APP_VERSION_HEADER, RELEASE} from '#contract/system/release';
 import {startAttempt} from '../connectivity';
 import {currentLanguage, say} from '../i18n';
 import {apiOrigin} from '../device';
+import {knownPartOf, updateDemand} from '../updates';
 import type {ApiError, ApiRequest, CallOptions, Result} from './types';
 
 const TIMEOUT_MS = 10_000;
 
 export const http = axios.create({baseURL: apiOrigin, timeout: TIMEOUT_MS});
 
-export function localError(code: 'offline' | 'not_saved' | 'cancelled'): ApiError {
+export function localError(
+  code: 'offline' | 'not_saved' | 'not_understood' | 'cancelled',
+): ApiError {
   return {status: 0, code, message: say(`common:localErrors.${code}`)};
 }
 
@@ -18,16 +23,33 @@ function errorOf(thrown: unknown): ApiError {
   if (!isAxiosError(thrown)) throw thrown;
   if (!thrown.response) return localError('offline');
 
-  const {status, data} = thrown.response;
+  const {status, data, headers} = thrown.response;
   // A proxy in front of the server answers in words of its own.
   const {service_unavailable: unexplained} = commonErrors;
   const body: ErrorBody = errorBody.safeParse(data).data ?? {
     code: unexplained.code,
     message: say(unexplained),
   };
+  if (body.code === commonErrors.update_required.code) {
+    updateDemand.actions.changed({appStoreUrl: headers[APP_STORE_HEADER] as string | undefined});
+  }
   // The API's summary of wrong fields names them as the code does.
   const message = Object.values(body.fields ?? {}).join(' ') || body.message;
   return {...body, message, status};
+}
+
+// A request is plain data, so that it can be a cache key. Its answer's schema waits here.
+const answerSchemas = new Map<string, Endpoint['response']>();
+
+export function expectAnswers(route: string, {response}: Endpoint): void {
+  answerSchemas.set(route, response);
+}
+
+function resultOf<Data>(route: string, answer: unknown): Result<Data> {
+  const schema = answerSchemas.get(route);
+  if (!schema || answer === undefined) return {data: answer as Data};
+  const data = knownPartOf(schema, answer);
+  return data === undefined ? {error: localError('not_understood')} : {data: data as Data};
 }
 
 function uploadOf({file, onProgress}: CallOptions): AxiosRequestConfig {
@@ -52,7 +74,7 @@ const DOWNLOAD: AxiosRequestConfig = {
 
 /** One attempt at one request. */
 export async function transmit<Data>(
-  {method, url, query, body}: ApiRequest,
+  {route, method, url, query, body}: ApiRequest,
   accessToken: string | null,
   options: CallOptions = {},
 ): Promise<Result<Data>> {
@@ -66,6 +88,7 @@ export async function transmit<Data>(
       signal: options.signal,
       headers: {
         'Accept-Language': currentLanguage(),
+        [APP_VERSION_HEADER]: RELEASE,
         Authorization: accessToken && `Bearer ${accessToken}`,
         // axios would otherwise call an empty or multipart body a URL-encoded form.
         'Content-Type': options.file ? 'multipart/form-data' : body ? 'application/json' : false,
@@ -74,7 +97,7 @@ export async function transmit<Data>(
       ...(options.binary && DOWNLOAD),
     });
     reportAnswered(true);
-    return {data: (response.status === 204 ? undefined : response.data) as Data};
+    return resultOf(route, response.status === 204 ? undefined : response.data);
   } catch (thrown) {
     const error = errorOf(thrown);
     if (error.code !== 'cancelled') reportAnswered(error.code !== 'offline');

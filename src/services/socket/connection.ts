@@ -1,5 +1,6 @@
 import {CLOSE_CODES, PING_EVERY_MS, socketReady, type ClientFrame} from '#contract/socket/frames';
 import type {EventFrame, ServerEvent} from '#contract/common/event';
+import {RELEASE} from '#contract/system/release';
 import {backoffMs} from './backoff';
 
 const ANSWER_WITHIN_MS = 10_000;
@@ -9,6 +10,9 @@ export interface SocketOptions {
   /** An access token that is good for a while yet, other than the one `refused`, if there is one. */
   token: (refused?: string) => Promise<string | undefined>;
   retryDelayMs?: (failures: number) => number;
+  /** What this release understands of an event's data. */
+  read?: (event: ServerEvent, data: unknown) => unknown;
+  onTooOld?: () => void;
 }
 
 export interface SocketConnection {
@@ -36,6 +40,8 @@ export function createSocketConnection({
   url,
   token,
   retryDelayMs = backoffMs,
+  read = (_, data) => data,
+  onTooOld,
 }: SocketOptions): SocketConnection {
   const listeners = new Set<(frame: EventFrame) => void>();
   let state: State = {name: 'stopped'};
@@ -73,7 +79,12 @@ export function createSocketConnection({
     const current = await token(refused);
     if (!isCurrent(link)) return;
     if (!current) return lose(link);
-    write(link, current === link.token ? {type: 'ping'} : {type: 'auth', data: {token: current}});
+    write(
+      link,
+      current === link.token
+        ? {type: 'ping'}
+        : {type: 'auth', data: {token: current, appVersion: RELEASE}},
+    );
     link.token = current;
     link.ping = setTimeout(() => void speak(link), PING_EVERY_MS);
   }
@@ -98,6 +109,7 @@ export function createSocketConnection({
     link.socket.onerror = () => lose(link);
     link.socket.onclose = ({code}) => {
       if (code === CLOSE_CODES.unauthorized || code === CLOSE_CODES.suspended) refused = link.token;
+      if (code === CLOSE_CODES.update_required) onTooOld?.();
       lose(link);
     };
   }
@@ -116,7 +128,7 @@ export function createSocketConnection({
       const listener = (frame: EventFrame) => {
         if (frame.type !== event.type) return;
         // A newer server may say what this app cannot read, and a throw here would close the app.
-        const parsed = event.data.safeParse(frame.data);
+        const parsed = event.data.safeParse(read(event, frame.data));
         if (parsed.success) handler(parsed.data);
       };
       listeners.add(listener);

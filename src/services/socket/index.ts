@@ -1,7 +1,9 @@
 import {AppState} from 'react-native';
 import {SOCKET_PATH} from '#contract/socket/frames';
+import {getHealth} from '#contract/system/endpoints';
 import {isOnline, onConnectivityChange} from '../connectivity';
-import {accessToken, apiOrigin} from '../http';
+import {accessToken, apiOrigin, call} from '../http';
+import {knownPartOf} from '../updates';
 import {createSocketConnection} from './connection';
 
 export {backoffMs} from './backoff';
@@ -9,6 +11,9 @@ export {backoffMs} from './backoff';
 export const socket = createSocketConnection({
   url: () => apiOrigin.replace(/^http/, 'ws') + SOCKET_PATH,
   token: async refused => (await accessToken(refused)).data,
+  read: (event, data) => knownPartOf(event.data, data),
+  // The refusal of any request brings the store's link and the update screen.
+  onTooOld: () => void call(getHealth),
 });
 
 /**

@@ -7,4 +7,5 @@ export const sessionStarted = createAction<{userId: string; sameAccount: boolean
   'session/started',
 );
 export const sessionClosed = createAction<SessionEnd>('session/closed');
+export const copiesOutdated = createAction('session/copiesOutdated');
 export const accountSuspended = createAction('session/suspended');

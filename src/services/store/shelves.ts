@@ -1,5 +1,5 @@
 import type {Reducer, UnknownAction} from '@reduxjs/toolkit';
-import {accountSuspended, sessionClosed, sessionStarted} from './lifecycle';
+import {accountSuspended, copiesOutdated, sessionClosed, sessionStarted} from './lifecycle';
 
 /**
  * How long a slice's state lasts:
@@ -51,6 +51,7 @@ export function stateOn(shelf: Shelf, {name, version, upgrades, initial}: Shelve
 
 function ends(lifetime: Lifetime, action: UnknownAction): boolean {
   if (lifetime === 'device') return false;
+  if (copiesOutdated.match(action)) return lifetime === 'session';
   if (sessionStarted.match(action)) return lifetime !== 'account' || !action.payload.sameAccount;
   if (sessionClosed.match(action)) return lifetime !== 'account' || action.payload === 'signed_out';
   return accountSuspended.match(action) && lifetime !== 'account';

@@ -12,6 +12,7 @@ import {
 import {commonErrors} from '#contract/common/errors';
 import type {EventFrame} from '#contract/common/event';
 import type {Deps} from '../../services/deps.ts';
+import {isAppTooOld} from '../../services/http/appVersion.ts';
 import type {Caller} from '../../services/http/route.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {authenticate} from '../auth/index.ts';
@@ -87,7 +88,10 @@ export class Connection {
   async #handle(frame: ClientFrame): Promise<void> {
     if (frame.type !== 'auth') this.closeIfOverdue();
     if (!this.#isOpen()) return;
-    if (frame.type === 'auth') return this.#signIn(frame.data.token);
+    if (frame.type === 'auth') {
+      if (isAppTooOld(this.#deps, frame.data.appVersion)) return this.close('update_required');
+      return this.#signIn(frame.data.token);
+    }
     if (!this.#caller) return this.close('unauthorized');
     if (frame.type === 'ping') return this.#send({type: socketPong.type, data: {}});
     await announceTyping(this.#deps, this.#caller.userId, frame.data.partnerId);

@@ -3,6 +3,7 @@ import {API_PREFIX, type Access} from '#contract/common/endpoint';
 import {languageOf} from '#contract/common/wording';
 import type {Deps} from '../deps.ts';
 import {Refusal} from '../refusal.ts';
+import {refuseOldApp} from './appVersion.ts';
 import {floodGuard} from './floodGuard.ts';
 import {parseInput} from './parseInput.ts';
 import type {Call, Caller, Route} from './route.ts';
@@ -34,6 +35,7 @@ export async function bindRoutes(
       // Before the body is read, so that a stranger cannot make the server take an upload.
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
+        refuseOldApp(deps, request, reply);
         if (access === 'public') return;
         callers.set(request, await authenticate(deps, tokenOf(request), access));
       },
