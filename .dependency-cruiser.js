@@ -19,7 +19,6 @@ const WRAPPERS = {
   'firebase-admin': 'server/src/services/firebase',
   'tls-sig-api-v2': 'server/src/services/tencent',
   nodemailer: 'server/src/services/mail',
-  'better-auth': 'server/src/features/auth/identityProvider',
 };
 
 const forbid = (name, from, to) => ({

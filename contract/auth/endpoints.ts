@@ -22,16 +22,23 @@ export const sessionView = z.object({
 });
 export type SessionView = z.infer<typeof sessionView>;
 
+/** A random text that the page keeps. The cookie then works only together with it. */
+const cookieKey = z
+  .string()
+  .regex(/^[\w-]{20,100}$/)
+  .optional();
+
 export const newSessionOptions = z.object({
   /** For browsers, where scripts must not be able to read the refresh token. */
   useCookie: z.boolean().optional(),
+  cookieKey,
   deviceName: text({min: 0, max: 120}).optional(),
 });
 
 export const requestCode = endpoint({
   method: 'POST',
   path: '/auth/code',
-  summary: 'Mail a six-digit sign-in code, whether or not the address has an account',
+  summary: 'Mail a six-digit sign-in code and a link, whether or not the address has an account',
   access: 'public',
   body: z.object({email}),
   errors: [commonErrors.rate_limited],
@@ -52,7 +59,7 @@ export const refreshSession = endpoint({
   path: '/auth/refresh',
   summary: 'Rotate the refresh token, taken from the body or else from the cookie',
   access: 'public',
-  body: z.object({refreshToken: z.string().max(200).optional()}),
+  body: z.object({refreshToken: z.string().max(200).optional(), cookieKey}),
   response: sessionView,
   errors: [commonErrors.unauthorized],
 });

@@ -11,6 +11,8 @@ export const RETENTION_DAYS = {
   formerMember: 365,
   /** From leaving: the same for someone who was suspended. */
   suspendedFormerMember: 1095,
+  /** From leaving: the same for anyone who had a conversation, and so may yet be reported. */
+  formerPartner: 30,
   /** A selfie that no moderator got to. */
   undecidedSelfie: 30,
   /** Keyed hashes of first messages. */

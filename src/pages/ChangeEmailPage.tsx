@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {ChangeEmail} from '../features/account';
+import type {MailedLink} from '../features/auth';
 
-export default function ChangeEmailPage(): ReactNode {
-  return <ChangeEmail />;
+export default function ChangeEmailPage(link: MailedLink): ReactNode {
+  return <ChangeEmail link={link} />;
 }

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
-import {SignIn} from '../features/auth';
+import {SignIn, type MailedLink} from '../features/auth';
 
-export default function SignInPage(): ReactNode {
-  return <SignIn intent="signIn" />;
+export default function SignInPage(link: MailedLink): ReactNode {
+  return <SignIn intent="signIn" link={link} />;
 }

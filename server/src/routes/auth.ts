@@ -17,12 +17,16 @@ export const routes = [
 
   handle(api.signIn, async ({deps, body, language, request, reply}) => {
     const tokens = await signInByCode(deps, body, {language, ip: visitorAddress(request)});
-    return presentSession(deps, reply, tokens, body.useCookie);
+    return presentSession(deps, reply, tokens, body);
   }),
 
   handle(api.refreshSession, async ({deps, body, request, reply}) => {
-    const tokens = await refreshSession(deps, body.refreshToken ?? refreshCookieOf(request));
-    return presentSession(deps, reply, tokens, body.refreshToken === undefined);
+    const {refreshToken, cookieKey} = body;
+    const tokens = await refreshSession(
+      deps,
+      refreshToken ?? refreshCookieOf(deps, request, cookieKey),
+    );
+    return presentSession(deps, reply, tokens, {useCookie: refreshToken === undefined, cookieKey});
   }),
 
   // The cookie is left alone: it dies with its session, and by now may be the next person's.

@@ -11,9 +11,12 @@ export interface Mail {
 /** Call it from a job, never inside a transaction. */
 export interface Mailer {
   send(mail: Mail): Promise<void>;
+  /** Lets go of connections that would keep a stopping process alive. */
+  close?(): void;
 }
 
 const SMTP_TIMEOUT_MS = 15_000;
+const SMTP_CONNECTIONS = 10;
 
 /** A final "no" to the recipient, unless it is about our own right to send, which can be put right. */
 function isUndeliverable({command, response = ''}: {command?: string; response?: string}): boolean {
@@ -21,14 +24,23 @@ function isUndeliverable({command, response = ''}: {command?: string; response?:
 }
 
 export function smtpMailer(url: string, from: string, log: Log): Mailer {
-  const transport = createTransport({
-    url,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  const openPool = () =>
+    createTransport({
+      url,
+      pool: true,
+      maxConnections: SMTP_CONNECTIONS,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    });
+  let transport: ReturnType<typeof openPool> | undefined;
   return {
+    close() {
+      transport?.close();
+      transport = undefined;
+    },
     async send(mail) {
+      transport ??= openPool();
       await transport.sendMail({from, ...mail}).catch((err: object) => {
         if (!isUndeliverable(err)) throw err;
         log.warn({err}, 'mail is undeliverable');

@@ -9,6 +9,8 @@ export interface JobOf<Context, Data extends object> {
   /** Also runs on this cron schedule (Warsaw time), once across all servers, with `{}` as data. */
   readonly cron?: string;
   readonly options?: QueueOptions;
+  /** How many batches one server runs at once. One, unless this says otherwise. */
+  readonly workers?: number;
   /** Runs at least once. Throw to be tried again later. */
   run(context: Context, data: Data): Promise<void>;
 }
@@ -90,6 +92,7 @@ export async function startQueue<Context>(
       job.name,
       {
         batchSize: job.cron ? 1 : 10,
+        localConcurrency: job.workers ?? 1,
         burstWhenBatchFull: true,
         // Nothing announces that a retry has come due.
         notifyPollingIntervalSeconds: job.cron ? 30 : 2,

@@ -20,14 +20,24 @@ export interface RateLimit {
  * Counts one attempt by `subject` across all servers, and refuses it past the limit.
  * Call it before the transaction, so that a refused attempt still counts.
  */
-export async function limitRate(
-  {db, clock, signer}: Deps,
+export async function limitRate(deps: Deps, limit: RateLimit, subject: string): Promise<void> {
+  const {count, resetsAt} = await countAttempt(deps, limit, subject);
+  if (count > limit.max) throw new Refusal(commonErrors.rate_limited, {retryAt: resetsAt});
+}
+
+/** Counts in the same way, for a caller that does less past the limit instead of refusing. */
+export async function isWithinRate(
+  deps: Deps,
   limit: RateLimit,
   subject: string,
-): Promise<void> {
+): Promise<boolean> {
+  return (await countAttempt(deps, limit, subject)).count <= limit.max;
+}
+
+function countAttempt({db, clock, signer}: Deps, limit: RateLimit, subject: string) {
   const now = clock.now();
   const windowOver = sql`rate_limits.resets_at <= ${now}`;
-  const {count, resetsAt} = await db
+  return db
     .insertInto('rateLimits')
     .values({
       key: signer.sign('rate-limit', `${limit.name}:${subject}`),
@@ -42,7 +52,6 @@ export async function limitRate(
     )
     .returning(['count', 'resetsAt'])
     .executeTakeFirstOrThrow();
-  if (count > limit.max) throw new Refusal(commonErrors.rate_limited, {retryAt: resetsAt});
 }
 
 export const forgetRateLimits: Job = {

@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {confirmEmailChange, deleteMe, requestEmailChange} from '#contract/account/endpoints';
 import {requestCode, signIn} from '#contract/auth/endpoints';
 import {mailedCode} from '../support/codes.ts';
 import {startWorld} from '../support/world.ts';
@@ -14,4 +15,31 @@ test('a code that is sent many times at once signs in once', async () => {
   );
   expect(answers.filter(answer => answer.statusCode === 200)).toHaveLength(1);
   expect(await world.db.selectFrom('sessions').select('id').execute()).toHaveLength(1);
+});
+
+test('deleting, changing address and signing in may all race', async () => {
+  const world = await startWorld();
+  async function proof(client, endpoint, email) {
+    await client.call(endpoint, {body: {email}});
+    return {body: {email, code: await mailedCode(world, email)}};
+  }
+
+  for (let round = 0; round < 16; round++) {
+    const ola = await world.account(`old${round}@example.test`);
+    const next = `new${round}@example.test`;
+    const move = await proof(ola, requestEmailChange, next);
+    const atOld = await proof(world.stranger, requestCode, ola.email);
+    const atNew = await proof(world.stranger, requestCode, next);
+    const [leave, change] = [() => ola.send(deleteMe), () => ola.send(confirmEmailChange, move)];
+    const enter = given => () => world.stranger.send(signIn, given);
+    const racers = [
+      [change, leave],
+      [enter(atOld), leave],
+      [change, enter(atNew), enter(atOld)],
+      [change, enter(atNew), enter(atOld), leave],
+    ][round % 4];
+
+    for (const {statusCode} of await Promise.all(racers.map(run => run())))
+      expect([200, 204, 400, 401, 409]).toContain(statusCode);
+  }
 });

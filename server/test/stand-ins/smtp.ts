@@ -10,14 +10,14 @@ export async function startSmtp() {
     refusal: null as {responseCode: number; message: string} | null,
     received: [] as {to: string; from: string; subject: string; text: string}[],
   };
+  const outage = () =>
+    state.down ? Object.assign(new Error('Try again later'), {responseCode: 421}) : undefined;
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, done) =>
-      done(
-        state.down ? Object.assign(new Error('Try again later'), {responseCode: 421}) : undefined,
-      ),
+    onConnect: (_session, done) => done(outage()),
+    onMailFrom: (_address, _session, done) => done(outage()),
     onRcptTo: (_address, _session, done) =>
       done(state.refusal && Object.assign(new Error(), state.refusal)),
     onData(stream, {envelope}, done) {

@@ -4,9 +4,9 @@ import {getMe} from '#contract/account/me';
 import {useToast} from '../../components';
 import {useMutation, useNavigate, useTexts} from '../../hooks';
 import {call} from '../../services/http';
-import {AddressProof, useMe} from '../auth';
+import {AddressProof, useMe, type MailedLink} from '../auth';
 
-export function ChangeEmail(): ReactNode {
+export function ChangeEmail({link}: {link?: MailedLink}): ReactNode {
   const t = useTexts('account');
   const toast = useToast();
   const {back} = useNavigate();
@@ -22,6 +22,8 @@ export function ChangeEmail(): ReactNode {
 
   return (
     <AddressProof
+      purpose="changeEmail"
+      link={link}
       title={t('changeEmail')}
       heading={t('askNewEmail')}
       explanation={t('whyNewEmail', {email: me.email})}

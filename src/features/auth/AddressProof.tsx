@@ -1,7 +1,13 @@
 import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {authErrors} from '#contract/auth/endpoints';
-import {cleanEmail, CODE_LIFETIME_MINUTES, codeRule, emailRule} from '#contract/auth/rules';
+import {
+  cleanEmail,
+  CODE_LIFETIME_MINUTES,
+  codeRule,
+  emailRule,
+  readableEmail,
+} from '#contract/auth/rules';
 import {
   bind,
   Button,
@@ -16,6 +22,8 @@ import {
 } from '../../components';
 import {useForm, useTexts} from '../../hooks';
 import type {ApiError} from '../../services/http';
+import {likelyAddress} from './likelyAddress';
+import {awaitedCodes, useAwaitedAddress, type Purpose} from './awaitedCodes';
 
 function Lead({heading, children}: {heading: string; children: string}) {
   return (
@@ -28,7 +36,15 @@ function Lead({heading, children}: {heading: string; children: string}) {
   );
 }
 
+/** What a mailed link carries. */
+export interface MailedLink {
+  email?: string;
+  code?: string;
+}
+
 interface AddressProofProps {
+  purpose: Purpose;
+  link?: MailedLink;
   title: string;
   heading: string;
   explanation: string;
@@ -40,18 +56,15 @@ interface AddressProofProps {
 
 type StepProps = AddressProofProps & {email: string};
 
-function EmailStep(props: StepProps & {onSent: (email: string) => void}) {
-  const {title, heading, explanation, email, sendCode, onSent, children} = props;
+function EmailStep(props: StepProps) {
+  const {title, heading, explanation, email, sendCode, children} = props;
   const t = useTexts('auth');
   const form = useForm({
     initialValues: {email},
-    rules: {email: value => emailRule(value.trim())},
-    async onSubmit(body) {
-      const error = await sendCode(body.email);
-      if (!error) onSent(cleanEmail(body.email));
-      return error;
-    },
+    rules: {email: emailRule},
+    onSubmit: body => sendCode(cleanEmail(body.email)),
   });
+  const likely = likelyAddress(form.values.email);
   return (
     <Screen title={title} footer={<SubmitButton form={form} label={t('sendCode')} />}>
       <Lead heading={heading}>{explanation}</Lead>
@@ -66,12 +79,20 @@ function EmailStep(props: StepProps & {onSent: (email: string) => void}) {
         enterKeyHint="send"
         onSubmitEditing={form.submitForm}
       />
+      {likely && (
+        <Button
+          variant="secondary"
+          label={t('didYouMean', {email: likely})}
+          onPress={() => void form.setFieldValue('email', likely)}
+        />
+      )}
       {children}
     </Screen>
   );
 }
 
-function CodeStep({title, email, sendCode, submitCode, onBack}: StepProps & {onBack: () => void}) {
+function CodeStep(props: StepProps & {onBack: () => void}) {
+  const {title, email, sendCode, submitCode, onBack} = props;
   const t = useTexts('auth');
   const toast = useToast();
   const [resending, setResending] = useState(false);
@@ -93,6 +114,8 @@ function CodeStep({title, email, sendCode, submitCode, onBack}: StepProps & {onB
     if (!codeRule(typed)) submit();
   }, [typed]);
 
+  const likely = likelyAddress(email);
+
   async function resend() {
     setResending(true);
     const error = await sendCode(email);
@@ -107,11 +130,13 @@ function CodeStep({title, email, sendCode, submitCode, onBack}: StepProps & {onB
       onBack={onBack}
       footer={<SubmitButton form={form} label={t('continue')} />}
     >
-      <Lead heading={t('askCode')}>{t('codeSent', {email, minutes: CODE_LIFETIME_MINUTES})}</Lead>
+      <Lead heading={t('askCode')}>
+        {t('codeSent', {email: readableEmail(email), minutes: CODE_LIFETIME_MINUTES})}
+      </Lead>
       <TextInput
         {...bind(form, 'code')}
         label={t('code')}
-        hint={t('noCode')}
+        hint={likely ? t('mistyped', {email: likely}) : t('noCode')}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
@@ -123,14 +148,55 @@ function CodeStep({title, email, sendCode, submitCode, onBack}: StepProps & {onB
   );
 }
 
-/** Two steps that prove an address: type it, then type the code that was mailed to it. */
-export function AddressProof(props: AddressProofProps): ReactNode {
-  const [{email, sent}, setProgress] = useState({email: '', sent: false});
-  return sent ? (
-    <CodeStep {...props} email={email} onBack={() => setProgress({email, sent: false})} />
-  ) : (
-    <EmailStep {...props} email={email} onSent={to => setProgress({email: to, sent: true})} />
+/** Waits for a press, because some mail scanners run a page's scripts. */
+function LinkStep(props: StepProps & {code: string; onBack: () => void}) {
+  const {title, email, code, submitCode, onBack} = props;
+  const t = useTexts('auth');
+  const form = useForm({initialValues: {}, onSubmit: () => submitCode({email, code})});
+  return (
+    <Screen title={title} footer={<SubmitButton form={form} label={t('continue')} />}>
+      <Lead heading={t('confirmLink')}>{t('linkFor', {email: readableEmail(email)})}</Lead>
+      <Button variant="quiet" label={t('notThisLink')} onPress={onBack} />
+    </Screen>
   );
+}
+
+/** Two steps that prove an address: type it, then type the code that was mailed to it. */
+export function AddressProof(given: AddressProofProps): ReactNode {
+  const {purpose, link} = given;
+  const t = useTexts('auth');
+  const awaited = useAwaitedAddress(purpose);
+  const [typed, setTyped] = useState('');
+  const [declinedCode, setDeclinedCode] = useState<string>();
+
+  const props: AddressProofProps = {
+    ...given,
+    async sendCode(email) {
+      const error = await given.sendCode(email);
+      if (!error) awaitedCodes.actions.sent({purpose, email, at: Date.now()});
+      return error;
+    },
+    async submitCode(proof) {
+      const error = await given.submitCode(proof);
+      if (!error) awaitedCodes.actions.dropped();
+      return error;
+    },
+  };
+
+  function startOver() {
+    setTyped(readableEmail(awaited ?? ''));
+    setDeclinedCode(link?.code);
+    awaitedCodes.actions.dropped();
+  }
+
+  const {email, code} = link ?? {};
+  const hasLink = email && code && code !== declinedCode;
+  // Otherwise a link from someone else could move her account to their address.
+  if (hasLink && (purpose === 'signIn' || email === awaited))
+    return <LinkStep key={code} {...props} email={email} code={code} onBack={startOver} />;
+  if (awaited) return <CodeStep {...props} email={awaited} onBack={startOver} />;
+  const explanation = hasLink ? t('askedElsewhere') : given.explanation;
+  return <EmailStep {...props} explanation={explanation} email={typed} />;
 }
 
 const styles = StyleSheet.create({

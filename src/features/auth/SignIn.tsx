@@ -4,14 +4,22 @@ import {Column, Text} from '../../components';
 import {useTexts} from '../../hooks';
 import {call} from '../../services/http';
 import {LegalLinks} from '../publicPages';
-import {AddressProof} from './AddressProof';
+import {AddressProof, type MailedLink} from './AddressProof';
 import {openSession} from './signInOut';
 
 /** Joining and signing in are the same two steps, so neither reveals who has an account. */
-export function SignIn({intent}: {intent: 'createAccount' | 'signIn'}): ReactNode {
+export function SignIn({
+  intent,
+  link,
+}: {
+  intent: 'createAccount' | 'signIn';
+  link?: MailedLink;
+}): ReactNode {
   const t = useTexts('auth');
   return (
     <AddressProof
+      purpose="signIn"
+      link={link}
       title={t(intent)}
       heading={t('askEmail')}
       explanation={t('whyEmail')}

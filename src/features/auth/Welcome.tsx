@@ -1,5 +1,6 @@
+import {useIsFocused} from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
-import {createContext, use, type ReactNode} from 'react';
+import {createContext, use, useEffect, useEffectEvent, type ReactNode} from 'react';
 import {Image, StyleSheet} from 'react-native';
 import {TRIAL_DAYS} from '#contract/billing/rules';
 import {LANGUAGES, LOCALES} from '#contract/common/wording';
@@ -8,6 +9,7 @@ import {Banner, Button, Column, Screen, space, Text} from '../../components';
 import {useLanguage, useNavigate, useTexts} from '../../hooks';
 import {chooseLanguage} from '../../services/i18n';
 import {session} from '../../services/session';
+import {useAwaitedAddress} from './awaitedCodes';
 
 /** Lets an entry point add something under the two buttons. */
 export const WelcomeAddition = createContext<ReactNode>(null);
@@ -19,6 +21,15 @@ export function Welcome(): ReactNode {
   const expired = session.useValue(({expiredUserId}) => expiredUserId !== null);
   const signIn = {label: t('signIn'), onPress: () => navigate.open('SignIn')};
   const createAccount = {label: t('createAccount'), onPress: () => navigate.open('CreateAccount')};
+
+  // A phone may close the app while its owner is reading the mail.
+  const awaited = useAwaitedAddress('signIn');
+  const focused = useIsFocused();
+  const resume = useEffectEvent(() => {
+    if (awaited && focused) navigate.open('SignIn');
+  });
+  useEffect(() => resume(), []);
+
   return (
     <Screen title={t('welcome')} header={null}>
       <Column grow gap="none" style={styles.picture}>

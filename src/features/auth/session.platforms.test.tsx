@@ -77,3 +77,37 @@ test('signing out offline empties the keychain at once, and tells the server lat
   expect(endings.map(({body}) => body)).toEqual([{signOutToken: sessionOf(OLA_ID).signOutToken}]);
   expect(signOutTokens.get()).toEqual({current: null, owed: []});
 });
+
+test('a mistyped domain gets a hint, and the code screen is back after a restart', async () => {
+  const codes = serve(requestCode, undefined);
+  await renderApp({me: null, path: 'join'});
+  await userEvent.paste(await screen.findByLabelText('E-mail address'), 'Ola <ola@gmial.com>');
+  await userEvent.press(screen.getByRole('button', {name: 'Did you mean ola@gmail.com?'}));
+  await userEvent.press(screen.getByRole('button', {name: 'Send code'}));
+  await screen.findByLabelText('Six-digit code');
+
+  await screen.unmount();
+  await renderApp({me: null});
+  expect(await screen.findByText(/We sent a code to ola@gmail.com/)).toBeOnTheScreen();
+  expect(codes.map(({body}) => body)).toEqual([{email: 'ola@gmail.com'}]);
+});
+
+const LINK = {email: 'ola+1@example.test', code: 'a1'.repeat(20)};
+const LINK_QUERY = `email=${encodeURIComponent(LINK.email)}&code=${LINK.code}`;
+
+test('a mailed link signs in, but only after a press', async () => {
+  const attempts = serve(signIn, sessionOf(OLA_ID));
+  serve(getMe, meOf());
+  await renderApp({me: null, path: `sign-in?${LINK_QUERY}`});
+  const proceed = await screen.findByRole('button', {name: 'Continue'});
+  expect(attempts).toEqual([]);
+  await userEvent.press(proceed);
+  await screen.findByRole('tab', {name: /^Me\b/});
+  expect(attempts).toMatchObject([{body: LINK}]);
+});
+
+test('a link that someone else asked for cannot move her account', async () => {
+  await renderApp({path: `settings/email?${LINK_QUERY}`});
+  await screen.findByText(/was not started on this device/);
+  expect(screen.queryByRole('button', {name: 'Continue'})).toBeNull();
+});

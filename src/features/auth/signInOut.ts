@@ -9,9 +9,18 @@ import {tokenVault} from '../../services/tokens';
 
 /** Signs in through a call that opens a session, handing it the options of this device. */
 export async function openSession(
-  request: (options: {useCookie: boolean; deviceName: string}) => Promise<Result<SessionView>>,
+  request: (options: {
+    useCookie: boolean;
+    cookieKey?: string;
+    deviceName: string;
+  }) => Promise<Result<SessionView>>,
 ): Promise<ApiError | undefined> {
-  const {data, error} = await request({useCookie: tokenVault.usesCookie, deviceName: deviceName()});
+  const cookieKey = tokenVault.cookieKey?.();
+  const {data, error} = await request({
+    useCookie: cookieKey !== undefined,
+    cookieKey,
+    deviceName: deviceName(),
+  });
   if (data) await adoptSession(data);
   return error;
 }

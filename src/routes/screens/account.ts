@@ -1,9 +1,10 @@
+import type {MailedLink} from '../../features/auth';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
   interface RouteParams {
     Settings: undefined;
-    ChangeEmail: undefined;
+    ChangeEmail: MailedLink | undefined;
     Devices: undefined;
     DeleteAccount: undefined;
   }

@@ -1,9 +1,10 @@
+import type {MailedLink} from '../../features/auth';
 import {useWaitingCount} from '../../features/menus';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
   interface RouteParams {
-    SignIn: undefined;
+    SignIn: MailedLink | undefined;
     CreateAccount: undefined;
   }
 }

@@ -8,7 +8,6 @@ const service = 'refresh-token';
 let unsaved: string | undefined;
 
 export const tokenVault: TokenVault = {
-  usesCookie: false,
   async read() {
     if (unsaved) return unsaved;
     // Android can lose the key that the entry is sealed with, and only signing in again mends that.

@@ -1,22 +1,27 @@
-import {CODE_LIFETIME_MINUTES} from '#contract/auth/rules';
-import type {Language, Wording} from '#contract/common/wording';
+import {CODE_LIFETIME_MINUTES, LINK_LIFETIME_HOURS} from '#contract/auth/rules';
+import {API_PREFIX} from '#contract/common/endpoint';
+import type {Language} from '#contract/common/wording';
 import type {Mail} from '../../services/mail.ts';
 import {say} from '../../services/say.ts';
 
-const SUBJECTS = {
-  signIn: 'server/auth:codeMail.subjects.signIn',
-  changeEmail: 'server/auth:codeMail.subjects.changeEmail',
-  deleteAccount: 'server/auth:codeMail.subjects.deleteAccount',
-} satisfies Record<string, Wording>;
+export const CODE_PURPOSES = ['signIn', 'changeEmail', 'deleteAccount'] as const;
+export type CodePurpose = (typeof CODE_PURPOSES)[number];
 
-export type CodePurpose = keyof typeof SUBJECTS;
+export const LINK_PATH = `${API_PREFIX}/auth/link`;
 
-const ADVICE: Wording = {
-  key: 'server/auth:codeMail.advice',
-  values: {codeLifetimeMinutes: CODE_LIFETIME_MINUTES},
-};
-
-export function codeMail(to: string, code: string, purpose: CodePurpose, language: Language): Mail {
-  const subject = say(SUBJECTS[purpose], language);
-  return {to, subject, text: `${subject}: ${code}\n\n${say(ADVICE, language)}\n`};
+export function codeMail(
+  publicUrl: string,
+  {email, purpose, language}: {email: string; purpose: CodePurpose; language: Language},
+  {digits, linkCode}: {digits: string | null; linkCode: string},
+): Mail {
+  const values = {codeLifetimeMinutes: CODE_LIFETIME_MINUTES, hours: LINK_LIFETIME_HOURS};
+  const subject = say(`server/auth:codeMail.subjects.${purpose}`, language);
+  const link = `${publicUrl}${LINK_PATH}/${purpose}/${linkCode}/${encodeURIComponent(email)}?lang=${language}`;
+  const paragraphs = [
+    digits ? `${subject}: ${digits}` : say('server/auth:codeMail.linkOnly', language),
+    digits && say({key: 'server/auth:codeMail.orLink', values}, language),
+    link,
+    say({key: 'server/auth:codeMail.advice', values}, language),
+  ];
+  return {to: email, subject, text: `${paragraphs.filter(Boolean).join('\n\n')}\n`};
 }

@@ -4,9 +4,10 @@ import {on, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {memberDeleting} from '../signals.ts';
 import {tellPreviousAddress} from './changeEmail.ts';
-import {mailCode} from './codes.ts';
-import {codeCutOff, forgetCodeOf} from './codeStore.ts';
+import {forgetCodesOf, linkCutOff} from './codeStore.ts';
 import {signedInDevices} from './devices.ts';
+import {serveLinkPage} from './linkPage.ts';
+import {mailCode} from './mailCode.ts';
 import {endAllSessions, SESSION_IDLE_MS} from './sessions.ts';
 
 export const forgetExpiredSignIns: Job = {
@@ -14,7 +15,7 @@ export const forgetExpiredSignIns: Job = {
   cron: '17 * * * *',
   async run(deps) {
     const {db, clock} = deps;
-    await db.deleteFrom('authCodes').where('createdAt', '<=', codeCutOff(deps)).execute();
+    await db.deleteFrom('authCodes').where('sentAt', '<=', linkCutOff(deps)).execute();
     await db
       .deleteFrom('sessions')
       .where('refreshedAt', '<=', later(clock.now(), -SESSION_IDLE_MS))
@@ -27,11 +28,12 @@ export const feature: Feature = {
   reactions: [
     on(memberDeleting, async (tx, deps, {userId, email}) => {
       await endAllSessions(tx, deps, userId, 'deleted');
-      await forgetCodeOf(tx, email);
+      await forgetCodesOf(tx, deps, email);
       await sql`delete from pgboss.job where name = ${mailCode.name} and data ->> 'email' = ${email}`.execute(
         tx,
       );
     }),
   ],
+  start: async (_, http) => serveLinkPage(http),
   exportData: async (deps, userId) => ({signedInDevices: await signedInDevices(deps, {userId})}),
 };

@@ -97,15 +97,18 @@ export async function endAllSessions(
   await events.publish(db, [userId], sessionEnded, {sessionId: null, reason});
 }
 
+export function refreshTokenNamed({signer}: Deps, name: string): string {
+  return `${name}.${signer.sign('refresh-token', name)}`;
+}
+
 async function tokensFor(
   deps: Deps,
   {id, userId, generation}: {id: string; userId: string; generation: number},
 ): Promise<Tokens> {
-  const name = `${id}.${generation}`;
   return {
     userId,
     accessToken: await issueAccessToken(deps, userId, id),
-    refreshToken: `${name}.${deps.signer.sign('refresh-token', name)}`,
+    refreshToken: refreshTokenNamed(deps, `${id}.${generation}`),
     signOutToken: `${id}.${deps.signer.sign('sign-out-token', id)}`,
   };
 }

@@ -9,9 +9,9 @@ export async function signInByCode(
   attempt: {email: string; code: string; deviceName?: string},
   {language, ip}: {language: Language; ip: string},
 ): Promise<Tokens> {
-  const authSubject = await proveAddress(deps, 'signIn', attempt, ip);
+  await proveAddress(deps, 'signIn', attempt, ip);
   return deps.db.transaction().execute(async tx => {
-    const userId = await openAccount(tx, deps, {email: attempt.email, language, authSubject});
+    const userId = await openAccount(tx, deps, {email: attempt.email, language});
     return openSession(tx, deps, userId, attempt.deviceName);
   });
 }

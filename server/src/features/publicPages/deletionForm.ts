@@ -3,7 +3,7 @@ import {addressProof, requestCode} from '#contract/auth/endpoints';
 import {parseInput} from '../../services/http/parseInput.ts';
 import {html} from '../../services/pages/html.ts';
 import {say} from '../../services/say.ts';
-import {forgetCodeOf, proveAddress, sendCode} from '../auth/index.ts';
+import {forgetCodesOf, proveAddress, sendCode} from '../auth/index.ts';
 import {deleteAccount} from '../account/index.ts';
 import {formError, textField, type PublicForm} from './form.ts';
 
@@ -41,7 +41,7 @@ export const deletionForm: PublicForm = {
       .select('id')
       .where('email', '=', proof.email)
       .executeTakeFirst();
-    await (user ? deleteAccount(deps, user.id) : forgetCodeOf(deps.db, proof.email));
+    await (user ? deleteAccount(deps, user.id) : forgetCodesOf(deps.db, deps, proof.email));
     return html`<p class="good" role="status">
       ${say(user ? 'server/publicPages:deletionForm.deleted' : 'server/publicPages:deletionForm.none', language)}
     </p>`;

@@ -56,7 +56,7 @@ export function textField(
 ): Html {
   return html`<label
       >${say(label, state.language)}
-      <input type="${type}" name="${name}" value="${state.values[name]}"
+      <input inputmode="${type}" name="${name}" value="${state.values[name]}"
     /></label>
     ${fieldError(state, name)}`;
 }

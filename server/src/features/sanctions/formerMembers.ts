@@ -4,21 +4,15 @@ import type {Db, Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {REPORT_KINDS, retentionCutoff} from '../cases/index.ts';
 import {noticeInForce} from '../moderationNotices/index.ts';
+import {mailboxOf} from '../users/index.ts';
 
 export interface Account {
   userId: string;
   email: string;
 }
 
-/** One hash for a mailbox, whatever `+tag` (or, at Gmail, dots) its address is written with. */
 function addressHashOf({signer}: Deps, email: string): string {
-  const at = email.lastIndexOf('@');
-  const name = email.slice(0, at).replace(/\+.*/, '');
-  const domain = email.slice(at + 1).replace(/^googlemail\.com$/, 'gmail.com');
-  return signer.sign(
-    'former-member',
-    `${domain === 'gmail.com' ? name.replaceAll('.', '') : name}@${domain}`,
-  );
+  return signer.sign('former-member', mailboxOf(email));
 }
 
 /** The account that this person uses now: the same one, unless they left and came back. */
@@ -43,6 +37,14 @@ function isBlockedOrReported(userId: string): RawBuilder<boolean> {
       or exists (select from cases where user_id = member_id and kind = any(${REPORT_KINDS}) offset 0))`;
 }
 
+/** Whoever they talked to can still report them. */
+function hasTalked(userId: string): RawBuilder<boolean> {
+  return sql`exists (
+    select from unnest(${accountsSql(userId)}) as account (member_id)
+    where exists (select from conversations where member_a = member_id offset 0)
+      or exists (select from conversations where member_b = member_id offset 0))`;
+}
+
 async function keepAddress(
   tx: Tx,
   deps: Deps,
@@ -55,13 +57,18 @@ async function keepAddress(
   await keep.execute(tx);
 }
 
-/** Keeps what a leaving member must not shed. Of anyone with nothing against them, keeps nothing. */
+/** Keeps what a leaving member must not shed. Of anyone whom nobody can report, keeps nothing. */
 export async function rememberLeaver(tx: Tx, deps: Deps, {userId, email}: Account): Promise<void> {
-  const {accounts, flagged} = await tx
-    .selectNoFrom([accountsSql(userId).as('accounts'), isBlockedOrReported(userId).as('flagged')])
+  const {accounts, flagged, talked} = await tx
+    .selectNoFrom([
+      accountsSql(userId).as('accounts'),
+      isBlockedOrReported(userId).as('flagged'),
+      hasTalked(userId).as('talked'),
+    ])
     .executeTakeFirstOrThrow();
   const suspendedFor = (await noticeInForce(tx, userId, 'suspended'))?.reason ?? null;
-  if (!suspendedFor && !flagged) {
+  const blameless = !suspendedFor && !flagged;
+  if (blameless && !talked) {
     await tx.deleteFrom('formerMembers').where('userId', 'in', accounts).execute();
     await tx.deleteFrom('pastAddresses').where('userId', 'in', accounts).execute();
     return;
@@ -70,7 +77,7 @@ export async function rememberLeaver(tx: Tx, deps: Deps, {userId, email}: Accoun
   await keepAddress(tx, deps, {userId, email});
   await tx
     .insertInto('formerMembers')
-    .values({userId, suspendedFor, leftAt: deps.clock.now()})
+    .values({userId, suspendedFor, onlyTalked: blameless, leftAt: deps.clock.now()})
     .execute();
   // The earlier accounts' blocks passed to this one, and some may have been undone since.
   await tx.deleteFrom('formerBlocks').where('formerId', 'in', accounts).execute();
@@ -88,7 +95,13 @@ export async function rememberLeaver(tx: Tx, deps: Deps, {userId, email}: Accoun
 
 /** Changing address first and leaving afterwards must not clear the old one. */
 export function rememberOldAddress(tx: Tx, deps: Deps, account: Account): Promise<void> {
-  return keepAddress(tx, deps, account, isBlockedOrReported(account.userId));
+  const {userId} = account;
+  return keepAddress(
+    tx,
+    deps,
+    account,
+    sql`(${isBlockedOrReported(userId)} or ${hasTalked(userId)})`,
+  );
 }
 
 /**
@@ -118,6 +131,32 @@ export async function inheritFromAddress(
   return earlier.find(former => former.suspendedFor)?.suspendedFor ?? null;
 }
 
+/** The reason for which another account of this mailbox, now or earlier, is suspended. */
+export async function banOnMailbox(
+  tx: Tx,
+  deps: Deps,
+  {userId, email}: Account,
+): Promise<Reason | null> {
+  const {rows} = await sql<{id: string}>`
+    select id from users
+    where status = 'suspended' and id <> ${userId} and id in (
+      select id from users where mailbox_of(email) = ${mailboxOf(email)}
+      union select user_id from past_addresses where address_hash = ${addressHashOf(deps, email)})
+    limit 1`.execute(tx);
+  const [banned] = rows;
+  return (banned && (await noticeInForce(tx, banned.id, 'suspended'))?.reason) ?? null;
+}
+
+/** The other members' accounts whose mail arrives where this one's does. */
+export async function accountsSharingMailbox(tx: Tx, userId: string): Promise<string[]> {
+  const {rows} = await sql<{id: string}>`
+    select id from users
+    where mailbox_of(email) = (select mailbox_of(email) from users where id = ${userId})
+      and id <> ${userId} and role = 'member'
+    order by id for no key update`.execute(tx);
+  return rows.map(({id}) => id);
+}
+
 export const forgetFormerMembers: Job = {
   name: 'former-members.forget',
   cron: '30 3 * * *',
@@ -127,6 +166,9 @@ export const forgetFormerMembers: Job = {
         delete from former_members
         where left_at < ${retentionCutoff(deps, 'suspendedFormerMember')}
           or (left_at < ${retentionCutoff(deps, 'formerMember')} and suspended_for is null)
+          or (left_at < ${retentionCutoff(deps, 'formerPartner')} and suspended_for is null
+            and only_talked and not exists (
+              select from cases where user_id = former_members.user_id and kind = any(${REPORT_KINDS})))
         returning user_id)
       delete from past_addresses where user_id in (select user_id from forgotten)`.execute(deps.db);
   },

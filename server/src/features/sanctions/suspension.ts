@@ -6,7 +6,13 @@ import {endAllSessions} from '../auth/index.ts';
 import {audit, openCase, withdrawCases} from '../cases/index.ts';
 import {sendNotice, withdrawRestrictions} from '../moderationNotices/index.ts';
 import {memberSuspended, suspensionLifted} from '../signals.ts';
-import {accountsSql, inheritFromAddress, type Account} from './formerMembers.ts';
+import {
+  accountsSharingMailbox,
+  accountsSql,
+  banOnMailbox,
+  inheritFromAddress,
+  type Account,
+} from './formerMembers.ts';
 import {warnPartners, withdrawScamWarnings} from './scamWarnings.ts';
 
 /** The caller has locked the member. */
@@ -59,16 +65,22 @@ export async function suspend(tx: Tx, deps: Deps, sanction: Sanction): Promise<b
   if (!(await shutOut(tx, deps, sanction)) && !(await suspendDeleted(tx, deps, sanction)))
     return false;
   await audit(tx, deps, {...sanction, action: 'suspended'});
+  for (const other of await accountsSharingMailbox(tx, sanction.userId))
+    await carryOver(tx, deps, other, sanction.reason);
   if (sanction.reason === 'scam')
     await deps.queue.enqueue(tx, warnPartners, {userId: sanction.userId});
   return true;
 }
 
-/** An account that takes the address of a deleted one takes its blocks and its suspension too. */
+/** An account that takes the address of a deleted one takes its blocks. A ban holds for a whole mailbox. */
 export async function recogniseReturner(tx: Tx, deps: Deps, account: Account): Promise<void> {
-  const {userId} = account;
-  const reason = await inheritFromAddress(tx, deps, account);
-  if (!reason || !(await shutOut(tx, deps, {userId, reason}))) return;
+  const reason =
+    (await inheritFromAddress(tx, deps, account)) ?? (await banOnMailbox(tx, deps, account));
+  if (reason) await carryOver(tx, deps, account.userId, reason);
+}
+
+async function carryOver(tx: Tx, deps: Deps, userId: string, reason: Reason): Promise<void> {
+  if (!(await shutOut(tx, deps, {userId, reason}))) return;
   await audit(tx, deps, {action: 'suspension_carried_over', moderatorId: null, userId, reason});
 }
 
@@ -93,7 +105,22 @@ export async function lift(tx: Tx, deps: Deps, {userId, moderatorId}: Act): Prom
   await withdrawRestrictions(tx, deps, userId, ['suspended'], 'accepted');
   await requeuePendingRevision(tx, deps, userId);
   await deps.emit(tx, suspensionLifted, {userId});
+  for (const other of await accountsSharingMailbox(tx, userId))
+    if (await isOnlyCarriedOver(tx, other)) await lift(tx, deps, {userId: other, moderatorId});
   return true;
+}
+
+/** No moderator suspended this account itself. */
+async function isOnlyCarriedOver(tx: Tx, userId: string): Promise<boolean> {
+  const last = await tx
+    .selectFrom('auditLog')
+    .select('action')
+    .where('userId', '=', userId)
+    .where('action', 'in', ['suspended', 'suspension_carried_over', 'suspension_lifted'])
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.action === 'suspension_carried_over';
 }
 
 async function requeuePendingRevision(tx: Tx, deps: Deps, userId: string): Promise<void> {

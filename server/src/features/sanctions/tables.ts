@@ -7,6 +7,8 @@ declare module '../../services/database/database.ts' {
       userId: string;
       suspendedFor: Reason | null;
       leftAt: Date;
+      /** Nothing stood against them when they left, but they had conversations. */
+      onlyTalked: boolean;
       /** The newest account that was opened with the same address. */
       successorId: string | null;
     };

@@ -1,2 +1,3 @@
 export {lockMembers} from './lockMembers.ts';
-export {openAccount, roleOf} from './openAccount.ts';
+export {openAccount, ownerOf, roleOf} from './openAccount.ts';
+export {lockMailbox, mailboxOf} from './mailbox.ts';

@@ -5,7 +5,6 @@ declare module '../../services/database/database.ts' {
   interface Tables {
     users: {
       id: Generated<string>;
-      authSubject: string | null;
       /** Null once deleted. */
       email: string | null;
       role: Generated<'member' | 'moderator'>;

@@ -111,7 +111,8 @@ const STYLE = html`<style>
   input:not([type='checkbox']),
   select,
   textarea,
-  button {
+  button,
+  .button {
     width: 100%;
     min-height: 48px;
     margin-top: 4px;
@@ -128,7 +129,11 @@ const STYLE = html`<style>
     height: 24px;
     vertical-align: middle;
   }
-  button {
+  button,
+  .button {
+    display: block;
+    text-align: center;
+    text-decoration: none;
     margin-top: 20px;
     border: 0;
     background: var(--accent);
@@ -144,7 +149,7 @@ export function pageLanguage(request: FastifyRequest): Language {
   return languageOf(typeof lang === 'string' ? lang : request.headers['accept-language']);
 }
 
-/** A page for people without the app. Classes: `card`, `good`, `warning`, `muted`, `error`. */
+/** A page for people without the app. Classes: `button`, `card`, `good`, `warning`, `muted`, `error`. */
 export function renderPage(
   reply: FastifyReply,
   page: {language: Language; title: string; body: Html},
