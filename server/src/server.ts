@@ -87,6 +87,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   async function close(): Promise<void> {
     await http.close();
     await queue.stop();
+    mailer.close?.();
     await events.stop();
   }
 

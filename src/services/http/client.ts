@@ -41,7 +41,7 @@ async function expireSession(): Promise<void> {
 async function rotateTokens(): Promise<Result<string>> {
   const {userId} = session.get();
   if (!userId) return {error: localError('cancelled')};
-  const body = {refreshToken: await tokenVault.read()};
+  const body = {refreshToken: await tokenVault.read(), cookieKey: tokenVault.cookieKey?.()};
   const {data, error} = await transmit<SessionView>(requestOf(refreshSession, {body}), null);
   if (session.get().userId !== userId) return {error: localError('cancelled')};
 
