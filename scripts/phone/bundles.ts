@@ -9,8 +9,8 @@ export const API_URL = process.env.API_URL || 'https://api.dating-service.exampl
 const HERMES_HOST = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC = join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMES_HOST, 'hermesc');
 
-const APP_CODE = /^(index\.js|app\.json|(src|contract|assets)\/)/;
-const NOT_FOR_PHONES = /\.web\.tsx?$|\.test\.tsx?$|demo|practice/i;
+const APP_CODE = /^(index\.js|app\.json|(src|contract|assets|locales)\/)/;
+const NOT_FOR_PHONES = /\.web\.tsx?$|\.test\.tsx?$|demo|practice|^locales\/\w+\/server\//i;
 const FOREIGN_LIBRARY =
   /^node_modules\/(react-native-web|react-dom|fastify|kysely|pg|better-auth|firebase-admin)\//;
 

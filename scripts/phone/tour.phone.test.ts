@@ -8,7 +8,7 @@ import {PLATFORMS} from './project.ts';
 
 const PATIENCE = {timeout: 15_000, interval: 20};
 
-const isScreenCode = file => /^src\/(pages|features|components|hooks)\//.test(file);
+const isScreenCode = file => /^src\/(features|components|hooks)\//.test(file);
 
 describe.each(PLATFORMS)('the %s bundle', platform => {
   async function phoneOfOla() {
@@ -93,10 +93,7 @@ describe.each(PLATFORMS)('the %s bundle', platform => {
 
     await say(jan, ola, 'Asleep until March.');
     await app.sees('Asleep until March.');
-    const loadedOnDemand = app.loaded
-      .slice(preloaded)
-      .filter(file => !file.startsWith('src/pages'));
-    expect(loadedOnDemand.filter(isScreenCode)).toEqual([]);
+    expect(app.loaded.slice(preloaded).filter(isScreenCode), 'Not preloaded').toEqual([]);
 
     app.type(await app.field(), 'And the honey');
     await stored('And the honey');

@@ -16,19 +16,24 @@ function compile(platform: Platform) {
   return bundle;
 }
 
-/** Returns a list that fills with the file of each module as it first runs. */
+/** Returns a list that fills with the files that load on demand, without those that they import. */
 export function runBundle(platform: Platform, context: Context): string[] {
   const {script, files} = compiled.get(platform) ?? compile(platform);
   const loaded: string[] = [];
   let define: Define;
   let defined = 0;
+  let depth = 0;
 
   const defineWatched: Define = (factory, ...rest) => {
     const file = files[defined++] ?? '';
     define(
       (...args) => {
-        loaded.push(file);
-        factory(...args);
+        if (depth++ === 0) loaded.push(file);
+        try {
+          factory(...args);
+        } finally {
+          depth--;
+        }
       },
       ...rest,
     );

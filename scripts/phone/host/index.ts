@@ -40,7 +40,7 @@ export interface RunningApp extends Screen {
   errors: unknown[];
   /** Follows a deep link, such as `messages`. */
   open(path: string): void;
-  /** The files whose code has run so far. */
+  /** The files that have loaded on demand so far, without those that they import. */
   loaded: string[];
   kill(): void;
 }
