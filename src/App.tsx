@@ -2,6 +2,7 @@ import {useEffect, type ReactNode} from 'react';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {UiProvider} from './components';
+import {LateOutcomes} from './features/account';
 import {CrashBoundary} from './features/crashes';
 import {UpdateGate} from './features/updates';
 import {Routes} from './routes';
@@ -27,6 +28,7 @@ export function App({children}: {children?: ReactNode}): ReactNode {
               <Routes />
             </UpdateGate>
           </CrashBoundary>
+          <LateOutcomes />
           {children}
         </UiProvider>
       </PersistGate>

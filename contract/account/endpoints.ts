@@ -22,6 +22,7 @@ export const listSessions = endpoint({
   path: '/me/sessions',
   summary: 'The devices that are signed in',
   access: 'activeAccount',
+  about: ['sessions'],
   response: pageOf(signedInDevice),
 });
 
@@ -30,6 +31,8 @@ export const endSession = endpoint({
   path: '/me/sessions/{id}',
   summary: 'Sign a device out',
   access: 'activeAccount',
+  changes: ['sessions'],
+  ifLost: 'receipt',
   params: idParams,
   errors: [commonErrors.not_found],
 });
@@ -39,6 +42,8 @@ export const requestEmailChange = endpoint({
   path: '/me/email/code',
   summary: 'Mail a code to the address that the account is to move to',
   access: 'activeAccount',
+  changes: [],
+  ifLost: 'receipt',
   body: z.object({email}),
   errors: [commonErrors.rate_limited],
 });
@@ -48,6 +53,8 @@ export const confirmEmailChange = endpoint({
   path: '/me/email',
   summary: 'Move the account to the new address',
   access: 'activeAccount',
+  changes: ['me', 'sessions'],
+  ifLost: 'receipt',
   body: addressProof,
   errors: [authErrors.invalid_code, accountErrors.email_taken, commonErrors.rate_limited],
 });
@@ -57,6 +64,7 @@ export const exportMe = endpoint({
   path: '/me/export',
   summary: 'All of the account’s data and photos, as a ZIP archive',
   access: 'anyAccount',
+  about: [],
   produces: 'application/zip',
   errors: [commonErrors.rate_limited],
 });
@@ -66,4 +74,6 @@ export const deleteMe = endpoint({
   path: '/me',
   summary: 'Delete the account for good',
   access: 'anyAccount',
+  changes: [],
+  ifLost: 'receipt',
 });

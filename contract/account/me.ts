@@ -22,6 +22,7 @@ export const getMe = endpoint({
   path: '/me',
   summary: 'The account with its profile, entitlement and coins',
   access: 'activeAccount',
+  about: ['me'],
   response: meView,
 });
 
@@ -30,11 +31,13 @@ export const setLanguage = endpoint({
   path: '/me/language',
   summary: 'Choose the language of mail and notifications',
   access: 'activeAccount',
+  changes: [],
+  ifLost: 'repeat',
   body: z.object({language: z.enum(LANGUAGES)}),
 });
 
 /** Something in `GET /me` changed. */
-export const meChanged = serverEvent('me.changed', z.object({}));
+export const meChanged = serverEvent('me.changed', z.object({}), ['me']);
 
 /** The server closes the sockets of that session, or of all of them when it is null. */
 export const sessionEnded = serverEvent(

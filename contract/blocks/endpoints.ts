@@ -13,6 +13,9 @@ export const blockMember = endpoint({
   path: '/blocks/{userId}',
   summary: 'Hide two members from each other and end their dates, friendship and favourites',
   access: 'member',
+  changes: ['blocks', 'people'],
+  hidesMember: true,
+  ifLost: 'repeat',
   params: memberParams,
   errors: [commonErrors.not_found, memberErrors.own_profile],
 });
@@ -22,6 +25,8 @@ export const unblockMember = endpoint({
   path: '/blocks/{userId}',
   summary: 'Lift a block; nothing that it ended comes back',
   access: 'member',
+  changes: ['blocks', 'people'],
+  ifLost: 'repeat',
   params: memberParams,
 });
 
@@ -30,6 +35,7 @@ export const getBlock = endpoint({
   path: '/blocks/{userId}',
   summary: 'Whether the caller blocked a member; never whether they were blocked',
   access: 'member',
+  about: ['blocks'],
   params: memberParams,
   response: z.object({blocked: z.boolean()}),
 });
@@ -39,6 +45,7 @@ export const listBlocks = endpoint({
   path: '/blocks',
   summary: 'The members whom the caller blocked, latest first',
   access: 'member',
+  about: ['blocks', 'people'],
   query: pageQuery,
   response: pageOf(blockedMember),
   errors: [commonErrors.invalid_cursor],

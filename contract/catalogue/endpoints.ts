@@ -8,6 +8,7 @@ export const getCatalogue = endpoint({
   path: '/catalogue',
   summary: 'The ids from which a profile is built',
   access: 'public',
+  about: [],
   response: z.object({
     values: ids,
     interests: ids,
@@ -28,6 +29,7 @@ export const findCities = endpoint({
   path: '/cities',
   summary: 'Towns for what has been typed, whatever its case and diacritics',
   access: 'public',
+  about: [],
   query: z.object({q: z.string().max(CITY_QUERY_MAX).optional()}),
   response: pageOf(cityView),
 });

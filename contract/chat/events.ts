@@ -19,4 +19,5 @@ export const partnerTyping = serverEvent('conversation.typing', z.object({partne
 export const conversationChanged = serverEvent(
   'conversation.changed',
   z.object({partnerId: z.string()}),
+  ['people'],
 );

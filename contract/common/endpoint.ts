@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type {ErrorKind} from './errors.ts';
+import type {Subject} from './subjects.ts';
 
 /**
  * - `public`: anyone.
@@ -10,7 +11,28 @@ import type {ErrorKind} from './errors.ts';
  */
 export type Access = 'public' | 'anyAccount' | 'activeAccount' | 'member' | 'moderator';
 
-export interface Endpoint {
+interface Read {
+  /** The app reloads a cached answer when one of these changes. */
+  readonly about: readonly Subject[];
+  /** A long list whose order shifts by itself, so that reloading would move it under the reader. */
+  readonly ranked?: true;
+}
+
+interface Write {
+  readonly method: Exclude<Endpoint['method'], 'GET'>;
+  /** What each of the caller's devices reloads afterwards. */
+  readonly changes: readonly Subject[];
+  /** The member in `params.userId` leaves the caller's lists at once. */
+  readonly hidesMember?: true;
+  /**
+   * How a client that got no answer finds out what happened.
+   * - `repeat`: the same call again changes nothing more, and is answered alike.
+   * - `receipt`: the server keeps the answer under the call's `Idempotency-Key`, and gives it again.
+   */
+  readonly ifLost: 'repeat' | 'receipt';
+}
+
+export interface Endpoint extends Partial<Read>, Partial<Omit<Write, 'method'>> {
   readonly method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Under `/api`, with parameters in braces: `/members/{userId}`. */
   readonly path: string;
@@ -29,7 +51,7 @@ export interface Endpoint {
   readonly errors?: readonly ErrorKind[];
 }
 
-export function endpoint<const E extends Endpoint>(description: E): E {
+export function endpoint<const E extends Endpoint & (Read | Write)>(description: E): E {
   return description;
 }
 
@@ -45,6 +67,15 @@ export type OutputOf<E extends Endpoint> = E extends {response: z.ZodType}
   : undefined;
 
 export const API_PREFIX = '/api';
+
+export const HEADERS = {
+  /** A random UUID that stays the same for each try of one write. */
+  receiptKey: 'idempotency-key',
+  /** A UUID for one running app, by which it knows the news of its own writes. */
+  origin: 'x-app-instance',
+  /** In every answer, since a device's clock may be wrong. */
+  serverTime: 'x-server-time',
+} as const;
 
 export function pathOf({path}: Endpoint, params: Record<string, unknown> = {}): string {
   const fill = (_: string, name: string) => encodeURIComponent(String(params[name]));

@@ -41,6 +41,7 @@ export const commonErrors = defineErrors('common', {
   premium_required: {status: 403},
   unavailable: {status: 403},
   not_found: {status: 404},
+  in_progress: {status: 409},
   too_large: {status: 413},
   suspended: {status: 423},
   update_required: {status: 426},

@@ -19,6 +19,7 @@ export const getDealBreakers = endpoint({
   path: '/deal-breakers',
   summary: 'The answers that the member accepts',
   access: 'member',
+  about: ['dealBreakers'],
   response: dealBreakers,
 });
 
@@ -27,6 +28,8 @@ export const setDealBreakers = endpoint({
   path: '/deal-breakers',
   summary: 'Replace the deal-breakers. They apply at once, in both directions',
   access: 'member',
+  changes: ['dealBreakers', 'ranking'],
+  ifLost: 'repeat',
   body: dealBreakers,
   response: dealBreakers,
 });
@@ -44,6 +47,7 @@ export const previewDealBreakers = endpoint({
   path: '/deal-breakers/preview',
   summary: 'How many members of Discover these deal-breakers would hide, without saving them',
   access: 'member',
+  about: ['ranking'],
   body: dealBreakers,
   response: dealBreakersPreview,
 });

@@ -24,6 +24,8 @@ export const discover = endpoint({
   path: '/discover',
   summary: 'Members who fit both ways: boosted first, then by score or newest',
   access: 'member',
+  about: ['ranking', 'people'],
+  ranked: true,
   query: pageQuery.extend({order: z.enum(DISCOVER_ORDERS).optional()}),
   response: cardPage.extend({
     /** Set only when the first page has nobody. */
@@ -37,6 +39,8 @@ export const findFriends = endpoint({
   path: '/discover/friends',
   summary: 'Members of any gender and age who are open to friendship, by score',
   access: 'member',
+  about: ['ranking', 'people'],
+  ranked: true,
   query: pageQuery,
   response: cardPage,
   errors: [commonErrors.invalid_cursor],
@@ -55,6 +59,8 @@ export const search = endpoint({
   path: '/search',
   summary: 'Members who pass every filter, by score',
   access: 'member',
+  about: ['ranking', 'people'],
+  ranked: true,
   // The cursor is taken in the query, like any list's, or beside the filters.
   query: pageQuery,
   body: searchRequest.safeExtend({cursor: cursor.optional()}),
@@ -74,6 +80,7 @@ export const countSearch = endpoint({
   path: '/search/count',
   summary: 'How many members a search finds, and which filter to widen if it finds none',
   access: 'member',
+  about: ['ranking', 'people'],
   body: searchRequest,
   response: searchCount,
 });

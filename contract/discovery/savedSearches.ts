@@ -33,6 +33,7 @@ export const listSavedSearches = endpoint({
   path: '/saved-searches',
   summary: 'The saved searches, oldest first',
   access: 'member',
+  about: ['savedSearches'],
   response: pageOf(savedSearch),
 });
 
@@ -41,6 +42,8 @@ export const saveSearch = endpoint({
   path: '/saved-searches',
   summary: 'Save a set of filters under a name; the same name and filters are stored once',
   access: 'member',
+  changes: ['savedSearches'],
+  ifLost: 'repeat',
   body: savedSearchFields,
   response: savedSearch,
   errors: [savedSearchErrors.saved_search_limit],
@@ -52,6 +55,8 @@ export const changeSavedSearch = endpoint({
   path: '/saved-searches/{id}',
   summary: 'Rename a saved search, replace its filters or switch its alert',
   access: 'member',
+  changes: ['savedSearches'],
+  ifLost: 'repeat',
   params: idParams,
   body: savedSearchFields.partial(),
   response: savedSearch,
@@ -63,6 +68,8 @@ export const deleteSavedSearch = endpoint({
   path: '/saved-searches/{id}',
   summary: 'Delete a saved search',
   access: 'member',
+  changes: ['savedSearches'],
+  ifLost: 'receipt',
   params: idParams,
   errors: [commonErrors.not_found],
 });

@@ -10,6 +10,8 @@ export const addFavourite = endpoint({
   path: '/favourites/{userId}',
   summary: 'Keep a member among the favourites; they are never told',
   access: 'member',
+  changes: ['favourites'],
+  ifLost: 'repeat',
   params: memberParams,
   errors: [commonErrors.unavailable, memberErrors.own_profile],
 });
@@ -19,6 +21,8 @@ export const removeFavourite = endpoint({
   path: '/favourites/{userId}',
   summary: 'Take a member out of the favourites',
   access: 'member',
+  changes: ['favourites'],
+  ifLost: 'repeat',
   params: memberParams,
 });
 
@@ -27,6 +31,7 @@ export const getFavourite = endpoint({
   path: '/favourites/{userId}',
   summary: 'Whether a member is among the caller’s favourites',
   access: 'member',
+  about: ['favourites', 'people'],
   params: memberParams,
   response: z.object({favourite: z.boolean()}),
 });
@@ -36,6 +41,7 @@ export const listFavourites = endpoint({
   path: '/favourites',
   summary: 'The caller’s favourites, latest first',
   access: 'member',
+  about: ['favourites', 'people', 'ranking'],
   query: pageQuery,
   response: pageOf(memberCard),
   errors: [commonErrors.invalid_cursor],

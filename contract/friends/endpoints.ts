@@ -29,6 +29,7 @@ export const listFriends = endpoint({
   path: '/friends',
   summary: 'Friends, or the requests received or sent, latest first',
   access: 'member',
+  about: ['friends', 'people'],
   query: pageQuery.extend({list: z.enum(FRIEND_LISTS).default('friends')}),
   response: pageOf(friendView),
   errors: [commonErrors.invalid_cursor],
@@ -39,6 +40,7 @@ export const getFriendship = endpoint({
   path: '/friends/{userId}',
   summary: 'Where the caller stands with a member',
   access: 'member',
+  about: ['friends', 'people'],
   params: memberParams,
   response: friendship,
 });
@@ -48,6 +50,8 @@ export const requestFriendship = endpoint({
   path: '/friends/{userId}',
   summary: 'Send a friend request, or become friends if that member has sent one too',
   access: 'member',
+  changes: ['friends'],
+  ifLost: 'repeat',
   params: memberParams,
   response: friendship,
   errors: [
@@ -63,6 +67,8 @@ export const acceptFriendship = endpoint({
   path: '/friends/{userId}/accept',
   summary: 'Accept a member’s friend request',
   access: 'member',
+  changes: ['friends'],
+  ifLost: 'repeat',
   params: memberParams,
   response: friendship,
   errors: [commonErrors.unavailable, chatErrors.profile_taken_down, friendErrors.no_friend_request],
@@ -73,6 +79,8 @@ export const declineFriendship = endpoint({
   path: '/friends/{userId}/decline',
   summary: 'Decline a member’s friend request without telling them',
   access: 'member',
+  changes: ['friends'],
+  ifLost: 'repeat',
   params: memberParams,
 });
 
@@ -81,8 +89,12 @@ export const endFriendship = endpoint({
   path: '/friends/{userId}',
   summary: 'Withdraw a friend request or remove a friend',
   access: 'member',
+  changes: ['friends'],
+  ifLost: 'repeat',
   params: memberParams,
 });
 
 /** The caller's friendship with this member changed. */
-export const friendshipChanged = serverEvent('friendship.changed', z.object({userId: z.string()}));
+export const friendshipChanged = serverEvent('friendship.changed', z.object({userId: z.string()}), [
+  'friends',
+]);

@@ -24,6 +24,7 @@ export const listIntroductions = endpoint({
   path: '/introductions',
   summary: "Today's introductions, after those of the last days in which both are interested",
   access: 'member',
+  about: ['introductions', 'people', 'ranking'],
   response: pageOf(introduction),
 });
 
@@ -32,6 +33,8 @@ export const answerIntroduction = endpoint({
   path: '/introductions/{userId}/answer',
   summary: 'Say "interested" or "not for me". Only mutual interest is revealed',
   access: 'member',
+  changes: ['introductions'],
+  ifLost: 'repeat',
   params: memberParams,
   body: z.object({answer}),
   response: introduction,
@@ -39,4 +42,6 @@ export const answerIntroduction = endpoint({
 });
 
 /** An introduction has turned out to be mutual. */
-export const introductionsChanged = serverEvent('introductions.changed', z.object({}));
+export const introductionsChanged = serverEvent('introductions.changed', z.object({}), [
+  'introductions',
+]);

@@ -24,6 +24,7 @@ export const lookUpMembers = endpoint({
   summary:
     'Find members by the start of a name (and a town), a whole e-mail address, an id or a profile link',
   access: 'moderator',
+  about: ['records'],
   body: pageQuery.extend({query: text(LOOKUP_LENGTH)}),
   response: pageOf(memberSummary),
   errors: [commonErrors.invalid_cursor],
@@ -34,6 +35,7 @@ export const getMemberFile = endpoint({
   path: '/moderation/members/{userId}',
   summary: 'A member’s profile, standing, signals and history',
   access: 'moderator',
+  about: ['records'],
   params: memberParams,
   response: memberFile,
   errors: memberErrors,
@@ -44,6 +46,8 @@ export const suspendMember = endpoint({
   method: 'PUT',
   path: '/moderation/members/{userId}/suspension',
   summary: 'Suspend an account and end its sessions',
+  changes: ['records', 'queue'],
+  ifLost: 'receipt',
   body: z.object({reason: z.enum(SUSPENSION_REASONS), note}),
 });
 
@@ -52,6 +56,8 @@ export const liftSuspension = endpoint({
   method: 'DELETE',
   path: '/moderation/members/{userId}/suspension',
   summary: 'Lift a suspension',
+  changes: ['records', 'queue'],
+  ifLost: 'receipt',
 });
 
 export const takeDownMember = endpoint({
@@ -59,6 +65,8 @@ export const takeDownMember = endpoint({
   method: 'PUT',
   path: '/moderation/members/{userId}/takedown',
   summary: 'Hide a profile until a new revision is approved',
+  changes: ['records', 'queue'],
+  ifLost: 'receipt',
   body: z.object({reason: z.enum(REJECTION_REASONS), note}),
 });
 
@@ -67,6 +75,8 @@ export const restoreMember = endpoint({
   method: 'DELETE',
   path: '/moderation/members/{userId}/takedown',
   summary: 'Show a taken-down profile again',
+  changes: ['records', 'queue'],
+  ifLost: 'receipt',
 });
 
 const photoParams = memberParams.extend({photoId: id});
@@ -76,6 +86,8 @@ export const takeDownMemberPhoto = endpoint({
   method: 'PUT',
   path: '/moderation/members/{userId}/photos/{photoId}/takedown',
   summary: 'Hide one approved photo. No later edit brings it back',
+  changes: ['records', 'queue'],
+  ifLost: 'receipt',
   params: photoParams,
   body: z.object({reason: z.enum(REJECTION_REASONS), note}),
 });
@@ -85,6 +97,8 @@ export const restoreMemberPhoto = endpoint({
   method: 'DELETE',
   path: '/moderation/members/{userId}/photos/{photoId}/takedown',
   summary: 'Show a photo that was taken down or rejected',
+  changes: ['records'],
+  ifLost: 'receipt',
   params: photoParams,
 });
 
@@ -93,6 +107,7 @@ export const listMemberNotes = endpoint({
   path: '/moderation/members/{userId}/notes',
   summary: 'Decisions against a member with the moderators’ words and any appeal, newest first',
   access: 'moderator',
+  about: ['records'],
   params: memberParams,
   query: pageQuery,
   response: pageOf(memberNote),
@@ -104,6 +119,7 @@ export const getAuditLog = endpoint({
   path: '/moderation/audit',
   summary: 'Every decision, newest first',
   access: 'moderator',
+  about: ['records'],
   query: pageQuery.extend({userId: id.optional()}),
   response: pageOf(auditEntry),
   errors: [commonErrors.invalid_cursor],

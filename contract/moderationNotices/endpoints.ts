@@ -67,6 +67,7 @@ export const listNotices = endpoint({
   path: '/notices',
   summary: 'What moderators have told the member, newest first',
   access: 'activeAccount',
+  about: ['notices'],
   query: pageQuery,
   response: pageOf(noticeView),
   errors: [commonErrors.invalid_cursor],
@@ -77,6 +78,8 @@ export const markNoticesRead = endpoint({
   path: '/notices/read',
   summary: 'Mark notices as read',
   access: 'activeAccount',
+  changes: ['notices'],
+  ifLost: 'repeat',
   body: z.object({ids: z.array(id).max(100)}),
 });
 
@@ -85,6 +88,8 @@ export const appealNotice = endpoint({
   path: '/notices/{id}/appeal',
   summary: 'Ask for a decision to be looked at again',
   access: 'anyAccount',
+  changes: ['notices'],
+  ifLost: 'receipt',
   params: idParams,
   body: z.object({text: text(APPEAL_LENGTH)}),
   response: noticeView,
@@ -104,6 +109,7 @@ export const getSuspension = endpoint({
   path: '/me/suspension',
   summary: 'Why the account is suspended, and how its appeal stands',
   access: 'anyAccount',
+  about: ['notices'],
   response: suspensionView,
 });
 
@@ -112,8 +118,9 @@ export const getScamAlert = endpoint({
   path: '/scam-alerts/{userId}',
   summary: 'Whether the member was warned that this conversation partner is suspended for a scam',
   access: 'member',
+  about: ['notices'],
   params: memberParams,
   response: z.object({warned: z.boolean()}),
 });
 
-export const noticesChanged = serverEvent('notices.changed', z.object({}));
+export const noticesChanged = serverEvent('notices.changed', z.object({}), ['notices']);

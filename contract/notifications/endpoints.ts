@@ -20,6 +20,8 @@ export const registerDevice = endpoint({
   path: '/notifications/device',
   summary: 'Send pushes to this phone for as long as this session lasts',
   access: 'activeAccount',
+  changes: [],
+  ifLost: 'repeat',
   body: deviceRegistration,
 });
 
@@ -28,6 +30,7 @@ export const getNotificationSettings = endpoint({
   path: '/notifications/settings',
   summary: 'The kinds of push that the member wants',
   access: 'activeAccount',
+  about: ['notificationSettings'],
   response: notificationSettings,
 });
 
@@ -36,6 +39,8 @@ export const changeNotificationSettings = endpoint({
   path: '/notifications/settings',
   summary: 'Switch kinds of push on or off, leaving the others as they are',
   access: 'activeAccount',
+  changes: ['notificationSettings'],
+  ifLost: 'repeat',
   body: z.partialRecord(kind, z.boolean()),
   response: notificationSettings,
 });

@@ -17,6 +17,8 @@ export const uploadPhoto = endpoint({
   path: '/photos',
   summary: 'Upload a photo, which a profile can then name in `photoIds`',
   access: 'activeAccount',
+  changes: [],
+  ifLost: 'receipt',
   upload: true,
   response: photoView.extend({fileHandle: z.string()}),
   errors: [
@@ -31,6 +33,7 @@ export const listUnusedPhotos = endpoint({
   path: '/photos',
   summary: 'Your uploads that are not on your profile yet, with fresh URLs',
   access: 'activeAccount',
+  about: ['me'],
   response: pageOf(photoView),
 });
 
@@ -39,6 +42,7 @@ export const getPhotoFile = endpoint({
   path: '/photos/{id}/{size}',
   summary: 'One size of a photo. The signed URL is the permission',
   access: 'public',
+  about: [],
   params: z.object({id, size: z.enum(PHOTO_SIZES)}),
   query: z.object({expires: z.coerce.number().int(), signature: z.string().max(100)}),
   produces: 'image/webp',

@@ -49,6 +49,8 @@ export const submitProfile = endpoint({
   path: '/profile',
   summary: 'Submit the wizard: queues the profile for review and starts the trial',
   access: 'activeAccount',
+  changes: ['me'],
+  ifLost: 'receipt',
   body: profileFields.extend({consent: z.literal(true)}).check(obeys(ageRangeRule, 'ageMax')),
   response: ownProfile,
   errors: [profileErrors.profile_exists],
@@ -60,6 +62,8 @@ export const updateProfile = endpoint({
   path: '/profile',
   summary: 'Change any field: what others can read is reviewed first, the rest applies at once',
   access: 'member',
+  changes: ['me'],
+  ifLost: 'repeat',
   body: profileFields
     .extend({
       maxDistanceKm: z.int().min(DISTANCE_KM.min).max(DISTANCE_KM.max).nullable(),
@@ -81,5 +85,7 @@ export const withdrawConsent = endpoint({
   path: '/profile/consent',
   summary: 'Withdraw consent, which erases religion, faith in daily life and the gender sought',
   access: 'member',
+  changes: ['me', 'dealBreakers', 'savedSearches'],
+  ifLost: 'repeat',
   response: ownProfile,
 });

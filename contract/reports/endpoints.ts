@@ -20,6 +20,8 @@ export const reportMember = endpoint({
   path: '/reports',
   summary: 'Report a member, freezing their profile and any named conversation as evidence',
   access: 'member',
+  changes: [],
+  ifLost: 'repeat',
   body: z
     .object({
       userId: id,
@@ -45,6 +47,8 @@ export const reportWithoutAccount = endpoint({
   path: '/public-reports',
   summary: 'Report content without having an account',
   access: 'public',
+  changes: [],
+  ifLost: 'receipt',
   body: z
     .object({
       reason: z.enum(REPORT_REASONS),

@@ -24,6 +24,12 @@ export type ClientFrame = z.infer<typeof clientFrame>;
 export const socketReady = serverEvent('socket.ready', z.object({}));
 export const socketPong = serverEvent('socket.pong', z.object({}));
 
+/** The member made a write, perhaps on another device. The frame's `changes` are the write's. */
+export const ownWrite = serverEvent(
+  'own.write',
+  z.object({origin: z.string().optional(), hiddenId: z.string().optional()}),
+);
+
 /** Why the server hangs up: 4000 plus the nearest HTTP status. An oversized frame gets 1009. */
 export const CLOSE_CODES = {
   malformed_frame: 4400,

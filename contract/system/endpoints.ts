@@ -9,6 +9,7 @@ export const getHealth = endpoint({
   path: '/health',
   summary: 'Readiness: the server has started and reaches its database',
   access: 'public',
+  about: [],
   response: ok,
   errors: [commonErrors.service_unavailable],
 });
@@ -18,6 +19,7 @@ export const getLiveness = endpoint({
   path: '/health/live',
   summary: 'Liveness: the process answers',
   access: 'public',
+  about: [],
   response: ok,
 });
 
@@ -26,5 +28,17 @@ export const getOpenApi = endpoint({
   path: '/openapi.json',
   summary: 'This document',
   access: 'public',
+  about: [],
   produces: 'application/json',
+});
+
+export const findReceipt = endpoint({
+  method: 'POST',
+  path: '/receipts/lookup',
+  summary:
+    'Whether the write with this Idempotency-Key took effect in the last week. Repeats nothing',
+  access: 'public',
+  about: [],
+  body: z.object({key: z.uuidv4()}),
+  response: z.object({outcome: z.enum(['done', 'running', 'none'])}),
 });

@@ -47,6 +47,7 @@ export const getVerification = endpoint({
   path: '/verification',
   summary: 'Where the member stands with selfie verification',
   access: 'member',
+  about: ['verification', 'notices'],
   response: verificationView,
 });
 
@@ -55,6 +56,8 @@ export const drawPose = endpoint({
   path: '/verification/poses',
   summary: 'Draw a random pose, which replaces any unused one',
   access: 'member',
+  changes: ['verification'],
+  ifLost: 'receipt',
   body: z.object({faceOnly: z.boolean().optional()}),
   response: verificationView,
   errors: [verificationErrors.verification_not_open, commonErrors.rate_limited],
@@ -65,6 +68,8 @@ export const sendSelfie = endpoint({
   path: '/verification/poses/{id}/selfie',
   summary: 'Answer a pose with a selfie, once',
   access: 'member',
+  changes: ['verification'],
+  ifLost: 'receipt',
   params: idParams,
   upload: true,
   response: verificationView,

@@ -3,10 +3,11 @@ import {useEffect, useMemo, useState} from 'react';
 import type {Endpoint, OutputOf} from '#contract/common/endpoint';
 import {commonErrors} from '#contract/common/errors';
 import type {ApiError, ItemOf} from '../services/http';
-import {api, type ListRequest} from '../services/http/api';
+import {api, isLong, type ListRequest} from '../services/http/api';
 import {requestOf} from '../services/http/client';
 import {isRefusal, useKeptCopy} from './useKeptCopy';
 import type {ReadArgs} from './useQuery';
+import {useReconnect} from './useReconnect';
 
 const KEPT_PAGES = 3;
 
@@ -39,7 +40,20 @@ export function useList<E extends Endpoint>(
   ...[input, {keep, holdPrevious} = {}]: ReadArgs<E>
 ): List<E> {
   const request = input === null ? null : listRequestOf(endpoint, input);
-  const result = api.useListInfiniteQuery(request ?? skipToken);
+  const {ranked = false} = endpoint;
+  const [keepsPlace, setKeepsPlace] = useState(false);
+  const usePages = (
+    ranked ? api.useRankedListInfiniteQuery : api.useListInfiniteQuery
+  ) as typeof api.useListInfiniteQuery;
+  const result = usePages(request ?? skipToken, {
+    refetchOnFocus: ranked && !keepsPlace,
+    refetchOnReconnect: !keepsPlace,
+  });
+  if (keepsPlace !== (ranked && isLong(result.currentData?.pages))) setKeepsPlace(!keepsPlace);
+  useReconnect(() => {
+    if (!keepsPlace || !result.isError) return;
+    void (result.isFetchNextPageError ? result.fetchNextPage() : result.refetch());
+  });
   const [isRefreshing, setRefreshing] = useState(false);
   const error = result.error as ApiError | undefined;
   const refused = isRefusal(error);

@@ -4,7 +4,7 @@ import {jsonBuildObject} from 'kysely/helpers/postgres';
 import type {EventFrame, ServerEvent} from '#contract/common/event';
 import type {Database, Db} from './database/database.ts';
 
-/** The payload on this channel is JSON of `{to: userIds, frame: {type, data}}`, under 8,000 bytes. */
+/** The payload on this channel is JSON of `{to: userIds, frame: {type, data, changes}}`, under 8,000 bytes. */
 const EVENT_CHANNEL = 'member_events';
 /** So many ids fit in one payload. */
 const RECIPIENTS_PER_PAYLOAD = 150;
@@ -36,7 +36,7 @@ export interface Events {
 }
 
 function frameOf<Data>(event: ServerEvent<Data>, data: Data): EventFrame {
-  return {type: event.type, data: event.data.parse(data)};
+  return {type: event.type, data: event.data.parse(data), changes: event.changes};
 }
 
 function payloadOf<Data>(event: ServerEvent<Data>, {to, data}: Addressed<Data>): string {

@@ -56,6 +56,7 @@ test('these endpoints, and no others, are open to strangers', () => {
     'POST /auth/session',
     'POST /auth/sign-out',
     'POST /public-reports',
+    'POST /receipts/lookup',
     'POST /stores/app-store/notifications',
     'POST /stores/google-play/notifications',
     'POST /webhooks/tencent',

@@ -12,5 +12,7 @@ test('an event reaches each of more members than one notification holds, once', 
   const audience = sql<{id: string}>`(select unnest(${ids}::uuid[]) as id)`;
   await world.deps.events.publishToMany(world.db, audience, meChanged, {});
 
-  await expect.poll(() => heard).toEqual(ids.map(() => [{type: meChanged.type, data: {}}]));
+  await expect
+    .poll(() => heard)
+    .toEqual(ids.map(() => [{type: meChanged.type, data: {}, changes: ['me']}]));
 });

@@ -22,11 +22,20 @@ export async function placesHolding(db: Db, texts: string[]): Promise<string[]> 
   return places.sort();
 }
 
-/** Resolves to a function that gives a value for each table, which any committed write changes. */
-export async function fingerprinter(db: Db, except: string[]): Promise<() => Promise<unknown>> {
+const MARKS = {
+  writes: 'sum(xmin::text::bigint)',
+  content: 'sum(hashtext(found::text))',
+};
+
+/** Resolves to a function that gives a value for each table, which follows its writes or content. */
+export async function fingerprinter(
+  db: Db,
+  except: string[],
+  of: keyof typeof MARKS = 'writes',
+): Promise<() => Promise<unknown>> {
   const tables = (await tableNames(db)).filter(table => !except.includes(table));
   const columns = tables.map(
-    table => `(select count(*) || ':' || sum(xmin::text::bigint) from ${table}) as "${table}"`,
+    table => `(select count(*) || ':' || ${MARKS[of]} from ${table} as found) as "${table}"`,
   );
   return async () => (await sql.raw(`select ${columns.join(', ')}`).execute(db)).rows[0];
 }

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {confirmEmailChange, requestEmailChange} from '#contract/account/endpoints';
-import {getMe} from '#contract/account/me';
 import {useToast} from '../../components';
 import {useMutation, useNavigate, useTexts} from '../../hooks';
 import {call} from '../../services/http';
@@ -11,7 +10,7 @@ export function ChangeEmail({link}: {link?: MailedLink}): ReactNode {
   const toast = useToast();
   const {back} = useNavigate();
   const me = useMe();
-  const confirmation = useMutation(confirmEmailChange, {refreshes: [getMe]});
+  const confirmation = useMutation(confirmEmailChange);
 
   async function submitCode(body: {email: string; code: string}) {
     const {error} = await confirmation.run({body});

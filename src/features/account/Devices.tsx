@@ -18,7 +18,7 @@ function DeviceRow({device}: {device: SignedInDevice}) {
   const formats = useFormats();
   const confirm = useConfirm();
   const toast = useToast();
-  const ending = useMutation(endSession, {refreshes: [listSessions]});
+  const ending = useMutation(endSession);
   const name = device.name ?? t('unknownDevice');
 
   async function signOut() {

@@ -2,6 +2,7 @@ import {screen, userEvent} from '@testing-library/react-native';
 import {shareAsync} from 'expo-sharing';
 import {Alert} from 'react-native';
 import {deleteMe, exportMe} from '#contract/account/endpoints';
+import {getMe} from '#contract/account/me';
 import {updateProfile} from '#contract/profile/endpoints';
 import {serve} from '../../../test/support/api';
 import {JAN_ID, meOf, ownProfileOf, sessionOf} from '../../../test/support/fixtures';
@@ -31,7 +32,9 @@ test('deleting asks once, and an answer given after the account changed does not
 });
 
 test('a member who only needs a break can pause instead', async () => {
-  const changes = serve(updateProfile, ownProfileOf({paused: true}));
+  const profile = ownProfileOf({paused: true});
+  const changes = serve(updateProfile, profile);
+  serve(getMe, meOf({profile}));
   await userEvent.press(await screen.findByRole('switch', {name: /^Pause my profile/}));
   await screen.findByRole('switch', {checked: true});
   expect(changes).toMatchObject([{body: {paused: true}}]);

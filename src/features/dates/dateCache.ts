@@ -2,7 +2,7 @@ import {getDate, listDates} from '#contract/dates/endpoints';
 import type {DateTab} from '#contract/dates/machine';
 import type {DateView} from '#contract/dates/views';
 import {useList, useQuery, type List, type Query} from '../../hooks';
-import {refresh, updateLists, updateQueries} from '../../services/http';
+import {updateLists, updateQueries} from '../../services/http';
 
 const KEPT_TABS = 3;
 const KEPT_DATES = 60;
@@ -23,14 +23,9 @@ export function useDate(id: string | undefined): Query<DateView> {
   return {...query, data: query.data ?? listed.find(date => date.id === id)};
 }
 
-export function refreshDates(): void {
-  refresh(listDates, getDate);
-}
-
 /** Shows the server's answer at once, wherever that date is on screen. */
 export function showDate(fresh: DateView): void {
   const replace = (date: DateView) => (date.id === fresh.id ? fresh : date);
   updateQueries(getDate, replace);
   updateLists(listDates, dates => dates.map(replace));
-  refresh(listDates);
 }

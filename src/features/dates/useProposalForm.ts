@@ -1,5 +1,4 @@
 import {useRef, useState} from 'react';
-import {getMe} from '#contract/account/me';
 import {coinErrors} from '#contract/billing/errors';
 import {commonErrors} from '#contract/common/errors';
 import {textRule} from '#contract/common/text';
@@ -7,9 +6,8 @@ import {proposeDate} from '#contract/dates/endpoints';
 import {NOTE_LENGTH, PLACE_LENGTH, startRule} from '#contract/dates/rules';
 import type {DateView} from '#contract/dates/views';
 import {useForm, useNavigate, type Form} from '../../hooks';
-import {call, refresh} from '../../services/http';
+import {call} from '../../services/http';
 import {randomId} from '../../services/ids';
-import {refreshDates} from './dateCache';
 
 const USUAL_HOUR = 18;
 
@@ -49,8 +47,6 @@ export function useProposalForm(recipientId: string, countered?: DateView): Form
         body: {...values, startsAt, recipientId, clientId, counterTo: countered?.id},
       });
 
-      refreshDates();
-      if (values.highlighted) refresh(getMe);
       if (!error) return backTo('Conversation', {userId: recipientId});
       if (error.code === commonErrors.premium_required.code) return open('Premium');
       const tooFewCoins = error.code === coinErrors.insufficient_coins.code;

@@ -29,7 +29,7 @@ import {
   useTexts,
 } from '../../hooks';
 import {updateQueries} from '../../services/http';
-import {RANKINGS, useFilterWording} from '../discovery';
+import {useFilterWording} from '../discovery';
 import {Question} from './Question';
 
 const unansweredIn = (draft: DealBreakers) =>
@@ -66,7 +66,7 @@ function Editor({saved}: {saved: DealBreakers}) {
   const common = useTexts('common');
   const toast = useToast();
   const online = useOnline();
-  const saving = useMutation(setDealBreakers, {refreshes: RANKINGS});
+  const saving = useMutation(setDealBreakers);
   const form = useForm({
     initialValues: saved,
     async onSubmit(body) {

@@ -1,6 +1,6 @@
 export {Discover} from './discover/Discover';
 export {FindFriends} from './discover/FindFriends';
-export {RANKINGS, RankingUpdates} from './discover/rankings';
+export {RankingUpdates} from './discover/rankings';
 export {SavedSearches} from './search/SavedSearches';
 export {Search} from './search/Search';
 export {useFilterWording} from './search/wording';

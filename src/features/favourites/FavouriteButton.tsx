@@ -1,14 +1,9 @@
 import Star from 'lucide-react-native/icons/star';
 import {useState, type ReactNode} from 'react';
-import {
-  addFavourite,
-  getFavourite,
-  listFavourites,
-  removeFavourite,
-} from '#contract/favourites/endpoints';
+import {addFavourite, getFavourite, removeFavourite} from '#contract/favourites/endpoints';
 import {IconButton, useToast} from '../../components';
 import {useQuery, useTexts} from '../../hooks';
-import {call, refresh} from '../../services/http';
+import {call} from '../../services/http';
 
 export function FavouriteButton({userId}: {userId: string}): ReactNode {
   const t = useTexts('favourites');
@@ -30,7 +25,6 @@ export function FavouriteButton({userId}: {userId: string}): ReactNode {
     const {error} = await call(favourite ? removeFavourite : addFavourite, {params: {userId}});
     setWish(error ? undefined : {...next, saving: false});
     toast(error?.message ?? t(favourite ? 'removed' : 'added'));
-    if (!error) refresh(getFavourite, listFavourites);
   }
 
   // An empty star would claim to know that this is no favourite.

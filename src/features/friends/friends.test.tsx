@@ -4,7 +4,7 @@ import {serve} from '../../../test/support/api';
 import {JAN_ID} from '../../../test/support/fixtures';
 import {happen} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
-import {refreshFriends} from './live';
+import {refresh} from '../../services/http';
 
 const request = {
   member: {userId: JAN_ID, state: 'visible', displayName: 'Jan', gender: 'man', photo: null},
@@ -45,7 +45,7 @@ test('a request that arrives leaves the open list where it is', async () => {
   await screen.findByText('Ewa');
 
   received = [request];
-  await happen(refreshFriends);
+  await happen(() => refresh('friends'));
 
   expect(await screen.findByRole('tab', {name: /1/})).not.toBeSelected();
   expect(screen.getByText('Ewa')).toBeOnTheScreen();

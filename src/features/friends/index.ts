@@ -1,3 +1,3 @@
 export {FriendButton} from './FriendButton';
 export {Friends} from './Friends';
-export {FriendUpdates, useFriendRequestCount} from './live';
+export {useFriendRequestCount} from './live';

@@ -1,16 +1,5 @@
-import {
-  FRIEND_LISTS,
-  friendshipChanged,
-  getFriendship,
-  listFriends,
-  type FriendList,
-} from '#contract/friends/endpoints';
-import {useCatchUp, useList, useServerEvent, type List} from '../../hooks';
-import {refresh} from '../../services/http';
-
-export function refreshFriends(): void {
-  refresh(listFriends, getFriendship);
-}
+import {FRIEND_LISTS, listFriends, type FriendList} from '#contract/friends/endpoints';
+import {useList, type List} from '../../hooks';
 
 export function useFriends(list: FriendList): List<typeof listFriends> {
   return useList(listFriends, {query: {list}}, {keep: FRIEND_LISTS.length});
@@ -18,10 +7,4 @@ export function useFriends(list: FriendList): List<typeof listFriends> {
 
 export function useFriendRequestCount(): number {
   return useFriends('received').items?.length ?? 0;
-}
-
-export function FriendUpdates(): null {
-  useServerEvent(friendshipChanged, refreshFriends);
-  useCatchUp(refreshFriends);
-  return null;
 }

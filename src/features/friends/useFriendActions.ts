@@ -11,7 +11,6 @@ import {useConfirm, useToast} from '../../components';
 import {useTexts} from '../../hooks';
 import {call, updateLists} from '../../services/http';
 import {useProfile} from '../auth';
-import {refreshFriends} from './live';
 
 const MOVES = {
   ask: {endpoint: requestFriendship, done: 'asked'},
@@ -63,7 +62,6 @@ export function useFriendActions(userId: string): FriendActions {
     // A request that crosses theirs makes friends at once.
     toast(error?.message ?? t(data?.state === 'friends' ? 'nowFriends' : done));
     if (!error) updateLists(listFriends, rows => rows.filter(row => row.member.userId !== userId));
-    refreshFriends();
   }
 
   const action = (move: Move) => ({

@@ -1,21 +1,16 @@
 import {useState, type ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {introductionsChanged, listIntroductions} from '#contract/introductions/endpoints';
+import {listIntroductions} from '#contract/introductions/endpoints';
 import {Section, space} from '../../components';
-import {useCatchUp, useQuery, useServerEvent, useTexts} from '../../hooks';
-import {refresh} from '../../services/http';
+import {useQuery, useTexts} from '../../hooks';
 import {IntroductionSheet} from './IntroductionSheet';
 import {IntroductionTile} from './IntroductionTile';
-
-const reload = () => refresh(listIntroductions);
 
 /** A strip above Discover's list. With nobody to introduce, it takes no room. */
 export function Introductions(): ReactNode {
   const t = useTexts('introductions');
   const introductions = useQuery(listIntroductions, {}, {keep: 1}).data?.items ?? [];
   const [openId, setOpenId] = useState<string>();
-  useServerEvent(introductionsChanged, reload);
-  useCatchUp(reload);
   if (introductions.length === 0) return null;
 
   const opened = introductions.find(({member}) => member.userId === openId);

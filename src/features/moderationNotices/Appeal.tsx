@@ -1,11 +1,6 @@
 import type {ReactNode} from 'react';
 import {textRule} from '#contract/common/text';
-import {
-  APPEAL_LENGTH,
-  appealNotice,
-  getSuspension,
-  listNotices,
-} from '#contract/moderationNotices/endpoints';
+import {APPEAL_LENGTH, appealNotice} from '#contract/moderationNotices/endpoints';
 import {
   bind,
   Screen,
@@ -21,7 +16,7 @@ export function Appeal({noticeId}: {noticeId: string}): ReactNode {
   const t = useTexts('moderationNotices');
   const toast = useToast();
   const {back} = useNavigate();
-  const appeal = useMutation(appealNotice, {refreshes: [listNotices, getSuspension]});
+  const appeal = useMutation(appealNotice);
   const form = useForm({
     initialValues: {text: ''},
     rules: {text: textRule(APPEAL_LENGTH)},

@@ -1,9 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import {useEffect, useEffectEvent, useRef, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {listNotices, markNoticesRead, type Notice} from '#contract/moderationNotices/endpoints';
 import {Button, EmptyState, PagedList, Row, Screen} from '../../components';
-import {useList, useNavigate, useOnline, useTexts} from '../../hooks';
-import {call, refresh} from '../../services/http';
+import {useForeground, useList, useNavigate, useOnline, useTexts} from '../../hooks';
+import {call} from '../../services/http';
 import {useMe} from '../auth';
 import {NoticeCard} from './NoticeCard';
 
@@ -33,40 +34,36 @@ function NextSteps({notice}: {notice: Notice}) {
   );
 }
 
-function renderNotice(notice: Notice) {
-  return (
-    <NoticeCard notice={notice} isNew={!notice.read}>
-      <NextSteps notice={notice} />
-    </NoticeCard>
-  );
-}
-
-/** Notices keep their "New" mark for as long as the screen is open. */
-function useMarkRead(notices: Notice[] = []) {
+/** Marks what is in front of the member as read. Returns the ids that were new on this visit. */
+function useMarkRead(notices: Notice[] = []): string[] {
   const unread = notices.filter(notice => !notice.read).map(notice => notice.id);
-  const online = useOnline();
-  const marking = useRef<Promise<unknown>>(undefined);
+  const [fresh, setFresh] = useState(unread);
+  if (unread.some(id => !fresh.includes(id))) setFresh([...new Set([...fresh, ...unread])]);
+
+  const canMark = [useIsFocused(), useForeground(), useOnline()].every(Boolean);
   const mark = useEffectEvent(() => {
-    if (online && unread.length > 0) marking.current = call(markNoticesRead, {body: {ids: unread}});
+    if (canMark && unread.length > 0) void call(markNoticesRead, {body: {ids: unread}});
   });
-  // Reloading before the server has them as read would leave the badge on.
-  const reload = useEffectEvent(() => marking.current?.then(() => refresh(listNotices)));
   const unreadKey = unread.join();
-  useEffect(() => mark(), [unreadKey, online]);
-  useEffect(() => () => void reload(), []);
+  useEffect(() => mark(), [unreadKey, canMark]);
+  return fresh;
 }
 
 export function NoticeList(): ReactNode {
   const t = useTexts('moderationNotices');
   const list = useList(listNotices, {}, {keep: 1});
-  useMarkRead(list.items);
+  const fresh = useMarkRead(list.items);
   return (
     <Screen title={t('title')} scroll={false}>
       <PagedList
         list={list}
         shape="textCards"
         keyOf={notice => notice.id}
-        renderItem={renderNotice}
+        renderItem={notice => (
+          <NoticeCard notice={notice} isNew={fresh.includes(notice.id)}>
+            <NextSteps notice={notice} />
+          </NoticeCard>
+        )}
         empty={
           <EmptyState icon={ShieldCheck} title={t('emptyTitle')} message={t('emptyMessage')} />
         }

@@ -1,6 +1,5 @@
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import {useEffect, type ReactNode} from 'react';
-import {getMe} from '#contract/account/me';
 import {commonErrors} from '#contract/common/errors';
 import {getSuspension, type SuspensionView} from '#contract/moderationNotices/endpoints';
 import {Button, EmptyState, Loaded, Screen, Section, Spinner, Text} from '../../components';
@@ -16,7 +15,7 @@ function Statement({notice, appealAnswer}: SuspensionView) {
   const {open} = useNavigate();
   const lifted = notice === null;
   // An answer from `getMe` is what takes the app back to its tabs.
-  useEffect(() => void (lifted && refresh(getMe)), [lifted]);
+  useEffect(() => void (lifted && refresh('me')), [lifted]);
   if (lifted) return <Spinner />;
 
   return (

@@ -1,4 +1,4 @@
 export {Appeal} from './Appeal';
 export {NoticeList} from './NoticeList';
 export {Suspension} from './Suspension';
-export {NoticeUpdates, useUnreadNotices} from './unread';
+export {useUnreadNotices} from './unread';

@@ -19,7 +19,7 @@ test('a notice that arrives while the list is open is marked as read too', async
   await screen.findByText('New');
 
   serveNotices(noticeOf('second', false), noticeOf('first', true));
-  await happen(() => refresh(listNotices));
+  await happen(() => refresh('notices'));
   await waitFor(() => expect(marks.map(({body}) => body?.ids)).toEqual([['first'], ['second']]));
 });
 

@@ -7,13 +7,18 @@ import {
   requestNotifications,
   type PermissionStatus,
 } from 'react-native-permissions';
-import {changeNotificationSettings, registerDevice} from '#contract/notifications/endpoints';
+import {
+  changeNotificationSettings,
+  getNotificationSettings,
+  registerDevice,
+} from '#contract/notifications/endpoints';
 import {commonErrors} from '#contract/common/errors';
 import {refuse, serve} from '../../../test/support/api';
 import {JAN_ID, OLA_ID} from '../../../test/support/fixtures';
 import {happen, leaveAndReturn} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
 import {serveSamples} from '../../../test/support/sampleApi';
+import {call} from '../../services/http';
 import {say} from '../../services/i18n';
 import {endSession} from '../../services/session';
 import {getPushAddress, startPush} from '../../services/push';
@@ -121,15 +126,17 @@ test('signing out deletes the token, and a failure to is made up for at the next
 });
 
 test('a switch changes its own kind only, and goes back when the server refuses', async () => {
-  const changes = serve(changeNotificationSettings, refuse(commonErrors.internal));
+  const changes = serve(changeNotificationSettings, refuse(commonErrors.rate_limited));
   await renderApp({path: 'settings'});
 
   await press('Friend requests', 'switch');
-  await screen.findByText(say(commonErrors.internal));
+  await screen.findByText(say(commonErrors.rate_limited));
   expect(changes.map(({body}) => body)).toEqual([{friends: false}]);
   expect(screen.getByRole('switch', {name: 'Friend requests'})).toBeChecked();
 
   serveSamples();
+  const {data: settings} = await call(getNotificationSettings);
+  serve(getNotificationSettings, {...settings!, friends: false});
   await press('Friend requests', 'switch');
   expect(screen.getByRole('switch', {name: 'Friend requests'})).not.toBeChecked();
 });

@@ -1,9 +1,9 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type {ReactNode} from 'react';
-import {getScamAlert, noticesChanged} from '#contract/moderationNotices/endpoints';
+import {getScamAlert} from '#contract/moderationNotices/endpoints';
 import {statementOf} from '#contract/moderationNotices/statements';
 import {Banner} from '../../components';
-import {useQuery, useSay, useServerEvent} from '../../hooks';
+import {useQuery, useSay} from '../../hooks';
 
 const NOTICE = {kind: 'scam_contact', reason: null, note: null, afterReport: false} as const;
 
@@ -11,7 +11,6 @@ const NOTICE = {kind: 'scam_contact', reason: null, note: null, afterReport: fal
 export function ScamSuspensionWarning({userId}: {userId: string}): ReactNode {
   const say = useSay();
   const alert = useQuery(getScamAlert, {params: {userId}}, {keep: 20});
-  useServerEvent(noticesChanged, alert.refetch);
   if (!alert.data?.warned) return null;
 
   const {title, effect} = statementOf(NOTICE, say);

@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getVerification, sendSelfie, type Pose} from '#contract/verification/endpoints';
+import {sendSelfie, type Pose} from '#contract/verification/endpoints';
 import {
   Banner,
   Button,
@@ -38,7 +38,7 @@ export function Posing({
   const online = useOnline();
   const settings = useSettingsAction();
   const {draw, isDrawing} = useDrawPose();
-  const upload = useMutation(sendSelfie, {refreshes: [getVerification]});
+  const upload = useMutation(sendSelfie);
   const [selfie, setSelfie] = useState<PickedPhoto>();
   const [problem, setProblem] = useState<'denied' | 'unavailable'>();
 

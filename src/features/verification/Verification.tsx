@@ -2,10 +2,9 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type {ReactNode} from 'react';
-import {noticesChanged} from '#contract/moderationNotices/endpoints';
 import {getVerification} from '#contract/verification/endpoints';
 import {EmptyState, Loaded, Screen} from '../../components';
-import {useQuery, useServerEvent, useTexts} from '../../hooks';
+import {useQuery, useTexts} from '../../hooks';
 import {Introduction} from './Introduction';
 import {Posing} from './Posing';
 
@@ -14,7 +13,6 @@ const ICONS = {needs_photo: ImageIcon, pending: Hourglass, verified: BadgeCheck}
 export function Verification(): ReactNode {
   const t = useTexts('verification');
   const verification = useQuery(getVerification);
-  useServerEvent(noticesChanged, verification.refetch);
   const view = verification.data;
 
   if (view?.status === 'open') return <Introduction lastRefusal={view.lastRefusal} />;

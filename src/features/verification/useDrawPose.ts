@@ -5,7 +5,7 @@ import {updateQueries} from '../../services/http';
 
 export function useDrawPose(): {draw: (faceOnly: boolean) => Promise<void>; isDrawing: boolean} {
   const toast = useToast();
-  const {run, isRunning} = useMutation(drawPose, {refreshes: [getVerification]});
+  const {run, isRunning} = useMutation(drawPose);
   return {
     isDrawing: isRunning,
     async draw(faceOnly) {

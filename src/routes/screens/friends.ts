@@ -1,4 +1,3 @@
-import {FriendUpdates} from '../../features/friends';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
@@ -11,5 +10,4 @@ export const friends: Area = {
   screens: {
     Friends: {path: 'friends', access: 'member', page: () => import('../../pages/FriendsPage')},
   },
-  background: [{access: 'member', component: FriendUpdates}],
 };

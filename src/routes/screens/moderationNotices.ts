@@ -1,4 +1,3 @@
-import {NoticeUpdates} from '../../features/moderationNotices';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
@@ -27,5 +26,4 @@ export const moderationNotices: Area = {
       page: () => import('../../pages/SuspendedPage'),
     },
   },
-  background: [{access: 'activeAccount', component: NoticeUpdates}],
 };

@@ -9,27 +9,52 @@ export interface ListRequest extends ApiRequest {
   cursorIn: 'query' | 'body';
 }
 
-const tagsOf = (routes: string[]) => routes.map(id => ({type: 'route' as const, id}));
+/** Every answer has this tag, beside one for each subject. */
+export const ANY_ANSWER = 'any';
+
+const tagsOf = (subjects: readonly string[] = []) =>
+  subjects.map(id => ({type: 'subject' as const, id}));
+
+const providing = (about: ApiRequest['about']) => [ANY_ANSWER, ...tagsOf(about)] as const;
+
+/** More than one page's worth, so the member may have a place in it to lose. */
+export const isLong = (pages: Page<unknown>[] | undefined): boolean => !!pages?.[0]?.nextCursor;
+
+const paging = {initialPageParam: null, getNextPageParam: (page: Page<unknown>) => page.nextCursor};
+
+function readPage({
+  queryArg,
+  pageParam: cursor,
+}: {
+  queryArg: ListRequest;
+  pageParam: string | null;
+}) {
+  const {cursorIn} = queryArg;
+  const paged = cursor ? {[cursorIn]: {...(queryArg[cursorIn] as object), cursor}} : {};
+  return send<Page<unknown>>({...queryArg, ...paged});
+}
 
 /** The contract describes every call, so RTK Query needs only one entry for each kind of call. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<ApiError>(),
-  tagTypes: ['route'],
+  tagTypes: [ANY_ANSWER, 'subject'],
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   endpoints: build => ({
     read: build.query<unknown, ApiRequest>({
       queryFn: request => send(request),
-      providesTags: (_data, _error, {route}) => tagsOf([route]),
+      providesTags: (_data, _error, {about}) => providing(about),
     }),
     list: build.infiniteQuery<Page<unknown>, ListRequest, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
-      queryFn({queryArg: request, pageParam: cursor}) {
-        const {cursorIn} = request;
-        const paged = cursor ? {[cursorIn]: {...(request[cursorIn] as object), cursor}} : {};
-        return send<Page<unknown>>({...request, ...paged});
-      },
-      providesTags: (_data, _error, {route}) => tagsOf([route]),
+      infiniteQueryOptions: paging,
+      queryFn: readPage,
+      providesTags: (_data, _error, {about}) => providing(about),
+    }),
+    // A long one gives way only to a new ranking, which makes its later pages worthless.
+    rankedList: build.infiniteQuery<Page<unknown>, ListRequest, string | null>({
+      infiniteQueryOptions: {...paging, refetchCachedPages: false},
+      queryFn: readPage,
+      providesTags: (data, _error, {about}) => providing(isLong(data?.pages) ? ['ranking'] : about),
     }),
   }),
 });
@@ -41,6 +66,6 @@ session.watch(
   () => store.dispatch(api.util.resetApiState()),
 );
 
-export function invalidateRoutes(routes: string[]): void {
-  store.dispatch(api.util.invalidateTags(tagsOf(routes)));
+export function invalidate(subjects: readonly string[]): void {
+  if (subjects.length > 0) store.dispatch(api.util.invalidateTags(tagsOf(subjects)));
 }

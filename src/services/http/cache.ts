@@ -1,7 +1,8 @@
 import type {ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import type {Endpoint, OutputOf} from '#contract/common/endpoint';
+import type {Subject} from '#contract/common/subjects';
 import {store} from '../store';
-import {api, invalidateRoutes} from './api';
+import {ANY_ANSWER, api, invalidate, type ListRequest} from './api';
 import {routeOf} from './client';
 import {kept} from './kept';
 
@@ -12,15 +13,26 @@ export type ItemOf<E extends Endpoint> = OutputOf<E> extends {items: (infer Item
 const dispatch = store.dispatch as ThunkDispatch<ApiState, unknown, UnknownAction>;
 const apiState = () => store.getState() as unknown as ApiState;
 
-/** Reloads whatever is shown from these endpoints, and forgets what is not. */
-export function refresh(...endpoints: readonly Endpoint[]): void {
-  invalidateRoutes(endpoints.map(routeOf));
+/** Reloads whatever is shown about these. Writes and server events do so by themselves. */
+export function refresh(...subjects: readonly Subject[]): void {
+  invalidate(subjects);
+}
+
+/** Follows a write or a server event. A newer server may name subjects that this app lacks. */
+export function applyChange(subjects: readonly string[], hiddenId?: string): void {
+  if (hiddenId) {
+    editLists<{userId?: string}>(
+      ({about}) => !!about?.includes('people'),
+      cards => cards.filter(card => card.userId !== hiddenId),
+    );
+  }
+  invalidate(subjects);
 }
 
 /** Reloads whatever is shown, and forgets all other answers and the device's copies of them. */
 export function forgetAnswers(spared: readonly Endpoint[]): void {
   kept.actions.cleared(spared.map(routeOf));
-  dispatch(api.util.invalidateTags(['route']));
+  dispatch(api.util.invalidateTags([ANY_ANSWER]));
 }
 
 /** Changes every cached answer of an endpoint that `useQuery` reads, without a request. */
@@ -39,12 +51,20 @@ export function updateLists<E extends Endpoint>(
   endpoint: E,
   update: (items: ItemOf<E>[]) => ItemOf<E>[],
 ): void {
-  for (const request of api.util.selectCachedArgsForQuery(apiState(), 'list')) {
-    if (request.route !== routeOf(endpoint)) continue;
-    dispatch(
-      api.util.updateQueryData('list', request, ({pages}) => {
-        for (const page of pages) page.items = update(page.items as ItemOf<E>[]);
-      }),
-    );
+  editLists(({route}) => route === routeOf(endpoint), update);
+}
+
+function editLists<Item>(
+  isMeant: (request: ListRequest) => boolean,
+  update: (items: Item[]) => Item[],
+) {
+  for (const kind of ['list', 'rankedList'] as const) {
+    for (const request of api.util.selectCachedArgsForQuery(apiState(), kind).filter(isMeant)) {
+      dispatch(
+        api.util.updateQueryData(kind, request, ({pages}) => {
+          for (const page of pages) page.items = update(page.items as Item[]);
+        }),
+      );
+    }
   }
 }

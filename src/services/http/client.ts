@@ -1,6 +1,6 @@
 import {getMe} from '#contract/account/me';
 import {refreshSession, type SessionView} from '#contract/auth/endpoints';
-import {pathOf, type Endpoint, type OutputOf} from '#contract/common/endpoint';
+import {pathOf, type Endpoint} from '#contract/common/endpoint';
 import {commonErrors} from '#contract/common/errors';
 import {
   adoptSession,
@@ -12,7 +12,7 @@ import {
 } from '../session';
 import {tokenVault} from '../tokens';
 import {expectAnswers, localError, transmit} from './transport';
-import type {ApiRequest, CallOptions, InputArgs, Result} from './types';
+import type {ApiRequest, CallOptions, Result} from './types';
 
 const {unauthorized, suspended} = commonErrors;
 
@@ -28,6 +28,7 @@ export function requestOf(endpoint: Endpoint, input: object = {}): ApiRequest {
     method: endpoint.method,
     url: pathOf(endpoint, params),
     signed: endpoint.access !== 'public',
+    about: endpoint.about,
     query,
     body,
   };
@@ -90,12 +91,4 @@ export async function send<Data>(
     return result;
   }
   return attempt();
-}
-
-/** Calls an endpoint once, outside the cache. */
-export function call<E extends Endpoint>(
-  endpoint: E,
-  ...[input, options]: InputArgs<E, [options?: CallOptions]>
-): Promise<Result<OutputOf<E>>> {
-  return send(requestOf(endpoint, input), options);
 }

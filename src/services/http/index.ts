@@ -1,6 +1,15 @@
-export {forgetAnswers, refresh, updateLists, updateQueries, type ItemOf} from './cache';
-export {accessToken, call} from './client';
+export {
+  applyChange,
+  forgetAnswers,
+  refresh,
+  updateLists,
+  updateQueries,
+  type ItemOf,
+} from './cache';
+export {appInstance, call} from './call';
+export {accessToken} from './client';
 export {download} from './download';
 export {apiOrigin} from '../device';
+export {isDeletion, openWrites, tookEffect} from './receipts';
 export {keepDataFresh} from './recovery';
 export type {ApiError, CallOptions, Input, InputArgs, Result} from './types';

@@ -87,6 +87,7 @@ export async function transmit<Data>(
       data: body,
       signal: options.signal,
       headers: {
+        ...options.headers,
         'Accept-Language': currentLanguage(),
         [APP_VERSION_HEADER]: RELEASE,
         Authorization: accessToken && `Bearer ${accessToken}`,

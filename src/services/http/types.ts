@@ -1,9 +1,12 @@
 import type {Endpoint, InputOf} from '#contract/common/endpoint';
 import type {ErrorBody} from '#contract/common/errors';
+import type {Subject} from '#contract/common/subjects';
 
 /** The server's refusal, or with status 0 a local one, such as `offline`. Ready to show. */
 export interface ApiError extends ErrorBody {
   status: number;
+  /** A write that may or may not have taken effect. */
+  unconfirmed?: true;
 }
 
 /** Calls never throw: a refusal is an expected outcome. */
@@ -27,6 +30,7 @@ export interface ApiRequest {
   method: Endpoint['method'];
   url: string;
   signed: boolean;
+  about?: readonly Subject[];
   query?: object;
   body?: unknown;
 }
@@ -39,4 +43,5 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** For a download: the answer is bytes, and may take as long as it needs. */
   binary?: boolean;
+  headers?: Record<string, string>;
 }

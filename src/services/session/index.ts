@@ -77,6 +77,13 @@ export async function endSession(reason: SessionEnd): Promise<void> {
   forgetFiles();
 }
 
+/** Wipes what is left of a deleted account, even if its session has expired meanwhile. */
+export async function forgetAccount(deletedId: string | null): Promise<void> {
+  const {userId, expiredUserId} = session.get();
+  if (userId === deletedId) await endSession('signed_out');
+  else if (expiredUserId === deletedId) store.dispatch(sessionClosed('signed_out'));
+}
+
 export function markSuspended(): void {
   const {userId, suspended} = session.get();
   if (userId && !suspended) store.dispatch(accountSuspended());

@@ -22,6 +22,7 @@ export interface SocketConnection {
   /** Frames are hints, so one that is sent while the socket is down is dropped. */
   send(frame: ClientFrame): void;
   on<Data>(event: ServerEvent<Data>, handler: (data: Data) => void): () => void;
+  onFrame(listener: (frame: EventFrame) => void): () => void;
 }
 
 type Timer = ReturnType<typeof setTimeout>;
@@ -114,7 +115,13 @@ export function createSocketConnection({
     };
   }
 
+  function onFrame(listener: (frame: EventFrame) => void) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }
+
   return {
+    onFrame,
     start() {
       if (state.name === 'linked') return;
       stop();
@@ -125,14 +132,12 @@ export function createSocketConnection({
       if (state.name === 'linked' && state.link.ready) write(state.link, frame);
     },
     on(event, handler) {
-      const listener = (frame: EventFrame) => {
+      return onFrame(frame => {
         if (frame.type !== event.type) return;
         // A newer server may say what this app cannot read, and a throw here would close the app.
         const parsed = event.data.safeParse(read(event, frame.data));
         if (parsed.success) handler(parsed.data);
-      };
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
+      });
     },
   };
 }

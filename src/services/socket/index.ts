@@ -1,8 +1,10 @@
 import {AppState} from 'react-native';
-import {SOCKET_PATH} from '#contract/socket/frames';
+import type {EventFrame} from '#contract/common/event';
+import {SUBJECTS} from '#contract/common/subjects';
+import {ownWrite, SOCKET_PATH, socketReady} from '#contract/socket/frames';
 import {getHealth} from '#contract/system/endpoints';
 import {isOnline, onConnectivityChange} from '../connectivity';
-import {accessToken, apiOrigin, call} from '../http';
+import {accessToken, apiOrigin, appInstance, applyChange, call} from '../http';
 import {knownPartOf} from '../updates';
 import {createSocketConnection} from './connection';
 
@@ -16,6 +18,15 @@ export const socket = createSocketConnection({
   onTooOld: () => void call(getHealth),
 });
 
+/** Events are not replayed. Rankings and people are left out: they reload on return, if at all. */
+const MISSABLE = SUBJECTS.filter(subject => subject !== 'ranking' && subject !== 'people');
+
+function reloadWhatChanged({type, data, changes = []}: EventFrame) {
+  if (type === socketReady.type) return applyChange(MISSABLE);
+  const write = type === ownWrite.type ? ownWrite.data.safeParse(data).data : undefined;
+  if (!write || write.origin !== appInstance()) applyChange(changes, write?.hiddenId);
+}
+
 /**
  * Keeps the socket open while the app is online and in front; otherwise pushes take over.
  * Returns a way to stop.
@@ -25,9 +36,11 @@ export function keepSocketOpen(): () => void {
     isOnline() && AppState.currentState !== 'background' ? socket.start() : socket.stop();
   const stopFollowingNetwork = onConnectivityChange(follow);
   const appState = AppState.addEventListener('change', follow);
+  const stopReloading = socket.onFrame(reloadWhatChanged);
   follow();
   return () => {
     stopFollowingNetwork();
+    stopReloading();
     appState.remove();
     socket.stop();
   };

@@ -26,7 +26,9 @@ export function presentSession(
     ? `${name}.${signer.sign('refresh-cookie', `${name} ${cookieKey}`)}`
     : tokens.refreshToken;
   const secure = settings.publicUrl.startsWith('https:');
-  reply.setCookie(NAME, cookie, {...SCOPE, secure, maxAge: SESSION_IDLE_MS / 1000});
+  const options = {...SCOPE, secure, maxAge: SESSION_IDLE_MS / 1000};
+  // `setCookie` would add the header only on sending, too late for a receipt to keep it.
+  reply.header('set-cookie', reply.server.serializeCookie(NAME, cookie, options));
   return {...tokens, refreshToken: null};
 }
 

@@ -1,9 +1,10 @@
 import {sql} from 'kysely';
 import type {Feature} from '../../services/feature.ts';
+import {forgetReceipts} from '../../services/http/receipts.ts';
 import {forgetRateLimits} from '../../services/rateLimit.ts';
 
 export const feature: Feature = {
-  jobs: [forgetRateLimits],
+  jobs: [forgetRateLimits, forgetReceipts],
 
   async exportData({db}, userId) {
     const account = await db

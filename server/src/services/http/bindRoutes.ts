@@ -1,8 +1,9 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
-import {API_PREFIX, type Access} from '#contract/common/endpoint';
+import {API_PREFIX, HEADERS, type Access} from '#contract/common/endpoint';
 import {languageOf} from '#contract/common/wording';
 import type {Deps} from '../deps.ts';
 import {Refusal} from '../refusal.ts';
+import {answerCall} from './answerCall.ts';
 import {refuseOldApp} from './appVersion.ts';
 import {floodGuard} from './floodGuard.ts';
 import {parseInput} from './parseInput.ts';
@@ -35,6 +36,7 @@ export async function bindRoutes(
       // Before the body is read, so that a stranger cannot make the server take an upload.
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
+        reply.header(HEADERS.serverTime, deps.clock.now().toISOString());
         refuseOldApp(deps, request, reply);
         if (access === 'public') return;
         callers.set(request, await authenticate(deps, tokenOf(request), access));
@@ -52,8 +54,8 @@ export async function bindRoutes(
           body: body && parseInput(body, request.body ?? {}),
         };
         try {
-          const answer = await route.handler(call as Call<Route['endpoint']>);
-          if (response) return response.parse(answer);
+          const answer = await answerCall(route, call as Call<Route['endpoint']>);
+          if (response) return answer;
           return produces ? reply.type(produces).send(answer) : reply.code(204).send();
         } catch (error) {
           if (error instanceof Refusal || access === 'public') throw error;

@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import {API_PREFIX, type Access, type Endpoint} from '#contract/common/endpoint';
+import {API_PREFIX, HEADERS, type Access, type Endpoint} from '#contract/common/endpoint';
 import {commonErrors, errorBody, type ErrorKind} from '#contract/common/errors';
 import {say} from '../say.ts';
 import {contractExports, type ContractExport} from './contractExports.ts';
@@ -25,6 +25,14 @@ const UPLOAD = {
   type: 'object',
   required: ['file'],
   properties: {file: {type: 'string', contentMediaType: 'image/*'}},
+};
+
+const RECEIPT_KEY = {
+  name: HEADERS.receiptKey,
+  in: 'header',
+  description:
+    'A random UUID, kept secret. Repeating the call with it gives the first answer again',
+  schema: {type: 'string', format: 'uuid'},
 };
 
 export async function openApiDocument(endpoints: Endpoint[], version: string): Promise<object> {
@@ -62,7 +70,7 @@ function operationIds(endpoints: Endpoint[], contract: ContractExport[]): [Endpo
 
 function operation(endpoint: Endpoint, operationId: string, schemas: NamedSchemas): object {
   const name = capitalised(operationId);
-  const {summary, access, params, query, body, upload} = endpoint;
+  const {summary, access, params, query, body, upload, ifLost} = endpoint;
   const content = upload
     ? {'multipart/form-data': {schema: UPLOAD}}
     : body && json(schemas.refer(jsonSchema(body, 'input'), `${name}Request`));
@@ -71,7 +79,11 @@ function operation(endpoint: Endpoint, operationId: string, schemas: NamedSchema
     summary,
     'x-access': access,
     security: access === 'public' ? [] : [{bearer: []}],
-    parameters: [...parameters(params, 'path', schemas), ...parameters(query, 'query', schemas)],
+    parameters: [
+      ...parameters(params, 'path', schemas),
+      ...parameters(query, 'query', schemas),
+      ...(ifLost === 'receipt' ? [RECEIPT_KEY] : []),
+    ],
     requestBody: content && {required: true, content},
     responses: {...success(endpoint, `${name}Response`, schemas), ...refusals(endpoint)},
   };
@@ -101,11 +113,12 @@ function success({response, produces}: Endpoint, name: string, schemas: NamedSch
     : {204: {description: 'Done'}};
 }
 
-function refusals({access, errors = [], params, query, body}: Endpoint): object {
+function refusals({access, errors = [], params, query, body, ifLost}: Endpoint): object {
   const kinds = new Set([
     ...((params ?? query ?? body) ? [invalid_input] : []),
     ...ACCESS_ERRORS[access],
     ...errors,
+    ...(ifLost === 'receipt' ? [commonErrors.in_progress] : []),
   ]);
   return Object.fromEntries(
     [...Map.groupBy(kinds, kind => kind.status)].map(([status, group]) => [

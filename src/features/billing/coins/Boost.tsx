@@ -1,7 +1,6 @@
 import Rocket from 'lucide-react-native/icons/rocket';
 import {useRef, useState, type ReactNode} from 'react';
-import {getMe} from '#contract/account/me';
-import {getCoins, spendOnBoost} from '#contract/billing/endpoints';
+import {spendOnBoost} from '#contract/billing/endpoints';
 import {coinErrors} from '#contract/billing/errors';
 import {BOOST_KM, BOOST_MS, COIN_COSTS} from '#contract/billing/rules';
 import {MINUTE_MS} from '#contract/common/calendar';
@@ -28,7 +27,7 @@ function BoostButton() {
   const confirm = useConfirm();
   const online = useOnline();
   const {coins} = useMe();
-  const spend = useMutation(spendOnBoost, {refreshes: [getMe, getCoins]});
+  const spend = useMutation(spendOnBoost);
   const [refusal, setRefusal] = useState<{message: string; atCoins: number}>();
   // Kept until a boost succeeds, so that trying again after a timeout cannot charge twice.
   const clientId = useRef<string>(undefined);

@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {getMe} from '#contract/account/me';
 import {useNow} from '../../../hooks';
 import {refresh} from '../../../services/http';
 import {usePremium} from './usePremium';
@@ -10,7 +9,7 @@ export function ExpiryWatch(): null {
   const now = useNow();
   const overdueAt = expiresAt && new Date(expiresAt) <= now ? now : null;
   useEffect(() => {
-    if (overdueAt) refresh(getMe);
+    if (overdueAt) refresh('me');
   }, [overdueAt]);
   return null;
 }

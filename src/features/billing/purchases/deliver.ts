@@ -1,8 +1,8 @@
 import {getMe} from '#contract/account/me';
-import {getCoins, verifyPurchase} from '#contract/billing/endpoints';
+import {verifyPurchase} from '#contract/billing/endpoints';
 import {purchaseErrors} from '#contract/billing/errors';
 import {isPlan} from '#contract/billing/products';
-import {call, refresh, updateQueries, type ApiError} from '../../../services/http';
+import {call, updateQueries, type ApiError} from '../../../services/http';
 import type {Shop, StorePurchase} from '../../../services/purchases/types';
 import {checkout, type Outcome} from './state';
 
@@ -22,7 +22,6 @@ async function verify({platform}: Shop, purchase: StorePurchase): Promise<Outcom
   }
 
   updateQueries(getMe, me => ({...me, ...data}));
-  refresh(getCoins);
   // If this fails, the store offers the purchase again, and the server counts it only once.
   await purchase.finish().catch(() => undefined);
   if (!isPlan(productId)) return {kind: 'coinsAdded'};

@@ -1,6 +1,7 @@
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {ErrorCode} from 'react-native-iap';
+import {getMe, type Me} from '#contract/account/me';
 import {getCoins, verifyPurchase} from '#contract/billing/endpoints';
 import {purchaseErrors} from '#contract/billing/errors';
 import type {StorePlatform} from '#contract/billing/products';
@@ -40,9 +41,16 @@ async function openPremium(entitlement = trial) {
 
 const press = (name: string | RegExp) => user.press(screen.getByRole('button', {name}));
 
+function serveGrant(granted: Pick<Me, 'entitlement' | 'coins'>) {
+  return serve(verifyPurchase, () => {
+    serve(getMe, meOf(granted));
+    return granted;
+  });
+}
+
 test('a pack is bound to the account, waits while pending and is finished only once granted', async () => {
   const store = openStore();
-  const claims = serve(verifyPurchase, {entitlement: trial, coins: 50});
+  const claims = serveGrant({entitlement: trial, coins: 50});
   await openPremium();
 
   await press(/^50 coins/);
@@ -86,10 +94,10 @@ test('an unconfirmed purchase is tried again at launch, on foreground and on rec
   const onForeground = serve(verifyPurchase, NO_RESPONSE);
   await leaveAndReturn();
   await screen.findByText(/Offline/);
-  expect(onForeground).toHaveLength(1);
+  await waitFor(() => expect(onForeground).toHaveLength(2));
   expect(iap.finishTransaction).not.toHaveBeenCalled();
 
-  serve(verifyPurchase, {entitlement: trial, coins: 150});
+  serveGrant({entitlement: trial, coins: 150});
   await act(async () => reportServerAnswered(true));
   await waitFor(() => expect(store.held.unfinished).toEqual([]));
 });
@@ -97,7 +105,7 @@ test('an unconfirmed purchase is tried again at launch, on foreground and on rec
 test('a change of plan uses the regular price and replaces the running plan', async () => {
   const store = openStore();
   store.held.plans = [purchaseOf('premium_1_month')];
-  serve(verifyPurchase, {entitlement: subscribed(), coins: 0});
+  serveGrant({entitlement: subscribed(), coins: 0});
   await openPremium(subscribed());
   expect(screen.getByText(/renews on 1 February 2099/)).toBeOnTheScreen();
 
@@ -117,7 +125,7 @@ test('a change of plan uses the regular price and replaces the running plan', as
   const request = platform === 'ios' ? {apple: {sku, appAccountToken: OLA_ID}} : {google};
   await waitFor(() => expect(iap.requestPurchase).toHaveBeenCalledWith({type: 'subs', request}));
 
-  serve(verifyPurchase, {entitlement: subscribed({renewsAs: sku}), coins: 0});
+  serveGrant({entitlement: subscribed({renewsAs: sku}), coins: 0});
   // The change starts at the next renewal, so the store repeats the running plan's transaction.
   expect(iap.purchaseUpdatedListener.mock.lastCall?.[1]).toEqual({dedupeTransactionIOS: false});
   await store.report(purchaseOf('premium_1_month'));
@@ -150,7 +158,7 @@ test("another account's plan is neither changed nor restored, and one's own is",
   expect(iap.requestPurchase).not.toHaveBeenCalled();
   expect(iap.finishTransaction).not.toHaveBeenCalled();
 
-  serve(verifyPurchase, {entitlement: subscribed(), coins: 0});
+  serveGrant({entitlement: subscribed(), coins: 0});
   await press('Restore purchases');
   await screen.findByText('Premium is active');
 });

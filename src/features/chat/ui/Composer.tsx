@@ -1,7 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import {useEffect, type ReactNode} from 'react';
-import {getMe} from '#contract/account/me';
 import {commonErrors} from '#contract/common/errors';
 import {Banner, Button, FieldError, Text} from '../../../components';
 import {useFormats, useNavigate, useOnline, useTexts} from '../../../hooks';
@@ -26,7 +25,7 @@ function Setback({partnerId}: {partnerId: string}) {
   useEffect(() => {
     if (!needsPremium) return;
     chat.dismissSetback(partnerId);
-    refresh(getMe);
+    refresh('me');
     navigate.open('Premium');
   }, [needsPremium, navigate, partnerId]);
 

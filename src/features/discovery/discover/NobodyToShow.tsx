@@ -16,7 +16,7 @@ function AlertOffer({variant}: {variant: 'primary' | 'secondary'}) {
   const {ageMin, ageMax, maxDistanceKm} = useProfile();
   const filters = {ageMin, ageMax, ...(maxDistanceKm && {distanceKm: maxDistanceKm})};
   const saved = useQuery(listSavedSearches, {}, {keep: 1});
-  const saving = useMutation(saveSearch, {refreshes: [listSavedSearches]});
+  const saving = useMutation(saveSearch);
 
   async function turnOn() {
     const {error} = await saving.run({body: {name: t('alertName'), filters, alert: true}});

@@ -1,11 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {CHOICE_FIELDS} from '#contract/discovery/choices';
-import {countSearch, discover, findFriends, search} from '#contract/discovery/endpoints';
 import {refresh} from '../../../services/http';
 import {useProfile} from '../../auth';
-
-/** The answers that depend on the member's own profile and deal-breakers. */
-export const RANKINGS = [discover, findFriends, search, countSearch];
 
 const RANKED_BY = [
   ...CHOICE_FIELDS,
@@ -27,7 +23,7 @@ export function RankingUpdates(): null {
 
   const ranked = useRef(basis);
   useEffect(() => {
-    if (ranked.current !== basis) refresh(...RANKINGS);
+    if (ranked.current !== basis) refresh('ranking');
     ranked.current = basis;
   }, [basis]);
   return null;

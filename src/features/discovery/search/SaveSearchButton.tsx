@@ -1,7 +1,7 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import {useState, type ReactNode} from 'react';
 import {textLength} from '#contract/common/text';
-import {listSavedSearches, saveSearch, SEARCH_NAME_LENGTH} from '#contract/discovery/savedSearches';
+import {saveSearch, SEARCH_NAME_LENGTH} from '#contract/discovery/savedSearches';
 import {Button, useToast} from '../../../components';
 import {useMutation, useTexts} from '../../../hooks';
 import {criteria, filtersOf} from './criteria';
@@ -23,7 +23,7 @@ export function SaveSearchButton({findsNobody}: {findsNobody: boolean}): ReactNo
   const {summariesOf} = useFilterWording();
   const current = criteria.useValue(state => state);
   const filters = filtersOf(current);
-  const saving = useMutation(saveSearch, {refreshes: [listSavedSearches]});
+  const saving = useMutation(saveSearch);
   const [initial, setInitial] = useState<Naming>();
 
   function start() {

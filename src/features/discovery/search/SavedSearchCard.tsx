@@ -18,7 +18,7 @@ import {
   useToast,
 } from '../../../components';
 import {useNavigate, useOnline, useTexts} from '../../../hooks';
-import {call, refresh, updateQueries} from '../../../services/http';
+import {call, updateQueries} from '../../../services/http';
 import {criteria} from './criteria';
 import {NameSheet, type Naming} from './NameSheet';
 import {useFilterWording} from './wording';
@@ -26,7 +26,6 @@ import {useFilterWording} from './wording';
 /** Shows a change at once, and not one more round trip later. */
 function show(update: (items: SavedSearch[]) => SavedSearch[]) {
   updateQueries(listSavedSearches, page => ({...page, items: update(page.items)}));
-  refresh(listSavedSearches);
 }
 
 export function SavedSearchCard({saved}: {saved: SavedSearch}): ReactNode {

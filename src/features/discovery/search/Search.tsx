@@ -30,7 +30,6 @@ import {
   useSay,
   useTexts,
 } from '../../../hooks';
-import {refresh} from '../../../services/http';
 import {MemberList} from '../discover/MemberList';
 import {criteria, filtersOf} from './criteria';
 import {FilterSheet} from './FilterSheet';
@@ -86,7 +85,13 @@ function ActiveFilters() {
   );
 }
 
-const Results = memo(function Results({body, tally}: {body: SearchRequest; tally?: SearchCount}) {
+interface ResultsProps {
+  body: SearchRequest;
+  tally?: SearchCount;
+  recount: () => void;
+}
+
+const Results = memo(function Results({body, tally, recount}: ResultsProps) {
   const t = useTexts('search');
   const formats = useFormats();
   const found = useList(search, {body}, readOptions(body));
@@ -94,7 +99,7 @@ const Results = memo(function Results({body, tally}: {body: SearchRequest; tally
     ...found,
     refresh() {
       found.refresh();
-      refresh(countSearch);
+      recount();
     },
   };
   const header = (
@@ -123,7 +128,7 @@ export function Search({savedId}: {savedId?: string}): ReactNode {
   const current = criteria.useValue(state => state);
   const settled = useDebounced(current);
   const body = useMemo(() => ({...filtersOf(settled), origin: settled.origin}), [settled]);
-  const tally = useQuery(countSearch, {body}, readOptions(body)).data;
+  const {data: tally, refetch: recount} = useQuery(countSearch, {body}, readOptions(body));
   const active = activeFilters(current.filters).length;
 
   return (
@@ -146,7 +151,7 @@ export function Search({savedId}: {savedId?: string}): ReactNode {
         </Row>
       }
     >
-      <Results body={body} tally={tally} />
+      <Results body={body} tally={tally} recount={recount} />
       {filtering && <FilterSheet count={tally?.count} onClose={() => setFiltering(false)} />}
     </Screen>
   );

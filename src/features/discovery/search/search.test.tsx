@@ -69,7 +69,7 @@ test('an alert’s switch moves before the server answers, and goes back if it r
   serve(listSavedSearches, {items: [saved], nextCursor: null});
   serve(
     changeSavedSearch,
-    () => new Promise(resolve => (answer = () => resolve(refuse(commonErrors.internal)))),
+    () => new Promise(resolve => (answer = () => resolve(refuse(commonErrors.rate_limited)))),
   );
   await renderApp({path: 'saved-searches'});
 

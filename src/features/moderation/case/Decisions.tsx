@@ -1,13 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {REJECTION_REASONS} from '#contract/catalogue/ids';
 import {moderationErrors} from '#contract/moderation/errors';
-import {
-  approveCase,
-  dismissCase,
-  getCase,
-  rejectCase,
-  sanctionCase,
-} from '#contract/moderation/queue';
+import {approveCase, dismissCase, rejectCase, sanctionCase} from '#contract/moderation/queue';
 import type {CaseKind, CaseView} from '#contract/moderation/views';
 import {SELFIE_REASONS, SUSPENSION_REASONS, type Reason} from '#contract/moderation/reasons';
 import {Button, makeStyles, Row, space} from '../../../components';
@@ -76,7 +70,7 @@ export function Decisions({id, details, member, verdicts, review}: DecisionsProp
             body: {action, reason, note, reportsSeen, userId: member?.userId},
           }),
     );
-    if (error?.code === moderationErrors.new_reports.code) refresh(getCase);
+    if (error?.code === moderationErrors.new_reports.code) refresh('records');
     return error;
   }
 

@@ -1,29 +1,19 @@
 import {useState, type ReactNode} from 'react';
 import {REJECTION_REASONS} from '#contract/catalogue/ids';
 import {
-  getAuditLog,
-  getMemberFile,
   liftSuspension,
-  lookUpMembers,
   restoreMember,
   suspendMember,
   takeDownMember,
 } from '#contract/moderation/members';
-import {getCase, getQueue} from '#contract/moderation/queue';
 import type {MemberFile} from '#contract/moderation/views';
 import {SUSPENSION_REASONS} from '#contract/moderation/reasons';
 import {Button, Row, useConfirm, useToast} from '../../../components';
 import {useOnline, useTexts} from '../../../hooks';
-import {call, refresh, type Result} from '../../../services/http';
+import {call} from '../../../services/http';
 import {ReasonSheet} from '../ReasonSheet';
 
 const UNDOING = {lift: liftSuspension, restore: restoreMember};
-
-async function changed(request: Promise<Result<unknown>>) {
-  const {error} = await request;
-  refresh(getMemberFile, lookUpMembers, getAuditLog, getQueue, getCase);
-  return error;
-}
 
 export function StandingActions({userId, displayName, standing}: MemberFile): ReactNode {
   const t = useTexts('moderationMember');
@@ -37,7 +27,7 @@ export function StandingActions({userId, displayName, standing}: MemberFile): Re
 
   async function undo(change: keyof typeof UNDOING) {
     if (!(await confirm({title: t(`${change}Question`), confirmLabel: t(change)}))) return;
-    const error = await changed(call(UNDOING[change], {params}));
+    const {error} = await call(UNDOING[change], {params});
     if (error) toast(error.message);
   }
 
@@ -75,7 +65,7 @@ export function StandingActions({userId, displayName, standing}: MemberFile): Re
           name={displayName}
           reasons={SUSPENSION_REASONS}
           onClose={onClose}
-          onSubmit={body => changed(call(suspendMember, {params, body}))}
+          onSubmit={async body => (await call(suspendMember, {params, body})).error}
         />
       )}
       {asking === 'take_down' && (
@@ -84,7 +74,7 @@ export function StandingActions({userId, displayName, standing}: MemberFile): Re
           name={displayName}
           reasons={REJECTION_REASONS}
           onClose={onClose}
-          onSubmit={body => changed(call(takeDownMember, {params, body}))}
+          onSubmit={async body => (await call(takeDownMember, {params, body})).error}
         />
       )}
     </Row>

@@ -21,7 +21,7 @@ export function useQueue(): Queue {
 
 export function useQueueReloading(): void {
   useEffect(() => {
-    const timer = setInterval(() => refresh(getQueue), RELOAD_MS);
+    const timer = setInterval(() => refresh('queue'), RELOAD_MS);
     return () => clearInterval(timer);
   }, []);
 }

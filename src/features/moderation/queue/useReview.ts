@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {moderationErrors} from '#contract/moderation/errors';
-import {claimCase, getQueue, releaseCase} from '#contract/moderation/queue';
+import {claimCase, releaseCase} from '#contract/moderation/queue';
 import type {QueueItem} from '#contract/moderation/views';
 import {call, refresh, type ApiError, type Result} from '../../../services/http';
 import {KEYS, useShortcuts} from '../shortcuts';
@@ -45,7 +45,7 @@ export function useReview(items: QueueItem[] = [], firstId: string | null = null
     setPlace({id: free.find(each => !tried.includes(each)) ?? null, passed: tried});
 
   const onClaimRefused = useEffectEvent((refusedId: string, {message}: ApiError) => {
-    refresh(getQueue);
+    refresh('queue');
     // An item that opened by itself gives way silently; one that was chosen says why it is locked.
     if (passed) advance([...passed, refusedId]);
     else setRefusal({id: refusedId, message});
@@ -90,13 +90,11 @@ export function useReview(items: QueueItem[] = [], firstId: string | null = null
       void request().then(({error}) => {
         const stillOpen = error?.code !== moderationErrors.already_decided.code;
         if (error) desk.actions.failed({id: id!, name, message: error.message, stillOpen});
-        refresh(getQueue);
       });
     },
     async decide(request) {
       const {error} = await request();
       if (!error) moveOn();
-      refresh(getQueue);
       return error;
     },
   };

@@ -1,0 +1,25 @@
+/** What cached answers are about. A write or an event names those that it changes. */
+export const SUBJECTS = [
+  /** The account, its profile, entitlement and coins. */
+  'me',
+  'sessions',
+  'notificationSettings',
+  'verification',
+  'notices',
+  /** Who else can be seen, and as what. */
+  'people',
+  /** What scores, filters and the order of members are worked out from. */
+  'ranking',
+  'dealBreakers',
+  'savedSearches',
+  'introductions',
+  'blocks',
+  'favourites',
+  'friends',
+  'dates',
+  /** The list of items that wait for a moderator. */
+  'queue',
+  /** A member's record, as moderators see it. */
+  'records',
+] as const;
+export type Subject = (typeof SUBJECTS)[number];
