@@ -3,11 +3,19 @@ const disk = new Map<string, unknown>();
 
 class Entry {
   uri: string;
-  constructor(parent: {uri: string}, name: string) {
-    this.uri = `${parent.uri}/${name}`;
+  constructor(...parts: (string | {uri: string})[]) {
+    this.uri = parts.map(part => (typeof part === 'string' ? part : part.uri)).join('/');
   }
 
-  private get addresses(): string[] {
+  get name(): string {
+    return this.uri.replace(/.*\//, '');
+  }
+
+  get parentDirectory(): Directory {
+    return new Directory(this.uri.replace(/\/[^/]*$/, ''));
+  }
+
+  protected get addresses(): string[] {
     return [...disk.keys()].filter(uri => `${uri}/`.startsWith(`${this.uri}/`));
   }
 
@@ -21,7 +29,12 @@ class Entry {
   }
 }
 
-export class Directory extends Entry {}
+export class Directory extends Entry {
+  list(): File[] {
+    const files = this.addresses.map(uri => new File(uri));
+    return files.filter(file => file.parentDirectory.uri === this.uri);
+  }
+}
 
 export class File extends Entry {
   create(): void {
@@ -38,4 +51,4 @@ export class File extends Entry {
   }
 }
 
-export const Paths = {cache: {uri: 'file:///cache'}};
+export const Paths = {cache: new Directory('file:///app/Library/Caches')};

@@ -30,8 +30,10 @@ export function PhotoGrid({
   async function pick(source: PhotoSource) {
     setProblem(null);
     const result = await pickPhotos(source, {limit: room});
-    if (result.status === 'picked') result.photos.forEach(photo => uploads.send(photo));
-    else if (result.status !== 'cancelled') setProblem({source, status: result.status});
+    if (result.status === 'cancelled') return;
+    if (result.status !== 'picked') return setProblem({source, status: result.status});
+    result.photos.forEach(photo => uploads.send(photo));
+    if (result.incomplete) setProblem({source, status: 'unavailable'});
   }
 
   const button = {compact: true, variant: 'secondary', style: styles.button} as const;

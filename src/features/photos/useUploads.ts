@@ -4,7 +4,7 @@ import {PHOTO_MAX_BYTES} from '#contract/photos/limits';
 import type {PhotoView} from '#contract/photos/views';
 import {useReconnect, useSay} from '../../hooks';
 import {call, type ApiError, type Result} from '../../services/http';
-import type {PickedPhoto} from '../../services/photoPicker';
+import {forgetPicked, type PickedPhoto} from '../../services/photoPicker';
 
 export interface Upload {
   picked: PickedPhoto;
@@ -27,6 +27,11 @@ export interface Uploads {
 /** A photo that itself breaks the connection must not be sent for ever. */
 const AUTOMATIC_ATTEMPTS = 3;
 
+function abandon({picked, abort}: Upload): void {
+  abort.abort();
+  forgetPicked(picked);
+}
+
 /** Sends one photo at a time, which keeps their order and spares a poor connection. */
 export function useUploads(onUploaded: (photo: PhotoView) => void): Uploads {
   const say = useSay();
@@ -38,7 +43,7 @@ export function useUploads(onUploaded: (photo: PhotoView) => void): Uploads {
   // Leaving the form stops whatever is still on its way.
   const current = useRef(items);
   useEffect(() => void (current.current = items), [items]);
-  useEffect(() => () => current.current.forEach(({abort}) => abort.abort()), []);
+  useEffect(() => () => current.current.forEach(abandon), []);
 
   function send(picked: PickedPhoto) {
     const earlier = items.find(item => item.picked === picked);
@@ -64,6 +69,7 @@ export function useUploads(onUploaded: (photo: PhotoView) => void): Uploads {
       if (error) return update({error});
       setItems(without(picked));
       onUploaded(data);
+      forgetPicked(picked);
     });
   }
 
@@ -76,9 +82,9 @@ export function useUploads(onUploaded: (photo: PhotoView) => void): Uploads {
     items,
     isSending: items.some(item => !item.error),
     send,
-    drop({picked, abort}) {
-      abort.abort();
-      setItems(without(picked));
+    drop(upload) {
+      abandon(upload);
+      setItems(without(upload.picked));
     },
   };
 }

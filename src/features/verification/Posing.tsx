@@ -1,7 +1,7 @@
 import {Image} from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import UserRound from 'lucide-react-native/icons/user-round';
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {sendSelfie, type Pose} from '#contract/verification/endpoints';
 import {
@@ -16,7 +16,7 @@ import {
   useToast,
 } from '../../components';
 import {useFormats, useMutation, useOnline, useSay, useSettingsAction, useTexts} from '../../hooks';
-import {pickPhotos, type PickedPhoto} from '../../services/photoPicker';
+import {forgetPicked, pickPhotos, type PickedPhoto} from '../../services/photoPicker';
 import {useDrawPose} from './useDrawPose';
 
 const FRAME_WIDTH = 220;
@@ -41,6 +41,8 @@ export function Posing({
   const upload = useMutation(sendSelfie);
   const [selfie, setSelfie] = useState<PickedPhoto>();
   const [problem, setProblem] = useState<'denied' | 'unavailable'>();
+  // Once it is sent, taken again or left behind.
+  useEffect(() => selfie && (() => forgetPicked(selfie)), [selfie]);
 
   async function take() {
     const result = await pickPhotos('camera');

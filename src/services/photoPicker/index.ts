@@ -5,7 +5,8 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 import {requestCameraAccess} from '../permissions';
-import type {PickPhotos, PickResult} from './types';
+import {eraseLeftFiles, leftFiles, nameIn} from './leftFiles';
+import type {Forgetting, PickPhotos, PickResult} from './types';
 
 export type {PhotoSource, PickedPhoto} from './types';
 
@@ -21,21 +22,36 @@ function resultOf(response: ImagePickerResponse, limit: number): PickResult {
   if (response.didCancel) return {status: 'cancelled'};
   if (response.errorCode === 'permission') return {status: 'denied'};
 
-  const photos = (response.assets ?? []).flatMap(({uri, type = 'image/jpeg'}) =>
-    uri ? [{uri, file: {uri, name: 'photo', type}}] : [],
+  const assets = response.assets ?? [];
+  // For a photo that it could not load, such as one in iCloud while offline, iOS names a missing file.
+  const photos = assets.flatMap(({uri, type = 'image/jpeg', width, fileSize}) =>
+    uri && (width !== 0 || fileSize) ? [{uri, file: {uri, name: 'photo', type}}] : [],
   );
+  if (photos.length === 0) return {status: 'unavailable'};
   // The file chooser of older Android versions ignores the limit.
-  return photos.length
-    ? {status: 'picked', photos: photos.slice(0, limit)}
-    : {status: 'unavailable'};
+  return {status: 'picked', photos: photos.slice(0, limit), incomplete: photos.length < assets.length};
+}
+
+/** Android also leaves a full-size copy of each photo, which its answer does not name. */
+async function pick(launch: () => Promise<ImagePickerResponse>, limit: number): Promise<PickResult> {
+  const earlier = leftFiles();
+  const result = resultOf(await launch(), limit);
+  const picked = result.status === 'picked' ? result.photos.map(({uri}) => nameIn(uri)) : [];
+  eraseLeftFiles(name => !earlier.includes(name) && !picked.includes(name));
+  return result;
 }
 
 export const pickPhotos: PickPhotos = async (source, {limit = 1} = {}) => {
   if (source === 'library') {
-    return resultOf(await launchImageLibrary({...SCALED_DOWN, selectionLimit: limit}), limit);
+    return pick(() => launchImageLibrary({...SCALED_DOWN, selectionLimit: limit}), limit);
   }
   // Without access, iOS would open a black viewfinder and report nothing.
   const access = await requestCameraAccess();
   if (access !== 'granted') return {status: access === 'unavailable' ? 'unavailable' : 'denied'};
-  return resultOf(await launchCamera({...SCALED_DOWN, cameraType: 'front'}), 1);
+  return pick(() => launchCamera({...SCALED_DOWN, cameraType: 'front'}), 1);
 };
+
+export const forgetPicked: Forgetting['forgetPicked'] = ({uri}) =>
+  eraseLeftFiles(name => name === nameIn(uri));
+
+export const forgetAllPicked: Forgetting['forgetAllPicked'] = () => eraseLeftFiles(() => true);

@@ -1,6 +1,17 @@
-import type {PickPhotos} from './types';
+import type {Forgetting, PickPhotos} from './types';
 
 export type {PhotoSource, PickedPhoto} from './types';
+
+const heldUris = new Set<string>();
+
+function release(uri: string): void {
+  URL.revokeObjectURL(uri);
+  heldUris.delete(uri);
+}
+
+export const forgetPicked: Forgetting['forgetPicked'] = ({uri}) => release(uri);
+
+export const forgetAllPicked: Forgetting['forgetAllPicked'] = () => heldUris.forEach(release);
 
 export const pickPhotos: PickPhotos = (source, {limit = 1} = {}) =>
   new Promise(resolve => {
@@ -14,6 +25,7 @@ export const pickPhotos: PickPhotos = (source, {limit = 1} = {}) =>
     const finish = () => {
       const files = Array.from(input.files ?? []).slice(0, limit);
       const photos = files.map(file => ({uri: URL.createObjectURL(file), file}));
+      for (const {uri} of photos) heldUris.add(uri);
       input.remove();
       resolve(photos.length ? {status: 'picked', photos} : {status: 'cancelled'});
     };

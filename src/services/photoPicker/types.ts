@@ -8,7 +8,14 @@ export interface PickedPhoto {
 }
 
 export type PickResult =
-  {status: 'picked'; photos: PickedPhoto[]} | {status: 'cancelled' | 'denied' | 'unavailable'};
+  /** `incomplete`: some of the chosen photos could not be loaded. */
+  | {status: 'picked'; photos: PickedPhoto[]; incomplete?: boolean} | {status: 'cancelled' | 'denied' | 'unavailable'};
 
 /** The camera gives one photo; the library gives up to `limit`, which is 1 unless set. */
 export type PickPhotos = (source: PhotoSource, options?: {limit?: number}) => Promise<PickResult>;
+
+export interface Forgetting {
+  /** Erases the app's copy, once it is uploaded or no longer wanted. */
+  forgetPicked(photo: PickedPhoto): void;
+  forgetAllPicked(): void;
+}

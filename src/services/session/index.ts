@@ -10,6 +10,7 @@ import {
   type SessionEnd,
 } from '../store';
 import {forgetFiles} from '../files';
+import {forgetAllPicked} from '../photoPicker';
 import {tokenVault} from '../tokens';
 import {signOutTokens} from './signOutTokens';
 
@@ -75,6 +76,7 @@ export async function endSession(reason: SessionEnd): Promise<void> {
   store.dispatch(sessionClosed(reason));
   await tokenVault.clear();
   forgetFiles();
+  forgetAllPicked();
 }
 
 /** Wipes what is left of a deleted account, even if its session has expired meanwhile. */
