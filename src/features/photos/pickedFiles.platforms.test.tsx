@@ -11,13 +11,6 @@ import {renderApp} from '../../../test/support/render';
 import {serveSamples} from '../../../test/support/sampleApi';
 import {endSession} from '../../services/session';
 
-// The library's own JavaScript, over a native module that leaves files as the real ones do.
-jest.mock('react-native-image-picker', () => {
-  const native = {launchImageLibrary: jest.fn(), launchCamera: jest.fn()};
-  jest.requireActual('react-native').NativeModules.ImagePicker = native;
-  return jest.requireActual('react-native-image-picker');
-});
-
 const isIos = Platform.OS === 'ios';
 const folder = new Directory(isIos ? 'file:///app/tmp' : 'file:///app/Library/Caches');
 const onPhone = () => folder.list().map(({uri}) => uri);
@@ -29,7 +22,7 @@ function newFile(): File {
   return new File(folder, isIos ? `${id}.jpg` : `rn_image_picker_lib_temp_${id}.jpg`);
 }
 
-/** The member chooses these. Gives the addresses of the copies that the picker will report. */
+/** The native module leaves files as the real ones do. Gives the addresses that it will report. */
 function choose(launch: string, ...choices: ('loaded' | 'missing')[]): string[] {
   const files = choices.map(newFile);
   NativeModules.ImagePicker[launch].mockImplementationOnce((_options: object, answer: (response: object) => void) => {

@@ -14,8 +14,6 @@ import {adoptSession} from '../../../services/session';
 import {EMPTY_DRAFT} from '../form/draft';
 import {progress} from './progress';
 
-jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
-
 const user = userEvent.setup();
 const press = async (name: string) => user.press(await screen.findByRole('button', {name}));
 
