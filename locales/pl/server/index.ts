@@ -1,3 +1,4 @@
+import account from './account.json' with {type: 'json'};
 import auth from './auth.json' with {type: 'json'};
 import billing from './billing.json' with {type: 'json'};
 import chat from './chat.json' with {type: 'json'};
@@ -16,6 +17,7 @@ import publicPages from './publicPages.json' with {type: 'json'};
 import reports from './reports.json' with {type: 'json'};
 
 export default {
+  'server/account': account,
   'server/auth': auth,
   'server/billing': billing,
   'server/chat': chat,

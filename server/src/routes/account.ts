@@ -34,8 +34,8 @@ export function accountRoutes(features: Feature[]): Route[] {
     handle(confirmEmailChange, ({deps, caller, body, request}) =>
       changeEmail(deps, caller.userId, body, visitorAddress(request)),
     ),
-    handle(exportMe, async ({deps, caller, reply}) => {
-      const archive = await exportAccount(deps, features, caller.userId);
+    handle(exportMe, async ({deps, caller, language, reply}) => {
+      const archive = await exportAccount(deps, features, caller.userId, language);
       reply.header('content-disposition', 'attachment; filename="my-data.zip"');
       return archive;
     }),

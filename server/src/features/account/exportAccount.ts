@@ -2,9 +2,11 @@ import {Readable} from 'node:stream';
 import {finished} from 'node:stream/promises';
 import {ZipFile} from 'yazl';
 import {HOUR_MS} from '#contract/common/calendar';
+import type {Language} from '#contract/common/wording';
 import type {Deps} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {limitRate, type RateLimit} from '../../services/rateLimit.ts';
+import {leftOut} from './leftOut.ts';
 import {loadAccount} from './me.ts';
 import {namePeople} from './namePeople.ts';
 
@@ -53,10 +55,11 @@ export async function exportAccount(
   deps: Deps,
   features: Feature[],
   userId: string,
+  language: Language,
 ): Promise<NodeJS.ReadableStream> {
   await limitRate(deps, EXPORTS_PER_MEMBER, userId);
   const mtime = deps.clock.now();
-  const sections = {exportedAt: mtime, howWeUseIt: `${deps.settings.publicUrl}/legal/privacy`};
+  const sections = {exportedAt: mtime, howWeUseIt: `${deps.settings.publicUrl}/legal/privacy`, leftOut: leftOut(language)};
   for (const feature of features) Object.assign(sections, await feature.exportData?.(deps, userId));
 
   const archive = new ZipFile();
