@@ -26,7 +26,11 @@ class WhileStillServed extends Strategy {
     return Promise.race([answer, late]);
   }
 
-  private async ask(request: Request, handler: StrategyHandler, kept?: Response): Promise<Response> {
+  private async ask(
+    request: Request,
+    handler: StrategyHandler,
+    kept?: Response,
+  ): Promise<Response> {
     const etag = kept?.headers.get('etag');
     const response = await fetch(request.url, {
       // Our cache is erased at sign-out, which the browser's own cannot be.

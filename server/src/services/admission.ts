@@ -4,7 +4,7 @@ interface Waiting {
 }
 
 /** Runs work in order of arrival, while it fits both the memory and the number of places. */
-export function admission(budgetBytes: number, places: number) {
+export function admission(budgetBytes: number, places = Infinity) {
   const waiting: Waiting[] = [];
   const free = {bytes: budgetBytes, places};
 

@@ -17,7 +17,8 @@ async function dataOf(member) {
 test('each table that holds a member’s data is in the export, or the export says why not', async () => {
   const stage = await startStage();
   onTestFinished(stage.close);
-  for (const scenario of scenarios) await scenario.live?.(stage, {secret: 'mine', theirs: 'theirs'});
+  for (const scenario of scenarios)
+    await scenario.live?.(stage, {secret: 'mine', theirs: 'theirs'});
   const {rows: linked} = await sql`
     with recursive linked (relation) as (
       select 'users'::regclass
@@ -31,7 +32,9 @@ test('each table that holds a member’s data is in the export, or the export sa
   const data = await dataOf(stage.hero);
 
   for (const table of tables) {
-    expect.soft(WHERE_EXPORTED, 'Export the table, and list it in whereExported.ts').toHaveProperty(table);
+    expect
+      .soft(WHERE_EXPORTED, 'Export the table, and list it in whereExported.ts')
+      .toHaveProperty(table);
     if (WHERE_EXPORTED[table]) expect.soft(data, table).toHaveProperty(WHERE_EXPORTED[table]);
   }
   expect(Object.keys(WHERE_EXPORTED).filter(table => !tables.has(table))).toEqual([]);
@@ -86,7 +89,10 @@ test('an export is read only as fast as it is downloaded, and a failure breaks t
     while (progress.read < 5e6) {
       const noise = Buffer.from(crypto.getRandomValues(new Uint8Array(30_000))).toString('base64');
       progress.read += 30_000;
-      progress.furthestAhead = Math.max(progress.furthestAhead, progress.read - progress.downloaded);
+      progress.furthestAhead = Math.max(
+        progress.furthestAhead,
+        progress.read - progress.downloaded,
+      );
       yield [{noise}];
     }
     throw new Error('The database went away');

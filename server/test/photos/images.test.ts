@@ -5,7 +5,7 @@ import {crc32} from 'node:zlib';
 import sharp, {type Sharp} from 'sharp';
 import {expect, test} from 'vitest';
 import {CARD_MAX_BYTES} from '#contract/photos/limits';
-import {admission} from '../../src/services/images/admission.ts';
+import {admission} from '../../src/services/admission.ts';
 import {heicToPng} from '../../src/services/images/heic.ts';
 import {processImage, type ProcessedImage} from '../../src/services/images/index.ts';
 import {portrait} from '../support/photos.ts';

@@ -25,15 +25,17 @@ function newFile(): File {
 /** The native module leaves files as the real ones do. Gives the addresses that it will report. */
 function choose(launch: string, ...choices: ('loaded' | 'missing')[]): string[] {
   const files = choices.map(newFile);
-  NativeModules.ImagePicker[launch].mockImplementationOnce((_options: object, answer: (response: object) => void) => {
-    const assets = files.map((file, at) => {
-      if (choices[at] === 'missing') return {uri: file.uri, width: 0, height: 0};
-      file.create();
-      if (!isIos) newFile().create();
-      return {uri: file.uri, type: 'image/jpeg', width: 1536, height: 2048, fileSize: 500_000};
-    });
-    answer({assets});
-  });
+  NativeModules.ImagePicker[launch].mockImplementationOnce(
+    (_options: object, answer: (response: object) => void) => {
+      const assets = files.map((file, at) => {
+        if (choices[at] === 'missing') return {uri: file.uri, width: 0, height: 0};
+        file.create();
+        if (!isIos) newFile().create();
+        return {uri: file.uri, type: 'image/jpeg', width: 1536, height: 2048, fileSize: 500_000};
+      });
+      answer({assets});
+    },
+  );
   return files.map(({uri}) => uri);
 }
 
@@ -80,7 +82,12 @@ test.each([
 });
 
 test('a selfie is erased when it is taken again, and when it is sent', async () => {
-  serve(getVerification, {status: 'posing', id: photo.id, pose: 'thumb_up', expiresAt: '2099-01-01T10:00:00.000Z'});
+  serve(getVerification, {
+    status: 'posing',
+    id: photo.id,
+    pose: 'thumb_up',
+    expiresAt: '2099-01-01T10:00:00.000Z',
+  });
   await renderApp({path: 'verification'});
   choose('launchCamera', 'loaded');
   await press('Take a selfie');

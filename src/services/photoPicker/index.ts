@@ -29,11 +29,18 @@ function resultOf(response: ImagePickerResponse, limit: number): PickResult {
   );
   if (photos.length === 0) return {status: 'unavailable'};
   // The file chooser of older Android versions ignores the limit.
-  return {status: 'picked', photos: photos.slice(0, limit), incomplete: photos.length < assets.length};
+  return {
+    status: 'picked',
+    photos: photos.slice(0, limit),
+    incomplete: photos.length < assets.length,
+  };
 }
 
 /** Android also leaves a full-size copy of each photo, which its answer does not name. */
-async function pick(launch: () => Promise<ImagePickerResponse>, limit: number): Promise<PickResult> {
+async function pick(
+  launch: () => Promise<ImagePickerResponse>,
+  limit: number,
+): Promise<PickResult> {
   const earlier = leftFiles();
   const result = resultOf(await launch(), limit);
   const picked = result.status === 'picked' ? result.photos.map(({uri}) => nameIn(uri)) : [];

@@ -9,7 +9,8 @@ export interface PickedPhoto {
 
 export type PickResult =
   /** `incomplete`: some of the chosen photos could not be loaded. */
-  | {status: 'picked'; photos: PickedPhoto[]; incomplete?: boolean} | {status: 'cancelled' | 'denied' | 'unavailable'};
+  | {status: 'picked'; photos: PickedPhoto[]; incomplete?: boolean}
+  | {status: 'cancelled' | 'denied' | 'unavailable'};
 
 /** The camera gives one photo; the library gives up to `limit`, which is 1 unless set. */
 export type PickPhotos = (source: PhotoSource, options?: {limit?: number}) => Promise<PickResult>;

@@ -59,7 +59,11 @@ export async function exportAccount(
 ): Promise<NodeJS.ReadableStream> {
   await limitRate(deps, EXPORTS_PER_MEMBER, userId);
   const mtime = deps.clock.now();
-  const sections = {exportedAt: mtime, howWeUseIt: `${deps.settings.publicUrl}/legal/privacy`, leftOut: leftOut(language)};
+  const sections = {
+    exportedAt: mtime,
+    howWeUseIt: `${deps.settings.publicUrl}/legal/privacy`,
+    leftOut: leftOut(language),
+  };
   for (const feature of features) Object.assign(sections, await feature.exportData?.(deps, userId));
 
   const archive = new ZipFile();

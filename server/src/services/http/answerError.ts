@@ -4,10 +4,10 @@ import {languageOf} from '#contract/common/wording';
 import {Refusal} from '../refusal.ts';
 import {say} from '../say.ts';
 
-// The network's codes, then PostgreSQL's for a lost connection, a full disk, a shutdown and a lost race. A write
+// The network's and the disk's codes, then PostgreSQL's for a lost connection, a full disk, a shutdown and a lost race. A write
 // that names a member while they are being deleted loses its race as a foreign key violation.
 const PASSING_CODES =
-  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|25P03|53100|53300|57P0|40001|40P01|23503)/;
+  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOSPC|EDQUOT|08|25P03|53100|53300|57P0|40001|40P01|23503)/;
 // node-postgres gives its own connection errors no code.
 const PASSING_MESSAGES =
   /Connection terminated|not queryable|timeout exceeded when trying to connect/;

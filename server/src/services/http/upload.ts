@@ -1,17 +1,23 @@
+import {randomUUID} from 'node:crypto';
+import {open, unlink, type FileHandle} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import multipart from '@fastify/multipart';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {commonErrors} from '#contract/common/errors';
 import {photoErrors} from '#contract/photos/endpoints';
 import {PHOTO_MAX_BYTES} from '#contract/photos/limits';
+import {admission} from '../admission.ts';
 import {invalidField, Refusal} from '../refusal.ts';
 
 const FRAMING_BYTES = 64 * 1024;
-const MEMORY_BUDGET_BYTES = 4 * PHOTO_MAX_BYTES;
+const DISK_BUDGET_BYTES = 30 * PHOTO_MAX_BYTES;
 /** A connection that was lost without a word must not keep its account's turn for long. */
 const STALL_MS = 30_000;
 
 // Counted as bytes arrive, so a slow upload takes no more of the budget than it has sent.
 let bytesHeld = 0;
+const whenThereIsMemory = admission(1.5 * PHOTO_MAX_BYTES);
 const lastUploadOf = new Map<string, Promise<unknown>>();
 
 export async function acceptUploads(http: FastifyInstance): Promise<void> {
@@ -45,31 +51,43 @@ async function* chunksOf(request: FastifyRequest): AsyncGenerator<Buffer> {
 
 const tooLarge = () => new Refusal(photoErrors.photo_too_large);
 
+/** It has no name, so that not even a crash leaves an original on the disk. */
+async function scratchFile(): Promise<FileHandle> {
+  const path = join(tmpdir(), `upload-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  await unlink(path);
+  return file;
+}
+
 async function receive<Result>(
   request: FastifyRequest,
   use: (bytes: Buffer) => Promise<Result>,
 ): Promise<Result> {
-  const chunks: Buffer[] = [];
+  let file: FileHandle | undefined;
   let size = 0;
   try {
+    const scratch = (file = await scratchFile());
     for await (const chunk of chunksOf(request)) {
       size += chunk.length;
       bytesHeld += chunk.length;
       if (size > PHOTO_MAX_BYTES) throw tooLarge();
-      if (bytesHeld > MEMORY_BUDGET_BYTES) throw new Refusal(commonErrors.service_unavailable);
-      chunks.push(chunk);
+      if (bytesHeld > DISK_BUDGET_BYTES) throw new Refusal(commonErrors.service_unavailable);
+      await scratch.appendFile(chunk);
     }
-    return await use(Buffer.concat(chunks.splice(0)));
+    return await whenThereIsMemory(size, async () =>
+      use((await scratch.read(Buffer.alloc(size), {position: 0})).buffer),
+    );
   } finally {
     bytesHeld -= size;
     // Discards what is left of a refused body, so that the sender gets to read the answer.
     request.raw.unpipe().resume();
+    await file?.close();
   }
 }
 
 /**
- * Reads the request's `file` into memory and keeps it counted there until `use` is done. An account's
- * uploads take turns, and wait unread, so that they take one place in memory and in any queue.
+ * Gives `use` the request's `file`, which waits on the disk until there is memory for it. An
+ * account's uploads take turns, and wait unread, so that they take one place in any queue.
  */
 export async function withUpload<Result>(
   request: FastifyRequest,

@@ -6,7 +6,7 @@ const MB = 2 ** 20;
 export const DECODING_BUDGET_BYTES = 500 * MB;
 
 /** The scaled-down picture and its encoders. */
-const RENDERING_BYTES = 40 * MB;
+const RENDERING_BYTES = 30 * MB;
 /** A decoder that streams still holds about this many rows. */
 const ROWS_IN_FLIGHT = 1024;
 
@@ -24,8 +24,11 @@ function pixelBytes(header: Metadata): number {
   if (format === 'png') return 4 * rows + (isProgressive ? pixels * channels * sampleBytes : 0);
   if (format === 'webp') return pixels * 5;
   if (header.compression === 'hevc') {
-    // A phone's HEIC takes under 8 bytes a pixel. A camera's richer one gets 16, as far as they fit.
-    return Math.max(pixels * (hasAlpha ? 12 : 8), Math.min(pixels * 16, 360 * MB));
+    // A phone's HEIC takes 8 or 9 bytes a pixel. A camera's richer one gets 16, as far as they fit.
+    return Math.max(
+      pixels * (6 + 1.6 * sampleBytes + (hasAlpha ? 4 : 0)),
+      Math.min(pixels * 16, 360 * MB),
+    );
   }
   return pixels * channels * sampleBytes * 5;
 }

@@ -63,10 +63,8 @@ async function cardOf(picture: Sharp): Promise<Buffer> {
   return card;
 }
 
-/** Runs in a worker. Every size is made from bare pixels, so no metadata can reach it. */
-export default async function render(
-  task: RenderTask,
-): Promise<ProcessedImage | {problem: ImageProblem}> {
+/** Every size is made from bare pixels, so no metadata can reach it. */
+async function render(task: RenderTask): Promise<ProcessedImage | {problem: ImageProblem}> {
   const decoded = await decode(task).catch(() => null);
   if (!decoded) return {problem: 'damaged_image'};
   const {width, height, channels} = decoded.info;
@@ -90,4 +88,9 @@ export default async function render(
     blurhash: encodeBlurhash(new Uint8ClampedArray(sample), SAMPLE_EDGE, SAMPLE_EDGE, 3, 4),
     perceptualHash: perceptualHash(sample),
   };
+}
+
+/** Runs in a decoder's process, which gives its memory back before the next picture is admitted. */
+export default function renderAndRelease(task: RenderTask): ReturnType<typeof render> {
+  return render(task).finally(() => globalThis.gc?.({execution: 'async'}));
 }
