@@ -3,8 +3,9 @@ import {whenUnknown} from '../common/unknown.ts';
 import {instant} from '../common/schemas.ts';
 import {memberRef} from '../members/views.ts';
 import {SCAM_WARNINGS} from '../scams/kinds.ts';
+import {BASIC_KINDS, messageContent} from './content.ts';
 
-/** One line of a conversation: a text, a date card, or the event of closing or reopening it. */
+/** One line of a conversation. */
 export const messageView = z.object({
   id: z.string(),
   conversationId: z.string(),
@@ -13,7 +14,9 @@ export const messageView = z.object({
   senderId: z.string(),
   /** Only the sender receives it. */
   clientId: z.string().nullable(),
-  kind: z.enum(['text', 'date', 'closed', 'reopened']),
+  content: messageContent,
+  /** With `text` and `dateId`: the nearest thing to `content` that any client can draw. */
+  kind: z.enum(BASIC_KINDS),
   text: z.string().nullable(),
   dateId: z.string().nullable(),
   /** Only the recipient receives it. */
@@ -24,6 +27,7 @@ export const messageView = z.object({
 // Leaving one out would put a gap in `seq`.
 whenUnknown(messageView, (message, text) => ({
   ...message,
+  content: {kind: 'text', text},
   kind: 'text',
   text,
   dateId: null,
@@ -34,7 +38,7 @@ export type Message = z.infer<typeof messageView>;
 export const conversationView = z.object({
   id: z.string(),
   partner: memberRef,
-  /** The conversation is closed for as long as this is of the kind `closed`. */
+  /** The conversation is closed for as long as this has the `kind` `closed`. */
   lastMessage: messageView,
   unread: z.number(),
   /** How far each side has read. */

@@ -1,11 +1,13 @@
 import {EventEmitter} from 'node:events';
+import {deflateSync, inflateSync} from 'node:zlib';
 import {sql, type Expression} from 'kysely';
 import {jsonBuildObject} from 'kysely/helpers/postgres';
 import type {EventFrame, ServerEvent} from '#contract/common/event';
 import type {Database, Db} from './database/database.ts';
 
-/** The payload on this channel is JSON of `{to: userIds, frame: {type, data, changes}}`, under 8,000 bytes. */
+/** The payload on this channel is JSON of `{to: userIds, frame}`, deflated if it would not fit. */
 const EVENT_CHANNEL = 'member_events';
+const PAYLOAD_BYTES = 8000;
 /** So many ids fit in one payload. */
 const RECIPIENTS_PER_PAYLOAD = 150;
 
@@ -40,7 +42,12 @@ function frameOf<Data>(event: ServerEvent<Data>, data: Data): EventFrame {
 }
 
 function payloadOf<Data>(event: ServerEvent<Data>, {to, data}: Addressed<Data>): string {
-  return JSON.stringify({to, frame: frameOf(event, data)});
+  const json = JSON.stringify({to, frame: frameOf(event, data)});
+  return Buffer.byteLength(json) < PAYLOAD_BYTES ? json : deflateSync(json).toString('base64');
+}
+
+function jsonOf(payload: string): string {
+  return payload.startsWith('{') ? payload : inflateSync(Buffer.from(payload, 'base64')).toString();
 }
 
 export async function publishEach<Data>(
@@ -77,7 +84,7 @@ export async function startEvents(database: Database): Promise<Events & {stop():
   const stop = await database.listen(
     EVENT_CHANNEL,
     payload => {
-      const {to, frame} = JSON.parse(payload) as {to: string[]; frame: EventFrame};
+      const {to, frame} = JSON.parse(jsonOf(payload)) as {to: string[]; frame: EventFrame};
       for (const userId of to) emitter.emit(userId, frame);
     },
     () => emitter.emit(gap),

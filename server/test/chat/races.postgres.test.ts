@@ -1,10 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import {expect, test} from 'vitest';
-import {markRead} from '#contract/chat/endpoints';
+import {blockMember} from '#contract/blocks/endpoints';
+import {closeConversation, markRead} from '#contract/chat/endpoints';
 import {messageAdded} from '#contract/chat/events';
 import {NEW_CONVERSATIONS_PER_DAY} from '#contract/chat/rules';
 import {CLOSE_CODES} from '#contract/socket/frames';
+import {acceptDate} from '#contract/dates/endpoints';
+import {memberBlocked} from '../../src/features/signals.ts';
+import {on} from '../../src/services/deps.ts';
+import {proposedDate} from '../support/dating.ts';
 import {conversationsOf, historyOf, say} from '../support/chat.ts';
 import {openSocket} from '../support/socket.ts';
 import {startWorld} from '../support/world.ts';
@@ -74,4 +79,36 @@ test('sockets are sent to catch up when the server has missed events', async () 
   await sql`select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and query like 'listen%member_events%'`.execute(world.db);
   expect(await socket.closed).toBe(CLOSE_CODES.try_again);
+});
+
+test('whatever waited while a block was being stored sees the block', async () => {
+  const [blocking, mayFinish] = [Promise.withResolvers<void>(), Promise.withResolvers<void>()];
+  const pause = on(memberBlocked, () => {
+    blocking.resolve();
+    return mayFinish.promise;
+  });
+  const world = await startWorld({extensions: [{features: [{reactions: [pause]}]}]});
+  const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  const date = await proposedDate(world, ola, jan);
+  const params = {id: date.conversationId};
+  const waiting = sql`select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+
+  const block = ola.call(blockMember, {params: {userId: jan.id}});
+  await blocking.promise;
+  const attempts = Promise.allSettled([
+    say(jan, ola, 'Hi'),
+    jan.call(closeConversation, {params}),
+    jan.call(acceptDate, {params: {id: date.id}}),
+  ]);
+  await expect
+    .poll(async () => (await waiting.execute(world.db)).rows, {timeout: 10_000})
+    .toHaveLength(3)
+    .finally(mayFinish.resolve);
+  await block;
+
+  expect(await attempts).toMatchObject(
+    ['unavailable', 'unavailable', 'date_settled'].map(code => ({reason: {code}})),
+  );
+  expect(await historyOf(jan, params.id)).toHaveLength(1);
 });

@@ -7,6 +7,7 @@ import {addSlice} from '../../services/store';
 import {loadTencentSdk} from '../../services/tencent';
 import {liveSlice} from './state/liveSlice';
 import {threadsSlice, worthKeeping, type ThreadsState} from './state/threadsSlice';
+import {withContents} from './state/upgrades';
 import {writingSlice} from './state/writingSlice';
 import {createChat} from './sync/chat';
 import type {ChatPorts} from './sync/ports';
@@ -22,7 +23,7 @@ const kept = addSlice(
     initialState: null as ThreadsState | null,
     reducers: {saved: (_, {payload}: PayloadAction<ThreadsState>) => payload},
   }),
-  {lifetime: 'session'},
+  {lifetime: 'session', upgrades: [withContents]},
 );
 
 export const chat = createChat({

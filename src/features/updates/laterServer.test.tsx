@@ -147,7 +147,7 @@ test('a new kind of message asks for an update', async () => {
   serveSamples();
   for (const endpoint of [getThread, listConversations, listMessages]) {
     const later = laterSamples(endpoint.response).find(({at}) =>
-      /(Message|items\[])\.kind$/.test(at),
+      /(Message|items\[])\.content\.kind$/.test(at),
     );
     const {items, ...answer} = later!.value as {items?: object[]};
     serveLater(endpoint, {...answer, items: items?.slice(1)});

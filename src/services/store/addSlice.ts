@@ -23,12 +23,12 @@ export interface StoredSlice<State, Actions> {
 }
 
 /**
- * When a slice's shape changes, a copy of server data raises its `version`, which drops what was
- * stored. What only this device has is never dropped: it adds a function to its `upgrades`.
+ * When a slice's shape changes, it adds a function to its `upgrades`. Only a copy of server data
+ * may raise its `version` instead, which drops what was stored.
  */
 type Keeping =
   | {lifetime: Extract<Lifetime, 'memory' | 'session'>; version?: number; upgrades?: never}
-  | {lifetime: Extract<Lifetime, 'account' | 'device'>; version?: never; upgrades?: Upgrade[]};
+  | {lifetime: Exclude<Lifetime, 'memory'>; version?: never; upgrades?: Upgrade[]};
 
 /** Adds a slice to the store. */
 export function addSlice<State, Actions extends ActionCreatorsMapObject>(

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
+import type {MessageContent} from '#contract/chat/content';
 import {chatErrors} from '#contract/chat/errors';
 import {NEW_CONVERSATIONS_PER_DAY} from '#contract/chat/rules';
 import type {Message} from '#contract/chat/views';
@@ -21,10 +22,9 @@ export interface Entry {
   senderId: string;
   recipientId: string;
   clientId: string;
-  /** The caller has locked both members. */
-  membersLocked?: boolean;
-  /** `typed` is whatever the sender wrote on the card, which is checked like a text. */
-  content: {kind: 'text'; text: string} | {kind: 'date'; dateId: string; typed: string[]};
+  content: MessageContent;
+  /** Whatever the sender typed into it, which is checked for links and scams. */
+  words: string;
 }
 
 export interface Appended {
@@ -37,6 +37,7 @@ export interface Appended {
 
 interface Facts {
   conversation: LockedConversation | null;
+  suspended: boolean;
   recipient: MemberState;
   profileStatus: ProfileStatus | null;
   premium: boolean;
@@ -44,32 +45,26 @@ interface Facts {
   limitedSince: Date | null;
 }
 
-async function lockAndRead(tx: Tx, {senderId, recipientId}: Entry, now: Date): Promise<Facts> {
+async function readFacts(tx: Tx, {senderId, recipientId}: Entry, now: Date): Promise<Facts> {
   const {memberA, memberB} = pairOf(senderId, recipientId);
   type Row = Omit<Facts, 'conversation'> & (LockedConversation | {id: null});
   const {rows} = await sql<Row>`
-    select locked.*, ${stateOf(senderId, recipientId)} as recipient,
+    select pair.id, last_seq, last_message_at, closed_by, users.status = 'suspended' as suspended,
+      ${stateOf(senderId, recipientId)} as recipient,
       ${profileStatusOf(senderId)} as profile_status, ${hasPremiumSql(senderId, now)} as premium,
       (select started_at from conversations
-        where locked.id is null and started_by = ${senderId} and started_at > ${later(now, -DAY_MS)}
+        where pair.id is null and started_by = ${senderId} and started_at > ${later(now, -DAY_MS)}
         order by started_at desc offset ${sql.lit(NEW_CONVERSATIONS_PER_DAY - 1)} limit 1) as limited_since
-    from (select) as one_row left join (
-      select id, last_seq, last_message_at, closed_by from conversations
-      where member_a = ${memberA} and member_b = ${memberB} for no key update
-    ) as locked on true`.execute(tx);
-  const {recipient, profileStatus, premium, limitedSince, ...locked} = rows[0] as Row;
-  const conversation = locked.id === null ? null : locked;
-  return {recipient, profileStatus, premium, limitedSince, conversation};
-}
-
-function wordsOf({content}: Entry): string {
-  return content.kind === 'text' ? content.text : content.typed.join('\n');
+    from users left join conversations pair on member_a = ${memberA} and member_b = ${memberB}
+    where users.id = ${senderId}`.execute(tx);
+  const row = rows[0] as Row;
+  return {...row, conversation: row.id === null ? null : row};
 }
 
 /** In this order, so that nobody is offered Premium for something that it would not allow. */
-function refusalOf(entry: Entry, facts: Facts): Refusal | null {
-  const {senderId, recipientId} = entry;
+function refusalOf({senderId, recipientId, words}: Entry, facts: Facts): Refusal | null {
   const {conversation, recipient, profileStatus, premium, limitedSince} = facts;
+  if (facts.suspended) return new Refusal(commonErrors.suspended);
   if (senderId === recipientId || !canBeReached(recipient, conversation !== null)) {
     return new Refusal(commonErrors.unavailable);
   }
@@ -79,7 +74,7 @@ function refusalOf(entry: Entry, facts: Facts): Refusal | null {
   if (conversation?.closedBy) return new Refusal(chatErrors.conversation_closed);
   if (!premium) return new Refusal(commonErrors.premium_required);
 
-  const hasLink = profileStatus === 'awaiting_approval' && containsLink(wordsOf(entry));
+  const hasLink = profileStatus === 'awaiting_approval' && containsLink(words);
   if (hasLink) return new Refusal(chatErrors.links_not_allowed);
   return (
     limitedSince &&
@@ -99,45 +94,32 @@ async function startConversation(tx: Tx, {senderId, recipientId}: Entry, now: Da
   return conversation;
 }
 
-async function findEarlier(tx: Tx, {senderId, clientId, content}: Entry, {conversation}: Facts) {
+/**
+ * The one way for a member to write: locks the two members, checks, stores and delivers. A block,
+ * suspension or deletion takes the same lock, so it comes wholly before or after.
+ */
+export async function appendEntry(tx: Tx, deps: Deps, entry: Entry): Promise<Appended> {
+  const {senderId, recipientId, clientId, content, words} = entry;
+  await lockMembers(tx, senderId, recipientId);
+  const now = deps.clock.now();
+  const facts = await readFacts(tx, entry, now);
+  const quiet = facts.profileStatus !== 'approved';
+
+  // A retry gets its first answer, even if the message would be refused by now.
   const earlier = await tx
     .selectFrom('messages')
     .selectAll()
     .where('senderId', '=', senderId)
     .where('clientId', '=', clientId)
     .executeTakeFirst();
-  const isSame = earlier?.conversationId === conversation?.id && earlier?.kind === content.kind;
-  return isSame ? earlier : undefined;
-}
-
-/** The one way into a conversation: checks a text or a date card, stores it and delivers it. */
-export async function appendEntry(tx: Tx, deps: Deps, entry: Entry): Promise<Appended> {
-  const {senderId, recipientId, clientId, content} = entry;
-  const now = deps.clock.now();
-
-  let facts = await lockAndRead(tx, entry, now);
-  if (!facts.conversation && !entry.membersLocked && !refusalOf(entry, facts)) {
-    // With no conversation to lock, first messages that cross or exceed the limit meet here.
-    await lockMembers(tx, senderId, recipientId);
-    facts = await lockAndRead(tx, entry, now);
+  if (earlier?.kind === content.kind && earlier.conversationId === facts.conversation?.id) {
+    return {message: presentMessage(earlier, senderId), repeated: true, quiet};
   }
-  const quiet = facts.profileStatus !== 'approved';
+  const refusal = refusalOf(entry, facts) ?? (earlier && new Refusal(chatErrors.client_id_reused));
+  if (refusal) throw refusal;
 
-  const refusal = refusalOf(entry, facts);
-  if (!refusal) {
-    const conversation = facts.conversation ?? (await startConversation(tx, entry, now));
-    const stored = await writeMessage(tx, deps, conversation, {
-      senderId,
-      recipientId,
-      clientId,
-      warning: scamWarningOf(wordsOf(entry), {earlierMessages: conversation.lastSeq}),
-      ...(content.kind === 'text' ? content : {kind: content.kind, dateId: content.dateId}),
-    });
-    if (stored) return {message: presentMessage(stored, senderId), repeated: false, quiet};
-  }
-
-  // A retry gets its first answer, even if the message would be refused by now.
-  const earlier = await findEarlier(tx, entry, facts);
-  if (!earlier) throw refusal ?? new Refusal(chatErrors.client_id_reused);
-  return {message: presentMessage(earlier, senderId), repeated: true, quiet};
+  const conversation = facts.conversation ?? (await startConversation(tx, entry, now));
+  const warning = scamWarningOf(words, {earlierMessages: conversation.lastSeq});
+  const stored = await writeMessage(tx, deps, conversation, {...entry, warning});
+  return {message: presentMessage(stored, senderId), repeated: false, quiet};
 }

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {chatErrors} from '#contract/chat/errors';
 import {DAY_MS} from '#contract/common/calendar';
 import {commonErrors} from '#contract/common/errors';
@@ -31,8 +30,7 @@ export async function changeClosure(
     await writeMessage(tx, deps, conversation, {
       senderId: userId,
       recipientId: partnerId,
-      clientId: randomUUID(),
-      kind,
+      content: {kind},
     });
   });
 }

@@ -7,3 +7,4 @@ export {loadConversations, loadThread} from './readConversations.ts';
 export {loadMessages} from './readMessages.ts';
 export {sendText} from './sendText.ts';
 export {announceTyping} from './typing.ts';
+export {revealWriter} from './writeMessage.ts';

@@ -1,3 +1,4 @@
+import {messageContent, TRAITS} from '#contract/chat/content';
 import type {Message} from '#contract/chat/views';
 import type {StoredMessage} from './tables.ts';
 
@@ -9,7 +10,8 @@ export function presentMessage(message: StoredMessage, viewerId: string): Messag
     conversationId,
     seq,
     senderId,
-    kind,
+    content: messageContent.parse(message),
+    kind: TRAITS[kind].basicKind,
     text,
     dateId,
     clientId: isOwn ? message.clientId : null,

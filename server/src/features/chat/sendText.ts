@@ -14,6 +14,7 @@ export function sendText(
       recipientId,
       clientId,
       content: {kind: 'text', text},
+      words: text,
     });
     if (repeated) return message;
 

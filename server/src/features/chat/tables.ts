@@ -1,7 +1,13 @@
 import type {Generated} from 'kysely';
+import type {MessageKind} from '#contract/chat/content';
 import type {Message} from '#contract/chat/views';
 
-export interface StoredMessage extends Omit<Message, 'clientId' | 'sentAt' | 'readAt'> {
+/** Each field of a content is a column, which is null for the kinds that lack it. */
+export interface StoredMessage extends Omit<
+  Message,
+  'content' | 'kind' | 'clientId' | 'sentAt' | 'readAt'
+> {
+  kind: MessageKind;
   clientId: string;
   sentAt: Date;
   readAt: Date | null;

@@ -7,6 +7,7 @@ import {anyId} from '../../services/database/anyId.ts';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
+import {revealWriter} from '../chat/index.ts';
 import {notifyOfDate, tellOfSevering} from './announce.ts';
 import {involves, lockDate, partnerIn, roleIn} from './parties.ts';
 import {reminderTime} from './reminders.ts';
@@ -58,15 +59,6 @@ export async function applyMove(
   return true;
 }
 
-/** Accepting answers the proposer as a message would, so they can see a member in incognito. */
-async function revealAccepter(tx: Tx, userId: string, dateId: string): Promise<void> {
-  const reveal = sql`
-    insert into acquaintances (owner_id, target_id, via)
-    select recipient_id, proposer_id, 'wrote' from dates where id = ${dateId} and recipient_id = ${userId}
-    on conflict do nothing`;
-  await reveal.execute(tx);
-}
-
 export function answerDate(
   deps: Deps,
   userId: string,
@@ -74,10 +66,10 @@ export function answerDate(
   action: keyof typeof NEWS_OF,
 ): Promise<DateView> {
   return deps.db.transaction().execute(async tx => {
-    // Before the date is locked, which is the order in which a counter-proposal takes the two rows.
-    if (action === 'accept') await revealAccepter(tx, userId, id);
     const date = await lockDate(tx, userId, id);
     if (await applyMove(tx, deps, [date], {action, userId, now: deps.clock.now()})) {
+      // Accepting answers the proposer as a message would.
+      if (action === 'accept') await revealWriter(tx, userId, date.proposerId);
       await notifyOfDate(tx, deps, {
         news: NEWS_OF[action],
         dateId: id,

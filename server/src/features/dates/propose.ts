@@ -7,7 +7,6 @@ import type {DateView} from '#contract/dates/views';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal, refuseField} from '../../services/refusal.ts';
-import {lockMembers} from '../users/index.ts';
 import {spendCoins} from '../billing/index.ts';
 import {appendEntry} from '../chat/index.ts';
 import {applyMove} from './moves.ts';
@@ -22,14 +21,12 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
   const id = randomUUID();
 
   return deps.db.transaction().execute(async tx => {
-    // A block, suspension or deletion in flight either cancels this proposal or refuses it.
-    await lockMembers(tx, proposerId, recipientId);
     const {message, repeated} = await appendEntry(tx, deps, {
       senderId: proposerId,
       recipientId,
       clientId,
-      membersLocked: true,
-      content: {kind: 'date', dateId: id, typed: [place, note ?? '']},
+      content: {kind: 'date', dateId: id},
+      words: `${place}\n${note ?? ''}`,
     });
     // Before the start is checked: a late retry must get its answer, not a refusal.
     if (repeated) return loadDate(tx, deps, proposerId, message.dateId ?? id);
@@ -80,7 +77,6 @@ async function makeRoom(tx: Tx, conversationId: string, now: Date): Promise<void
     .select(['id', 'status', 'startsAt'])
     .where('conversationId', '=', conversationId)
     .where('status', '=', 'proposed')
-    .forNoKeyUpdate()
     .executeTakeFirst();
   if (!open) return;
   const status = statusAt(open, now);

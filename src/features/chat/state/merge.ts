@@ -1,6 +1,6 @@
 import {current, isDraft} from '@reduxjs/toolkit';
 import type {Conversation, Message} from '#contract/chat/views';
-import {isWritten, joinRuns, newestSeq, type Thread} from './thread';
+import {isToRead, joinRuns, newestSeq, type Thread} from './thread';
 
 // Responses and events arrive twice, late and in any order, so each of these only moves forward.
 // They change the draft of a thread that a reducer hands them.
@@ -20,7 +20,7 @@ function advanceSummary(thread: Thread, message: Message) {
   });
   if (message.seq <= conversation.lastMessage.seq) return;
   conversation.lastMessage = message;
-  if (message.senderId === thread.partner.userId && isWritten(message)) conversation.unread += 1;
+  if (isToRead(thread, message)) conversation.unread += 1;
 }
 
 /** A message beyond a gap only marks the thread as behind; it is shown once the gap is fetched. */

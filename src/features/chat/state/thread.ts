@@ -1,3 +1,4 @@
+import {awaitsReading, TRAITS} from '#contract/chat/content';
 import {MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import type {Conversation, Message} from '#contract/chat/views';
 import type {MemberRef} from '#contract/members/views';
@@ -60,16 +61,19 @@ export function joinRuns(held: Message[], run: Message[]): Message[] | null {
   return older.length + newer.length === 0 ? held : [...older, ...held, ...newer];
 }
 
-/** Closing and reopening are events: nobody has to read or answer them. */
-export function isWritten({kind}: Message): boolean {
-  return kind === 'text' || kind === 'date';
+export function isWritten({content}: Message): boolean {
+  return TRAITS[content.kind].isMessage;
+}
+
+export function isToRead({partner}: ThreadSummary, {content, senderId}: Message): boolean {
+  return awaitsReading(content.kind, senderId === partner.userId ? 'recipient' : 'sender');
 }
 
 /** How many of the messages at hand the partner wrote after this one. */
 export function receivedAfter(thread: Thread, seq: number): number {
   return thread.messages
     .slice(Math.max(0, seq + 1 - oldestSeq(thread)))
-    .filter(message => message.senderId === thread.partner.userId && isWritten(message)).length;
+    .filter(message => isToRead(thread, message)).length;
 }
 
 /** Counted here when every unread message is at hand, since the server's figure may be older. */
@@ -93,7 +97,8 @@ export function isYourTurn({conversation, partner}: ThreadSummary): boolean {
 }
 
 export function closedBy({conversation}: ThreadSummary): string | null {
-  return conversation?.lastMessage.kind === 'closed' ? conversation.lastMessage.senderId : null;
+  const last = conversation?.lastMessage;
+  return last && TRAITS[last.content.kind].closes ? last.senderId : null;
 }
 
 export function newestFirst(threads: Record<string, Thread>): Thread[] {

@@ -1,8 +1,9 @@
 import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {Message} from '#contract/chat/views';
 import {Badge, Column, Row, space, Tag, Text, Touchable, type ColorName} from '../../../components';
 import {useNavigate, useTexts} from '../../../hooks';
-import {isYourTurn, type ThreadSummary} from '../state/thread';
+import {closedBy, isYourTurn, type ThreadSummary} from '../state/thread';
 import {useDraft, useOutbox, usePartnerTyping, useThread, useUnreadCount} from '../hooks';
 import {MemberAvatar, useMemberName} from '../../members';
 import {useDayName} from './days';
@@ -15,13 +16,23 @@ function usePreview(thread: ThreadSummary, unread: number): {text: string; color
   const draft = useDraft(userId).trim();
   const last = thread.conversation?.lastMessage;
 
+  function previewOf({content, senderId}: Message): string {
+    const signed = (text: string) => (senderId === userId ? text : t('byYou', {text}));
+    switch (content.kind) {
+      case 'text':
+        return signed(content.text);
+      case 'date':
+        return signed(t('dateProposal'));
+      case 'closed':
+      case 'reopened':
+        return t(`${content.kind}Short`);
+    }
+  }
+
   if (hasFailed) return {text: t('failed'), color: 'danger'};
   if (isTyping) return {text: t('typingShort'), color: 'accent'};
-  if (last?.kind === 'closed') return {text: t('closedShort')};
-  if (draft && unread === 0) return {text: t('draft', {text: draft})};
-  if (last?.kind === 'reopened') return {text: t('reopenedShort')};
-  const text = last?.text ?? t('dateProposal');
-  return {text: last?.senderId === userId ? text : t('byYou', {text})};
+  if (draft && unread === 0 && !closedBy(thread)) return {text: t('draft', {text: draft})};
+  return {text: last ? previewOf(last) : ''};
 }
 
 function Summary({thread}: {thread: ThreadSummary}) {

@@ -1,4 +1,4 @@
-import {memo, type ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Message} from '#contract/chat/views';
 import type {MemberRef} from '#contract/members/views';
@@ -32,7 +32,7 @@ function ClosureEvent({message, partner}: Pick<MessageRowProps, 'message' | 'par
   const t = useTexts('chat');
   const name = useMemberName()(partner);
   const isOwn = message.senderId !== partner.userId;
-  const closed = message.kind === 'closed';
+  const closed = message.content.kind === 'closed';
   const own = closed ? 'youClosed' : 'youReopened';
   const theirs = closed ? 'theyClosed' : 'theyReopened';
   return (
@@ -70,27 +70,30 @@ function Stamp({sentAt, isOwn, isRead}: {sentAt: string; isOwn: boolean; isRead:
 /** Scrolling renders one in nearly every frame, so a plain message is only its bubble. */
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
   const {message, partner, authors, startsDay, endsRun, isRead, inserts} = props;
-  const {text, dateId, warning, sentAt} = message;
+  const {content, warning, sentAt} = message;
   const isOwn = message.senderId !== partner.userId;
   const insert = [styles.insert, isOwn && styles.own];
+
+  function body(): ReactElement {
+    switch (content.kind) {
+      case 'text': {
+        const author = isOwn ? authors.own : authors.partner;
+        return <Bubble text={content.text} author={author} isOwn={isOwn} hasTail={endsRun} />;
+      }
+      case 'date':
+        return <View style={insert}>{inserts.date(content.dateId)}</View>;
+      case 'closed':
+      case 'reopened':
+        return <ClosureEvent message={message} partner={partner} />;
+    }
+  }
+
   return (
     <>
       {startsDay && <DayHeading moment={sentAt} />}
-      {text !== null && (
-        <Bubble
-          text={text}
-          author={isOwn ? authors.own : authors.partner}
-          isOwn={isOwn}
-          hasTail={endsRun}
-        />
-      )}
-      {dateId && <View style={insert}>{inserts.date(dateId)}</View>}
+      {body()}
       {warning && <View style={insert}>{inserts.warning(warning, message.conversationId)}</View>}
-      {isWritten(message) ? (
-        endsRun && <Stamp sentAt={sentAt} isOwn={isOwn} isRead={isRead} />
-      ) : (
-        <ClosureEvent message={message} partner={partner} />
-      )}
+      {endsRun && isWritten(message) && <Stamp sentAt={sentAt} isOwn={isOwn} isRead={isRead} />}
     </>
   );
 });

@@ -13,7 +13,7 @@ export const isStored = (line: Line): line is Message => 'id' in line;
 // The client id carries a row over from being sent to being stored.
 export const keyOf = (line: Line): string =>
   isStored(line) ? (line.clientId ?? line.id) : line.clientId;
-export const typeOf = (line: Line): string => (isStored(line) ? line.kind : 'outgoing');
+export const typeOf = (line: Line): string => (isStored(line) ? line.content.kind : 'outgoing');
 
 /** Without the message before it, that is known only of the very first. */
 export function startsDay(message: Message, previous: Message | undefined): boolean {

@@ -34,6 +34,7 @@ function conversationEndingIn(seq: number, text: string): Conversation {
     seq,
     senderId: jan.userId,
     clientId: null,
+    content: {kind: 'text', text},
     kind: 'text',
     text,
     dateId: null,
