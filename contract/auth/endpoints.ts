@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {endpoint} from '../common/endpoint.ts';
 import {commonErrors, defineErrors} from '../common/errors.ts';
 import {obeys, text} from '../common/schemas.ts';
+import {LANGUAGES} from '../common/wording.ts';
 import {cleanCode, cleanEmail, codeRule, emailRule} from './rules.ts';
 
 export const authErrors = defineErrors('auth', {
@@ -78,4 +79,14 @@ export const signOut = endpoint({
   changes: [],
   ifLost: 'repeat',
   body: z.object({signOutToken: z.string().max(200)}),
+});
+
+export const setDeviceLanguage = endpoint({
+  method: 'PUT',
+  path: '/me/device/language',
+  summary: 'Choose the language of this device’s notifications, in place of the account’s',
+  access: 'activeAccount',
+  changes: [],
+  ifLost: 'repeat',
+  body: z.object({language: z.enum(LANGUAGES)}),
 });

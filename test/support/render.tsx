@@ -1,6 +1,7 @@
 import {act, render} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {getMe, setLanguage, type Me} from '#contract/account/me';
+import {setDeviceLanguage} from '#contract/auth/endpoints';
 import {App} from '../../src/App';
 import {chooseLanguage} from '../../src/services/i18n';
 import {adoptSession} from '../../src/services/session';
@@ -17,9 +18,10 @@ interface AppOptions {
 /** Renders the whole app with its native twins. Give the answers that it needs with `serve` first. */
 export async function renderApp({me = meOf(), path}: AppOptions = {}): Promise<void> {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `datingservice://${path}` : null);
+  serve(setLanguage, undefined);
+  serve(setDeviceLanguage, undefined);
   if (me) {
     serve(getMe, me);
-    serve(setLanguage, undefined);
     chooseLanguage(me.language);
     await adoptSession(sessionOf(me.userId));
   }

@@ -1,6 +1,9 @@
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {confirmEmailChange, deleteMe, requestEmailChange} from '#contract/account/endpoints';
 import {requestCode, signIn} from '#contract/auth/endpoints';
+import {createLog} from '../../src/services/log.ts';
+import {smtpMailer} from '../../src/services/mail.ts';
+import {startSmtp} from '../stand-ins/smtp.ts';
 import {mailedCode} from '../support/codes.ts';
 import {startWorld} from '../support/world.ts';
 
@@ -42,4 +45,23 @@ test('deleting, changing address and signing in may all race', async () => {
     for (const {statusCode} of await Promise.all(racers.map(run => run())))
       expect([200, 204, 400, 401, 409]).toContain(statusCode);
   }
+});
+
+test('codes share a connection, and pass a recipient who stalls', async () => {
+  const smtp = await startSmtp();
+  onTestFinished(smtp.close);
+  const mailer = smtpMailer(smtp.url, 'hello@example.test', createLog('silent'));
+  const world = await startWorld({mailer, workers: true});
+  const ask = email => world.stranger.call(requestCode, {body: {email}});
+  const stalled = new Promise<() => void>(resolve => smtp.stalls.set('slow@example.test', resolve));
+  await ask('slow@example.test');
+  const release = await stalled;
+
+  for (const email of ['ola@example.test', 'jan@example.test', 'ewa@example.test']) {
+    await ask(email);
+    await expect.poll(() => smtp.received.at(-1)?.to, {timeout: 10_000}).toBe(email);
+  }
+  expect(smtp.connections).toBeLessThan(4);
+  release();
+  await expect.poll(() => smtp.received, {timeout: 10_000}).toHaveLength(4);
 });

@@ -114,7 +114,8 @@ test('a forwarded address counts only from a configured proxy', async () => {
   const untrusted = await limitsAfterTwoAddresses();
   world.deps.settings.trustedProxies = ['127.0.0.1'];
   await world.restart();
-  expect(await limitsAfterTwoAddresses()).toBe(untrusted + 1);
+  // An IP address has a count of its own, and two for the mailbox that it asked for.
+  expect(await limitsAfterTwoAddresses()).toBe(untrusted + 3);
 });
 
 test('the addresses of one IPv6 connection share its limit', async () => {

@@ -20,6 +20,7 @@ export const scenario: Scenario = {
       const {refreshToken} = await openSession(world.db, world.deps, hero.id);
       return {body: {refreshToken}};
     }),
+    sample(auth.setDeviceLanguage, () => ({body: {language: 'en' as const}})),
     sample(auth.signOut, async ({world, hero}) => {
       const {signOutToken} = await openSession(world.db, world.deps, hero.id);
       return {body: {signOutToken}};

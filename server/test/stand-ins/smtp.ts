@@ -8,6 +8,9 @@ export async function startSmtp() {
     down: false,
     /** While set, the answer to every recipient. */
     refusal: null as {responseCode: number; message: string} | null,
+    /** Recipients who get no answer until they are released. */
+    stalls: new Map<string, (release: () => void) => void>(),
+    connections: 0,
     received: [] as {to: string; from: string; subject: string; text: string}[],
   };
   const outage = () =>
@@ -16,10 +19,16 @@ export async function startSmtp() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, done) => done(outage()),
+    onConnect(_session, done) {
+ state.connections++;
+ done(outage());
+},
     onMailFrom: (_address, _session, done) => done(outage()),
-    onRcptTo: (_address, _session, done) =>
-      done(state.refusal && Object.assign(new Error(), state.refusal)),
+    onRcptTo({address}, _session, done) {
+      const answer = () => done(state.refusal && Object.assign(new Error(), state.refusal));
+      if (state.stalls.has(address)) state.stalls.get(address)(answer);
+      else answer();
+    },
     onData(stream, {envelope}, done) {
       void simpleParser(stream).then(({subject, text}) => {
         state.received.push({

@@ -1,11 +1,11 @@
 import {createContext, use, useEffect, type ReactNode} from 'react';
-import {getMe, setLanguage, type Me} from '#contract/account/me';
+import {getMe, type Me} from '#contract/account/me';
 import type {OwnProfile} from '#contract/profile/views';
 import {forgetPhotos} from '../../components';
-import {useLanguage, useOnline, useQuery, type Query} from '../../hooks';
-import {call, updateQueries} from '../../services/http';
+import {useQuery, type Query} from '../../hooks';
 import {session} from '../../services/session';
 import {useOwedSignOuts} from './signInOut';
+import {useLanguageOnServer} from './useLanguageOnServer';
 
 export type Account =
   | {state: 'signedOut'}
@@ -34,24 +34,11 @@ export function useProfile(): OwnProfile {
   return profile;
 }
 
-/** Mail and notifications follow the language that the app is shown in. */
-function useLanguageOnServer(me: Me | undefined) {
-  const language = useLanguage();
-  const online = useOnline();
-  const differs = me !== undefined && me.language !== language;
-  useEffect(() => {
-    if (!differs || !online) return;
-    void call(setLanguage, {body: {language}}).then(({error}) => {
-      if (!error) updateQueries(getMe, current => ({...current, language}));
-    });
-  }, [differs, language, online]);
-}
-
 function useAccount(): Account {
   const {userId, suspended} = session.useValue(state => state);
   const query = useQuery(getMe, userId ? {} : null, {keep: 1});
   const me = query.data?.userId === userId ? query.data : undefined;
-  useLanguageOnServer(me);
+  useLanguageOnServer(me !== undefined && !suspended);
 
   if (!userId) return {state: 'signedOut'};
   if (suspended) return {state: 'suspended'};

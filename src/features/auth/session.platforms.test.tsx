@@ -1,13 +1,13 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {Alert, Platform} from 'react-native';
-import {getMe} from '#contract/account/me';
-import {authErrors, requestCode, signIn, signOut} from '#contract/auth/endpoints';
+import {getMe, setLanguage} from '#contract/account/me';
+import {authErrors, requestCode, setDeviceLanguage, signIn, signOut} from '#contract/auth/endpoints';
 import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {meOf, OLA_ID, sessionOf} from '../../../test/support/fixtures';
 import {happen, pressAndroidBack} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
 import {reportServerAnswered} from '../../services/connectivity';
-import {say} from '../../services/i18n';
+import {chooseLanguage, say} from '../../services/i18n';
 import {signOutTokens} from '../../services/session';
 import {tokenVault} from '../../services/tokens';
 
@@ -110,4 +110,18 @@ test('a link that someone else asked for cannot move her account', async () => {
   await renderApp({path: `settings/email?${LINK_QUERY}`});
   await screen.findByText(/was not started on this device/);
   expect(screen.queryByRole('button', {name: 'Continue'})).toBeNull();
+});
+
+test('signing in on an English device leaves her mail Polish, and choosing a language changes it', async () => {
+  serve(signIn, sessionOf(OLA_ID));
+  serve(getMe, meOf({language: 'pl'}));
+  await renderApp({me: null, path: `sign-in?${LINK_QUERY}`});
+  const [ofDevice, ofAccount] = [serve(setDeviceLanguage, undefined), serve(setLanguage, undefined)];
+  await userEvent.press(await screen.findByRole('button', {name: 'Continue'}));
+  await screen.findByRole('tab', {name: /^Me\b/});
+  expect(ofDevice).toMatchObject([{body: {language: 'en'}}]);
+  expect(ofAccount).toEqual([]);
+
+  await happen(() => chooseLanguage('pl'));
+  expect(ofAccount).toMatchObject([{body: {language: 'pl'}}]);
 });

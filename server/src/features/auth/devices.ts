@@ -1,4 +1,5 @@
 import type {SignedInDevice} from '#contract/account/endpoints';
+import type {Language} from '#contract/common/wording';
 import type {Deps} from '../../services/deps.ts';
 import type {Caller} from '../../services/http/route.ts';
 import {notFound} from '../../services/refusal.ts';
@@ -28,4 +29,8 @@ export async function signedInDevices(
 
 export async function signOutDevice(deps: Deps, userId: string, sessionId: string): Promise<void> {
   if (!(await signOutSession(deps, userId, sessionId))) throw notFound();
+}
+
+export async function setDeviceLanguage({db}: Deps, sessionId: string, language: Language): Promise<void> {
+  await db.updateTable('sessions').set({language}).where('id', '=', sessionId).execute();
 }

@@ -54,16 +54,17 @@ export const sendPush: Job<PushRequest> = {
 
     const devices = await devicesOf(db, userId);
     if (!devices[0] || !(await loadSettings(db, userId))[kind]) return;
-    const body = await sentenceOf(deps, request, devices[0].language);
-    if (body === null) return;
+    const sentences = await sentencesOf(deps, request);
+    if (!sentences) return;
     const {requestId, servedSessions} = await claim(db, request);
     if (requestId !== request.requestId) return;
 
-    // Ten messages from one person are one line on the phone.
-    const topic = deps.signer.sign('push-topic', JSON.stringify([link, request.aboutId, body]));
     const attempts = devices
       .filter(({sessionId}) => !servedSessions.includes(sessionId))
-      .map(async ({pushToken, sessionId}) => {
+      .map(async ({pushToken, sessionId, language}) => {
+        const body = sentences(language);
+        // Ten messages from one person are one line on the phone.
+        const topic = deps.signer.sign('push-topic', JSON.stringify([link, request.aboutId, body]));
         const outcome = await send(
           {token: pushToken, body, data: {userId, link}, topic, expiresAt},
           now,
@@ -88,22 +89,24 @@ export const sendPush: Job<PushRequest> = {
 function devicesOf(db: Db, userId: string) {
   return db
     .selectFrom('deviceRegistrations')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['pushToken', 'sessionId', 'language'])
-    .where('userId', '=', userId)
+    .innerJoin('users', 'users.id', 'deviceRegistrations.userId')
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
+    .select(['pushToken', 'sessionId'])
+    .select(row => row.fn.coalesce('sessions.language', 'users.language').as('language'))
+    .where('users.id', '=', userId)
     .where('status', '=', 'active')
     .execute();
 }
 
 /** Null when it is about someone whom the recipient may not see. */
-async function sentenceOf(
+async function sentencesOf(
   deps: Deps,
   {userId, aboutId, text}: PushRequest,
-  language: Language,
-): Promise<string | null> {
-  if (!aboutId) return text[language];
+): Promise<((language: Language) => string) | null> {
+  if (!aboutId) return language => text[language];
   const {displayName} = await loadMemberRef(deps, userId, aboutId);
-  return displayName === null ? null : text[language].replaceAll(NAME, () => displayName);
+  if (displayName === null) return null;
+  return language => text[language].replaceAll(NAME, () => displayName);
 }
 
 /** The first request for a key keeps it, through all of its own retries. */
