@@ -12,7 +12,7 @@ const HERMESC = join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMES_HOST, 
 const APP_CODE = /^(index\.js|app\.json|(src|contract|assets|locales)\/)/;
 const NOT_FOR_PHONES = /\.web\.tsx?$|\.test\.tsx?$|demo|practice|^locales\/\w+\/server\//i;
 const FOREIGN_LIBRARY =
-  /^node_modules\/(react-native-web|react-dom|fastify|kysely|pg|better-auth|firebase-admin)\//;
+  /^node_modules\/(react-native-web|react-dom|fastify|kysely|pg|firebase-admin)\//;
 
 export const bundleOf = (platform: Platform): string => join(OUTPUT, `${platform}.js`);
 
