@@ -559,6 +559,14 @@ CREATE UNLOGGED TABLE rate_limits (
   PRIMARY KEY (key)
 );
 
+CREATE TABLE receipts (
+  id text NOT NULL,
+  sealed_answer text,
+  expires_at timestamp with time zone NOT NULL,
+  PRIMARY KEY (id)
+);
+CREATE INDEX receipts_expires_at_idx ON receipts USING btree (expires_at);
+
 CREATE TABLE reports (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   case_id uuid NOT NULL,

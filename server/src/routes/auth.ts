@@ -30,7 +30,9 @@ export const routes = [
     return presentSession(deps, reply, tokens, {useCookie: refreshToken === undefined, cookieKey});
   }),
 
-  handle(api.setDeviceLanguage, ({deps, caller, body}) => setDeviceLanguage(deps, caller.sessionId, body.language)),
+  handle(api.setDeviceLanguage, ({deps, caller, body}) =>
+    setDeviceLanguage(deps, caller.sessionId, body.language),
+  ),
 
   // The cookie is left alone: it dies with its session, and by now may be the next person's.
   handle(api.signOut, ({deps, body}) => signOutByToken(deps, body.signOutToken)),

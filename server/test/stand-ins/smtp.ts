@@ -20,9 +20,9 @@ export async function startSmtp() {
     disableReverseLookup: true,
     closeTimeout: 100,
     onConnect(_session, done) {
- state.connections++;
- done(outage());
-},
+      state.connections++;
+      done(outage());
+    },
     onMailFrom: (_address, _session, done) => done(outage()),
     onRcptTo({address}, _session, done) {
       const answer = () => done(state.refusal && Object.assign(new Error(), state.refusal));

@@ -1,7 +1,13 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {Alert, Platform} from 'react-native';
 import {getMe, setLanguage} from '#contract/account/me';
-import {authErrors, requestCode, setDeviceLanguage, signIn, signOut} from '#contract/auth/endpoints';
+import {
+  authErrors,
+  requestCode,
+  setDeviceLanguage,
+  signIn,
+  signOut,
+} from '#contract/auth/endpoints';
 import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {meOf, OLA_ID, sessionOf} from '../../../test/support/fixtures';
 import {happen, pressAndroidBack} from '../../../test/support/phone';
@@ -116,7 +122,10 @@ test('signing in on an English device leaves her mail Polish, and choosing a lan
   serve(signIn, sessionOf(OLA_ID));
   serve(getMe, meOf({language: 'pl'}));
   await renderApp({me: null, path: `sign-in?${LINK_QUERY}`});
-  const [ofDevice, ofAccount] = [serve(setDeviceLanguage, undefined), serve(setLanguage, undefined)];
+  const [ofDevice, ofAccount] = [
+    serve(setDeviceLanguage, undefined),
+    serve(setLanguage, undefined),
+  ];
   await userEvent.press(await screen.findByRole('button', {name: 'Continue'}));
   await screen.findByRole('tab', {name: /^Me\b/});
   expect(ofDevice).toMatchObject([{body: {language: 'en'}}]);

@@ -31,6 +31,10 @@ export async function signOutDevice(deps: Deps, userId: string, sessionId: strin
   if (!(await signOutSession(deps, userId, sessionId))) throw notFound();
 }
 
-export async function setDeviceLanguage({db}: Deps, sessionId: string, language: Language): Promise<void> {
+export async function setDeviceLanguage(
+  {db}: Deps,
+  sessionId: string,
+  language: Language,
+): Promise<void> {
   await db.updateTable('sessions').set({language}).where('id', '=', sessionId).execute();
 }
