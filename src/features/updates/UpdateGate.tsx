@@ -41,7 +41,7 @@ function UpdateNeeded({appStoreUrl}: {appStoreUrl?: string}) {
   }
 
   return (
-    <SafeAreaView role="main" style={styles.screen}>
+    <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
         <Column>
           <EmptyState icon={CircleArrowUp} level={1} title={t('title')} message={t('message')} />

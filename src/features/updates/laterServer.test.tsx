@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
 import * as z from 'zod';
 import {getMe} from '#contract/account/me';
@@ -9,8 +9,9 @@ import type {ServerEvent} from '#contract/common/event';
 import {discover} from '#contract/discovery/endpoints';
 import {getMember} from '#contract/members/endpoints';
 import {getCase} from '#contract/moderation/queue';
+import {updateProfile} from '#contract/profile/endpoints';
 import {serve} from '../../../test/support/api';
-import {cardOf, JAN_ID, OLA_ID, sessionOf} from '../../../test/support/fixtures';
+import {cardOf, JAN_ID, meOf, OLA_ID, sessionOf} from '../../../test/support/fixtures';
 import {renderApp} from '../../../test/support/render';
 import {
   endpoints,
@@ -141,6 +142,17 @@ test('a profile that cannot be shown asks for an update', async () => {
   serveLater(getMember, laterSamples(getMember.response).find(({at}) => at === '.goal')!.value);
   await renderApp({path: `members/${JAN_ID}`});
   expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
+});
+
+test('a write whose answer cannot be shown still reloads what it changed', async () => {
+  await renderApp();
+  const reloads = serve(getMe, meOf());
+  const {value} = laterSamples(updateProfile.response).find(({at}) => at === '.goal')!;
+  serveLater(updateProfile, value);
+
+  const {error} = await act(() => call(updateProfile, {body: {hideAge: true}}));
+  expect(error?.message).toBe(NOTICE);
+  await waitFor(() => expect(reloads).toHaveLength(1));
 });
 
 test('a new kind of message asks for an update', async () => {

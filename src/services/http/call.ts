@@ -73,7 +73,8 @@ export async function call<E extends Endpoint>(
     receipt?.close();
   }
 
-  if (!error) {
+  // An answer that this release cannot show still means that the write took effect.
+  if (!error || error.code === 'not_understood') {
     const {params} = (input ?? {}) as {params?: {userId?: string}};
     applyChange(changes, hidesMember && params?.userId);
   } else if (error.status >= 500 || TELLING_STATUSES.includes(error.status)) {
