@@ -1,13 +1,14 @@
 import {ANSWER_FIELDS, type Answers} from '../catalogue/ids.ts';
 import type {RevisionContent} from './views.ts';
 
-const OPTIONAL_FIELDS = ['bio', ...ANSWER_FIELDS] as const;
+/** One choice from a short list, in which a moderator has nothing to find. */
+const FIXED_ANSWERS = ['goal', ...ANSWER_FIELDS] as const;
 
-/** What a member writes and a moderator reviews. The town's name follows from `cityId`. */
+/** What a revision holds and a moderator is shown. The town's name follows from `cityId`. */
 // prettier-ignore
 export const REVIEWED_FIELDS = [
-  'displayName', 'birthDate', 'gender', 'cityId', 'goal', 'values', 'interests', 'prompts',
-  ...OPTIONAL_FIELDS,
+  'displayName', 'birthDate', 'gender', 'cityId', 'values', 'interests', 'prompts', 'bio',
+  ...FIXED_ANSWERS,
 ] as const;
 export type ReviewedField = (typeof REVIEWED_FIELDS)[number];
 export type Content = Pick<RevisionContent, ReviewedField>;
@@ -34,15 +35,15 @@ export function changedFields(before: Content, after: Content): ReviewedField[] 
   return REVIEWED_FIELDS.filter(field => comparable(before, field) !== comparable(after, field));
 }
 
-/** `shown` without whatever `edited` leaves empty. Taking something away needs no review. */
-export function withRemovals(shown: Content, edited: Content): Content {
+/** `shown` with those of the edits that need no review: fixed answers, and text taken away. */
+export function withUnreviewed(shown: Content, edited: Content): Content {
   const answered = edited.prompts.map(({prompt}) => prompt);
-  const kept = {
+  return {
     ...contentOf(shown),
+    ...Object.fromEntries(FIXED_ANSWERS.map(field => [field, edited[field]])),
+    bio: edited.bio === null ? null : shown.bio,
     prompts: shown.prompts.filter(p => answered.includes(p.prompt)),
   };
-  for (const field of OPTIONAL_FIELDS) if (edited[field] === null) kept[field] = null;
-  return kept;
 }
 
 /** The content with those of its fields replaced that `changes` names. An empty bio is none. */

@@ -52,12 +52,18 @@ const reviewStatus = whenUnknown(
 export type ReviewStatus = z.infer<typeof reviewStatus>;
 const review = {reviewStatus, rejectReason: z.enum(REJECTION_REASONS).nullable()};
 
-export const ownPhoto = photoView.extend(review);
+export const ownPhoto = photoView.extend({
+  ...review,
+  /** The selfie was compared with this photo. The badge goes with the last such one. */
+  vouchedFor: z.boolean().optional(),
+});
 export type OwnPhoto = z.infer<typeof ownPhoto>;
 
 /** The owner's latest revision and preferences. Nobody else receives this. */
 export const ownProfile = revisionContent.extend({
   ...review,
+  /** The moderator's own words, while the profile stands rejected or taken down. */
+  rejectNote: z.string().optional(),
   /** What others see meanwhile; null if never approved, or taken down. */
   approved: revisionContent.nullable(),
   /** In order; the first is the main photo. */

@@ -1,8 +1,9 @@
 import {useFormik, yupToFormErrors, type FormikErrors, type FormikProps} from 'formik';
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {mixed, object} from 'yup';
 import type {Wording} from '#contract/common/wording';
 import type {ApiError} from '../services/http';
+import {keptInput, useKeptInput} from './useKeptInput';
 import {noteSubmitAttempt} from './useSubmitAttempt';
 import {useSay} from './useTexts';
 
@@ -14,6 +15,8 @@ export type FormRules<Values> = {
 interface FormOptions<Values> {
   initialValues: Values;
   rules?: FormRules<Values>;
+  /** Under this name, unsaved input outlives a restart and an expired session. Leaving erases it. */
+  keptAs?: string;
   /** Return the server's refusal to have it shown by its field, or else by `FormError`. */
   onSubmit: (values: Values) => Promise<ApiError | undefined | void> | void;
 }
@@ -23,9 +26,11 @@ export type Form<Values> = FormikProps<Values>;
 export function useForm<Values extends object>({
   initialValues,
   rules = {},
+  keptAs,
   onSubmit,
 }: FormOptions<Values>): Form<Values> {
   const say = useSay();
+  const [kept] = useState(() => keptInput(keptAs, initialValues));
 
   function validate(values: Values): FormikErrors<Values> {
     const fields = (Object.keys(rules) as (keyof Values)[]).map(name => [
@@ -46,7 +51,7 @@ export function useForm<Values extends object>({
   }
 
   const form = useFormik<Values>({
-    initialValues,
+    initialValues: kept?.initialValues ?? initialValues,
     validate,
     // Values are checked as they change; checking again on blur would wipe the server's errors.
     validateOnBlur: false,
@@ -59,6 +64,8 @@ export function useForm<Values extends object>({
       else setStatus(refusal.message);
     },
   });
+
+  useKeptInput(keptAs, form, kept?.values);
 
   // A busy button ignores presses, but a keyboard's Enter would submit again.
   const attempt = useRef<Promise<unknown>>(null);

@@ -35,7 +35,6 @@ test('others see and score the approved version until an edit is approved', asyn
     displayName: 'Aleksandra',
     interests: ['jazz'],
     bio: 'Hello',
-    relocation: 'anywhere',
     prompts: [{prompt: 'home_means', answer: 'A full table'}],
   } satisfies ProfileChanges;
 
@@ -111,17 +110,22 @@ test('switches, preferences and removals apply at once, and nothing else moves',
   });
 
   // Beside a change that waits, a removal is still immediate and costs no place in the queue.
-  await edit(ola, {goal: 'friendship'});
+  await edit(ola, {goal: 'friendship', displayName: 'Aleksandra'});
   const waiting = await latestRevisionId(world, ola);
   expect(await edit(ola, {smoking: null})).toMatchObject({smoking: null, openToFriendship: true});
   expect(await latestRevisionId(world, ola)).toBe(waiting);
-  expect(await seenBy(jan, ola)).toMatchObject({smoking: null, goal: 'marriage'});
+  expect(await seenBy(jan, ola)).toMatchObject({
+    smoking: null,
+    goal: 'friendship',
+    displayName: 'Ola',
+  });
 
-  expect(await edit(ola, {goal: 'marriage'})).toMatchObject({
+  expect(await edit(ola, {displayName: 'Ola'})).toMatchObject({
     reviewStatus: 'approved',
     smoking: null,
   });
-  expect(await edit(ola, {smoking: 'never'})).toMatchObject({reviewStatus: 'pending_review'});
+  expect(await edit(ola, {smoking: 'never'})).toMatchObject({reviewStatus: 'approved'});
+  expect(await seenBy(jan, ola)).toMatchObject({smoking: 'never'});
 });
 
 test('new photos wait, order and removal do not, and replacing them all drops the badge', async () => {

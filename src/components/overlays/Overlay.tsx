@@ -1,9 +1,13 @@
 import {useLayoutEffect, type ReactNode} from 'react';
 import {Modal, type ModalProps} from 'react-native';
+import {useBack} from '../platform/useBack';
 import {shieldLastTap} from './doubleTap';
 
-/** A `Modal` that a double tap neither lands on as it opens nor falls through as it closes. */
-export function Overlay({visible = true, ...props}: ModalProps): ReactNode {
+type OverlayProps = Omit<ModalProps, 'onRequestClose'> & {onRequestClose: () => void};
+
+/** A `Modal` that Back closes, and that a double tap neither lands on nor falls through. */
+export function Overlay({visible = true, ...props}: OverlayProps): ReactNode {
+  useBack(visible ? props.onRequestClose : null);
   useLayoutEffect(() => {
     if (!visible) return;
     shieldLastTap();

@@ -1,10 +1,8 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
-import {BackHandler, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView, KeyboardProvider} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {UseHardwareBack, UseScreenFocus, UseWindowTitle, Wrapper} from './types';
+import type {UseScreenFocus, UseWindowTitle, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => (
   <GestureHandlerRootView style={styles.fill}>
@@ -22,17 +20,6 @@ export const AboveKeyboard: Wrapper = ({children}) => (
     {children}
   </KeyboardAvoidingView>
 );
-
-export const useHardwareBack: UseHardwareBack = onBack =>
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack?.();
-        return onBack !== null;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
 
 export const TabScene: Wrapper = ({children}) => children;
 

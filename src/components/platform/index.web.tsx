@@ -1,15 +1,12 @@
 import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import {useCallback, useRef} from 'react';
 import {View, type ViewStyle} from 'react-native';
-import type {UseHardwareBack, UseScreenFocus, UseWindowTitle, Wrapper} from './types';
+import type {UseScreenFocus, UseWindowTitle, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => children;
 
 /** Browsers make room for the keyboard by themselves. */
 export const AboveKeyboard: Wrapper = ({children}) => <View style={{flex: 1}}>{children}</View>;
-
-/** A browser's back button belongs to its history. */
-export const useHardwareBack: UseHardwareBack = () => {};
 
 // Hidden, a covered tab takes no focus. Its content is also skipped, or covering it would restyle it.
 const COVERED = {flex: 1, visibility: 'hidden', contentVisibility: 'hidden'} as ViewStyle;

@@ -3,9 +3,6 @@ import type {ViewInstance} from 'react-native';
 
 export type Wrapper = (props: {children: ReactNode}) => ReactNode;
 
-/** Takes over Android's back button on the screen in view. Null leaves it to the navigator. */
-export type UseHardwareBack = (onBack: (() => void) | null) => void;
-
 /** Names the browser's tab while the screen is in view. */
 export type UseWindowTitle = (title: string) => void;
 

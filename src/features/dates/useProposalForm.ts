@@ -32,6 +32,7 @@ export function useProposalForm(recipientId: string, countered?: DateView): Form
   const attempt = useRef<{values: Proposal; clientId: string}>(undefined);
 
   return useForm({
+    keptAs: `proposal:${countered?.id ?? recipientId}`,
     initialValues,
     rules: {
       startsAt: startsAt => startRule(new Date())(startsAt),

@@ -18,6 +18,7 @@ export function Appeal({noticeId}: {noticeId: string}): ReactNode {
   const {back} = useNavigate();
   const appeal = useMutation(appealNotice);
   const form = useForm({
+    keptAs: `appeal:${noticeId}`,
     initialValues: {text: ''},
     rules: {text: textRule(APPEAL_LENGTH)},
     async onSubmit(body) {

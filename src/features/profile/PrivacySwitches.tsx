@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {RowGroup, SwitchRow, useToast} from '../../components';
 import {useOnline, useTexts} from '../../hooks';
-import {saveProfile} from './saveProfile';
+import {saveProfile, useSavedToast} from './saveProfile';
 import {useProfile} from '../auth';
 
 const PRIVACY = ['hideAge', 'hideLastActive', 'hiddenFromSearch', 'paused', 'incognito'] as const;
@@ -15,22 +15,24 @@ export function ProfileSwitch({
   const t = useTexts('profile');
   const toast = useToast();
   const online = useOnline();
-  const saved = useProfile()[name];
+  const profile = useProfile();
+  const announceSaved = useSavedToast();
   const [sending, setSending] = useState<boolean>();
 
   async function change(value: boolean) {
     if (sending !== undefined) return;
     setSending(value);
-    const {error} = await saveProfile({[name]: value});
+    const {data, error} = await saveProfile({[name]: value});
     setSending(undefined);
     if (error) toast(error.message);
+    else if (data.reviewStatus !== profile.reviewStatus) announceSaved(profile, data);
   }
 
   return (
     <SwitchRow
       label={t(name)}
       hint={t(`${name}Hint`)}
-      value={sending ?? saved}
+      value={sending ?? profile[name]}
       onChange={change}
       disabled={!online}
     />

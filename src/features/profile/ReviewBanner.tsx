@@ -6,12 +6,17 @@ import {Banner} from '../../components';
 import {useNavigate, useSay, useTexts} from '../../hooks';
 import {useProfile} from '../auth';
 
+const lines = (...texts: unknown[]) => texts.filter(Boolean).join('\n');
+
 /** Where the profile stands with the moderators. Nothing, once all of it is approved. */
 export function ReviewBanner({withoutAction}: {withoutAction?: boolean}): ReactNode {
   const t = useTexts('profile');
   const say = useSay();
   const {open} = useNavigate();
-  const {reviewStatus, rejectReason, approved, photos} = useProfile();
+  const {reviewStatus, rejectReason, rejectNote, approved, photos, paused, incognito} =
+    useProfile();
+  const faceless = approved && !photos.some(photo => photo.reviewStatus === 'approved');
+  const meanwhile = approved && t(faceless ? 'noPhotoShown' : 'previousShown');
   const because = (reason: RejectionReason | null) =>
     reason && t('reason', {reason: say(`moderation:decisionReason.${reason}`)});
   const action = (label: string, part?: 'photos') =>
@@ -22,7 +27,7 @@ export function ReviewBanner({withoutAction}: {withoutAction?: boolean}): ReactN
       <Banner
         icon={Hourglass}
         title={t(approved ? 'editUnderReview' : 'underReview')}
-        message={t(approved ? 'previousShown' : 'underReviewHint')}
+        message={meanwhile ?? t(paused || incognito ? 'underReviewHidden' : 'underReviewHint')}
       />
     );
   }
@@ -32,7 +37,11 @@ export function ReviewBanner({withoutAction}: {withoutAction?: boolean}): ReactN
         tone="danger"
         icon={CircleAlert}
         title={t(approved ? 'editRejected' : 'rejected')}
-        message={[because(rejectReason), approved && t('previousShown')].filter(Boolean).join(' ')}
+        message={lines(
+          because(rejectReason),
+          rejectNote && t('note', {note: rejectNote}),
+          meanwhile,
+        )}
         action={action(t('fix'))}
       />
     );
@@ -44,7 +53,7 @@ export function ReviewBanner({withoutAction}: {withoutAction?: boolean}): ReactN
         tone="danger"
         icon={CircleAlert}
         title={t('photoRejected')}
-        message={because(rejectedPhoto.rejectReason) ?? undefined}
+        message={lines(because(rejectedPhoto.rejectReason), faceless && meanwhile)}
         action={action(t('changePhotos'), 'photos')}
       />
     )

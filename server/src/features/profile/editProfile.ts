@@ -3,7 +3,7 @@ import {
   changedFields,
   CONSENTED_ANSWERS,
   withChanges,
-  withRemovals,
+  withUnreviewed,
   type Content,
 } from '#contract/profile/content';
 import type {ProfileChanges} from '#contract/profile/endpoints';
@@ -18,7 +18,7 @@ import {arrangePhotos} from '../photos/index.ts';
 import {photosChanged, revisionSubmitted, revisionWithdrawn} from '../signals.ts';
 import {findProfile, loadOwnProfile, required, type StoredProfile} from './ownProfile.ts';
 import {planEdit, type EditPlan} from './planEdit.ts';
-import {addRevision, dropSupersededRevisions, trimRevision} from './revisions.ts';
+import {addRevision, dropSupersededRevisions, amendRevision} from './revisions.ts';
 
 export function editProfile(
   deps: Deps,
@@ -32,10 +32,11 @@ export function editProfile(
     const edited = withChanges(current, changes);
     const placedIds = current.photos.map(photo => photo.id);
     const photoIds = changes.photoIds ?? placedIds;
+    const photosMoved = photoIds.join() !== placedIds.join();
 
-    const plan = planEdit(current, edited, photoIds);
+    const plan = planEdit(current, edited, photoIds, photosMoved || alters(current, preferences));
     const latestRevisionId = await revise(tx, deps, current, edited, plan);
-    if (photoIds.join() !== placedIds.join()) await arrangePhotos(tx, deps, userId, photoIds);
+    if (photosMoved) await arrangePhotos(tx, deps, userId, photoIds);
     const photosReplaced = photoIds.toSorted().join() !== placedIds.toSorted().join();
     const verifiedAt = photosReplaced ? await badgeAfterPhotoChange(tx, current) : undefined;
     await tx
@@ -75,6 +76,12 @@ function preferencesOf(current: StoredProfile, changes: ProfileChanges, now: Dat
   };
 }
 
+function alters(current: StoredProfile, preferences: ReturnType<typeof preferencesOf>): boolean {
+  return Object.entries(preferences).some(
+    ([name, value]) => value !== undefined && String(value) !== String(Reflect.get(current, name)),
+  );
+}
+
 /** Carries out the plan, and returns the id of what is now the latest revision. */
 async function revise(
   tx: Tx,
@@ -87,12 +94,12 @@ async function revise(
 
   const {approved} = current;
   if (approved) {
-    const shown = withRemovals(approved, edited);
-    if (changedFields(approved, shown).length > 0) await trimRevision(tx, approved.id, shown);
+    const shown = withUnreviewed(approved, edited);
+    if (changedFields(approved, shown).length > 0) await amendRevision(tx, approved.id, shown);
     if (plan === 'back_to_approved') return approved.id;
   }
   if (plan === 'submit') return addRevision(tx, deps, current.userId, edited);
-  await trimRevision(tx, current.id, edited);
+  await amendRevision(tx, current.id, edited);
   return current.id;
 }
 

@@ -12,7 +12,7 @@ import {presentPhoto, presentPrivatePhoto} from '../photos/index.ts';
 const eb = expressionBuilder<Tables, 'photos' | 'profiles'>();
 
 const placedPhoto = jsonBuildObject({
-  ...columnRefs(eb, ['id', 'blurhash', 'reviewStatus', 'rejectReason']),
+  ...columnRefs(eb, ['id', 'blurhash', 'reviewStatus', 'rejectReason', 'vouchedFor']),
   shown: isShownPhoto,
   published: isPublishedPhoto,
 });
@@ -40,6 +40,18 @@ export async function findProfile(db: Db, userId: string) {
 
 export type StoredProfile = NonNullable<Awaited<ReturnType<typeof findProfile>>>;
 
+async function moderatorsNote(db: Db, userId: string): Promise<string | undefined> {
+  const notice = await db
+    .selectFrom('notices')
+    .select('note')
+    .where('userId', '=', userId)
+    .where('kind', 'in', ['profile_rejected', 'taken_down'])
+    .orderBy('arrival', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return notice?.note ?? undefined;
+}
+
 export async function loadOwnProfile(
   db: Db,
   deps: Deps,
@@ -49,10 +61,13 @@ export async function loadOwnProfile(
   return (
     profile && {
       ...profile,
-      photos: profile.photos.map(({reviewStatus, rejectReason, ...photo}) => ({
+      rejectNote:
+        profile.reviewStatus === 'rejected' ? await moderatorsNote(db, userId) : undefined,
+      photos: profile.photos.map(({reviewStatus, rejectReason, vouchedFor, ...photo}) => ({
         ...(photo.published ? presentPhoto : presentPrivatePhoto)(deps, photo),
         reviewStatus,
         rejectReason,
+        vouchedFor,
       })),
       consentedAt: profile.consentedAt?.toISOString() ?? null,
       verified: profile.verifiedAt !== null,

@@ -42,8 +42,8 @@ export async function addRevision(
   return id;
 }
 
-/** Only for taking things away: anything added must go through `addRevision`. */
-export async function trimRevision(tx: Tx, id: string, content: Content): Promise<void> {
+/** Only for what needs no review: anything else must go through `addRevision`. */
+export async function amendRevision(tx: Tx, id: string, content: Content): Promise<void> {
   await tx.updateTable('profileRevisions').set(columnsOf(content)).where('id', '=', id).execute();
 }
 

@@ -1,10 +1,9 @@
-import {Fragment, useEffect, useState, type ReactNode} from 'react';
+import {Fragment, useEffect, type ReactNode} from 'react';
 import {LIFE_PLAN_FIELDS, VIEW_FIELDS} from '#contract/catalogue/ids';
-import {bind, Divider, Screen, Text, useDiscardGuard, useToast} from '../../../components';
+import {bind, Divider, Screen, Text, useDiscardGuard} from '../../../components';
 import {useNavigate, useTexts} from '../../../hooks';
 import {PhotoGrid} from '../../photos';
 import {ReviewBanner} from '../ReviewBanner';
-import {saveProfile} from '../saveProfile';
 import {useProfile} from '../../auth';
 import {
   AboutFields,
@@ -15,17 +14,23 @@ import {
   SeekingFields,
   TasteFields,
 } from '../form/fields';
-import {changesBetween, draftOf} from '../form/draft';
-import {DRAFT_RULES, needsConsent} from '../form/rules';
-import {inDraftTerms, useDraftForm, type DraftForm} from '../form/useDraftForm';
+import {needsConsent} from '../form/rules';
+import type {DraftForm} from '../form/useDraftForm';
 import {PromptFields} from '../form/PromptFields';
 import {SubmitBar} from '../form/SubmitBar';
 import {PARTS, type ProfilePart} from './parts';
+import {PhotoWarnings} from './PhotoWarnings';
+import {useEditForm} from './useEditForm';
 
 function PartFields({part, form, uploads}: DraftForm & {part: ProfilePart}): ReactNode {
   switch (part) {
     case 'photos':
-      return <PhotoGrid uploads={uploads} {...bind(form, 'photos')} />;
+      return (
+        <>
+          <PhotoGrid uploads={uploads} {...bind(form, 'photos')} />
+          <PhotoWarnings photos={form.values.photos} />
+        </>
+      );
     case 'about':
       return <AboutFields form={form} />;
     case 'story':
@@ -51,30 +56,14 @@ function PartFields({part, form, uploads}: DraftForm & {part: ProfilePart}): Rea
   }
 }
 
-// A member who withdrew their consent seeks no gender, and can still edit everything else.
-const RULES_WITHOUT_CONSENT = {...DRAFT_RULES, seekingGender: undefined};
-
 /** One part of the profile, or all of it. */
 export function EditProfile({part}: {part?: ProfilePart}): ReactNode {
   const t = useTexts('profileEditing');
   const common = useTexts('common');
-  const toast = useToast();
   const {back} = useNavigate();
   const profile = useProfile();
-  const [original] = useState(() => draftOf(profile));
-  const [saved, setSaved] = useState(false);
   const parts = PARTS.filter(name => name === part);
-
-  const {form, uploads} = useDraftForm({
-    initialValues: original,
-    rules: original.seekingGender.length > 0 ? DRAFT_RULES : RULES_WITHOUT_CONSENT,
-    async onSubmit(draft) {
-      const {data, error} = await saveProfile(changesBetween(original, draft));
-      if (error) return inDraftTerms(error);
-      toast(t(data.reviewStatus === 'pending_review' ? 'savedForReview' : 'saved'));
-      setSaved(true);
-    },
-  });
+  const {form, uploads, saved} = useEditForm(part);
 
   useDiscardGuard((form.dirty || uploads.items.length > 0) && !saved);
   // Only once the guard is down, or it would ask about what has just been saved.
@@ -92,9 +81,15 @@ export function EditProfile({part}: {part?: ProfilePart}): ReactNode {
           <PartFields part={name} form={form} uploads={uploads} />
         </Fragment>
       ))}
-      {!original.consent && needsConsent(form.values) && <ConsentField form={form} />}
+      {!form.initialValues.consent && needsConsent(form.values) && <ConsentField form={form} />}
       <Text variant="caption" color="muted">
-        {t('reviewNote')}
+        {t(
+          profile.reviewStatus === 'rejected'
+            ? 'resubmitNote'
+            : profile.approved
+              ? 'reviewNote'
+              : 'firstReviewNote',
+        )}
       </Text>
     </Screen>
   );

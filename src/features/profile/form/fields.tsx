@@ -17,6 +17,7 @@ import {
   TextInput,
 } from '../../../components';
 import {useFormats, useSay, useTexts, type Form} from '../../../hooks';
+import {useMe} from '../../auth';
 import {InterestPicker} from '../fields/InterestPicker';
 import {TownField} from '../fields/TownField';
 import type {Draft} from './draft';
@@ -37,6 +38,7 @@ function BirthDateField({form}: FieldsProps) {
   const say = useSay();
   const formats = useFormats();
   const field = bind(form, 'birthDate');
+  const hidden = useMe().profile?.hideAge;
   const now = new Date();
   const date = parseTypedDate(field.value);
   const problem = date && birthDateRule(now)(date);
@@ -47,7 +49,11 @@ function BirthDateField({form}: FieldsProps) {
       {...field}
       label={t('birthDate')}
       placeholder={t('birthDatePlaceholder')}
-      hint={understood ? t('birthDateRead', understood) : t('birthDateHint')}
+      hint={
+        understood
+          ? t(hidden ? 'birthDateReadHidden' : 'birthDateRead', understood)
+          : t(hidden ? 'birthDateHidden' : 'birthDateHint')
+      }
       error={problem ? say(problem) : field.error}
       inputMode="decimal"
       onBlur={() => date && field.onChange(typedDateOf(date))}

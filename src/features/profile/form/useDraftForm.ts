@@ -21,6 +21,7 @@ export function inDraftTerms(error: ApiError): ApiError {
 
 export function useDraftForm(options: {
   initialValues: Draft;
+  keptAs?: string;
   rules: FormRules<Draft>;
   onSubmit: (draft: Draft) => Promise<ApiError | undefined>;
 }): DraftForm {

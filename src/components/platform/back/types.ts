@@ -1,0 +1,2 @@
+/** Takes over the system's Back, until the returned function is called. The latest caller wins. */
+export type InterceptBack = (onBack: () => void) => () => void;
