@@ -5,9 +5,11 @@ import {html} from '../../services/pages/html.ts';
 import {say} from '../../services/say.ts';
 import {forgetCodesOf, proveAddress, sendCode} from '../auth/index.ts';
 import {deleteAccount} from '../account/index.ts';
-import {formError, textField, type PublicForm} from './form.ts';
+import {textField, type PublicForm} from './form.ts';
 
 export const deletionForm: PublicForm = {
+  endings: {deleted: 'server/publicPages:deletionForm.deleted', none: 'server/publicPages:deletionForm.none'},
+
   render(state) {
     const {language, values} = state;
     const step = values.codeSent
@@ -20,7 +22,7 @@ export const deletionForm: PublicForm = {
         ${DELETION_WARNINGS.map(warning => html`<p>${say(warning, language)}</p>`)}
       </div>
       <form method="post">
-        ${step} ${formError(state)}
+        ${step}
         <button>
           ${say(values.codeSent ? 'server/publicPages:deletionForm.delete' : 'server/publicPages:deletionForm.sendCode', language)}
         </button>
@@ -42,8 +44,6 @@ export const deletionForm: PublicForm = {
       .where('email', '=', proof.email)
       .executeTakeFirst();
     await (user ? deleteAccount(deps, user.id) : forgetCodesOf(deps.db, deps, proof.email));
-    return html`<p class="good" role="status">
-      ${say(user ? 'server/publicPages:deletionForm.deleted' : 'server/publicPages:deletionForm.none', language)}
-    </p>`;
+    return {ending: user ? 'deleted' : 'none'};
   },
 };

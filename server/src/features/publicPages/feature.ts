@@ -8,7 +8,7 @@ import {pageLanguage, renderPage} from '../../services/pages/renderPage.ts';
 import {say} from '../../services/say.ts';
 import {deletionForm} from './deletionForm.ts';
 import {renderDocument, type DocumentName} from './documents.ts';
-import {submitForm, type PublicForm} from './form.ts';
+import {openForm, submitForm, type PublicForm} from './form.ts';
 import {operatorOf, operatorSettings} from './operator.ts';
 import {reportForm} from './reportForm.ts';
 
@@ -48,18 +48,16 @@ export const feature: Feature = {
           const body =
             typeof content === 'string'
               ? renderDocument(content, operatorOf(deps, language), language)
-              : content.render({language, values: {}});
+              : openForm(content, language, request);
           return show(reply, page, language, body);
         });
         if (typeof content === 'string') continue;
         pages.post(publicPagePath(page), async (request, reply) => {
           const language = pageLanguage(request);
-          return show(
-            reply,
-            page,
-            language,
-            await submitForm(deps, content, language, request, reply),
-          );
+          const next = await submitForm(deps, content, language, request, reply);
+          if (!('ending' in next)) return show(reply, page, language, next);
+          // So that reloading the last page sends nothing again.
+          return reply.redirect(`${publicPagePath(page, language)}&done=${next.ending}`, 303);
         });
       }
     });

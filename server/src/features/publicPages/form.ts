@@ -15,8 +15,10 @@ export interface FormState {
 
 export interface PublicForm {
   render(state: FormState): Html;
-  /** Resolves to what to show next. A refusal shows the form again, with everything typed. */
-  submit(deps: Deps, state: FormState, ip: string): Promise<Html>;
+  /** What the page says after each way in which the form can end. */
+  endings: Record<string, Wording>;
+  /** Resolves to the next step, or to one of `endings`. A refusal shows the form again, with everything typed. */
+  submit(deps: Deps, state: FormState, ip: string): Promise<Html | {ending: string}>;
 }
 
 export async function submitForm(
@@ -25,7 +27,7 @@ export async function submitForm(
   language: Language,
   request: FastifyRequest,
   reply: FastifyReply,
-): Promise<Html> {
+): Promise<Html | {ending: string}> {
   const typed = Object.entries(request.body ?? {}).filter(
     ([, value]) => typeof value === 'string' && value.trim(),
   );
@@ -35,17 +37,30 @@ export async function submitForm(
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     reply.code(error.kind.status);
-    return form.render({...state, refusal: error});
+    return html`${problemsOf(error, language)} ${form.render({...state, refusal: error})}`;
   }
 }
 
 export function fieldError({refusal, language}: FormState, name: string): Html {
   const problem = refusal?.details.fields?.[name];
-  return html`${problem && html`<p class="error" role="alert">${say(problem, language)}</p>`}`;
+  return html`${problem && html`<p class="error">${say(problem, language)}</p>`}`;
 }
 
-export function formError({refusal, language}: FormState): Html {
-  return html`${refusal && !refusal.details.fields && html`<p class="error" role="alert">${say(refusal.kind, language)}</p>`}`;
+/** Heads the page, because the browser opens the answer to a form at its top. */
+function problemsOf({details, kind}: Refusal, language: Language): Html {
+  const problems = new Set(Object.values(details.fields ?? {kind}).map(problem => say(problem, language)));
+  return html`<div class="card error" role="alert">
+    <strong>${say('server/publicPages:refused', language)}</strong>
+    ${[...problems].map(problem => html`<p>${problem}</p>`)}
+  </div>`;
+}
+
+/** The form as it starts or, after the redirect that ends it, how it ended. */
+export function openForm(form: PublicForm, language: Language, request: FastifyRequest): Html {
+  const {done} = request.query as {done?: unknown};
+  const ending = Object.entries(form.endings).find(([name]) => name === done)?.[1];
+  if (!ending) return form.render({language, values: {}});
+  return html`<p class="good" role="status">${say(ending, language)}</p>`;
 }
 
 export function textField(

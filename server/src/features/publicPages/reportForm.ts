@@ -5,9 +5,11 @@ import {html} from '../../services/pages/html.ts';
 import {refuseField} from '../../services/refusal.ts';
 import {say} from '../../services/say.ts';
 import {receivePublicReport} from '../reports/index.ts';
-import {fieldError, formError, textField, type PublicForm} from './form.ts';
+import {fieldError, textField, type PublicForm} from './form.ts';
 
 export const reportForm: PublicForm = {
+  endings: {received: 'server/publicPages:reportForm.received'},
+
   render(state) {
     const {language, values} = state;
     const options = REPORT_REASONS.map(
@@ -37,7 +39,7 @@ export const reportForm: PublicForm = {
           ><input type="checkbox" name="goodFaith" ${values.goodFaith && 'checked'} />
           ${say('server/publicPages:reportForm.goodFaith', language)}</label
         >
-        ${fieldError(state, 'goodFaith')} ${formError(state)}
+        ${fieldError(state, 'goodFaith')}
         <button>${say('server/publicPages:reportForm.send', language)}</button>
       </form>`;
   },
@@ -51,8 +53,6 @@ export const reportForm: PublicForm = {
     });
     refuseField('goodFaith', values.goodFaith ? null : 'server/publicPages:reportForm.confirm');
     await receivePublicReport(deps, report, {language, ip});
-    return html`<p class="good" role="status">
-      ${say('server/publicPages:reportForm.received', language)}
-    </p>`;
+    return {ending: 'received'};
   },
 };
