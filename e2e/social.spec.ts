@@ -29,6 +29,9 @@ test('check 9: after a block each leaves the other’s Search, and a send is ref
   await button(olaPage, 'Report or block').click();
   await button(olaPage, 'Block').click();
   await confirm(olaPage, 'Block');
+  await confirm(olaPage, 'Report');
+  await expect(olaPage.getByText(/The moderator will see the profile/)).toBeVisible();
+  await button(olaPage, 'Back').click();
   await expectCards(olaPage, ['Ewa']);
 
   await janPage.getByRole('textbox').fill('Are you there?');
@@ -40,7 +43,7 @@ test('check 9: after a block each leaves the other’s Search, and a send is ref
   await olaPage.goto('/blocked');
   await expect(olaPage.getByText('Jan', {exact: true})).toBeVisible();
   await olaPage.goto(`/messages/${jan.id}`);
-  await button(olaPage, 'More options').click();
+  await expect(olaPage.getByText('You blocked this member')).toBeVisible();
   await button(olaPage, 'Unblock').click();
   await confirm(olaPage, 'Unblock');
   await expect(olaPage.getByRole('heading', {name: 'Jan'})).toBeVisible();
@@ -116,10 +119,11 @@ test('on a stalled connection the menu still opens, and a blocked member leaves 
   await button(page, 'Block').click();
   await page.route('**/api/search', () => {});
   await confirm(page, 'Block');
+  await confirm(page, 'Not now');
   await expectCards(page, ['Ewa']);
 
-  await page.goto(`/messages/${jan.id}`);
   await page.route('**/api/blocks/*', () => {});
+  await page.goto(`/messages/${jan.id}`);
   await button(page, 'More options').click();
   await expect(button(page, 'Report')).toBeVisible();
 });

@@ -37,7 +37,11 @@ export const getBlock = endpoint({
   access: 'member',
   about: ['blocks'],
   params: memberParams,
-  response: z.object({blocked: z.boolean()}),
+  response: z.object({
+    blocked: z.boolean(),
+    /** The conversation that the block hides, which can still be reported. */
+    conversationId: z.string().optional(),
+  }),
 });
 
 export const listBlocks = endpoint({

@@ -15,6 +15,8 @@ export const RETENTION_DAYS = {
   formerPartner: 30,
   /** A selfie that no moderator got to. */
   undecidedSelfie: 30,
+  /** From sending: the perceptual hash by which a selfie's copy is known on another account. */
+  selfieHashes: 180,
   /** Keyed hashes of first messages. */
   openers: 7,
 };

@@ -56,6 +56,8 @@ const warningSign = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('pasted_opener'), recipients: z.number()}),
   z.object({kind: z.literal('contact_details'), found: z.array(z.enum(CONTACT_KINDS))}),
   z.object({kind: z.literal('rejoined')}),
+  z.object({kind: z.literal('reused_selfie'), otherUserIds: z.array(z.string())}),
+  z.object({kind: z.literal('throwaway_address'), domain: z.string()}),
 ]);
 export type WarningSign = z.infer<typeof warningSign>;
 
@@ -94,7 +96,7 @@ export const auditEntry = z.object({
 });
 export type AuditEntry = z.infer<typeof auditEntry>;
 
-const evidenceMessage = z.object({
+export const evidenceMessage = z.object({
   fromReported: z.boolean(),
   kind: z.enum(['text', 'date', 'closed', 'reopened']),
   text: z.string().nullable(),
@@ -110,7 +112,9 @@ const reportView = z.object({
   /** As they were when the report was made. */
   profile: revisionContent.nullable(),
   photos: z.array(photoView),
+  /** The latest of the frozen messages, oldest first, and how many come before them. */
   messages: z.array(evidenceMessage),
+  earlierMessages: z.number(),
 });
 export type ReportView = z.infer<typeof reportView>;
 

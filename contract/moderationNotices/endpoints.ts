@@ -3,7 +3,7 @@ import {endpoint, pageOf, pageQuery} from '../common/endpoint.ts';
 import {commonErrors, defineErrors} from '../common/errors.ts';
 import {serverEvent} from '../common/event.ts';
 import {id, idParams, instant, memberParams, text} from '../common/schemas.ts';
-import {REASONS} from '../moderation/reasons.ts';
+import {REASONS, REPORT_REASONS} from '../moderation/reasons.ts';
 
 export const APPEAL_LENGTH = {min: 10, max: 2000};
 /** Six months, however long they are. */
@@ -31,6 +31,7 @@ export const NOTICE_KINDS = [
   'report_upheld',
   'report_dismissed',
   'scam_contact',
+  'scam_retracted',
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
@@ -50,10 +51,16 @@ export const noticeView = z.object({
   note: z.string().nullable(),
   /** Whether a report led to the decision. Who made it is never told. */
   afterReport: z.boolean(),
-  /** With `scam_contact`: the member whose conversation it concerns. */
+  /** With a scam warning or its correction: the member whose conversation it concerns. */
   aboutUserId: z.string().nullable(),
   createdAt: instant,
   read: z.boolean(),
+  /** Whether what it announced has stopped holding. */
+  withdrawn: z.boolean().optional(),
+  /** With an outcome: the member's own report, and the name that they saw when they sent it. */
+  report: z
+    .object({reason: z.enum(REPORT_REASONS), displayName: z.string().nullable(), sentAt: instant})
+    .optional(),
   appeal: z.enum(['possible', 'pending', 'accepted', 'refused', 'lapsed']).nullable(),
 });
 export type Notice = z.infer<typeof noticeView>;

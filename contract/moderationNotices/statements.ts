@@ -9,21 +9,34 @@ export interface Statement {
   grounds: string | null;
 }
 
+type Stated = Pick<Notice, 'kind' | 'reason' | 'note' | 'afterReport'> &
+  Partial<Pick<Notice, 'appeal' | 'withdrawn'>>;
+
+function redress({kind, appeal, withdrawn}: Stated): Wording[] {
+  if (withdrawn) return [];
+  if (appeal !== 'possible') return ['moderationNotices:phrase.redressOutside'];
+  return [
+    kind === 'suspended'
+      ? 'moderationNotices:phrase.redressWhileSuspended'
+      : 'moderationNotices:phrase.redress',
+  ];
+}
+
 /** A notice in words. The app and the mail both show this. */
-export function statementOf(
-  {kind, reason, note, afterReport}: Pick<Notice, 'kind' | 'reason' | 'note' | 'afterReport'>,
-  say: (wording: Wording) => string,
-): Statement {
+export function statementOf(notice: Stated, say: (wording: Wording) => string): Statement {
+  const {kind, reason, note, afterReport, withdrawn} = notice;
   const grounds: Wording[] = [
     afterReport ? 'moderationNotices:phrase.afterReport' : 'moderationNotices:phrase.ownReview',
     reason === 'illegal_content'
       ? 'moderationNotices:phrase.law'
       : 'moderationNotices:phrase.terms',
-    'moderationNotices:phrase.redress',
+    ...redress(notice),
   ];
   return {
     title: say(`moderationNotices:kind.${kind}.title`),
-    effect: say(`moderationNotices:kind.${kind}.effect`),
+    effect: say(
+      withdrawn ? 'moderationNotices:phrase.withdrawn' : `moderationNotices:kind.${kind}.effect`,
+    ),
     facts: [
       ...(reason
         ? [

@@ -9,6 +9,8 @@ import {REPORT_REASONS, type ReportReason} from '../moderation/reasons.ts';
 
 export const REPORT_TEXT_LENGTH = {min: 0, max: 1000};
 export const REPORTS_PER_DAY = 30;
+/** For an account that no moderator has approved yet. */
+export const NEWCOMER_REPORTS_PER_DAY = 5;
 
 export const reportTextRule: Rule<{reason?: ReportReason | null; text?: string}> = report =>
   report.reason === 'other' && !cleanText(report.text ?? '')

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {MemberMenuButton} from '../features/blocks';
+import {MemberMenuButton, UnlessBlocked} from '../features/blocks';
 import {FavouriteButton} from '../features/favourites';
 import {FriendButton} from '../features/friends';
 import {MemberProfile} from '../features/members';
@@ -8,6 +8,7 @@ export default function MemberPage({userId}: {userId: string}): ReactNode {
   return (
     <MemberProfile
       userId={userId}
+      explainAbsence={notice => <UnlessBlocked userId={userId}>{notice}</UnlessBlocked>}
       actions={({displayName}) => (
         <>
           <FavouriteButton userId={userId} />

@@ -12,7 +12,12 @@ async function post(world, page, fields) {
     method: 'POST',
     body: new URLSearchParams(fields),
   });
-  return {status: response.status, url: response.url, redirected: response.redirected, page: await response.text()};
+  return {
+    status: response.status,
+    url: response.url,
+    redirected: response.redirected,
+    page: await response.text(),
+  };
 }
 
 test('each public page opens in both languages, with the operator’s details as text', async () => {
@@ -79,6 +84,9 @@ test('an account is deleted from the web only with the mailed code', async () =>
   });
   await ola.call(getMe);
 
-  expect(await confirm(code)).toMatchObject({redirected: true, page: expect.stringContaining('Your account has been deleted.')});
+  expect(await confirm(code)).toMatchObject({
+    redirected: true,
+    page: expect.stringContaining('Your account has been deleted.'),
+  });
   await expect(ola.call(getMe)).rejects.toMatchObject({status: 401});
 });

@@ -6,9 +6,11 @@ import {dismissCase, getQueue, sanctionCase} from '#contract/moderation/queue';
 import {uploadPhoto} from '#contract/photos/endpoints';
 import {updateProfile} from '#contract/profile/endpoints';
 import {getSuspension} from '#contract/moderationNotices/endpoints';
+import {statementOf} from '#contract/moderationNotices/statements';
 import {reportMember, reportWithoutAccount} from '#contract/reports/endpoints';
 import {blockMember, listBlocks} from '#contract/blocks/endpoints';
 import {forgetEvidence} from '../../src/features/reports/feature.ts';
+import {say as word} from '../../src/services/say.ts';
 import {say} from '../support/chat.ts';
 import {itemOf, noticesOf, picture, readCase} from '../support/moderation.ts';
 import {startWorld} from '../support/world.ts';
@@ -161,4 +163,51 @@ test('someone without an account gets a receipt and the decision, and is then fo
   await expect(world.stranger.call(reportWithoutAccount, {body})).rejects.toMatchObject({
     code: 'rate_limited',
   });
+});
+
+test('an account that nobody has approved gets five reports a day, and one place at the head', async () => {
+  const world = await startWorld();
+  const moderator = await world.moderator();
+  const newcomer = await world.member('Nowy');
+  const members = [await world.approvedMember('Ola'), await world.approvedMember('Ewa')];
+  const bodies = [0, 1, 1, 1, 1, 1].map(
+    at => ({userId: members[at]!.id, reason: 'underage', clientId: randomUUID()}) as const,
+  );
+  for (const body of bodies.slice(0, 5)) await newcomer.call(reportMember, {body});
+  await expect(newcomer.call(reportMember, {body: bodies[5]!})).rejects.toMatchObject({
+    code: 'rate_limited',
+  });
+  await newcomer.call(reportMember, {body: bodies[4]!});
+  const urgent = async () => (await moderator.call(getQueue)).items.filter(item => item.urgent);
+  expect(await urgent()).toMatchObject([{displayName: 'Ola'}]);
+
+  await world.approve(newcomer);
+  await newcomer.call(reportMember, {body: bodies[5]!});
+  expect(await urgent()).toHaveLength(2);
+});
+
+test('an outcome says which report it answers, and names nobody whom the reporter could not see', async () => {
+  const world = await startWorld();
+  const moderator = await world.moderator();
+  const [ola, jan, unseen] = [
+    await world.approvedMember('Ola'),
+    await world.approvedMember('Jan'),
+    await world.member('Piotr'),
+  ];
+  const sentAt = world.clock.now().toISOString();
+  await ola.call(reportMember, {body: {userId: jan.id, reason: 'scam'}});
+  await ola.call(reportMember, {body: {userId: unseen.id, reason: 'fake'}});
+  await jan.call(deleteMe);
+  await moderator.call(sanctionCase, {
+    params: await itemOf(world, 'report', jan),
+    body: {action: 'take_down', reason: 'advertising'},
+  });
+  await moderator.call(dismissCase, {params: await itemOf(world, 'report', unseen)});
+
+  const notices = await noticesOf(ola);
+  expect(notices).toMatchObject([
+    {kind: 'report_dismissed', report: {reason: 'fake', displayName: null}},
+    {kind: 'report_upheld', report: {reason: 'scam', displayName: 'Jan', sentAt}},
+  ]);
+  expect(statementOf(notices[1]!, wording => word(wording, 'en')).effect).not.toMatch(/restricted/);
 });

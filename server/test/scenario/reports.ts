@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {reportMember, reportWithoutAccount} from '#contract/reports/endpoints';
+import {listEarlierMessages} from '#contract/reports/evidence';
 import {say} from '../support/chat.ts';
 import {sample, type Scenario} from '../support/scenario.ts';
 
@@ -15,6 +16,12 @@ export const scenario: Scenario = {
       },
       {ownIdInBody: true},
     ),
+    sample(listEarlierMessages, async stage => {
+      const [reporter, reported] = [await stage.partner(), await stage.partner()];
+      const {conversationId} = await say(reported, reporter, 'Hello');
+      const body = {userId: reported.id, conversationId, reason: 'offensive' as const};
+      return {params: await reporter.call(reportMember, {body}), query: {before: 1}};
+    }),
     sample(reportWithoutAccount, () => ({
       body: {
         reason: 'fake' as const,

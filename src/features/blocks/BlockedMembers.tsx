@@ -2,13 +2,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactNode} from 'react';
 import {listBlocks, type BlockedMember} from '#contract/blocks/endpoints';
 import {Button, EmptyState, ListRow, PagedList, Screen} from '../../components';
-import {useFormats, useList, useOnline, useTexts} from '../../hooks';
+import {useFormats, useList, useNavigate, useOnline, useTexts} from '../../hooks';
 import {MemberAvatar, useMemberName} from '../members';
 import {useBlocking} from './useBlocking';
 
 function BlockedRow({member, blockedAt}: BlockedMember) {
   const t = useTexts('blocks');
   const {date} = useFormats();
+  const {open} = useNavigate();
   const online = useOnline();
   const change = useBlocking();
   const name = useMemberName()(member);
@@ -18,6 +19,7 @@ function BlockedRow({member, blockedAt}: BlockedMember) {
       leading={<MemberAvatar member={member} />}
       title={name}
       subtitle={t('since', {date: date(blockedAt)})}
+      onPress={() => open('Member', {userId: member.userId})}
       actions={
         <Button
           compact

@@ -1,5 +1,5 @@
 import {getBlock} from '#contract/blocks/endpoints';
-import {useActionSheet} from '../../components';
+import {useActionSheet, useConfirm} from '../../components';
 import {useNavigate, useOnline, useTexts} from '../../hooks';
 import {call} from '../../services/http';
 import {useBlocking} from './useBlocking';
@@ -40,10 +40,22 @@ export function useMemberMenu({
   const {open} = useNavigate();
   const showMenu = useActionSheet();
   const change = useBlocking();
+  const confirm = useConfirm();
+  const common = useTexts('common');
   const online = useOnline();
 
+  const report = () => open('Report', {userId, conversationId});
+
   async function block() {
-    if (await change('block', userId)) onBlocked?.();
+    if (!(await change('block', userId))) return;
+    const reports = await confirm({
+      title: t('offerTitle'),
+      message: t('offerMessage'),
+      confirmLabel: t('report'),
+      cancelLabel: common('notNow'),
+    });
+    onBlocked?.();
+    if (reports) report();
   }
 
   return async () => {
@@ -53,7 +65,7 @@ export function useMemberMenu({
       title: displayName ?? t('thisMember'),
       actions: [
         ...actions,
-        {label: t('report'), onPress: () => open('Report', {userId, conversationId})},
+        {label: t('report'), onPress: report},
         blocked
           ? {label: t('unblock'), onPress: () => change('unblock', userId)}
           : {label: t('block'), onPress: block, destructive: true},

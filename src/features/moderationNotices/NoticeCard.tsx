@@ -20,8 +20,19 @@ interface NoticeCardProps {
 export function NoticeCard({notice, isNew, children}: NoticeCardProps): ReactNode {
   const t = useTexts('moderationNotices');
   const formats = useFormats();
-  const {title, effect, facts, grounds} = statementOf(notice, useSay());
-  const {appeal} = notice;
+  const say = useSay();
+  const {title, effect, facts, grounds} = statementOf(notice, say);
+  const {appeal, report} = notice;
+  const reported = report && {
+    label: t('phrase.yourReport'),
+    text: [
+      report.displayName,
+      say(`moderation:reportReason.${report.reason}`),
+      formats.dayAndTime(report.sentAt),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  };
   return (
     <Card>
       <Column gap="xs">
@@ -36,7 +47,7 @@ export function NoticeCard({notice, isNew, children}: NoticeCardProps): ReactNod
         </Text>
         <Text>{effect}</Text>
       </Column>
-      {facts.map(({label, text}) => (
+      {(reported ? [reported, ...facts] : facts).map(({label, text}) => (
         <Column key={label} gap="none">
           <Text variant="caption" color="muted">
             {label}

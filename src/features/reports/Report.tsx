@@ -4,7 +4,7 @@ import {useState, type ReactNode} from 'react';
 import {textRule} from '#contract/common/text';
 import {REPORT_REASONS, reasonRule, type ReportReason} from '#contract/moderation/reasons';
 import {REPORT_TEXT_LENGTH, reportMember, reportTextRule} from '#contract/reports/endpoints';
-import {getBlock} from '#contract/blocks/endpoints';
+import {EVIDENCE_MESSAGES} from '#contract/reports/evidence';
 import {
   Banner,
   bind,
@@ -17,10 +17,10 @@ import {
   TextInput,
   useDiscardGuard,
 } from '../../components';
-import {useAnnouncement, useForm, useNavigate, useQuery, useSay, useTexts} from '../../hooks';
+import {useAnnouncement, useForm, useNavigate, useSay, useTexts} from '../../hooks';
 import {call} from '../../services/http';
 import {randomId} from '../../services/ids';
-import {useBlocking} from '../blocks';
+import {useBlock, useBlocking} from '../blocks';
 
 export interface ReportProps {
   userId: string;
@@ -69,7 +69,9 @@ function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () 
       <Banner
         tone="neutral"
         icon={EyeOff}
-        message={t(conversationId ? 'sharesConversation' : 'sharesProfile')}
+        message={
+          conversationId ? t('sharesConversation', {limit: EVIDENCE_MESSAGES}) : t('sharesProfile')
+        }
       />
       <Text variant="caption" color="muted">
         {t('danger')}
@@ -83,7 +85,7 @@ function ReportSent({userId}: {userId: string}) {
   const common = useTexts('common');
   const {back} = useNavigate();
   const changeBlock = useBlocking();
-  const blocked = useQuery(getBlock, {params: {userId}}).data?.blocked;
+  const {blocked} = useBlock(userId);
   useAnnouncement(t('sentTitle'));
 
   const footer = (
@@ -105,11 +107,16 @@ function ReportSent({userId}: {userId: string}) {
   );
 }
 
-export function Report(props: ReportProps): ReactNode {
+export function Report({userId, conversationId}: ReportProps): ReactNode {
   const [sent, setSent] = useState(false);
+  const block = useBlock(userId);
   return sent ? (
-    <ReportSent userId={props.userId} />
+    <ReportSent userId={userId} />
   ) : (
-    <ReportForm {...props} onSent={() => setSent(true)} />
+    <ReportForm
+      userId={userId}
+      conversationId={conversationId ?? block.conversationId}
+      onSent={() => setSent(true)}
+    />
   );
 }

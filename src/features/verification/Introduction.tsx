@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import {useState, type ReactNode} from 'react';
 import {type SelfieReason} from '#contract/moderation/reasons';
+import {RETENTION_DAYS} from '#contract/moderation/retention';
 import {Banner, Button, Checkbox, EmptyState, ListRow, RowGroup, Screen} from '../../components';
 import {useOnline, useSay, useTexts} from '../../hooks';
 import {useDrawPose} from './useDrawPose';
@@ -37,7 +38,7 @@ export function Introduction({lastRefusal}: {lastRefusal: SelfieReason | null}):
       <RowGroup>
         <ListRow icon={Camera} title={t('stepPose')} />
         <ListRow icon={UserRoundCheck} title={t('stepCompare')} />
-        <ListRow icon={Trash} title={t('stepDelete')} />
+        <ListRow icon={Trash} title={t('stepDelete', {days: RETENTION_DAYS.selfieHashes})} />
       </RowGroup>
       <Checkbox
         label={t('faceOnly')}

@@ -2,6 +2,7 @@ import {conversationChanged} from '#contract/chat/events';
 import type {Page} from '#contract/common/endpoint';
 import type {BlockedMember} from '#contract/blocks/endpoints';
 import {memberErrors} from '#contract/members/errors';
+import type {Db} from '../../services/database/database.ts';
 import {pageByTime} from '../../services/database/pageByTime.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound, Refusal} from '../../services/refusal.ts';
@@ -32,25 +33,46 @@ export async function block(deps: Deps, ownerId: string, targetId: string): Prom
   });
 }
 
+function conversationOf(
+  db: Db,
+  userId: string,
+  partnerId: string,
+): Promise<{id: string} | undefined> {
+  return db
+    .selectFrom('conversationSides')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('partnerId', '=', partnerId)
+    .executeTakeFirst();
+}
+
 export async function unblock(
   {db, events}: Deps,
   ownerId: string,
   targetId: string,
 ): Promise<void> {
-  await db
+  const {numDeletedRows} = await db
     .deleteFrom('blocks')
     .where('ownerId', '=', ownerId)
     .where('targetId', '=', targetId)
-    .execute();
+    .executeTakeFirstOrThrow();
   await events.publish(db, [ownerId], conversationChanged, {partnerId: targetId});
+  if (numDeletedRows > 0n && (await conversationOf(db, targetId, ownerId)))
+    await events.publish(db, [targetId], conversationChanged, {partnerId: ownerId});
 }
 
-export function blockStatus(
+/** A block hides the conversation from its owner, who still needs its id to report it. */
+export async function blockStatus(
   {db}: Deps,
   ownerId: string,
   targetId: string,
-): Promise<{blocked: boolean}> {
-  return db.selectNoFrom(hasBlocked(ownerId, targetId).as('blocked')).executeTakeFirstOrThrow();
+): Promise<{blocked: boolean; conversationId?: string}> {
+  const {blocked} = await db
+    .selectNoFrom(hasBlocked(ownerId, targetId).as('blocked'))
+    .executeTakeFirstOrThrow();
+  if (!blocked) return {blocked};
+  const conversation = await conversationOf(db, ownerId, targetId);
+  return {blocked, conversationId: conversation?.id};
 }
 
 export async function blockedMembers(

@@ -8,11 +8,12 @@ export interface ConversationRecord {
   messages: Pick<Message, 'seq' | 'senderId' | 'kind' | 'text' | 'dateId' | 'sentAt'>[];
 }
 
-/** The whole of a pair's conversation, also after a block or a deletion. */
+/** The latest part of a pair's conversation, also after a block or a deletion. */
 export async function conversationAsEvidence(
   db: Db,
   reporterId: string,
   targetId: string,
+  limit: number,
 ): Promise<ConversationRecord | null> {
   const {memberA, memberB} = pairOf(reporterId, targetId);
   const rows = await db
@@ -21,12 +22,13 @@ export async function conversationAsEvidence(
     .select(['conversationId', 'seq', 'senderId', 'kind', 'text', 'dateId', 'sentAt'])
     .where('memberA', '=', memberA)
     .where('memberB', '=', memberB)
-    .orderBy('seq')
+    .orderBy('seq', 'desc')
+    .limit(limit)
     .execute();
   if (!rows[0]) return null;
   return {
     conversationId: rows[0].conversationId,
-    messages: rows.map(({seq, senderId, kind, text, dateId, sentAt}) => ({
+    messages: rows.toReversed().map(({seq, senderId, kind, text, dateId, sentAt}) => ({
       seq,
       senderId,
       kind,

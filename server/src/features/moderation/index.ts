@@ -4,6 +4,7 @@ export {claim, release} from './claims.ts';
 export {approve, dismiss, reject, sanction} from './decisions.ts';
 export {listDecidedReports, loadDecidedReport, reopenReport} from './decidedReports.ts';
 export {lookUp} from './lookUp.ts';
+export {readEvidence} from './evidence.ts';
 export {loadMemberFile} from './memberFile.ts';
 export {listNotes} from './notes.ts';
 export {loadQueue} from './queue.ts';

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {jsonBuildObject} from 'kysely/helpers/postgres';
 import {DAY_MS} from '#contract/common/calendar';
 import type {Page} from '#contract/common/endpoint';
 import {
@@ -24,14 +25,26 @@ export const noticesWithAppeals = (db: Db) =>
       'appeals.status as appealStatus',
       'appeals.text as appealText',
       'appeals.answer as appealAnswer',
-    ]);
+    ])
+    .select(({selectFrom}) =>
+      selectFrom('reports')
+        .select(({ref}) =>
+          jsonBuildObject({
+            reason: ref('reports.reason'),
+            displayName: ref('knownAs'),
+            sentAt: ref('reports.createdAt'),
+          }).as('report'),
+        )
+        .whereRef('reports.id', '=', 'notices.subjectId')
+        .as('report'),
+    );
 
 export type NoticeRow = Awaited<
   ReturnType<ReturnType<typeof noticesWithAppeals>['executeTakeFirstOrThrow']>
 >;
 
 export function presentNotice({clock}: Deps, row: NoticeRow): Notice {
-  const {id, kind, reason, note, afterReport, aboutUserId, createdAt} = row;
+  const {id, kind, reason, note, afterReport, aboutUserId, createdAt, report} = row;
   // A suspension has no end, so neither has the time to appeal against it.
   const inTime = kind === 'suspended' || clock.now() < later(createdAt, APPEAL_DAYS * DAY_MS);
   const appealable = isRestriction(kind) && row.withdrawnAt === null && inTime;
@@ -44,6 +57,8 @@ export function presentNotice({clock}: Deps, row: NoticeRow): Notice {
     aboutUserId,
     createdAt: createdAt.toISOString(),
     read: row.readAt !== null,
+    withdrawn: row.withdrawnAt !== null,
+    report: report ? {...report, sentAt: new Date(report.sentAt).toISOString()} : undefined,
     appeal: row.appealStatus ?? (appealable ? 'possible' : null),
   };
 }
@@ -98,6 +113,8 @@ export async function wasWarnedOf(db: Db, userId: string, aboutUserId: string): 
     .selectFrom('notices')
     .select('id')
     .where('aboutUserId', '=', aboutUserId)
+    .where('kind', '=', 'scam_contact')
+    .where('withdrawnAt', 'is', null)
     .where('userId', '=', userId)
     .executeTakeFirst();
   return warning !== undefined;

@@ -20,6 +20,7 @@ function goesByMail(kind: NoticeKind): boolean {
     'appeal_accepted',
     'appeal_refused',
     'scam_contact',
+    'scam_retracted',
   ];
   return isRestriction(kind) || others.includes(kind);
 }
@@ -48,7 +49,7 @@ export async function sendNotice(tx: Tx, deps: Deps, notice: NewNotice): Promise
   });
 }
 
-const STANDINGS: NoticeKind[] = ['suspended', 'taken_down'];
+const suspendedAgain = sql<boolean>`notices.kind = 'suspension_lifted' and users.status = 'suspended'`;
 
 export const mailNotice: Job<{id: string}> = {
   name: 'notices.mail',
@@ -57,14 +58,19 @@ export const mailNotice: Job<{id: string}> = {
       .selectFrom('notices')
       .innerJoin('users', 'users.id', 'notices.userId')
       .select(['kind', 'reason', 'note', 'afterReport', 'email', 'language'])
+      .select(
+        sql<boolean>`exists (select from appeals where notice_id = notices.id)`.as('appealed'),
+      )
       .where('notices.id', '=', id)
-      // After an outage, "you are suspended" could otherwise arrive when it is no longer true.
-      .where(({or, eb}) => or([eb('withdrawnAt', 'is', null), eb('kind', 'not in', STANDINGS)]))
+      // After an outage, a decision could otherwise arrive when it is no longer true.
+      .where('withdrawnAt', 'is', null)
+      .where(({not, parens}) => not(parens(suspendedAgain)))
       .executeTakeFirst();
     if (!notice?.email) return;
 
-    const {title, effect, facts, grounds} = statementOf(notice, wording =>
-      say(wording, notice.language),
+    const {title, effect, facts, grounds} = statementOf(
+      {...notice, appeal: notice.appealed ? 'pending' : 'possible'},
+      wording => say(wording, notice.language),
     );
     const paragraphs = [
       effect,

@@ -15,7 +15,7 @@ declare module '../../services/database/database.ts' {
       /** The item of reports that led to it. */
       reportCaseId: string | null;
       aboutUserId: string | null;
-      /** The revision or photo that was rejected or taken down. */
+      /** The revision or photo that was rejected or taken down, or the report that is answered. */
       subjectId: string | null;
       moderatorId: string | null;
       createdAt: Date;

@@ -4,4 +4,4 @@ export {holdPhotos, releasePhotos} from './holds.ts';
 export {audienceOf, presentPhoto, presentPrivatePhoto} from './signedUrls.ts';
 export {unusedPhotos} from './unused.ts';
 export {acceptImage, limitUploads, storePhoto} from './uploads.ts';
-export {similarPhotos} from './lookalikes.ts';
+export {hashAsBits, lookalikesIn, similarPhotos} from './lookalikes.ts';

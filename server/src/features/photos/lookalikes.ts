@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../../services/database/database.ts';
 
 /** The three indexed parts of a 64-bit hash, as the migration cuts them. */
@@ -11,6 +11,13 @@ const DISTANCE = sql`bit_count(other.perceptual_hash # own.perceptual_hash)`;
 const MAX_DISTANCE = 5;
 const MATCHES_PER_PHOTO = 3;
 
+/** The tables whose hashes have those indexes. */
+type Hashed = 'photos' | 'selfie_hashes';
+
+export function hashAsBits(hash: bigint): string {
+  return BigInt.asUintN(64, hash).toString(2).padStart(64, '0');
+}
+
 interface SimilarPhoto {
   photoId: string;
   otherUserId: string;
@@ -18,23 +25,28 @@ interface SimilarPhoto {
   blurhash: string;
 }
 
-const probes = PARTS.map(({start, length}) => {
-  const partOf = (table: string) =>
-    sql.raw(`substring(${table}.perceptual_hash from ${start + 1} for ${length})::integer`);
-  const flips = [0, ...Array.from({length}, (_, bit) => 1 << bit)];
-  // The index alone answers this, so the many photos that merely share a part are never read.
-  return sql`
-    select id from photos other
+const probesOf = (hashed: Hashed) =>
+  PARTS.map(({start, length}) => {
+    const partOf = (table: string) =>
+      sql.raw(`substring(${table}.perceptual_hash from ${start + 1} for ${length})::integer`);
+    const flips = [0, ...Array.from({length}, (_, bit) => 1 << bit)];
+    // The index alone answers this, so the many photos that merely share a part are never read.
+    return sql`
+    select id from ${sql.table(hashed)} other
     where ${DISTANCE} <= ${sql.lit(MAX_DISTANCE)} and ${partOf('other')} = any(array(
       select ${partOf('own')} # flip from unnest(${sql.lit(`{${flips.join()}}`)}::integer[]) as flip))`;
-});
+  });
 
 /**
- * Other accounts' photos that nearly match the one in scope as `own`. Hashes that differ in at most
+ * Other accounts' pictures that nearly match the one in scope as `own`. Hashes that differ in at most
  * five bits differ in at most one within some part, so 67 index probes find them all.
  */
-const LOOKALIKES = sql`photos other
-  where id = any(array(${sql.join(probes, sql` union all `)})) and user_id <> own.user_id`;
+export function lookalikesIn(hashed: Hashed): RawBuilder<unknown> {
+  return sql`${sql.table(hashed)} other
+    where id = any(array(${sql.join(probesOf(hashed), sql` union all `)})) and user_id <> own.user_id`;
+}
+
+const LOOKALIKES = lookalikesIn('photos');
 
 /** Run once the photo is committed, so that of two that arrive together, one finds the other. */
 export async function markLookalikes(db: Db, photoId: string): Promise<void> {

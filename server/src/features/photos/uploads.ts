@@ -9,7 +9,7 @@ import {mediaStore} from '../../services/media/index.ts';
 import {limitRate} from '../../services/rateLimit.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {eraseLater, photoKey} from './files.ts';
-import {markLookalikes} from './lookalikes.ts';
+import {hashAsBits, markLookalikes} from './lookalikes.ts';
 import {presentPrivatePhoto} from './signedUrls.ts';
 
 /** Counts one upload, be it a photo or a selfie. */
@@ -37,7 +37,7 @@ export async function storePhoto(
   {files, blurhash, perceptualHash}: ProcessedImage,
 ): Promise<PhotoView> {
   const {db, clock} = deps;
-  const bits = BigInt.asUintN(64, perceptualHash).toString(2).padStart(64, '0');
+  const bits = hashAsBits(perceptualHash);
   const photo = await db
     .insertInto('photos')
     .values({userId, blurhash, perceptualHash: bits, createdAt: clock.now()})

@@ -8,7 +8,10 @@ import {deleteAccount} from '../account/index.ts';
 import {textField, type PublicForm} from './form.ts';
 
 export const deletionForm: PublicForm = {
-  endings: {deleted: 'server/publicPages:deletionForm.deleted', none: 'server/publicPages:deletionForm.none'},
+  endings: {
+    deleted: 'server/publicPages:deletionForm.deleted',
+    none: 'server/publicPages:deletionForm.none',
+  },
 
   render(state) {
     const {language, values} = state;

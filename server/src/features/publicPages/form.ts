@@ -48,7 +48,9 @@ export function fieldError({refusal, language}: FormState, name: string): Html {
 
 /** Heads the page, because the browser opens the answer to a form at its top. */
 function problemsOf({details, kind}: Refusal, language: Language): Html {
-  const problems = new Set(Object.values(details.fields ?? {kind}).map(problem => say(problem, language)));
+  const problems = new Set(
+    Object.values(details.fields ?? {kind}).map(problem => say(problem, language)),
+  );
   return html`<div class="card error" role="alert">
     <strong>${say('server/publicPages:refused', language)}</strong>
     ${[...problems].map(problem => html`<p>${problem}</p>`)}

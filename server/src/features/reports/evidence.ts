@@ -1,15 +1,17 @@
-import {sql} from 'kysely';
+import {sql, type Insertable} from 'kysely';
 import {jsonArrayFrom} from 'kysely/helpers/postgres';
-import type {EvidenceMessage, ReportView} from '#contract/moderation/views';
 import {NO_CONSENTED_ANSWERS} from '#contract/profile/content';
 import {revisionContent, type RevisionContent} from '#contract/profile/views';
+import {EVIDENCE_MESSAGES} from '#contract/reports/evidence';
 import {anyId} from '../../services/database/anyId.ts';
-import type {Tx} from '../../services/database/database.ts';
+import type {Tables, Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {notFound} from '../../services/refusal.ts';
 import {conversationAsEvidence} from '../chat/index.ts';
 import {isShownPhoto} from '../members/index.ts';
-import {presentPrivatePhoto} from '../photos/index.ts';
+import {holdPhotos} from '../photos/index.ts';
+
+type FrozenMessage = Omit<Tables['evidenceMessages'], 'reportId' | 'position'>;
 
 interface FrozenProfile {
   profile: RevisionContent | null;
@@ -17,7 +19,7 @@ interface FrozenProfile {
 }
 
 /** What others see of the member or, where they see nothing, what the member last submitted. */
-export async function freezeProfile(tx: Tx, userId: string): Promise<FrozenProfile> {
+async function freezeProfile(tx: Tx, userId: string): Promise<FrozenProfile> {
   const row = await tx
     .selectFrom('profiles')
     .innerJoin('profileRevisions', join =>
@@ -51,8 +53,8 @@ export async function freezeConversation(
     userId,
     conversationId,
   }: {reporterId: string; userId: string; conversationId: string},
-): Promise<EvidenceMessage[]> {
-  const conversation = await conversationAsEvidence(tx, reporterId, userId);
+): Promise<FrozenMessage[]> {
+  const conversation = await conversationAsEvidence(tx, reporterId, userId, EVIDENCE_MESSAGES);
   if (conversation?.conversationId !== conversationId) throw notFound();
 
   const dateIds = conversation.messages.flatMap(({dateId}) => dateId ?? []);
@@ -69,21 +71,53 @@ export async function freezeConversation(
     fromReported: senderId === userId,
     kind,
     text: dateId ? (wordsOfDate.get(dateId) ?? null) : text,
-    sentAt: new Date(sentAt).toISOString(),
+    sentAt: new Date(sentAt),
   }));
 }
 
-/** The reports of these cases, oldest first, without their authors. */
-export async function reportsIn(deps: Deps, caseIds: string[]): Promise<ReportView[]> {
-  const rows = await deps.db
-    .selectFrom('reports')
-    .select(['id', 'reason', 'text', 'createdAt', 'profile', 'photos', 'messages'])
-    .where(sql<boolean>`case_id = ${anyId(caseIds)}`)
-    .orderBy('createdAt')
-    .execute();
-  return rows.map(row => ({
-    ...row,
-    createdAt: row.createdAt.toISOString(),
-    photos: row.photos.map(photo => presentPrivatePhoto(deps, photo)),
-  }));
+type NewEvidence = Omit<Insertable<Tables['reports']>, 'profile' | 'photos' | 'createdAt'>;
+
+/** Stores a report with the member's profile as it is now. The caller has locked the member. */
+export async function storeReport(
+  tx: Tx,
+  {clock}: Deps,
+  userId: string,
+  report: NewEvidence,
+  messages: FrozenMessage[] = [],
+): Promise<{id: string}> {
+  const {profile, photos} = await freezeProfile(tx, userId);
+  await holdPhotos(
+    tx,
+    photos.map(photo => photo.id),
+    report.caseId,
+  );
+  const {id} = await tx
+    .insertInto('reports')
+    .values({
+      ...report,
+      createdAt: clock.now(),
+      profile: profile && JSON.stringify(profile),
+      photos: JSON.stringify(photos),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  if (messages.length > 0) {
+    await tx
+      .insertInto('evidenceMessages')
+      .values(messages.map((message, position) => ({...message, reportId: id, position})))
+      .execute();
+  }
+  return {id};
+}
+
+/** Does nothing for a report from outside that is tied to nobody, or has its evidence already. */
+export async function freezeForPublicReport(tx: Tx, deps: Deps, caseId: string): Promise<void> {
+  const tied = await tx
+    .selectFrom('publicReports')
+    .innerJoin('cases', 'cases.id', 'publicReports.caseId')
+    .select(['userId', 'reason'])
+    .where('caseId', '=', caseId)
+    .where(sql<boolean>`not exists (select from reports where case_id = ${caseId})`)
+    .executeTakeFirst();
+  if (tied?.userId) await storeReport(tx, deps, tied.userId, {caseId, reason: tied.reason});
 }

@@ -6,6 +6,7 @@ import type {Deps, Job} from '../../services/deps.ts';
 import {limitRate} from '../../services/rateLimit.ts';
 import {say} from '../../services/say.ts';
 import {memberIdIn, openCase} from '../cases/index.ts';
+import {freezeForPublicReport} from './evidence.ts';
 import {isUrgent} from './fileReport.ts';
 
 const BY_IP = {name: 'public-reports-ip', max: 20, windowMs: HOUR_MS};
@@ -25,7 +26,7 @@ export async function receivePublicReport(
       .selectFrom('users')
       .select('id')
       .where('id', '=', memberIdIn(location))
-      .forKeyShare()
+      .forNoKeyUpdate()
       .executeTakeFirst();
     const caseId = await openCase(tx, deps, {
       kind: 'public_report',
@@ -44,6 +45,7 @@ export async function receivePublicReport(
         senderEmail: email,
       })
       .execute();
+    await freezeForPublicReport(tx, deps, caseId);
     if (email) await deps.queue.enqueue(tx, mailSender, {caseId});
   });
 }
@@ -54,11 +56,11 @@ export const mailSender: Job<{caseId: string; outcome?: 'report_upheld' | 'repor
   async run({db, mailer}, {caseId, outcome}) {
     const report = await db
       .selectFrom('publicReports')
-      .select(['senderEmail', 'language'])
+      .select(['senderEmail', 'language', 'reason'])
       .where('caseId', '=', caseId)
       .executeTakeFirst();
     if (!report) return;
-    const {senderEmail, language} = report;
+    const {senderEmail, language, reason} = report;
 
     const {title, effect} = outcome
       ? statementOf({kind: outcome, reason: null, note: null, afterReport: true}, wording =>
@@ -70,6 +72,7 @@ export const mailSender: Job<{caseId: string; outcome?: 'report_upheld' | 'repor
         };
     const paragraphs = [
       effect,
+      `${say('moderationNotices:phrase.yourReport', language)}: ${say(`moderation:reportReason.${reason}`, language)}`,
       `${say('server/reports:reference', language)}: ${caseId}`,
       ...(outcome ? [say('server/reports:redress', language)] : []),
     ];

@@ -10,7 +10,7 @@ declare module '../../services/database/database.ts' {
     reports: {
       id: Generated<string>;
       caseId: string;
-      /** Null once the reporter has left. */
+      /** Null once the reporter has left, and for the evidence of a report from outside. */
       reporterId: string | null;
       clientId: string | null;
       reason: ReportReason;
@@ -18,7 +18,15 @@ declare module '../../services/database/database.ts' {
       createdAt: Date;
       profile: JSONColumnType<RevisionContent | null, string | null>;
       photos: JSONColumnType<{id: string; blurhash: string}[]>;
-      messages: JSONColumnType<EvidenceMessage[]>;
+      /** The name that the reporter saw, by which the outcome reminds them of the report. */
+      knownAs: string | null;
+    };
+
+    /** `position` counts from 0, oldest first, without gaps. */
+    evidenceMessages: Omit<EvidenceMessage, 'sentAt'> & {
+      reportId: string;
+      position: number;
+      sentAt: Date;
     };
 
     publicReports: {

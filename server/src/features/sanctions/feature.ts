@@ -2,11 +2,11 @@ import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {accountCreated, emailChanged, memberDeleting} from '../signals.ts';
 import {forgetFormerMembers, rememberLeaver, rememberOldAddress} from './formerMembers.ts';
-import {warnPartners} from './scamWarnings.ts';
+import {correctWarnings, warnPartners} from './scamWarnings.ts';
 import {recogniseReturner} from './suspension.ts';
 
 export const feature: Feature = {
-  jobs: [warnPartners, forgetFormerMembers],
+  jobs: [warnPartners, correctWarnings, forgetFormerMembers],
   reactions: [
     on(memberDeleting, rememberLeaver),
     on(accountCreated, recogniseReturner),

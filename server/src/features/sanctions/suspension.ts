@@ -99,7 +99,7 @@ export async function lift(tx: Tx, deps: Deps, {userId, moderatorId}: Act): Prom
   if (!present && !former) return false;
 
   await audit(tx, deps, {userId, moderatorId, action: 'suspension_lifted'});
-  await withdrawScamWarnings(tx, userId);
+  await withdrawScamWarnings(tx, deps, userId);
   if (!present) return true;
 
   await withdrawRestrictions(tx, deps, userId, ['suspended'], 'accepted');

@@ -17,7 +17,7 @@ import {notFound, Refusal} from '../../services/refusal.ts';
 import {lockMembers} from '../users/index.ts';
 import {openCase} from '../cases/index.ts';
 import {hasShownPhoto} from '../members/index.ts';
-import {acceptImage} from '../photos/index.ts';
+import {acceptImage, hashAsBits} from '../photos/index.ts';
 
 // Without a limit, one could draw until the pose fits a photo of somebody else.
 const DRAWS = {name: 'poses', max: POSES_PER_DAY, windowMs: DAY_MS};
@@ -99,7 +99,7 @@ export async function receiveSelfie(
 ): Promise<VerificationView> {
   // Once before the costly decoding, and again under the lock.
   await requireUnusedPose(deps.db, deps, userId, poseId);
-  const {files} = await acceptImage(bytes);
+  const {files, perceptualHash} = await acceptImage(bytes);
 
   return deps.db.transaction().execute(async tx => {
     await lockMembers(tx, userId);
@@ -108,6 +108,10 @@ export async function receiveSelfie(
       .updateTable('verifications')
       .set({selfie: Buffer.from(files.full), sentAt: deps.clock.now()})
       .where('userId', '=', userId)
+      .execute();
+    await tx
+      .insertInto('selfieHashes')
+      .values({userId, perceptualHash: hashAsBits(perceptualHash), sentAt: deps.clock.now()})
       .execute();
     await openCase(tx, deps, {kind: 'verification', userId});
     return {status: 'pending'};

@@ -9,6 +9,10 @@ export const forgetSelfies: Job = {
   name: 'selfies.forget',
   cron: '40 3 * * *',
   async run(deps) {
+    await deps.db
+      .deleteFrom('selfieHashes')
+      .where('sentAt', '<', retentionCutoff(deps, 'selfieHashes'))
+      .execute();
     const stale = await deps.db
       .selectFrom('verifications')
       .select('userId')
@@ -33,7 +37,13 @@ export const feature: Feature = {
       .select(['pose', 'sentAt', 'refusedFor'])
       .where('userId', '=', userId)
       .executeTakeFirst();
-    return {verification: attempt ?? null};
+    const selfieHashes = await db
+      .selectFrom('selfieHashes')
+      .select(['perceptualHash', 'sentAt'])
+      .where('userId', '=', userId)
+      .orderBy('sentAt')
+      .execute();
+    return {verification: attempt ?? null, selfieHashes};
   },
 
   async exportFiles({db}, userId) {

@@ -1,2 +1,3 @@
 export {drawPoseFor, receiveSelfie, verificationOf} from './attempts.ts';
 export {decideSelfie, selfieToReview} from './review.ts';
+export {accountsWithSameSelfie} from './reuse.ts';

@@ -1,3 +1,4 @@
+import type {Generated} from 'kysely';
 import type {SelfieReason} from '#contract/moderation/reasons';
 import type {Pose} from '#contract/verification/endpoints';
 
@@ -14,5 +15,8 @@ declare module '../../services/database/database.ts' {
       sentAt: Date | null;
       refusedFor: SelfieReason | null;
     };
+
+    /** All that outlasts a selfie: 64 bits that match a copy of the picture, and no other of the face. */
+    selfieHashes: {id: Generated<string>; userId: string; perceptualHash: string; sentAt: Date};
   }
 }

@@ -7,6 +7,7 @@ import {useTexts} from '../../../hooks';
 import {chat} from '../store';
 import {isReachable, type ThreadSummary} from '../state/thread';
 import {useOutbox, useThread, useThreadFailure} from '../hooks';
+import {BlockedNotice, useBlock} from '../../blocks';
 import {useMemberName} from '../../members';
 import {ScamSuspensionWarning} from '../../scams';
 import {Activity} from './Activity';
@@ -46,6 +47,8 @@ export function Conversation({userId, draft, inserts}: ConversationProps): React
   const navigation = useNavigation<{setParams(params: {draft: undefined}): void}>();
   const thread = useThread(userId);
   const error = useThreadFailure(userId);
+  const blocks = useTexts('blocks');
+  const {blocked} = useBlock(thread?.partner.state === 'unavailable' ? userId : null);
 
   useEffect(() => chat.enter(userId), [userId]);
   useEffect(() => {
@@ -63,6 +66,14 @@ export function Conversation({userId, draft, inserts}: ConversationProps): React
         ) : (
           <Spinner />
         )}
+      </Screen>
+    );
+  }
+  if (blocked) {
+    return (
+      <Screen title={blocks('blockedMember')}>
+        <ScamSuspensionWarning userId={userId} />
+        <BlockedNotice userId={userId} />
       </Screen>
     );
   }

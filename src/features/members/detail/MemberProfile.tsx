@@ -14,9 +14,11 @@ interface MemberProfileProps {
   userId: string;
   /** Round buttons of other features, over the photo. */
   actions: (member: MemberCard) => ReactNode;
+  /** Lets another feature replace the notice that the member is unavailable. */
+  explainAbsence: (notice: ReactNode) => ReactNode;
 }
 
-export function MemberProfile({userId, actions}: MemberProfileProps): ReactNode {
+export function MemberProfile({userId, actions, explainAbsence}: MemberProfileProps): ReactNode {
   const t = useTexts('memberDetail');
   const {openTab} = useNavigate();
   const {data, error, isFetching, refetch} = useQuery(
@@ -31,12 +33,14 @@ export function MemberProfile({userId, actions}: MemberProfileProps): ReactNode 
   return (
     <Screen title={t('title')}>
       {error?.code === commonErrors.unavailable.code ? (
-        <EmptyState
-          icon={UserRoundX}
-          title={error.message}
-          message={t('unavailableHint')}
-          action={{label: t('openDiscover'), onPress: () => openTab('Discover')}}
-        />
+        explainAbsence(
+          <EmptyState
+            icon={UserRoundX}
+            title={error.message}
+            message={t('unavailableHint')}
+            action={{label: t('openDiscover'), onPress: () => openTab('Discover')}}
+          />,
+        )
       ) : error ? (
         <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
       ) : (

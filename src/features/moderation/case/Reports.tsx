@@ -1,28 +1,40 @@
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
-import type {EvidenceMessage, ReportView} from '#contract/moderation/views';
+import type {ReportView} from '#contract/moderation/views';
+import {listEarlierMessages} from '#contract/reports/evidence';
 import {
   Button,
   Card,
   Column,
   Divider,
+  FieldError,
   makeStyles,
   radius,
   Row,
   space,
   Text,
 } from '../../../components';
-import {useFormats, useSay, useTexts} from '../../../hooks';
+import {useFormats, useList, useSay, useTexts} from '../../../hooks';
 import {Photos} from './Photos';
 import {ProfileFacts} from './ProfileFacts';
 
-const MESSAGES_AT_A_TIME = 40;
-
-function Transcript({messages}: {messages: EvidenceMessage[]}) {
+function Transcript({report: {id, messages, earlierMessages}}: {report: ReportView}) {
   const t = useTexts('moderationCase');
   const styles = useStyles();
   const formats = useFormats();
-  const [hidden, setHidden] = useState(Math.max(0, messages.length - MESSAGES_AT_A_TIME));
+  const [asked, setAsked] = useState(false);
+  const earlier = useList(
+    listEarlierMessages,
+    asked ? {params: {id}, query: {before: earlierMessages}} : null,
+  );
+  const loaded = [...(earlier.items ?? [])].reverse();
+  const hidden = earlierMessages - loaded.length;
+
+  function showEarlier() {
+    if (!asked) setAsked(true);
+    else if (earlier.items) earlier.loadMore();
+    else earlier.refresh();
+  }
 
   return (
     <Column gap="sm">
@@ -34,10 +46,12 @@ function Transcript({messages}: {messages: EvidenceMessage[]}) {
           compact
           variant="quiet"
           label={t('earlier', {hidden})}
-          onPress={() => setHidden(Math.max(0, hidden - MESSAGES_AT_A_TIME))}
+          busy={earlier.isFetching}
+          onPress={showEarlier}
         />
       )}
-      {messages.slice(hidden).map(({fromReported, kind, text, sentAt}, index) => (
+      {earlier.error && <FieldError message={earlier.error.message} />}
+      {[...loaded, ...messages].map(({fromReported, kind, text, sentAt}, index) => (
         <View
           key={hidden + index}
           style={[styles.bubble, fromReported ? styles.reported : styles.reporter]}
@@ -58,8 +72,9 @@ function ReportCard({report, isFirst}: {report: ReportView; isFirst: boolean}) {
   const t = useTexts('moderationCase');
   const say = useSay();
   const formats = useFormats();
-  const {reason, text, createdAt, messages, profile, photos} = report;
-  const [showsProfile, setShowsProfile] = useState(isFirst && messages.length === 0);
+  const {reason, text, createdAt, messages, earlierMessages, profile, photos} = report;
+  const hasConversation = messages.length + earlierMessages > 0;
+  const [showsProfile, setShowsProfile] = useState(isFirst && !hasConversation);
 
   return (
     <Card>
@@ -72,10 +87,10 @@ function ReportCard({report, isFirst}: {report: ReportView; isFirst: boolean}) {
         </Text>
       </Row>
       {!!text && <Text selectable>{text}</Text>}
-      {messages.length > 0 && (
+      {hasConversation && (
         <>
           <Divider />
-          <Transcript messages={messages} />
+          <Transcript report={report} />
         </>
       )}
       {profile && showsProfile && (

@@ -2,19 +2,26 @@ import Radar from 'lucide-react-native/icons/radar';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {MemberFile} from '#contract/moderation/views';
-import {Banner, Photo, Row, space, Text, Touchable} from '../../../components';
+import {Banner, Button, Photo, Row, space, Text, Touchable} from '../../../components';
 import {useNavigate, useTexts} from '../../../hooks';
 
 export function WarningSigns({member: {signals, photos}}: {member: MemberFile}): ReactNode {
   const t = useTexts('moderationMember');
+  const reports = useTexts('reports');
   const {open} = useNavigate();
   if (signals.length === 0) return null;
 
   const matches = signals.filter(sign => sign.kind === 'similar_photo');
+  const sameSelfie = signals.flatMap(sign =>
+    sign.kind === 'reused_selfie' ? sign.otherUserIds : [],
+  );
   const sentences = signals.flatMap(sign => {
     if (sign.kind === 'pasted_opener') return t(sign.kind, {count: sign.recipients});
     if (sign.kind === 'contact_details')
       return t(sign.kind, {found: sign.found.map(kind => t(kind)).join(', ')});
+    if (sign.kind === 'throwaway_address')
+      return reports('sign.throwaway_address', {domain: sign.domain});
+    if (sign.kind === 'reused_selfie') return reports('sign.reused_selfie');
     return sign.kind === 'rejoined' ? t(sign.kind) : [];
   });
   if (matches.length > 0) sentences.push(t('similar_photo'));
@@ -41,6 +48,15 @@ export function WarningSigns({member: {signals, photos}}: {member: MemberFile}):
             </Touchable>
           );
         })}
+        {sameSelfie.map((userId, at) => (
+          <Button
+            key={userId}
+            compact
+            variant="secondary"
+            label={reports('sign.sameSelfieAccount', {number: at + 1})}
+            onPress={() => open('ModerationMember', {userId})}
+          />
+        ))}
       </Row>
     </Banner>
   );
