@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
-import {DAY_MS, HOUR_MS, warsawDate} from '#contract/common/calendar';
+import {DAY_MS, warsawDate} from '#contract/common/calendar';
 import {blockMember} from '#contract/blocks/endpoints';
 import {acceptedDate} from '../server/test/support/dating.ts';
 import {button} from './support/screens.ts';
@@ -95,7 +95,6 @@ test('a trusted person follows a date, and only a mutual yes is revealed afterwa
   await trusted.reload();
   await expect(trusted.getByRole('status')).toContainText('The check-in is overdue');
   await expectAccessible(trusted);
-  await olaPage.clock.setSystemTime(Date.now() + 6 * HOUR_MS);
   await olaPage.reload();
   await expect(button(olaPage, 'I’m safe')).toBeInViewport();
   await olaPage.context().setOffline(true);

@@ -69,6 +69,8 @@ export const noticeErrors = defineErrors('moderationNotices', {
   appeal_not_possible: {status: 409},
 });
 
+export const UNREAD_COUNTED = 100;
+
 export const listNotices = endpoint({
   method: 'GET',
   path: '/notices',
@@ -76,7 +78,12 @@ export const listNotices = endpoint({
   access: 'activeAccount',
   about: ['notices'],
   query: pageQuery,
-  response: pageOf(noticeView),
+  response: pageOf(noticeView).extend({
+    unread: z
+      .number()
+      .optional()
+      .describe(`On the first page: how many are unread, up to ${UNREAD_COUNTED}`),
+  }),
   errors: [commonErrors.invalid_cursor],
 });
 

@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useRef, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import type {ListState} from '../hooks';
 import {useTexts} from '../hooks';
@@ -48,7 +48,13 @@ export function PagedList<Item>({
   const colors = useColors();
   const scroller = useRef<FlashListRef<Item>>(null);
   useScrollToTop(scroller);
-  const {items, error, refresh} = list;
+  const {items, error, refresh, identity} = list;
+
+  const shown = useRef(identity);
+  useEffect(() => {
+    if (shown.current !== identity) scroller.current?.scrollToOffset({offset: 0, animated: false});
+    shown.current = identity;
+  }, [identity]);
 
   function whenEmpty() {
     if (items) return empty;

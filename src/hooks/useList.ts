@@ -3,7 +3,7 @@ import {useEffect, useMemo, useState} from 'react';
 import type {Endpoint, OutputOf} from '#contract/common/endpoint';
 import {commonErrors} from '#contract/common/errors';
 import type {ApiError, ItemOf} from '../services/http';
-import {api, isLong, type ListRequest} from '../services/http/api';
+import {api, isLong, rankings, type ListRequest} from '../services/http/api';
 import {requestOf} from '../services/http/client';
 import {isRefusal, useKeptCopy} from './useKeptCopy';
 import type {ReadArgs} from './useQuery';
@@ -21,12 +21,16 @@ export interface ListState<Item> {
   loadMore: () => void;
   /** Starts again from the first page. */
   refresh: () => void;
+  /** Changes when this becomes another list, which opens at its top. */
+  identity?: string;
 }
 
 export interface List<E extends Endpoint> extends ListState<ItemOf<E>> {
   /** For what an answer carries beside its items. */
   firstPage: OutputOf<E> | undefined;
   isFetching: boolean;
+  /** The items are all that there is. */
+  isWhole: boolean;
 }
 
 function listRequestOf(endpoint: Endpoint, input: object | undefined): ListRequest {
@@ -37,7 +41,7 @@ function listRequestOf(endpoint: Endpoint, input: object | undefined): ListReque
 /** Reads an endpoint that answers `{items, nextCursor}`, page after page. */
 export function useList<E extends Endpoint>(
   endpoint: E,
-  ...[input, {keep, holdPrevious} = {}]: ReadArgs<E>
+  ...[input, {keep, holdPrevious, pollMs} = {}]: ReadArgs<E>
 ): List<E> {
   const request = input === null ? null : listRequestOf(endpoint, input);
   const {ranked = false} = endpoint;
@@ -48,6 +52,8 @@ export function useList<E extends Endpoint>(
   const result = usePages(request ?? skipToken, {
     refetchOnFocus: ranked && !keepsPlace,
     refetchOnReconnect: !keepsPlace,
+    pollingInterval: pollMs,
+    skipPollingIfUnfocused: true,
   });
   if (keepsPlace !== (ranked && isLong(result.currentData?.pages))) setKeepsPlace(!keepsPlace);
   useReconnect(() => {
@@ -71,7 +77,11 @@ export function useList<E extends Endpoint>(
     if (lapsed) void refetch({refetchCachedPages: false});
   }, [lapsed, refetch]);
 
+  const ranking = rankings.useValue(count => ranked && count);
+
   return {
+    identity: JSON.stringify([request, ranking]),
+    isWhole: pages?.at(-1)?.nextCursor === null,
     items: useMemo(() => pages?.flatMap(page => page.items as ItemOf<E>[]), [pages]),
     firstPage: pages?.[0] as OutputOf<E> | undefined,
     error: lapsed ? undefined : error,

@@ -7,6 +7,8 @@ import {requestOf} from '../services/http/client';
 import {isRefusal, useKeptCopy} from './useKeptCopy';
 
 export interface ReadOptions {
+  /** Asks again this often while the app is in front, where no event can bring the news. */
+  pollMs?: number;
   /** How many answers of this endpoint to keep on the device, for offline use and a fast start. */
   keep?: number;
   /** Goes on showing the last answer while the one for a new input loads. */
@@ -30,10 +32,14 @@ export interface Query<Data> {
 /** Reads an endpoint, again on every mount, reconnection and return to the foreground. */
 export function useQuery<E extends Endpoint>(
   endpoint: E,
-  ...[input, {keep, holdPrevious} = {}]: ReadArgs<E>
+  ...[input, {keep, holdPrevious, pollMs} = {}]: ReadArgs<E>
 ): Query<OutputOf<E>> {
   const request = input === null ? null : requestOf(endpoint, input);
-  const result = api.useReadQuery(request ?? skipToken, {refetchOnFocus: true});
+  const result = api.useReadQuery(request ?? skipToken, {
+    refetchOnFocus: true,
+    pollingInterval: pollMs,
+    skipPollingIfUnfocused: true,
+  });
   const {isFetching, isUninitialized, refetch} = result;
   const error = result.error as ApiError | undefined;
   const refused = isRefusal(error);

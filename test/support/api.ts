@@ -1,6 +1,6 @@
 import {AxiosError, type AxiosResponse, type InternalAxiosRequestConfig} from 'axios';
 import {getDelivery} from '#contract/chat/endpoints';
-import {API_PREFIX, type Endpoint, type OutputOf} from '#contract/common/endpoint';
+import {API_PREFIX, HEADERS, type Endpoint, type OutputOf} from '#contract/common/endpoint';
 import {commonErrors, type ErrorKind} from '#contract/common/errors';
 import {getHealth} from '#contract/system/endpoints';
 import {http} from '../../src/services/http/transport';
@@ -15,11 +15,14 @@ export interface SeenRequest {
 }
 
 class Refusal {
-  constructor(readonly kind: ErrorKind | null) {}
+  constructor(
+    readonly kind: ErrorKind | null,
+    readonly retryAt?: string,
+  ) {}
 }
 
 /** Answer with this to have the server refuse. */
-export const refuse = (kind: ErrorKind): Refusal => new Refusal(kind);
+export const refuse = (kind: ErrorKind, retryAt?: string): Refusal => new Refusal(kind, retryAt);
 /** Answer with this to have no response arrive. */
 export const NO_RESPONSE = new Refusal(null);
 
@@ -32,6 +35,12 @@ interface Route {
 }
 
 let routes: Route[] = [];
+let deviceAheadMs = 0;
+
+/** Sets the server's clock this far behind the device's. */
+export function makeDeviceFast(ms: number): void {
+  deviceAheadMs = ms;
+}
 
 /** Answers an endpoint in place of the server, and returns a list that fills with its requests. */
 export function serve<E extends Endpoint>(
@@ -70,7 +79,7 @@ async function respond(config: InternalAxiosRequestConfig): Promise<AxiosRespons
     status,
     data: body,
     statusText: '',
-    headers: {},
+    headers: {[HEADERS.serverTime]: new Date(Date.now() - deviceAheadMs).toISOString()},
     config,
   });
 
@@ -79,14 +88,17 @@ async function respond(config: InternalAxiosRequestConfig): Promise<AxiosRespons
     const schema = route?.endpoint.response;
     return schema ? response(200, schema.parse(answer)) : response(204, '');
   }
-  const {kind} = answer;
-  const refusal = kind ? response(kind.status, {code: kind.code, message: say(kind)}) : undefined;
+  const {kind, retryAt} = answer;
+  const refusal = kind
+    ? response(kind.status, {code: kind.code, message: say(kind), retryAt})
+    : undefined;
   throw new AxiosError('Refused', undefined, config, undefined, refusal);
 }
 
 /** Forgets all answers. An endpoint without one answers 404. */
 export function resetApi(): void {
   routes = [];
+  deviceAheadMs = 0;
   // The app repeats these two on timers, and an answer would end an outage behind a test's back.
   serve(getHealth, NO_RESPONSE);
   serve(getDelivery, {tencent: null});

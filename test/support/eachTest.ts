@@ -5,16 +5,11 @@ import {endSession, signOutTokens} from '../../src/services/session';
 import {persistor, sessionClosed, store} from '../../src/services/store';
 import {resetApi} from './api';
 import {speak} from './language';
+import {SilentSocket} from './socket';
 
 // A page is compiled when a test first opens it.
 configure({asyncUtilTimeout: 15_000});
 
-/** The app's socket, which never connects here. */
-class SilentSocket {
-  addEventListener() {}
-  send() {}
-  close() {}
-}
 Object.assign(globalThis, {WebSocket: SilentSocket});
 
 beforeAll(

@@ -6,6 +6,7 @@ import {
   markNoticesRead,
 } from '#contract/moderationNotices/endpoints';
 import {
+  countUnread,
   fileAppeal,
   listNoticesOf,
   markRead,
@@ -15,7 +16,10 @@ import {
 import {handle} from '../services/http/route.ts';
 
 export const routes = [
-  handle(listNotices, ({deps, caller, query}) => listNoticesOf(deps, caller.userId, query.cursor)),
+  handle(listNotices, async ({deps, caller, query}) => ({
+    ...(await listNoticesOf(deps, caller.userId, query.cursor)),
+    unread: query.cursor ? undefined : await countUnread(deps, caller.userId),
+  })),
   handle(markNoticesRead, ({deps, caller, body}) => markRead(deps, caller.userId, body.ids)),
   handle(appealNotice, ({deps, caller, params, body}) =>
     fileAppeal(deps, caller.userId, params.id, body.text),

@@ -61,7 +61,7 @@ test('a block tells the other member nothing, and blocking back reveals no name'
 
   await expect
     .poll(() => events.filter(({type}) => type === 'friendship.changed'))
-    .toEqual([{type: 'friendship.changed', data: {userId: ewa.id}}]);
+    .toEqual([{type: 'friendship.changed', data: {userId: ewa.id}, changes: ['friends']}]);
   expect((await jan.call(listBlocks)).items).toMatchObject([
     {member: {state: 'unavailable', displayName: null, photo: null}},
   ]);

@@ -3,7 +3,7 @@ import {coinErrors} from '#contract/billing/errors';
 import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
 import {acceptDate, listDates, proposeDate} from '#contract/dates/endpoints';
 import type {DateView} from '#contract/dates/views';
-import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
+import {makeDeviceFast, NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {JAN_ID} from '../../../test/support/fixtures';
 import {happen} from '../../../test/support/phone';
 import {openPicker} from '../../../test/support/pickers';
@@ -89,4 +89,13 @@ test('accepting a pending proposal says where it went', async () => {
   await userEvent.press(await screen.findByRole('button', {name: 'Accept'}));
 
   expect(await screen.findByText('Added to your upcoming dates')).toBeOnTheScreen();
+});
+
+test('a device whose clock is 5 hours fast still offers Accept', async () => {
+  makeDeviceFast(5 * HOUR_MS);
+  const items = [proposalAt('The tea room', -2 * HOUR_MS)];
+  serve(listDates, ({query}) => ({items: query?.tab === 'pending' ? items : [], nextCursor: null}));
+  await renderApp({path: 'dates'});
+
+  expect(await screen.findByRole('button', {name: 'Accept'})).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {coinErrors} from '#contract/billing/errors';
 import {commonErrors} from '#contract/common/errors';
 import {textRule} from '#contract/common/text';
@@ -6,8 +6,10 @@ import {proposeDate} from '#contract/dates/endpoints';
 import {NOTE_LENGTH, PLACE_LENGTH, startRule} from '#contract/dates/rules';
 import type {DateView} from '#contract/dates/views';
 import {useForm, useNavigate, type Form} from '../../hooks';
+import {serverNow} from '../../services/clock';
 import {call} from '../../services/http';
 import {randomId} from '../../services/ids';
+import {useMe} from '../auth';
 
 const USUAL_HOUR = 18;
 
@@ -20,7 +22,7 @@ interface Proposal {
 
 /** Counted in calendar days, so that the hour survives a change of the clocks. */
 function firstSuggestion(countered: DateView | undefined): Proposal {
-  const startsAt = new Date(countered?.startsAt ?? Date.now());
+  const startsAt = new Date(countered?.startsAt ?? serverNow());
   startsAt.setDate(startsAt.getDate() + 1);
   if (!countered) startsAt.setHours(USUAL_HOUR, 0, 0, 0);
   return {startsAt, place: countered?.place ?? '', note: '', highlighted: false};
@@ -31,11 +33,11 @@ export function useProposalForm(recipientId: string, countered?: DateView): Form
   const [initialValues] = useState(() => firstSuggestion(countered));
   const attempt = useRef<{values: Proposal; clientId: string}>(undefined);
 
-  return useForm({
+  const form = useForm({
     keptAs: `proposal:${countered?.id ?? recipientId}`,
     initialValues,
     rules: {
-      startsAt: startsAt => startRule(new Date())(startsAt),
+      startsAt: startsAt => startRule(serverNow())(startsAt),
       place: textRule(PLACE_LENGTH),
       note: textRule(NOTE_LENGTH),
     },
@@ -54,4 +56,10 @@ export function useProposalForm(recipientId: string, countered?: DateView): Form
       return tooFewCoins ? {...error, fields: {highlighted: error.message}} : error;
     },
   });
+
+  // "Not enough coins" was said of another balance.
+  const {coins} = useMe();
+  const {setFieldError} = form;
+  useEffect(() => setFieldError('highlighted', undefined), [coins, setFieldError]);
+  return form;
 }

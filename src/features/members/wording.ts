@@ -2,6 +2,7 @@ import {useCallback} from 'react';
 import {DAY_MS, warsawDate} from '#contract/common/calendar';
 import type {MemberCard, MemberRef} from '#contract/members/views';
 import {useTexts} from '../../hooks';
+import {serverNow} from '../../services/clock';
 
 const RECENT_DAYS = 31;
 
@@ -20,7 +21,7 @@ export function useInCommon({score}: Pick<MemberCard, 'score'>): string {
 }
 
 function daysSince(day: string): number {
-  return (Date.parse(warsawDate(new Date())) - Date.parse(day)) / DAY_MS;
+  return (Date.parse(warsawDate(serverNow())) - Date.parse(day)) / DAY_MS;
 }
 
 /** "active yesterday", or null for a member who hides it. */

@@ -10,6 +10,9 @@ import {DeleteAccountButton, ExportDataButton} from '../account';
 import {useSignOut} from '../auth';
 import {NoticeCard} from './NoticeCard';
 
+/** A suspended account has no socket to bring the answer to its appeal. */
+const ASK_EVERY_MS = 30_000;
+
 function Statement({notice, appealAnswer}: SuspensionView) {
   const t = useTexts('moderationNotices');
   const {open} = useNavigate();
@@ -31,7 +34,7 @@ function Statement({notice, appealAnswer}: SuspensionView) {
 export function Suspension(): ReactNode {
   const t = useTexts('moderationNotices');
   const {label, signOut} = useSignOut();
-  const suspension = useQuery(getSuspension);
+  const suspension = useQuery(getSuspension, {}, {pollMs: ASK_EVERY_MS});
 
   if (suspension.error?.code === commonErrors.unauthorized.code) {
     return (

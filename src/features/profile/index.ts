@@ -8,5 +8,6 @@ export {LifePlansInvitation} from './LifePlansInvitation';
 export {PrivacySwitches, ProfileSwitch} from './PrivacySwitches';
 export {ReviewBanner} from './ReviewBanner';
 export {saveProfile} from './saveProfile';
+export {LateEdits} from './setup/LateEdits';
 export {SetupWizard} from './setup/SetupWizard';
 export {useSoughtGenders} from './useSoughtGenders';

@@ -1,4 +1,4 @@
-import type {ProfilePart} from '../../features/profile';
+import {LateEdits, type ProfilePart} from '../../features/profile';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
@@ -20,4 +20,5 @@ export const profile: Area = {
       page: () => import('../../pages/EditProfilePage'),
     },
   },
+  background: [{access: 'member', component: LateEdits}],
 };

@@ -1,7 +1,8 @@
+import {createSlice} from '@reduxjs/toolkit';
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import type {Page} from '#contract/common/endpoint';
 import {session} from '../session';
-import {middleware, rootReducer, store} from '../store';
+import {addSlice, middleware, rootReducer, store} from '../store';
 import {send} from './client';
 import type {ApiError, ApiRequest} from './types';
 
@@ -66,6 +67,13 @@ session.watch(
   () => store.dispatch(api.util.resetApiState()),
 );
 
+/** How often the ranking has changed. Each time, ranked lists start again. */
+export const rankings = addSlice(
+  createSlice({name: 'rankings', initialState: 0, reducers: {changed: count => count + 1}}),
+  {lifetime: 'memory'},
+);
+
 export function invalidate(subjects: readonly string[]): void {
+  if (subjects.includes('ranking')) rankings.actions.changed();
   if (subjects.length > 0) store.dispatch(api.util.invalidateTags(tagsOf(subjects)));
 }

@@ -5,7 +5,7 @@ import {store} from '../store';
 import {api} from './api';
 import {transmit} from './transport';
 
-const {onOnline, onFocus} = api.internalActions;
+const {onOnline, onFocus, onFocusLost} = api.internalActions;
 
 function askHealth() {
   return transmit(
@@ -19,7 +19,7 @@ export function keepDataFresh(): () => void {
   const stopReloading = onConnectivityChange(online => online && store.dispatch(onOnline()));
   const stopWatching = watchConnectivity(askHealth);
   const appState = AppState.addEventListener('change', state => {
-    if (state === 'active') store.dispatch(onFocus());
+    store.dispatch(state === 'active' ? onFocus() : onFocusLost());
   });
   return () => {
     stopReloading();

@@ -1,9 +1,11 @@
 import axios, {isAxiosError, isCancel, type AxiosRequestConfig} from 'axios';
-import type {Endpoint} from '#contract/common/endpoint';
+import {MINUTE_MS} from '#contract/common/calendar';
+import {HEADERS, type Endpoint} from '#contract/common/endpoint';
 import {commonErrors, errorBody, type ErrorBody} from '#contract/common/errors';
 import {APP_STORE_HEADER, APP_VERSION_HEADER, RELEASE} from '#contract/system/release';
+import {learnServerTime, serverNow} from '../clock';
 import {startAttempt} from '../connectivity';
-import {currentLanguage, say} from '../i18n';
+import {currentLanguage, formatsFor, say} from '../i18n';
 import {apiOrigin} from '../device';
 import {knownPartOf, updateDemand} from '../updates';
 import type {ApiError, ApiRequest, CallOptions, Result} from './types';
@@ -18,12 +20,22 @@ export function localError(
   return {status: 0, code, message: say(`common:localErrors.${code}`)};
 }
 
-function errorOf(thrown: unknown): ApiError {
+/** Only the device knows the member's time zone, so the server leaves this sentence to it. */
+function whenItLifts(retryAt: string): string {
+  const {day, time, dayAndTime} = formatsFor(currentLanguage());
+  const moment = new Date(Math.ceil(Date.parse(retryAt) / MINUTE_MS) * MINUTE_MS);
+  return day(moment) === day(serverNow())
+    ? say({key: 'common:limitLifts.today', values: {time: time(moment)}})
+    : say({key: 'common:limitLifts.later', values: {when: dayAndTime(moment)}});
+}
+
+function errorOf(thrown: unknown, sentAt: number): ApiError {
   if (isCancel(thrown)) return localError('cancelled');
   if (!isAxiosError(thrown)) throw thrown;
   if (!thrown.response) return localError('offline');
 
   const {status, data, headers} = thrown.response;
+  learnServerTime(headers[HEADERS.serverTime], sentAt);
   // A proxy in front of the server answers in words of its own.
   const {service_unavailable: unexplained} = commonErrors;
   const body: ErrorBody = errorBody.safeParse(data).data ?? {
@@ -35,7 +47,8 @@ function errorOf(thrown: unknown): ApiError {
   }
   // The API's summary of wrong fields names them as the code does.
   const message = Object.values(body.fields ?? {}).join(' ') || body.message;
-  return {...body, message, status};
+  const lifts = body.retryAt ? ` ${whenItLifts(body.retryAt)}` : '';
+  return {...body, message: message + lifts, status};
 }
 
 // A request is plain data, so that it can be a cache key. Its answer's schema waits here.
@@ -79,6 +92,7 @@ export async function transmit<Data>(
   options: CallOptions = {},
 ): Promise<Result<Data>> {
   const reportAnswered = startAttempt();
+  const sentAt = Date.now();
   try {
     const response = await http.request<Data>({
       method,
@@ -97,10 +111,11 @@ export async function transmit<Data>(
       ...uploadOf(options),
       ...(options.binary && DOWNLOAD),
     });
+    learnServerTime(response.headers[HEADERS.serverTime], sentAt);
     reportAnswered(true);
     return resultOf(route, response.status === 204 ? undefined : response.data);
   } catch (thrown) {
-    const error = errorOf(thrown);
+    const error = errorOf(thrown, sentAt);
     if (error.code !== 'cancelled') reportAnswered(error.code !== 'offline');
     return {error};
   }

@@ -10,3 +10,4 @@ export {
   type NoticeRow,
 } from './readNotices.ts';
 export {sendNotice} from './sendNotice.ts';
+export {countUnread} from './countUnread.ts';

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import {useEffect, type ReactNode} from 'react';
 import {commonErrors} from '#contract/common/errors';
 import {Banner, Button, FieldError, Text} from '../../../components';
-import {useFormats, useNavigate, useOnline, useTexts} from '../../../hooks';
+import {useNavigate, useOnline, useTexts} from '../../../hooks';
 import {refresh} from '../../../services/http';
 import {chat} from '../store';
 import {useDeliveryStatus, useSetback} from '../hooks';
@@ -17,7 +17,6 @@ import {useClosure} from './useClosure';
 /** Why the last message came back, beside the text that it was. */
 function Setback({partnerId}: {partnerId: string}) {
   const t = useTexts('chat');
-  const formats = useFormats();
   const navigate = useNavigate();
   const setback = useSetback(partnerId);
   const needsPremium = setback?.code === commonErrors.premium_required.code;
@@ -30,9 +29,8 @@ function Setback({partnerId}: {partnerId: string}) {
   }, [needsPremium, navigate, partnerId]);
 
   if (!setback) return null;
-  const {code, message, retryAt} = setback;
-  const wait = retryAt ? ` ${t('limitEnds', {when: formats.dayAndTime(retryAt)})}` : '';
-  return <FieldError message={code === 'offline' ? t('notSent') : message + wait} />;
+  const {code, message} = setback;
+  return <FieldError message={code === 'offline' ? t('notSent') : message} />;
 }
 
 function Note({children}: {children: string}) {

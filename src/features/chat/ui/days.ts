@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 import {useFormats, useTexts} from '../../../hooks';
+import {serverNow} from '../../../services/clock';
 
 /** By the device's own calendar. */
 export function isSameDay(one: Date | string, other: Date | string): boolean {
@@ -7,7 +8,7 @@ export function isSameDay(one: Date | string, other: Date | string): boolean {
 }
 
 function ageOf(moment: string): 'today' | 'yesterday' | 'thisYear' | 'older' {
-  const now = new Date();
+  const now = serverNow();
   if (isSameDay(moment, now)) return 'today';
   const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
   if (isSameDay(moment, yesterday)) return 'yesterday';

@@ -13,6 +13,7 @@ import {
   useToast,
 } from '../../../components';
 import {useList, useTexts} from '../../../hooks';
+import {refresh} from '../../../services/http';
 import {LifePlansInvitation, saveProfile} from '../../profile';
 import {useProfile} from '../../auth';
 import {MemberList} from './MemberList';
@@ -38,7 +39,14 @@ export function Discover({children}: {children: ReactNode}): ReactNode {
   const {maxDistanceKm: km, paused} = useProfile();
   const [order, setOrder] = useState<DiscoverOrder>('best');
   const [choosing, setChoosing] = useState(false);
-  const list = useList(discover, {query: {order}}, {keep: DISCOVER_ORDERS.length});
+  const members = useList(discover, {query: {order}}, {keep: DISCOVER_ORDERS.length});
+  const list = {
+    ...members,
+    refresh() {
+      members.refresh();
+      refresh('introductions', 'me');
+    },
+  };
   const why = list.firstPage?.empty ?? {reason: 'nobody_yet', count: 0};
   const choosePreferences = () => setChoosing(true);
 

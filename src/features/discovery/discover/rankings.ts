@@ -1,6 +1,8 @@
 import {useEffect, useRef} from 'react';
+import {listBlocks} from '#contract/blocks/endpoints';
 import {CHOICE_FIELDS} from '#contract/discovery/choices';
-import {refresh} from '../../../services/http';
+import {useCatchUp} from '../../../hooks';
+import {applyChange, call, refresh} from '../../../services/http';
 import {useProfile} from '../../auth';
 
 const RANKED_BY = [
@@ -16,6 +18,12 @@ const RANKED_BY = [
   'maxDistanceKm',
 ] as const;
 
+/** A long list is not reloaded on return, so it would keep whom another device blocked meanwhile. */
+async function dropBlocked() {
+  const {data} = await call(listBlocks);
+  for (const {member} of data?.items ?? []) applyChange([], member.userId);
+}
+
 /** Ranks again when the member changes anything that scores or filters are worked out from. */
 export function RankingUpdates(): null {
   const profile = useProfile();
@@ -26,5 +34,6 @@ export function RankingUpdates(): null {
     if (ranked.current !== basis) refresh('ranking');
     ranked.current = basis;
   }, [basis]);
+  useCatchUp(() => void dropBlocked());
   return null;
 }

@@ -102,15 +102,18 @@ const Results = memo(function Results({body, tally, recount}: ResultsProps) {
       recount();
     },
   };
+  // The tally is asked for apart from the list, and must never contradict it.
+  const shown = found.items?.length ?? 0;
+  const count = found.isWhole ? shown : tally && Math.max(tally.count, shown);
   const header = (
     <>
       <ActiveFilters />
       <Row gap="none">
         <Row grow wrap gap="none" justify="space-between">
           <StatusText variant="bodyStrong">
-            {tally && t('found', {count: tally.count, number: formats.number(tally.count)})}
+            {count === undefined ? null : t('found', {count, number: formats.number(count)})}
           </StatusText>
-          <SaveSearchButton findsNobody={tally?.count === 0} />
+          <SaveSearchButton findsNobody={count === 0} />
         </Row>
         <RefreshButton list={list} />
       </Row>

@@ -4,6 +4,7 @@ import {ageOn, warsawDate} from '#contract/common/calendar';
 import type {ReviewedField} from '#contract/profile/content';
 import type {RevisionContent} from '#contract/profile/views';
 import {useFormats, useSay, useTexts, useTownName} from '../../../hooks';
+import {serverNow} from '../../../services/clock';
 
 interface FieldWords {
   nameOf: (field: ReviewedField) => string;
@@ -23,7 +24,7 @@ export function useFieldWords(): FieldWords {
     if (isAnswer(field)) return content[field] ? say(answerLabel(field, content[field])) : '';
     switch (field) {
       case 'birthDate': {
-        const age = ageOn(content.birthDate, warsawDate(new Date()));
+        const age = ageOn(content.birthDate, warsawDate(serverNow()));
         return t('age', {date: formats.calendarDate(content.birthDate), age});
       }
       case 'gender':

@@ -24,6 +24,7 @@ import {
   Touchable,
 } from '../../../components';
 import {useSay, useTexts} from '../../../hooks';
+import {serverNow} from '../../../services/clock';
 import {useItemTitle} from '../useItemTitle';
 import type {Queue} from './useQueue';
 
@@ -39,7 +40,7 @@ const ICONS = {
 function useAge(): (since: string) => string {
   const t = useTexts('moderation');
   return since => {
-    const waited = Math.max(0, Date.now() - Date.parse(since));
+    const waited = Math.max(0, serverNow().getTime() - Date.parse(since));
     if (waited < HOUR_MS) return t('minutes', {count: Math.floor(waited / MINUTE_MS)});
     if (waited < 2 * DAY_MS) return t('hours', {count: Math.floor(waited / HOUR_MS)});
     return t('days', {count: Math.floor(waited / DAY_MS)});

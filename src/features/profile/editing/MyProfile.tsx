@@ -4,6 +4,7 @@ import {ageOn, warsawDate} from '#contract/common/calendar';
 import {PHOTO_ASPECT} from '#contract/photos/limits';
 import {Banner, radius, RowGroup, Screen, Section, SegmentedTabs} from '../../../components';
 import {useSay, useTexts, useTownName} from '../../../hooks';
+import {serverNow} from '../../../services/clock';
 import {PhotoCarousel, ProfileContent, MemberHeading, useActivity} from '../../members';
 import {ConsentBanner} from '../ConsentCard';
 import {LifePlansInvitation} from '../LifePlansInvitation';
@@ -20,7 +21,7 @@ function Preview() {
   const profile = useProfile();
   const {approved, hideAge, hideLastActive, verified} = profile;
   const shown = approved ?? profile;
-  const today = warsawDate(new Date());
+  const today = warsawDate(serverNow());
   const activity = useActivity({gender: shown.gender, lastActiveOn: hideLastActive ? null : today});
   const photos = profile.photos.filter(({reviewStatus}) =>
     approved ? reviewStatus === 'approved' : reviewStatus !== 'rejected',

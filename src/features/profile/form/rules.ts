@@ -13,7 +13,9 @@ import {
 } from '#contract/profile/limits';
 import {ageRangeRule, birthDateRule, nameRule} from '#contract/profile/rules';
 import type {FormRules} from '../../../hooks';
+import {serverNow} from '../../../services/clock';
 import type {Draft} from './draft';
+
 const NOT_AN_AGE: Wording = {
   key: 'profileForm:notAnAge',
   values: {ageMin: AGE.min, ageMax: AGE.max},
@@ -31,7 +33,7 @@ export const DRAFT_RULES: FormRules<Draft> = {
   displayName: name => textRule(NAME_LENGTH)(name) ?? nameRule(name),
   birthDate(typed) {
     const date = parseTypedDate(typed);
-    return date ? birthDateRule(new Date())(date) : 'profileForm:notADate';
+    return date ? birthDateRule(serverNow())(date) : 'profileForm:notADate';
   },
   gender: gender => (gender ? null : 'profileForm:chooseOne'),
   town: town => (town ? null : 'profile:townNotChosen'),

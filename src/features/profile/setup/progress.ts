@@ -5,6 +5,8 @@ import {EMPTY_DRAFT, type Draft} from '../form/draft';
 interface Progress {
   step: number;
   draft: Draft;
+  /** The wizard was sent, and may have made a profile that this device has not heard of. */
+  sent?: boolean;
 }
 
 const initialState: Progress = {step: 0, draft: EMPTY_DRAFT};
@@ -15,7 +17,8 @@ export const progress = addSlice(
     name: 'setup',
     initialState,
     reducers: {
-      saved: (_, {payload}: PayloadAction<Progress>) => payload,
+      saved: (state, {payload}: PayloadAction<Progress>) => ({...state, ...payload}),
+      markedSent: (state, {payload: sent}: PayloadAction<boolean>) => ({...state, sent}),
       finished: () => initialState,
     },
   }),

@@ -6,6 +6,7 @@ import {parseTypedDate} from '#contract/profile/birthDate';
 import {profileErrors, submitProfile} from '#contract/profile/endpoints';
 import {AGE} from '#contract/profile/limits';
 import type {Form} from '../../../hooks';
+import {serverNow} from '../../../services/clock';
 import {call, updateQueries} from '../../../services/http';
 import {DRAFT_RULES} from '../form/rules';
 import {inDraftTerms, useDraftForm, type DraftForm} from '../form/useDraftForm';
@@ -24,7 +25,7 @@ const SUGGESTED_YEARS_APART = 8;
 function withSuggestedAges(draft: Draft): Draft {
   const birthDate = parseTypedDate(draft.birthDate);
   if (!birthDate || draft.ageMin || draft.ageMax) return draft;
-  const age = ageOn(birthDate, warsawDate(new Date()));
+  const age = ageOn(birthDate, warsawDate(serverNow()));
   return {
     ...draft,
     ageMin: String(Math.max(AGE.min, age - SUGGESTED_YEARS_APART)),
@@ -73,9 +74,12 @@ export function useWizard(): Wizard {
   }
 
   async function submit(draft: Draft) {
+    const {sent = false} = progress.get();
+    progress.actions.markedSent(true);
     const {error} = await call(submitProfile, {body: submissionOf(draft)});
     // A profile exists already when the answer to an earlier attempt was lost.
     if (error && error.code !== profileErrors.profile_exists.code) {
+      if (error.status >= 400 && !error.unconfirmed) progress.actions.markedSent(sent);
       const refusal = inDraftTerms(error);
       const faulty = STEPS.findIndex(({fields: names}) =>
         names.some(name => refusal.fields?.[name]),
@@ -86,7 +90,8 @@ export function useWizard(): Wizard {
     const me = await call(getMe);
     if (me.error) return me.error;
     updateQueries(getMe, () => me.data);
-    progress.actions.finished();
+    // Otherwise `LateEdits` saves what was changed since that attempt.
+    if (!error) progress.actions.finished();
   }
 
   useResumedPhotos(form.setValues);
