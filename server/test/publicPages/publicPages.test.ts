@@ -57,7 +57,7 @@ test('someone without an account reports content, and a mistake loses nothing th
   expect(refused.page).toContain('He asks for money &lt;b onclick=&quot;x&quot;&gt;');
   expect(refused.page).toMatch(/value="scam"\s+selected/);
 
-  expect(refused.page).toMatch(/<\/h1>\s*<div[^>]+role="alert">.*?Tick this.*?<form/s);
+  expect(refused.page).toMatch(/<\/h1>\s*<div[^>]+role="alert">.*?I believe.*?Tick this.*?<form/s);
 
   const thanks = await post(world, 'report', {...report, goodFaith: 'on'});
   expect(thanks.redirected).toBe(true);

@@ -33,6 +33,7 @@ function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () 
   const say = useSay();
   const [clientId] = useState(randomId);
   const form = useForm({
+    keptAs: `report:${userId}`,
     initialValues: {reason: null as ReportReason | null, text: ''},
     rules: {
       reason: reasonRule,

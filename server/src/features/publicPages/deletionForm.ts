@@ -7,7 +7,13 @@ import {forgetCodesOf, proveAddress, sendCode} from '../auth/index.ts';
 import {deleteAccount} from '../account/index.ts';
 import {textField, type PublicForm} from './form.ts';
 
+const LABELS = {
+  email: 'server/publicPages:deletionForm.email',
+  code: 'server/publicPages:deletionForm.code',
+} as const;
+
 export const deletionForm: PublicForm = {
+  labels: LABELS,
   endings: {
     deleted: 'server/publicPages:deletionForm.deleted',
     none: 'server/publicPages:deletionForm.none',
@@ -18,8 +24,8 @@ export const deletionForm: PublicForm = {
     const step = values.codeSent
       ? html`<input type="hidden" name="codeSent" value="yes" />
           <input type="hidden" name="email" value="${values.email}" />
-          ${textField(state, 'code', 'server/publicPages:deletionForm.code')}`
-      : textField(state, 'email', 'server/publicPages:deletionForm.email', 'email');
+          ${textField(state, 'code', LABELS.code)}`
+      : textField(state, 'email', LABELS.email, 'email');
     return html`<p>${say('server/publicPages:deletionForm.lead', language)}</p>
       <div class="warning">
         ${DELETION_WARNINGS.map(warning => html`<p>${say(warning, language)}</p>`)}

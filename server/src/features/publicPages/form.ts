@@ -15,6 +15,8 @@ export interface FormState {
 
 export interface PublicForm {
   render(state: FormState): Html;
+  /** By these a refusal names the fields that are wrong. */
+  labels: Record<string, Wording>;
   /** What the page says after each way in which the form can end. */
   endings: Record<string, Wording>;
   /** Resolves to the next step, or to one of `endings`. A refusal shows the form again, with everything typed. */
@@ -37,7 +39,7 @@ export async function submitForm(
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     reply.code(error.kind.status);
-    return html`${problemsOf(error, language)} ${form.render({...state, refusal: error})}`;
+    return html`${problemsOf(form, error, language)} ${form.render({...state, refusal: error})}`;
   }
 }
 
@@ -47,13 +49,14 @@ export function fieldError({refusal, language}: FormState, name: string): Html {
 }
 
 /** Heads the page, because the browser opens the answer to a form at its top. */
-function problemsOf({details, kind}: Refusal, language: Language): Html {
-  const problems = new Set(
-    Object.values(details.fields ?? {kind}).map(problem => say(problem, language)),
-  );
+function problemsOf({labels}: PublicForm, {details, kind}: Refusal, language: Language): Html {
+  const problems = Object.entries(details.fields ?? {form: kind}).map(([name, problem]) => {
+    const label = labels[name];
+    return html`<p>${label && html`<b>${say(label, language)}</b><br />`}${say(problem, language)}</p>`;
+  });
   return html`<div class="card error" role="alert">
     <strong>${say('server/publicPages:refused', language)}</strong>
-    ${[...problems].map(problem => html`<p>${problem}</p>`)}
+    ${problems}
   </div>`;
 }
 

@@ -7,7 +7,17 @@ import {say} from '../../services/say.ts';
 import {receivePublicReport} from '../reports/index.ts';
 import {fieldError, textField, type PublicForm} from './form.ts';
 
+const LABELS = {
+  reason: 'server/publicPages:reportForm.reason',
+  location: 'server/publicPages:reportForm.location',
+  explanation: 'server/publicPages:reportForm.explanation',
+  name: 'server/publicPages:reportForm.name',
+  email: 'server/publicPages:reportForm.email',
+  goodFaith: 'server/publicPages:reportForm.goodFaith',
+} as const;
+
 export const reportForm: PublicForm = {
+  labels: LABELS,
   endings: {received: 'server/publicPages:reportForm.received'},
 
   render(state) {
@@ -21,23 +31,23 @@ export const reportForm: PublicForm = {
     return html`<p>${say('server/publicPages:reportForm.lead', language)}</p>
       <form method="post">
         <label
-          >${say('server/publicPages:reportForm.reason', language)}
+          >${say(LABELS.reason, language)}
           <select name="reason">
             ${options}
           </select></label
         >
         ${fieldError(state, 'reason')}
-        ${textField(state, 'location', 'server/publicPages:reportForm.location')}
+        ${textField(state, 'location', LABELS.location)}
         <label
-          >${say('server/publicPages:reportForm.explanation', language)}
+          >${say(LABELS.explanation, language)}
           <textarea name="explanation" rows="6">${values.explanation}</textarea>
         </label>
         ${fieldError(state, 'explanation')}
-        ${textField(state, 'name', 'server/publicPages:reportForm.name')}
-        ${textField(state, 'email', 'server/publicPages:reportForm.email', 'email')}
+        ${textField(state, 'name', LABELS.name)}
+        ${textField(state, 'email', LABELS.email, 'email')}
         <label
           ><input type="checkbox" name="goodFaith" ${values.goodFaith && 'checked'} />
-          ${say('server/publicPages:reportForm.goodFaith', language)}</label
+          ${say(LABELS.goodFaith, language)}</label
         >
         ${fieldError(state, 'goodFaith')}
         <button>${say('server/publicPages:reportForm.send', language)}</button>
