@@ -52,7 +52,9 @@ export function fieldError({refusal, language}: FormState, name: string): Html {
 function problemsOf({labels}: PublicForm, {details, kind}: Refusal, language: Language): Html {
   const problems = Object.entries(details.fields ?? {form: kind}).map(([name, problem]) => {
     const label = labels[name];
-    return html`<p>${label && html`<b>${say(label, language)}</b><br />`}${say(problem, language)}</p>`;
+    return html`<p>
+      ${label && html`<b>${say(label, language)}</b><br />`}${say(problem, language)}
+    </p>`;
   });
   return html`<div class="card error" role="alert">
     <strong>${say('server/publicPages:refused', language)}</strong>

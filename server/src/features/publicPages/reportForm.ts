@@ -36,14 +36,12 @@ export const reportForm: PublicForm = {
             ${options}
           </select></label
         >
-        ${fieldError(state, 'reason')}
-        ${textField(state, 'location', LABELS.location)}
+        ${fieldError(state, 'reason')} ${textField(state, 'location', LABELS.location)}
         <label
           >${say(LABELS.explanation, language)}
           <textarea name="explanation" rows="6">${values.explanation}</textarea>
         </label>
-        ${fieldError(state, 'explanation')}
-        ${textField(state, 'name', LABELS.name)}
+        ${fieldError(state, 'explanation')} ${textField(state, 'name', LABELS.name)}
         ${textField(state, 'email', LABELS.email, 'email')}
         <label
           ><input type="checkbox" name="goodFaith" ${values.goodFaith && 'checked'} />

@@ -1,3 +1,3 @@
-export {accountsOf, accountsSql, currentAccountSql} from './formerMembers.ts';
+export {accountsSql, currentAccountSql} from './formerMembers.ts';
 export {lift, suspend, type Act, type Sanction} from './suspension.ts';
 export {restore, takeDown} from './takeDown.ts';
