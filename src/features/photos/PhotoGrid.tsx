@@ -7,7 +7,8 @@ import {Button, Field, FieldError, Row, type Binding} from '../../components';
 import {useSay, useTexts} from '../../hooks';
 import {pickPhotos, type PhotoSource} from '../../services/photoPicker';
 import {PickerBanner, UploadFailure, type PickerProblem} from './banners';
-import {EmptyTile, PhotoTile, TileGrid, UploadTile, type GridPhoto} from './tiles';
+import {isUnsent, type PhotoSlot} from './slots';
+import {EmptyTile, PhotoTile, TileGrid, UploadTile} from './tiles';
 import {usePhotoMenu} from './usePhotoMenu';
 import type {Uploads} from './useUploads';
 
@@ -16,23 +17,19 @@ export function PhotoGrid({
   onChange,
   error,
   uploads,
-}: Binding<GridPhoto[]> & {uploads: Uploads}): ReactNode {
+}: Binding<PhotoSlot[]> & {uploads: Uploads}): ReactNode {
   const t = useTexts('photos');
   const say = useSay();
   const openMenu = usePhotoMenu(photos, onChange);
   const [problem, setProblem] = useState<PickerProblem | null>(null);
-  const room = Math.max(0, PHOTO_COUNT.max - photos.length - uploads.items.length);
-  const numbered = uploads.items.map((upload, index) => ({
-    upload,
-    number: photos.length + index + 1,
-  }));
+  const room = Math.max(0, PHOTO_COUNT.max - photos.length);
 
   async function pick(source: PhotoSource) {
     setProblem(null);
     const result = await pickPhotos(source, {limit: room});
     if (result.status === 'cancelled') return;
     if (result.status !== 'picked') return setProblem({source, status: result.status});
-    result.photos.forEach(photo => uploads.send(photo));
+    uploads.add(result.photos);
     if (result.incomplete) setProblem({source, status: 'unavailable'});
   }
 
@@ -45,40 +42,47 @@ export function PhotoGrid({
       error={error}
     >
       <TileGrid>
-        {photos.map((photo, index) => (
-          <PhotoTile
-            key={photo.id}
-            photo={photo}
-            number={index + 1}
-            onPress={() => openMenu(photo, index)}
-          />
-        ))}
-        {numbered.map(item => (
-          <UploadTile key={item.number} {...item} onDrop={() => uploads.drop(item.upload)} />
-        ))}
+        {photos.map((photo, index) =>
+          isUnsent(photo) ? (
+            <UploadTile
+              key={photo.id}
+              upload={uploads.of(photo.id)}
+              number={index + 1}
+              onDrop={() => uploads.drop(photo.id)}
+            />
+          ) : (
+            <PhotoTile
+              key={photo.id}
+              photo={photo}
+              number={index + 1}
+              onPress={() => openMenu(photo, index)}
+            />
+          ),
+        )}
         {Array.from({length: room}, (_, index) => (
           <EmptyTile key={`empty${index}`} onPress={() => pick('library')} />
         ))}
       </TileGrid>
-      {photos.map(
-        ({id, rejectReason}, index) =>
-          rejectReason && (
+      {photos.map((photo, index) =>
+        isUnsent(photo) ? (
+          <UploadFailure
+            key={photo.id}
+            upload={uploads.of(photo.id)}
+            number={index + 1}
+            onRetry={() => uploads.retry(photo.id)}
+          />
+        ) : (
+          photo.rejectReason && (
             <FieldError
-              key={id}
+              key={photo.id}
               message={t('rejectedBecause', {
                 number: index + 1,
-                reason: say(`moderation:decisionReason.${rejectReason}`).toLowerCase(),
+                reason: say(`moderation:decisionReason.${photo.rejectReason}`).toLowerCase(),
               })}
             />
-          ),
+          )
+        ),
       )}
-      {numbered.map(item => (
-        <UploadFailure
-          key={item.number}
-          {...item}
-          onRetry={() => uploads.send(item.upload.picked)}
-        />
-      ))}
       {problem && <PickerBanner {...problem} />}
       {room > 0 && (
         <Row wrap style={styles.buttons}>

@@ -3,7 +3,7 @@ import {photoErrors} from '#contract/photos/endpoints';
 import {Banner, FieldError} from '../../components';
 import {useSettingsAction, useTexts} from '../../hooks';
 import type {PhotoSource} from '../../services/photoPicker';
-import type {Upload} from './useUploads';
+import {FILE_GONE, type Upload} from './useUploads';
 
 export interface PickerProblem {
   source: PhotoSource;
@@ -33,7 +33,10 @@ export function UploadFailure({
   const common = useTexts('common');
   if (!error) return null;
   // Sending the same file again helps only when the file was not the problem.
-  const action = error.code in photoErrors ? undefined : {label: common('retry'), onPress: onRetry};
+  const action =
+    error.code in photoErrors || error.code === FILE_GONE
+      ? undefined
+      : {label: common('retry'), onPress: onRetry};
   return (
     <Banner tone="danger" title={t('notSent', {number})} message={error.message} action={action} />
   );

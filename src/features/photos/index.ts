@@ -1,3 +1,4 @@
 export {PhotoGrid} from './PhotoGrid';
-export {PhotoTile, TileGrid, type GridPhoto} from './tiles';
+export {isUnsent, type PhotoSlot} from './slots';
+export {PhotoTile, TileGrid} from './tiles';
 export {useUploads, type Uploads} from './useUploads';

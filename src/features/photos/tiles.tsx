@@ -1,13 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {PHOTO_ASPECT} from '#contract/photos/limits';
-import type {PhotoView} from '#contract/photos/views';
-import type {OwnPhoto} from '#contract/profile/views';
 import {
   Icon,
   IconButton,
@@ -20,10 +19,9 @@ import {
   Touchable,
 } from '../../components';
 import {useTexts} from '../../hooks';
+import {useMe} from '../auth';
+import type {GridPhoto} from './slots';
 import type {Upload} from './useUploads';
-
-/** A photo that was only just uploaded has no review status yet. */
-export type GridPhoto = PhotoView & Partial<OwnPhoto>;
 
 /** Three to a row. */
 export function TileGrid({children}: {children: ReactNode}): ReactNode {
@@ -40,10 +38,17 @@ interface PhotoTileProps {
   onPress?: () => void;
 }
 
+/** A new photo is reviewed with its profile, so while that stands rejected, nobody is looking. */
+function useStatus({reviewStatus}: GridPhoto) {
+  const inQueue = useMe().profile?.reviewStatus === 'pending_review';
+  if (reviewStatus === 'approved') return undefined;
+  return reviewStatus === 'pending_review' && !inQueue ? 'notShown' : reviewStatus;
+}
+
 export function PhotoTile({photo, number, onPress}: PhotoTileProps): ReactNode {
   const t = useTexts('photos');
   const styles = useStyles();
-  const status = photo.reviewStatus === 'approved' ? undefined : photo.reviewStatus;
+  const status = useStatus(photo);
   const label = [t('photo', {number}), number === 1 && t('main'), status && t(status)]
     .filter(Boolean)
     .join(', ');
@@ -55,7 +60,7 @@ export function PhotoTile({photo, number, onPress}: PhotoTileProps): ReactNode {
           {status === 'rejected' ? (
             <Icon icon={CircleAlert} size={16} color="danger" />
           ) : (
-            <Icon icon={Hourglass} size={16} color="notice" />
+            <Icon icon={status === 'notShown' ? EyeOff : Hourglass} size={16} color="notice" />
           )}
         </View>
       )}
@@ -101,11 +106,13 @@ export function UploadTile({upload, number, onDrop}: UploadTileProps): ReactNode
   return (
     <Cell>
       <View style={[styles.tile, upload.error && styles.failed]}>
-        <Image
-          aria-hidden
-          source={{uri: upload.picked.uri}}
-          style={[StyleSheet.absoluteFill, styles.faded]}
-        />
+        {!!upload.uri && (
+          <Image
+            aria-hidden
+            source={{uri: upload.uri}}
+            style={[StyleSheet.absoluteFill, styles.faded]}
+          />
+        )}
         {upload.error ? (
           <Icon icon={CircleAlert} size={28} color="danger" />
         ) : (
@@ -173,6 +180,7 @@ const useStyles = makeStyles(colors => ({
   mark: {position: 'absolute', top: INSET, padding: INSET, borderRadius: radius.pill},
   menu: {right: INSET, backgroundColor: colors.surface},
   pending_review: {left: INSET, backgroundColor: colors.noticeFill},
+  notShown: {left: INSET, backgroundColor: colors.noticeFill},
   rejected: {left: INSET, backgroundColor: colors.dangerFill},
   main: {
     position: 'absolute',

@@ -1,13 +1,13 @@
 import {useEffect, useRef} from 'react';
 import {useActionSheet, useConfirm} from '../../components';
 import {useTexts} from '../../hooks';
-import type {GridPhoto} from './tiles';
+import type {PhotoSlot} from './slots';
 
 /** Returns what opens the menu that moves or removes a photo. */
 export function usePhotoMenu(
-  photos: GridPhoto[],
-  onChange: (photos: GridPhoto[]) => void,
-): (photo: GridPhoto, index: number) => void {
+  photos: PhotoSlot[],
+  onChange: (photos: PhotoSlot[]) => void,
+): (photo: PhotoSlot, index: number) => void {
   const t = useTexts('photos');
   const showMenu = useActionSheet();
   const confirm = useConfirm();

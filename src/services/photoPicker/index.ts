@@ -5,8 +5,8 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 import {requestCameraAccess} from '../permissions';
-import {eraseLeftFiles, leftFiles, nameIn} from './leftFiles';
-import type {Forgetting, PickPhotos, PickResult} from './types';
+import {eraseLeftFiles, leftFiles, leftFileUri, nameIn} from './leftFiles';
+import type {Forgetting, Keeping, PickPhotos, PickResult} from './types';
 
 export type {PhotoSource, PickedPhoto} from './types';
 
@@ -62,3 +62,12 @@ export const forgetPicked: Forgetting['forgetPicked'] = ({uri}) =>
   eraseLeftFiles(name => name === nameIn(uri));
 
 export const forgetAllPicked: Forgetting['forgetAllPicked'] = () => eraseLeftFiles(() => true);
+
+/** The picker's copy is a file already. */
+export const keepPicked: Keeping['keepPicked'] = () => {};
+
+export const recallPicked: Keeping['recallPicked'] = async picked => {
+  const uri = leftFileUri(nameIn(picked));
+  // The server tells a file's format by its content.
+  return uri ? {uri, file: {uri, name: 'photo', type: 'image/jpeg'}} : null;
+};

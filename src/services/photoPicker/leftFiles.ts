@@ -16,6 +16,11 @@ export function leftFiles(): string[] {
   return entries.map(({name}) => name).filter(name => NAME.test(name));
 }
 
+/** An update of the app moves its folders on iOS, so a copy is found again by its name. */
+export function leftFileUri(name: string): string | null {
+  return leftFiles().includes(name) ? new File(folder(), name).uri : null;
+}
+
 /** Only ever touches the picker's own copies, never a photo in the member's library. */
 export function eraseLeftFiles(which: (name: string) => boolean): void {
   for (const name of leftFiles().filter(which)) new File(folder(), name).delete();

@@ -17,6 +17,13 @@ export type PickPhotos = (source: PhotoSource, options?: {limit?: number}) => Pr
 
 export interface Forgetting {
   /** Erases the app's copy, once it is uploaded or no longer wanted. */
-  forgetPicked(photo: PickedPhoto): void;
+  forgetPicked(photo: {uri: string}): void;
   forgetAllPicked(): void;
+}
+
+export interface Keeping {
+  /** Has the app's copy outlive a restart, until it is forgotten. */
+  keepPicked(photo: PickedPhoto): void;
+  /** The photo that was picked under this address. Null if the system has erased it since. */
+  recallPicked(uri: string): Promise<PickedPhoto | null>;
 }

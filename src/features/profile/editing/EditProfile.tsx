@@ -65,7 +65,7 @@ export function EditProfile({part}: {part?: ProfilePart}): ReactNode {
   const parts = PARTS.filter(name => name === part);
   const {form, uploads, saved} = useEditForm(part);
 
-  useDiscardGuard((form.dirty || uploads.items.length > 0) && !saved);
+  useDiscardGuard(form.dirty && !saved);
   // Only once the guard is down, or it would ask about what has just been saved.
   useEffect(() => void (saved && back()), [saved, back]);
 

@@ -1,4 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
+import {ActionSheetIOS, Alert} from 'react-native';
 import {getMe} from '#contract/account/me';
 import {updateProfile} from '#contract/profile/endpoints';
 import type {OwnProfile} from '#contract/profile/views';
@@ -49,6 +50,9 @@ test("a rejected member reads the moderator's note in the form, and nothing is u
   await renderApp({me, path: 'profile/edit'});
 
   expect(await screen.findByText(/wrote: Make your second photo the main one/)).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {name: 'Photo 1, Main, Not shown to others'}),
+  ).toBeOnTheScreen();
   expect(screen.getByText(/Others see neither this date nor your age/)).toBeOnTheScreen();
 });
 
@@ -64,4 +68,26 @@ test('a save says that the badge went, and claims no review that it did not ask 
   serve(updateProfile, ownProfileOf(waiting));
   await press('Save');
   expect(await screen.findByText(/^Saved\. Your Verified badge went/)).toBeOnTheScreen();
+});
+
+test('before saving, the form says what removing the last approved photo would cost', async () => {
+  const vouched = {...photoOf('a'), vouchedFor: true};
+  const profile = ownProfileOf({verified: true, photos: [vouched, photoOf('b', 'rejected')]});
+  const me = meOf({profile});
+  await renderApp({me, path: 'profile/edit?part=photos'});
+  jest
+    .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+    .mockImplementation(({options}, choose) => choose(options.indexOf('Remove')));
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, buttons) =>
+      buttons?.find(({text}) => text === 'Remove')?.onPress?.(),
+    );
+  await screen.findByRole('button', {name: 'Photo 1, Main'});
+  expect(screen.queryByText(/If you save/)).toBeNull();
+
+  await press('Photo 1, Main');
+
+  expect(await screen.findByText(/others will see your profile without a photo/)).toBeOnTheScreen();
+  expect(screen.getByText(/you lose the Verified badge/)).toBeOnTheScreen();
 });

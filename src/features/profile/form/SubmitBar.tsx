@@ -5,7 +5,7 @@ import type {DraftForm} from './useDraftForm';
 
 interface SubmitBarProps extends DraftForm {
   label: string;
-  /** For a step that sends nothing yet. */
+  /** For a step that sends nothing yet, and so waits neither for a connection nor for photos. */
   worksOffline?: boolean;
 }
 
@@ -13,14 +13,15 @@ interface SubmitBarProps extends DraftForm {
 export function SubmitBar({form, uploads, label, worksOffline}: SubmitBarProps): ReactNode {
   const t = useTexts('profileForm');
   const online = useOnline();
+  const sending = uploads.isSending && !worksOffline;
   const refused = form.submitCount > 0 && Object.keys(form.errors).length > 0;
   return (
     <>
       <FieldError message={refused ? t('checkFields') : undefined} />
       <FormError form={form} />
       <Button
-        label={uploads.isSending ? t('sendingPhotos') : label}
-        busy={form.isSubmitting || uploads.isSending}
+        label={sending ? t('sendingPhotos') : label}
+        busy={form.isSubmitting || sending}
         disabled={!online && !worksOffline}
         onPress={form.submitForm}
       />

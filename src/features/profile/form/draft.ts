@@ -12,7 +12,7 @@ import {parseTypedDate, typedDateOf} from '#contract/profile/birthDate';
 import {changedFields, NO_ANSWERS, type Content} from '#contract/profile/content';
 import type {ProfileChanges, ProfileSubmission} from '#contract/profile/endpoints';
 import type {OwnProfile, PromptAnswer} from '#contract/profile/views';
-import type {GridPhoto} from '../../photos';
+import type {PhotoSlot} from '../../photos';
 import type {Town} from '../fields/TownField';
 
 /** A profile as the form holds it: unfinished, and with dates and numbers as they were typed. */
@@ -30,7 +30,7 @@ export interface Draft extends Answers {
   interests: Interest[];
   bio: string;
   prompts: PromptAnswer[];
-  photos: GridPhoto[];
+  photos: PhotoSlot[];
   consent: boolean;
 }
 

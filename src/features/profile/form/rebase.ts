@@ -5,13 +5,15 @@ type Item = string | {id: string} | {prompt: string};
 
 const keyOf = (item: Item) =>
   typeof item === 'string' ? item : 'id' in item ? item.id : item.prompt;
+const isPhoto = (item: Item) => typeof item !== 'string' && 'id' in item;
 const twinIn = (list: Item[], item: Item) => list.find(other => keyOf(other) === keyOf(item));
 
 /** Each side's additions and removals both hold. What the other side added comes last. */
 function mergedList(opened: Item[], edited: Item[], saved: Item[]): Item[] {
   if (isEqual(opened, edited)) return saved;
   const mine = edited.flatMap(item => {
-    const untouched = isEqual(item, twinIn(opened, item));
+    // A photo that is on the profile already was put there by a save whose answer never came.
+    const untouched = isEqual(item, twinIn(opened, item)) || (isPhoto(item) && twinIn(saved, item));
     return untouched ? (twinIn(saved, item) ?? []) : item;
   });
   return [...mine, ...saved.filter(item => !twinIn(opened, item) && !twinIn(edited, item))];

@@ -14,6 +14,7 @@ import {
 import {ageRangeRule, birthDateRule, nameRule} from '#contract/profile/rules';
 import type {FormRules} from '../../../hooks';
 import {serverNow} from '../../../services/clock';
+import {isUnsent} from '../../photos';
 import type {Draft} from './draft';
 
 const NOT_AN_AGE: Wording = {
@@ -46,7 +47,12 @@ export const DRAFT_RULES: FormRules<Draft> = {
   interests: countRule(INTEREST_COUNT),
   bio: textRule(BIO_LENGTH),
   prompts: answers => answers.map(({answer}) => promptAnswerRule(answer)).find(Boolean) ?? null,
-  photos: photos => (photos.length < PHOTO_COUNT.min ? 'profileForm:addPhoto' : null),
+  photos(photos) {
+    if (photos.some(isUnsent)) return 'profileForm:photoUnsent';
+    return photos.length < PHOTO_COUNT.min
+      ? 'profileForm:addPhoto'
+      : countRule(PHOTO_COUNT)(photos);
+  },
   consent: (given, draft) => (given || !needsConsent(draft) ? null : 'profile:consentNeeded'),
 };
 

@@ -1,11 +1,12 @@
 import {screen, userEvent} from '@testing-library/react-native';
+import {File} from 'expo-file-system';
 import {Linking, Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {findCities} from '#contract/catalogue/endpoints';
 import {commonErrors} from '#contract/common/errors';
 import {listUnusedPhotos, uploadPhoto} from '#contract/photos/endpoints';
 import {NO_RESPONSE, refuse, serve} from '../../../../test/support/api';
-import {meOf, OLA_ID, photo, sessionOf} from '../../../../test/support/fixtures';
+import {meOf, OLA_ID, ownProfileOf, photo, sessionOf} from '../../../../test/support/fixtures';
 import {happen, pressAndroidBack} from '../../../../test/support/phone';
 import {renderApp} from '../../../../test/support/render';
 import {reportServerAnswered} from '../../../services/connectivity';
@@ -63,6 +64,44 @@ test('a photo that met no connection is sent when it returns, but not for ever',
     await happen(() => reportServerAnswered(true));
   }
   expect(uploads).toHaveLength(3);
+});
+
+test('a failed photo stops the form, and keeps its place when it is tried again', async () => {
+  await openStep(3);
+  const assets = [{uri: 'file:///first.jpg'}, {uri: 'file:///second.jpg'}];
+  jest.mocked(launchImageLibrary).mockResolvedValueOnce({assets});
+  const answers = [
+    refuse(commonErrors.rate_limited),
+    ...['second', 'first'].map(id => ({...photo, id, fileHandle: id})),
+  ];
+  serve(uploadPhoto, () => answers.shift()!);
+  await press('Choose photos');
+  await screen.findByRole('button', {name: 'Photo 2'});
+
+  await press('Send for review');
+  expect(await screen.findByText(/A photo has not been sent/)).toBeOnTheScreen();
+
+  await press('Try again');
+  await screen.findByRole('button', {name: 'Photo 1, Main'});
+  expect(progress.get().draft.photos.map(({id}) => id)).toEqual(['first', 'second']);
+});
+
+test('a photo picked before a restart is sent, and while it hangs the other steps work', async () => {
+  const folder = Platform.OS === 'ios' ? 'file:///app/tmp' : 'file:///app/Library/Caches';
+  const left = new File(folder, 'rn_image_picker_lib_temp_1.jpg');
+  left.create();
+  const photos = ['file:///erased.jpg', left.uri].map(id => ({id, unsent: true as const}));
+  const uploads = serve(uploadPhoto, () => new Promise(() => {}));
+  await adoptSession(sessionOf(OLA_ID));
+  const {values, interests} = ownProfileOf();
+  progress.actions.saved({step: 2, draft: {...EMPTY_DRAFT, values, interests, photos}});
+  await renderApp({me: meOf({profile: null})});
+
+  await press('Continue');
+
+  expect(await screen.findByText(/no longer on this device/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sending photo 2')).toBeOnTheScreen();
+  expect(uploads).toHaveLength(1);
 });
 
 test("a screen reader reaches the control that opens the system's list", async () => {

@@ -1,11 +1,9 @@
 import {useEffect, useState} from 'react';
 import {getMe} from '#contract/account/me';
 import {ageOn, warsawDate} from '#contract/common/calendar';
-import {listUnusedPhotos} from '#contract/photos/endpoints';
 import {parseTypedDate} from '#contract/profile/birthDate';
 import {profileErrors, submitProfile} from '#contract/profile/endpoints';
 import {AGE} from '#contract/profile/limits';
-import type {Form} from '../../../hooks';
 import {serverNow} from '../../../services/clock';
 import {call, updateQueries} from '../../../services/http';
 import {DRAFT_RULES} from '../form/rules';
@@ -31,25 +29,6 @@ function withSuggestedAges(draft: Draft): Draft {
     ageMin: String(Math.max(AGE.min, age - SUGGESTED_YEARS_APART)),
     ageMax: String(Math.min(AGE.max, age + SUGGESTED_YEARS_APART)),
   };
-}
-
-/** A resumed draft's photo addresses may have expired, and after a week the photos themselves. */
-function useResumedPhotos(setValues: Form<Draft>['setValues']) {
-  useEffect(() => {
-    const resumed = progress.get().draft.photos;
-    if (resumed.length === 0) return;
-    void call(listUnusedPhotos).then(({data}) => {
-      if (!data) return;
-      void setValues(draft => ({
-        ...draft,
-        photos: draft.photos.flatMap(photo =>
-          resumed.some(({id}) => id === photo.id)
-            ? data.items.filter(({id}) => id === photo.id)
-            : photo,
-        ),
-      }));
-    });
-  }, [setValues]);
 }
 
 interface Wizard extends DraftForm {
@@ -94,7 +73,6 @@ export function useWizard(): Wizard {
     if (!error) progress.actions.finished();
   }
 
-  useResumedPhotos(form.setValues);
   useEffect(() => void progress.actions.saved({step, draft: form.values}), [step, form.values]);
 
   return {form, uploads, step, stepBack: () => goTo(step - 1, form.values)};
