@@ -1,5 +1,6 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
+import {requestEmailChange} from '#contract/account/endpoints';
 import {getMe, meChanged} from '#contract/account/me';
 import {coinErrors} from '#contract/billing/errors';
 import {blockMember, listBlocks} from '#contract/blocks/endpoints';
@@ -20,7 +21,7 @@ import {serverNow} from '../src/services/clock';
 import {reportServerAnswered} from '../src/services/connectivity';
 import {appInstance, call} from '../src/services/http';
 import {formatsFor} from '../src/services/i18n';
-import {makeDeviceFast, refuse, serve} from './support/api';
+import {makeDeviceFast, NO_RESPONSE, refuse, serve} from './support/api';
 import {cardOf, JAN_ID, meOf, ownProfileOf} from './support/fixtures';
 import {happen, leaveAndReturn} from './support/phone';
 import {renderApp} from './support/render';
@@ -112,6 +113,21 @@ test('"Not enough coins" goes when coins arrive', async () => {
   await happen(() => sendEvent(meChanged, {}));
 
   await waitFor(() => expect(screen.queryByText('Not enough coins')).toBeNull());
+});
+
+test('"No connection" under a form goes when the connection returns', async () => {
+  serve(requestEmailChange, NO_RESPONSE);
+  await renderApp({path: 'settings'});
+  await userEvent.press(await screen.findByRole('button', {name: /E-mail address/}));
+  const address = await screen.findByDisplayValue('');
+  await userEvent.paste(address, 'new@example.org');
+  await happen(() => reportServerAnswered(false));
+  await happen(() => fireEvent(address, 'submitEditing'));
+  await screen.findByText(/^No connection/);
+
+  await happen(() => reportServerAnswered(true));
+
+  expect(screen.queryByText(/^No connection/)).toBeNull();
 });
 
 function noticeOf(facts: Partial<Notice>): Notice {

@@ -4,6 +4,7 @@ import {mixed, object} from 'yup';
 import type {Wording} from '#contract/common/wording';
 import type {ApiError} from '../services/http';
 import {keptInput, useKeptInput} from './useKeptInput';
+import {useReconnect} from './useReconnect';
 import {noteSubmitAttempt} from './useSubmitAttempt';
 import {useSay} from './useTexts';
 
@@ -65,6 +66,9 @@ export function useForm<Values extends object>({
     },
   });
 
+  useReconnect(() => {
+    if (form.status === say('common:localErrors.offline')) form.setStatus(undefined);
+  });
   useKeptInput(keptAs, form, kept?.values);
 
   // A busy button ignores presses, but a keyboard's Enter would submit again.

@@ -8,6 +8,7 @@ import {JAN_ID} from '../../../test/support/fixtures';
 import {happen} from '../../../test/support/phone';
 import {openPicker} from '../../../test/support/pickers';
 import {renderApp} from '../../../test/support/render';
+import {reportServerAnswered} from '../../services/connectivity';
 import {refresh} from '../../services/http';
 
 function proposalAt(place: string, startsInMs: number): DateView {
@@ -40,6 +41,7 @@ test('the native picker sets the day, and a retry after a timeout is the same pr
   await send();
   await screen.findByText(/could not confirm/);
 
+  await happen(() => reportServerAnswered(true));
   await send();
   await screen.findByText('Not enough coins');
   expect(screen.getByLabelText('Place')).toHaveDisplayValue('The tea room');

@@ -17,6 +17,7 @@ import {
   TextInput,
 } from '../../../components';
 import {useFormats, useSay, useTexts, type Form} from '../../../hooks';
+import {serverNow} from '../../../services/clock';
 import {useMe} from '../../auth';
 import {InterestPicker} from '../fields/InterestPicker';
 import {TownField} from '../fields/TownField';
@@ -39,7 +40,7 @@ function BirthDateField({form}: FieldsProps) {
   const formats = useFormats();
   const field = bind(form, 'birthDate');
   const hidden = useMe().profile?.hideAge;
-  const now = new Date();
+  const now = serverNow();
   const date = parseTypedDate(field.value);
   const problem = date && birthDateRule(now)(date);
   const understood = date &&
