@@ -62,8 +62,8 @@ test('an empty Discover says why and offers an alert; a deal-breaker hides both 
   const ola = await world.approvedMember('Ola', {childrenWanted: 'yes'});
   const page = await openAs(ola);
   await expect(page.getByText('No member fits you both ways so far.')).toBeVisible();
-  await button(page, 'Tell me when someone joins').click();
-  await expect(page.getByText('We will tell you when someone who fits joins')).toBeVisible();
+  await button(page, 'Tell me who is new in Search').click();
+  await expect(page.getByText('when someone new appears in Search')).toBeVisible();
   expect((await ola.call(listSavedSearches)).items).toMatchObject([
     {name: 'New members', alert: true},
   ]);

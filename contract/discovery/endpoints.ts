@@ -42,7 +42,10 @@ export const findFriends = endpoint({
   about: ['ranking', 'people'],
   ranked: true,
   query: pageQuery,
-  response: cardPage,
+  response: cardPage.extend({
+    /** Set only when the first page has nobody: how many live beyond the member's distance. */
+    fartherAway: z.number().optional(),
+  }),
   errors: [commonErrors.invalid_cursor],
 });
 

@@ -2,9 +2,12 @@ import * as z from 'zod';
 import {endpoint, pageOf} from '../common/endpoint.ts';
 import {commonErrors, defineErrors} from '../common/errors.ts';
 import {idParams, text} from '../common/schemas.ts';
+import {memberCard} from '../members/views.ts';
 import {searchFilters} from './filters.ts';
 
 export const SAVED_SEARCHES_MAX = 5;
+/** How long after an alert those whom it announced are marked as new. */
+export const NEWS_DAYS = 7;
 export const SEARCH_NAME_LENGTH = {min: 1, max: 40};
 
 export const savedSearchErrors = defineErrors('discovery', {
@@ -35,6 +38,17 @@ export const listSavedSearches = endpoint({
   access: 'member',
   about: ['savedSearches'],
   response: pageOf(savedSearch),
+});
+
+export const listNewcomers = endpoint({
+  method: 'GET',
+  path: '/saved-searches/{id}/newcomers',
+  summary: 'Whom its latest alert announced and who has joined since: the newest 20, for a week',
+  access: 'member',
+  about: ['savedSearches', 'ranking', 'people'],
+  params: idParams,
+  response: pageOf(memberCard),
+  errors: [commonErrors.not_found],
 });
 
 export const saveSearch = endpoint({

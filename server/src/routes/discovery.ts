@@ -2,6 +2,7 @@ import {countSearch, discover, findFriends, search} from '#contract/discovery/en
 import {
   changeSavedSearch,
   deleteSavedSearch,
+  listNewcomers,
   listSavedSearches,
   saveSearch,
 } from '#contract/discovery/savedSearches';
@@ -11,6 +12,7 @@ import {
   discoverFriends,
   discoverMembers,
   loadSavedSearches,
+  newcomersTo,
   removeSavedSearch,
   searchMembers,
   updateSavedSearch,
@@ -30,6 +32,9 @@ export const routes = [
 
   handle(listSavedSearches, async ({deps, caller}) =>
     onePage(await loadSavedSearches(deps.db, caller.userId)),
+  ),
+  handle(listNewcomers, async ({deps, caller, params}) =>
+    onePage(await newcomersTo(deps, caller.userId, params.id)),
   ),
   handle(saveSearch, ({deps, caller, body}) => addSavedSearch(deps, caller.userId, body)),
   handle(changeSavedSearch, ({deps, caller, params, body}) =>

@@ -8,6 +8,7 @@ import {
 import {
   changeSavedSearch,
   deleteSavedSearch,
+  listNewcomers,
   listSavedSearches,
   saveSearch,
 } from '#contract/discovery/savedSearches';
@@ -38,6 +39,7 @@ export const scenario: Scenario = {
       ...(await savedSearch(stage)),
       body: {name: 'Closer'},
     })),
+    sample(listNewcomers, savedSearch),
     sample(deleteSavedSearch, savedSearch),
   ],
 

@@ -9,8 +9,13 @@ import {useOpenCard} from './openedCard';
 import {SharedValues} from './SharedValues';
 import {useActivity, useInCommon} from './wording';
 
+interface MemberCardViewProps {
+  card: MemberCard;
+  isNew?: boolean;
+}
+
 /** A member in a list. The whole card is one button, which opens their profile. */
-export const MemberCardView = memo(function MemberCardView({card}: {card: MemberCard}) {
+export const MemberCardView = memo(function MemberCardView({card, isNew}: MemberCardViewProps) {
   const t = useTexts('members');
   const townName = useTownName();
   const styles = useStyles();
@@ -33,6 +38,7 @@ export const MemberCardView = memo(function MemberCardView({card}: {card: Member
                 {inCommon}
               </Text>
             </View>
+            {isNew && <Tag label={t('new')} tone="accent" />}
             {card.boosted && <Tag label={t('boosted')} tone="notice" icon={Sparkles} />}
           </Row>
         </View>

@@ -1,6 +1,10 @@
-import type {OutputOf, Page} from '#contract/common/endpoint';
-import type {discover, DiscoverOrder, EmptyDiscover} from '#contract/discovery/endpoints';
-import type {MemberCard} from '#contract/members/views';
+import type {OutputOf} from '#contract/common/endpoint';
+import type {
+  discover,
+  DiscoverOrder,
+  EmptyDiscover,
+  findFriends,
+} from '#contract/discovery/endpoints';
 import {AGE} from '#contract/profile/limits';
 import type {Deps} from '../../services/deps.ts';
 import {
@@ -53,9 +57,13 @@ export async function discoverFriends(
   deps: Deps,
   userId: string,
   cursor: string | undefined,
-): Promise<Page<MemberCard>> {
+): Promise<OutputOf<typeof findFriends>> {
   const opened = await deps.use(liveIndex).openFor(userId);
   const criteria = (today: number) => friendCriteria(opened.viewer, today);
   const list: CardList = {name: 'friends', order: 'best', withBoosts: false, criteria};
-  return cardPage(deps, opened, list, cursor);
+  const page = await cardPage(deps, opened, list, cursor);
+  if (cursor || page.items.length > 0) return page;
+  const viewer = await withAcquaintances(deps.db, opened.viewer);
+  const anywhere = friendCriteria({...viewer, ...LIFTED.distance}, todayAt(deps.clock.now()));
+  return {...page, fartherAway: count(opened.index, viewer, anywhere)};
 }

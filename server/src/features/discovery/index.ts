@@ -1,5 +1,6 @@
 export {discoverFriends, discoverMembers} from './discover.ts';
 export {countMembers, searchMembers} from './search.ts';
+export {newcomersTo} from './savedSearches/newcomers.ts';
 export {
   addSavedSearch,
   loadSavedSearches,

@@ -13,6 +13,8 @@ declare module '../../services/database/database.ts' {
       /** Members first approved from this moment on are news. Null while the alert is off. */
       alertFrom: Date | null;
       alertedAt: Date | null;
+      /** What `alertFrom` was when the latest alert went out. */
+      newsFrom: Date | null;
     };
   }
 }

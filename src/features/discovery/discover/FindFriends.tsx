@@ -1,14 +1,24 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {findFriends} from '#contract/discovery/endpoints';
 import {EmptyState, RefreshButton, RowGroup, Screen, Text} from '../../../components';
 import {useList, useTexts} from '../../../hooks';
 import {ProfileSwitch} from '../../profile';
 import {MemberList} from './MemberList';
+import {PreferencesSheet} from './PreferencesSheet';
 
 export function FindFriends(): ReactNode {
   const t = useTexts('discover');
   const list = useList(findFriends, {}, {keep: 1});
+  const [widening, setWidening] = useState(false);
+  const count = list.firstPage?.fartherAway;
+  const why = count
+    ? {
+        title: t('empty_distance'),
+        message: t('friendsFartherAway', {count}),
+        action: {label: t('fix_distance'), onPress: () => setWidening(true)},
+      }
+    : {title: t('noFriends'), message: t('noFriendsHint')};
   return (
     <Screen title={t('findFriends')} scroll={false} actions={<RefreshButton list={list} />}>
       <MemberList
@@ -21,8 +31,9 @@ export function FindFriends(): ReactNode {
             </RowGroup>
           </>
         }
-        empty={<EmptyState icon={UsersRound} title={t('noFriends')} message={t('noFriendsHint')} />}
+        empty={<EmptyState icon={UsersRound} {...why} />}
       />
+      {widening && <PreferencesSheet distanceOnly onClose={() => setWidening(false)} />}
     </Screen>
   );
 }

@@ -10,9 +10,10 @@ interface MemberListProps {
   empty: ReactNode;
   /** Follows the first card, so that it does not push every member off the screen. */
   aside?: ReactNode;
+  newIds?: string[];
 }
 
-export function MemberList({aside, ...props}: MemberListProps): ReactNode {
+export function MemberList({aside, newIds, ...props}: MemberListProps): ReactNode {
   const first = props.list.items?.[0];
   return (
     <PagedList
@@ -21,7 +22,7 @@ export function MemberList({aside, ...props}: MemberListProps): ReactNode {
       keyOf={card => card.userId}
       renderItem={card => (
         <Column gap="lg">
-          <MemberCardView card={card} />
+          <MemberCardView card={card} isNew={newIds?.includes(card.userId)} />
           {card === first && aside}
         </Column>
       )}

@@ -8,6 +8,7 @@ import {listSavedSearches, saveSearch} from '#contract/discovery/savedSearches';
 import {Banner, Button, Column, EmptyState, useToast} from '../../../components';
 import {useMutation, useNavigate, useQuery, useTexts} from '../../../hooks';
 import {useProfile} from '../../auth';
+import {AlertsOff} from '../search/AlertsOff';
 
 /** Saves Discover's own preferences as a search with its alert on. */
 function AlertOffer({variant}: {variant: 'primary' | 'secondary'}) {
@@ -25,7 +26,11 @@ function AlertOffer({variant}: {variant: 'primary' | 'secondary'}) {
 
   if (!saved.data) return null;
   if (saved.data.items.some(search => search.alert && shallowEqual(search.filters, filters))) {
-    return <Banner tone="shared" icon={BellRing} message={t('alertOn')} />;
+    return (
+      <AlertsOff>
+        <Banner tone="shared" icon={BellRing} message={t('alertOn')} />
+      </AlertsOff>
+    );
   }
   return (
     <Button

@@ -5,7 +5,13 @@ import {saveProfile, useSoughtGenders} from '../../profile';
 import {useProfile} from '../../auth';
 import {DistanceSlider, USUAL_DISTANCE_KM} from './DistanceSlider';
 
-export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
+interface PreferencesSheetProps {
+  /** For a list that the other preferences do not narrow. */
+  distanceOnly?: boolean;
+  onClose: () => void;
+}
+
+export function PreferencesSheet({distanceOnly, onClose}: PreferencesSheetProps): ReactNode {
   const t = useTexts('discover');
   const common = useTexts('common');
   const townName = useTownName();
@@ -42,18 +48,20 @@ export function PreferencesSheet({onClose}: {onClose: () => void}): ReactNode {
         onChange={limited => setKm(limited ? (maxDistanceKm ?? USUAL_DISTANCE_KM) : null)}
       />
       {km !== null && <DistanceSlider value={km} onChange={setKm} />}
-      <RowGroup>
-        <ListRow
-          title={t('ageAndGender')}
-          subtitle={`${sought} · ${ageMin}–${ageMax}`}
-          onPress={() => leaveFor('EditProfile', {part: 'seeking'})}
-        />
-        <ListRow
-          title={t('dealBreakers')}
-          subtitle={t('dealBreakersHint')}
-          onPress={() => leaveFor('DealBreakers')}
-        />
-      </RowGroup>
+      {!distanceOnly && (
+        <RowGroup>
+          <ListRow
+            title={t('ageAndGender')}
+            subtitle={`${sought} · ${ageMin}–${ageMax}`}
+            onPress={() => leaveFor('EditProfile', {part: 'seeking'})}
+          />
+          <ListRow
+            title={t('dealBreakers')}
+            subtitle={t('dealBreakersHint')}
+            onPress={() => leaveFor('DealBreakers')}
+          />
+        </RowGroup>
+      )}
       <FormError form={saving} />
     </Sheet>
   );

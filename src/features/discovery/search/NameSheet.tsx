@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import {useForm, useTexts} from '../../../hooks';
 import type {ApiError} from '../../../services/http';
+import {AlertsOff} from './AlertsOff';
 
 export interface Naming {
   name: string;
@@ -60,6 +61,7 @@ export function NameSheet({title, initial, hint, onSave, onClose}: NameSheetProp
         onSubmitEditing={form.submitForm}
       />
       <SwitchRow {...bind(form, 'alert')} flush label={t('alert')} hint={t('alertHint')} />
+      {form.values.alert && <AlertsOff />}
     </Sheet>
   );
 }

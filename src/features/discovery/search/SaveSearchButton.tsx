@@ -1,10 +1,10 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import {useState, type ReactNode} from 'react';
 import {textLength} from '#contract/common/text';
-import {saveSearch, SEARCH_NAME_LENGTH} from '#contract/discovery/savedSearches';
+import {listSavedSearches, saveSearch, SEARCH_NAME_LENGTH} from '#contract/discovery/savedSearches';
 import {Button, useToast} from '../../../components';
-import {useMutation, useTexts} from '../../../hooks';
-import {criteria, filtersOf} from './criteria';
+import {useMutation, useQuery, useTexts} from '../../../hooks';
+import {criteria, filtersOf, isSameSearch} from './criteria';
 import {NameSheet, type Naming} from './NameSheet';
 import {useFilterWording} from './wording';
 
@@ -24,15 +24,20 @@ export function SaveSearchButton({findsNobody}: {findsNobody: boolean}): ReactNo
   const current = criteria.useValue(state => state);
   const filters = filtersOf(current);
   const saving = useMutation(saveSearch);
+  const stored = useQuery(listSavedSearches, {}, {keep: 1}).data?.items;
+  const same = stored?.find(saved => isSameSearch(saved.filters, filters));
   const [initial, setInitial] = useState<Naming>();
 
   function start() {
     const name = suggestedName(summariesOf({filters, city: current.city})) || t('everyone');
-    setInitial({name, alert: findsNobody});
+    setInitial(same ?? {name, alert: findsNobody});
   }
 
-  async function save(naming: Naming) {
-    const result = await saving.run({body: {...naming, filters}});
+  async function save({name, alert}: Naming) {
+    // A switch that was off and left alone says nothing, so an alert set elsewhere stays on.
+    const choice = alert || initial?.alert ? {alert} : {};
+    const body = {name, filters: same?.filters ?? filters, ...choice};
+    const result = await saving.run({body});
     if (!result.error) toast(t('savedToast'));
     return result;
   }

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {listSavedSearches, SAVED_SEARCHES_MAX} from '#contract/discovery/savedSearches';
 import {EmptyState, ListSkeleton, Loaded, Screen, Text} from '../../../components';
 import {useNavigate, useQuery, useTexts} from '../../../hooks';
+import {AlertsOff} from './AlertsOff';
 import {SavedSearchCard} from './SavedSearchCard';
 
 export function SavedSearches(): ReactNode {
@@ -23,6 +24,7 @@ export function SavedSearches(): ReactNode {
             />
           ) : (
             <>
+              {items.some(saved => saved.alert) && <AlertsOff />}
               {items.map(saved => (
                 <SavedSearchCard key={saved.id} saved={saved} />
               ))}

@@ -3,12 +3,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import {memo, useEffect, useMemo, useState, type ReactNode} from 'react';
-import {
-  countSearch,
-  search,
-  type SearchCount,
-  type SearchRequest,
-} from '#contract/discovery/endpoints';
+import {countSearch, type SearchCount, type SearchRequest} from '#contract/discovery/endpoints';
 import {activeFilters} from '#contract/discovery/filters';
 import {listSavedSearches} from '#contract/discovery/savedSearches';
 import {ageRangeRule} from '#contract/profile/rules';
@@ -20,24 +15,16 @@ import {
   Row,
   Screen,
   StatusText,
+  Text,
 } from '../../../components';
-import {
-  useDebounced,
-  useFormats,
-  useList,
-  useNavigate,
-  useQuery,
-  useSay,
-  useTexts,
-} from '../../../hooks';
+import {useDebounced, useFormats, useNavigate, useQuery, useSay, useTexts} from '../../../hooks';
 import {MemberList} from '../discover/MemberList';
-import {criteria, filtersOf} from './criteria';
+import {criteria, filtersOf, type Criteria} from './criteria';
 import {FilterSheet} from './FilterSheet';
 import {NoResults} from './NoResults';
 import {SaveSearchButton} from './SaveSearchButton';
+import {readOptions, useResults} from './useResults';
 import {useFilterWording} from './wording';
-
-const KEPT_SEARCHES = 1;
 
 /** An alert's link names a saved search. It is applied once, and the address forgets it. */
 function useLinkedSearch(id: string | undefined) {
@@ -49,11 +36,6 @@ function useLinkedSearch(id: string | undefined) {
     if (linked) criteria.actions.applied(linked);
     navigation.dispatch({type: 'SET_PARAMS', payload: {params: {saved: undefined}}});
   }, [id, saved, navigation]);
-}
-
-/** A kept answer is filed under its request, and the device's position must never be stored. */
-function readOptions({origin}: SearchRequest) {
-  return {holdPrevious: true, keep: origin ? undefined : KEPT_SEARCHES};
 }
 
 function ActiveFilters() {
@@ -87,14 +69,15 @@ function ActiveFilters() {
 
 interface ResultsProps {
   body: SearchRequest;
+  saved: Criteria['saved'];
   tally?: SearchCount;
   recount: () => void;
 }
 
-const Results = memo(function Results({body, tally, recount}: ResultsProps) {
+const Results = memo(function Results({body, saved, tally, recount}: ResultsProps) {
   const t = useTexts('search');
   const formats = useFormats();
-  const found = useList(search, {body}, readOptions(body));
+  const {found, newIds} = useResults(body, saved?.id);
   const list = {
     ...found,
     refresh() {
@@ -107,6 +90,7 @@ const Results = memo(function Results({body, tally, recount}: ResultsProps) {
   const count = found.isWhole ? shown : tally && Math.max(tally.count, shown);
   const header = (
     <>
+      {saved && <Text variant="bodyStrong">{t('showingSaved', {name: saved.name})}</Text>}
       <ActiveFilters />
       <Row gap="none">
         <Row grow wrap gap="none" justify="space-between">
@@ -119,7 +103,9 @@ const Results = memo(function Results({body, tally, recount}: ResultsProps) {
       </Row>
     </>
   );
-  return <MemberList list={list} header={header} empty={<NoResults tally={tally} />} />;
+  return (
+    <MemberList list={list} newIds={newIds} header={header} empty={<NoResults tally={tally} />} />
+  );
 });
 
 export function Search({savedId}: {savedId?: string}): ReactNode {
@@ -154,7 +140,7 @@ export function Search({savedId}: {savedId?: string}): ReactNode {
         </Row>
       }
     >
-      <Results body={body} tally={tally} recount={recount} />
+      <Results body={body} saved={settled.saved} tally={tally} recount={recount} />
       {filtering && <FilterSheet count={tally?.count} onClose={() => setFiltering(false)} />}
     </Screen>
   );

@@ -1,6 +1,13 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {SearchRequest} from '#contract/discovery/endpoints';
-import {withoutFilter, type FilterName, type SearchFilters} from '#contract/discovery/filters';
+import {
+  activeFilters,
+  FILTER_FIELDS,
+  withoutFilter,
+  type FilterName,
+  type SearchFilters,
+} from '#contract/discovery/filters';
+import type {SavedSearch} from '#contract/discovery/savedSearches';
 import {ageRangeRule} from '#contract/profile/rules';
 import {addSlice} from '../../../services/store';
 
@@ -10,10 +17,12 @@ export interface Criteria {
   /** The name of the town in `filters.cityId`. */
   city: string | null;
   origin?: SearchRequest['origin'];
+  /** The saved search that these came from, until any of them is changed. */
+  saved?: Pick<SavedSearch, 'id' | 'name'>;
 }
 
 export type Place = Pick<SearchFilters, 'cityId' | 'distanceKm'> &
-  Partial<Omit<Criteria, 'filters'>>;
+  Partial<Pick<Criteria, 'city' | 'origin'>>;
 
 const everyone: Criteria = {filters: {}, city: null};
 
@@ -25,6 +34,7 @@ export const criteria = addSlice(
     reducers: {
       changed(state, {payload}: PayloadAction<SearchFilters>) {
         Object.assign(state.filters, payload);
+        delete state.saved;
       },
       placed: (
         {filters},
@@ -37,8 +47,13 @@ export const criteria = addSlice(
       removed: (state, {payload: name}: PayloadAction<FilterName>) => ({
         ...(name === 'place' ? everyone : state),
         filters: withoutFilter(state.filters, name),
+        saved: undefined,
       }),
-      applied: (_, {payload: {filters, city}}: PayloadAction<Criteria>) => ({filters, city}),
+      applied: (_, {payload: {id, name, filters, city}}: PayloadAction<SavedSearch>) => ({
+        filters,
+        city,
+        saved: {id, name},
+      }),
       cleared: () => everyone,
     },
   }),
@@ -48,4 +63,14 @@ export const criteria = addSlice(
 /** A reversed age range is pointed out beside its fields, and left out until it is put right. */
 export function filtersOf({filters}: Criteria): SearchFilters {
   return ageRangeRule(filters) ? withoutFilter(filters, 'age') : filters;
+}
+
+/** Whatever the order in which filters and their choices were picked. */
+export function isSameSearch(one: SearchFilters, other: SearchFilters): boolean {
+  const spell = (filters: SearchFilters) =>
+    activeFilters(filters)
+      .flatMap(name => [...FILTER_FIELDS[name]])
+      .map(field => `${field}=${[filters[field]].flat().sort().join()}`)
+      .join();
+  return spell(one) === spell(other);
 }

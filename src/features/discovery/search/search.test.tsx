@@ -1,13 +1,24 @@
 import Geolocation from '@react-native-community/geolocation';
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {check} from 'react-native-permissions';
 import {commonErrors} from '#contract/common/errors';
-import {countSearch, search} from '#contract/discovery/endpoints';
-import {changeSavedSearch, listSavedSearches, saveSearch} from '#contract/discovery/savedSearches';
+import {countSearch, findFriends, search} from '#contract/discovery/endpoints';
+import {
+  changeSavedSearch,
+  listNewcomers,
+  listSavedSearches,
+  saveSearch,
+} from '#contract/discovery/savedSearches';
+import {
+  changeNotificationSettings,
+  getNotificationSettings,
+} from '#contract/notifications/endpoints';
 import {refuse, serve} from '../../../../test/support/api';
-import {meOf, ownProfileOf} from '../../../../test/support/fixtures';
+import {cardOf, meOf, ownProfileOf} from '../../../../test/support/fixtures';
 import {happen, leaveAndReturn} from '../../../../test/support/phone';
 import {renderApp} from '../../../../test/support/render';
+import {serveSamples} from '../../../../test/support/sampleApi';
+import {call} from '../../../services/http';
 import {criteria} from './criteria';
 
 const saved = {id: 'one', name: 'Near me', filters: {}, city: null, alert: false};
@@ -77,4 +88,58 @@ test('an alert’s switch moves before the server answers, and goes back if it r
   expect(screen.getByRole('switch')).toBeChecked();
   await happen(answer);
   expect(screen.getByRole('switch')).not.toBeChecked();
+});
+
+test.each([
+  ['knows of it', [{...saved, alert: true}], {name: 'Near me', filters: {}, alert: true}],
+  ['does not', [], {name: 'No filters', filters: {}}],
+])('saving a search again keeps its alert when this device %s', async (_, items, body) => {
+  const saves = serve(saveSearch, saved);
+  serve(listSavedSearches, {items, nextCursor: null});
+  serve(search, {items: [cardOf()], nextCursor: null});
+  await renderApp({path: 'search'});
+  await screen.findByText('1 person');
+
+  await press('Save search');
+  await press('Save');
+  await screen.findByText('Search saved.');
+  expect(saves[0]?.body).toEqual(body);
+});
+
+test('an alert opens its search by name, with who is new first and marked, until it is changed', async () => {
+  const igor = cardOf({userId: 'igor', displayName: 'Igor'});
+  serve(listSavedSearches, {items: [saved], nextCursor: null});
+  serve(search, {items: [cardOf(), igor], nextCursor: null});
+  serve(listNewcomers, {items: [igor], nextCursor: null});
+  await renderApp({path: 'search?saved=one'});
+
+  await screen.findByText('Saved search: Near me');
+  await screen.findByText('New');
+  expect(screen.getByText('2 people')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: /Igor.*New/})).toBeOnTheScreen();
+
+  await happen(() => criteria.actions.changed({verified: true}));
+  await waitFor(() => expect(screen.queryByText(/^(New|Saved search: .*)$/)).toBeNull());
+});
+
+test('Find friends says when distance is the cause, and offers to change it', async () => {
+  serve(findFriends, {items: [], nextCursor: null, fartherAway: 2});
+  await renderApp({path: 'find-friends'});
+  await screen.findByText(/2 people who are open to friendship live farther away/);
+  await press('Change the distance');
+  expect(await screen.findByRole('switch', {name: /Only people near me/})).toBeOnTheScreen();
+});
+
+test('an alert that Settings has silenced says so, and can be let through', async () => {
+  serveSamples();
+  const allOn = (await call(getNotificationSettings)).data!;
+  serve(getNotificationSettings, {...allOn, matches: false});
+  const changes = serve(changeNotificationSettings, allOn);
+  await renderApp({path: 'saved-searches'});
+  await screen.findByText(/You will get no alerts/);
+
+  serve(getNotificationSettings, allOn);
+  await press('Switch them on');
+  await waitFor(() => expect(screen.queryByText(/You will get no alerts/)).toBeNull());
+  expect(changes.map(({body}) => body)).toEqual([{matches: true}]);
 });

@@ -16,7 +16,7 @@ export const mailAlert: Job<{id: string}> = {
       .selectFrom('savedSearches')
       .innerJoin('users', 'users.id', 'savedSearches.userId')
       .leftJoin('deviceRegistrations', 'deviceRegistrations.userId', 'users.id')
-      .select(['users.id', 'email', 'language', 'pushToken'])
+      .select(['users.id', 'email', 'language', 'pushToken', 'savedSearches.name'])
       .where('savedSearches.id', '=', id)
       .where('alertFrom', 'is not', null)
       .where('status', '=', 'active')
@@ -25,9 +25,9 @@ export const mailAlert: Job<{id: string}> = {
     if (!owner || (owner.pushToken && deps.use(pushSender))) return;
     if (!(await loadSettings(db, owner.id)).matches) return;
 
-    const {email, language} = owner;
+    const {email, language, name} = owner;
     const paragraphs = [
-      say('server/discovery:alertMail.news', language),
+      say('server/discovery:alertMail.named', language, {name}),
       settings.publicUrl + linkTo(id),
       say('server/discovery:alertMail.why', language),
     ];

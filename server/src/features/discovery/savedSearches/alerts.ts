@@ -77,6 +77,7 @@ async function checkBatch(tx: Tx, deps: Deps, run: Run, newcomers: MemberIndex, 
 
   for (const {id, userId} of withNews) {
     const key = `search-alert:${id}:${run.until.getTime()}`;
+    // A locked screen shows this to anyone, and a search's name often spells out its filters.
     const notification = {
       userId,
       key,
@@ -92,6 +93,7 @@ async function checkBatch(tx: Tx, deps: Deps, run: Run, newcomers: MemberIndex, 
     .set({
       alertFrom: run.until,
       alertedAt: sql`case when ${among(withNews)} then ${run.now} else alerted_at end`,
+      newsFrom: sql`case when ${among(withNews)} then alert_from else news_from end`,
     })
     .where(among(searches))
     .execute();
