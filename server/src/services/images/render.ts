@@ -90,7 +90,7 @@ async function render(task: RenderTask): Promise<ProcessedImage | {problem: Imag
   };
 }
 
-/** Runs in a decoder's process, which gives its memory back before the next picture is admitted. */
+/** Runs in the decoder's process, which gives its memory back before the next picture is admitted. */
 export default function renderAndRelease(task: RenderTask): ReturnType<typeof render> {
   return render(task).finally(() => globalThis.gc?.({execution: 'async'}));
 }
