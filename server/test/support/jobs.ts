@@ -19,6 +19,8 @@ export async function drainJobs(deps: Deps): Promise<unknown[]> {
         batchSize: 500,
         ignoreStartAfter: true,
       })) {
+        // In a slow drain, the queue takes a failed job for an abandoned one and offers it again.
+        if (failed.some(job => job.id === id)) continue;
         ran = true;
         await job.run(deps, data).then(
           () => boss.deleteJob(job.name, id),

@@ -27,7 +27,7 @@ function pixelBytes(header: Metadata): number {
     // A phone's HEIC takes 8 or 9 bytes a pixel. A camera's richer one gets 16, as far as they fit.
     return Math.max(
       pixels * (6 + 1.6 * sampleBytes + (hasAlpha ? 4 : 0)),
-      Math.min(pixels * 16, 340 * MB),
+      Math.min(pixels * 16, 280 * MB),
     );
   }
   return pixels * channels * sampleBytes * 5;
@@ -35,6 +35,8 @@ function pixelBytes(header: Metadata): number {
 
 /** The most memory that decoding this file should take, from measurements of each decoder. */
 export function decodingBytes(header: Metadata, fileBytes: number): number {
-  // The file is copied on each side of the pipe to the decoder.
-  return RENDERING_BYTES + 4 * fileBytes + pixelBytes(header);
+  // The file is copied on each side of the pipe to the decoder, and the copies linger.
+  // A HEIC's estimate is a hard limit on its heap, so it needs less to spare.
+  const copies = header.compression === 'hevc' ? 4 : 6;
+  return RENDERING_BYTES + copies * fileBytes + pixelBytes(header);
 }

@@ -92,5 +92,7 @@ async function render(task: RenderTask): Promise<ProcessedImage | {problem: Imag
 
 /** Runs in the decoder's process, which gives its memory back before the next picture is admitted. */
 export default function renderAndRelease(task: RenderTask): ReturnType<typeof render> {
+  // What the pipe left behind, of this file and the last.
+  globalThis.gc?.();
   return render(task).finally(() => globalThis.gc?.({execution: 'async'}));
 }
