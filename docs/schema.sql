@@ -205,6 +205,17 @@ CREATE INDEX device_registrations_session_id_idx ON device_registrations USING b
 CREATE INDEX device_registrations_user_id_idx ON device_registrations USING btree (user_id);
 CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON device_registrations FOR EACH ROW WHEN (has_left(new.user_id)) EXECUTE FUNCTION refuse_late_write();
 
+CREATE TABLE evidence_messages (
+  report_id uuid NOT NULL,
+  "position" integer NOT NULL,
+  from_reported boolean NOT NULL,
+  kind text NOT NULL,
+  text text,
+  sent_at timestamp with time zone NOT NULL,
+  PRIMARY KEY (report_id, "position"),
+  FOREIGN KEY (report_id) REFERENCES reports(id) ON DELETE CASCADE
+);
+
 CREATE TABLE favourites (
   owner_id uuid NOT NULL,
   target_id uuid NOT NULL,
@@ -355,6 +366,7 @@ CREATE INDEX notices_about_user_id_user_id_idx ON notices USING btree (about_use
 CREATE INDEX notices_created_at_idx ON notices USING btree (created_at);
 CREATE INDEX notices_moderator_id_idx ON notices USING btree (moderator_id) WHERE moderator_id IS NOT NULL;
 CREATE INDEX notices_report_case_id_idx ON notices USING btree (report_case_id) WHERE report_case_id IS NOT NULL;
+CREATE INDEX notices_unread ON notices USING btree (user_id) WHERE read_at IS NULL;
 CREATE INDEX notices_user_id_arrival_idx ON notices USING btree (user_id, arrival);
 CREATE TRIGGER present_moderator_id AFTER INSERT OR UPDATE OF moderator_id ON notices FOR EACH ROW WHEN (has_left(new.moderator_id)) EXECUTE FUNCTION refuse_late_write();
 CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON notices FOR EACH ROW WHEN (has_left(new.user_id)) EXECUTE FUNCTION refuse_late_write();
@@ -577,7 +589,7 @@ CREATE TABLE reports (
   created_at timestamp with time zone NOT NULL,
   profile jsonb,
   photos jsonb NOT NULL,
-  messages jsonb NOT NULL,
+  known_as text,
   UNIQUE (reporter_id, client_id),
   PRIMARY KEY (id),
   FOREIGN KEY (case_id) REFERENCES cases(id) ON DELETE CASCADE,
@@ -599,6 +611,20 @@ CREATE TABLE saved_searches (
 );
 CREATE INDEX saved_searches_user_id_idx ON saved_searches USING btree (user_id);
 CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON saved_searches FOR EACH ROW WHEN (has_left(new.user_id)) EXECUTE FUNCTION refuse_late_write();
+
+CREATE TABLE selfie_hashes (
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL,
+  perceptual_hash bit(64) NOT NULL,
+  sent_at timestamp with time zone NOT NULL,
+  PRIMARY KEY (id),
+  FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
+);
+CREATE INDEX selfie_hashes_substring_perceptual_hash_id_idx ON selfie_hashes USING btree ((SUBSTRING(perceptual_hash FROM 1 FOR 21)::integer)) INCLUDE (perceptual_hash, id);
+CREATE INDEX selfie_hashes_substring_perceptual_hash_id_idx1 ON selfie_hashes USING btree ((SUBSTRING(perceptual_hash FROM 22 FOR 21)::integer)) INCLUDE (perceptual_hash, id);
+CREATE INDEX selfie_hashes_substring_perceptual_hash_id_idx2 ON selfie_hashes USING btree ((SUBSTRING(perceptual_hash FROM 43 FOR 22)::integer)) INCLUDE (perceptual_hash, id);
+CREATE INDEX selfie_hashes_user_id_sent_at_idx ON selfie_hashes USING btree (user_id, sent_at);
+CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON selfie_hashes FOR EACH ROW WHEN (has_left(new.user_id)) EXECUTE FUNCTION refuse_late_write();
 
 CREATE TABLE sessions (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
