@@ -606,6 +606,7 @@ CREATE TABLE saved_searches (
   filters jsonb NOT NULL,
   alert_from timestamp with time zone,
   alerted_at timestamp with time zone,
+  news_from timestamp with time zone,
   PRIMARY KEY (id),
   FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
 );
