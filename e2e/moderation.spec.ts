@@ -1,13 +1,15 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import {getMe} from '#contract/account/me';
 import {approveCase, claimCase} from '#contract/moderation/queue';
 import {updateProfile} from '#contract/profile/endpoints';
-import {reportWithoutAccount} from '#contract/reports/endpoints';
+import {reportMember, reportWithoutAccount} from '#contract/reports/endpoints';
 import {itemOf, queueOf} from '../server/test/support/moderation.ts';
 import {expect, expectAccessible, test} from './support/test.ts';
 
 const WIDE = {viewport: {width: 1280, height: 800}, isMobile: false, hasTouch: false};
 const heading = (page: Page, name: string) => page.getByRole('heading', {name, exact: true});
+const decidable = (page: Page) =>
+  expect(page.getByRole('button', {name: /^Approve/})).toBeEnabled();
 
 test('a moderator works through the queue by keyboard, with no wait between items', async ({
   world,
@@ -35,6 +37,7 @@ test('a moderator works through the queue by keyboard, with no wait between item
     preloaded,
   );
 
+  await decidable(page);
   const network = Promise.withResolvers<void>();
   await page.route('**/api/moderation/**', route => network.promise.then(() => route.continue()));
   await page.keyboard.press('a');
@@ -43,6 +46,7 @@ test('a moderator works through the queue by keyboard, with no wait between item
   await expect(page.getByText('Now: I restore old clocks.')).toBeVisible();
   await expect(page.getByText('The date of birth has changed')).toBeVisible();
   expect((await ola.call(getMe)).profile?.reviewStatus).toBe('pending_review');
+  await expect(page.getByRole('button', {name: 'Approve'})).toBeDisabled();
   network.resolve();
   await expect.poll(async () => (await ola.call(getMe)).profile?.reviewStatus).toBe('approved');
   await expectAccessible(page);
@@ -52,11 +56,11 @@ test('a moderator works through the queue by keyboard, with no wait between item
   for (const key of ['a', '1', 'Control+Enter']) await page.keyboard.press(key);
   await expect(page.getByRole('button', {name: 'Approve without 1 photo'})).toBeVisible();
   await expect(heading(page, 'Reject photo')).toBeHidden();
-  // Straight after the last approval, the key would count as a double tap.
-  await page.clock.setSystemTime(Date.now() + 1_000);
+  await decidable(page);
   await page.keyboard.press('a');
 
   await expect(page.getByText('The profile seems to contain: a phone number.')).toBeVisible();
+  await decidable(page);
   await page.keyboard.press('r');
   await expect(heading(page, 'Reject: Ewa')).toBeVisible();
   await page.keyboard.press('5');
@@ -98,6 +102,7 @@ test('on a phone, a decision that came too late is reported, and members can be 
   await page.getByTestId('queue-item').first().click();
   await expect(heading(page, 'Ola')).toBeVisible();
 
+  await expect(page.getByRole('button', {name: 'Zatwierdź'})).toBeEnabled();
   await moderator.call(approveCase, {params: await itemOf(world, 'profile', ola)});
   await page.getByRole('button', {name: 'Zatwierdź'}).click();
   await expect(
@@ -115,10 +120,72 @@ test('on a phone, a decision that came too late is reported, and members can be 
   await page.getByRole('tab', {name: 'Użytkownicy'}).click();
   await page.getByRole('textbox', {name: 'Znajdź użytkownika'}).fill('Łukasz');
   await page.getByRole('button', {name: /^Łukasz/}).click();
-  await expect(page.getByText('Ukryto profil')).toBeVisible();
+  // Among the notes, and in the history.
+  await expect(page.getByText('Ukryto profil')).toHaveCount(2);
   await page.getByRole('button', {name: 'Przywróć profil'}).click();
   await page.getByRole('dialog').getByRole('button', {name: 'Przywróć profil'}).click();
   await expect(page.getByText('Przywrócono profil')).toBeVisible();
   await page.getByRole('button', {name: 'Cała historia'}).click();
   await expect(page.getByRole('heading', {name: 'Historia', level: 1})).toBeVisible();
+});
+
+/** Taps the same spot again once the first tap has had its effect. */
+async function doubleTap(page: Page, target: Locator, effect: () => Promise<unknown>) {
+  await target.click({trial: true});
+  const {x, y, width, height} = (await target.boundingBox())!;
+  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await tap();
+  await effect();
+  await tap();
+}
+
+test('on a phone, nothing is decided unseen, and a decision can be taken back', async ({
+  world,
+  openAs,
+}) => {
+  const moderator = await world.moderator();
+  const [jan, ewa] = [await world.approvedMember('Jan'), await world.approvedMember('Ewa')];
+  await ewa.call(reportMember, {body: {userId: jan.id, reason: 'underage'}});
+  await jan.call(reportMember, {body: {userId: ewa.id, reason: 'fake'}});
+  await world.member('Ola');
+  const page = await openAs(moderator);
+  const button = (name: string) => page.getByRole('button', {name, exact: true});
+  const sheet = page.getByRole('dialog');
+
+  await page.route('**/api/photos/**', route => route.abort());
+  await page.getByTestId('queue-item').first().click();
+  await expect(page.getByText('A photo did not load')).toBeVisible();
+  await expect(button('No breach')).toBeDisabled();
+  await page.unroute('**/api/photos/**');
+  await button('Load again').click();
+  await button('No breach').click();
+
+  await expect(heading(page, 'Ewa')).toBeVisible();
+  await button('Take down a photo').click();
+  await sheet.getByRole('radio', {name: 'Photo 1'}).click();
+  await sheet.getByRole('radio', {name: 'The photo shows someone else'}).click();
+  await expectAccessible(page);
+  const confirm = sheet.getByRole('button', {name: 'Take down a photo'});
+  await doubleTap(page, confirm, () => sheet.waitFor({state: 'detached'}));
+  await expect(heading(page, 'Ola')).toBeVisible();
+  await expect(sheet).toBeHidden();
+
+  // The answer is lost after the server has approved.
+  await page.route('**/approve', route => route.fetch().then(() => route.abort()), {times: 1});
+  await button('Approve').click();
+  await expect(heading(page, 'Nothing is waiting')).toBeVisible();
+
+  await page.getByRole('tab', {name: 'Audit log'}).click();
+  await page.getByRole('radio', {name: 'Decided reports'}).click();
+  await page.getByRole('button', {name: /^Jan: Under 18/}).click();
+  await button('Reopen the report').click();
+  await page.getByRole('tab', {name: 'Queue'}).click();
+  await expect(page.getByTestId('queue-item')).toHaveText([/Jan/]);
+  await expect(page.getByText('Decision not')).toBeHidden();
+
+  await page.goto(`/moderation/members/${ewa.id}`);
+  await expect(page.getByRole('button', {name: /^Fake profile/})).toContainText('Report upheld');
+  await button('Restore photo 1').click();
+  await sheet.getByRole('button', {name: 'Restore photo 1'}).click();
+  await expect(page.getByText('Photo restored')).toBeVisible();
 });

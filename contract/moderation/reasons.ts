@@ -26,3 +26,6 @@ export type Reason = (typeof REASONS)[number];
 
 export const reasonRule: Rule<string | null> = reason =>
   reason ? null : 'moderation:reasonRule.chooseReason';
+
+export const photoRule: Rule<string | null> = photoId =>
+  photoId ? null : 'moderation:reasonRule.choosePhoto';

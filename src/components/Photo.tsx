@@ -20,6 +20,8 @@ interface PhotoProps extends Pick<ViewProps, 'style'> {
   fit?: 'cover' | 'contain';
   /** A smaller size that is likely on the device already, shown until this one has loaded. */
   cachedAs?: PhotoSize;
+  /** Hears whether it loaded. With this it loads at once, even out of view. */
+  onSettled?: (loaded: boolean) => void;
 }
 
 const NONE: string[] = [];
@@ -43,7 +45,15 @@ function useSources(photo: PhotoView | null, size: PhotoSize, cachedAs?: PhotoSi
 }
 
 /** Fills the frame that `style` gives it. Cached by id, since its signed address changes. */
-export function Photo({photo, size, label, fit = 'cover', cachedAs, style}: PhotoProps): ReactNode {
+export function Photo({
+  photo,
+  size,
+  label,
+  fit = 'cover',
+  cachedAs,
+  onSettled,
+  style,
+}: PhotoProps): ReactNode {
   const styles = useStyles();
   const {failures, source, standIn, onError} = useSources(photo, size, cachedAs);
   return (
@@ -52,10 +62,16 @@ export function Photo({photo, size, label, fit = 'cover', cachedAs, style}: Phot
         <Image
           // In a browser, an image that failed stays broken until it is mounted afresh.
           key={failures}
-          onError={onError}
+          onError={() => {
+            onError();
+            onSettled?.(false);
+          }}
+          onLoad={onSettled && (() => onSettled(true))}
+          loading={onSettled && 'eager'}
           source={source}
           recyclingKey={photo.id}
-          placeholder={standIn ?? {blurhash: photo.blurhash, ...BLUR_SIZE}}
+          // A browser reports a placeholder's loading as the photo's own.
+          placeholder={onSettled ? null : (standIn ?? {blurhash: photo.blurhash, ...BLUR_SIZE})}
           contentFit={fit}
           placeholderContentFit={fit}
           cachePolicy="memory-disk"

@@ -28,6 +28,7 @@ export interface ListState<Item> {
 export interface List<E extends Endpoint> extends ListState<ItemOf<E>> {
   /** For what an answer carries beside its items. */
   firstPage: OutputOf<E> | undefined;
+  hasMore: boolean;
   isFetching: boolean;
   /** The items are all that there is. */
   isWhole: boolean;
@@ -86,6 +87,7 @@ export function useList<E extends Endpoint>(
     firstPage: pages?.[0] as OutputOf<E> | undefined,
     error: lapsed ? undefined : error,
     isFetching: result.isFetching,
+    hasMore: result.hasNextPage,
     isRefreshing,
     isLoadingMore: result.isFetchingNextPage,
     loadMore() {

@@ -7,6 +7,7 @@ import {
   EmptyState,
   IconButton,
   makeStyles,
+  RadioGroup,
   Row,
   Screen,
   SegmentedTabs,
@@ -15,6 +16,7 @@ import {
 import {useNavigate, useTexts} from '../../hooks';
 import {useMe} from '../auth';
 import {CasePane} from './case/CasePane';
+import {DecidedReports} from './members/DecidedReports';
 import {AuditLog} from './members/History';
 import {LookUp} from './members/LookUp';
 import {Failures} from './queue/Failures';
@@ -26,6 +28,7 @@ import {ShortcutHelp} from './ShortcutHelp';
 import {useIsWide} from './shortcuts';
 
 const SECTIONS = ['queue', 'members', 'log'] as const;
+const LOGS = ['decisions', 'decidedReports'] as const;
 const LIST_WIDTH = 360;
 const READING_WIDTH = 720;
 
@@ -80,6 +83,26 @@ function NarrowQueue() {
   );
 }
 
+function Log() {
+  const t = useTexts('moderationMember');
+  const styles = useStyles();
+  const [shown, setShown] = useState<(typeof LOGS)[number]>('decisions');
+  return (
+    <>
+      <View style={styles.tabs}>
+        <RadioGroup
+          label={t('history')}
+          hideLabel
+          options={LOGS.map(value => ({value, label: t(value)}))}
+          value={shown}
+          onChange={setShown}
+        />
+      </View>
+      {shown === 'decisions' ? <AuditLog /> : <DecidedReports />}
+    </>
+  );
+}
+
 export function Desk(): ReactNode {
   const t = useTexts('moderation');
   const styles = useStyles();
@@ -115,7 +138,7 @@ export function Desk(): ReactNode {
         <View style={styles.single}>
           {tabs}
           {section === 'queue' && <NarrowQueue />}
-          {section === 'log' && <AuditLog />}
+          {section === 'log' && <Log />}
           {section === 'members' && (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <LookUp onPick={userId => open('ModerationMember', {userId})} />

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {textRule} from '#contract/common/text';
 import {NOTE_LENGTH} from '#contract/moderation/queue';
-import {reasonRule, type Reason} from '#contract/moderation/reasons';
+import {photoRule, reasonRule, type Reason} from '#contract/moderation/reasons';
+import type {OwnPhoto} from '#contract/profile/views';
 import {
   bind,
   Button,
@@ -15,19 +16,23 @@ import {
 } from '../../components';
 import {useForm, useSay, useTexts} from '../../hooks';
 import type {ApiError} from '../../services/http';
+import {PhotoChoice} from './case/PhotoChoice';
 import {useShortcuts, useShowsKeys} from './shortcuts';
 
 export interface Grounds<Why> {
   reason: Why;
   note: string;
+  photoId?: string;
 }
 
 interface ReasonSheetProps<Why> {
-  action: 'reject' | 'rejectPhoto' | 'refuse' | 'suspend' | 'take_down';
+  action: 'reject' | 'rejectPhoto' | 'refuse' | 'suspend' | 'take_down' | 'take_down_photo';
   /** Whom it is about. */
   name?: string | null;
   /** Empty for a decision that is explained in words alone. */
   reasons: readonly Why[];
+  /** For a decision about one of these. */
+  photos?: OwnPhoto[];
   onSubmit: (grounds: Grounds<Why>) => Promise<ApiError | undefined> | undefined;
   onClose: () => void;
 }
@@ -37,6 +42,7 @@ export function ReasonSheet<Why extends Reason>({
   action,
   name,
   reasons,
+  photos,
   onSubmit,
   onClose,
 }: ReasonSheetProps<Why>): ReactNode {
@@ -47,13 +53,14 @@ export function ReasonSheet<Why extends Reason>({
   const showsKeys = useShowsKeys();
   const listed = reasons.length > 0;
   const form = useForm({
-    initialValues: {reason: null as Why | null, note: ''},
+    initialValues: {reason: null as Why | null, note: '', photoId: null as string | null},
     rules: {
+      photoId: photos && photoRule,
       reason: listed ? reasonRule : undefined,
       note: textRule({...NOTE_LENGTH, min: listed ? 0 : 1}),
     },
-    async onSubmit({reason, note}) {
-      const error = await onSubmit({reason: reason as Why, note});
+    async onSubmit({reason, note, photoId}) {
+      const error = await onSubmit({reason: reason as Why, note, photoId: photoId ?? undefined});
       if (!error) onClose();
       return error;
     },
@@ -92,6 +99,7 @@ export function ReasonSheet<Why extends Reason>({
       footer={footer}
     >
       <Text color="muted">{t(`${action}Hint`)}</Text>
+      {photos && <PhotoChoice photos={photos} {...bind(form, 'photoId')} />}
       {listed && <RadioList label={t('reason')} hideLabel options={options} {...reason} />}
       {action !== 'rejectPhoto' && (
         <TextInput

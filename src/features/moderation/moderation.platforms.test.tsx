@@ -1,5 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
-import {commonErrors} from '#contract/common/errors';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {moderationErrors} from '#contract/moderation/errors';
 import {approveCase, claimCase, getCase, getQueue} from '#contract/moderation/queue';
 import type {CaseView, QueueItem} from '#contract/moderation/views';
@@ -52,35 +51,62 @@ beforeEach(() => {
   );
 });
 
-test('a double tap does not approve the next item unseen', async () => {
-  const approvals = serve(approveCase, undefined);
+const approveButton = () => screen.findByRole('button', {name: 'Approve'});
+const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function openItem(index: number) {
   await renderApp({me: meOf({role: 'moderator', profile: null})});
-  const approve = async () => userEvent.press(await screen.findByRole('button', {name: 'Approve'}));
-  await userEvent.press((await screen.findAllByTestId('queue-item'))[0]!);
-  const now = Date.now();
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(now);
+  const items = await screen.findAllByTestId('queue-item');
+  jest.useFakeTimers();
+  await fireEvent.press(items[index]!);
+  await approveButton();
+}
 
-  await approve();
-  await screen.findByRole('heading', {name: 'Ewa'});
-  await approve();
-  expect(approvals).toHaveLength(1);
+async function approveAfterAGlance() {
+  await pass(1_000);
+  await fireEvent.press(await approveButton());
+  await pass(0);
+}
 
-  clock.mockReturnValue(now + 1_000);
-  await approve();
-  expect(approvals).toHaveLength(2);
-  clock.mockRestore();
-});
+describe('the desk', () => {
+  // Inside the block, so that it runs before the shared clean-up, which waits for a frame.
+  afterEach(() => void jest.useRealTimers());
 
-test('the desk passes over an item that a colleague took meanwhile, and keeps one whose approval failed', async () => {
-  const approvals = serve(approveCase, refuse(commonErrors.internal));
-  await renderApp({me: meOf({role: 'moderator', profile: null})});
-  const user = userEvent.setup();
+  test('a double tap does not approve the next item unseen', async () => {
+    const approvals = serve(approveCase, undefined);
+    await openItem(0);
+    await approveAfterAGlance();
+    await screen.findByRole('heading', {name: 'Ewa'});
+    expect(await approveButton()).toBeDisabled();
 
-  await user.press((await screen.findAllByTestId('queue-item'))[0]!);
-  await user.press(await screen.findByRole('button', {name: 'Approve'}));
-  expect(await screen.findByRole('heading', {name: 'Ewa'})).toBeOnTheScreen();
-  expect(approvals.map(({url}) => url)).toEqual(['/api/moderation/queue/Ola/approve']);
+    await approveAfterAGlance();
+    expect(approvals.map(({url}) => url.split('/').at(-2))).toEqual(['Ola', 'Ewa']);
+  });
 
-  await user.press(await screen.findByRole('button', {name: 'Open again'}));
-  expect(await screen.findByRole('heading', {name: 'Ola'})).toBeOnTheScreen();
+  test('an item stays locked, and says so, only until the colleague lets go', async () => {
+    const locked = () => screen.queryByText('Another moderator is working on this item.');
+    await openItem(1);
+    await pass(6_000);
+    expect(locked()).toBeOnTheScreen();
+    expect(await approveButton()).toBeDisabled();
+
+    serve(claimCase, {claimedUntil: openedAt});
+    await pass(6_000);
+    expect(locked()).toBeNull();
+    expect(await approveButton()).toBeEnabled();
+  });
+
+  test('the desk passes over an item that a colleague took meanwhile, and keeps one whose approval failed', async () => {
+    const approvals = serve(approveCase, refuse(moderationErrors.claimed));
+    await openItem(0);
+    await approveAfterAGlance();
+    expect(await screen.findByRole('heading', {name: 'Ewa'})).toBeOnTheScreen();
+    expect(approvals.map(({url}) => url)).toEqual(['/api/moderation/queue/Ola/approve']);
+
+    expect(
+      await screen.findByText('Another moderator had taken this item over.'),
+    ).toBeOnTheScreen();
+    await fireEvent.press(await screen.findByRole('button', {name: 'Open again'}));
+    expect(await screen.findByRole('heading', {name: 'Ola'})).toBeOnTheScreen();
+  });
 });

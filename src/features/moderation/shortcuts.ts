@@ -11,6 +11,7 @@ export const KEYS = {
   approve: 'a',
   reject: 'r',
   dismiss: 'd',
+  take_down_photo: 'p',
   take_down: 't',
   suspend: 's',
   nextItem: 'j',

@@ -1,15 +1,18 @@
 import {Image} from 'expo-image';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {CaseDetails, CaseView} from '#contract/moderation/views';
 import {statementOf} from '#contract/moderationNotices/statements';
-import {Banner, Card, Column, radius, Row, Section, Text} from '../../../components';
-import {useSay, useTexts} from '../../../hooks';
+import {Banner, Card, Column, radius, Row, Section} from '../../../components';
+import {useFormats, useSay, useTexts} from '../../../hooks';
+import {Note} from '../members/Notes';
 import {useIsWide} from '../shortcuts';
 import {Photos, type Verdicts} from './Photos';
 import {Fact} from './ProfileFacts';
-import {Reports} from './Reports';
+import {Reported} from './Reported';
 import {Revision} from './Revision';
+import {useMustBeSeen} from './sight';
 
 type Details<Kind> = Extract<CaseDetails, {kind: Kind}>;
 
@@ -29,6 +32,7 @@ function Selfie({pose, selfie, member}: Details<'verification'> & Pick<CaseView,
   const t = useTexts('moderationCase');
   const say = useSay();
   const wide = useIsWide();
+  const onSettled = useMustBeSeen();
   return (
     <Beside>
       <Section title={t('poseAsked')} hint={say(`verification:pose.${pose}`)}>
@@ -37,6 +41,9 @@ function Selfie({pose, selfie, member}: Details<'verification'> & Pick<CaseView,
           accessibilityLabel={t('selfie')}
           contentFit="contain"
           cachePolicy="none"
+          loading="eager"
+          onLoad={() => onSettled(true)}
+          onError={() => onSettled(false)}
           style={[styles.selfie, !wide && styles.smallSelfie]}
         />
       </Section>
@@ -47,33 +54,22 @@ function Selfie({pose, selfie, member}: Details<'verification'> & Pick<CaseView,
   );
 }
 
-function PublicReport({reason, location, explanation, senderName}: Details<'public_report'>) {
+function EarlierBirthDates({dates}: {dates: string[]}) {
   const t = useTexts('moderationCase');
-  const say = useSay();
-  return (
-    <Card>
-      <Text variant="heading" level={2}>
-        {say(`moderation:reportReason.${reason}`)}
-      </Text>
-      <Fact wide label={t('location')}>
-        {location}
-      </Fact>
-      <Fact wide label={t('explanation')}>
-        {explanation}
-      </Fact>
-      <Fact wide label={t('sender')}>
-        {senderName ?? t('anonymous')}
-      </Fact>
-    </Card>
-  );
+  const formats = useFormats();
+  if (dates.length === 0) return null;
+  const earlier = dates.map(date => formats.calendarDate(date)).join(', ');
+  return <Banner icon={CalendarClock} message={t('birthDateChanged', {earlier})} />;
 }
 
-function Appeal({text, notice, decidedByYou, submitted, photos, reports}: Details<'appeal'>) {
+function Appeal(appeal: Details<'appeal'>) {
+  const {text, notice, decidedByYou, submitted, approved, photos, reports, publicReport} = appeal;
   const t = useTexts('moderationCase');
   const {title, facts} = statementOf(notice, useSay());
   return (
     <>
       {decidedByYou && <Banner message={t('decidedByYou')} />}
+      <EarlierBirthDates dates={appeal.earlierBirthDates} />
       <Card>
         <Fact wide label={t('appealText')}>
           {text}
@@ -89,10 +85,10 @@ function Appeal({text, notice, decidedByYou, submitted, photos, reports}: Detail
           </Fact>
         ))}
       </Card>
-      <Reports reports={reports} />
+      <Reported {...(publicReport ?? {kind: 'report', reports})} />
       <Beside>
         <Photos photos={photos} />
-        {submitted && <Revision submitted={submitted} approved={null} />}
+        {submitted && <Revision submitted={submitted} approved={approved} />}
       </Beside>
     </>
   );
@@ -119,21 +115,31 @@ export function CaseBody({details, member, verdicts, onTogglePhoto}: CaseBodyPro
   switch (details.kind) {
     case 'profile':
       return (
-        <Beside>
-          <Photos photos={details.photos} verdicts={verdicts} onToggle={onTogglePhoto} />
-          <Revision {...details} />
-        </Beside>
+        <>
+          <EarlierBirthDates dates={details.earlierBirthDates} />
+          {details.notes.length > 0 && (
+            <Section title={t('beforeThisEdit')}>
+              {details.notes.map(note => (
+                <Note key={note.id} note={note} />
+              ))}
+            </Section>
+          )}
+          <Beside>
+            <Photos photos={details.photos} verdicts={verdicts} onToggle={onTogglePhoto} />
+            <Revision {...details} />
+          </Beside>
+        </>
       );
     case 'verification':
       return <Selfie {...details} member={member} />;
     case 'report':
-      return <Reports reports={details.reports} />;
+      return <Reported {...details} />;
     case 'appeal':
       return <Appeal {...details} />;
     case 'public_report':
       return (
         <>
-          <PublicReport {...details} />
+          <Reported {...details} />
           <CurrentProfile member={member} />
         </>
       );

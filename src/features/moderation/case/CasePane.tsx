@@ -8,6 +8,7 @@ import {getCase} from '#contract/moderation/queue';
 import type {CaseView} from '#contract/moderation/views';
 import {Banner, Button, Column, Loaded, Photo, Row, Section, space} from '../../../components';
 import {useAnnouncement, useQuery, useTexts} from '../../../hooks';
+import {refresh} from '../../../services/http';
 import {History} from '../members/History';
 import {LookUp} from '../members/LookUp';
 import {MemberHeading} from '../members/MemberHeading';
@@ -19,6 +20,7 @@ import {useShortcuts} from '../shortcuts';
 import {CaseBody} from './CaseBody';
 import {Decisions} from './Decisions';
 import type {Verdicts} from './Photos';
+import {SightContext, useSight} from './sight';
 
 /** Reads an upcoming item and draws its photos out of sight, so that it opens with no wait. */
 function Preload({id}: {id: string}) {
@@ -39,6 +41,14 @@ function OpenCase({view, review}: {view: CaseView; review: Review}) {
   const member = view.member ?? found ?? null;
   useAnnouncement(member?.displayName ?? undefined);
 
+  const [attempt, setAttempt] = useState(0);
+  const sight = useSight(`${member?.userId} ${'reports' in details && details.reports.length}`);
+
+  function loadAgain() {
+    // The photos' addresses may have expired.
+    refresh('records');
+    setAttempt(attempt + 1);
+  }
   function togglePhoto(photoId: string) {
     if (verdicts[photoId]) setVerdicts({...verdicts, [photoId]: undefined});
     else setAskingAbout(photoId);
@@ -48,7 +58,7 @@ function OpenCase({view, review}: {view: CaseView; review: Review}) {
     Object.fromEntries(
       photos.map(({id, reviewStatus}, index) => [
         index + 1,
-        reviewStatus === 'pending_review' ? () => togglePhoto(id) : undefined,
+        reviewStatus === 'rejected' ? undefined : () => togglePhoto(id),
       ]),
     ),
   );
@@ -57,21 +67,23 @@ function OpenCase({view, review}: {view: CaseView; review: Review}) {
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Failures onOpen={review.open} />
-        {!!review.claimRefusal && (
+        {review.claim.status === 'refused' && review.claim.error.code !== 'offline' && (
           <Banner
             icon={Lock}
-            message={review.claimRefusal}
+            message={review.claim.error.message}
             action={{label: t('skip'), onPress: review.skip}}
           />
         )}
         {member && <MemberHeading member={member} linked />}
         {member && <WarningSigns member={member} />}
-        <CaseBody
-          details={details}
-          member={member}
-          verdicts={verdicts}
-          onTogglePhoto={togglePhoto}
-        />
+        <SightContext key={attempt} value={sight.report}>
+          <CaseBody
+            details={details}
+            member={member}
+            verdicts={verdicts}
+            onTogglePhoto={togglePhoto}
+          />
+        </SightContext>
         {found && (
           <Row>
             <Button
@@ -90,7 +102,22 @@ function OpenCase({view, review}: {view: CaseView; review: Review}) {
           </Section>
         )}
       </ScrollView>
-      <Decisions {...view} member={member} verdicts={verdicts} review={review} />
+      {sight.status === 'failed' && (
+        <View style={styles.aboveBar}>
+          <Banner
+            tone="danger"
+            message={words('photoFailed')}
+            action={{label: words('loadAgain'), onPress: loadAgain}}
+          />
+        </View>
+      )}
+      <Decisions
+        {...view}
+        member={member}
+        verdicts={verdicts}
+        review={review}
+        seen={sight.status === 'seen'}
+      />
       {askingAbout && (
         <ReasonSheet
           action="rejectPhoto"
@@ -139,5 +166,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.xl,
     gap: space.edge,
   },
+  aboveBar: {paddingHorizontal: space.edge, paddingVertical: space.sm},
   unseen: {position: 'absolute', top: 0, width: 1, height: 1, opacity: 0},
 });

@@ -10,12 +10,18 @@ import {call, refresh} from '../../../services/http';
 import type {Review} from '../queue/useReview';
 import {ReasonSheet, type Grounds} from '../ReasonSheet';
 import {KEYS, useShortcuts, useShowsKeys} from '../shortcuts';
+import {isApproved} from './PhotoChoice';
 import type {Verdicts} from './Photos';
 
 type Clearing = 'approve' | 'accept' | 'dismiss';
-type Adverse = 'reject' | 'refuse' | 'take_down' | 'suspend';
+type Adverse = 'reject' | 'refuse' | 'take_down_photo' | 'take_down' | 'suspend';
 
-const AGAINST_MEMBER: [Clearing, ...Adverse[]] = ['dismiss', 'take_down', 'suspend'];
+const AGAINST_MEMBER: [Clearing, ...Adverse[]] = [
+  'dismiss',
+  'take_down_photo',
+  'take_down',
+  'suspend',
+];
 const CHOICES: Record<CaseKind, [Clearing, ...Adverse[]]> = {
   profile: ['approve', 'reject', 'suspend'],
   verification: ['approve', 'reject', 'suspend'],
@@ -37,16 +43,28 @@ function reasonsFor(action: Adverse, kind: CaseKind): readonly Reason[] {
 interface DecisionsProps extends CaseView {
   verdicts: Verdicts;
   review: Review;
+  /** Whether the item has been on screen, with its photos. */
+  seen: boolean;
 }
 
 /** The bar under an item. What clears a member takes one press; what goes against them asks why. */
-export function Decisions({id, details, member, verdicts, review}: DecisionsProps): ReactNode {
+export function Decisions({
+  id,
+  details,
+  member,
+  verdicts,
+  review,
+  seen,
+}: DecisionsProps): ReactNode {
   const t = useTexts('moderation');
   const styles = useStyles();
   const showsKeys = useShowsKeys();
-  const locked = !useOnline() || review.claimRefusal !== undefined;
-  const [asking, setAsking] = useState<Adverse>();
-  const [clearing, ...adverse] = CHOICES[details.kind];
+  const locked = !useOnline() || review.claim.status !== 'held' || !seen;
+  const [asking, setAsking] = useState<{action: Adverse; reportsSeen?: number}>();
+  const [clearing, ...choices] = CHOICES[details.kind];
+  const adverse = choices.filter(
+    action => action !== 'take_down_photo' || member?.photos.some(isApproved),
+  );
   const params = {id};
   const rejectedPhotos = Object.entries(verdicts).flatMap(([photoId, reason]) =>
     reason ? {photoId, reason} : [],
@@ -61,13 +79,15 @@ export function Decisions({id, details, member, verdicts, review}: DecisionsProp
     );
   }
 
-  async function decideAgainst(action: Adverse, {reason, note}: Grounds<Reason>) {
+  async function decideAgainst({reason, note, photoId}: Grounds<Reason>) {
+    // The count from before the sheet covered the item.
+    const {action, reportsSeen} = asking!;
     const error = await review.decide(() =>
       action === 'reject' || action === 'refuse'
         ? call(rejectCase, {params, body: {reason: reason ?? undefined, note, rejectedPhotos}})
         : call(sanctionCase, {
             params,
-            body: {action, reason, note, reportsSeen, userId: member?.userId},
+            body: {action, reason, note, photoId, reportsSeen, userId: member?.userId},
           }),
     );
     if (error?.code === moderationErrors.new_reports.code) refresh('records');
@@ -85,7 +105,7 @@ export function Decisions({id, details, member, verdicts, review}: DecisionsProp
     ...adverse.map(action => ({
       action,
       label: t(action),
-      onPress: () => setAsking(action),
+      onPress: () => setAsking({action, reportsSeen}),
       disabled: locked || !member,
     })),
   ];
@@ -112,10 +132,11 @@ export function Decisions({id, details, member, verdicts, review}: DecisionsProp
       ))}
       {asking && (
         <ReasonSheet
-          action={asking}
+          action={asking.action}
+          photos={asking.action === 'take_down_photo' ? member?.photos : undefined}
           name={member?.displayName}
-          reasons={reasonsFor(asking, details.kind)}
-          onSubmit={grounds => decideAgainst(asking, grounds)}
+          reasons={reasonsFor(asking.action, details.kind)}
+          onSubmit={decideAgainst}
           onClose={() => setAsking(undefined)}
         />
       )}

@@ -15,10 +15,11 @@ import {
 } from '../../../components';
 import {useSay, useTexts} from '../../../hooks';
 import {useShortcuts} from '../shortcuts';
+import {useMustBeSeen} from './sight';
 
 const COLORS = {pending_review: 'notice', approved: 'muted', rejected: 'danger'} as const;
 
-/** The new photos that the moderator means to reject, with why. */
+/** The photos that the moderator means to reject, with why. */
 export type Verdicts = Record<string, RejectionReason | undefined>;
 
 function Enlarged({photo, label, onClose}: {photo: PhotoView; label: string; onClose: () => void}) {
@@ -28,6 +29,15 @@ function Enlarged({photo, label, onClose}: {photo: PhotoView; label: string; onC
     <Sheet visible title={label} onClose={onClose}>
       <Photo photo={photo} size="full" fit="contain" label={label} style={styles.frame} />
     </Sheet>
+  );
+}
+
+/** One that is being rejected need not load, so that a broken file cannot block the queue. */
+function JudgedPhoto({photo, rejected}: {photo: PhotoView; rejected: boolean}) {
+  const styles = useStyles();
+  const onSettled = useMustBeSeen(!rejected);
+  return (
+    <Photo photo={photo} size="full" fit="contain" onSettled={onSettled} style={styles.frame} />
   );
 }
 
@@ -54,7 +64,7 @@ export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNod
         return (
           <Column key={photo.id} gap="xs" style={styles.tile}>
             <Touchable aria-label={t('enlarge', {number})} onPress={() => setEnlargedId(photo.id)}>
-              <Photo photo={photo} size="full" fit="contain" style={styles.frame} />
+              <JudgedPhoto photo={photo} rejected={!!verdicts[photo.id]} />
             </Touchable>
             {status && (
               <Text variant="captionStrong" color={COLORS[status]} center>
@@ -66,7 +76,7 @@ export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNod
                 {say(`moderation:decisionReason.${reason}`)}
               </Text>
             )}
-            {onToggle && photo.reviewStatus === 'pending_review' && (
+            {onToggle && photo.reviewStatus !== 'rejected' && (
               <Button
                 compact
                 variant="quiet"

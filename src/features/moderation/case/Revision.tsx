@@ -1,9 +1,8 @@
 import {diffWords} from 'diff';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type {ReactNode} from 'react';
 import {changedFields} from '#contract/profile/content';
 import type {RevisionContent} from '#contract/profile/views';
-import {Banner, Card, Column, makeStyles, Section, Text} from '../../../components';
+import {Card, Column, makeStyles, Section, Text} from '../../../components';
 import {useTexts} from '../../../hooks';
 import {ProfileFacts} from './ProfileFacts';
 import {useFieldWords} from './useFieldWords';
@@ -51,9 +50,6 @@ export function Revision({
   const changed = approved ? changedFields(approved, submitted) : [];
   return (
     <>
-      {changed.includes('birthDate') && (
-        <Banner icon={CalendarClock} message={t('birthDateChanged')} />
-      )}
       {approved && changed.length > 0 && (
         <Section title={t('changes')}>
           <Card>

@@ -3,9 +3,11 @@ import {getMemberFile} from '#contract/moderation/members';
 import {Loaded, Screen} from '../../../components';
 import {useQuery, useTexts} from '../../../hooks';
 import {CurrentProfile} from '../case/CaseBody';
+import {MemberReports} from './DecidedReports';
 import {AuditLog, History} from './History';
 import {MemberHeading} from './MemberHeading';
 import {WarningSigns} from './WarningSigns';
+import {MemberNotes} from './Notes';
 import {StandingActions} from './StandingActions';
 
 export function MemberFileScreen({userId}: {userId: string}): ReactNode {
@@ -19,6 +21,8 @@ export function MemberFileScreen({userId}: {userId: string}): ReactNode {
             <StandingActions {...member} />
             <WarningSigns member={member} />
             <CurrentProfile member={member} />
+            <MemberReports userId={userId} />
+            <MemberNotes userId={userId} />
             <History member={member} />
           </>
         )}

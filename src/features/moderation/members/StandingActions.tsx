@@ -3,6 +3,8 @@ import {REJECTION_REASONS} from '#contract/catalogue/ids';
 import {
   liftSuspension,
   restoreMember,
+  restoreMemberPhoto,
+  takeDownMemberPhoto,
   suspendMember,
   takeDownMember,
 } from '#contract/moderation/members';
@@ -11,17 +13,18 @@ import {SUSPENSION_REASONS} from '#contract/moderation/reasons';
 import {Button, Row, useConfirm, useToast} from '../../../components';
 import {useOnline, useTexts} from '../../../hooks';
 import {call} from '../../../services/http';
+import {isApproved} from '../case/PhotoChoice';
 import {ReasonSheet} from '../ReasonSheet';
 
 const UNDOING = {lift: liftSuspension, restore: restoreMember};
 
-export function StandingActions({userId, displayName, standing}: MemberFile): ReactNode {
+export function StandingActions({userId, displayName, standing, photos}: MemberFile): ReactNode {
   const t = useTexts('moderationMember');
   const deskTexts = useTexts('moderation');
   const confirm = useConfirm();
   const toast = useToast();
   const look = {compact: true, disabled: !useOnline()};
-  const [asking, setAsking] = useState<'suspend' | 'take_down'>();
+  const [asking, setAsking] = useState<'suspend' | 'take_down' | 'take_down_photo'>();
   const onClose = () => setAsking(undefined);
   const params = {userId};
 
@@ -31,8 +34,36 @@ export function StandingActions({userId, displayName, standing}: MemberFile): Re
     if (error) toast(error.message);
   }
 
+  async function restorePhoto(photoId: string, confirmLabel: string) {
+    if (!(await confirm({title: t('restorePhotoQuestion'), confirmLabel}))) return;
+    const {error} = await call(restoreMemberPhoto, {params: {userId, photoId}});
+    if (error) toast(error.message);
+  }
+
   return (
     <Row wrap>
+      {photos.map(({id, reviewStatus}, index) => {
+        const label = t('restorePhoto', {number: index + 1});
+        return (
+          reviewStatus === 'rejected' && (
+            <Button
+              key={id}
+              {...look}
+              variant="secondary"
+              label={label}
+              onPress={() => restorePhoto(id, label)}
+            />
+          )
+        );
+      })}
+      {photos.some(isApproved) && (
+        <Button
+          {...look}
+          variant="secondary"
+          label={deskTexts('take_down_photo')}
+          onPress={() => setAsking('take_down_photo')}
+        />
+      )}
       {standing === 'approved' && (
         <Button
           {...look}
@@ -75,6 +106,18 @@ export function StandingActions({userId, displayName, standing}: MemberFile): Re
           reasons={REJECTION_REASONS}
           onClose={onClose}
           onSubmit={async body => (await call(takeDownMember, {params, body})).error}
+        />
+      )}
+      {asking === 'take_down_photo' && (
+        <ReasonSheet
+          action={asking}
+          name={displayName}
+          photos={photos}
+          reasons={REJECTION_REASONS}
+          onClose={onClose}
+          onSubmit={async ({photoId, ...body}) =>
+            (await call(takeDownMemberPhoto, {params: {userId, photoId: photoId!}, body})).error
+          }
         />
       )}
     </Row>

@@ -1,28 +1,41 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
+import {moderationErrors} from '#contract/moderation/errors';
+import {getCase} from '#contract/moderation/queue';
 import {Banner} from '../../../components';
-import {useTexts} from '../../../hooks';
-import {desk} from './deskState';
+import {useQuery, useTexts} from '../../../hooks';
+import {desk, type Failure} from './deskState';
 
-/** Decisions that the server refused after the desk had moved on. They stay until acted on. */
-export function Failures({onOpen}: {onOpen: (id: string) => void}): ReactNode {
+interface FailuresProps {
+  onOpen: (id: string) => void;
+}
+
+function FailureBanner({id, name, error, onOpen}: Failure & FailuresProps) {
   const t = useTexts('moderation');
+  const now = useQuery(getCase, {params: {id}});
+  const closed = [error.code, now.error?.code].includes(moderationErrors.already_decided.code);
+  // Only the answer was lost.
+  if (error.unconfirmed && closed) return null;
+  return (
+    <Banner
+      tone={error.unconfirmed ? 'notice' : 'danger'}
+      icon={CircleAlert}
+      title={t(error.unconfirmed ? 'notConfirmed' : 'notSaved', {name})}
+      message={error.message}
+      action={{
+        label: t(closed ? 'understood' : 'reopen'),
+        onPress() {
+          desk.actions.acknowledged(id);
+          if (!closed) onOpen(id);
+        },
+      }}
+    />
+  );
+}
+
+/** Decisions that were refused, or got no answer, after the desk had moved on. */
+export function Failures({onOpen}: FailuresProps): ReactNode {
   return desk
     .useValue(state => state.failures)
-    .map(({id, name, message, stillOpen}) => (
-      <Banner
-        key={id}
-        tone="danger"
-        icon={CircleAlert}
-        title={t('notSaved', {name})}
-        message={message}
-        action={{
-          label: t(stillOpen ? 'reopen' : 'understood'),
-          onPress() {
-            desk.actions.acknowledged(id);
-            if (stillOpen) onOpen(id);
-          },
-        }}
-      />
-    ));
+    .map(failure => <FailureBanner key={failure.id} {...failure} onOpen={onOpen} />);
 }

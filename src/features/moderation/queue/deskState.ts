@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {CaseKind} from '#contract/moderation/views';
+import type {ApiError} from '../../../services/http';
 import {addSlice} from '../../../services/store';
 
 const REMEMBERED = 100;
@@ -7,9 +8,7 @@ const REMEMBERED = 100;
 export interface Failure {
   id: string;
   name: string;
-  message: string;
-  /** False when somebody else has decided it meanwhile. */
-  stillOpen: boolean;
+  error: ApiError;
 }
 
 interface DeskState {
@@ -36,6 +35,9 @@ export const desk = addSlice(
       failed(state, {payload}: PayloadAction<Failure>) {
         state.decidedIds = state.decidedIds.filter(id => id !== payload.id);
         state.failures.push(payload);
+      },
+      reopened(state, {payload}: PayloadAction<string>) {
+        state.decidedIds = state.decidedIds.filter(id => id !== payload);
       },
       acknowledged(state, {payload: id}: PayloadAction<string>) {
         state.failures = state.failures.filter(failure => failure.id !== id);

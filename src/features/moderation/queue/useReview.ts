@@ -1,21 +1,20 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useState} from 'react';
 import {moderationErrors} from '#contract/moderation/errors';
-import {claimCase, releaseCase} from '#contract/moderation/queue';
 import type {QueueItem} from '#contract/moderation/views';
-import {call, refresh, type ApiError, type Result} from '../../../services/http';
+import {useTexts} from '../../../hooks';
+import type {ApiError, Result} from '../../../services/http';
 import {KEYS, useShortcuts} from '../shortcuts';
 import {desk} from './deskState';
+import {useClaim, type Claim} from './useClaim';
 
 const PRELOADED = 2;
-const DOUBLE_TAP_MS = 600;
 
 type Request = () => Promise<Result<unknown>>;
 
 export interface Review {
   /** The open item. */
   id: string | null;
-  /** Why it could not be claimed. */
-  claimRefusal: string | undefined;
+  claim: Claim;
   /** The items that will open next. */
   upcomingIds: string[];
   open: (id: string | null) => void;
@@ -36,34 +35,15 @@ function freeAfter(items: QueueItem[], id: string | null): string[] {
 
 /** A moderator's way through the queue: one claimed item at a time. */
 export function useReview(items: QueueItem[] = [], firstId: string | null = null): Review {
+  const t = useTexts('moderation');
   const [{id, passed}, setPlace] = useState({id: firstId, passed: null as string[] | null});
-  const [refusal, setRefusal] = useState<{id: string; message: string}>();
-  const lastClearedAt = useRef(0);
   const free = freeAfter(items, id);
   const open = (chosen: string | null) => setPlace({id: chosen, passed: null});
   const advance = (tried: string[] = []) =>
     setPlace({id: free.find(each => !tried.includes(each)) ?? null, passed: tried});
 
-  const onClaimRefused = useEffectEvent((refusedId: string, {message}: ApiError) => {
-    refresh('queue');
-    // An item that opened by itself gives way silently; one that was chosen says why it is locked.
-    if (passed) advance([...passed, refusedId]);
-    else setRefusal({id: refusedId, message});
-  });
-
-  useEffect(() => {
-    if (!id) return;
-    let current = true;
-    const claiming = call(claimCase, {params: {id}}).then(({error}) => {
-      if (current && error?.status === moderationErrors.claimed.status) onClaimRefused(id, error);
-    });
-    return () => {
-      current = false;
-      setRefusal(undefined);
-      if (!desk.get().decidedIds.includes(id))
-        void claiming.then(() => call(releaseCase, {params: {id}}));
-    };
-  }, [id]);
+  // An item that opened by itself gives way silently; one that was chosen says why it is locked.
+  const claim = useClaim(id, takenId => passed && advance([...passed, takenId]));
 
   const skip = () => free.length > 0 && advance();
   useShortcuts({
@@ -76,24 +56,26 @@ export function useReview(items: QueueItem[] = [], firstId: string | null = null
     advance();
   }
 
+  /** A refusal stays on screen after the colleague has let go, so it speaks of the past. */
+  async function errorOf(request: Request) {
+    const {error} = await request();
+    return error?.code === moderationErrors.claimed.code
+      ? {...error, message: t('wasClaimed')}
+      : error;
+  }
+
   return {
     id,
-    claimRefusal: refusal?.id === id ? refusal.message : undefined,
+    claim,
     upcomingIds: free.slice(0, PRELOADED),
     open,
     skip: () => advance(),
     decideAtOnce(name, request) {
-      // The next item's button lands under the same finger, and nobody may approve what they did not see.
-      if (Date.now() - lastClearedAt.current < DOUBLE_TAP_MS) return;
-      lastClearedAt.current = Date.now();
       moveOn();
-      void request().then(({error}) => {
-        const stillOpen = error?.code !== moderationErrors.already_decided.code;
-        if (error) desk.actions.failed({id: id!, name, message: error.message, stillOpen});
-      });
+      void errorOf(request).then(error => error && desk.actions.failed({id: id!, name, error}));
     },
     async decide(request) {
-      const {error} = await request();
+      const error = await errorOf(request);
       if (!error) moveOn();
       return error;
     },
