@@ -8,7 +8,7 @@ CREATE TABLE acquaintances (
   PRIMARY KEY (target_id, owner_id, via),
   FOREIGN KEY (owner_id) REFERENCES users(id) ON DELETE CASCADE,
   FOREIGN KEY (target_id) REFERENCES users(id) ON DELETE CASCADE,
-  CHECK (via = ANY (ARRAY['wrote'::text, 'friend'::text]))
+  CHECK (via = ANY (ARRAY['wrote'::text, 'friend'::text, 'liked'::text]))
 );
 CREATE INDEX acquaintances_owner_id_idx ON acquaintances USING btree (owner_id);
 CREATE TRIGGER present_owner_id AFTER INSERT OR UPDATE OF owner_id ON acquaintances FOR EACH ROW WHEN (has_left(new.owner_id)) EXECUTE FUNCTION refuse_late_write();
@@ -94,6 +94,37 @@ CREATE INDEX cases_user_id_idx ON cases USING btree (user_id);
 CREATE UNIQUE INDEX cases_user_id_kind_idx ON cases USING btree (user_id, kind) WHERE closed_at IS NULL AND (kind = ANY (ARRAY['profile'::text, 'verification'::text, 'report'::text, 'signal'::text]));
 CREATE TRIGGER present_claimed_by AFTER INSERT OR UPDATE OF claimed_by ON cases FOR EACH ROW WHEN (has_left(new.claimed_by)) EXECUTE FUNCTION refuse_late_write();
 
+CREATE TABLE choices (
+  owner_id uuid NOT NULL,
+  target_id uuid NOT NULL,
+  kind text NOT NULL,
+  about_kind text,
+  about_id text,
+  chosen_at timestamp with time zone NOT NULL,
+  held boolean NOT NULL DEFAULT false,
+  waiting boolean NOT NULL DEFAULT false,
+  matched_at timestamp with time zone,
+  celebrated boolean NOT NULL DEFAULT false,
+  talking boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (owner_id, target_id),
+  FOREIGN KEY (owner_id) REFERENCES users(id) ON DELETE CASCADE,
+  FOREIGN KEY (target_id) REFERENCES users(id) ON DELETE CASCADE,
+  CHECK (about_kind = ANY (ARRAY['photo'::text, 'prompt'::text, 'value'::text])),
+  CHECK (owner_id <> target_id),
+  CHECK ((about_kind IS NULL) = (about_id IS NULL)),
+  CHECK (kind = 'like'::text OR about_kind IS NULL AND matched_at IS NULL AND NOT held AND NOT waiting),
+  CHECK (kind = ANY (ARRAY['like'::text, 'pass'::text]))
+);
+CREATE INDEX choices_held ON choices USING btree (owner_id) WHERE held;
+CREATE INDEX choices_matched ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL;
+CREATE INDEX choices_new ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL AND NOT talking;
+CREATE INDEX choices_owner_id_chosen_at_target_id_idx ON choices USING btree (owner_id, chosen_at, target_id);
+CREATE INDEX choices_target_id_idx ON choices USING btree (target_id);
+CREATE INDEX choices_unseen ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL AND NOT celebrated;
+CREATE INDEX choices_waiting ON choices USING btree (target_id, chosen_at, owner_id) WHERE waiting;
+CREATE TRIGGER present_owner_id AFTER INSERT OR UPDATE OF owner_id ON choices FOR EACH ROW WHEN (has_left(new.owner_id)) EXECUTE FUNCTION refuse_late_write();
+CREATE TRIGGER present_target_id AFTER INSERT OR UPDATE OF target_id ON choices FOR EACH ROW WHEN (has_left(new.target_id)) EXECUTE FUNCTION refuse_late_write();
+
 CREATE TABLE coin_ledger (
   id bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL,
@@ -136,6 +167,7 @@ CREATE INDEX conversations_member_a_last_message_at_id_idx ON conversations USIN
 CREATE INDEX conversations_member_b_idx ON conversations USING btree (member_b) WHERE unread_b > 0;
 CREATE INDEX conversations_member_b_last_message_at_id_idx ON conversations USING btree (member_b, last_message_at, id);
 CREATE INDEX conversations_started_by_started_at_idx ON conversations USING btree (started_by, started_at);
+CREATE TRIGGER match_talking AFTER INSERT ON conversations FOR EACH ROW EXECUTE FUNCTION note_match_talking();
 
 CREATE TABLE date_safety (
   date_id uuid NOT NULL,
@@ -641,6 +673,18 @@ CREATE TABLE sessions (
 CREATE INDEX sessions_user_id_idx ON sessions USING btree (user_id);
 CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON sessions FOR EACH ROW WHEN (has_left(new.user_id)) EXECUTE FUNCTION refuse_late_write();
 
+CREATE TABLE spent_likes (
+  owner_id uuid NOT NULL,
+  target_id uuid,
+  spent_at timestamp with time zone NOT NULL,
+  FOREIGN KEY (owner_id) REFERENCES users(id) ON DELETE CASCADE,
+  FOREIGN KEY (target_id) REFERENCES users(id) ON DELETE SET NULL
+);
+CREATE INDEX spent_likes_owner_id_spent_at_idx ON spent_likes USING btree (owner_id, spent_at);
+CREATE INDEX spent_likes_target_id_idx ON spent_likes USING btree (target_id);
+CREATE TRIGGER present_owner_id AFTER INSERT OR UPDATE OF owner_id ON spent_likes FOR EACH ROW WHEN (has_left(new.owner_id)) EXECUTE FUNCTION refuse_late_write();
+CREATE TRIGGER present_target_id AFTER INSERT OR UPDATE OF target_id ON spent_likes FOR EACH ROW WHEN (has_left(new.target_id)) EXECUTE FUNCTION refuse_late_write();
+
 CREATE TABLE store_notices (
   platform text NOT NULL,
   id text NOT NULL,
@@ -777,6 +821,16 @@ CREATE OR REPLACE FUNCTION public.name_key(name text)
  LANGUAGE sql
  IMMUTABLE PARALLEL SAFE
 RETURN lower(translate(regexp_replace(NORMALIZE(name, NFD), '[\u0300-\u036f]'::text, ''::text, 'g'::text), 'Łł'::text, 'll'::text));
+
+CREATE OR REPLACE FUNCTION public.note_match_talking()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+    begin
+      update choices set talking = true where matched_at is not null
+        and (owner_id, target_id) in ((new.member_a, new.member_b), (new.member_b, new.member_a));
+      return null;
+    end $function$;
 
 CREATE OR REPLACE FUNCTION public.refuse_late_write()
  RETURNS trigger

@@ -13,6 +13,8 @@ export const SUBJECTS = [
   'dealBreakers',
   'savedSearches',
   'introductions',
+  /** Likes, passes and matches. */
+  'likes',
   'blocks',
   'favourites',
   'friends',

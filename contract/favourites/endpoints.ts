@@ -41,7 +41,7 @@ export const listFavourites = endpoint({
   path: '/favourites',
   summary: 'The caller’s favourites, latest first',
   access: 'member',
-  about: ['favourites', 'people', 'ranking'],
+  about: ['favourites', 'people', 'ranking', 'likes'],
   query: pageQuery,
   response: pageOf(memberCard),
   errors: [commonErrors.invalid_cursor],

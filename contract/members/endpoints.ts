@@ -26,7 +26,7 @@ export const getMember = endpoint({
   path: '/members/{userId}',
   summary: "A member's approved profile and what the two of you share",
   access: 'member',
-  about: ['people', 'ranking'],
+  about: ['people', 'ranking', 'likes'],
   params: memberParams,
   response: memberDetail,
   errors: [commonErrors.unavailable],

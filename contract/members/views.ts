@@ -3,6 +3,9 @@ import {whenUnknown} from '../common/unknown.ts';
 import {GENDERS, GOALS, VALUES} from '../catalogue/ids.ts';
 import {photoView} from '../photos/views.ts';
 
+const choice = z.enum(['liked', 'passed', 'matched']);
+export type Choice = z.infer<typeof choice>;
+
 export const memberCard = z.object({
   userId: z.string(),
   displayName: z.string(),
@@ -19,6 +22,8 @@ export const memberCard = z.object({
   verified: z.boolean(),
   /** True only where a boost put this card in its place. */
   boosted: z.boolean(),
+  /** The viewer's own answer to this member, if any. */
+  choice: choice.nullish(),
 });
 export type MemberCard = z.infer<typeof memberCard>;
 

@@ -1,5 +1,7 @@
 export const NOTIFICATION_KINDS = [
   'messages',
+  'likes',
+  'newMatches',
   'dates',
   'friends',
   'matches',

@@ -16,6 +16,7 @@ import discovery from './discovery.json' with {type: 'json'};
 import favourites from './favourites.json' with {type: 'json'};
 import friends from './friends.json' with {type: 'json'};
 import introductions from './introductions.json' with {type: 'json'};
+import likes from './likes.json' with {type: 'json'};
 import me from './me.json' with {type: 'json'};
 import memberDetail from './memberDetail.json' with {type: 'json'};
 import members from './members.json' with {type: 'json'};
@@ -62,6 +63,7 @@ export default {
   favourites,
   friends,
   introductions,
+  likes,
   me,
   memberDetail,
   members,

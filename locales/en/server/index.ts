@@ -10,6 +10,7 @@ import friends from './friends.json' with {type: 'json'};
 import http from './http.json' with {type: 'json'};
 import introductions from './introductions.json' with {type: 'json'};
 import legal from './legal.json' with {type: 'json'};
+import likes from './likes.json' with {type: 'json'};
 import moderation from './moderation.json' with {type: 'json'};
 import moderationNotices from './moderationNotices.json' with {type: 'json'};
 import photos from './photos.json' with {type: 'json'};
@@ -29,6 +30,7 @@ export default {
   'server/http': http,
   'server/introductions': introductions,
   'server/legal': legal,
+  'server/likes': likes,
   'server/moderation': moderation,
   'server/moderationNotices': moderationNotices,
   'server/photos': photos,

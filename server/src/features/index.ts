@@ -12,6 +12,7 @@ import {feature as discovery} from './discovery/feature.ts';
 import {feature as favourites} from './favourites/feature.ts';
 import {feature as friends} from './friends/feature.ts';
 import {feature as introductions} from './introductions/feature.ts';
+import {feature as likes} from './likes/feature.ts';
 import {feature as metrics} from './metrics/feature.ts';
 import {feature as moderationNotices} from './moderationNotices/feature.ts';
 import {feature as notifications} from './notifications/feature.ts';
@@ -40,6 +41,7 @@ export const features: Feature[] = [
   favourites,
   friends,
   introductions,
+  likes,
   account,
   metrics,
   moderationNotices,

@@ -36,6 +36,9 @@ export const consentWithdrawn: Signal<OfMember> = {name: 'consent.withdrawn'};
 
 export const memberBlocked: Signal<{ownerId: string; targetId: string}> = {name: 'member.blocked'};
 
+/** The second of two likes was given. Both members are locked. */
+export const matchMade: Signal<{userIds: [string, string]}> = {name: 'match.made'};
+
 /** One device's session ended, while the account goes on. */
 export const deviceSignedOut: Signal<OfMember> = {name: 'device.signed-out'};
 

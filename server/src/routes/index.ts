@@ -13,6 +13,8 @@ import {routes as discovery} from './discovery.ts';
 import {routes as favourites} from './favourites.ts';
 import {routes as friends} from './friends.ts';
 import {routes as introductions} from './introductions.ts';
+import {routes as likes} from './likes.ts';
+import {routes as matches} from './matches.ts';
 import {routes as members} from './members.ts';
 import {routes as moderation} from './moderation.ts';
 import {routes as moderationNotices} from './moderationNotices.ts';
@@ -38,6 +40,8 @@ export function allRoutes(features: Feature[]): Route[] {
     favourites,
     friends,
     introductions,
+    likes,
+    matches,
     members,
     moderation,
     moderationNotices,

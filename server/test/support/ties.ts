@@ -1,6 +1,7 @@
 import type {blockMember} from '#contract/blocks/endpoints';
 import type {addFavourite} from '#contract/favourites/endpoints';
 import type {requestFriendship} from '#contract/friends/endpoints';
+import {likeMember} from '#contract/likes/endpoints';
 import type {Stage} from './scenario.ts';
 
 type Tie = typeof blockMember | typeof addFavourite | typeof requestFriendship;
@@ -22,4 +23,17 @@ export const after = (tie: Tie) => async (stage: Stage) => {
 export async function bothWays(stage: Stage, tie: Tie) {
   await stage.hero.call(tie, await anyone(stage));
   await (await stage.partner()).call(tie, about(stage.hero));
+}
+
+/** A new member who likes the hero. */
+export async function admirer(stage: Stage) {
+  const partner = await stage.partner();
+  await partner.call(likeMember, {...about(stage.hero), body: {}});
+  return about(partner);
+}
+
+export async function match(stage: Stage) {
+  const target = await admirer(stage);
+  await stage.hero.call(likeMember, {...target, body: {}});
+  return target;
 }

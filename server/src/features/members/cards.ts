@@ -6,6 +6,7 @@ import {anyId} from '../../services/database/anyId.ts';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {presentPhoto} from '../photos/index.ts';
+import {choiceOf} from './choice.ts';
 import {mainPhoto} from './shownPhotos.ts';
 import {visibleTo} from './visibility.ts';
 
@@ -45,6 +46,7 @@ export async function loadCards(
       shownBirthDate.as('birthDate'),
       shownLastActiveOn.as('lastActiveOn'),
       mainPhoto.as('photo'),
+      choiceOf(viewer.userId, sql.ref('users.id')).as('choice'),
     ])
     .where('users.id', '=', anyId(memberIds))
     .where(visibleTo(viewer.userId))
@@ -68,6 +70,7 @@ export async function loadCards(
       lastActiveOn: row.lastActiveOn,
       verified: row.verifiedAt !== null,
       boosted: false,
+      choice: row.choice,
     };
   });
 }

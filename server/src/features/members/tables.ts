@@ -63,7 +63,7 @@ declare module '../../services/database/database.ts' {
 
     blocks: {ownerId: string; targetId: string; createdAt: Date};
 
-    /** The owner wrote to or befriended the target, who may therefore see them in incognito. */
-    acquaintances: {ownerId: string; targetId: string; via: 'wrote' | 'friend'};
+    /** The owner wrote to, befriended or likes the target, who may therefore see them in incognito. */
+    acquaintances: {ownerId: string; targetId: string; via: 'wrote' | 'friend' | 'liked'};
   }
 }

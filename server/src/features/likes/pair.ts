@@ -1,0 +1,75 @@
+import {sql} from 'kysely';
+import {likesChanged} from '#contract/likes/endpoints';
+import type {Db, Tx} from '../../services/database/database.ts';
+import {eitherWay} from '../../services/database/eitherWay.ts';
+import type {Deps} from '../../services/deps.ts';
+import {matchMade, notificationRequested} from '../signals.ts';
+
+export const OWNER_AND_TARGET = ['ownerId', 'targetId'] as const;
+
+export interface Pair {
+  ownerId: string;
+  targetId: string;
+}
+
+export function findChoice(db: Db, {ownerId, targetId}: Pair) {
+  return db
+    .selectFrom('choices')
+    .select(['kind', 'waiting', 'matchedAt'])
+    .where('ownerId', '=', ownerId)
+    .where('targetId', '=', targetId)
+    .executeTakeFirst();
+}
+
+/** Works out what follows from the two members' choices: what waits, a match, who is revealed. */
+export async function settle(tx: Tx, {clock}: Deps, {ownerId, targetId}: Pair): Promise<void> {
+  const ofPair = eitherWay(OWNER_AND_TARGET, ownerId, targetId);
+  const reply = sql`(select reply.kind from choices reply
+    where reply.owner_id = choices.target_id and reply.target_id = choices.owner_id)`;
+  await tx
+    .updateTable('choices')
+    .set({
+      waiting: sql`not held and ${reply} is null`,
+      matchedAt: sql`case when ${reply} = 'like' then coalesce(matched_at, ${clock.now()}) end`,
+      talking: sql`exists (select from conversation_sides
+        where user_id = ${ownerId} and partner_id = ${targetId})`,
+    })
+    .where(ofPair)
+    .where('kind', '=', 'like')
+    .execute();
+
+  // Whoever is liked can see the liker, even in incognito, for as long as the like stands.
+  await tx.deleteFrom('acquaintances').where(ofPair).where('via', '=', 'liked').execute();
+  await sql`insert into acquaintances (owner_id, target_id, via)
+    select owner_id, target_id, 'liked' from choices where ${ofPair} and kind = 'like'`.execute(tx);
+}
+
+export async function announceLike(tx: Tx, deps: Deps, {ownerId, targetId}: Pair): Promise<void> {
+  await deps.events.publish(tx, [targetId], likesChanged, {});
+  await deps.emit(tx, notificationRequested, {
+    userId: targetId,
+    kind: 'likes',
+    key: `like:${ownerId}`,
+    text: 'server/likes:like',
+    aboutId: ownerId,
+    link: '/likes',
+  });
+}
+
+/** The owner has just liked back and is looking at the result, so only the target gets a push. */
+export async function announceMatch(tx: Tx, deps: Deps, {ownerId, targetId}: Pair): Promise<void> {
+  await deps.emit(tx, matchMade, {userIds: [ownerId, targetId]});
+  await deps.events.publish(tx, [targetId], likesChanged, {});
+  await deps.emit(tx, notificationRequested, {
+    userId: targetId,
+    kind: 'newMatches',
+    key: `match:${ownerId}`,
+    text: 'server/likes:match',
+    aboutId: ownerId,
+    link: `/matches/${ownerId}`,
+  });
+}
+
+export function pairOf(owner: {userId: string}, target: {userId: string}): Pair {
+  return {ownerId: owner.userId, targetId: target.userId};
+}

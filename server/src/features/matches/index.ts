@@ -1,0 +1,1 @@
+export {findMatch, markCelebrated, matchesPage} from './matches.ts';
