@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {blockMember, getBlock, listBlocks, unblockMember} from '#contract/blocks/endpoints';
+import {sendMessage} from '#contract/chat/endpoints';
 import {addFavourite, listFavourites} from '#contract/favourites/endpoints';
 import {
   acceptFriendship,
@@ -69,4 +70,20 @@ test('a block tells the other member nothing, and blocking back reveals no name'
   await expect(ola.call(blockMember, about({id: randomUUID()}))).rejects.toMatchObject({
     code: 'not_found',
   });
+});
+
+test('an unblock reaches the open conversation of the other member', async () => {
+  const world = await startWorld();
+  const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  await jan.call(sendMessage, {
+    body: {recipientId: ola.id, clientId: crypto.randomUUID(), text: 'Hi'},
+  });
+  await ola.call(blockMember, about(jan));
+  const events = await world.eventsOf(jan);
+
+  await ola.call(unblockMember, about(jan));
+
+  await expect
+    .poll(() => events)
+    .toContainEqual({type: 'conversation.changed', data: {partnerId: ola.id}, changes: ['people']});
 });
