@@ -11,3 +11,4 @@ export {
   stateOf,
   type MemberState,
 } from './visibility.ts';
+export {daysBefore, isResting, lastActiveOn} from './resting.ts';
