@@ -60,7 +60,7 @@ export type ProfileSubmission = z.infer<typeof submitProfile.body>;
 export const updateProfile = endpoint({
   method: 'PATCH',
   path: '/profile',
-  summary: 'Change any field: what others can read is reviewed first, the rest applies at once',
+  summary: 'Change any field: text, photos, basics, values and interests are reviewed first',
   access: 'member',
   changes: ['me'],
   ifLost: 'repeat',
