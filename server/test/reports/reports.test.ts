@@ -197,7 +197,6 @@ test('an outcome says which report it answers, and names nobody whom the reporte
   const sentAt = world.clock.now().toISOString();
   await ola.call(reportMember, {body: {userId: jan.id, reason: 'scam'}});
   await ola.call(reportMember, {body: {userId: unseen.id, reason: 'fake'}});
-  await jan.call(deleteMe);
   await moderator.call(sanctionCase, {
     params: await itemOf(world, 'report', jan),
     body: {action: 'take_down', reason: 'advertising'},
@@ -209,5 +208,11 @@ test('an outcome says which report it answers, and names nobody whom the reporte
     {kind: 'report_dismissed', report: {reason: 'fake', displayName: null}},
     {kind: 'report_upheld', report: {reason: 'scam', displayName: 'Jan', sentAt}},
   ]);
-  expect(statementOf(notices[1]!, wording => word(wording, 'en')).effect).not.toMatch(/restricted/);
+
+  await jan.call(deleteMe);
+  const [, aboutLeaver] = await noticesOf(ola);
+  expect(aboutLeaver).toMatchObject({report: {reason: 'scam', displayName: null, sentAt}});
+  expect(statementOf(aboutLeaver!, wording => word(wording, 'en')).effect).not.toMatch(
+    /restricted/,
+  );
 });

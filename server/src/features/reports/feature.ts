@@ -1,7 +1,8 @@
-import type {Job} from '../../services/deps.ts';
+import {on, type Job} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {REPORT_KINDS, retentionCutoff} from '../cases/index.ts';
 import {releasePhotos} from '../photos/index.ts';
+import {memberDeleting} from '../signals.ts';
 import {mailSender} from './publicReports.ts';
 
 export const forgetEvidence: Job = {
@@ -25,6 +26,17 @@ export const forgetEvidence: Job = {
 
 export const feature: Feature = {
   jobs: [mailSender, forgetEvidence],
+
+  reactions: [
+    // Reporters are shown this name, which must go with the account.
+    on(memberDeleting, (tx, _deps, {userId}) =>
+      tx
+        .updateTable('reports')
+        .set({knownAs: null})
+        .where('caseId', 'in', tx.selectFrom('cases').select('id').where('userId', '=', userId))
+        .execute(),
+    ),
+  ],
 
   // Reports about the member are left out, because their words would give the reporters away.
   async exportData({db}, userId) {
