@@ -200,15 +200,21 @@ CREATE TABLE dates (
   created_at timestamp with time zone NOT NULL,
   accepted_at timestamp with time zone,
   remind_at timestamp with time zone,
+  warning text,
+  settled_at timestamp with time zone,
+  suspended_role text,
   PRIMARY KEY (id),
   FOREIGN KEY (conversation_id) REFERENCES conversations(id) ON DELETE CASCADE,
   FOREIGN KEY (proposer_id) REFERENCES users(id) DEFERRABLE INITIALLY DEFERRED,
   FOREIGN KEY (recipient_id) REFERENCES users(id) DEFERRABLE INITIALLY DEFERRED,
-  CHECK (status = ANY (ARRAY['proposed'::text, 'accepted'::text, 'declined'::text, 'countered'::text, 'cancelled'::text, 'lapsed'::text]))
+  CHECK (status = ANY (ARRAY['proposed'::text, 'accepted'::text, 'declined'::text, 'countered'::text, 'cancelled'::text, 'lapsed'::text])),
+  CHECK (suspended_role = ANY (ARRAY['proposer'::text, 'recipient'::text]))
 );
 CREATE UNIQUE INDEX dates_conversation_id_idx ON dates USING btree (conversation_id) WHERE status = 'proposed'::text;
 CREATE INDEX dates_conversation_id_idx1 ON dates USING btree (conversation_id);
+CREATE INDEX dates_proposer_id_least_id_idx ON dates USING btree (proposer_id, LEAST(starts_at, settled_at), id);
 CREATE INDEX dates_proposer_id_starts_at_id_idx ON dates USING btree (proposer_id, starts_at, id);
+CREATE INDEX dates_recipient_id_least_id_idx ON dates USING btree (recipient_id, LEAST(starts_at, settled_at), id);
 CREATE INDEX dates_recipient_id_starts_at_id_idx ON dates USING btree (recipient_id, starts_at, id);
 CREATE INDEX dates_remind_at_idx ON dates USING btree (remind_at) WHERE remind_at IS NOT NULL;
 
@@ -369,8 +375,7 @@ CREATE TABLE messages (
   UNIQUE (sender_id, client_id),
   PRIMARY KEY (conversation_id, seq),
   FOREIGN KEY (conversation_id) REFERENCES conversations(id) ON DELETE CASCADE,
-  CHECK ((text IS NOT NULL) = (kind = 'text'::text) AND (date_id IS NOT NULL) = (kind = 'date'::text)),
-  CHECK (kind = ANY (ARRAY['text'::text, 'date'::text, 'closed'::text, 'reopened'::text]))
+  CHECK ((text IS NOT NULL) = (kind = 'text'::text) AND (date_id IS NOT NULL) = (kind ~~ 'date%'::text)) NOT VALID
 );
 
 CREATE TABLE notices (

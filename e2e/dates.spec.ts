@@ -2,6 +2,8 @@ import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 import {DAY_MS, warsawDate} from '#contract/common/calendar';
 import {blockMember} from '#contract/blocks/endpoints';
+import {cancelDate} from '#contract/dates/endpoints';
+import {shareDate} from '#contract/dateSafety/endpoints';
 import {acceptedDate} from '../server/test/support/dating.ts';
 import {button} from './support/screens.ts';
 import {expect, expectAccessible, expectNothingClipped, test} from './support/test.ts';
@@ -127,4 +129,34 @@ test('a trusted person follows a date, and only a mutual yes is revealed afterwa
   await expect(olaPage.getByText('You checked in at')).toBeHidden();
   await trusted.reload();
   await expect(trusted.getByRole('heading')).toHaveText('This link does not work');
+});
+
+test('an overdue check-in, a warning and a cancellation all reach her, and closing asks about a date', async ({
+  world,
+  openAs,
+}) => {
+  const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  world.clock.advance({hours: -6});
+  await ola.call(shareDate, {...(await acceptedDate(world, jan, ola, {inHours: 2})), body: {}});
+  world.clock.advance({hours: 6});
+  await acceptedDate(world, jan, ola, {place: 'The park', note: 'Send me your BLIK code'});
+  await jan.call(cancelDate, await acceptedDate(world, jan, ola, {place: 'The zoo', inHours: 72}));
+
+  const page = await openAs(ola, {path: '/dates'});
+  const overdue = page.getByRole('alert').filter({hasText: 'Your check-in is overdue'});
+  await expect(overdue).toBeInViewport();
+  await expect(cardAt(page, 'The park')).toContainText('A BLIK or bank code');
+  await expectAccessible(page);
+  await button(page, 'I’m safe').click();
+  await expect(overdue).toBeHidden();
+
+  await page.getByRole('tab', {name: /^Messages, 1 /}).click();
+  await button(page, /Jan cancelled the date\./).click();
+  await button(page, 'More options').click();
+  await page.getByText('Say “No, thank you”').click();
+  await button(page, 'Close conversation').click();
+  await expect(page.getByText(/^The park, .* does not call it off/)).toBeVisible();
+  await button(page, 'Cancel date').click();
+  await expect(page.getByText('You cancelled the date.').filter({visible: true})).toBeVisible();
+  await expect(button(page, 'Reopen conversation')).toBeVisible();
 });

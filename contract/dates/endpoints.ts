@@ -43,7 +43,11 @@ export const listDates = endpoint({
   summary: 'One tab of dates, soonest first; the past, or all without a tab, latest first',
   access: 'member',
   about: ['dates', 'people'],
-  query: pageQuery.extend({tab: z.enum(DATE_TABS).optional()}),
+  query: pageQuery.extend({
+    tab: z.enum(DATE_TABS).optional(),
+    /** Only those whose trusted person's page still waits for the caller's check-in. */
+    awaiting: z.enum(['check_in']).optional(),
+  }),
   response: pageOf(dateView),
   errors: [commonErrors.invalid_cursor],
 });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {instant} from '../common/schemas.ts';
 import {memberRef} from '../members/views.ts';
+import {SCAM_WARNINGS} from '../scams/kinds.ts';
 import {DATE_ROLES, DATE_STATUSES} from './machine.ts';
 
 export const dateFeedback = z.object({met: z.boolean(), again: z.boolean()});
@@ -25,6 +26,8 @@ export const dateView = z.object({
   startsAt: instant,
   place: z.string(),
   note: z.string().nullable(),
+  /** About the place or the note. Only the recipient receives it. */
+  warning: z.enum(SCAM_WARNINGS).optional(),
   highlighted: z.boolean(),
   /** Null until the date is accepted; a later cancellation leaves it in place. */
   safety: dateSafety.nullable(),

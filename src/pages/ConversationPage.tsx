@@ -1,5 +1,5 @@
 import {useMemo, type ReactNode} from 'react';
-import {DateCard} from '../features/dates';
+import {DateCard, DateLink} from '../features/dates';
 import {Conversation, type Inserts} from '../features/chat';
 import {ScamWarning} from '../features/scams';
 import {useNavigate, type RouteParams} from '../hooks';
@@ -9,6 +9,7 @@ export default function ConversationPage({userId, draft}: RouteParams['Conversat
   const inserts = useMemo<Inserts>(
     () => ({
       date: dateId => <DateCard key={dateId} dateId={dateId} />,
+      dateLink: dateId => <DateLink key={dateId} dateId={dateId} />,
       warning: (warning, conversationId) => (
         <ScamWarning warning={warning} onReport={() => open('Report', {userId, conversationId})} />
       ),

@@ -7,6 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Badge, COLUMN_WIDTH, Icon, makeStyles, space, Text, Touchable} from '../components';
+import {OverdueCheckIn} from '../features/dateSafety';
 import {useTexts} from '../hooks';
 import {tabs} from './catalogue';
 
@@ -64,6 +65,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
   }
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <OverdueCheckIn />
       <View role="tablist" style={styles.tabs}>
         {tabs.map((tab, index) => (
           <Tab

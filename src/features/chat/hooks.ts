@@ -5,7 +5,14 @@ import type {Message} from '#contract/chat/views';
 import type {ListState} from '../../hooks';
 import type {ApiError} from '../../services/http';
 import type {TencentStatus} from '../../services/tencent';
-import {newestFirst, receivedAfter, unreadCount, type ThreadSummary} from './state/thread';
+import {
+  lacksUnread,
+  newestFirst,
+  previewed,
+  receivedAfter,
+  unreadCount,
+  type ThreadSummary,
+} from './state/thread';
 import {unreadConversations, type ThreadsState} from './state/threadsSlice';
 import type {Outgoing} from './state/writingSlice';
 import {chat, live, threads, writing} from './store';
@@ -42,7 +49,8 @@ export function useConversationList(): ListState<string> {
     isLoadingMore,
     refresh: () => showing(setRefreshing, chat.refreshList()),
     loadMore() {
-      if (list?.nextCursor && !isLoadingMore) showing(setLoadingMore, chat.extendList());
+      const mayHaveMore = list?.nextCursor || !list?.isFresh;
+      if (mayHaveMore && !isLoadingMore) showing(setLoadingMore, chat.extendList());
     },
   };
 }
@@ -62,6 +70,14 @@ export function useThreadFailure(partnerId: string): ApiError | undefined {
 
 export function useMessages(partnerId: string): Message[] {
   return threads.useValue(state => state.byPartner[partnerId]?.messages ?? NO_MESSAGES);
+}
+
+export function usePreviewed(partnerId: string): Message | undefined {
+  return threads.useValue(({byPartner: {[partnerId]: thread}}) => thread && previewed(thread));
+}
+
+export function useLacksUnread(partnerId: string): boolean {
+  return threads.useValue(({byPartner: {[partnerId]: thread}}) => !!thread && lacksUnread(thread));
 }
 
 export function useUnreadCount(partnerId: string): number {

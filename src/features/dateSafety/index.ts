@@ -1,1 +1,2 @@
 export {DateSafety} from './DateSafety';
+export {OverdueCheckIn} from './OverdueCheckIn';

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import type {DateView} from '#contract/dates/views';
 import {Button, Card, Divider, makeStyles, Skeleton, Text} from '../../components';
 import {useNavigate, useNow, useTexts} from '../../hooks';
+import {ScamWarning} from '../scams';
 import {DateAnswers} from './DateAnswers';
 import {useDate} from './dateCache';
 import {DateSummary} from './DateSummary';
@@ -20,9 +21,16 @@ interface DateCardViewProps {
   partner?: ReactNode;
   /** False on the date's own page. */
   leadsOn?: boolean;
+  /** False in a conversation, where the warning stands under the message. */
+  warns?: boolean;
 }
 
-export function DateCardView({date, partner, leadsOn = true}: DateCardViewProps): ReactNode {
+export function DateCardView({
+  date,
+  partner,
+  leadsOn = true,
+  warns = true,
+}: DateCardViewProps): ReactNode {
   const t = useTexts('dates');
   const styles = useStyles();
   const {open} = useNavigate();
@@ -37,6 +45,14 @@ export function DateCardView({date, partner, leadsOn = true}: DateCardViewProps)
       {partner}
       {!!partner && <Divider />}
       <DateSummary date={date} progress={progress} />
+      {warns && date.warning && (
+        <ScamWarning
+          warning={date.warning}
+          onReport={() =>
+            open('Report', {userId: date.partner.userId, conversationId: date.conversationId})
+          }
+        />
+      )}
       <DateAnswers key={date.id} date={date} progress={progress} />
       {step && (
         <Button
@@ -55,7 +71,7 @@ export function DateCard({dateId}: {dateId: string}): ReactNode {
   const t = useTexts('dates');
   const common = useTexts('common');
   const {data, error, refetch} = useDate(dateId);
-  if (data) return <DateCardView date={data} />;
+  if (data) return <DateCardView date={data} warns={false} />;
   return error ? (
     <Card>
       <Text color="muted">{t('notLoaded')}</Text>

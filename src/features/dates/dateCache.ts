@@ -4,11 +4,16 @@ import type {DateView} from '#contract/dates/views';
 import {useList, useQuery, type List, type Query} from '../../hooks';
 import {updateLists, updateQueries} from '../../services/http';
 
-const KEPT_TABS = 3;
+/** The three tabs, and the dates that await a check-in. */
+const KEPT_LISTS = 4;
 const KEPT_DATES = 60;
 
 export function useDates(tab: DateTab | null): List<typeof listDates> {
-  return useList(listDates, tab && {query: {tab}}, {keep: KEPT_TABS});
+  return useList(listDates, tab && {query: {tab}}, {keep: KEPT_LISTS});
+}
+
+export function useAwaitingCheckIn(): DateView[] {
+  return useList(listDates, {query: {awaiting: 'check_in'}}, {keep: KEPT_LISTS}).items ?? [];
 }
 
 /** Offline, a date that was never opened by itself is still found on the kept tabs. */

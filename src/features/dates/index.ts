@@ -5,3 +5,6 @@ export {ProposeDate} from './ProposeDate';
 export {progressOf} from './progress';
 export {useSettle} from './useSettle';
 export {DateUpdates, useProposalsToAnswer} from './live';
+export {DateLink} from './DateLink';
+export {useAwaitingCheckIn} from './dateCache';
+export {useAskAboutDates} from './useAskAboutDates';

@@ -19,6 +19,8 @@ export interface SocketConnection {
   /** Connects now, and keeps reconnecting until `stop`. */
   start(): void;
   stop(): void;
+  /** Whether events are arriving. */
+  isReady(): boolean;
   /** Frames are hints, so one that is sent while the socket is down is dropped. */
   send(frame: ClientFrame): void;
   on<Data>(event: ServerEvent<Data>, handler: (data: Data) => void): () => void;
@@ -128,6 +130,7 @@ export function createSocketConnection({
       connect();
     },
     stop,
+    isReady: () => state.name === 'linked' && state.link.ready,
     send(frame) {
       if (state.name === 'linked' && state.link.ready) write(state.link, frame);
     },

@@ -49,7 +49,7 @@ export function stateOn(shelf: Shelf, {name, version, upgrades, initial}: Shelve
   return upgraded.get(stored);
 }
 
-function ends(lifetime: Lifetime, action: UnknownAction): boolean {
+export function ends(lifetime: Lifetime, action: UnknownAction): boolean {
   if (lifetime === 'device') return false;
   if (copiesOutdated.match(action)) return lifetime === 'session';
   if (sessionStarted.match(action)) return lifetime !== 'account' || !action.payload.sameAccount;

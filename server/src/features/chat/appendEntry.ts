@@ -16,7 +16,7 @@ import {hasPremiumSql} from '../billing/index.ts';
 import {stateOf, type MemberState} from '../members/index.ts';
 import {canBeReached, pairOf, profileStatusOf, type ProfileStatus} from './pair.ts';
 import {presentMessage} from './present.ts';
-import {writeMessage, type LockedConversation} from './writeMessage.ts';
+import {findByClientId, writeMessage, type LockedConversation} from './writeMessage.ts';
 
 export interface Entry {
   senderId: string;
@@ -29,6 +29,8 @@ export interface Entry {
 
 export interface Appended {
   message: Message;
+  /** What the recipient is warned of in a new entry. The sender is never told. */
+  warning?: Message['warning'];
   /** The client id had been used already: this is the earlier message, and nothing was written. */
   repeated: boolean;
   /** The sender awaits their first approval, so the entry must cause no push or mail. */
@@ -106,12 +108,7 @@ export async function appendEntry(tx: Tx, deps: Deps, entry: Entry): Promise<App
   const quiet = facts.profileStatus !== 'approved';
 
   // A retry gets its first answer, even if the message would be refused by now.
-  const earlier = await tx
-    .selectFrom('messages')
-    .selectAll()
-    .where('senderId', '=', senderId)
-    .where('clientId', '=', clientId)
-    .executeTakeFirst();
+  const earlier = await findByClientId(tx, senderId, clientId);
   if (earlier?.kind === content.kind && earlier.conversationId === facts.conversation?.id) {
     return {message: presentMessage(earlier, senderId), repeated: true, quiet};
   }
@@ -121,5 +118,5 @@ export async function appendEntry(tx: Tx, deps: Deps, entry: Entry): Promise<App
   const conversation = facts.conversation ?? (await startConversation(tx, entry, now));
   const warning = scamWarningOf(words, {earlierMessages: conversation.lastSeq});
   const stored = await writeMessage(tx, deps, conversation, {...entry, warning});
-  return {message: presentMessage(stored, senderId), repeated: false, quiet};
+  return {message: presentMessage(stored, senderId), warning, repeated: false, quiet};
 }

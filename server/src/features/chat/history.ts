@@ -1,3 +1,4 @@
+import {BASIC_KINDS} from '#contract/chat/content';
 import type {Message} from '#contract/chat/views';
 import type {Db} from '../../services/database/database.ts';
 import {pairOf} from './pair.ts';
@@ -22,6 +23,9 @@ export async function conversationAsEvidence(
     .select(['conversationId', 'seq', 'senderId', 'kind', 'text', 'dateId', 'sentAt'])
     .where('memberA', '=', memberA)
     .where('memberB', '=', memberB)
+    // News of a date holds nobody's words.
+    .where('kind', 'in', BASIC_KINDS)
+    .$narrowType<{kind: Message['kind']}>()
     .orderBy('seq', 'desc')
     .limit(limit)
     .execute();

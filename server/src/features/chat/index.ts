@@ -1,5 +1,6 @@
 export {appendEntry} from './appendEntry.ts';
 export {changeClosure} from './closure.ts';
+export {appendDateNews} from './dateNews.ts';
 export {answerTencent, delivery} from './delivery/index.ts';
 export {conversationAsEvidence, partnersOf} from './history.ts';
 export {markConversationRead} from './markRead.ts';

@@ -24,15 +24,16 @@ export function markConversationRead(
 
     const side = readerId < partnerId ? 'a' : 'b';
     const unread = sql.ref(`unread_${side}`);
-    const received = sql`conversation_id = ${id} and sender_id = ${partnerId} and ${unreadBy('recipient')}`;
+    const toRead = sql`conversation_id = ${id}
+      and case when sender_id = ${partnerId} then ${unreadBy('recipient')} else ${unreadBy('sender')} end`;
     const {rows} = await sql<{unread: number}>`
       with newly_read as (
         update messages set read_at = ${clock.now()}
-        where ${received} and seq > ${readSeq} and seq <= ${receiptSeq}
+        where ${toRead} and sender_id = ${partnerId} and seq > ${readSeq} and seq <= ${receiptSeq}
       )
       update conversations
       set ${sql.ref(`read_seq_${side}`)} = ${receiptSeq},
-        ${unread} = least(${unread}, (select count(*) from messages where ${received} and seq > ${seq}))
+        ${unread} = least(${unread}, (select count(*) from messages where ${toRead} and seq > ${seq}))
       where id = ${id} returning ${unread} as unread`.execute(tx);
 
     const read = {readerId, seq, unread: rows[0]?.unread ?? 0};

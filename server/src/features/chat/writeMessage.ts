@@ -72,3 +72,16 @@ export async function revealWriter(tx: Tx, ownerId: string, targetId: string): P
     .onConflict(conflict => conflict.doNothing())
     .execute();
 }
+
+export function findByClientId(
+  tx: Tx,
+  senderId: string,
+  clientId: string,
+): Promise<StoredMessage | undefined> {
+  return tx
+    .selectFrom('messages')
+    .selectAll()
+    .where('senderId', '=', senderId)
+    .where('clientId', '=', clientId)
+    .executeTakeFirst();
+}

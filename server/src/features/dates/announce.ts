@@ -1,8 +1,10 @@
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
+import {appendDateNews} from '../chat/index.ts';
+import {partnerIn} from './parties.ts';
 import {notificationRequested} from '../signals.ts';
 
-interface DateNews {
+interface DatePush {
   news:
     | 'proposed'
     | 'countered'
@@ -10,6 +12,7 @@ interface DateNews {
     | 'declined'
     | 'cancelled'
     | 'severed'
+    | 'explained'
     | 'reminder'
     | 'checkIn'
     | 'mutualYes';
@@ -22,7 +25,7 @@ interface DateNews {
 export function notifyOfDate(
   tx: Tx,
   deps: Deps,
-  {news, dateId, userId, aboutId}: DateNews,
+  {news, dateId, userId, aboutId}: DatePush,
 ): Promise<void> {
   return deps.emit(tx, notificationRequested, {
     userId,
@@ -34,11 +37,28 @@ export function notifyOfDate(
   });
 }
 
-/** A job, so that a suspension does not wait for a push to each of many partners. */
-export const tellOfSevering: Job<{toTell: Pick<DateNews, 'dateId' | 'userId'>[]}> = {
-  name: 'dates.tell-of-severing',
-  run: (deps, {toTell}) =>
-    deps.db.transaction().execute(async tx => {
-      for (const one of toTell) await notifyOfDate(tx, deps, {...one, news: 'severed'});
-    }),
-};
+/** A job, so that a suspension neither waits for each of many partners nor locks them. */
+export const tellOfSevering: Job<{toTell: {dateId: string; userId: string; clientId?: string}[]}> =
+  {
+    name: 'dates.tell-of-severing',
+    async run(deps, {toTell}) {
+      for (const {dateId, userId, clientId} of toTell) {
+        await deps.db.transaction().execute(async tx => {
+          const date = await tx
+            .selectFrom('dates')
+            .selectAll()
+            .where('id', '=', dateId)
+            .executeTakeFirst();
+          // Both members have left since.
+          if (!date) return;
+          await appendDateNews(tx, deps, {
+            conversationId: date.conversationId,
+            senderId: partnerIn(date, userId),
+            clientId,
+            content: {kind: 'date_severed', dateId},
+          });
+          await notifyOfDate(tx, deps, {news: 'severed', dateId, userId});
+        });
+      }
+    },
+  };

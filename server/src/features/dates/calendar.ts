@@ -25,6 +25,7 @@ export async function calendarFile(
   const start = new Date(date.startsAt);
   const title = say('server/dates:calendarFile.date', language);
   const name = date.partner.displayName;
+  const warning = date.warning && say(`scams:${date.warning}`, language);
   const calendar = ical({prodId: {company: 'dating-service', product: 'dates', language}});
   calendar.createEvent({
     id: date.id,
@@ -34,7 +35,7 @@ export async function calendarFile(
     end: endOf(start),
     summary: name ? `${title}: ${plain(name)}` : title,
     location: plain(date.place),
-    description: date.note && plain(date.note),
+    description: [date.note && plain(date.note), warning].filter(Boolean).join('\n\n'),
     alarms: [{type: ICalAlarmType.display, trigger: REMINDER_LEAD_MS / 1000}],
   });
   return calendar.toString();

@@ -1,17 +1,26 @@
 import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
-import {memberBlocked, memberDeleting, memberSuspended, profileTakenDown} from '../signals.ts';
+import {
+  memberBlocked,
+  memberDeleting,
+  memberSuspended,
+  profileTakenDown,
+  suspensionLifted,
+} from '../signals.ts';
 import {severDates} from './moves.ts';
 import {tellOfSevering} from './announce.ts';
 import {remindOfDates} from './reminders.ts';
+import {explainSevering, severForSuspension} from './suspension.ts';
 import {allDates} from './views.ts';
 
 export const feature: Feature = {
-  jobs: [remindOfDates, tellOfSevering],
+  jobs: [remindOfDates, tellOfSevering, explainSevering],
 
   reactions: [
     on(memberBlocked, (tx, deps, {ownerId, targetId}) => severDates(tx, deps, ownerId, targetId)),
-    ...[memberSuspended, profileTakenDown, memberDeleting].map(signal =>
+    on(memberSuspended, (tx, deps, {userId}) => severForSuspension(tx, deps, userId)),
+    on(suspensionLifted, (tx, {queue}, {userId}) => queue.enqueue(tx, explainSevering, {userId})),
+    ...[profileTakenDown, memberDeleting].map(signal =>
       on<{userId: string}>(signal, (tx, deps, {userId}) => severDates(tx, deps, userId)),
     ),
   ],

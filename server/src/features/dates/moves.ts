@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
 import {dateChanged} from '#contract/dates/endpoints';
 import {dateErrors} from '#contract/dates/errors';
@@ -7,7 +8,7 @@ import {anyId} from '../../services/database/anyId.ts';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {revealWriter} from '../chat/index.ts';
+import {appendDateNews, revealWriter} from '../chat/index.ts';
 import {notifyOfDate, tellOfSevering} from './announce.ts';
 import {involves, lockDate, partnerIn, roleIn} from './parties.ts';
 import {reminderTime} from './reminders.ts';
@@ -44,7 +45,7 @@ export async function applyMove(
   const change =
     status === 'accepted'
       ? {status, acceptedAt: now, remindAt: reminderTime(startsAt, now)}
-      : {status, remindAt: null};
+      : {status, settledAt: now, remindAt: null};
   const ids = moved.map(({id}) => id);
   await tx
     .updateTable('dates')
@@ -70,6 +71,13 @@ export function answerDate(
     if (await applyMove(tx, deps, [date], {action, userId, now: deps.clock.now()})) {
       // Accepting answers the proposer as a message would.
       if (action === 'accept') await revealWriter(tx, userId, date.proposerId);
+      const isWithdrawal =
+        action === 'cancel' && date.status === 'proposed' && date.proposerId === userId;
+      await appendDateNews(tx, deps, {
+        conversationId: date.conversationId,
+        senderId: userId,
+        content: {kind: isWithdrawal ? 'date_withdrawn' : `date_${NEWS_OF[action]}`, dateId: id},
+      });
       await notifyOfDate(tx, deps, {
         news: NEWS_OF[action],
         dateId: id,
@@ -87,7 +95,7 @@ export async function severDates(
   deps: Deps,
   userId: string,
   partnerId?: string,
-): Promise<void> {
+): Promise<DateRow[]> {
   const now = deps.clock.now();
   const parties = partnerId ? [userId, partnerId] : [userId];
   const dates = await tx
@@ -103,6 +111,7 @@ export async function severDates(
   // Nobody should travel for nothing. But once it has started, the two may be sitting together.
   const toTell = dates
     .filter(date => date.status === 'accepted' && date.startsAt > now)
-    .map(date => ({dateId: date.id, userId: partnerIn(date, userId)}));
+    .map(date => ({dateId: date.id, userId: partnerIn(date, userId), clientId: randomUUID()}));
   if (toTell.length > 0) await deps.queue.enqueue(tx, tellOfSevering, {toTell});
+  return dates;
 }

@@ -21,7 +21,7 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
   const id = randomUUID();
 
   return deps.db.transaction().execute(async tx => {
-    const {message, repeated} = await appendEntry(tx, deps, {
+    const {message, warning, repeated} = await appendEntry(tx, deps, {
       senderId: proposerId,
       recipientId,
       clientId,
@@ -55,6 +55,7 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
         startsAt,
         place,
         note,
+        warning,
         highlighted,
         createdAt: now,
       })

@@ -1,5 +1,6 @@
 import type {Selectable} from 'kysely';
-import type {DateStatus} from '#contract/dates/machine';
+import type {DateRole, DateStatus} from '#contract/dates/machine';
+import type {ScamWarning} from '#contract/scams/kinds';
 import type {Tables} from '../../services/database/database.ts';
 
 declare module '../../services/database/database.ts' {
@@ -14,9 +15,14 @@ declare module '../../services/database/database.ts' {
       startsAt: Date;
       place: string;
       note: string | null;
+      warning: ScamWarning | null;
       highlighted: boolean;
       createdAt: Date;
       acceptedAt: Date | null;
+      /** When it was declined, countered or cancelled. */
+      settledAt: Date | null;
+      /** Whose suspension cancelled it, until that is lifted and both have been told. */
+      suspendedRole: DateRole | null;
       /** Null once the reminder went out, or when none is due. */
       remindAt: Date | null;
     };

@@ -1,7 +1,7 @@
 import {sql, type InferResult, type RawBuilder} from 'kysely';
 import type {Page} from '#contract/common/endpoint';
 import {DATE_LENGTH_MS, statusAt, type DateTab} from '#contract/dates/machine';
-import {shareExpiry} from '#contract/dateSafety/endpoints';
+import {SHARE_LIFETIME_MS, shareExpiry} from '#contract/dateSafety/endpoints';
 import type {DateSafety, DateView} from '#contract/dates/views';
 import type {MemberRef} from '#contract/members/views';
 import {later} from '../../services/clock.ts';
@@ -30,7 +30,7 @@ function datesOf(db: Db, userId: string) {
       join.onRef('own.dateId', '=', 'dates.id').on('own.userId', '=', userId),
     )
     .selectAll('dates')
-    .select(['startsAt as at', 'shareToken', 'checkedInAt', 'met', 'again'])
+    .select(['shareToken', 'checkedInAt', 'met', 'again'])
     .select(partnerWouldAgain(userId).as('partnerWouldAgain'))
     .select(({ref}) => seenMember(userId, ref('dates.partnerId')).as('partner'))
     .where('memberId', '=', userId);
@@ -59,17 +59,27 @@ export async function loadDate(db: Db, deps: Deps, userId: string, id: string): 
 export async function datePage(
   deps: Deps,
   userId: string,
-  {tab, cursor}: {tab?: DateTab; cursor?: string},
+  {tab, awaiting, cursor}: {tab?: DateTab; awaiting?: 'check_in'; cursor?: string},
 ): Promise<Page<DateView>> {
-  const all = datesOf(deps.db, userId);
+  const now = deps.clock.now();
+  // What was called off lies where that happened, and not above the dates that really took place.
+  const at = tab === 'past' ? sql<Date>`least(starts_at, settled_at)` : sql<Date>`starts_at`;
+  let dates = datesOf(deps.db, userId).select(at.as('at'));
+  if (tab) dates = dates.where(underTab(tab, now));
+  if (awaiting) {
+    dates = dates
+      .where('startsAt', '>', later(now, -SHARE_LIFETIME_MS))
+      .where('shareToken', 'is not', null)
+      .where('checkedInAt', 'is', null);
+  }
   const {items, nextCursor} = await pageByTime(
     deps,
     {
-      list: `dates ${tab} ${userId}`,
+      list: `dates ${tab} ${awaiting} ${userId}`,
       cursor,
-      earliestFirst: tab === 'pending' || tab === 'upcoming',
+      earliestFirst: tab === 'pending' || tab === 'upcoming' || !!awaiting,
     },
-    tab ? all.where(underTab(tab, deps.clock.now())) : all,
+    dates,
   );
   return {items: items.map(row => present(deps, userId, row)), nextCursor};
 }
@@ -90,6 +100,7 @@ function present(deps: Deps, userId: string, row: Row): DateView {
     startsAt: row.startsAt.toISOString(),
     place: row.place,
     note: row.note,
+    warning: (row.recipientId === userId && row.warning) || undefined,
     highlighted: row.highlighted,
     safety: row.acceptedAt && presentSafety(deps, row, partner),
   };

@@ -1,5 +1,5 @@
 import {awaitsReading, TRAITS} from '#contract/chat/content';
-import {MESSAGES_PER_PAGE} from '#contract/chat/rules';
+import {MESSAGES_PER_PAGE, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import type {Conversation, Message} from '#contract/chat/views';
 import type {MemberRef} from '#contract/members/views';
 
@@ -84,6 +84,29 @@ export function unreadCount(thread: Thread): number {
   if (readSeq >= conversation.lastMessage.seq) return 0;
   if (isBehind(thread) || oldestSeq(thread) > readSeq + 1) return conversation.unread;
   return receivedAfter(thread, readSeq);
+}
+
+/** Whether unread messages lie before those at hand. Marking any as read would mark them too. */
+export function lacksUnread(thread: Thread): boolean {
+  const {conversation, seenSeq} = thread;
+  const readSeq = Math.max(conversation?.readSeq ?? 0, seenSeq);
+  return oldestSeq(thread) > readSeq + 1 && unreadCount(thread) > receivedAfter(thread, readSeq);
+}
+
+/** What stays at hand while a conversation is not shown: its newest page, and what is unread. */
+export function worthHolding(thread: Thread): Message[] {
+  const sinceRead =
+    unreadCount(thread) > 0 ? newestSeq(thread) - (thread.conversation?.readSeq ?? 0) : 0;
+  return thread.messages.slice(
+    -Math.max(MESSAGES_PER_PAGE, Math.min(sinceRead, MOST_MESSAGES_PER_PAGE)),
+  );
+}
+
+/** The line that the list shows: in a closed conversation, the news before "still closed". */
+export function previewed({conversation, messages}: Thread): Message | undefined {
+  const last = conversation?.lastMessage;
+  if (last?.content.kind !== 'still_closed') return last;
+  return messages.find(({seq}) => seq === last.seq - 1) ?? last;
 }
 
 export function isReachable({state}: MemberRef): boolean {

@@ -1,21 +1,35 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {listConversations} from '#contract/chat/endpoints';
-import {MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import type {Message, ThreadView} from '#contract/chat/views';
 import type {OutputOf} from '#contract/common/endpoint';
 import {mergeConversation, mergeMessage, mergePage} from './merge';
-import {emptyThread, isWritten, newestFirst, unreadCount, type Thread} from './thread';
+import {
+  emptyThread,
+  isWritten,
+  lacksUnread,
+  newestFirst,
+  unreadCount,
+  worthHolding,
+  type Thread,
+} from './thread';
 
 const KEPT_THREADS = 40;
+/** Older ones are kept while they are unread, up to this many in all. */
+const MOST_KEPT_THREADS = 100;
 
 export interface ThreadsState {
   byPartner: Record<string, Thread>;
   /** Null until the list has been loaded once. */
-  list: {nextCursor: string | null; unreadPartnerIds: string[]} | null;
+  list: {
+    nextCursor: string | null;
+    unreadPartnerIds: string[];
+    /** Not so for what an earlier run kept, which cannot tell whether more follows. */
+    isFresh?: boolean;
+  } | null;
 }
 
 export type About<Payload = unknown> = PayloadAction<{partnerId: string} & Payload>;
-type ListPage = OutputOf<typeof listConversations>;
+export type ListPage = OutputOf<typeof listConversations>;
 
 function mergeListPage(state: ThreadsState, {items, nextCursor, unreadPartnerIds}: ListPage) {
   for (const conversation of items) {
@@ -24,7 +38,7 @@ function mergeListPage(state: ThreadsState, {items, nextCursor, unreadPartnerIds
     mergeConversation(thread, conversation);
     thread.listed = true;
   }
-  state.list = {nextCursor, unreadPartnerIds};
+  state.list = {nextCursor, unreadPartnerIds, isFresh: true};
 }
 
 const initialState: ThreadsState = {byPartner: {}, list: null};
@@ -36,11 +50,14 @@ export const threadsSlice = createSlice({
     restored: (_, {payload}: PayloadAction<ThreadsState>) => payload,
 
     /** `asOf` holds each thread's last number when the request left, to spare newer arrivals. */
-    listRefreshed(state, {payload}: PayloadAction<{page: ListPage; asOf: Record<string, number>}>) {
+    listRefreshed(
+      state,
+      {payload}: PayloadAction<{pages: ListPage[]; asOf: Record<string, number>}>,
+    ) {
       for (const [partnerId, thread] of Object.entries(state.byPartner)) {
         if (thread.conversation?.lastMessage.seq === payload.asOf[partnerId]) thread.listed = false;
       }
-      mergeListPage(state, payload.page);
+      for (const page of payload.pages) mergeListPage(state, page);
     },
     listExtended(state, {payload}: PayloadAction<ListPage>) {
       mergeListPage(state, payload);
@@ -66,7 +83,7 @@ export const threadsSlice = createSlice({
     },
     seen(state, {payload: {partnerId, seq}}: About<{seq: number}>) {
       const thread = state.byPartner[partnerId];
-      if (thread) thread.seenSeq = Math.max(thread.seenSeq, seq);
+      if (thread && !lacksUnread(thread)) thread.seenSeq = Math.max(thread.seenSeq, seq);
     },
     readAdvanced(state, {payload}: About<{readerId: string; seq: number; unread: number}>) {
       const {partnerId, readerId, seq, unread} = payload;
@@ -84,7 +101,7 @@ export const threadsSlice = createSlice({
     },
     left(state, {payload: {partnerId}}: About) {
       const thread = state.byPartner[partnerId];
-      if (thread) thread.messages = thread.messages.slice(-MESSAGES_PER_PAGE);
+      if (thread) thread.messages = worthHolding(thread);
     },
   },
 });
@@ -92,12 +109,16 @@ export const threadsSlice = createSlice({
 /** The part that is written to the device, for reading offline. */
 export function worthKeeping({byPartner, list}: ThreadsState): ThreadsState {
   const kept = newestFirst(byPartner)
-    .slice(0, KEPT_THREADS)
+    .filter((thread, index) => index < KEPT_THREADS || unreadCount(thread) > 0)
+    .slice(0, MOST_KEPT_THREADS)
     .map((thread): [string, Thread] => [
       thread.partner.userId,
-      {...thread, messages: thread.messages.slice(-MESSAGES_PER_PAGE)},
+      {...thread, messages: worthHolding(thread)},
     ]);
-  return {byPartner: Object.fromEntries(kept), list: list && {...list, nextCursor: null}};
+  return {
+    byPartner: Object.fromEntries(kept),
+    list: list && {...list, nextCursor: null, isFresh: false},
+  };
 }
 
 export function unreadConversations({byPartner, list}: ThreadsState): number {

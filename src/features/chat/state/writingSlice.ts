@@ -58,7 +58,9 @@ export const writingSlice = createSlice({
       if (text === '') delete state.drafts[partnerId];
       else state.drafts[partnerId] = {text, clientId: null};
     },
+    /** What had failed goes again first, or this would overtake it. */
     submitted(state, {payload: {partnerId, ...sent}}: About<{clientId: string; text: string}>) {
+      changeStatus(state.outboxes[partnerId], 'failed', 'sending');
       (state.outboxes[partnerId] ??= []).push({...sent, status: 'sending', seq: null});
       delete state.drafts[partnerId];
     },

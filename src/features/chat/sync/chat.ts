@@ -27,6 +27,8 @@ export interface Chat
   reclaimDelivery(): void;
   /** Reads whatever may have been missed. */
   catchUp(): Promise<void>;
+  /** Rereads the shown conversations that events cannot keep true. */
+  poll(): Promise<void>;
   /** Keeps a conversation fresh while it is shown. Returns a way to leave it. */
   enter(partnerId: string): () => void;
   type(partnerId: string, text: string): void;
@@ -64,6 +66,11 @@ export function createChat(ports: ChatPorts): Chat {
     await reader.fillHistory(partnerId);
   }
 
+  /** No event tells a member's partners that they bought Premium. */
+  function needsPolling(partnerId: string) {
+    return !socket.isReady() || threads.get().byPartner[partnerId]?.partnerCanReply === false;
+  }
+
   async function catchUp() {
     await Promise.all([reader.refreshList(), ...shown.map(load)]);
   }
@@ -73,6 +80,7 @@ export function createChat(ports: ChatPorts): Chat {
     ...createSender(ports, reader),
     catchUp,
     dismissSetback,
+    poll: async () => void (await Promise.all(shown.filter(needsPolling).map(load))),
     reclaimDelivery: () => tencent?.reconnect(),
 
     start() {

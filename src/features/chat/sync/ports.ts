@@ -14,7 +14,7 @@ interface Held<State, Actions> {
 /** All that the chat's logic touches. It knows neither React nor the platform. */
 export interface ChatPorts {
   call: <E extends Endpoint>(endpoint: E, input: Input<E>) => Promise<Result<OutputOf<E>>>;
-  socket: Pick<SocketConnection, 'on' | 'send'>;
+  socket: Pick<SocketConnection, 'on' | 'send' | 'isReady'>;
   threads: Held<ThreadsState, typeof threadsSlice.actions>;
   writing: Held<WritingState, typeof writingSlice.actions>;
   live: Held<LiveState, typeof liveSlice.actions>;

@@ -1,7 +1,9 @@
 import {getThread, listConversations, listMessages, markRead} from '#contract/chat/endpoints';
 import {cursorBefore, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import type {Message} from '#contract/chat/views';
-import {isBehind, isShort, newestSeq, oldestSeq} from '../state/thread';
+import {commonErrors} from '#contract/common/errors';
+import {isBehind, isShort, lacksUnread, newestSeq, oldestSeq} from '../state/thread';
+import type {ListPage} from '../state/threadsSlice';
 import type {ChatPorts} from './ports';
 import type {Tasks} from './tasks';
 
@@ -20,7 +22,7 @@ export interface Reader {
   refreshThread(partnerId: string): Promise<void>;
   /** Leaves a short history to `fillHistory`, which runs whenever a conversation is shown. */
   loadOlder(partnerId: string): Promise<void>;
-  /** Fetches what the thread's history lacks: the newest messages, or a full first page. */
+  /** Fetches what the thread's history lacks: the newest messages, a full first page, the unread. */
   fillHistory(partnerId: string): Promise<void>;
   receive(partnerId: string, message: Message): void;
   markSeen(partnerId: string, seq: number): void;
@@ -28,6 +30,7 @@ export interface Reader {
 
 /** Keeps the threads equal to the server's. Events only make that quicker. */
 export function createReader({call, threads, writing, live}: ChatPorts, tasks: Tasks): Reader {
+  let wantsMoreOfList = false;
   const threadOf = (partnerId: string) => threads.get().byPartner[partnerId];
 
   /** Ends whatever was waiting for these messages. */
@@ -49,7 +52,7 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
     const thread = threadOf(partnerId);
     if (!thread?.conversation) return;
     confirm(partnerId, [thread.conversation.lastMessage]);
-    if (isBehind(thread)) void fillHistory(partnerId);
+    if (isBehind(thread) || lacksUnread(thread)) void fillHistory(partnerId);
     if (thread.seenSeq > thread.conversation.readSeq) reportSeen(partnerId);
   }
 
@@ -64,14 +67,28 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
     confirm(partnerId, data.items);
   }
 
+  async function loadNewest(partnerId: string) {
+    const thread = threadOf(partnerId);
+    if (!thread?.conversation) return;
+    const {id} = thread.conversation;
+    if (isShort(thread)) return loadPage(partnerId, id, {});
+    if (isBehind(thread)) return loadPage(partnerId, id, {after: newestSeq(thread)});
+  }
+
+  async function loadUnread(partnerId: string) {
+    const thread = threadOf(partnerId);
+    if (!thread?.conversation || !lacksUnread(thread)) return;
+    const {id, readSeq: after} = thread.conversation;
+    const limit = MOST_MESSAGES_PER_PAGE - thread.messages.length;
+    if (limit > 0)
+      return loadPage(partnerId, id, {cursor: cursorBefore(oldestSeq(thread)), after, limit});
+  }
+
   function fillHistory(partnerId: string) {
-    return tasks.run(TASKS.newer(partnerId), async () => {
-      const thread = threadOf(partnerId);
-      if (!thread?.conversation) return;
-      const {id} = thread.conversation;
-      if (isShort(thread)) return loadPage(partnerId, id, {});
-      if (isBehind(thread)) return loadPage(partnerId, id, {after: newestSeq(thread)});
-    });
+    return tasks.run(
+      TASKS.newer(partnerId),
+      async () => (await loadNewest(partnerId)) ?? loadUnread(partnerId),
+    );
   }
 
   function reportSeen(partnerId: string) {
@@ -87,21 +104,44 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
       const {data, error} = await call(getThread, {params: {userId: partnerId}});
       if (error) return error;
       threads.actions.threadLoaded(data);
+      const wasUnavailable = live.get().setbacks[partnerId]?.code === commonErrors.unavailable.code;
+      if (wasUnavailable && data.partnerCanReply !== null)
+        live.actions.setbackChanged({partnerId, error: null});
       reconcile(partnerId);
     });
   }
 
+  function rowsWanted() {
+    const listed = Object.values(threads.get().byPartner).filter(thread => thread.listed);
+    return listed.length + Number(wantsMoreOfList);
+  }
+
+  /** Reads the list as far down as it was loaded, so that the member keeps their place. */
   function refreshList() {
     return tasks.run(TASKS.list, async () => {
       const asOf: Record<string, number> = {};
       for (const [partnerId, {conversation}] of Object.entries(threads.get().byPartner)) {
         if (conversation) asOf[partnerId] = conversation.lastMessage.seq;
       }
-      const {data, error} = await call(listConversations, {});
-      if (error) return error;
-      threads.actions.listRefreshed({page: data, asOf});
-      for (const {partner} of data.items) reconcile(partner.userId);
+      const pages: ListPage[] = [];
+      const rows = () => pages.flatMap(({items}) => items);
+      let cursor: string | undefined;
+      do {
+        const {data, error} = await call(listConversations, cursor ? {query: {cursor}} : {});
+        if (error) return error;
+        pages.push(data);
+        cursor = data.nextCursor ?? undefined;
+      } while (cursor && rows().length < rowsWanted());
+      wantsMoreOfList = false;
+      threads.actions.listRefreshed({pages, asOf});
+      for (const {partner} of rows()) reconcile(partner.userId);
     });
+  }
+
+  /** A list asks only once when its end is reached, so the wish waits for a refresh that works. */
+  async function extendByRefresh(): Promise<undefined> {
+    wantsMoreOfList = true;
+    await refreshList();
   }
 
   return {
@@ -111,12 +151,13 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
 
     extendList: () =>
       tasks.run(TASKS.moreOfList, async () => {
-        const cursor = threads.get().list?.nextCursor;
+        const {nextCursor: cursor, isFresh} = threads.get().list ?? {};
+        if (!isFresh) return extendByRefresh();
         if (!cursor) return;
         const {data, error} = await call(listConversations, {query: {cursor}});
         if (error) return error;
         // After a refresh, this page would no longer follow the last one shown.
-        if (threads.get().list?.nextCursor !== cursor) return;
+        if (threads.get().list?.nextCursor !== cursor) return extendByRefresh();
         threads.actions.listExtended(data);
         for (const {partner} of data.items) reconcile(partner.userId);
       }),

@@ -32,6 +32,6 @@ export function Activity({thread}: {thread: ThreadSummary}): ReactNode {
 
 const styles = StyleSheet.create({
   // Its room is kept, so that the messages do not jump when typing starts.
-  line: {minHeight: 16, marginBottom: -space.sm, paddingHorizontal: space.edge},
+  line: {minHeight: 16 + space.xs, paddingBottom: space.xs, paddingHorizontal: space.edge},
   unseen: {position: 'absolute', width: 1, height: 1, opacity: 0},
 });

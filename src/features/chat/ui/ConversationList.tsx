@@ -8,7 +8,7 @@ import {useConversationList} from '../hooks';
 import {ConversationRow} from './ConversationRow';
 
 const keyOf = (partnerId: string) => partnerId;
-// No event tells of a partner's new photo or of an unblocking.
+// No event tells of a partner's new photo.
 const refreshQuietly = () => void chat.refreshList();
 const renderItem = (partnerId: string) => <ConversationRow partnerId={partnerId} />;
 

@@ -4,9 +4,17 @@ import type {Message} from '#contract/chat/views';
 import {Badge, Column, Row, space, Tag, Text, Touchable, type ColorName} from '../../../components';
 import {useNavigate, useTexts} from '../../../hooks';
 import {closedBy, isYourTurn, type ThreadSummary} from '../state/thread';
-import {useDraft, useOutbox, usePartnerTyping, useThread, useUnreadCount} from '../hooks';
+import {
+  useDraft,
+  useOutbox,
+  usePartnerTyping,
+  usePreviewed,
+  useThread,
+  useUnreadCount,
+} from '../hooks';
 import {MemberAvatar, useMemberName} from '../../members';
 import {useDayName} from './days';
+import {useEventText} from './useEventText';
 
 function usePreview(thread: ThreadSummary, unread: number): {text: string; color?: ColorName} {
   const t = useTexts('chat');
@@ -14,7 +22,8 @@ function usePreview(thread: ThreadSummary, unread: number): {text: string; color
   const isTyping = usePartnerTyping(userId);
   const hasFailed = useOutbox(userId).some(({status}) => status === 'failed');
   const draft = useDraft(userId).trim();
-  const last = thread.conversation?.lastMessage;
+  const last = usePreviewed(userId);
+  const eventText = useEventText(thread.partner);
 
   function previewOf({content, senderId}: Message): string {
     const signed = (text: string) => (senderId === userId ? text : t('byYou', {text}));
@@ -24,8 +33,12 @@ function usePreview(thread: ThreadSummary, unread: number): {text: string; color
       case 'date':
         return signed(t('dateProposal'));
       case 'closed':
+      case 'still_closed':
+        return t('closedShort');
       case 'reopened':
-        return t(`${content.kind}Short`);
+        return t('reopenedShort');
+      default:
+        return eventText(content.kind, senderId);
     }
   }
 

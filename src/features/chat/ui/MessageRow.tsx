@@ -6,13 +6,15 @@ import type {ScamWarning} from '#contract/scams/kinds';
 import {Column, space, Text} from '../../../components';
 import {useFormats, useTexts} from '../../../hooks';
 import {isWritten} from '../state/thread';
-import {useMemberName} from '../../members';
 import {Bubble} from './Bubble';
 import {useDayName} from './days';
+import {useEventText, type EventKind} from './useEventText';
 
 /** What other features show inside a conversation. Keep the object stable. */
 export interface Inserts {
   date: (dateId: string) => ReactNode;
+  /** Names the date that a line of news is about. */
+  dateLink: (dateId: string) => ReactNode;
   warning: (warning: ScamWarning, conversationId: string) => ReactNode;
 }
 
@@ -28,23 +30,26 @@ interface MessageRowProps {
   inserts: Inserts;
 }
 
-function ClosureEvent({message, partner}: Pick<MessageRowProps, 'message' | 'partner'>) {
+interface EventProps {
+  kind: EventKind;
+  senderId: string;
+  partner: MemberRef;
+  children?: ReactNode;
+}
+
+function EventLine({kind, senderId, partner, children}: EventProps) {
   const t = useTexts('chat');
-  const name = useMemberName()(partner);
-  const isOwn = message.senderId !== partner.userId;
-  const closed = message.content.kind === 'closed';
-  const own = closed ? 'youClosed' : 'youReopened';
-  const theirs = closed ? 'theyClosed' : 'theyReopened';
   return (
     <Column gap="xs" style={styles.event}>
-      {closed && (
+      {kind === 'closed' && (
         <Text variant="name" center>
           {t('noThanks')}
         </Text>
       )}
       <Text variant="caption" color="muted" center>
-        {t(isOwn ? own : theirs, {name, gender: partner.gender})}
+        {useEventText(partner)(kind, senderId)}
       </Text>
+      {children}
     </Column>
   );
 }
@@ -70,8 +75,8 @@ function Stamp({sentAt, isOwn, isRead}: {sentAt: string; isOwn: boolean; isRead:
 /** Scrolling renders one in nearly every frame, so a plain message is only its bubble. */
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
   const {message, partner, authors, startsDay, endsRun, isRead, inserts} = props;
-  const {content, warning, sentAt} = message;
-  const isOwn = message.senderId !== partner.userId;
+  const {content, senderId, warning, sentAt} = message;
+  const isOwn = senderId !== partner.userId;
   const insert = [styles.insert, isOwn && styles.own];
 
   function body(): ReactElement {
@@ -82,9 +87,12 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
       }
       case 'date':
         return <View style={insert}>{inserts.date(content.dateId)}</View>;
-      case 'closed':
-      case 'reopened':
-        return <ClosureEvent message={message} partner={partner} />;
+      default:
+        return (
+          <EventLine kind={content.kind} senderId={senderId} partner={partner}>
+            {'dateId' in content && inserts.dateLink(content.dateId)}
+          </EventLine>
+        );
     }
   }
 
