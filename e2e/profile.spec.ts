@@ -52,7 +52,7 @@ test('check 1: the wizard survives a restart and ends under review, on trial', a
   await button(page, 'Continue').click();
 
   for (const value of ['Family', 'Honesty', 'Kindness']) await tick(page, value);
-  await page.getByRole('textbox', {name: 'Find an interest'}).fill(' SAIL');
+  await page.getByRole('textbox', {name: 'Find an interest'}).fill('zeglar');
   await tick(page, 'Sailing');
   await expectUsable(page);
   await page.context().setOffline(true);

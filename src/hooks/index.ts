@@ -15,5 +15,13 @@ export {useReconnect} from './useReconnect';
 export {useReducedMotion} from './useReducedMotion';
 export {useSettingsAction} from './useSettingsAction';
 export {useSubmitAttempt} from './useSubmitAttempt';
-export {useFormats, useLanguage, useSay, useTexts, useTownName, type Say} from './useTexts';
+export {
+  useFormats,
+  useLanguage,
+  useSay,
+  useTexts,
+  useTownName,
+  useTranslations,
+  type Say,
+} from './useTexts';
 export {useCatchUp, useServerEvent} from './useServerEvent';

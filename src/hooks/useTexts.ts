@@ -1,8 +1,9 @@
-import {useCallback} from 'react';
+import {useCallback, useEffect, useReducer} from 'react';
 import {useTranslation} from 'react-i18next';
 import {townLabel} from '#contract/catalogue/townLabels';
 import {
   languageOf,
+  LANGUAGES,
   translate,
   type KeyIn,
   type Language,
@@ -11,7 +12,7 @@ import {
   type TextValues,
   type Wording,
 } from '#contract/common/wording';
-import {formatsFor, i18n, type Formats} from '../services/i18n';
+import {formatsFor, i18n, loadTexts, type Formats} from '../services/i18n';
 
 export type Say = (wording: Wording, values?: TextValues) => string;
 type Translate<N extends Namespace> = (key: KeyIn<N>, values?: TextValues) => string;
@@ -27,6 +28,16 @@ export function useSay(gender?: TextValues['gender']): Say {
     (wording, values) => translate(i18n, language, wording, {gender, ...values}),
     [language, gender],
   );
+}
+
+/** For searching by a name in any language. The others are loaded only once they are `needed`. */
+export function useTranslations(needed: boolean): (wording: Wording) => string[] {
+  const [, rerender] = useReducer((loads: number) => loads + 1, 0);
+  useEffect(() => {
+    if (needed) void Promise.all(LANGUAGES.map(loadTexts)).then(rerender);
+  }, [needed]);
+  const loaded = LANGUAGES.filter(language => i18n.hasResourceBundle(language, 'common'));
+  return wording => loaded.map(language => translate(i18n, language, wording));
 }
 
 /** Reads one resource file, by the keys within it. */

@@ -1,2 +1,10 @@
 export {formatsFor, type Formats} from './formats';
-export {addTexts, chooseLanguage, currentLanguage, i18n, loadLanguage, say} from './language';
+export {
+  addTexts,
+  chooseLanguage,
+  currentLanguage,
+  i18n,
+  loadLanguage,
+  loadTexts,
+  say,
+} from './language';

@@ -37,14 +37,19 @@ export function addTexts(language: Language, files: Record<string, object>): voi
     i18n.addResourceBundle(language, namespace, texts);
 }
 
+/** False when the files could not be fetched. */
+export async function loadTexts(language: Language): Promise<boolean> {
+  const texts = await LOCALES[language].load().catch(() => null);
+  if (texts) addTexts(language, texts.default);
+  return texts !== null;
+}
+
 /** Loads the current language, and no other, then shows the app in it. */
 export async function loadLanguage(): Promise<void> {
   const language = currentLanguage();
-  const texts = await LOCALES[language].load().catch(() => null);
-  if (!texts) await new Promise<void>(resolve => setTimeout(resolve, RETRY_MS));
-  if (!texts || language !== currentLanguage()) return loadLanguage();
-
-  addTexts(language, texts.default);
+  const loaded = await loadTexts(language);
+  if (!loaded) await new Promise<void>(resolve => setTimeout(resolve, RETRY_MS));
+  if (!loaded || language !== currentLanguage()) return loadLanguage();
   await i18n.changeLanguage(language);
 }
 

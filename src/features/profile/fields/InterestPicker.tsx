@@ -7,8 +7,9 @@ import {
   type InterestGroup,
 } from '#contract/catalogue/ids';
 import {foldText} from '#contract/common/text';
+import type {Wording} from '#contract/common/wording';
 import {Button, ChipGroup, Column, StatusText, TextInput} from '../../../components';
-import {useSay, useTexts, type Say} from '../../../hooks';
+import {useSay, useTexts, useTranslations} from '../../../hooks';
 
 interface InterestPickerProps {
   value: readonly Interest[];
@@ -25,13 +26,13 @@ const COMMON: Interest[] = [
   'mountains', 'cooking', 'books', 'cycling', 'travelling', 'theatre', 'gardening', 'dogs', 'dancing',
 ];
 
-const keyOf = (text: string) => foldText(text).replace(/[\s_-]+/g, '');
+const keyOf = (text: string) => foldText(text).replace(/[\s-]+/g, '');
 
-/** Its label or its English id finds an interest, with or without diacritics. */
-function interestsMatching(typed: string, say: Say): Interest[] {
+/** Any language finds an interest, with or without diacritics. */
+function interestsMatching(typed: string, namesOf: (wording: Wording) => string[]): Interest[] {
   const key = keyOf(typed);
   return INTERESTS.filter(interest =>
-    [say(`catalogue:interest.${interest}`), interest].some(name => keyOf(name).includes(key)),
+    namesOf(`catalogue:interest.${interest}`).some(name => keyOf(name).includes(key)),
   );
 }
 
@@ -43,7 +44,8 @@ export function InterestPicker({value, onChange, min, max, error}: InterestPicke
   // A chip stays in its place when it is unticked, so that a slip can be undone.
   const [offered, setOffered] = useState(() => [...new Set([...value, ...COMMON])]);
   const shortList = [...new Set([...offered, ...value])];
-  const matches = typed.trim() ? interestsMatching(typed, say) : null;
+  const namesOf = useTranslations(typed !== '');
+  const matches = typed.trim() ? interestsMatching(typed, namesOf) : null;
 
   function chips(label: string, interests: readonly Interest[], hideLabel = false) {
     const options = interests.map(id => ({value: id, label: say(`catalogue:interest.${id}`)}));
