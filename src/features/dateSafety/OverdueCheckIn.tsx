@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {checkInState, shareExpiry} from '#contract/dateSafety/endpoints';
@@ -9,12 +10,14 @@ import {CheckIn} from './CheckIn';
 /** Stays in view for as long as a trusted person's page says that the member is overdue. */
 export function OverdueCheckIn(): ReactNode {
   const now = useNow();
+  // Under the date's own page it would be announced twice.
+  const focused = useIsFocused();
   const overdue = useAwaitingCheckIn().find(({startsAt, safety}) => {
     const start = new Date(startsAt);
     const isShared = safety?.share && now < shareExpiry(start);
     return isShared && checkInState(start, !!safety.checkedInAt, now) === 'overdue';
   });
-  if (!overdue) return null;
+  if (!overdue || !focused) return null;
   return (
     <Column gap="sm" style={styles.panel}>
       <CheckIn key={overdue.id} date={overdue} />
