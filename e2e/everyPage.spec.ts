@@ -34,6 +34,8 @@ const SHOWS = {
     DealBreakers: 'Nikogo nie wykluczasz',
     Friends: 'Zaproszenie z',
     FindFriends: 'Łączy Was',
+    Likes: 'lubi Twoją odpowiedź',
+    Match: 'Na początek',
     Favourites: 'Łączy Was',
     Blocked: 'Blokada od',
     MyProfile: 'Podstawowe dane',
@@ -71,8 +73,9 @@ const NEED_NO_CALL = [
 
 type Cast = Awaited<ReturnType<typeof gatherLongest>>;
 
-function addressOf(name: string, {partner, banned, dateId, noticeId, caseId}: Cast): string {
-  const userId = (name.startsWith('Moderation') ? banned : partner).id;
+function addressOf(name: string, cast: Cast): string {
+  const {partner, match, banned, dateId, noticeId, caseId} = cast;
+  const userId = (name.startsWith('Moderation') ? banned : name === 'Match' ? match : partner).id;
   const ids: Record<string, string> = {userId, dateId, noticeId, id: caseId};
   return `/${listedPages()
     .get(name)!

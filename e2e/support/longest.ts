@@ -15,6 +15,8 @@ import {reportMember} from '#contract/reports/endpoints';
 import {blockMember} from '#contract/blocks/endpoints';
 import {addFavourite} from '#contract/favourites/endpoints';
 import {requestFriendship} from '#contract/friends/endpoints';
+import {likeMember} from '#contract/likes/endpoints';
+import {markMatchSeen} from '#contract/matches/endpoints';
 import {makeIntroductions} from '../../server/src/features/introductions/index.ts';
 import {allTowns} from '../../server/src/features/towns/index.ts';
 import {say} from '../../server/test/support/chat.ts';
@@ -76,6 +78,18 @@ export async function gatherLongest(world: World) {
   await makeIntroductions.run(world.deps, {});
   await member.call(addFavourite, toPartner);
   await partner.call(requestFriendship, {params: {userId: member.id}});
+  const liking = {
+    params: {userId: member.id},
+    body: {about: {kind: 'prompt', id: PROMPTS.at(-1)!}},
+  } as const;
+  const [admirer, match] = [
+    await world.approvedMember(named('Adam'), LONGEST),
+    await world.approvedMember(named('Olek'), LONGEST),
+  ];
+  await admirer.call(likeMember, liking);
+  await match.call(likeMember, liking);
+  await member.call(likeMember, {params: {userId: match.id}, body: {}});
+  await member.call(markMatchSeen, {params: {userId: match.id}});
   await giveCoins(world, member, 400);
   await member.call(saveSearch, {
     body: {name: filling(SEARCH_NAME_LENGTH), filters: {religion: ['other_christian']}},
@@ -91,6 +105,7 @@ export async function gatherLongest(world: World) {
   return {
     member,
     partner,
+    match,
     newcomer,
     banned,
     dateId: date.params.id,

@@ -17,6 +17,7 @@ import favourites from './favourites.json' with {type: 'json'};
 import friends from './friends.json' with {type: 'json'};
 import introductions from './introductions.json' with {type: 'json'};
 import likes from './likes.json' with {type: 'json'};
+import matches from './matches.json' with {type: 'json'};
 import me from './me.json' with {type: 'json'};
 import memberDetail from './memberDetail.json' with {type: 'json'};
 import members from './members.json' with {type: 'json'};
@@ -64,6 +65,7 @@ export default {
   friends,
   introductions,
   likes,
+  matches,
   me,
   memberDetail,
   members,

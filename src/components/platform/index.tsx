@@ -15,7 +15,7 @@ export const AboveKeyboard: Wrapper = ({children}) => (
   <KeyboardAvoidingView
     behavior="padding"
     keyboardVerticalOffset={-useSafeAreaInsets().bottom}
-    style={styles.fill}
+    style={styles.frame}
   >
     {children}
   </KeyboardAvoidingView>
@@ -30,4 +30,4 @@ export const useWindowTitle: UseWindowTitle = () => {};
 /** A phone's screen reader moves to a new screen by itself. */
 export const useScreenFocus: UseScreenFocus = () => {};
 
-const styles = StyleSheet.create({fill: {flex: 1}});
+const styles = StyleSheet.create({fill: {flex: 1}, frame: {flex: 1, pointerEvents: 'box-none'}});

@@ -1,12 +1,14 @@
 import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import {useCallback, useRef} from 'react';
-import {View, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import type {UseScreenFocus, UseWindowTitle, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => children;
 
 /** Browsers make room for the keyboard by themselves. */
-export const AboveKeyboard: Wrapper = ({children}) => <View style={{flex: 1}}>{children}</View>;
+const styles = StyleSheet.create({frame: {flex: 1, pointerEvents: 'box-none'}});
+
+export const AboveKeyboard: Wrapper = ({children}) => <View style={styles.frame}>{children}</View>;
 
 // Hidden, a covered tab takes no focus. Its content is also skipped, or covering it would restyle it.
 const COVERED = {flex: 1, visibility: 'hidden', contentVisibility: 'hidden'} as ViewStyle;

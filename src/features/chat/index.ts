@@ -1,5 +1,5 @@
 export {ChatSession} from './ChatSession';
-export {useUnreadConversations} from './hooks';
+export {useConversationList, useDraft, useUnreadConversations} from './hooks';
 export {chat} from './store';
 export {Conversation} from './ui/Conversation';
 export {ConversationList} from './ui/ConversationList';

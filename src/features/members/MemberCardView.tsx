@@ -1,9 +1,21 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import {memo} from 'react';
+import {createElement, memo, use} from 'react';
 import {View} from 'react-native';
 import type {MemberCard} from '#contract/members/views';
-import {Card, Column, makeStyles, Photo, radius, Row, space, Tag, Text} from '../../components';
+import {
+  Card,
+  Column,
+  makeStyles,
+  Photo,
+  radius,
+  Row,
+  space,
+  Tag,
+  Text,
+  Touchable,
+} from '../../components';
 import {useTexts, useTownName} from '../../hooks';
+import {CardFooter} from './cardFooter';
 import {MemberHeading} from './MemberHeading';
 import {useOpenCard} from './openedCard';
 import {SharedValues} from './SharedValues';
@@ -14,7 +26,7 @@ interface MemberCardViewProps {
   isNew?: boolean;
 }
 
-/** A member in a list. The whole card is one button, which opens their profile. */
+/** A member in a list. All but its footer is one button, which opens their profile. */
 export const MemberCardView = memo(function MemberCardView({card, isNew}: MemberCardViewProps) {
   const t = useTexts('members');
   const townName = useTownName();
@@ -22,10 +34,11 @@ export const MemberCardView = memo(function MemberCardView({card, isNew}: Member
   const openCard = useOpenCard();
   const inCommon = useInCommon(card);
   const activity = useActivity(card);
+  const footer = use(CardFooter);
   return (
-    <Card flush testID="member-card" onPress={() => openCard(card)}>
+    <Card flush>
       {/* Reversed, so that a screen reader says the name before the score on the photo. */}
-      <View style={styles.reversed}>
+      <Touchable testID="member-card" style={styles.reversed} onPress={() => openCard(card)}>
         <Column style={styles.details}>
           <MemberHeading member={card} facts={[townName(card.city), activity]} />
           <SharedValues member={card} />
@@ -42,7 +55,8 @@ export const MemberCardView = memo(function MemberCardView({card, isNew}: Member
             {card.boosted && <Tag label={t('boosted')} tone="notice" icon={Sparkles} />}
           </Row>
         </View>
-      </View>
+      </Touchable>
+      {footer && <View style={styles.footer}>{createElement(footer, {card})}</View>}
     </Card>
   );
 });
@@ -59,4 +73,5 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.surface,
   },
   details: {padding: space.lg},
+  footer: {paddingHorizontal: space.lg, paddingBottom: space.lg},
 }));

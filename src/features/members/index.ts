@@ -1,4 +1,6 @@
+export {CardFooter} from './cardFooter';
 export {PhotoCarousel} from './detail/carousel/PhotoCarousel';
+export {startersFor} from './detail/match/starters';
 export {MemberProfile} from './detail/MemberProfile';
 export {ProfileContent} from './detail/ProfileContent';
 export {Tags} from './detail/Tags';

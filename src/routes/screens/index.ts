@@ -8,6 +8,8 @@ import {dealBreakers} from './dealBreakers';
 import {discovery} from './discovery';
 import {favourites} from './favourites';
 import {friends} from './friends';
+import {likes} from './likes';
+import {matches} from './matches';
 import {members} from './members';
 import {moderation} from './moderation';
 import {moderationNotices} from './moderationNotices';
@@ -28,6 +30,8 @@ export const areas: Area[] = [
   discovery,
   favourites,
   friends,
+  likes,
+  matches,
   members,
   moderation,
   moderationNotices,

@@ -1,6 +1,7 @@
 import type {ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import type {Endpoint, OutputOf} from '#contract/common/endpoint';
 import type {Subject} from '#contract/common/subjects';
+import type {MemberCard} from '#contract/members/views';
 import {store} from '../store';
 import {ANY_ANSWER, api, invalidate, type ListRequest} from './api';
 import {routeOf} from './client';
@@ -52,6 +53,14 @@ export function updateLists<E extends Endpoint>(
   update: (items: ItemOf<E>[]) => ItemOf<E>[],
 ): void {
   editLists(({route}) => route === routeOf(endpoint), update);
+}
+
+/** Changes one member's card in every cached list of people. */
+export function updateCards(userId: string, changes: Partial<MemberCard>): void {
+  editLists<{userId?: string}>(
+    ({about}) => !!about?.includes('people'),
+    cards => cards.map(card => (card.userId === userId ? {...card, ...changes} : card)),
+  );
 }
 
 function editLists<Item>(

@@ -2,6 +2,7 @@ export {
   applyChange,
   forgetAnswers,
   refresh,
+  updateCards,
   updateLists,
   updateQueries,
   type ItemOf,

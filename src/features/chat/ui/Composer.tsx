@@ -55,6 +55,10 @@ function Controls({thread}: {thread: ThreadSummary}) {
     delivery: useDeliveryStatus(),
   });
 
+  const partnerCannotReply = partnerCanReply === false && (
+    <Banner tone="neutral" icon={Info} message={t('cannotReply', {name})} />
+  );
+
   switch (mode) {
     case 'deleted':
       return <Note>{t('deleted')}</Note>;
@@ -72,6 +76,7 @@ function Controls({thread}: {thread: ThreadSummary}) {
     case 'locked':
       return (
         <>
+          {partnerCannotReply}
           <Note>{t('locked')}</Note>
           <Button icon={Lock} label={t('getPremium')} onPress={() => navigate.open('Premium')} />
           {conversation && (
@@ -94,9 +99,7 @@ function Controls({thread}: {thread: ThreadSummary}) {
               action={{label: t('useHere'), onPress: chat.reclaimDelivery}}
             />
           )}
-          {mode === 'ready' && partnerCanReply === false && (
-            <Banner tone="neutral" icon={Info} message={t('cannotReply', {name})} />
-          )}
+          {mode === 'ready' && partnerCannotReply}
           <MessageInput
             partnerId={partner.userId}
             canSend={mode === 'ready'}

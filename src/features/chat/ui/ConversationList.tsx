@@ -12,7 +12,8 @@ const keyOf = (partnerId: string) => partnerId;
 const refreshQuietly = () => void chat.refreshList();
 const renderItem = (partnerId: string) => <ConversationRow partnerId={partnerId} />;
 
-export function ConversationList(): ReactNode {
+/** `children` stand above the conversations. */
+export function ConversationList({children}: {children: ReactNode}): ReactNode {
   const t = useTexts('chat');
   const navigate = useNavigate();
   const list = useConversationList();
@@ -22,6 +23,7 @@ export function ConversationList(): ReactNode {
     <Screen title={t('title')} scroll={false}>
       <PagedList
         list={list}
+        header={children}
         keyOf={keyOf}
         renderItem={renderItem}
         empty={

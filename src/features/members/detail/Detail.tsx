@@ -1,5 +1,7 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import {memo, useDeferredValue, useMemo, useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
+import type {LikedPart} from '#contract/likes/views';
 import type {MemberDetail} from '#contract/members/endpoints';
 import type {MemberCard} from '#contract/members/views';
 import {
@@ -27,12 +29,21 @@ export const PHOTO_FRAME = 0.9;
 /** Roughly where the photo has scrolled away and the buttons need a ground of their own. */
 const BAR_SOLID_FROM = 280;
 
-interface DetailProps {
+/** Where other features put their buttons. */
+export interface ProfileSlots {
+  /** Round ones, over the photo. */
+  actions: (member: MemberCard) => ReactNode;
+  /** The footer, which is given the Message button to place. */
+  footer: (member: MemberCard, message: ReactNode) => ReactNode;
+  /** Beside each photo and answer, and the values. */
+  besidePart: (member: MemberDetail, part: LikedPart) => ReactNode;
+}
+
+interface DetailProps extends ProfileSlots {
   /** All of the profile or, until that has arrived, the card that it was opened from. */
   member: MemberDetail | MemberCard;
   whole: MemberDetail | undefined;
   onUnavailable: () => void;
-  actions: (member: MemberCard) => ReactNode;
 }
 
 /** Mounts its children once the frame that it is in has been shown, so they cannot delay it. */
@@ -45,38 +56,35 @@ export const Detail = memo(function Detail({
   whole,
   onUnavailable,
   actions,
+  footer,
+  besidePart,
 }: DetailProps): ReactNode {
   const t = useTexts('memberDetail');
   const say = useSay();
   const townName = useTownName();
   const styles = useStyles();
   const viewer = useProfile();
-  const {userId, displayName, photo} = member;
+  const {displayName, photo, choice} = member;
   const activity = useActivity(member);
-  const contact = useContact(userId, onUnavailable);
+  const contact = useContact(member, onUnavailable);
   const photos = useMemo(() => whole?.photos ?? (photo ? [photo] : []), [whole, photo]);
+  const beside = whole && ((part: LikedPart) => besidePart(whole, part));
   const [scrolled, setScrolled] = useState(false);
   return (
     <Screen
       title={displayName}
       header={null}
       scroll={false}
-      footer={
-        <Row wrap gap="md">
-          <Button
-            variant="secondary"
-            label={t('proposeDate')}
-            onPress={contact.proposeDate}
-            style={styles.button}
-          />
-          <Button
-            label={t('message')}
-            busy={contact.isChecking}
-            onPress={() => contact.write()}
-            style={styles.button}
-          />
-        </Row>
-      }
+      footer={footer(
+        member,
+        <Button
+          variant={choice === 'liked' || choice === 'matched' ? 'primary' : 'secondary'}
+          label={t('message')}
+          busy={contact.isChecking}
+          onPress={() => contact.write()}
+          style={styles.button}
+        />,
+      )}
     >
       <Row style={[styles.bar, scrolled && styles.solid]}>
         <BackButton variant="raised" />
@@ -90,7 +98,7 @@ export const Detail = memo(function Detail({
         onScroll={({nativeEvent}) => setScrolled(nativeEvent.contentOffset.y > BAR_SOLID_FROM)}
       >
         <View style={styles.photos}>
-          <PhotoCarousel photos={photos} />
+          <PhotoCarousel photos={photos} beside={beside} />
         </View>
         <Column gap="edge" style={styles.body}>
           <MemberHeading
@@ -106,7 +114,7 @@ export const Detail = memo(function Detail({
             {whole ? (
               <>
                 <ScoreCard member={whole} />
-                <ProfileContent profile={whole} viewer={viewer} />
+                <ProfileContent profile={whole} viewer={viewer} beside={beside} />
                 <AfterPaint>
                   <PlanDifferences member={whole} />
                   <StarterList member={whole} onChoose={contact.write} />
@@ -116,6 +124,12 @@ export const Detail = memo(function Detail({
               <Spinner />
             )}
           </AfterPaint>
+          <Button
+            variant="quiet"
+            icon={CalendarPlus}
+            label={t('proposeDate')}
+            onPress={contact.proposeDate}
+          />
         </Column>
       </ScrollView>
     </Screen>
@@ -137,5 +151,5 @@ const useStyles = makeStyles(colors => ({
   gap: {flex: 1, pointerEvents: 'none'},
   photos: {aspectRatio: PHOTO_FRAME, backgroundColor: colors.neutralFill},
   body: {padding: space.edge},
-  button: {flexGrow: 1, minWidth: '40%'},
+  button: {flexGrow: 1, minWidth: '35%'},
 }));

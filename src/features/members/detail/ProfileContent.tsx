@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type {ReactNode} from 'react';
 import {answerLabel} from '#contract/catalogue/labels';
 import {ANSWER_FIELDS} from '#contract/catalogue/ids';
+import type {LikedPart} from '#contract/likes/views';
 import type {PublicContent} from '#contract/profile/views';
 import {Card, Column, Icon, Row, Section, Text} from '../../../components';
 import {useSay, useTexts} from '../../../hooks';
@@ -40,21 +41,28 @@ interface ProfileContentProps {
   profile: PublicContent;
   /** Whose choices are marked as shared. */
   viewer?: PublicContent;
+  /** A button for each answer, and one for the values. */
+  beside?: (part: LikedPart) => ReactNode;
 }
 
 /** Everything that a member has written or chosen, as others read it. */
-export function ProfileContent({profile, viewer}: ProfileContentProps): ReactNode {
+export function ProfileContent({profile, viewer, beside}: ProfileContentProps): ReactNode {
   const t = useTexts('memberDetail');
   const label = useSay(profile.gender);
   return (
     <>
       {!!profile.bio && <Text>{profile.bio}</Text>}
       <Section title={t('values')}>
-        <Tags
-          ids={profile.values}
-          labelOf={id => `catalogue:value.${id}`}
-          shared={viewer?.values}
-        />
+        <Row>
+          <Column grow>
+            <Tags
+              ids={profile.values}
+              labelOf={id => `catalogue:value.${id}`}
+              shared={viewer?.values}
+            />
+          </Column>
+          {profile.values[0] && beside?.({kind: 'value', value: profile.values[0]})}
+        </Row>
       </Section>
       <Section title={t('interests')}>
         <Tags
@@ -64,11 +72,16 @@ export function ProfileContent({profile, viewer}: ProfileContentProps): ReactNod
         />
       </Section>
       {profile.prompts.map(({prompt, answer}) => (
-        <Card key={prompt} accessible>
-          <Text variant="captionStrong" color="accent">
-            {label(`catalogue:prompt.${prompt}`)}…
-          </Text>
-          <Text variant="name">{answer}</Text>
+        <Card key={prompt}>
+          <Row>
+            <Column grow accessible>
+              <Text variant="captionStrong" color="accent">
+                {label(`catalogue:prompt.${prompt}`)}…
+              </Text>
+              <Text variant="name">{answer}</Text>
+            </Column>
+            {beside?.({kind: 'prompt', prompt, answer})}
+          </Row>
         </Card>
       ))}
       <Answers profile={profile} viewer={viewer} />

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {commonErrors} from '#contract/common/errors';
 import {getMember} from '#contract/members/endpoints';
+import type {MemberCard} from '#contract/members/views';
 import {useNavigate} from '../../../hooks';
 import {call} from '../../../services/http';
 import {usePremium} from '../../billing';
@@ -12,13 +13,15 @@ interface Contact {
 }
 
 /** Leads a Premium member on, and a free one to the Premium screen. */
-export function useContact(userId: string, onUnavailable: () => void): Contact {
+export function useContact({userId, choice}: MemberCard, onUnavailable: () => void): Contact {
   const {open} = useNavigate();
   const {isPremium} = usePremium();
   const [isChecking, setChecking] = useState(false);
 
   async function withPremium(proceed: () => void) {
     if (isPremium) return proceed();
+    // The match's own screen first says whether the other could answer.
+    if (choice === 'matched') return open('Match', {userId});
     // Never offer Premium for writing to someone who can no longer be reached.
     setChecking(true);
     const {error} = await call(getMember, {params: {userId}});

@@ -1,7 +1,8 @@
 import {memo, useState, type ReactNode} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
+import type {LikedPart} from '#contract/likes/views';
 import type {PhotoView} from '#contract/photos/views';
-import {Photo} from '../../../../components';
+import {Photo, space} from '../../../../components';
 import {useTexts} from '../../../../hooks';
 import {Pager} from './Pager';
 import {PhotoViewer} from './PhotoViewer';
@@ -9,8 +10,11 @@ import {PhotoViewer} from './PhotoViewer';
 /** Fills its parent. Swipe between the photos, or tap one to see all of it. */
 export const PhotoCarousel = memo(function PhotoCarousel({
   photos,
+  beside,
 }: {
   photos: PhotoView[];
+  /** A button for the photo that is showing. */
+  beside?: (part: LikedPart) => ReactNode;
 }): ReactNode {
   const t = useTexts('memberDetail');
   const [enlarged, setEnlarged] = useState<number | null>(null);
@@ -20,15 +24,20 @@ export const PhotoCarousel = memo(function PhotoCarousel({
     <>
       <Pager key={photos[0]!.id} photos={photos} fit="cover">
         {({slides, index, isMoving}) => (
-          <Pressable
-            role="button"
-            aria-label={t('enlarge', {number: index + 1, total: photos.length})}
-            // With a mouse, letting go after a drag is also a click.
-            onPress={() => isMoving || setEnlarged(index)}
-            style={StyleSheet.absoluteFill}
-          >
-            {slides}
-          </Pressable>
+          <>
+            <Pressable
+              role="button"
+              aria-label={t('enlarge', {number: index + 1, total: photos.length})}
+              // With a mouse, letting go after a drag is also a click.
+              onPress={() => isMoving || setEnlarged(index)}
+              style={StyleSheet.absoluteFill}
+            >
+              {slides}
+            </Pressable>
+            {beside && (
+              <View style={styles.beside}>{beside({kind: 'photo', photo: photos[index]!})}</View>
+            )}
+          </>
         )}
       </Pager>
       {enlarged !== null && (
@@ -36,4 +45,8 @@ export const PhotoCarousel = memo(function PhotoCarousel({
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  beside: {position: 'absolute', left: space.md, bottom: space.md},
 });

@@ -1,0 +1,6 @@
+export {ChoiceButtons, WithChoices} from './ChoiceButtons';
+export {WhatTheyLike} from './LikedPartView';
+export {LikePartButton} from './LikePartButton';
+export {LikesYou} from './LikesYou';
+export {LikesYouEntry} from './LikesYouEntry';
+export {showChoice} from './useChoose';

@@ -1,0 +1,42 @@
+import type {ReactNode} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import {listMatches} from '#contract/matches/endpoints';
+import {Section, space, Text, Touchable} from '../../components';
+import {useList, useNavigate, useTexts} from '../../hooks';
+import {useConversationList} from '../chat';
+import {MemberAvatar} from '../members';
+
+const AVATAR = 64;
+
+/** The matches in which neither has written yet. */
+export function NewMatches(): ReactNode {
+  const t = useTexts('matches');
+  const {open} = useNavigate();
+  const {items, loadMore} = useList(listMatches, {query: {only: 'new'}}, {keep: 1});
+  // A first message reaches the inbox at once, and this list only when it is next read.
+  const talking = useConversationList().items;
+  const matches = items?.filter(({userId}) => !talking?.includes(userId));
+  if (!matches?.length) return null;
+  return (
+    <Section title={t('new')}>
+      <FlatList
+        horizontal
+        data={matches}
+        keyExtractor={({userId}) => userId}
+        onEndReached={loadMore}
+        contentContainerStyle={styles.row}
+        renderItem={({item: match}) => (
+          <Touchable style={styles.match} onPress={() => open('Match', {userId: match.userId})}>
+            <MemberAvatar member={match} size={AVATAR} />
+            <Text variant="caption">{match.displayName}</Text>
+          </Touchable>
+        )}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {gap: space.lg},
+  match: {alignItems: 'center', gap: space.xs},
+});

@@ -1,0 +1,3 @@
+export {MatchCelebration} from './MatchCelebration';
+export {MatchScreen} from './MatchScreen';
+export {NewMatches} from './NewMatches';
