@@ -11,8 +11,19 @@ CREATE TABLE acquaintances (
   CHECK (via = ANY (ARRAY['wrote'::text, 'friend'::text, 'liked'::text]))
 );
 CREATE INDEX acquaintances_owner_id_idx ON acquaintances USING btree (owner_id);
+CREATE INDEX acquaintances_written_to ON acquaintances USING btree (owner_id, target_id) WHERE via = 'wrote'::text;
+CREATE TRIGGER log_answer_delete AFTER DELETE ON acquaintances FOR EACH ROW WHEN (old.via = 'wrote'::text) EXECUTE FUNCTION log_answer_change();
+CREATE TRIGGER log_answer_insert AFTER INSERT ON acquaintances FOR EACH ROW WHEN (new.via = 'wrote'::text) EXECUTE FUNCTION log_answer_change();
 CREATE TRIGGER present_owner_id AFTER INSERT OR UPDATE OF owner_id ON acquaintances FOR EACH ROW WHEN (has_left(new.owner_id)) EXECUTE FUNCTION refuse_late_write();
 CREATE TRIGGER present_target_id AFTER INSERT OR UPDATE OF target_id ON acquaintances FOR EACH ROW WHEN (has_left(new.target_id)) EXECUTE FUNCTION refuse_late_write();
+
+CREATE TABLE answer_changes (
+  owner_id uuid NOT NULL,
+  target_id uuid NOT NULL,
+  transaction_id xid8 NOT NULL DEFAULT pg_current_xact_id(),
+  marked boolean NOT NULL DEFAULT false
+);
+CREATE INDEX answer_changes_owner_id_transaction_id_idx ON answer_changes USING btree (owner_id, transaction_id);
 
 CREATE TABLE appeals (
   notice_id uuid NOT NULL,
@@ -122,6 +133,7 @@ CREATE INDEX choices_owner_id_chosen_at_target_id_idx ON choices USING btree (ow
 CREATE INDEX choices_target_id_idx ON choices USING btree (target_id);
 CREATE INDEX choices_unseen ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL AND NOT celebrated;
 CREATE INDEX choices_waiting ON choices USING btree (target_id, chosen_at, owner_id) WHERE waiting;
+CREATE TRIGGER log_answer AFTER INSERT OR DELETE ON choices FOR EACH ROW EXECUTE FUNCTION log_answer_change();
 CREATE TRIGGER present_owner_id AFTER INSERT OR UPDATE OF owner_id ON choices FOR EACH ROW WHEN (has_left(new.owner_id)) EXECUTE FUNCTION refuse_late_write();
 CREATE TRIGGER present_target_id AFTER INSERT OR UPDATE OF target_id ON choices FOR EACH ROW WHEN (has_left(new.target_id)) EXECUTE FUNCTION refuse_late_write();
 
@@ -524,6 +536,7 @@ CREATE TABLE profiles (
   taken_down_at timestamp with time zone,
   verified_at timestamp with time zone,
   boosted_until timestamp with time zone,
+  own_country_only boolean NOT NULL DEFAULT false,
   UNIQUE (approved_revision_id),
   UNIQUE (latest_revision_id),
   PRIMARY KEY (user_id),
@@ -721,6 +734,7 @@ CREATE TABLE users (
   created_at timestamp with time zone NOT NULL,
   install_trial_start timestamp with time zone,
   last_active_at timestamp with time zone NOT NULL,
+  previous_visit_at timestamp with time zone,
   UNIQUE (email),
   PRIMARY KEY (id),
   CHECK ((email IS NULL) = (status = 'deleted'::text)),
@@ -731,6 +745,7 @@ CREATE INDEX users_id_idx ON users USING btree (id) WHERE role = 'moderator'::te
 CREATE INDEX users_id_status_idx ON users USING btree (id) INCLUDE (status);
 CREATE INDEX users_install_trial_start_idx ON users USING btree (install_trial_start);
 CREATE INDEX users_mailbox_of_idx ON users USING btree (mailbox_of(email));
+CREATE TRIGGER log_ranking_activity AFTER UPDATE OF last_active_at ON users FOR EACH ROW WHEN (date((old.last_active_at AT TIME ZONE 'Europe/Warsaw'::text)) <> date((new.last_active_at AT TIME ZONE 'Europe/Warsaw'::text))) EXECUTE FUNCTION log_ranking_change();
 CREATE TRIGGER log_ranking_update AFTER UPDATE OF status ON users FOR EACH ROW WHEN (old.status <> new.status) EXECUTE FUNCTION log_ranking_change();
 
 CREATE TABLE verifications (
@@ -800,6 +815,16 @@ AS $function$
     begin
       perform from users where id = member and status <> 'deleted' for key share;
       return not found;
+    end $function$;
+
+CREATE OR REPLACE FUNCTION public.log_answer_change()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+    begin
+      insert into answer_changes (owner_id, target_id)
+        values (coalesce(new.owner_id, old.owner_id), coalesce(new.target_id, old.target_id));
+      return null;
     end $function$;
 
 CREATE OR REPLACE FUNCTION public.log_ranking_change()

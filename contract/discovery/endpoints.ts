@@ -22,7 +22,8 @@ export type EmptyDiscover = z.infer<typeof emptyDiscover>;
 export const discover = endpoint({
   method: 'GET',
   path: '/discover',
-  summary: 'Members who fit both ways: boosted first, then by score or newest',
+  summary:
+    'Members who fit both ways, and are neither answered nor resting: boosted first, then by score or newest',
   access: 'member',
   about: ['ranking', 'people'],
   ranked: true,
@@ -30,8 +31,33 @@ export const discover = endpoint({
   response: cardPage.extend({
     /** Set only when the first page has nobody. */
     empty: emptyDiscover.nullable(),
+    /** Set on the last page: what would bring more members. */
+    end: emptyDiscover.nullish(),
   }),
   errors: [commonErrors.invalid_cursor],
+});
+
+export const listAnswered = endpoint({
+  method: 'GET',
+  path: '/discover/answered',
+  summary: 'Whom the caller has liked or passed, latest first, and then whom they only wrote to',
+  access: 'member',
+  about: ['likes', 'people', 'ranking'],
+  query: pageQuery,
+  response: cardPage,
+  errors: [commonErrors.invalid_cursor],
+});
+
+/** Answered members are counted this far, and one further to say that there are more. */
+export const ANSWERED_COUNTED = 99;
+
+export const countAnswered = endpoint({
+  method: 'GET',
+  path: '/discover/answered/count',
+  summary: `How many members have left the caller's Discover by an answer, up to ${ANSWERED_COUNTED + 1}`,
+  access: 'member',
+  about: ['likes', 'people'],
+  response: z.object({count: z.number()}),
 });
 
 export const findFriends = endpoint({

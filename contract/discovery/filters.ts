@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {GENDERS, INTERESTS, VALUES} from '../catalogue/ids.ts';
 import {obeys} from '../common/schemas.ts';
+import {REST_AFTER_DAYS} from '../members/rest.ts';
 import {age} from '../profile/endpoints.ts';
 import {DISTANCE_KM} from '../profile/limits.ts';
 import {ageRangeRule} from '../profile/rules.ts';
@@ -25,6 +26,8 @@ export const searchFilters = z
     ...choiceFilters,
     hasPhotos: z.boolean(),
     verified: z.boolean(),
+    /** Last here no more than so many days before today. Leaves out whoever hides that day. */
+    activeWithinDays: z.int().min(1).max(REST_AFTER_DAYS),
   })
   .partial()
   .check(obeys(ageRangeRule, 'ageMax'));
@@ -44,6 +47,7 @@ export const FILTER_FIELDS = {
   ...choiceFilterFields,
   hasPhotos: ['hasPhotos'],
   verified: ['verified'],
+  activity: ['activeWithinDays'],
 } as const satisfies Record<string, readonly (keyof SearchFilters)[]>;
 export type FilterName = keyof typeof FILTER_FIELDS;
 export const FILTER_NAMES = Object.keys(FILTER_FIELDS) as FilterName[];

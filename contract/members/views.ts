@@ -22,6 +22,16 @@ export const memberCard = z.object({
   verified: z.boolean(),
   /** True only where a boost put this card in its place. */
   boosted: z.boolean(),
+  /** Between the centres of the two towns. */
+  distanceKm: z.number().optional(),
+  /** The member's answer on children, where it is the opposite of the viewer's. */
+  childrenClash: z.enum(['yes', 'no']).nullish(),
+  /** Away for over 30 days, and so out of Discover until their next visit. */
+  resting: z.boolean().optional(),
+  /** The viewer has written to this member. */
+  wroteTo: z.boolean().optional(),
+  /** In Discover, Search and Find friends: joined since the viewer's previous visit. */
+  newcomer: z.boolean().optional(),
   /** The viewer's own answer to this member, if any. */
   choice: choice.nullish(),
 });

@@ -31,6 +31,9 @@ const profileFields = z.object({
   cityId: z.string().max(20),
   ageMin: age,
   ageMax: age,
+  maxDistanceKm: z.int().min(DISTANCE_KM.min).max(DISTANCE_KM.max).nullish(),
+  /** Keeps Discover to the country of the member's town, as well as to any distance. */
+  ownCountryOnly: z.boolean().optional(),
   goal: z.enum(GOALS),
   values: choices(z.enum(VALUES), VALUE_COUNT),
   interests: choices(z.enum(INTERESTS), INTEREST_COUNT),
@@ -66,7 +69,6 @@ export const updateProfile = endpoint({
   ifLost: 'repeat',
   body: profileFields
     .extend({
-      maxDistanceKm: z.int().min(DISTANCE_KM.min).max(DISTANCE_KM.max).nullable(),
       hideAge: z.boolean(),
       hiddenFromSearch: z.boolean(),
       paused: z.boolean(),

@@ -72,6 +72,7 @@ export const ownProfile = revisionContent.extend({
   ageMin: z.number(),
   ageMax: z.number(),
   maxDistanceKm: z.number().nullable(),
+  ownCountryOnly: z.boolean().optional(),
   hideAge: z.boolean(),
   hiddenFromSearch: z.boolean(),
   paused: z.boolean(),

@@ -1,4 +1,11 @@
-import {countSearch, discover, findFriends, search} from '#contract/discovery/endpoints';
+import {
+  countAnswered,
+  countSearch,
+  discover,
+  findFriends,
+  listAnswered,
+  search,
+} from '#contract/discovery/endpoints';
 import {
   changeSavedSearch,
   deleteSavedSearch,
@@ -8,6 +15,8 @@ import {
 } from '#contract/discovery/savedSearches';
 import {
   addSavedSearch,
+  answeredCount,
+  answeredPage,
   countMembers,
   discoverFriends,
   discoverMembers,
@@ -22,6 +31,10 @@ import {onePage} from '../services/paging.ts';
 
 export const routes = [
   handle(discover, ({deps, caller, query}) => discoverMembers(deps, caller.userId, query)),
+  handle(listAnswered, ({deps, caller, query}) => answeredPage(deps, caller.userId, query.cursor)),
+  handle(countAnswered, async ({deps, caller}) => ({
+    count: await answeredCount(deps.db, caller.userId),
+  })),
   handle(findFriends, ({deps, caller, query}) =>
     discoverFriends(deps, caller.userId, query.cursor),
   ),

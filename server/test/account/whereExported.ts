@@ -4,6 +4,7 @@
  */
 export const WHERE_EXPORTED: Record<string, string> = {
   acquaintances: 'leftOut.technical',
+  answer_changes: 'leftOut.technical',
   appeals: 'notices[0].appeal',
   audit_log: 'moderationDecisions[0]',
   blocks: 'blocks[0].userName',

@@ -74,6 +74,8 @@ export const profileEdit = fewOf<object>({...reviewed, ...sought}, 5);
 
 export const switches = fc.record({
   maxDistanceKm: fc.option(fc.integer({min: 10, max: 300}), {freq: 2}),
+  ownCountryOnly: fc.boolean(),
+  hideLastActive: rarely,
   hideAge: rarely,
   hiddenFromSearch: rarely,
   incognito: rarely,
@@ -103,6 +105,7 @@ const filters = fewOf<SearchRequest>(
     interests: someOf(interestPool, 0, 4),
     hasPhotos: fc.boolean(),
     verified: fc.boolean(),
+    activeWithinDays: fc.integer({min: 1, max: 30}),
     ...perField({gender: GENDERS, ...CHOICES}, mostOf),
   },
   3,

@@ -11,6 +11,7 @@ export const TOWNS = {
   tarnow: '757026',
   warsaw: '756135',
   gdansk: '3099434',
+  ostrava: '3068799',
 };
 
 export function pageOf(member: Pick<Client, 'call'>, list: List, cursor?: string) {

@@ -25,6 +25,9 @@ import {dealBreakerChoices, profileFacts} from './arbitraries.ts';
 const today = todayAt(new Date('2027-06-01'));
 const plain = {
   maxDistanceKm: null,
+  ownCountryOnly: false,
+  activeOn: '2100-01-01',
+  hideLastActive: false,
   dealBreakers: {},
   hideAge: false,
   hasPhotos: true,

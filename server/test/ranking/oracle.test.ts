@@ -1,10 +1,12 @@
 import * as fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {HOUR_MS} from '#contract/common/calendar';
+import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
 import {setDealBreakers} from '#contract/dealBreakers/endpoints';
 import {CARDS_PER_PAGE, countSearch} from '#contract/discovery/endpoints';
+import {likeMember, passMember, undoLike, undoPass} from '#contract/likes/endpoints';
 import {updateProfile} from '#contract/profile/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
+import {revealWriter} from '../../src/features/chat/writeMessage.ts';
 import {trimChangeLog} from '../../src/features/ranking/changeLog.ts';
 import {later} from '../../src/services/clock.ts';
 import {startWorld, type World} from '../support/world.ts';
@@ -17,7 +19,7 @@ import {
 } from './arbitraries.ts';
 import {oracleList, servedList} from './lists.ts';
 
-const MEMBERS = 64;
+const MEMBERS = 80;
 const someone = fc.nat(MEMBERS - 1);
 
 type Change = (world: World, member: Actor, other: Actor) => Promise<unknown>;
@@ -28,6 +30,16 @@ function change<Data>(name: string, data: fc.Arbitrary<Data>, make: (data: Data)
 
 const profileOf = (world: World, {id}: Actor) =>
   world.db.updateTable('profiles').where('userId', '=', id);
+const lastHere = (world: World, members: Actor[], daysAgo: number) =>
+  world.db
+    .updateTable('users')
+    .set({lastActiveAt: later(world.clock.now(), -daysAgo * DAY_MS)})
+    .where(
+      'id',
+      'in',
+      members.map(member => member.id),
+    )
+    .execute();
 const nothing = fc.constant(null);
 
 const anyChange = fc.oneof(
@@ -93,14 +105,33 @@ const anyChange = fc.oneof(
     reviewStatus => (world, member) =>
       world.db.updateTable('photos').set({reviewStatus}).where('userId', '=', member.id).execute(),
   ),
+  change(
+    'go away',
+    fc.integer({min: 28, max: 32}),
+    days => (world, member) => lastHere(world, [member], days),
+  ),
   change('trim the log', nothing, () => world => trimChangeLog.run(world.deps, {})),
 );
+
+const ANSWERS = {
+  like: (member: Actor, userId: string) => member.call(likeMember, {params: {userId}, body: {}}),
+  pass: (member: Actor, userId: string) => member.call(passMember, {params: {userId}}),
+  async undo(member: Actor, userId: string) {
+    await member.call(undoLike, {params: {userId}});
+    await member.call(undoPass, {params: {userId}});
+  },
+  write: (member: Actor, userId: string, world: World) =>
+    world.db.transaction().execute(tx => revealWriter(tx, member.id, userId)),
+};
 
 const round = fc.record({
   viewer: someone,
   hoursLater: fc.nat(8),
   changes: fc.array(fc.record({member: someone, change: anyChange}), {minLength: 2, maxLength: 4}),
   search: searchRequest,
+  answers: fc.array(fc.tuple(fc.constantFrom(...Object.values(ANSWERS)), fc.nat(4)), {
+    maxLength: 4,
+  }),
 });
 
 test('every page of every list equals plain SQL while members change and have birthdays', async () => {
@@ -113,12 +144,22 @@ test('every page of every list equals plain SQL while members change and have bi
     world.clock.advance({seconds: 0.4});
   }
 
-  const seen = {rounds: 0, laterPages: 0, boosted: 0, found: 0};
+  const seen = {rounds: 0, laterPages: 0, boosted: 0, found: 0, answers: 0};
   await fc.assert(
-    fc.asyncProperty(round, async ({viewer, hoursLater, changes, search}) => {
+    fc.asyncProperty(round, async ({viewer, hoursLater, changes, search, answers}) => {
       const member = members[viewer]!;
-      if (++seen.rounds === 30) world.clock.set('2028-02-27T12:00:00Z');
+      if (++seen.rounds === 30) {
+        world.clock.set('2028-02-27T12:00:00Z');
+        await lastHere(world, members.slice(8), 1);
+      }
       world.clock.advance({hours: hoursLater});
+      // Her answers are now in the server's memory, and must follow what she does next.
+      const shown = await servedList(member, 'best');
+      for (const [answer, place] of answers) {
+        if (!shown[place]) continue;
+        await answer(member, shown[place].userId, world);
+        seen.answers++;
+      }
       for (const step of changes) await step.change.apply(world, members[step.member]!, member);
 
       for (const list of ['best', 'newest', 'friends', search] as const) {
@@ -135,6 +176,7 @@ test('every page of every list equals plain SQL while members change and have bi
     {numRuns: 50, unbiased: true, endOnFailure: true},
   );
   expect(seen.laterPages).toBeGreaterThan(10);
+  expect(seen.answers).toBeGreaterThan(30);
   expect(seen.boosted).toBeGreaterThan(0);
   expect(seen.found).toBeGreaterThan(20);
 }, 120_000);

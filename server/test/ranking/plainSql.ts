@@ -3,7 +3,7 @@ import {INTERESTS, VALUES} from '#contract/catalogue/ids';
 import {CHOICE_FIELDS, type ChoiceField} from '#contract/discovery/choices';
 import type {DealBreakers} from '#contract/dealBreakers/endpoints';
 import type {SearchRequest} from '#contract/discovery/endpoints';
-import {townById} from '../../src/features/towns/index.ts';
+import {allTowns, townById} from '../../src/features/towns/index.ts';
 import type {Db} from '../../src/services/database/database.ts';
 
 // The rules of the lists, written a second time as ordinary SQL that shares no code with the index.
@@ -20,6 +20,7 @@ function profilesBy(revision: 'approvedRevisionId' | 'latestRevisionId') {
       ${numbered(sql`"values"`, VALUES)} as value_ids, ${numbered(sql`interests`, INTERESTS)} as interest_ids,
       ${sql.join(CHOICE_FIELDS.map(field => sql.ref(field)))},
       seeking_gender, age_min, age_max, max_distance_km, rules, hidden_from_search,
+      own_country_only, hide_last_active, date(last_active_at at time zone 'Europe/Warsaw') as active_on,
       open_to_friendship, incognito, verified_at, first_approved_at, boosted_until,
       exists (select from photos where user_id = profiles.user_id
         and review_status = 'approved' and position is not null) as has_photos
@@ -47,6 +48,8 @@ export interface PlainViewer extends Point, Record<ChoiceField, string | null> {
   ageMin: number;
   ageMax: number;
   maxDistanceKm: number | null;
+  cityId: string;
+  ownCountryOnly: boolean;
   rules: DealBreakers | null;
   youngest: number;
   oldest: number;
@@ -118,6 +121,8 @@ function searchConditions(viewer: PlainViewer, request: SearchRequest) {
     interests.length > 0 && sql`interest_ids && ${numbers(interests, INTERESTS)}`,
     request.hasPhotos && sql`has_photos`,
     request.verified && sql`verified_at is not null`,
+    request.activeWithinDays &&
+      sql`not hide_last_active and active_on >= ${viewer.today}::date - ${request.activeWithinDays}::int`,
     ...(['gender', ...CHOICE_FIELDS] as const).map(
       field => request[field]?.length && sql`${sql.ref(field)} = any(${request[field]})`,
     ),
@@ -126,13 +131,24 @@ function searchConditions(viewer: PlainViewer, request: SearchRequest) {
 
 export type List = 'best' | 'newest' | 'friends' | SearchRequest;
 
+function inCountryOf({cityId}: PlainViewer) {
+  const towns = allTowns().filter(town => town.country === townById(cityId)!.country);
+  return sql`city_id in (select unnest(${towns.map(town => town.id)}::text[]))`;
+}
+
 function conditionsOf(viewer: PlainViewer, list: List) {
   if (typeof list === 'object') return searchConditions(viewer, list);
-  const near = viewer.maxDistanceKm && within(viewer, viewer.maxDistanceKm);
-  if (list === 'friends') return [near, sql`open_to_friendship`];
+  const around = [
+    viewer.maxDistanceKm && within(viewer, viewer.maxDistanceKm),
+    viewer.ownCountryOnly && inCountryOf(viewer),
+    sql`active_on >= ${viewer.today}::date - 30`,
+  ];
+  if (list === 'friends') return [...around, sql`open_to_friendship`];
   return [
     ...fitsBothWays(viewer),
-    near,
+    ...around,
+    sql`user_id not in (select target_id from choices where owner_id = ${viewer.userId} union all
+      select target_id from acquaintances where owner_id = ${viewer.userId} and via = 'wrote')`,
     aged(viewer, viewer.ageMin, viewer.ageMax),
     sql`age_min <= ${viewer.oldest} and age_max >= ${viewer.youngest}`,
   ];

@@ -1,7 +1,9 @@
 import {
+  countAnswered,
   countSearch,
   discover,
   findFriends,
+  listAnswered,
   search,
   type SearchRequest,
 } from '#contract/discovery/endpoints';
@@ -30,6 +32,8 @@ async function savedSearch(stage: Stage) {
 export const scenario: Scenario = {
   samples: [
     sample(discover, () => ({query: {order: 'best' as const}})),
+    sample(listAnswered),
+    sample(countAnswered),
     sample(findFriends),
     sample(search, () => ({body: filters})),
     sample(countSearch, () => ({body: filters})),
@@ -48,5 +52,10 @@ export const scenario: Scenario = {
     await (await stage.partner()).call(saveSearch, {body: {...newSearch, name: theirs}});
   },
 
-  keeps: {'ranking_changes.member_id': 'Tells every server to forget the member, for 20 minutes.'},
+  keeps: {
+    'ranking_changes.member_id': 'Tells every server to forget the member, for 20 minutes.',
+    'answer_changes.owner_id':
+      'Tells every server that a like, pass or message is gone, for 20 minutes.',
+    'answer_changes.target_id': 'The other end of the same entry.',
+  },
 };

@@ -47,5 +47,11 @@ async function noteActivity({db, clock}: Deps, userId: string, lastActiveAt: Dat
   const now = clock.now();
   const hourOf = (moment: Date) => Math.floor(moment.getTime() / HOUR_MS);
   if (hourOf(now) <= hourOf(lastActiveAt)) return;
-  await db.updateTable('users').set({lastActiveAt: now}).where('id', '=', userId).execute();
+  // A visit goes on until an hour of the clock passes without a request.
+  const previousVisitAt = hourOf(now) > hourOf(lastActiveAt) + 1 ? lastActiveAt : undefined;
+  await db
+    .updateTable('users')
+    .set({lastActiveAt: now, previousVisitAt})
+    .where('id', '=', userId)
+    .execute();
 }

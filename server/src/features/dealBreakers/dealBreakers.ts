@@ -6,7 +6,7 @@ import {requireConsentFor} from '../profile/index.ts';
 import {
   countWithTraits,
   discoverCriteria,
-  liveIndex,
+  openDiscover,
   refusedTraits,
   todayAt,
   withAcquaintances,
@@ -44,7 +44,7 @@ export async function countHidden(
   userId: string,
   proposed: DealBreakers,
 ): Promise<DealBreakersPreview> {
-  const {index, viewer} = await deps.use(liveIndex).openFor(userId);
+  const {index, viewer} = await openDiscover(deps, userId);
   const criteria = discoverCriteria({...viewer, dealBreakers: {}}, todayAt(deps.clock.now()));
   const refused = refusedTraits({...viewer, dealBreakers: proposed});
   const acquainted = await withAcquaintances(deps.db, viewer);

@@ -12,9 +12,8 @@ import {
   rank,
   todayAt,
   type Criteria,
-  type MemberIndex,
+  type Opened,
   type Position,
-  type Viewer,
 } from '../ranking/index.ts';
 
 export interface CardList {
@@ -34,12 +33,13 @@ const CURSOR_LIFETIME_MS = DAY_MS;
 
 export async function cardPage(
   deps: Deps,
-  {index, viewer}: {index: MemberIndex; viewer: Viewer},
+  {index, viewer}: Opened,
   list: CardList,
   cursor: string | undefined,
 ): Promise<Page<MemberCard>> {
   // A cursor is good only while the viewer's side of the match stays as it was.
-  const key = JSON.stringify([list.name, list.order, {...viewer, blocked: []}]);
+  const side = {...viewer, blocked: null, answered: null, previousVisitAt: null};
+  const key = JSON.stringify([list.name, list.order, side]);
   const after = readCursor<Cursor>(deps.signer, key, cursor) ?? null;
   const now = deps.clock.now().getTime();
   const openedAt = after?.openedAt ?? now;
@@ -63,7 +63,8 @@ export async function cardPage(
   );
   const items = page.items.flatMap(member => {
     const card = cards.get(member.userId);
-    return card ? {...card, boosted: isBoosted(member)} : [];
+    const newcomer = (index.joinedAt(member.userId) ?? 0) > (viewer.previousVisitAt ?? Infinity);
+    return card ? {...card, boosted: isBoosted(member), newcomer} : [];
   });
   return {items, nextCursor: page.nextCursor};
 }

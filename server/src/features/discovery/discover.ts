@@ -12,6 +12,7 @@ import {
   discoverCriteria,
   friendCriteria,
   liveIndex,
+  openDiscover,
   todayAt,
   withAcquaintances,
   type AcquaintedViewer,
@@ -22,15 +23,22 @@ import {cardPage, type CardList} from './cardPage.ts';
 import {mostFruitful} from './mostFruitful.ts';
 
 const LIFTED = {
-  distance: {maxDistanceKm: null},
+  distance: {maxDistanceKm: null, ownCountryOnly: false},
   age: {ageMin: AGE.min, ageMax: AGE.max},
   deal_breakers: {dealBreakers: {}},
 };
 
 /** Only the viewer's own settings are tried. Other members' preferences are never explained. */
-function explainEmpty(index: MemberIndex, viewer: AcquaintedViewer, today: number): EmptyDiscover {
+function whatWouldWiden(
+  index: MemberIndex,
+  viewer: AcquaintedViewer,
+  today: number,
+): EmptyDiscover {
+  const criteriaWith = (settings: Partial<Viewer>) =>
+    discoverCriteria({...viewer, ...settings}, today);
+  const listed = count(index, viewer, criteriaWith({}));
   const countWith = (settings: Partial<Viewer>) =>
-    count(index, viewer, discoverCriteria({...viewer, ...settings}, today));
+    count(index, viewer, criteriaWith(settings)) - listed;
   const withAll = countWith({...LIFTED.distance, ...LIFTED.age, ...LIFTED.deal_breakers});
   if (withAll === 0) return {reason: 'nobody_yet', count: 0};
 
@@ -44,13 +52,14 @@ export async function discoverMembers(
   userId: string,
   {order = 'best', cursor}: {order?: DiscoverOrder; cursor?: string},
 ): Promise<OutputOf<typeof discover>> {
-  const {index, viewer} = await deps.use(liveIndex).openFor(userId);
+  const {index, viewer} = await openDiscover(deps, userId);
   const criteria = (today: number) => discoverCriteria(viewer, today);
   const list: CardList = {name: 'discover', order, withBoosts: true, criteria};
   const page = await cardPage(deps, {index, viewer}, list, cursor);
-  if (cursor || page.items.length > 0) return {...page, empty: null};
+  if (page.nextCursor) return {...page, empty: null, end: null};
   const acquainted = await withAcquaintances(deps.db, viewer);
-  return {...page, empty: explainEmpty(index, acquainted, todayAt(deps.clock.now()))};
+  const end = whatWouldWiden(index, acquainted, todayAt(deps.clock.now()));
+  return {...page, empty: cursor || page.items.length > 0 ? null : end, end};
 }
 
 export async function discoverFriends(

@@ -7,3 +7,4 @@ export {
   removeSavedSearch,
   updateSavedSearch,
 } from './savedSearches/savedSearches.ts';
+export {answeredCount, answeredPage} from './answered.ts';

@@ -6,13 +6,15 @@ import {anyId} from '../../services/database/anyId.ts';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {presentPhoto} from '../photos/index.ts';
-import {choiceOf} from './choice.ts';
+import {distanceKm, type Point} from '../towns/index.ts';
+import {choiceOf, hasWrittenTo} from './choice.ts';
+import {isResting, lastActiveOn} from './resting.ts';
 import {mainPhoto} from './shownPhotos.ts';
 import {visibleTo} from './visibility.ts';
 
 const TASTES = ['values', 'interests', 'goal', ...SCORED_VIEWS] as const;
 
-export interface Viewer extends Tastes {
+export interface Viewer extends Tastes, Point {
   userId: string;
 }
 
@@ -21,14 +23,20 @@ export function loadViewer(db: Db, userId: string): Promise<Viewer> {
   return db
     .selectFrom('profiles')
     .innerJoin('profileRevisions', 'profileRevisions.id', 'profiles.latestRevisionId')
-    .select(['profiles.userId', ...TASTES])
+    .select(['profiles.userId', 'lat', 'lng', ...TASTES])
     .where('profiles.userId', '=', userId)
     .executeTakeFirstOrThrow();
 }
 
 const shownBirthDate = sql<string | null>`case when not hide_age then birth_date end`;
-const shownLastActiveOn = sql<string | null>`
-  case when not hide_last_active then date(last_active_at at time zone 'Europe/Warsaw') end`;
+const shownLastActiveOn = sql<
+  string | null
+>`case when not hide_last_active then ${lastActiveOn} end`;
+
+/** Only a plain yes against a plain no. Both answers are on the profiles for anyone to read. */
+function childrenClash({childrenWanted: mine}: Tastes, {childrenWanted: theirs}: Tastes) {
+  return (mine === 'yes' && theirs === 'no') || (mine === 'no' && theirs === 'yes') ? theirs : null;
+}
 
 /** Cards in the order of `memberIds`, leaving out anyone whom the viewer may not see. */
 export async function loadCards(
@@ -41,10 +49,12 @@ export async function loadCards(
     .selectFrom('users')
     .innerJoin('profiles', 'profiles.userId', 'users.id')
     .innerJoin('profileRevisions', 'profileRevisions.id', 'profiles.approvedRevisionId')
-    .select(['users.id', 'displayName', 'gender', 'city', 'verifiedAt', ...TASTES])
+    .select(['users.id', 'displayName', 'gender', 'city', 'lat', 'lng', 'verifiedAt', ...TASTES])
     .select([
       shownBirthDate.as('birthDate'),
       shownLastActiveOn.as('lastActiveOn'),
+      isResting(deps.clock.now()).as('resting'),
+      hasWrittenTo(viewer.userId, sql.ref('users.id')).as('wroteTo'),
       mainPhoto.as('photo'),
       choiceOf(viewer.userId, sql.ref('users.id')).as('choice'),
     ])
@@ -70,6 +80,10 @@ export async function loadCards(
       lastActiveOn: row.lastActiveOn,
       verified: row.verifiedAt !== null,
       boosted: false,
+      distanceKm: Math.round(distanceKm(viewer, row)),
+      childrenClash: childrenClash(viewer, row),
+      resting: row.resting,
+      wroteTo: row.wroteTo,
       choice: row.choice,
     };
   });

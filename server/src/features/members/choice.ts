@@ -10,3 +10,8 @@ export function choiceOf(viewerId: Id, memberId: Id): RawBuilder<Choice | null> 
     from choices own_choice
     where own_choice.owner_id = ${viewerId} and own_choice.target_id = ${memberId})`;
 }
+
+export function hasWrittenTo(viewerId: Id, memberId: Id): RawBuilder<boolean> {
+  return sql`exists (select from acquaintances written where written.owner_id = ${viewerId}
+    and written.target_id = ${memberId} and written.via = 'wrote' offset 0)`;
+}

@@ -6,7 +6,7 @@ import {REST_AFTER_DAYS} from '#contract/members/rest';
 export const lastActiveOn = sql<string>`date(users.last_active_at at time zone 'Europe/Warsaw')`;
 
 /** The calendar day that came so many days before another. */
-export function daysBefore(day: string, days: number): string {
+function daysBefore(day: string, days: number): string {
   return new Date(Date.parse(day) - days * DAY_MS).toISOString().slice(0, 10);
 }
 

@@ -29,6 +29,7 @@ declare module '../../services/database/database.ts' {
       ageMin: number;
       ageMax: number;
       maxDistanceKm: number | null;
+      ownCountryOnly: Generated<boolean>;
       hideAge: Generated<boolean>;
       hiddenFromSearch: Generated<boolean>;
       paused: Generated<boolean>;

@@ -32,6 +32,8 @@ export function createProfile(
         seekingGender,
         ageMin,
         ageMax,
+        maxDistanceKm: submission.maxDistanceKm,
+        ownCountryOnly: submission.ownCountryOnly,
         latestRevisionId: revisionId,
         openToFriendship: goal === 'friendship',
         consentedAt: now,

@@ -60,7 +60,7 @@ export function editProfile(
 /** What applies at once. A column left undefined keeps its value. */
 function preferencesOf(current: StoredProfile, changes: ProfileChanges, now: Date) {
   const {ageMin = current.ageMin, ageMax = current.ageMax, seekingGender, maxDistanceKm} = changes;
-  const {hideAge, hiddenFromSearch, paused, incognito, hideLastActive} = changes;
+  const {hideAge, hiddenFromSearch, paused, incognito, hideLastActive, ownCountryOnly} = changes;
   refuseField('ageMax', ageRangeRule({ageMin, ageMax}));
 
   const consentedAt = current.consentedAt ?? (changes.consent ? now : null);
@@ -70,7 +70,7 @@ function preferencesOf(current: StoredProfile, changes: ProfileChanges, now: Dat
 
   const turnsToFriendship = changes.goal === 'friendship' && current.goal !== 'friendship';
   return {
-    ...{ageMin, ageMax, seekingGender, maxDistanceKm, consentedAt},
+    ...{ageMin, ageMax, seekingGender, maxDistanceKm, ownCountryOnly, consentedAt},
     ...{hideAge, hiddenFromSearch, paused, incognito, hideLastActive},
     openToFriendship: changes.openToFriendship ?? (turnsToFriendship || undefined),
   };

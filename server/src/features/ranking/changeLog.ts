@@ -15,17 +15,24 @@ export interface Bookmark {
 
 const trims = sql`coalesce((select trims from ranking_trims), 0)`;
 const databaseStart = sql`pg_postmaster_start_time()::text`;
-const bookmarkColumns = sql`
+export const bookmarkColumns = sql`
   pg_current_snapshot()::text as snapshot, ${trims} as trims, ${databaseStart} as database_start`;
 
 // The upper bound leaves out rows restored from another cluster, whose ids mean nothing here.
-function changesSince({snapshot}: Bookmark) {
+export function isLoggedSince({snapshot}: Bookmark): RawBuilder<boolean> {
+  return sql`transaction_id >= pg_snapshot_xmin(${snapshot})
+    and transaction_id < pg_snapshot_xmax(pg_current_snapshot())
+    and not pg_visible_in_snapshot(transaction_id, ${snapshot})`;
+}
+
+function changesSince(bookmark: Bookmark) {
   return sql`
-    select member_id from ranking_changes
-    where transaction_id >= pg_snapshot_xmin(${snapshot})
-      and transaction_id < pg_snapshot_xmax(pg_current_snapshot())
-      and not pg_visible_in_snapshot(transaction_id, ${snapshot})
-    order by transaction_id`;
+    select member_id from ranking_changes where ${isLoggedSince(bookmark)} order by transaction_id`;
+}
+
+/** Whether the logs still hold all that happened between two bookmarks. */
+export function isUnbroken(from: Bookmark, to: Bookmark): boolean {
+  return to.trims <= from.trims + 1 && to.databaseStart === from.databaseStart;
 }
 
 /** An expression, so that a request asks it in a round trip that it makes anyway. */
@@ -53,10 +60,7 @@ export async function readChanges(
     db,
   );
   const {changes, ...bookmark} = rows[0]!;
-  const complete =
-    changes.length < CHANGES_MAX &&
-    bookmark.trims <= since.trims + 1 &&
-    bookmark.databaseStart === since.databaseStart;
+  const complete = changes.length < CHANGES_MAX && isUnbroken(since, bookmark);
   return complete ? {memberIds: [...new Set(changes)], bookmark} : null;
 }
 
@@ -71,7 +75,9 @@ export const trimChangeLog: Job = {
     db.transaction().execute(async tx => {
       await sql`insert into ranking_trims (trims) values (1)
         on conflict (only_row) do update set trims = ranking_trims.trims + 1`.execute(tx);
-      await sql`delete from ranking_changes where marked`.execute(tx);
-      await sql`update ranking_changes set marked = true`.execute(tx);
+      for (const log of ['ranking_changes', 'answer_changes']) {
+        await sql`delete from ${sql.table(log)} where marked`.execute(tx);
+        await sql`update ${sql.table(log)} set marked = true`.execute(tx);
+      }
     }),
 };

@@ -1,9 +1,10 @@
 import {warsawDate} from '#contract/common/calendar';
 import {CHOICE_FIELDS} from '#contract/discovery/choices';
 import type {SearchRequest} from '#contract/discovery/endpoints';
+import {REST_AFTER_DAYS} from '#contract/members/rest';
 import {requireTown} from '../towns/index.ts';
-import {ageAt, birthSpan, dateNumber} from './memory/ages.ts';
-import type {Area} from './memory/places.ts';
+import {ageAt, birthSpan, dateNumber, daysEarlier} from './memory/ages.ts';
+import {countryOf, townNumber, type Area} from './memory/places.ts';
 import type {Matchable} from './memory/listing.ts';
 import type {Criteria} from './memory/criteria.ts';
 import {allBut, answerTraits, FLAGS, refusedTraits} from './memory/traits.ts';
@@ -14,13 +15,16 @@ export function todayAt(now: Date): number {
   return dateNumber(warsawDate(now));
 }
 
-/** Anyone within the member's own distance. */
-function nearby({lat, lng, maxDistanceKm}: Matchable, today: number): Criteria {
+/** Anyone within the member's own distance who is not resting. */
+function nearby(seeker: Matchable, today: number): Criteria {
+  const {lat, lng, maxDistanceKm, ownCountryOnly} = seeker;
   return {
     today,
     refused: [],
     ages: ANY_AGE,
     area: maxDistanceKm === null ? null : {centre: {lat, lng}, km: maxDistanceKm},
+    country: ownCountryOnly ? countryOf(townNumber(seeker)) : null,
+    activeSince: daysEarlier(today, REST_AFTER_DAYS),
     values: [],
     interests: [],
     ownTraits: [],
@@ -62,10 +66,13 @@ export function searchCriteria(seeker: Matchable, today: number, request: Search
       FLAGS.hiddenFromSearch,
       ...(request.hasPhotos ? [FLAGS.noPhotos] : []),
       ...(request.verified ? [FLAGS.unverified] : []),
+      ...(request.activeWithinDays ? [FLAGS.hidesLastActive] : []),
       ...unchosen,
     ],
     ages: {min: request.ageMin ?? ANY_AGE.min, max: request.ageMax ?? ANY_AGE.max},
     area: searchArea(seeker, request),
+    country: null,
+    activeSince: request.activeWithinDays ? daysEarlier(today, request.activeWithinDays) : null,
     values: request.values ?? [],
     interests: request.interests ?? [],
     ownTraits: answerTraits(seeker),

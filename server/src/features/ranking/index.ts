@@ -1,11 +1,13 @@
 export {discoverCriteria, friendCriteria, searchCriteria, todayAt} from './criteria.ts';
 export {isListed, loadListings, viewerJson, withAcquaintances, withIds} from './listings.ts';
-export {liveIndex} from './liveIndex.ts';
+export {openDiscover} from './answers.ts';
+export {liveIndex, type Opened} from './liveIndex.ts';
 export type {Position} from './memory/leaders.ts';
 export {MemberIndex} from './memory/memberIndex.ts';
 export {count, countWithTraits} from './memory/count.ts';
 export {isBoosted, rank} from './memory/rank.ts';
 export {refusedTraits} from './memory/traits.ts';
-export type {AcquaintedViewer, Listing, Viewer} from './memory/listing.ts';
+export type {Listing} from './memory/listing.ts';
+export type {AcquaintedViewer, Viewer} from './memory/viewer.ts';
 export type {Criteria} from './memory/criteria.ts';
 export {forEachFittingPair} from './pairs.ts';

@@ -5,9 +5,10 @@ import {CHOICE_FIELDS} from '#contract/discovery/choices';
 import {anyId} from '../../services/database/anyId.ts';
 import type {Db, Tables} from '../../services/database/database.ts';
 import {columnRefs} from '../../services/database/json.ts';
-import {hasShownPhoto} from '../members/index.ts';
+import {hasShownPhoto, lastActiveOn} from '../members/index.ts';
 import type {PackedIds} from './memory/ids.ts';
-import type {AcquaintedViewer, Listing, Viewer} from './memory/listing.ts';
+import type {Listing} from './memory/listing.ts';
+import type {AcquaintedViewer, Viewer} from './memory/viewer.ts';
 
 const eb = expressionBuilder<Tables, 'profiles' | 'profileRevisions'>();
 
@@ -17,7 +18,7 @@ const matchable = {
   ...columnRefs(eb, CHOICE_FIELDS),
   ...columnRefs(eb, ['gender', 'birthDate', 'hideAge', 'values', 'interests']),
   ...columnRefs(eb, ['cityId', 'lat', 'lng']),
-  ...columnRefs(eb, ['seekingGender', 'ageMin', 'ageMax', 'maxDistanceKm']),
+  ...columnRefs(eb, ['seekingGender', 'ageMin', 'ageMax', 'maxDistanceKm', 'ownCountryOnly']),
   userId: eb.ref('profiles.userId'),
   dealBreakers: sql<DealBreakers>`
     coalesce((select rules from deal_breakers where user_id = profiles.user_id), '{}')`,
@@ -25,7 +26,8 @@ const matchable = {
 
 const listing: RawBuilder<Listing> = jsonBuildObject({
   ...matchable,
-  ...columnRefs(eb, ['incognito', 'hiddenFromSearch', 'openToFriendship']),
+  ...columnRefs(eb, ['incognito', 'hiddenFromSearch', 'openToFriendship', 'hideLastActive']),
+  activeOn: lastActiveOn,
   verified: sql<boolean>`verified_at is not null`,
   hasPhotos: hasShownPhoto,
   joinedAt: sql<number>`floor(date_part('epoch', first_approved_at))`,
@@ -34,6 +36,8 @@ const listing: RawBuilder<Listing> = jsonBuildObject({
 
 const asViewer: RawBuilder<Viewer> = jsonBuildObject({
   ...matchable,
+  previousVisitAt: sql<number | null>`(
+    select floor(date_part('epoch', previous_visit_at)) from users where id = profiles.user_id)`,
   blocked: packed(sql`
     select target_id from blocks where owner_id = profiles.user_id union all
     select owner_id from blocks where target_id = profiles.user_id`),
@@ -53,7 +57,7 @@ export async function loadListings(
   const {rows} = await sql<{listing: Listing}>`
     select ${listing} as listing
     from profiles,
-      lateral (select status from users where id = profiles.user_id offset 0) users,
+      lateral (select status, last_active_at from users where id = profiles.user_id offset 0) users,
       lateral (select * from profile_revisions where id = approved_revision_id offset 0) revision
     where ${isListed} and ${condition}
     order by profiles.user_id limit ${limit}`.execute(db);
@@ -64,7 +68,7 @@ export function withIds(userIds: readonly string[]): RawBuilder<boolean> {
   return sql`profiles.user_id = ${anyId(userIds)}`;
 }
 
-function packed(ids: RawBuilder<unknown>): RawBuilder<PackedIds> {
+export function packed(ids: RawBuilder<unknown>): RawBuilder<PackedIds> {
   return sql`(select coalesce(encode(string_agg(uuid_send(id), ''), 'base64'), '') from (${ids}) ids (id))`;
 }
 

@@ -6,11 +6,16 @@ import {Refusal} from '../../services/refusal.ts';
 import {currentBookmark, hasMovedOn, readChanges, type Bookmark} from './changeLog.ts';
 import {loadListings, viewerJson, withIds} from './listings.ts';
 import {MemberIndex} from './memory/memberIndex.ts';
-import type {Viewer} from './memory/listing.ts';
+import type {Viewer} from './memory/viewer.ts';
 
 interface Copy {
   index: MemberIndex;
   bookmark: Bookmark;
+}
+
+export interface Opened {
+  index: MemberIndex;
+  viewer: Viewer;
 }
 
 const BATCH = 500;
@@ -48,7 +53,7 @@ class LiveIndex {
   }
 
   /** The viewer, and an index that holds every change committed before this call. */
-  async openFor(userId: string): Promise<{index: MemberIndex; viewer: Viewer}> {
+  async openFor(userId: string): Promise<Opened> {
     const {bookmark} = this.#copy ?? (await this.catchUp());
     const {rows} = await sql<{viewer: Viewer | null; stale: boolean}>`
       select ${viewerJson(userId)} as viewer, ${hasMovedOn(bookmark)} as stale`.execute(this.#db);

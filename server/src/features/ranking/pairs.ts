@@ -1,7 +1,7 @@
 import {discoverCriteria} from './criteria.ts';
 import {Batch} from './memory/batch.ts';
 import type {Listing} from './memory/listing.ts';
-import {kmBetween, townNumber} from './memory/places.ts';
+import {countryOf, kmBetween, townNumber} from './memory/places.ts';
 import {scoreColumnsOf, scoreAt} from './memory/scorer.ts';
 import {ROWS_PER_TABLE, ColumnTable} from './memory/columnTable.ts';
 import {ColumnFilter} from './memory/columnFilter.ts';
@@ -20,10 +20,12 @@ export function forEachFittingPair(
     batch.loadFirstWords(Math.ceil(second / 32));
     new ColumnFilter(discoverCriteria(member, today)).narrow(batch, earlier);
     const scoreColumns = scoreColumnsOf(member);
-    // Distance is the only part of Discover that is one-sided, so it is checked here for both.
+    // Distance and country are one-sided in Discover, so they are checked here for both.
     batch.forEachRow(first => {
       const km = kmBetween(towns[first]!, towns[second]!);
       if (km > (member.maxDistanceKm ?? km) || km > (members[first]!.maxDistanceKm ?? km)) return;
+      const abroad = countryOf(towns[first]!) !== countryOf(towns[second]!);
+      if (abroad && (member.ownCountryOnly || members[first]!.ownCountryOnly)) return;
       visit(first, second, scoreAt(earlier, first, scoreColumns), km);
     });
     earlier.put(second, member);

@@ -18,6 +18,7 @@ export const feature: Feature = {
         'createdAt',
         'installTrialStart',
         'lastActiveAt',
+        'previousVisitAt',
       ])
       .where('id', '=', userId)
       .executeTakeFirstOrThrow();

@@ -13,6 +13,8 @@ declare module '../../services/database/database.ts' {
       createdAt: Date;
       installTrialStart: Date | null;
       lastActiveAt: Date;
+      /** `lastActiveAt` as the previous visit left it; null during the first. */
+      previousVisitAt: Date | null;
     };
   }
 }

@@ -4,6 +4,7 @@ import {useState, type ReactNode} from 'react';
 import {INTERESTS, LIFE_PLAN_FIELDS, VALUES} from '#contract/catalogue/ids';
 import type {ChoiceField} from '#contract/discovery/choices';
 import {activeFilters} from '#contract/discovery/filters';
+import {REST_AFTER_DAYS} from '#contract/members/rest';
 import {AGE} from '#contract/profile/limits';
 import {ageRangeRule} from '#contract/profile/rules';
 import {
@@ -24,6 +25,7 @@ import {PlaceFilter} from './PlaceFilter';
 import {useFilterWording} from './wording';
 
 const AGES = range(AGE.min, AGE.max + 1).map(value => ({value, label: String(value)}));
+const ACTIVITY_DAYS = [1, 7, REST_AFTER_DAYS];
 const RARER_FIELDS = ['religion', 'smoking', ...LIFE_PLAN_FIELDS] as const;
 
 const {changed, cleared} = criteria.actions;
@@ -67,6 +69,20 @@ function GenderFilter() {
       options={optionsOf('gender', sought)}
       value={chosen?.length ? chosen : sought}
       onChange={gender => changed({gender: gender.length < sought.length ? gender : []})}
+    />
+  );
+}
+
+function ActivityFilter() {
+  const t = useTexts('search');
+  const days = useFilters().activeWithinDays;
+  return (
+    <Select
+      label={t('activity')}
+      placeholder={t('anyActivity')}
+      options={ACTIVITY_DAYS.map(count => ({value: count, label: t('activeWithin', {count})}))}
+      value={days ?? null}
+      onChange={chosen => changed({activeWithinDays: chosen ?? undefined})}
     />
   );
 }
@@ -117,6 +133,7 @@ export function FilterSheet({count, onClose}: {count?: number; onClose: () => vo
     >
       <PlaceFilter />
       <AgeFilter />
+      <ActivityFilter />
       <GenderFilter />
       <ChoiceFilter field="goal" />
       <ChoiceFilter field="childrenWanted" />

@@ -44,6 +44,7 @@ export function useFilterWording(): FilterWording {
 
   function summaryOf(name: FilterName, {filters, city, origin}: Criteria): string {
     if (name === 'hasPhotos' || name === 'verified') return t(name);
+    if (name === 'activity') return t('activeWithin', {count: filters.activeWithinDays});
     if (name === 'age') {
       return t(filters.ageMax ? 'ages' : 'agesFrom', {
         from: filters.ageMin ?? AGE.min,

@@ -17,6 +17,13 @@ export function dateNumber(date: string): number {
   return numberOf(Number(date.slice(0, 4)), Number(date.slice(5, 7)), Number(date.slice(8)));
 }
 
+export function daysEarlier(date: number, days: number): number {
+  const [year, month] = [FIRST_YEAR + Math.floor(date / YEAR), Math.floor((date % YEAR) / MONTH)];
+  return dateNumber(
+    new Date(Date.UTC(year, month - 1, (date % MONTH) - days)).toISOString().slice(0, 10),
+  );
+}
+
 interface BirthSpan {
   earliest: number;
   latest: number;

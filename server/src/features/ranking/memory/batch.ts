@@ -73,6 +73,13 @@ export class Batch {
     }
   }
 
+  keepActiveSince({activeOn}: ColumnTable, day: number): void {
+    const {words, masks, length} = this;
+    for (let place = 0; place < length; place++) {
+      masks[place] = activeOn.after(day - 1, words[place]!, masks[place]!);
+    }
+  }
+
   /** Keeps the words whose number reaches the minimum. */
   keepWords(numbers: Uint32Array, min: number): void {
     const {words, masks, length} = this;

@@ -4,13 +4,15 @@ import {hasInterest, hasTrait, holdsValue, OCCUPIED, refusesTrait, seeksAges} fr
 import type {Criteria} from './criteria.ts';
 import type {ColumnTable} from './columnTable.ts';
 
-/** All criteria but the area, turned into the columns that decide them. */
+/** All criteria but the place, turned into the columns that decide them. */
 export class ColumnFilter {
   readonly #noneOf: Int32Array;
   readonly #oneOfEach: Int32Array[];
   readonly #born: BirthLimits;
+  readonly #activeSince: number | null;
 
-  constructor({today, refused, ages, values, interests, ownTraits, ownAges}: Criteria) {
+  constructor(criteria: Criteria) {
+    const {today, refused, ages, values, interests, ownTraits, ownAges} = criteria;
     this.#noneOf = new Int32Array([...refused.map(hasTrait), ...ownTraits.map(refusesTrait)]);
     const lists = [values.map(holdsValue), interests.map(hasInterest)].filter(
       list => list.length > 0,
@@ -19,6 +21,7 @@ export class ColumnFilter {
     lists.push(ownAges ? seeksAges(ownAges) : [OCCUPIED]);
     this.#oneOfEach = lists.map(list => new Int32Array(list));
     this.#born = birthLimits(ages, today);
+    this.#activeSince = criteria.activeSince;
   }
 
   /** Leaves in the batch those who meet the criteria. */
@@ -26,5 +29,6 @@ export class ColumnFilter {
     for (const columns of this.#oneOfEach) batch.keepInAny(table.bits, columns);
     batch.dropInAny(table.bits, this.#noneOf);
     batch.keepBorn(table, this.#born);
+    if (this.#activeSince !== null) batch.keepActiveSince(table, this.#activeSince);
   }
 }

@@ -1,6 +1,6 @@
 import {INTERESTS, VALUES} from '#contract/catalogue/ids';
 import {SCORED_VIEWS} from '#contract/members/score';
-import {birthSpan} from './ages.ts';
+import {birthSpan, dateNumber} from './ages.ts';
 import {
   doesNotOppose,
   FEW_INTERESTS,
@@ -56,6 +56,7 @@ export class ColumnTable {
   readonly bits = new Int32Array(WORDS_PER_TABLE);
   readonly bornEarliest = new DateColumn();
   readonly bornLatest = new DateColumn();
+  readonly activeOn = new DateColumn();
   readonly valueCounts = countsUpTo(VALUES.length);
   readonly interestCounts = countsUpTo(INTERESTS.length);
   readonly towns = new Uint32Array(ROWS_PER_TABLE);
@@ -85,6 +86,7 @@ export class ColumnTable {
     const {earliest, latest} = birthSpan(member);
     this.bornEarliest.set(row, earliest);
     this.bornLatest.set(row, latest);
+    this.activeOn.set(row, dateNumber(member.activeOn));
     this.valueCounts[row] = member.values.length;
     this.interestCounts[row] = member.interests.length;
     this.towns[row] = townNumber(member);

@@ -1,6 +1,6 @@
 import {hasTrait} from './columns.ts';
 import {unpackIds} from './ids.ts';
-import type {AcquaintedViewer} from './listing.ts';
+import type {AcquaintedViewer} from './viewer.ts';
 import type {MemberIndex} from './memberIndex.ts';
 import {Selection, type Visit} from './selection.ts';
 import type {Criteria} from './criteria.ts';

@@ -8,6 +8,10 @@ export interface Criteria {
   refused: readonly Trait[];
   ages: Range;
   area: Area | null;
+  /** An ISO 3166 code; null for any. */
+  country: string | null;
+  /** The earliest day on which the last visit may have been; null for any. */
+  activeSince: number | null;
   /** At least one of each, unless the list is empty. */
   values: readonly string[];
   interests: readonly string[];

@@ -1,7 +1,6 @@
 import type {Gender, Goal} from '#contract/catalogue/ids';
 import type {DealBreakers} from '#contract/dealBreakers/endpoints';
 import type {ChoiceAnswers} from '#contract/discovery/choices';
-import type {PackedIds} from './ids.ts';
 import type {Home} from './places.ts';
 
 /** What matching knows about a member. */
@@ -18,6 +17,7 @@ export interface Matchable extends ChoiceAnswers, Home {
   ageMin: number;
   ageMax: number;
   maxDistanceKm: number | null;
+  ownCountryOnly: boolean;
 }
 
 /** A member whom others can find, by their approved revision. Times are Unix seconds. */
@@ -27,16 +27,9 @@ export interface Listing extends Matchable {
   hiddenFromSearch: boolean;
   openToFriendship: boolean;
   incognito: boolean;
+  /** The Warsaw day of their last visit. */
+  activeOn: string;
+  hideLastActive: boolean;
   joinedAt: number;
   boostedUntil: number | null;
-}
-
-export interface Viewer extends Matchable {
-  /** Members blocked in either direction. */
-  blocked: PackedIds;
-}
-
-export interface AcquaintedViewer extends Viewer {
-  /** Members who let the viewer see them even in incognito. */
-  acquaintances: PackedIds;
 }

@@ -2,6 +2,7 @@ import {WORDS_PER_COLUMN} from './columns.ts';
 import {groupOf} from './groups.ts';
 import {idWords, type IdWords} from './ids.ts';
 import type {Listing} from './listing.ts';
+import {Moves} from './moves.ts';
 import {ROWS_PER_TABLE, ColumnTable} from './columnTable.ts';
 import {TRAIT_COUNT, traitOf, type Trait} from './traits.ts';
 
@@ -39,6 +40,7 @@ function keyOf(gender: Trait, group: number): number {
 /** Every listed member. A slot numbers the rows of all segments in turn. */
 export class MemberIndex {
   readonly segments: Segment[] = [];
+  readonly moves = new Moves();
   readonly #spaces = new Map<number, GroupSpace>();
   /** The first slot for each beginning of an id. A Map of ids would take ten times the memory. */
   readonly #firstSlots = new Int32Array(2 ** ID_START_BITS).fill(NONE);
@@ -48,7 +50,9 @@ export class MemberIndex {
     const slot = this.#takeSlot(traitOf('gender', member.gender), groupOf(member));
     const {segment, row} = this.locate(slot);
     segment.table.put(row, member);
-    const start = startOf(segment.table.id(row));
+    const id = segment.table.id(row);
+    this.moves.note(id);
+    const start = startOf(id);
     segment.links[row] = this.#firstSlots[start]!;
     this.#firstSlots[start] = slot;
   }
@@ -67,6 +71,7 @@ export class MemberIndex {
     }
     links[link] = segment.links[row]!;
     segment.table.clear(row);
+    this.moves.note(id);
     this.#spaces.get(keyOf(segment.gender, segment.groups[row >> 5]!))!.vacancies.push(slot);
   }
 
@@ -79,6 +84,14 @@ export class MemberIndex {
       slot = segment.links[row]!;
     }
     return slot;
+  }
+
+  /** The Unix second of a member's first approval; null if they are not here. */
+  joinedAt(userId: string): number | null {
+    const slot = this.slotOf(idWords(userId));
+    if (slot === NONE) return null;
+    const {segment, row} = this.locate(slot);
+    return segment.table.joinedAt.ofRow[row]!;
   }
 
   locate(slot: number): {segment: Segment; row: number} {

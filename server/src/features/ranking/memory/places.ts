@@ -1,19 +1,8 @@
-interface Point {
-  lat: number;
-  lng: number;
-}
+import {EARTH_RADIUS_KM, kmOfChord, townById, unitVector, type Point} from '../../towns/index.ts';
 
 export interface Area {
   centre: Point;
   km: number;
-}
-
-const EARTH_RADIUS_KM = 6371;
-
-function unitVector({lat, lng}: Point): [number, number, number] {
-  const [latitude, longitude] = [(lat * Math.PI) / 180, (lng * Math.PI) / 180];
-  const radius = Math.cos(latitude);
-  return [radius * Math.cos(longitude), radius * Math.sin(longitude), Math.sin(latitude)];
 }
 
 export interface Home extends Point {
@@ -24,6 +13,7 @@ export interface Home extends Point {
 // Towns are numbered as they are first met.
 const numbers = new Map<string, number>();
 const vectors: number[] = [];
+const countries: (string | null)[] = [];
 
 /** A map cell is about 55 km each way in Poland. Smaller ones leave more slots empty. */
 const CELL_DEGREES = {lat: 0.5, lng: 0.8};
@@ -40,12 +30,17 @@ export function cellOf(town: number): number {
   return cellOfTown[town]!;
 }
 
+export function countryOf(town: number): string | null {
+  return countries[town] ?? null;
+}
+
 export function townNumber({cityId, lat, lng}: Home): number {
   let number = numbers.get(cityId);
   if (number === undefined) {
     number = numbers.size;
     numbers.set(cityId, number);
     vectors.push(...unitVector({lat, lng}));
+    countries.push(townById(cityId)?.country ?? null);
     cellOfTown.push(cellNumber({lat, lng}));
   }
   return number;
@@ -62,7 +57,7 @@ function squaredChord(town: number, x: number, y: number, z: number): number {
 export function kmBetween(from: number, to: number): number {
   const at = from * 3;
   const chord = Math.sqrt(squaredChord(to, vectors[at]!, vectors[at + 1]!, vectors[at + 2]!));
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord / 2));
+  return kmOfChord(chord);
 }
 
 /** Each holds 1 at the numbers that it is true of. */
@@ -72,16 +67,17 @@ export interface Reach {
   cellsWithTownOutside: Uint8Array;
 }
 
-/** Null is everywhere. */
-export function reachOf(area: Area | null): Reach {
+/** The towns in both the area and the country. Null is everywhere. */
+export function reachOf(area: Area | null, country: string | null): Reach {
   const townsInside = new Uint8Array(numbers.size);
   const cellsWithTownInside = new Uint8Array(cellNumbers.size);
   const cellsWithTownOutside = new Uint8Array(cellNumbers.size);
-  if (area) {
-    const [x, y, z] = unitVector(area.centre);
-    const limit = (2 * Math.sin(area.km / (2 * EARTH_RADIUS_KM))) ** 2;
+  if (area || country) {
+    const [x, y, z] = unitVector(area?.centre ?? {lat: 0, lng: 0});
+    const limit = area ? (2 * Math.sin(area.km / (2 * EARTH_RADIUS_KM))) ** 2 : Infinity;
     for (let town = 0; town < townsInside.length; town++) {
-      const isInside = squaredChord(town, x, y, z) <= limit;
+      const isInside =
+        squaredChord(town, x, y, z) <= limit && (!country || countries[town] === country);
       townsInside[town] = Number(isInside);
       (isInside ? cellsWithTownInside : cellsWithTownOutside)[cellOf(town)] = 1;
     }

@@ -2,7 +2,7 @@ import {BOOST_KM} from '#contract/billing/rules';
 import type {DiscoverOrder} from '#contract/discovery/endpoints';
 import type {Batch} from './batch.ts';
 import {Leaders, type Leader, type Position, type Window} from './leaders.ts';
-import type {Viewer} from './listing.ts';
+import type {Viewer} from './viewer.ts';
 import type {MemberIndex, Segment} from './memberIndex.ts';
 import {kmBetween, townNumber} from './places.ts';
 import {scoreColumnsOf, scoreAt} from './scorer.ts';

@@ -1,7 +1,7 @@
 import {Batch} from './batch.ts';
 import {cohortsFor} from './groups.ts';
 import {idWords, unpackIds} from './ids.ts';
-import type {Viewer} from './listing.ts';
+import type {Viewer} from './viewer.ts';
 import type {MemberIndex, Segment} from './memberIndex.ts';
 import {reachOf, type Reach} from './places.ts';
 import {ColumnFilter} from './columnFilter.ts';
@@ -24,12 +24,14 @@ export class Selection {
   readonly #criteria: Criteria;
   readonly #filter: ColumnFilter;
   readonly #reach: Reach;
+  readonly #answered: Int32Array | null;
 
   constructor(index: MemberIndex, viewer: Viewer, criteria: Criteria) {
     this.#index = index;
     this.#criteria = criteria;
     this.#filter = new ColumnFilter(criteria);
-    this.#reach = reachOf(criteria.area);
+    this.#reach = reachOf(criteria.area, criteria.country);
+    this.#answered = viewer.answered?.bitsIn(index) ?? null;
     for (const id of [idWords(viewer.userId), ...unpackIds(viewer.blocked)]) {
       const slot = index.slotOf(id);
       if (slot >= 0) this.hidden.add(slot);
@@ -60,7 +62,8 @@ export class Selection {
   }
 
   /** Leaves in the batch those who meet the criteria. */
-  narrow({table, groups}: Segment, visited: Batch): void {
+  narrow({table, groups, firstSlot}: Segment, visited: Batch): void {
+    if (this.#answered) visited.dropInAny(this.#answered, Int32Array.of(firstSlot >> 5));
     this.#filter.narrow(visited, table);
     visited.keepInReach(groups, table.towns, this.#reach);
   }

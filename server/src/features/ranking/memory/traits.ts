@@ -41,6 +41,7 @@ export const FLAGS = {
   hiddenFromSearch: newFlag(member => member.hiddenFromSearch),
   closedToFriendship: newFlag(member => !member.openToFriendship),
   incognito: newFlag(member => member.incognito),
+  hidesLastActive: newFlag(member => member.hideLastActive),
 };
 
 export const TRAIT_COUNT = traitsUsed;
