@@ -4,7 +4,7 @@ import {
   Coins,
   PlanPicker,
   PremiumCard,
-  CheckoutBanner,
+  CheckoutNews,
   RestoreButton,
   ShopNote,
   useCheckoutNews,
@@ -21,7 +21,7 @@ export default function PremiumPage({first}: {first?: 'coins'}): ReactNode {
   const [coinsFirst] = useState(first === 'coins');
   const coins = <Coins prices={prices} />;
   return (
-    <Screen title={t('title')} footer={news && <CheckoutBanner {...news} />}>
+    <Screen title={t('title')} footer={news.length > 0 && <CheckoutNews news={news} />}>
       {!coinsFirst && <PremiumCard />}
       <ShopNote />
       {coinsFirst && coins}

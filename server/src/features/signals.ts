@@ -1,6 +1,7 @@
+import type {Language, TextValues} from '#contract/common/wording';
 import type {NotificationKind} from '#contract/notifications/kinds';
 import type {Signal} from '../services/deps.ts';
-import type {Saying} from '../services/say.ts';
+import type {PushText} from './pushTexts.ts';
 
 interface OfMember {
   userId: string;
@@ -63,7 +64,9 @@ export interface Notification extends OfMember {
   /** The same key is pushed to a member only once. */
   key: string;
   /** Fixed text. `{{name}}` stands for the name of `aboutId`, which is filled in when it is sent. */
-  text: Saying;
+  text: PushText;
+  /** For a part that itself depends on the language, such as a date. */
+  values?: (language: Language) => TextValues;
   /** Nothing is sent unless the recipient may see this member. */
   aboutId?: string;
   /** The deep link's path, such as `/dates`. */

@@ -71,7 +71,7 @@ test('a plan bought during the trial gives Premium to the later of the two ends'
   await requirePremium(world.db, ola.id, world.clock.now());
 });
 
-test('three days before the trial ends, members who have not subscribed are told once', async () => {
+test('those who have not subscribed are told once before the trial ends, and once when it has', async () => {
   const told: Notification[] = [];
   const listener = on(notificationRequested, async (_tx, _deps, one) => told.push(one));
   const {apple, google, extension} = await startStores();
@@ -89,5 +89,12 @@ test('three days before the trial ends, members who have not subscribed are told
   await world.run(remindOfEndingTrials);
   await world.run(remindOfEndingTrials);
   expect(told).toMatchObject([{userId: ola.id, link: '/premium'}]);
-  expect(say(told[0]!.text, 'pl')).toContain('31 marca');
+  expect(say(told[0]!.text, 'pl', told[0]!.values?.('pl'))).toContain('31 marca');
+
+  for (const days of [2, 1, 0, 1, 5]) {
+    world.clock.advance({days});
+    await world.run(remindOfEndingTrials);
+    expect(told).toHaveLength(days === 2 ? 1 : 2);
+  }
+  expect(told[1]).toMatchObject({userId: ola.id, text: 'server/billing:trialEnded'});
 });

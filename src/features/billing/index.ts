@@ -5,7 +5,7 @@ export {PlanPicker} from './premium/PlanPicker';
 export {PremiumCard} from './premium/PremiumCard';
 export {PremiumStatus} from './premium/PremiumStatus';
 export {usePremium} from './premium/usePremium';
-export {CheckoutBanner, useCheckoutNews} from './purchases/CheckoutBanner';
+export {CheckoutNews, useCheckoutNews} from './purchases/CheckoutNews';
 export {PurchaseCourier} from './purchases/PurchaseCourier';
 export {RestoreButton} from './purchases/RestoreButton';
 export {ShopNote} from './purchases/ShopNote';

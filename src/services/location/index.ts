@@ -7,8 +7,9 @@ export const locate: LocationService['locate'] = async () => {
   const access = await requestLocationAccess();
   if (access !== 'granted') return {status: access === 'unavailable' ? 'unavailable' : 'denied'};
 
-  // Left to itself, the library would also ask Android for the precise location.
-  Geolocation.setRNConfiguration({skipPermissionRequests: true});
+  // Left to itself, the library would also ask Android for the precise location, and switch on
+  // background updates on iOS.
+  Geolocation.setRNConfiguration({skipPermissionRequests: true, enableBackgroundLocationUpdates: false});
   return new Promise(resolve => {
     Geolocation.getCurrentPosition(
       position => resolve(foundAt(position)),

@@ -22,6 +22,11 @@ const ACCESS: Record<PermissionStatus, Access> = {
   unavailable: 'unavailable',
 };
 
+/** Android rejects a request while the app has no screen in front, and iOS one that it cannot make. */
+function accessFrom(status: Promise<PermissionStatus>): Promise<Access> {
+  return status.then(known => ACCESS[known], () => 'unavailable');
+}
+
 function locationPermission(): Permission {
   return Platform.OS === 'ios'
     ? PERMISSIONS.IOS.LOCATION_WHEN_IN_USE
@@ -29,23 +34,23 @@ function locationPermission(): Permission {
 }
 
 export async function checkLocationAccess(): Promise<Access> {
-  return ACCESS[await check(locationPermission())];
+  return accessFrom(check(locationPermission()));
 }
 
 export async function requestLocationAccess(): Promise<Access> {
-  return ACCESS[await request(locationPermission())];
+  return accessFrom(request(locationPermission()));
 }
 
 export async function requestCameraAccess(): Promise<Access> {
   // Android hands over to the camera app, which holds its own permission.
   if (Platform.OS !== 'ios') return 'granted';
-  return ACCESS[await request(PERMISSIONS.IOS.CAMERA)];
+  return accessFrom(request(PERMISSIONS.IOS.CAMERA));
 }
 
 export async function checkNotificationAccess(): Promise<Access> {
-  return ACCESS[(await checkNotifications()).status];
+  return accessFrom(checkNotifications().then(({status}) => status));
 }
 
 export async function requestNotificationAccess(): Promise<Access> {
-  return ACCESS[(await requestNotifications(['alert', 'sound'])).status];
+  return accessFrom(requestNotifications(['alert', 'sound']).then(({status}) => status));
 }

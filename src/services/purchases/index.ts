@@ -129,6 +129,13 @@ const shop: Shop = {
     return (await getAvailablePurchases()).filter(one => !isDone(one)).flatMap(paid);
   },
 
+  async unpaid() {
+    if (ios) return null;
+    await connect();
+    const purchases = await getAvailablePurchases();
+    return purchases.filter(one => one.purchaseState === 'pending').map(one => one.productId);
+  },
+
   async restore() {
     await connect();
     await restorePurchases();

@@ -33,6 +33,8 @@ export interface Shop {
   /** Opens the store's payment sheet, binding the purchase to the account. */
   buy(productId: ProductId, accountId: string): Promise<void>;
   unfinished(): Promise<StorePurchase[]>;
+  /** Products whose payment is still awaited. Null where the store does not tell. */
+  unpaid(): Promise<string[] | null>;
   subscriptions(): Promise<StorePurchase[]>;
   /** Brings this device up to date with the store account. It may ask for a password. */
   restore(): Promise<void>;

@@ -37,7 +37,7 @@ declare module '../../services/database/database.ts' {
 
     storeNotices: {platform: StorePlatform; id: string; receivedAt: Date};
 
-    /** Members who have been told that their trial is ending. */
-    trialNotices: {userId: string};
+    /** Members who have been told that their trial is ending, or that it has `ended`. */
+    trialNotices: {userId: string; ended: boolean};
   }
 }

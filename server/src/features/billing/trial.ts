@@ -5,8 +5,7 @@ import {DAY_MS} from '#contract/common/calendar';
 import {LOCALES} from '#contract/common/wording';
 import {later} from '../../services/clock.ts';
 import {on, type Deps, type Job} from '../../services/deps.ts';
-import {say, type Saying} from '../../services/say.ts';
-import {notificationRequested, profileSubmitted} from '../signals.ts';
+import {notificationRequested, profileSubmitted, type Notification} from '../signals.ts';
 import {isSubscribedSql, TRIAL_MS} from './entitlement.ts';
 
 const BATCH = 200;
@@ -22,40 +21,49 @@ export const startTrial = on(profileSubmitted, async (tx, {clock, events}, {user
   await events.publish(tx, [userId], meChanged, {});
 });
 
-function endingText(end: Date): Saying {
+const REMINDER_MS = TRIAL_REMINDER_DAYS * DAY_MS;
+
+function noticeOf(end: Date, ended: boolean): Pick<Notification, 'key' | 'text' | 'values'> {
+  if (ended) return {key: 'trial-ended', text: 'server/billing:trialEnded'};
   const options = {day: 'numeric', month: 'long', timeZone: 'Europe/Warsaw'} as const;
-  return language =>
-    say('server/billing:trialEnding', language, {
-      day: end.toLocaleDateString(LOCALES[language].locale, options),
-    });
+  return {
+    key: 'trial-ending',
+    text: 'server/billing:trialEnding',
+    values: language => ({day: end.toLocaleDateString(LOCALES[language].locale, options)}),
+  };
 }
 
-function remindBatch(deps: Deps, now: Date): Promise<number> {
-  const endedIfStartedBy = later(now, -TRIAL_MS);
+/** Tells those whose trial ends within the next three days, or `ended` within the last three. */
+function tellBatch(deps: Deps, now: Date, ended: boolean): Promise<number> {
+  const startedAfter = later(now, -TRIAL_MS - (ended ? REMINDER_MS : 0));
+  const told = sql`select from trial_notices where user_id = users.id and ended >= ${ended}`;
   return deps.db.transaction().execute(async tx => {
-    const ending = await tx
+    const due = await tx
       .selectFrom('users')
       .select(['id', 'installTrialStart'])
-      .where('installTrialStart', '>', endedIfStartedBy)
-      .where('installTrialStart', '<=', later(endedIfStartedBy, TRIAL_REMINDER_DAYS * DAY_MS))
+      .where('installTrialStart', '>', startedAfter)
+      .where('installTrialStart', '<=', later(startedAfter, REMINDER_MS))
       .where('status', '=', 'active')
-      .where(sql<boolean>`not exists (select from trial_notices where user_id = users.id)`)
+      .where(sql<boolean>`not exists (${told})`)
       .where(sql<boolean>`not ${isSubscribedSql(sql.ref('users.id'), now)}`)
       .limit(BATCH)
       .forKeyShare()
       .$narrowType<{installTrialStart: Date}>()
       .execute();
-    for (const {id: userId, installTrialStart} of ending) {
-      await tx.insertInto('trialNotices').values({userId}).execute();
+    for (const {id: userId, installTrialStart} of due) {
+      await tx
+        .insertInto('trialNotices')
+        .values({userId, ended})
+        .onConflict(conflict => conflict.column('userId').doUpdateSet({ended}))
+        .execute();
       await deps.emit(tx, notificationRequested, {
+        ...noticeOf(later(installTrialStart, TRIAL_MS), ended),
         userId,
         kind: 'account',
-        key: 'trial-ending',
-        text: endingText(later(installTrialStart, TRIAL_MS)),
         link: '/premium',
       });
     }
-    return ending.length;
+    return due.length;
   });
 }
 
@@ -65,6 +73,6 @@ export const remindOfEndingTrials: Job = {
   cron: '11 9-20 * * *',
   async run(deps) {
     const now = deps.clock.now();
-    while ((await remindBatch(deps, now)) === BATCH);
+    for (const ended of [false, true]) while ((await tellBatch(deps, now, ended)) === BATCH);
   },
 };

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import type {Wording} from '#contract/common/wording';
 import {friendshipChanged} from '#contract/friends/endpoints';
 import type {Tx} from '../../services/database/database.ts';
 import {eitherWay} from '../../services/database/eitherWay.ts';
 import type {Deps} from '../../services/deps.ts';
+import type {PushText} from '../pushTexts.ts';
 import {notificationRequested} from '../signals.ts';
 
 const OWNER_AND_TARGET = ['ownerId', 'targetId'] as const;
@@ -14,7 +14,7 @@ export function notify(
   deps: Deps,
   userId: string,
   aboutId: string,
-  text: Wording,
+  text: PushText,
 ): Promise<void> {
   return deps.emit(tx, notificationRequested, {
     userId,

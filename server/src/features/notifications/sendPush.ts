@@ -15,7 +15,7 @@ const LIFETIME_MS = DAY_MS;
 /** Stands for a member's name until the push is sent. */
 const NAME = '{name}';
 
-interface PushRequest extends Omit<Notification, 'key' | 'text'> {
+interface PushRequest extends Omit<Notification, 'key' | 'text' | 'values'> {
   /** Worded when queued, since a later release may run the job. */
   text: Record<Language, string>;
   keyHash: string;
@@ -27,13 +27,13 @@ interface PushRequest extends Omit<Notification, 'key' | 'text'> {
 export async function requestPush(
   tx: Tx,
   deps: Deps,
-  {key, text, ...notification}: Notification,
+  {key, text, values, ...notification}: Notification,
 ): Promise<void> {
   if (!deps.use(pushSender)) return;
   await deps.queue.enqueue(tx, sendPush, {
     ...notification,
     text: Object.fromEntries(
-      LANGUAGES.map(language => [language, say(text, language, {name: NAME})]),
+      LANGUAGES.map(language => [language, say(text, language, {...values?.(language), name: NAME})]),
     ) as PushRequest['text'],
     keyHash: deps.signer.sign('push-key', key),
     requestId: randomUUID(),

@@ -67,6 +67,8 @@ function BoostButton() {
 export function Boost({until}: {until: string | null}): ReactNode {
   const t = useTexts('coins');
   const now = useNow();
+  const {profile} = useMe();
+  const isHidden = profile?.paused || profile?.incognito;
   const msLeft = until ? Math.min(BOOST_MS, Date.parse(until) - now.getTime()) : 0;
   const running = msLeft > 0;
   const timeLeft = t('minutesLeft', {count: Math.ceil(msLeft / MINUTE_MS)});
@@ -81,6 +83,7 @@ export function Boost({until}: {until: string | null}): ReactNode {
           <Text variant="caption" color="muted">
             {running ? timeLeft : t('boostHint', {km: BOOST_KM})}
           </Text>
+          {running && isHidden && <Text variant="caption">{t('boostUnseen')}</Text>}
         </Column>
       </Row>
       {running ? (

@@ -4,15 +4,18 @@ import {PACK_COINS, PACK_IDS} from '#contract/billing/products';
 import {makeStyles, radius, Row, space, Text, Touchable, useColors} from '../../../components';
 import {useOnline, useTexts} from '../../../hooks';
 import type {Prices} from '../../../services/purchases/types';
-import {buy, useCheckout} from '../purchases/checkout';
-import {useMe} from '../../auth';
+import {useCheckout} from '../purchases/checkout';
+import {debtFor, useDebts} from '../purchases/owed';
+import {useBuy} from '../purchases/useBuy';
 
 export function Packs({prices}: {prices: Prices}): ReactNode {
   const t = useTexts('coins');
   const styles = useStyles();
   const colors = useColors();
   const online = useOnline();
-  const {userId} = useMe();
+  const purchases = useTexts('purchases');
+  const buy = useBuy();
+  const debts = useDebts();
   const {step, productId} = useCheckout();
   return (
     <Row wrap align="stretch">
@@ -20,14 +23,15 @@ export function Packs({prices}: {prices: Prices}): ReactNode {
         const price = prices[packId]?.display;
         if (!price) return null;
         const count = PACK_COINS[packId];
+        const debt = debtFor(packId, debts);
         const busy = step !== 'idle' && productId === packId;
         return (
           <Touchable
             key={packId}
             accessibilityHint={t('opensStore')}
             aria-busy={busy}
-            disabled={!online}
-            onPress={() => buy(packId, userId)}
+            disabled={!online || debt?.kind === 'delayed'}
+            onPress={() => buy(packId)}
             style={styles.pack}
           >
             <Text variant="title">{count}</Text>
@@ -39,7 +43,7 @@ export function Packs({prices}: {prices: Prices}): ReactNode {
                 <ActivityIndicator aria-hidden color={colors.accent} />
               ) : (
                 <Text variant="captionStrong" color="accent">
-                  {price}
+                  {debt ? purchases('ordered') : price}
                 </Text>
               )}
             </Row>

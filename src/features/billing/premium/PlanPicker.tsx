@@ -10,7 +10,9 @@ import {Button, Column, Section, Text} from '../../../components';
 import {useOnline, useTexts} from '../../../hooks';
 import {getShop} from '../../../services/purchases';
 import type {Prices} from '../../../services/purchases/types';
-import {buy, useCheckout} from '../purchases/checkout';
+import {useCheckout} from '../purchases/checkout';
+import {debtFor, useDebts} from '../purchases/owed';
+import {useBuy} from '../purchases/useBuy';
 import {PriceList} from '../purchases/PriceList';
 import {useStoreName} from '../purchases/useStoreName';
 import type {PriceQuery} from '../purchases/usePrices';
@@ -21,7 +23,9 @@ function Plans({prices, platform}: {prices: Prices; platform: StorePlatform}) {
   const t = useTexts('premium');
   const online = useOnline();
   const store = useStoreName(platform);
-  const {userId, entitlement} = useMe();
+  const {entitlement} = useMe();
+  const buy = useBuy();
+  const debts = useDebts();
   const {step, productId} = useCheckout();
   const [picked, pick] = useState<PlanId>();
 
@@ -32,6 +36,7 @@ function Plans({prices, platform}: {prices: Prices; platform: StorePlatform}) {
   const chosen = plans.find(({id}) => id === (picked ?? current)) ?? plans[0];
   if (!chosen) return null;
   const price = chosen.price.display;
+  const isCancelled = chosen.id === current && !subscription?.renewsAs;
 
   return (
     <>
@@ -52,12 +57,12 @@ function Plans({prices, platform}: {prices: Prices; platform: StorePlatform}) {
         <Button
           label={subscription ? t('change') : t('subscribe', {price})}
           busy={step !== 'idle' && isPlan(productId)}
-          disabled={!online}
-          onPress={() => buy(chosen.id, userId)}
+          disabled={!online || debtFor(chosen.id, debts)?.kind === 'delayed'}
+          onPress={() => buy(chosen.id)}
         />
       )}
       <Text variant="caption" color="muted">
-        {t('renewalTerms', {price, store, plan: t('months', {count: PLAN_MONTHS[chosen.id]})})}
+        {isCancelled ? t('resumeTerms', {store}) : t('renewalTerms', {price, store, plan: t('months', {count: PLAN_MONTHS[chosen.id]})})}
       </Text>
     </>
   );

@@ -14,9 +14,10 @@ import {
   Touchable,
 } from '../../../components';
 import {useNavigate, useTexts} from '../../../hooks';
+import {TrialEnded} from './TrialEnded';
 import {usePremiumSummary} from './usePremiumSummary';
 
-/** The trial's days, or a failed payment. Free members and subscribers are left in peace. */
+/** The trial's days, its end, or a failed payment. Otherwise members are left in peace. */
 export function PremiumStatus(): ReactNode {
   const t = useTexts('premium');
   const styles = useStyles();
@@ -35,7 +36,7 @@ export function PremiumStatus(): ReactNode {
       />
     );
   }
-  if (summary.kind !== 'trial') return null;
+  if (summary.kind !== 'trial') return <TrialEnded />;
   if (summary.daysLeft <= TRIAL_REMINDER_DAYS) {
     return (
       <Banner

@@ -3,7 +3,7 @@ import {MINUTE_MS} from '#contract/common/calendar';
 import {useForeground, useOnline} from '../../../hooks';
 import {getShop} from '../../../services/purchases';
 import {deliverUnfinished, onShopEvent} from './checkout';
-import {checkout} from './state';
+import {useDebts} from './owed';
 
 /** Sees every paid purchase through to the server, whichever screen is open. */
 export function PurchaseCourier(): null {
@@ -11,7 +11,7 @@ export function PurchaseCourier(): null {
   const foreground = useForeground();
   const online = useOnline();
   const ready = foreground && online;
-  const owed = checkout.useValue(state => state.owed);
+  const owed = useDebts().length > 0;
 
   useEffect(() => shop?.listen(event => void onShopEvent(shop, event)), [shop]);
 

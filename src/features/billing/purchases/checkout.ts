@@ -1,8 +1,11 @@
 import {isPlan, type ProductId} from '#contract/billing/products';
+import {DAY_MS} from '#contract/common/calendar';
+import {serverNow} from '../../../services/clock';
 import {getShop} from '../../../services/purchases';
 import type {Shop, ShopEvent, StorePurchase} from '../../../services/purchases/types';
 import {deliver} from './deliver';
-import {checkout, type Checkout, type Outcome} from './state';
+import {debtFor, isSameGoods, noteDebt, owed, type Debt} from './owed';
+import {checkout, isWaiting, type Checkout, type Outcome} from './state';
 
 const {actions} = checkout;
 
@@ -10,24 +13,51 @@ export function useCheckout(): Checkout {
   return checkout.useValue(state => state);
 }
 
-/** A change of plan that starts at the next renewal comes back under the old plan's id. */
-function isAwaited({productId}: StorePurchase): boolean {
-  const chosen = checkout.get().productId;
-  return chosen === productId || (isPlan(chosen) && isPlan(productId));
+/** Apple drops an unanswered request to buy after a day, and never says that one was declined. */
+const UNREPORTED_PAYMENT_MS = DAY_MS;
+
+/** What the member must wait for is kept as a debt, which outlives the screen and the app. */
+function end(outcome: Outcome | null): void {
+  const {productId} = checkout.get();
+  if (productId && isWaiting(outcome)) noteDebt(productId, outcome.kind);
+  actions.ended(isWaiting(outcome) ? null : outcome);
 }
 
-async function receive(shop: Shop, purchase: StorePurchase): Promise<void> {
-  if (isAwaited(purchase)) actions.paid();
+/** A purchase that the member was not waiting for, such as a renewal, is delivered silently. */
+async function receive(shop: Shop, purchase: StorePurchase): Promise<Outcome> {
+  const isChosen = () => isSameGoods(checkout.get().productId, purchase.productId);
+  const wasOwed = debtFor(purchase.productId);
+  noteDebt(purchase.productId, 'delayed');
+  if (isChosen()) actions.paid();
   const outcome = await deliver(shop, purchase);
-  if (isAwaited(purchase)) actions.ended(outcome);
+  if (outcome.kind === 'pending') noteDebt(purchase.productId, 'pending');
+  const hasArrived = wasOwed && !isWaiting(outcome) && checkout.get().step === 'idle';
+  if (isChosen() || hasArrived) end(outcome);
+  return outcome;
 }
 
-/** Delivers whatever was paid for and never granted: the store is the only record that it needs. */
+/** Delivers whatever was paid for and never granted, and brings the debts in line with the store. */
 export async function deliverUnfinished(shop: Shop): Promise<void> {
-  const unfinished = await shop.unfinished().catch(() => null);
-  if (!unfinished) return;
-  actions.owes(false);
-  await Promise.all(unfinished.map(purchase => receive(shop, purchase)));
+  const {debts} = owed.get();
+  const held = await Promise.all([shop.unfinished(), shop.unpaid()]).catch(() => null);
+  if (!held) return;
+  const [unfinished, unpaid] = held;
+
+  const listed = [...unfinished.map(purchase => purchase.productId), ...(unpaid ?? [])];
+  const mayStillBePaid = ({kind, since}: Debt) =>
+    kind === 'pending' && !unpaid && serverNow().getTime() - since < UNREPORTED_PAYMENT_MS;
+  for (const debt of debts) {
+    const isOver = !listed.some(id => isSameGoods(id, debt.productId)) && !mayStillBePaid(debt);
+    // One that was noted while the store was answering is newer than its answer.
+    if (isOver && debtFor(debt.productId) === debt) owed.actions.settled(debt.productId);
+  }
+  for (const id of unpaid ?? []) if (!debtFor(id)) noteDebt(id, 'pending');
+
+  const outcomes = await Promise.all(unfinished.map(purchase => receive(shop, purchase)));
+  // The grant of one pack must not settle the debt for a second of its kind.
+  unfinished.forEach(({productId}, at) => {
+    if (outcomes[at]?.kind === 'delayed') noteDebt(productId, 'delayed');
+  });
 }
 
 async function recover(shop: Shop): Promise<Outcome> {
@@ -40,13 +70,13 @@ async function recover(shop: Shop): Promise<Outcome> {
 const failed = (): Outcome => ({kind: 'failed'});
 
 export async function onShopEvent(shop: Shop, event: ShopEvent): Promise<void> {
-  if (event.type === 'purchased') return receive(shop, event.purchase);
+  if (event.type === 'purchased') return void (await receive(shop, event.purchase));
   if (checkout.get().step !== 'paying') return;
   if (event.type === 'alreadyOwned') {
     actions.paid();
-    actions.ended(await recover(shop).catch(failed));
+    end(await recover(shop).catch(failed));
   } else {
-    actions.ended(event.type === 'cancelled' ? null : {kind: event.type});
+    end(event.type === 'cancelled' ? null : {kind: event.type});
   }
 }
 

@@ -4,7 +4,8 @@ import {purchaseErrors} from '#contract/billing/errors';
 import {isPlan} from '#contract/billing/products';
 import {call, updateQueries, type ApiError} from '../../../services/http';
 import type {Shop, StorePurchase} from '../../../services/purchases/types';
-import {checkout, type Outcome} from './state';
+import {owed} from './owed';
+import {isWaiting, type Outcome} from './state';
 
 function outcomeOf({code, status, message}: ApiError): Outcome {
   if (code === purchaseErrors.purchase_pending.code) return {kind: 'pending'};
@@ -17,11 +18,12 @@ async function verify({platform}: Shop, purchase: StorePurchase): Promise<Outcom
   const {data, error} = await call(verifyPurchase, {body: {platform, productId, token}});
   if (error) {
     const outcome = outcomeOf(error);
-    if (outcome.kind === 'delayed') checkout.actions.owes(true);
+    if (!isWaiting(outcome)) owed.actions.settled(productId);
     return outcome;
   }
 
   updateQueries(getMe, me => ({...me, ...data}));
+  owed.actions.settled(productId);
   // If this fails, the store offers the purchase again, and the server counts it only once.
   await purchase.finish().catch(() => undefined);
   if (!isPlan(productId)) return {kind: 'coinsAdded'};

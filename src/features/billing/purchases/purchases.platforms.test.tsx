@@ -1,18 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {Alert, Platform} from 'react-native';
 import {ErrorCode} from 'react-native-iap';
 import {getMe, type Me} from '#contract/account/me';
 import {getCoins, verifyPurchase} from '#contract/billing/endpoints';
 import {purchaseErrors} from '#contract/billing/errors';
 import type {StorePlatform} from '#contract/billing/products';
 import type {EntitlementView, SubscriptionView} from '#contract/billing/views';
-import {NO_RESPONSE, refuse, serve} from '../../../../test/support/api';
+import {DAY_MS} from '#contract/common/calendar';
+import {makeDeviceFast, NO_RESPONSE, refuse, serve} from '../../../../test/support/api';
 import {meOf, OLA_ID} from '../../../../test/support/fixtures';
 import {leaveAndReturn} from '../../../../test/support/phone';
 import {renderApp} from '../../../../test/support/render';
 import {iap, openStore, purchaseOf} from '../../../../test/support/store';
 import {reportServerAnswered} from '../../../services/connectivity';
 import {say} from '../../../services/i18n';
+import {persistor} from '../../../services/store';
 
 const platform = Platform.OS as StorePlatform;
 const {entitlement: trial} = meOf();
@@ -36,7 +39,7 @@ function subscribed(facts: Partial<SubscriptionView> = {}): EntitlementView {
 async function openPremium(entitlement = trial) {
   serve(getCoins, {coins: 0, shortfall: 0, items: [], nextCursor: null});
   await renderApp({path: 'premium', me: meOf({entitlement})});
-  await screen.findByRole('button', {name: /^50 coins €2.99/});
+  await screen.findByRole('button', {name: /^400 coins €2.99/});
 }
 
 const press = (name: string | RegExp) => user.press(screen.getByRole('button', {name}));
@@ -168,4 +171,75 @@ test('no plan is offered beside one that the other store bills', async () => {
   await openPremium(subscribed({platform: platform === 'ios' ? 'android' : 'ios'}));
   expect(screen.queryByRole('radio')).toBeNull();
   expect(screen.getByRole('button', {name: 'Manage subscription'})).toBeOnTheScreen();
+});
+
+async function reopenPremium() {
+  await screen.unmount();
+  await openPremium();
+}
+
+test('a paid pack is shown as owed, and cannot be bought again, until it arrives', async () => {
+  const store = openStore();
+  serve(verifyPurchase, refuse(purchaseErrors.store_unavailable));
+  await openPremium();
+  await press(/^50 coins/);
+  await store.report(purchaseOf('coins_50'));
+  await screen.findByText(/do not buy it again/);
+
+  await reopenPremium();
+  expect(screen.getByText(/do not buy it again/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: '50 coins Ordered'})).toBeDisabled();
+  expect(screen.getByRole('button', {name: /^150 coins/})).toBeEnabled();
+
+  serveGrant({entitlement: trial, coins: 50});
+  await leaveAndReturn();
+  await screen.findByText(/coins have been added/);
+  expect(screen.queryByText(/do not buy it again/)).toBeNull();
+  expect(screen.getByRole('button', {name: '50 coins €2.99'})).toBeEnabled();
+});
+
+test('an awaited payment is stored, asks before a second one, and goes when it lapses', async () => {
+  const alert = jest.spyOn(Alert, 'alert');
+  const store = openStore();
+  await openPremium();
+  await press(/^50 coins/);
+  if (platform === 'ios') await store.fail(ErrorCode.DeferredPayment);
+  else await store.report(purchaseOf('coins_50', {purchaseState: 'pending'}));
+
+  await persistor.flush();
+  const stored = await Promise.all((await AsyncStorage.getAllKeys()).map(key => AsyncStorage.getItem(key)));
+  expect(stored.join()).toContain('coins_50');
+  await reopenPremium();
+  expect(screen.getByText(/waiting for your payment/)).toBeOnTheScreen();
+  await press('50 coins Ordered');
+  expect(alert.mock.lastCall?.[0]).toBe('Buy it a second time?');
+  expect(iap.requestPurchase).toHaveBeenCalledTimes(1);
+
+  if (platform === 'ios') {
+    makeDeviceFast(-2 * DAY_MS);
+    await leaveAndReturn();
+  } else store.held.unfinished = [];
+  await leaveAndReturn();
+  expect(screen.queryByText(/waiting for your payment/)).toBeNull();
+});
+
+test('a cancelled plan is not said to renew, though a new one would', async () => {
+  openStore();
+  await openPremium(subscribed({renewsAs: null}));
+  expect(screen.queryByText(/Renews automatically/)).toBeNull();
+  await user.press(screen.getByRole('radio', {name: /12 months/}));
+  expect(screen.getByText(/Renews automatically/)).toBeOnTheScreen();
+});
+
+test('the end of the trial is told once', async () => {
+  const trialEndsAt = new Date(Date.now() - DAY_MS).toISOString();
+  const me = meOf({entitlement: {tier: 'free', expiresAt: null, trialEndsAt, subscription: null}});
+  await renderApp({me});
+  await screen.findByText(/Your free trial has ended/);
+  await press('Close');
+
+  await screen.unmount();
+  await renderApp({me});
+  await screen.findByRole('heading', {name: 'Discover'});
+  expect(screen.queryByText(/Your free trial has ended/)).toBeNull();
 });
