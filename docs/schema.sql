@@ -720,6 +720,7 @@ CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON tencent_acco
 
 CREATE TABLE trial_notices (
   user_id uuid NOT NULL,
+  ended boolean NOT NULL DEFAULT false,
   PRIMARY KEY (user_id),
   FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
 );

@@ -10,6 +10,7 @@ import {http} from '../src/services/http/transport';
 import {startPush} from '../src/services/push';
 import {adoptSession} from '../src/services/session';
 import {sessionOf} from './support/fixtures';
+import {happen} from './support/phone';
 
 interface Scene {
   error?: string;
@@ -26,7 +27,9 @@ interface Host {
   disconnect(): void;
 }
 
-const {fork} = jest.requireActual<{fork(file: string, options: object): Host}>('node:child_process');
+const {fork} = jest.requireActual<{fork(file: string, options: object): Host}>(
+  'node:child_process',
+);
 // React Native's build of axios has no way to Node's sockets.
 const nodeAxios = jest.requireActual<AxiosStatic>('../node_modules/axios/dist/node/axios.cjs');
 
@@ -62,7 +65,10 @@ test.each(PUSH_TEXTS)('a tap on %s opens its screen', async text => {
 
   await waitFor(() => {
     expect(calls.open).toBe(0);
-    const missing = scene.shows.filter(shown => screen.queryAllByText(new RegExp(shown)).length === 0);
+    const missing = scene.shows.filter(
+      shown => screen.queryAllByText(new RegExp(shown)).length === 0,
+    );
     expect(missing).toEqual([]);
   });
+  await happen();
 });

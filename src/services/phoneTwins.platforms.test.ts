@@ -29,7 +29,10 @@ describe('location', () => {
         ? 'ios.permission.LOCATION_WHEN_IN_USE'
         : 'android.permission.ACCESS_COARSE_LOCATION',
     );
-    expect(Geolocation.setRNConfiguration).toHaveBeenCalledWith({skipPermissionRequests: true, enableBackgroundLocationUpdates: false});
+    expect(Geolocation.setRNConfiguration).toHaveBeenCalledWith({
+      skipPermissionRequests: true,
+      enableBackgroundLocationUpdates: false,
+    });
   });
 
   test.each(['denied', 'blocked'] as const)(

@@ -5,6 +5,7 @@ import {saveSearch} from '#contract/discovery/savedSearches';
 import {requestFriendship} from '#contract/friends/endpoints';
 import {answerIntroduction} from '#contract/introductions/endpoints';
 import {likeMember} from '#contract/likes/endpoints';
+import {liftSuspension} from '#contract/moderation/members';
 import {approveCase} from '#contract/moderation/queue';
 import type {Actor} from '../../inProcess/actor.ts';
 import {remindOfEndingTrials} from '../../src/features/billing/trial.ts';
@@ -15,7 +16,7 @@ import {makeIntroductions} from '../../src/features/introductions/index.ts';
 import type {PushText} from '../../src/features/pushTexts.ts';
 import {say} from '../support/chat.ts';
 import {acceptedDate, proposedDate} from '../support/dating.ts';
-import {itemOf, takenDown} from '../support/moderation.ts';
+import {itemOf, suspended, takenDown} from '../support/moderation.ts';
 import {about} from '../support/ties.ts';
 import type {World} from '../support/world.ts';
 
@@ -82,6 +83,15 @@ export const PUSH_CAUSES: Record<PushText, PushCause> = {
     async happen({world, ola, jan}) {
       await acceptedDate(world, ola, jan);
       await jan.call(blockMember, about(ola));
+    },
+    shows: date('Cancelled'),
+  },
+  'server/dates:push.explained': {
+    async happen({world, ola, jan}) {
+      await acceptedDate(world, ola, jan);
+      const moderator = await world.moderator();
+      await suspended(moderator, jan);
+      await moderator.call(liftSuspension, about(jan));
     },
     shows: date('Cancelled'),
   },

@@ -9,7 +9,10 @@ export const locate: LocationService['locate'] = async () => {
 
   // Left to itself, the library would also ask Android for the precise location, and switch on
   // background updates on iOS.
-  Geolocation.setRNConfiguration({skipPermissionRequests: true, enableBackgroundLocationUpdates: false});
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    enableBackgroundLocationUpdates: false,
+  });
   return new Promise(resolve => {
     Geolocation.getCurrentPosition(
       position => resolve(foundAt(position)),

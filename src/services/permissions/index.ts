@@ -24,7 +24,10 @@ const ACCESS: Record<PermissionStatus, Access> = {
 
 /** Android rejects a request while the app has no screen in front, and iOS one that it cannot make. */
 function accessFrom(status: Promise<PermissionStatus>): Promise<Access> {
-  return status.then(known => ACCESS[known], () => 'unavailable');
+  return status.then(
+    known => ACCESS[known],
+    () => 'unavailable',
+  );
 }
 
 function locationPermission(): Permission {

@@ -21,8 +21,9 @@ function phoneThatAnswers(answer: string | Error, {androidVersion = 34} = {}) {
     addListener: jest.fn(),
     removeListeners: jest.fn(),
     setConfiguration: jest.fn(),
-    getCurrentPosition: jest.fn((_: object, found: (position: object) => void, _failed: (error: object) => void) =>
-      found({coords: {latitude: 50.061947, longitude: 19.936856}}),
+    getCurrentPosition: jest.fn(
+      (_: object, found: (position: object) => void, _failed: (error: object) => void) =>
+        found({coords: {latitude: 50.061947, longitude: 19.936856}}),
     ),
   };
   const native = load<typeof import('react-native')>('react-native');
@@ -49,7 +50,9 @@ test('a position is rough, asked for once and never followed in the background',
     [{skipPermissionRequests: true, enableBackgroundLocationUpdates: false}],
   ]);
 
-  gps.getCurrentPosition.mockImplementation((_, _found, failed) => failed({code: 2, PERMISSION_DENIED: 1}));
+  gps.getCurrentPosition.mockImplementation((_, _found, failed) =>
+    failed({code: 2, PERMISSION_DENIED: 1}),
+  );
   expect(await locate()).toEqual({status: 'unavailable'});
 });
 
@@ -66,12 +69,15 @@ test('a question that the system cannot put is an outcome, so no screen waits fo
   expect(await phone.requestCameraAccess()).toBe(ios ? 'unavailable' : 'granted');
 });
 
-test.each([32, 33])('notifications are asked for as the system expects (API %i)', async androidVersion => {
-  const {system, requestNotificationAccess} = phoneThatAnswers('blocked', {androidVersion});
-  expect(await requestNotificationAccess()).toBe('denied');
-  expect([system.request.mock.calls, system.requestNotifications.mock.calls]).toEqual(
-    ios || androidVersion < 33
-      ? [[], [[['alert', 'sound']]]]
-      : [[['android.permission.POST_NOTIFICATIONS']], []],
-  );
-});
+test.each([32, 33])(
+  'notifications are asked for as the system expects (API %i)',
+  async androidVersion => {
+    const {system, requestNotificationAccess} = phoneThatAnswers('blocked', {androidVersion});
+    expect(await requestNotificationAccess()).toBe('denied');
+    expect([system.request.mock.calls, system.requestNotifications.mock.calls]).toEqual(
+      ios || androidVersion < 33
+        ? [[], [[['alert', 'sound']]]]
+        : [[['android.permission.POST_NOTIFICATIONS']], []],
+    );
+  },
+);

@@ -33,7 +33,10 @@ export async function requestPush(
   await deps.queue.enqueue(tx, sendPush, {
     ...notification,
     text: Object.fromEntries(
-      LANGUAGES.map(language => [language, say(text, language, {...values?.(language), name: NAME})]),
+      LANGUAGES.map(language => [
+        language,
+        say(text, language, {...values?.(language), name: NAME}),
+      ]),
     ) as PushRequest['text'],
     keyHash: deps.signer.sign('push-key', key),
     requestId: randomUUID(),

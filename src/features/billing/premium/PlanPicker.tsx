@@ -62,7 +62,9 @@ function Plans({prices, platform}: {prices: Prices; platform: StorePlatform}) {
         />
       )}
       <Text variant="caption" color="muted">
-        {isCancelled ? t('resumeTerms', {store}) : t('renewalTerms', {price, store, plan: t('months', {count: PLAN_MONTHS[chosen.id]})})}
+        {isCancelled
+          ? t('resumeTerms', {store})
+          : t('renewalTerms', {price, store, plan: t('months', {count: PLAN_MONTHS[chosen.id]})})}
       </Text>
     </>
   );

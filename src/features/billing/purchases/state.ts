@@ -38,10 +38,7 @@ export const checkout = addSlice(
         ...initialState,
         outcome,
       }),
-      /** A purchase under way goes on, whether or not its screen is open. */
-      dismissed(state) {
-        state.outcome = null;
-      },
+      dismissed: () => initialState,
     },
   }),
   {lifetime: 'memory'},

@@ -13,12 +13,11 @@ import {
   changeNotificationSettings,
   getNotificationSettings,
 } from '#contract/notifications/endpoints';
+import {NOTIFICATION_KINDS, type NotificationKind} from '#contract/notifications/kinds';
 import {refuse, serve} from '../../../../test/support/api';
 import {cardOf, meOf, ownProfileOf} from '../../../../test/support/fixtures';
 import {happen, leaveAndReturn} from '../../../../test/support/phone';
 import {renderApp} from '../../../../test/support/render';
-import {serveSamples} from '../../../../test/support/sampleApi';
-import {call} from '../../../services/http';
 import {criteria} from './criteria';
 
 const saved = {id: 'one', name: 'Near me', filters: {}, city: null, alert: false};
@@ -131,8 +130,11 @@ test('Find friends says when distance is the cause, and offers to change it', as
 });
 
 test('an alert that Settings has silenced says so, and can be let through', async () => {
-  serveSamples();
-  const allOn = (await call(getNotificationSettings)).data!;
+  const allOn = Object.fromEntries(NOTIFICATION_KINDS.map(kind => [kind, true])) as Record<
+    NotificationKind,
+    boolean
+  >;
+  serve(listSavedSearches, {items: [{...saved, alert: true}], nextCursor: null});
   serve(getNotificationSettings, {...allOn, matches: false});
   const changes = serve(changeNotificationSettings, allOn);
   await renderApp({path: 'saved-searches'});
