@@ -150,17 +150,16 @@ export const PUSH_CAUSES: Record<PushText, PushCause> = {
     },
     shows: ['^Mutual$'],
   },
-  // The app has no screen for these two links, so it stays on its first tab.
   'server/likes:like': {
     happen: ({ola, jan}) => jan.call(likeMember, {...about(ola), body: {}}),
-    shows: ['^Best match$'],
+    shows: ['^Likes you$', '^Jan'],
   },
   'server/likes:match': {
     async happen({ola, jan}) {
       await ola.call(likeMember, {...about(jan), body: {}});
       await jan.call(likeMember, {...about(ola), body: {}});
     },
-    shows: ['^Best match$'],
+    shows: ['Jan', 'each other'],
   },
   'server/moderation:decideProfile.profileApproved': {
     underReview: true,

@@ -46,8 +46,7 @@ export function TrialEnded(): ReactNode {
         <Banner
           tone="accent"
           icon={Gem}
-          title={t('trialOver')}
-          message={t('alwaysFree')}
+          message={t('trialOver')}
           action={{label: t('seePlans'), onPress: seePlans}}
         />
       </Column>
