@@ -372,6 +372,15 @@ CREATE INDEX introductions_member_b_day_idx ON introductions USING btree (member
 CREATE TRIGGER present_member_a AFTER INSERT OR UPDATE OF member_a ON introductions FOR EACH ROW WHEN (has_left(new.member_a)) EXECUTE FUNCTION refuse_late_write();
 CREATE TRIGGER present_member_b AFTER INSERT OR UPDATE OF member_b ON introductions FOR EACH ROW WHEN (has_left(new.member_b)) EXECUTE FUNCTION refuse_late_write();
 
+CREATE TABLE mailings (
+  user_id uuid NOT NULL,
+  news_mailed_at timestamp with time zone,
+  asked_after_visit_at timestamp with time zone,
+  PRIMARY KEY (user_id),
+  FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
+);
+CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON mailings FOR EACH ROW WHEN (has_left(new.user_id)) EXECUTE FUNCTION refuse_late_write();
+
 CREATE TABLE messages (
   conversation_id uuid NOT NULL,
   seq integer NOT NULL,
@@ -594,6 +603,7 @@ CREATE TABLE pushes (
   request_id uuid NOT NULL,
   served_sessions uuid[] NOT NULL DEFAULT '{}'::uuid[],
   requested_at timestamp with time zone NOT NULL,
+  told boolean NOT NULL DEFAULT false,
   PRIMARY KEY (user_id, key_hash),
   FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
 );
@@ -745,6 +755,7 @@ CREATE TABLE users (
 CREATE INDEX users_id_idx ON users USING btree (id) WHERE role = 'moderator'::text;
 CREATE INDEX users_id_status_idx ON users USING btree (id) INCLUDE (status);
 CREATE INDEX users_install_trial_start_idx ON users USING btree (install_trial_start);
+CREATE INDEX users_last_active_at_idx ON users USING btree (last_active_at);
 CREATE INDEX users_mailbox_of_idx ON users USING btree (mailbox_of(email));
 CREATE TRIGGER log_ranking_activity AFTER UPDATE OF last_active_at ON users FOR EACH ROW WHEN (date((old.last_active_at AT TIME ZONE 'Europe/Warsaw'::text)) <> date((new.last_active_at AT TIME ZONE 'Europe/Warsaw'::text))) EXECUTE FUNCTION log_ranking_change();
 CREATE TRIGGER log_ranking_update AFTER UPDATE OF status ON users FOR EACH ROW WHEN (old.status <> new.status) EXECUTE FUNCTION log_ranking_change();
@@ -761,6 +772,26 @@ CREATE TABLE verifications (
   FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
 );
 CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON verifications FOR EACH ROW WHEN (has_left(new.user_id)) EXECUTE FUNCTION refuse_late_write();
+
+CREATE TABLE waiting_news (
+  id bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
+  user_id uuid NOT NULL,
+  about_id uuid,
+  kind text NOT NULL,
+  link text NOT NULL,
+  text jsonb NOT NULL,
+  requested_at timestamp with time zone NOT NULL,
+  due_at timestamp with time zone NOT NULL,
+  batch_id uuid,
+  PRIMARY KEY (id),
+  FOREIGN KEY (about_id) REFERENCES users(id) ON DELETE CASCADE,
+  FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE
+);
+CREATE INDEX waiting_news_about_id_idx ON waiting_news USING btree (about_id);
+CREATE INDEX waiting_news_due_at_idx ON waiting_news USING btree (due_at) WHERE batch_id IS NULL;
+CREATE INDEX waiting_news_user_id_batch_id_idx ON waiting_news USING btree (user_id, batch_id);
+CREATE TRIGGER present_about_id AFTER INSERT OR UPDATE OF about_id ON waiting_news FOR EACH ROW WHEN (has_left(new.about_id)) EXECUTE FUNCTION refuse_late_write();
+CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON waiting_news FOR EACH ROW WHEN (has_left(new.user_id)) EXECUTE FUNCTION refuse_late_write();
 
 CREATE VIEW conversation_sides AS
  SELECT conversations.id,

@@ -4,6 +4,8 @@ export const SUBJECTS = [
   'me',
   'sessions',
   'notificationSettings',
+  /** What the next mail would tell of. */
+  'waitingNews',
   'verification',
   'notices',
   /** Who else can be seen, and as what. */

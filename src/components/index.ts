@@ -22,7 +22,7 @@ export {Overlay} from './overlays/Overlay';
 export {Sheet} from './overlays/Sheet';
 export {useToast} from './overlays/toast';
 export {PagedList, LIST_DEFAULTS} from './PagedList';
-export {DETACHES_COVERED_SCREENS, TabScene} from './platform';
+export {DETACHES_COVERED_SCREENS, TabScene, useWindowCount} from './platform';
 export {useHardwareBack} from './platform/useBack';
 export {Photo} from './Photo';
 export {forgetPhotos} from './photoCache';

@@ -13,6 +13,7 @@ import legal from './legal.json' with {type: 'json'};
 import likes from './likes.json' with {type: 'json'};
 import moderation from './moderation.json' with {type: 'json'};
 import moderationNotices from './moderationNotices.json' with {type: 'json'};
+import notifications from './notifications.json' with {type: 'json'};
 import photos from './photos.json' with {type: 'json'};
 import publicPages from './publicPages.json' with {type: 'json'};
 import reports from './reports.json' with {type: 'json'};
@@ -33,6 +34,7 @@ export default {
   'server/likes': likes,
   'server/moderation': moderation,
   'server/moderationNotices': moderationNotices,
+  'server/notifications': notifications,
   'server/photos': photos,
   'server/publicPages': publicPages,
   'server/reports': reports,

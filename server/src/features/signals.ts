@@ -61,7 +61,7 @@ export const messageSent: Signal<{
 
 export interface Notification extends OfMember {
   kind: NotificationKind;
-  /** The same key is pushed to a member only once. */
+  /** A member is told only once for the same key. */
   key: string;
   /** Fixed text. `{{name}}` stands for the name of `aboutId`, which is filled in when it is sent. */
   text: PushText;
@@ -71,6 +71,8 @@ export interface Notification extends OfMember {
   aboutId?: string;
   /** The deep link's path, such as `/dates`. */
   link: string;
+  /** Where no push reaches, it joins a batched mail, unless it cannot wait or has a mail of its own. */
+  mail?: 'atOnce' | 'own';
 }
 
 export const notificationRequested: Signal<Notification> = {name: 'notification.requested'};

@@ -1,9 +1,17 @@
 import {
   changeNotificationSettings,
   getNotificationSettings,
+  getWaitingNews,
+  markNewsSeen,
   registerDevice,
 } from '#contract/notifications/endpoints';
-import {changeSettings, loadSettings, saveDevice} from '../features/notifications/index.ts';
+import {
+  changeSettings,
+  forgetSeen,
+  loadSettings,
+  loadWaitingLinks,
+  saveDevice,
+} from '../features/notifications/index.ts';
 import {handle} from '../services/http/route.ts';
 
 export const routes = [
@@ -12,4 +20,6 @@ export const routes = [
   handle(changeNotificationSettings, ({deps, caller, body}) =>
     changeSettings(deps.db, caller.userId, body),
   ),
+  handle(getWaitingNews, ({deps, caller}) => loadWaitingLinks(deps.db, caller.userId)),
+  handle(markNewsSeen, ({deps, caller, body}) => forgetSeen(deps.db, caller.userId, body.links)),
 ];

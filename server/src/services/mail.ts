@@ -6,6 +6,9 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  messageId?: string;
+  /** Our own values only, never what a member typed. */
+  headers?: Record<string, string>;
 }
 
 /** Call it from a job, never inside a transaction. */
@@ -39,9 +42,13 @@ export function smtpMailer(url: string, from: string, log: Log): Mailer {
       transport?.close();
       transport = undefined;
     },
-    async send(mail) {
+    async send({headers = {}, ...mail}) {
+      // Sent as they are: folding would put a line break before a long address, which some mailboxes miss.
+      const unfolded = Object.fromEntries(
+        Object.entries(headers).map(([name, value]) => [name, {prepared: true, value}]),
+      );
       transport ??= openPool();
-      await transport.sendMail({from, ...mail}).catch((err: object) => {
+      await transport.sendMail({from, ...mail, headers: unfolded}).catch((err: object) => {
         if (!isUndeliverable(err)) throw err;
         log.warn({err}, 'mail is undeliverable');
       });

@@ -11,6 +11,8 @@ export interface JobOf<Context, Data extends object> {
   readonly options?: QueueOptions;
   /** How many batches one server runs at once. One, unless this says otherwise. */
   readonly workers?: number;
+  /** How many jobs a worker runs side by side. Ten, unless this says otherwise. */
+  readonly batchSize?: number;
   /** Runs at least once. Throw to be tried again later. */
   run(context: Context, data: Data): Promise<void>;
 }
@@ -91,7 +93,7 @@ export async function startQueue<Context>(
     await boss.work<object>(
       job.name,
       {
-        batchSize: job.cron ? 1 : 10,
+        batchSize: job.cron ? 1 : (job.batchSize ?? 10),
         localConcurrency: job.workers ?? 1,
         burstWhenBatchFull: true,
         // Nothing announces that a retry has come due.

@@ -23,6 +23,7 @@ export const WHERE_EXPORTED: Record<string, string> = {
   friend_requests: 'friendRequestsSent',
   friendships: 'friends[0].userName',
   introductions: 'introductions',
+  mailings: 'leftOut.technical',
   messages: 'messages[0].text',
   notices: 'notices[0]',
   notification_settings: 'notifications.settings',
@@ -44,4 +45,5 @@ export const WHERE_EXPORTED: Record<string, string> = {
   trial_notices: 'leftOut.technical',
   users: 'account.email',
   verifications: 'verification',
+  waiting_news: 'leftOut.technical',
 };

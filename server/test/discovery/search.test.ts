@@ -246,6 +246,7 @@ test('an alert goes by mail to a member whom no push reaches, unless they switch
       to: inBrowser.email,
       subject: expect.stringContaining('nowa osoba'),
       text: expect.stringContaining(`${world.url}/search?saved=${id}`),
+      headers: expect.objectContaining({'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click'}),
     },
   ]);
 });

@@ -1,6 +1,8 @@
 import {
   changeNotificationSettings,
   getNotificationSettings,
+  getWaitingNews,
+  markNewsSeen,
   registerDevice,
 } from '#contract/notifications/endpoints';
 import {startFirebase} from '../stand-ins/firebase.ts';
@@ -20,6 +22,8 @@ export const scenario: Scenario = {
     sample(registerDevice, () => phone('phone')),
     sample(getNotificationSettings),
     sample(changeNotificationSettings, () => ({body: {matches: false}})),
+    sample(getWaitingNews),
+    sample(markNewsSeen, () => ({body: {links: ['/me']}})),
   ],
 
   async live({hero, partner}, {secret, theirs}) {

@@ -12,6 +12,8 @@ export async function startSmtp() {
     stalls: new Map<string, (release: () => void) => void>(),
     connections: 0,
     received: [] as {to: string; from: string; subject: string; text: string}[],
+    /** The raw header lines of each received mail. */
+    headers: [] as string[][],
   };
   const outage = () =>
     state.down ? Object.assign(new Error('Try again later'), {responseCode: 421}) : undefined;
@@ -30,7 +32,8 @@ export async function startSmtp() {
       else answer();
     },
     onData(stream, {envelope}, done) {
-      void simpleParser(stream).then(({subject, text}) => {
+      void simpleParser(stream).then(({subject, text, headerLines}) => {
+        state.headers.push(headerLines.map(({line}) => line));
         state.received.push({
           to: envelope.rcptTo[0].address,
           from: envelope.mailFrom.address,

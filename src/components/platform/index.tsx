@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView, KeyboardProvider} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {UseScreenFocus, UseWindowTitle, Wrapper} from './types';
+import type {UseScreenFocus, UseWindowCount, UseWindowTitle, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => (
   <GestureHandlerRootView style={styles.fill}>
@@ -26,6 +26,8 @@ export const TabScene: Wrapper = ({children}) => children;
 export const DETACHES_COVERED_SCREENS: boolean = true;
 
 export const useWindowTitle: UseWindowTitle = () => {};
+
+export const useWindowCount: UseWindowCount = () => {};
 
 /** A phone's screen reader moves to a new screen by itself. */
 export const useScreenFocus: UseScreenFocus = () => {};

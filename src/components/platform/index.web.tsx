@@ -1,7 +1,7 @@
 import {useFocusEffect, useIsFocused} from '@react-navigation/native';
-import {useCallback, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
-import type {UseScreenFocus, UseWindowTitle, Wrapper} from './types';
+import type {UseScreenFocus, UseWindowCount, UseWindowTitle, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => children;
 
@@ -20,12 +20,21 @@ export const TabScene: Wrapper = ({children}) => (
 /** Detached, a list's rows would measure nothing, and it would mount them all to fill the screen. */
 export const DETACHES_COVERED_SCREENS: boolean = false;
 
+const browserTab = {title: document.title, count: 0};
+
+function nameTab(change: Partial<typeof browserTab>): void {
+  const {title, count} = Object.assign(browserTab, change);
+  document.title = count > 0 ? `(${count}) ${title}` : title;
+}
+
 export const useWindowTitle: UseWindowTitle = title =>
-  useFocusEffect(
-    useCallback(() => {
-      document.title = title;
-    }, [title]),
-  );
+  useFocusEffect(useCallback(() => nameTab({title}), [title]));
+
+export const useWindowCount: UseWindowCount = count =>
+  useEffect(() => {
+    nameTab({count});
+    return () => nameTab({count: 0});
+  }, [count]);
 
 function focusIsLost(): boolean {
   const {activeElement, body} = document;

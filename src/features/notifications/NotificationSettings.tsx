@@ -37,7 +37,7 @@ export function NotificationSettings(): ReactNode {
   const online = useOnline();
   const query = useQuery(getNotificationSettings, {}, {keep: 1});
 
-  async function change(kind: NotificationKind, wanted: boolean) {
+  async function change(kind: NotificationKind | 'email', wanted: boolean) {
     const show = (value: boolean) =>
       updateQueries(getNotificationSettings, settings => ({...settings, [kind]: value}));
     show(wanted);
@@ -61,6 +61,13 @@ export function NotificationSettings(): ReactNode {
                 onChange={wanted => change(kind, wanted)}
               />
             ))}
+            <SwitchRow
+              label={t('email')}
+              hint={t('emailHint')}
+              value={settings.email}
+              disabled={!online}
+              onChange={wanted => change('email', wanted)}
+            />
           </RowGroup>
         )}
       </Loaded>

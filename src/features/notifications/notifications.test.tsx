@@ -1,6 +1,6 @@
 import {getApps} from '@react-native-firebase/app';
 import * as firebase from '@react-native-firebase/messaging';
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {
   checkNotifications,
@@ -10,6 +10,8 @@ import {
 import {
   changeNotificationSettings,
   getNotificationSettings,
+  getWaitingNews,
+  markNewsSeen,
   registerDevice,
 } from '#contract/notifications/endpoints';
 import {commonErrors} from '#contract/common/errors';
@@ -139,4 +141,16 @@ test('a switch changes its own kind only, and goes back when the server refuses'
   serve(getNotificationSettings, {...settings!, friends: false});
   await press('Friend requests', 'switch');
   expect(screen.getByRole('switch', {name: 'Friend requests'})).not.toBeChecked();
+});
+
+test('news is kept out of the next mail once its screen has been opened', async () => {
+  systemSays('granted');
+  serve(getWaitingNews, {links: ['/dates/first', '/friends', '/me']});
+  const seen = serve(markNewsSeen, undefined);
+  await renderApp({path: 'search'});
+  const dates = await screen.findByRole('tab', {name: /^Dates/});
+  expect(seen).toEqual([]);
+
+  await userEvent.press(dates);
+  await waitFor(() => expect(seen[0]?.body).toEqual({links: ['/dates/first']}));
 });

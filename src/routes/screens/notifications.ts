@@ -1,4 +1,10 @@
-import {PushInvitation, PushReceiver, PushSignOut} from '../../features/notifications';
+import {
+  NewsOnScreen,
+  PushInvitation,
+  PushReceiver,
+  PushSignOut,
+  UnreadInTab,
+} from '../../features/notifications';
 import type {Area} from '../area';
 
 export const notifications: Area = {
@@ -6,5 +12,7 @@ export const notifications: Area = {
     {access: 'guest', component: PushSignOut},
     {access: 'activeAccount', component: PushReceiver},
     {access: 'member', component: PushInvitation},
+    {access: 'member', component: NewsOnScreen},
+    {access: 'member', component: UnreadInTab},
   ],
 };

@@ -21,6 +21,8 @@ interface DatePush {
   aboutId?: string;
 }
 
+const CANNOT_WAIT: DatePush['news'][] = ['cancelled', 'severed', 'reminder', 'checkIn'];
+
 /** Never the place or the note: a notification shows on a locked screen. */
 export function notifyOfDate(
   tx: Tx,
@@ -34,6 +36,7 @@ export function notifyOfDate(
     key: `date ${dateId} ${news}`,
     text: `server/dates:push.${news}`,
     link: `/dates/${dateId}`,
+    mail: CANNOT_WAIT.includes(news) ? 'atOnce' : undefined,
   });
 }
 

@@ -46,6 +46,7 @@ export async function sendNotice(tx: Tx, deps: Deps, notice: NewNotice): Promise
     key: `notice:${id}`,
     text: 'server/moderationNotices:sendNotice.youHaveMessage',
     link: '/notices',
+    mail: goesByMail(kind) ? 'own' : undefined,
   });
 }
 

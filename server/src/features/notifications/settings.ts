@@ -1,10 +1,9 @@
 import {sql} from 'kysely';
-import type {NotificationSettings} from '#contract/notifications/endpoints';
-import {NOTIFICATION_KINDS} from '#contract/notifications/kinds';
+import {NOTIFICATION_SWITCHES, type NotificationSettings} from '#contract/notifications/endpoints';
 import type {Db} from '../../services/database/database.ts';
 
 const ALL_ON = Object.fromEntries(
-  NOTIFICATION_KINDS.map(kind => [kind, true]),
+  NOTIFICATION_SWITCHES.map(name => [name, true]),
 ) as NotificationSettings;
 
 export async function loadSettings(db: Db, userId: string): Promise<NotificationSettings> {

@@ -12,8 +12,9 @@ import {
 import {
   changeNotificationSettings,
   getNotificationSettings,
+  NOTIFICATION_SWITCHES,
+  type NotificationSettings,
 } from '#contract/notifications/endpoints';
-import {NOTIFICATION_KINDS, type NotificationKind} from '#contract/notifications/kinds';
 import {refuse, serve} from '../../../../test/support/api';
 import {cardOf, meOf, ownProfileOf} from '../../../../test/support/fixtures';
 import {happen, leaveAndReturn} from '../../../../test/support/phone';
@@ -130,10 +131,9 @@ test('Find friends says when distance is the cause, and offers to change it', as
 });
 
 test('an alert that Settings has silenced says so, and can be let through', async () => {
-  const allOn = Object.fromEntries(NOTIFICATION_KINDS.map(kind => [kind, true])) as Record<
-    NotificationKind,
-    boolean
-  >;
+  const allOn = Object.fromEntries(
+    NOTIFICATION_SWITCHES.map(name => [name, true]),
+  ) as NotificationSettings;
   serve(listSavedSearches, {items: [{...saved, alert: true}], nextCursor: null});
   serve(getNotificationSettings, {...allOn, matches: false});
   const changes = serve(changeNotificationSettings, allOn);

@@ -1,7 +1,6 @@
 import type {Job} from '../../../services/deps.ts';
-import {pushSender} from '../../../services/firebase/index.ts';
 import {say} from '../../../services/say.ts';
-import {loadSettings} from '../../notifications/index.ts';
+import {loadSubscriber, mailSubscriber, takesPushes} from '../../notifications/index.ts';
 
 export function linkTo(searchId: string): string {
   return `/search?saved=${searchId}`;
@@ -11,30 +10,24 @@ export function linkTo(searchId: string): string {
 export const mailAlert: Job<{id: string}> = {
   name: 'saved-searches.mail',
   async run(deps, {id}) {
-    const {db, mailer, settings} = deps;
-    const owner = await db
+    const {db, settings} = deps;
+    const search = await db
       .selectFrom('savedSearches')
-      .innerJoin('users', 'users.id', 'savedSearches.userId')
-      .leftJoin('deviceRegistrations', 'deviceRegistrations.userId', 'users.id')
-      .select(['users.id', 'email', 'language', 'pushToken', 'savedSearches.name'])
-      .where('savedSearches.id', '=', id)
+      .select(['userId', 'name'])
+      .where('id', '=', id)
       .where('alertFrom', 'is not', null)
-      .where('status', '=', 'active')
-      .$narrowType<{email: string}>()
       .executeTakeFirst();
-    if (!owner || (owner.pushToken && deps.use(pushSender))) return;
-    if (!(await loadSettings(db, owner.id)).matches) return;
+    const owner = search && (await loadSubscriber(db, search.userId));
+    if (!search || !owner?.wants.matches || (await takesPushes(db, deps, owner.id))) return;
 
-    const {email, language, name} = owner;
-    const paragraphs = [
-      say('server/discovery:alertMail.named', language, {name}),
-      settings.publicUrl + linkTo(id),
-      say('server/discovery:alertMail.why', language),
-    ];
-    await mailer.send({
-      to: email,
+    const {language} = owner;
+    await mailSubscriber(deps, owner, {
       subject: say('server/discovery:alertMail.news', language),
-      text: paragraphs.join('\n\n'),
+      paragraphs: [
+        say('server/discovery:alertMail.named', language, {name: search.name}),
+        settings.publicUrl + linkTo(id),
+        say('server/discovery:alertMail.why', language),
+      ],
     });
   },
 };

@@ -13,6 +13,7 @@ import {
   viewerJson,
   type Viewer,
 } from '../../ranking/index.ts';
+import {takesPushes} from '../../notifications/index.ts';
 import {notificationRequested} from '../../signals.ts';
 import {townById} from '../../towns/index.ts';
 import {linkTo, mailAlert} from './alertMail.ts';
@@ -84,8 +85,10 @@ async function checkBatch(tx: Tx, deps: Deps, run: Run, newcomers: MemberIndex, 
       text: 'server/discovery:alertMail.news',
       link: linkTo(id),
     } as const;
-    await deps.emit(tx, notificationRequested, {...notification, kind: 'matches'});
-    await deps.queue.enqueue(tx, mailAlert, {id});
+    // Should a phone's token turn out dead, the alert joins the member's other news.
+    const mail = (await takesPushes(tx, deps, userId)) ? undefined : 'own';
+    await deps.emit(tx, notificationRequested, {...notification, kind: 'matches', mail});
+    if (mail) await deps.queue.enqueue(tx, mailAlert, {id});
   }
   const among = (rows: {id: string}[]) => sql<boolean>`id = any(${rows.map(row => row.id)})`;
   await tx
