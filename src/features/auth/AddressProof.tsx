@@ -8,6 +8,7 @@ import {
   emailRule,
   readableEmail,
 } from '#contract/auth/rules';
+import {commonErrors} from '#contract/common/errors';
 import {
   bind,
   Button,
@@ -174,7 +175,8 @@ export function AddressProof(given: AddressProofProps): ReactNode {
     async sendCode(email) {
       const error = await given.sendCode(email);
       if (!error) awaitedCodes.actions.sent({purpose, email, at: Date.now()});
-      return error;
+      const linkMailed = purpose === 'signIn' && error?.code === commonErrors.rate_limited.code;
+      return linkMailed ? {...error, message: `${error.message} ${t('linkInstead')}`} : error;
     },
     async submitCode(proof) {
       const error = await given.submitCode(proof);

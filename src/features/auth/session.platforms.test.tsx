@@ -1,5 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {Alert, Platform} from 'react-native';
+import {Alert, Linking, Platform} from 'react-native';
 import {getMe, setLanguage} from '#contract/account/me';
 import {
   authErrors,
@@ -8,6 +8,7 @@ import {
   signIn,
   signOut,
 } from '#contract/auth/endpoints';
+import {commonErrors} from '#contract/common/errors';
 import {NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {meOf, OLA_ID, sessionOf} from '../../../test/support/fixtures';
 import {happen, pressAndroidBack} from '../../../test/support/phone';
@@ -94,7 +95,7 @@ test('a mistyped domain gets a hint, and the code screen is back after a restart
 
   await screen.unmount();
   await renderApp({me: null});
-  expect(await screen.findByText(/We sent a code to ola@gmail.com/)).toBeOnTheScreen();
+  expect(await screen.findByText(/newest message to ola@gmail.com/)).toBeOnTheScreen();
   expect(codes.map(({body}) => body)).toEqual([{email: 'ola@gmail.com'}]);
 });
 
@@ -108,6 +109,23 @@ test('a mailed link signs in, but only after a press', async () => {
   const proceed = await screen.findByRole('button', {name: 'Continue'});
   expect(attempts).toEqual([]);
   await userEvent.press(proceed);
+  await screen.findByRole('tab', {name: /^Me\b/});
+  expect(attempts).toMatchObject([{body: LINK}]);
+});
+
+test('refused a code, she is sent to the link, which the open app takes', async () => {
+  const listen = jest.spyOn(Linking, 'addEventListener');
+  serve(requestCode, refuse(commonErrors.rate_limited));
+  const attempts = serve(signIn, sessionOf(OLA_ID));
+  serve(getMe, meOf());
+  await renderApp({me: null, path: 'sign-in'});
+  await userEvent.paste(await screen.findByLabelText('E-mail address'), LINK.email);
+  await userEvent.press(screen.getByRole('button', {name: 'Send code'}));
+  await screen.findByText(/Too many attempts.*link in our newest message/);
+
+  const url = `datingservice://sign-in?${LINK_QUERY}`;
+  await happen(() => listen.mock.calls.forEach(([, listener]) => listener({url})));
+  await userEvent.press(await screen.findByRole('button', {name: 'Continue'}));
   await screen.findByRole('tab', {name: /^Me\b/});
   expect(attempts).toMatchObject([{body: LINK}]);
 });

@@ -5,7 +5,7 @@ import {DAY_MS, MINUTE_MS} from '#contract/common/calendar';
 import type {Deps} from '../../services/deps.ts';
 import {isWithinRate, limitRate, type RateLimit} from '../../services/rateLimit.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {mailboxOf} from '../users/index.ts';
+import {mailboxOf, ownerOf} from '../users/index.ts';
 import type {CodePurpose} from './codeMail.ts';
 import {askerOf, chargeGuess, codesOf, liveLinks, subjectOf, useUp} from './codeStore.ts';
 import {mailCode, type CodeRequest} from './mailCode.ts';
@@ -18,21 +18,37 @@ const DAILY_CODES: RateLimit = {name: 'daily-codes-per-address', max: 20, window
 // Mobile carriers put many people behind one IP address.
 const CODES_PER_IP: RateLimit = {name: 'codes-per-ip', max: 200, windowMs: TEN_MINUTES};
 const ATTEMPTS_PER_IP: RateLimit = {name: 'attempts-per-ip', max: 400, windowMs: TEN_MINUTES};
+const REFUSED_LINKS: RateLimit = {name: 'refused-links', max: 1, windowMs: MINUTE_MS};
 
-/** Does the same work whether or not the address has an account. */
+function queueMail(deps: Deps, request: CodeRequest, ip: string, linkOnly: boolean): Promise<void> {
+  const asker = askerOf(deps, ip);
+  return deps.queue.enqueue(deps.db, mailCode, {...request, id: randomUUID(), asker, linkOnly});
+}
+
+/** Somebody else on a member's network may have earned the refusal. */
+async function mailLinkDespiteRefusal(deps: Deps, request: CodeRequest, ip: string): Promise<void> {
+  const owner = await ownerOf(deps.db, request.email);
+  if (owner && (await isWithinRate(deps, REFUSED_LINKS, `${request.purpose} ${owner}`)))
+    await queueMail(deps, request, ip, true);
+}
+
+/** Takes the same time whether or not the address has an account. */
 export async function sendCode(deps: Deps, request: CodeRequest, ip: string): Promise<void> {
   const mailbox = mailboxOf(request.email);
-  await limitRate(deps, CODES_PER_IP, ip);
-  await limitRate(deps, CODES_PER_ASKER, `${ip} ${mailbox}`);
+  try {
+    await limitRate(deps, CODES_PER_IP, ip);
+    await limitRate(deps, CODES_PER_ASKER, `${ip} ${mailbox}`);
+  } catch (refusal) {
+    // Not awaited, since only an address with an account gives it work.
+    mailLinkDespiteRefusal(deps, request, ip).catch((err: unknown) =>
+      deps.log.warn({err}, 'link not queued'),
+    );
+    throw refusal;
+  }
   const withDigits =
     (await isWithinRate(deps, DAILY_SHARE_OF_ASKER, `${ip} ${mailbox}`)) &&
     (await isWithinRate(deps, DAILY_CODES, mailbox));
-  await deps.queue.enqueue(deps.db, mailCode, {
-    ...request,
-    id: randomUUID(),
-    asker: askerOf(deps, ip),
-    linkOnly: !withDigits,
-  });
+  await queueMail(deps, request, ip, !withDigits);
 }
 
 /** Uses up the mailed digits or a link's code, which is too long to guess and so has no limit. */
