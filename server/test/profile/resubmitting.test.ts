@@ -3,9 +3,10 @@ import {getMe} from '#contract/account/me';
 import {getMember} from '#contract/members/endpoints';
 import {takeDownMember} from '#contract/moderation/members';
 import {rejectCase} from '#contract/moderation/queue';
+import {appealNotice} from '#contract/moderationNotices/endpoints';
 import {updateProfile, type ProfileChanges} from '#contract/profile/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
-import {itemOf, queueOf} from '../support/moderation.ts';
+import {itemOf, noticesOf, queueOf, takenDown} from '../support/moderation.ts';
 import {startWorld} from '../support/world.ts';
 
 const edit = (member: Actor, body: ProfileChanges) => member.call(updateProfile, {body});
@@ -40,6 +41,21 @@ test('any saved change resubmits a rejected profile, whose note stands until the
   const body = {reason: 'advertising', note: 'No shop links'} as const;
   await moderator.call(takeDownMember, {params: {userId: ola.id}, body});
   expect(await profileOf(ola)).toMatchObject({rejectNote: 'No shop links'});
+});
+
+test('a switch or a preference leaves a waiting appeal alone, and an edit ends it', async () => {
+  const world = await startWorld();
+  const moderator = await world.moderator();
+  const ola = await takenDown(moderator, await world.approvedMember('Ola'));
+  const params = {id: (await noticesOf(ola))[0]!.id};
+  await ola.call(appealNotice, {params, body: {text: 'I advertise nothing.'}});
+
+  const changes = {paused: true, maxDistanceKm: 50};
+  expect(await edit(ola, changes)).toMatchObject({...changes, reviewStatus: 'rejected'});
+  expect(await queueOf(moderator)).toEqual(['appeal Ola']);
+
+  await edit(ola, {bio: 'Without the shop'});
+  expect(await queueOf(moderator)).toEqual(['profile Ola']);
 });
 
 test('fixed answers reach others at once, and open no case', async () => {

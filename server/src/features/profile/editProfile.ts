@@ -34,7 +34,9 @@ export function editProfile(
     const photoIds = changes.photoIds ?? placedIds;
     const photosMoved = photoIds.join() !== placedIds.join();
 
-    const plan = planEdit(current, edited, photoIds, photosMoved || alters(current, preferences));
+    // Resubmitting ends an appeal. The edit form says so, but nobody expects it of a switch.
+    const settingsResubmit = alters(current, preferences) && !(await isAppealing(tx, current));
+    const plan = planEdit(current, edited, photoIds, photosMoved || settingsResubmit);
     const latestRevisionId = await revise(tx, deps, current, edited, plan);
     if (photosMoved) await arrangePhotos(tx, deps, userId, photoIds);
     const photosReplaced = photoIds.toSorted().join() !== placedIds.toSorted().join();
@@ -80,6 +82,19 @@ function alters(current: StoredProfile, preferences: ReturnType<typeof preferenc
   return Object.entries(preferences).some(
     ([name, value]) => value !== undefined && String(value) !== String(Reflect.get(current, name)),
   );
+}
+
+async function isAppealing(tx: Tx, {userId, reviewStatus}: StoredProfile): Promise<boolean> {
+  if (reviewStatus !== 'rejected') return false;
+  const appeal = await tx
+    .selectFrom('notices')
+    .innerJoin('appeals', 'appeals.noticeId', 'notices.id')
+    .select('notices.id')
+    .where('userId', '=', userId)
+    .where('kind', 'in', ['profile_rejected', 'taken_down'])
+    .where('appeals.status', '=', 'pending')
+    .executeTakeFirst();
+  return appeal !== undefined;
 }
 
 /** Carries out the plan, and returns the id of what is now the latest revision. */
