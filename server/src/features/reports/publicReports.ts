@@ -2,16 +2,33 @@ import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
 import type {Language} from '#contract/common/wording';
 import type {PublicReport} from '#contract/reports/endpoints';
 import {statementOf} from '#contract/moderationNotices/statements';
+import type {Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
-import {limitRate} from '../../services/rateLimit.ts';
+import {isWithinRate, limitRate} from '../../services/rateLimit.ts';
 import {say} from '../../services/say.ts';
 import {memberIdIn, openCase} from '../cases/index.ts';
+import {mailboxOf} from '../users/index.ts';
 import {freezeForPublicReport} from './evidence.ts';
 import {isUrgent} from './fileReport.ts';
 
 const BY_IP = {name: 'public-reports-ip', max: 20, windowMs: HOUR_MS};
 // Nobody has proved that the address is theirs, so it must not become a way to flood a mailbox.
 const BY_ADDRESS = {name: 'public-reports-address', max: 5, windowMs: DAY_MS};
+// Nobody has checked the sender either. Past these limits an urgent report waits its turn.
+const URGENT_BY_IP = {name: 'urgent-public-reports-ip', max: 2, windowMs: DAY_MS};
+const PLACES_AT_THE_HEAD = 10;
+
+async function hasRoomAtTheHead(tx: Tx): Promise<boolean> {
+  const waiting = await tx
+    .selectFrom('cases')
+    .select('kind')
+    .where('closedAt', 'is', null)
+    .where('priority', '=', 0)
+    .where('kind', '=', 'public_report')
+    .limit(PLACES_AT_THE_HEAD)
+    .execute();
+  return waiting.length < PLACES_AT_THE_HEAD;
+}
 
 export async function receivePublicReport(
   deps: Deps,
@@ -19,7 +36,8 @@ export async function receivePublicReport(
   {language, ip}: {language: Language; ip: string},
 ): Promise<void> {
   await limitRate(deps, BY_IP, ip);
-  if (email) await limitRate(deps, BY_ADDRESS, email);
+  if (email) await limitRate(deps, BY_ADDRESS, mailboxOf(email));
+  const urgent = isUrgent(reason) && (await isWithinRate(deps, URGENT_BY_IP, ip));
 
   await deps.db.transaction().execute(async tx => {
     const member = await tx
@@ -31,7 +49,7 @@ export async function receivePublicReport(
     const caseId = await openCase(tx, deps, {
       kind: 'public_report',
       userId: member?.id ?? null,
-      urgent: isUrgent(reason),
+      urgent: urgent && (await hasRoomAtTheHead(tx)),
     });
     await tx
       .insertInto('publicReports')
