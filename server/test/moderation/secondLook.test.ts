@@ -14,7 +14,7 @@ import {
   takeDownMemberPhoto,
 } from '#contract/moderation/members';
 import {approveCase, dismissCase, rejectCase, sanctionCase} from '#contract/moderation/queue';
-import {appealNotice} from '#contract/moderationNotices/endpoints';
+import {appealNotice, getSuspension} from '#contract/moderationNotices/endpoints';
 import {updateProfile} from '#contract/profile/endpoints';
 import {reportMember, reportWithoutAccount} from '#contract/reports/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
@@ -32,7 +32,7 @@ async function start() {
   const item = (kind: Parameters<typeof itemOf>[1]) => itemOf(world, kind, jan);
   const shown = async () =>
     (await ola.call(getMember, {params: {userId: jan.id}})).photos.map(({id}) => id);
-  const report = (reason: 'fake' | 'underage', by: Actor = ola) =>
+  const report = (reason: 'fake' | 'underage' | 'scam', by: Actor = ola) =>
     by.call(reportMember, {body: {userId: jan.id, reason}});
   async function appeal(member = jan) {
     const [notice] = await noticesOf(member);
@@ -145,6 +145,20 @@ test('an appeal shows the outside report behind it, no dismissed one, and a chan
   await expect(moderator.call(reopenReport, {params})).rejects.toMatchObject({
     code: 'not_dismissed',
   });
+});
+
+test('an appeal from another account of a suspended mailbox shows the report behind the ban', async () => {
+  const {world, moderator, jan, item, report} = await start();
+  await report('scam');
+  const body = {action: 'suspend', reason: 'scam'} as const;
+  await moderator.call(sanctionCase, {params: await item('report'), body});
+
+  const again = await world.account(jan.email.replace('@', '+2@'));
+  const {notice} = await again.call(getSuspension);
+  await again.call(appealNotice, {params: {id: notice!.id}, body: OBJECTION});
+
+  const {details} = await readCase(moderator, await itemOf(world, 'appeal', again), 'appeal');
+  expect(details.reports).toMatchObject([{reason: 'scam'}]);
 });
 
 test('a dismissed report returns to the queue, and joins one that was made since', async () => {

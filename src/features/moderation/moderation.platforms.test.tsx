@@ -3,7 +3,7 @@ import {moderationErrors} from '#contract/moderation/errors';
 import {approveCase, claimCase, getCase, getQueue} from '#contract/moderation/queue';
 import type {CaseView, QueueItem} from '#contract/moderation/views';
 import {refuse, serve} from '../../../test/support/api';
-import {meOf, ownProfileOf} from '../../../test/support/fixtures';
+import {meOf, ownProfileOf, photo} from '../../../test/support/fixtures';
 import {renderApp} from '../../../test/support/render';
 
 const openedAt = '2027-03-01T10:00:00.000Z';
@@ -59,7 +59,7 @@ async function openItem(index: number) {
   const items = await screen.findAllByTestId('queue-item');
   jest.useFakeTimers();
   await fireEvent.press(items[index]!);
-  await approveButton();
+  await screen.findByRole('button', {name: 'Suspend'});
 }
 
 async function approveAfterAGlance() {
@@ -81,6 +81,54 @@ describe('the desk', () => {
 
     await approveAfterAGlance();
     expect(approvals.map(({url}) => url.split('/').at(-2))).toEqual(['Ola', 'Ewa']);
+  });
+
+  function serveWithPhoto(kind: 'profile' | 'signal', reviewStatus: 'approved' | 'rejected') {
+    const {member, details, ...view} = caseOf('Ola');
+    const photos = [{...photo, reviewStatus, rejectReason: null}];
+    serve(getCase, ({url}) =>
+      url.endsWith('Ola')
+        ? ({...view, member: {...member, photos}, details: {...details, kind, photos}} as CaseView)
+        : caseOf('Ewa'),
+    );
+  }
+  const button = (name: string) => screen.getByRole('button', {name});
+  async function failPhoto() {
+    const frame = button('Enlarge photo 1');
+    await fireEvent(frame.queryAll(({type}) => type === 'ExpoImage')[0]!, 'error');
+    await pass(1_000);
+  }
+
+  test.each([
+    ['profile', 'Approve', false],
+    ['signal', 'No breach', true],
+  ] as const)(
+    'a %s whose photo is lost can be decided knowingly, but nothing unseen is published',
+    async (kind, clearing, mayClear) => {
+      serveWithPhoto(kind, 'approved');
+      await openItem(0);
+      await failPhoto();
+      expect(button('Suspend')).toBeDisabled();
+
+      await fireEvent.press(button('Load again'));
+      await failPhoto();
+      expect(button('Suspend')).toBeDisabled();
+      await fireEvent.press(button('Decide without it'));
+      await pass(0);
+      expect(button('Suspend')).toBeDisabled();
+      await pass(1_000);
+      expect(button('Suspend')).toBeEnabled();
+      expect(screen.queryByRole('button', {name: clearing, disabled: false}) !== null).toBe(
+        mayClear,
+      );
+    },
+  );
+
+  test('a lost photo that was rejected earlier does not hold up an edit', async () => {
+    serveWithPhoto('profile', 'rejected');
+    await openItem(0);
+    await failPhoto();
+    expect(await approveButton()).toBeEnabled();
   });
 
   test('an item stays locked, and says so, only until the colleague lets go', async () => {

@@ -12,7 +12,7 @@ import {isOwnCase} from './queue.ts';
 
 /** The item of reports that led to the decision, if one did. */
 function causeOf(db: Db, moderatorId: string, notice: NoticeRow) {
-  // A suspension that was carried over was decided on an earlier account.
+  // A suspension that was carried over was decided on an earlier account, or another of the mailbox.
   const carriedOver = notice.kind === 'suspended' && !notice.moderatorId && !notice.afterReport;
   return db
     .selectFrom('cases')
@@ -21,7 +21,13 @@ function causeOf(db: Db, moderatorId: string, notice: NoticeRow) {
     .where(sql<boolean>`not ${isOwnCase(moderatorId)}`)
     .where(
       carriedOver
-        ? sql<boolean>`user_id = any(${accountsSql(notice.userId)}) and user_id <> ${notice.userId}`
+        ? sql<boolean>`id in (
+            select id from cases
+            where user_id = any(${accountsSql(notice.userId)}) and user_id <> ${notice.userId}
+            union all
+            select report_case_id from notices join users on users.id = notices.user_id
+            where kind = 'suspended' and withdrawn_at is null
+              and mailbox_of(email) = (select mailbox_of(email) from users where id = ${notice.userId}))`
         : sql<boolean>`id = ${notice.reportCaseId}`,
     )
     .orderBy('closedAt', 'desc')

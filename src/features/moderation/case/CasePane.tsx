@@ -42,7 +42,9 @@ function OpenCase({view, review}: {view: CaseView; review: Review}) {
   useAnnouncement(member?.displayName ?? undefined);
 
   const [attempt, setAttempt] = useState(0);
-  const sight = useSight(`${member?.userId} ${'reports' in details && details.reports.length}`);
+  const [waived, setWaived] = useState(false);
+  const version = [member?.userId, 'reports' in details && details.reports.length, waived].join();
+  const sight = useSight(version, waived);
 
   function loadAgain() {
     // The photos' addresses may have expired.
@@ -102,22 +104,24 @@ function OpenCase({view, review}: {view: CaseView; review: Review}) {
           </Section>
         )}
       </ScrollView>
-      {sight.status === 'failed' && (
+      {sight.incomplete && (
         <View style={styles.aboveBar}>
-          <Banner
-            tone="danger"
-            message={words('photoFailed')}
-            action={{label: words('loadAgain'), onPress: loadAgain}}
-          />
+          <Banner tone="danger" message={words(waived ? 'photoWaived' : 'photoFailed')}>
+            <Row wrap gap="sm">
+              <Button compact variant="secondary" label={words('loadAgain')} onPress={loadAgain} />
+              {attempt > 0 && !waived && (
+                <Button
+                  compact
+                  variant="secondary"
+                  label={words('withoutPhoto')}
+                  onPress={() => setWaived(true)}
+                />
+              )}
+            </Row>
+          </Banner>
         </View>
       )}
-      <Decisions
-        {...view}
-        member={member}
-        verdicts={verdicts}
-        review={review}
-        seen={sight.status === 'seen'}
-      />
+      <Decisions {...view} member={member} verdicts={verdicts} review={review} sight={sight} />
       {askingAbout && (
         <ReasonSheet
           action="rejectPhoto"

@@ -12,6 +12,7 @@ import {ReasonSheet, type Grounds} from '../ReasonSheet';
 import {KEYS, useShortcuts, useShowsKeys} from '../shortcuts';
 import {isApproved} from './PhotoChoice';
 import type {Verdicts} from './Photos';
+import type {Sight} from './sight';
 
 type Clearing = 'approve' | 'accept' | 'dismiss';
 type Adverse = 'reject' | 'refuse' | 'take_down_photo' | 'take_down' | 'suspend';
@@ -43,8 +44,7 @@ function reasonsFor(action: Adverse, kind: CaseKind): readonly Reason[] {
 interface DecisionsProps extends CaseView {
   verdicts: Verdicts;
   review: Review;
-  /** Whether the item has been on screen, with its photos. */
-  seen: boolean;
+  sight: Sight;
 }
 
 /** The bar under an item. What clears a member takes one press; what goes against them asks why. */
@@ -54,12 +54,12 @@ export function Decisions({
   member,
   verdicts,
   review,
-  seen,
+  sight,
 }: DecisionsProps): ReactNode {
   const t = useTexts('moderation');
   const styles = useStyles();
   const showsKeys = useShowsKeys();
-  const locked = !useOnline() || review.claim.status !== 'held' || !seen;
+  const locked = !useOnline() || review.claim.status !== 'held' || !sight.seen;
   const [asking, setAsking] = useState<{action: Adverse; reportsSeen?: number}>();
   const [clearing, ...choices] = CHOICES[details.kind];
   const adverse = choices.filter(
@@ -100,7 +100,8 @@ export function Decisions({
       action: clearing,
       label: without ? t('approveWithout', {count: without}) : t(clearing),
       onPress: clear,
-      disabled: locked,
+      // Approving and accepting may publish a photo.
+      disabled: locked || (sight.incomplete && clearing !== 'dismiss'),
     },
     ...adverse.map(action => ({
       action,

@@ -32,7 +32,7 @@ function Enlarged({photo, label, onClose}: {photo: PhotoView; label: string; onC
   );
 }
 
-/** One that is being rejected need not load, so that a broken file cannot block the queue. */
+/** One that an approval would leave rejected need not load, so that a broken file cannot block the queue. */
 function JudgedPhoto({photo, rejected}: {photo: PhotoView; rejected: boolean}) {
   const styles = useStyles();
   const onSettled = useMustBeSeen(!rejected);
@@ -64,7 +64,7 @@ export function Photos({photos, verdicts = {}, onToggle}: PhotosProps): ReactNod
         return (
           <Column key={photo.id} gap="xs" style={styles.tile}>
             <Touchable aria-label={t('enlarge', {number})} onPress={() => setEnlargedId(photo.id)}>
-              <JudgedPhoto photo={photo} rejected={!!verdicts[photo.id]} />
+              <JudgedPhoto photo={photo} rejected={!!onToggle && status === 'rejected'} />
             </Touchable>
             {status && (
               <Text variant="captionStrong" color={COLORS[status]} center>

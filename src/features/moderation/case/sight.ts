@@ -24,13 +24,18 @@ export function useMustBeSeen(needed = true): (loaded: boolean) => void {
   return loaded => setStatus(loaded ? 'loaded' : 'failed');
 }
 
-interface Sight {
-  status: 'loading' | 'failed' | 'showing' | 'seen';
+export interface Sight {
+  seen: boolean;
+  /** A picture did not load. */
+  incomplete: boolean;
   report: Report;
 }
 
-/** Whether an item has been on screen with all its pictures. A new `version` has to be seen afresh. */
-export function useSight(version: string): Sight {
+/**
+ * Whether an item has been on screen with all its pictures, or `waived` of those that failed.
+ * A new `version` has to be seen afresh.
+ */
+export function useSight(version: string, waived: boolean): Sight {
   const [pictures, setPictures] = useState<Record<string, PictureStatus | undefined>>({});
   const [seenVersion, setSeenVersion] = useState<string>();
   const report = useCallback<Report>(
@@ -38,7 +43,8 @@ export function useSight(version: string): Sight {
     [],
   );
   const statuses = Object.values(pictures);
-  const lacking = (['failed', 'loading'] as const).find(status => statuses.includes(status));
+  const incomplete = statuses.includes('failed');
+  const lacking = statuses.includes('loading') || (incomplete && !waived);
   const [focused, foreground] = [useIsFocused(), useForeground()];
   const inView = focused && foreground && !lacking;
 
@@ -48,5 +54,5 @@ export function useSight(version: string): Sight {
     return () => clearTimeout(timer);
   }, [inView, version]);
 
-  return {status: lacking ?? (seenVersion === version ? 'seen' : 'showing'), report};
+  return {seen: !lacking && seenVersion === version, incomplete, report};
 }
