@@ -33,6 +33,7 @@ const SHOWS = {
     SavedSearches: 'Zapisano 1 z 5',
     DealBreakers: 'Nikogo nie wykluczasz',
     Friends: 'Zaproszenie z',
+    Answered: 'Te osoby nie pojawiają się',
     FindFriends: 'Łączy Was',
     Likes: 'lubi Twoją odpowiedź',
     Match: 'Na początek',

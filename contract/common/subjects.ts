@@ -15,7 +15,7 @@ export const SUBJECTS = [
   'dealBreakers',
   'savedSearches',
   'introductions',
-  /** Likes, passes and matches. */
+  /** Likes, passes and matches, and whom a first message took out of Discover. */
   'likes',
   'blocks',
   'favourites',

@@ -25,7 +25,7 @@ export const discover = endpoint({
   summary:
     'Members who fit both ways, and are neither answered nor resting: boosted first, then by score or newest',
   access: 'member',
-  about: ['ranking', 'people'],
+  about: ['ranking', 'people', 'likes'],
   ranked: true,
   query: pageQuery.extend({order: z.enum(DISCOVER_ORDERS).optional()}),
   response: cardPage.extend({

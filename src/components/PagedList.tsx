@@ -19,6 +19,8 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   /** Scrolls away with the list. */
   header?: ReactNode;
+  /** Follows the last item that has loaded. */
+  ending?: ReactNode;
   /** Rows are divided by lines and cards by gaps. */
   shape?: ListShape;
 }
@@ -42,6 +44,7 @@ export function PagedList<Item>({
   renderItem,
   empty,
   header,
+  ending,
   shape = 'rows',
 }: PagedListProps<Item>): ReactNode {
   const t = useTexts('common');
@@ -68,7 +71,9 @@ export function PagedList<Item>({
   function footer() {
     if (list.isLoadingMore) return <Spinner />;
     // The screen's own banner already reports being offline.
-    if (!items || !error || error.code === 'offline') return null;
+    if (!items || !error || error.code === 'offline') {
+      return ending ? <Column style={styles.footer}>{ending}</Column> : null;
+    }
     return (
       <View style={styles.footer}>
         <Banner

@@ -28,6 +28,7 @@ export interface ListState<Item> {
 export interface List<E extends Endpoint> extends ListState<ItemOf<E>> {
   /** For what an answer carries beside its items. */
   firstPage: OutputOf<E> | undefined;
+  lastPage: OutputOf<E> | undefined;
   hasMore: boolean;
   isFetching: boolean;
   /** The items are all that there is. */
@@ -85,6 +86,7 @@ export function useList<E extends Endpoint>(
     isWhole: pages?.at(-1)?.nextCursor === null,
     items: useMemo(() => pages?.flatMap(page => page.items as ItemOf<E>[]), [pages]),
     firstPage: pages?.[0] as OutputOf<E> | undefined,
+    lastPage: pages?.at(-1) as OutputOf<E> | undefined,
     error: lapsed ? undefined : error,
     isFetching: result.isFetching,
     hasMore: result.hasNextPage,

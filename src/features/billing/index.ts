@@ -10,3 +10,4 @@ export {PurchaseCourier} from './purchases/PurchaseCourier';
 export {RestoreButton} from './purchases/RestoreButton';
 export {ShopNote} from './purchases/ShopNote';
 export {usePrices} from './purchases/usePrices';
+export {usePremiumSummary} from './premium/usePremiumSummary';

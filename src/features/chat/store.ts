@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
-import {call} from '../../services/http';
+import {call, refresh, updateCards} from '../../services/http';
 import {randomId} from '../../services/ids';
 import {backoffMs, socket} from '../../services/socket';
 import {addSlice} from '../../services/store';
@@ -33,6 +33,10 @@ export const chat = createChat({
   writing,
   live,
   loadTencentSdk,
+  onFirstMessage(partnerId) {
+    updateCards(partnerId, {wroteTo: true});
+    refresh('likes');
+  },
   randomId,
   retryDelayMs: backoffMs,
 });

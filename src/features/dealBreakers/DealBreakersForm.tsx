@@ -3,7 +3,6 @@ import type {ReactNode} from 'react';
 import {CHOICE_FIELDS} from '#contract/discovery/choices';
 import {
   getDealBreakers,
-  previewDealBreakers,
   setDealBreakers,
   type DealBreakers,
 } from '#contract/dealBreakers/endpoints';
@@ -14,52 +13,14 @@ import {
   FormError,
   Loaded,
   Screen,
-  StatusText,
   Text,
   useDiscardGuard,
   useToast,
 } from '../../components';
-import {
-  useDebounced,
-  useForm,
-  useFormats,
-  useMutation,
-  useOnline,
-  useQuery,
-  useTexts,
-} from '../../hooks';
+import {useForm, useMutation, useOnline, useQuery, useTexts} from '../../hooks';
 import {updateQueries} from '../../services/http';
-import {useFilterWording} from '../discovery';
+import {Effect, unansweredIn} from './Effect';
 import {Question} from './Question';
-
-const unansweredIn = (draft: DealBreakers) =>
-  CHOICE_FIELDS.find(field => draft[field]?.accepted.length === 0);
-
-/** How many members the choices would hide, before they are saved. */
-function Effect({draft}: {draft: DealBreakers}) {
-  const t = useTexts('dealBreakers');
-  const {number} = useFormats();
-  const {titleOf} = useFilterWording();
-  const body = useDebounced(draft);
-  const {data} = useQuery(previewDealBreakers, unansweredIn(body) ? null : {body}, {
-    holdPrevious: true,
-  });
-
-  function sentence() {
-    const unanswered = unansweredIn(draft);
-    if (unanswered) return t('chooseOne', {question: titleOf(unanswered)});
-    if (!data) return null;
-    const {hidden, total} = data;
-    return hidden === 0
-      ? t('hidesNobody')
-      : t('hides', {count: total, hidden: number(hidden), total: number(total)});
-  }
-  return (
-    <StatusText variant="captionStrong" center>
-      {sentence()}
-    </StatusText>
-  );
-}
 
 function Editor({saved}: {saved: DealBreakers}) {
   const t = useTexts('dealBreakers');

@@ -1,1 +1,2 @@
 export {DealBreakersForm} from './DealBreakersForm';
+export {DealBreakersOffer} from './DealBreakersOffer';

@@ -4,3 +4,5 @@ export {RankingUpdates} from './discover/rankings';
 export {SavedSearches} from './search/SavedSearches';
 export {Search} from './search/Search';
 export {useFilterWording} from './search/wording';
+export {Answered} from './discover/Answered';
+export {PausedBanner} from './discover/PausedBanner';

@@ -16,23 +16,33 @@ import {
 } from '../../components';
 import {useTexts, useTownName} from '../../hooks';
 import {CardFooter} from './cardFooter';
+import {CardMarks} from './CardMarks';
 import {MemberHeading} from './MemberHeading';
 import {useOpenCard} from './openedCard';
 import {SharedValues} from './SharedValues';
-import {useActivity, useInCommon} from './wording';
+import {useActivity, useDistance, useInCommon} from './wording';
 
 interface MemberCardViewProps {
   card: MemberCard;
   isNew?: boolean;
+  /** Why this card leads its list: a tag on the photo, and a sentence. */
+  label?: string;
+  note?: string;
 }
 
 /** A member in a list. All but its footer is one button, which opens their profile. */
-export const MemberCardView = memo(function MemberCardView({card, isNew}: MemberCardViewProps) {
+export const MemberCardView = memo(function MemberCardView({
+  card,
+  isNew,
+  label,
+  note,
+}: MemberCardViewProps) {
   const t = useTexts('members');
   const townName = useTownName();
   const styles = useStyles();
   const openCard = useOpenCard();
   const inCommon = useInCommon(card);
+  const distance = useDistance(card);
   const activity = useActivity(card);
   const footer = use(CardFooter);
   return (
@@ -40,8 +50,14 @@ export const MemberCardView = memo(function MemberCardView({card, isNew}: Member
       {/* Reversed, so that a screen reader says the name before the score on the photo. */}
       <Touchable testID="member-card" style={styles.reversed} onPress={() => openCard(card)}>
         <Column style={styles.details}>
-          <MemberHeading member={card} facts={[townName(card.city), activity]} />
+          <MemberHeading member={card} facts={[townName(card.city), distance, activity]} />
           <SharedValues member={card} />
+          {note && (
+            <Text variant="captionStrong" color="shared">
+              {note}
+            </Text>
+          )}
+          <CardMarks card={card} />
         </Column>
         <View>
           <Photo photo={card.photo} size="card" style={styles.photo} />
@@ -51,7 +67,8 @@ export const MemberCardView = memo(function MemberCardView({card, isNew}: Member
                 {inCommon}
               </Text>
             </View>
-            {isNew && <Tag label={t('new')} tone="accent" />}
+            {label && <Tag label={label} tone="accent" />}
+            {(isNew || card.newcomer) && <Tag label={t('new')} tone="accent" />}
             {card.boosted && <Tag label={t('boosted')} tone="notice" icon={Sparkles} />}
           </Row>
         </View>

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {DAY_MS, warsawDate} from '#contract/common/calendar';
 import type {MemberCard, MemberRef} from '#contract/members/views';
-import {useTexts} from '../../hooks';
+import {useFormats, useTexts} from '../../hooks';
 import {serverNow} from '../../services/clock';
 
 const RECENT_DAYS = 31;
@@ -18,6 +18,13 @@ export function useMemberName(): (member: Pick<MemberRef, 'state' | 'displayName
 /** "86% in common" */
 export function useInCommon({score}: Pick<MemberCard, 'score'>): string {
   return useTexts('members')('inCommon', {score});
+}
+
+/** "12 km" between two towns, or null within one. */
+export function useDistance({distanceKm}: Pick<MemberCard, 'distanceKm'>): string | null {
+  const t = useTexts('members');
+  const {number} = useFormats();
+  return distanceKm ? t('distance', {km: number(distanceKm)}) : null;
 }
 
 function daysSince(day: string): number {

@@ -3,6 +3,7 @@ import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
   interface RouteParams {
+    Answered: undefined;
     FindFriends: undefined;
     SavedSearches: undefined;
   }
@@ -14,6 +15,7 @@ export const discovery: Area = {
     Search: {page: () => import('../../pages/SearchPage')},
   },
   screens: {
+    Answered: {path: 'answered', access: 'member', page: () => import('../../pages/AnsweredPage')},
     FindFriends: {
       path: 'find-friends',
       access: 'member',

@@ -19,6 +19,8 @@ export interface ChatPorts {
   writing: Held<WritingState, typeof writingSlice.actions>;
   live: Held<LiveState, typeof liveSlice.actions>;
   loadTencentSdk: (sdkAppId: number) => Promise<TencentSdk>;
+  /** Told when a message is the only one of the member's own in its thread. */
+  onFirstMessage?: (partnerId: string) => void;
   randomId: () => string;
   retryDelayMs: (failures: number) => number;
 }

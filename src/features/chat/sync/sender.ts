@@ -15,7 +15,8 @@ export interface Sender {
 }
 
 /** One request at a time for each partner, so that messages are stored in the order written. */
-export function createSender({call, writing, live, randomId}: ChatPorts, reader: Reader): Sender {
+export function createSender(ports: ChatPorts, reader: Reader): Sender {
+  const {call, threads, writing, live, randomId, onFirstMessage} = ports;
   const turns = new Map<string, Promise<void>>();
   const outboxOf = (partnerId: string) => writing.get().outboxes[partnerId] ?? [];
 
@@ -44,6 +45,9 @@ export function createSender({call, writing, live, randomId}: ChatPorts, reader:
       );
       if (data) reader.receive(partnerId, data);
       else if (isOpen) giveUp(partnerId, error);
+      const messages = threads.get().byPartner[partnerId]?.messages ?? [];
+      const own = messages.filter(({senderId}) => senderId !== partnerId);
+      if (data && own.length <= 1) onFirstMessage?.(partnerId);
     }
   }
 

@@ -1,53 +1,42 @@
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {useState, type ReactNode} from 'react';
 import {discover, DISCOVER_ORDERS, type DiscoverOrder} from '#contract/discovery/endpoints';
-import {
-  Banner,
-  Chip,
-  Column,
-  RefreshButton,
-  Row,
-  Screen,
-  SegmentedTabs,
-  useToast,
-} from '../../../components';
+import {Chip, Column, RefreshButton, Row, Screen, SegmentedTabs} from '../../../components';
 import {useList, useTexts} from '../../../hooks';
 import {refresh} from '../../../services/http';
-import {LifePlansInvitation, saveProfile} from '../../profile';
 import {useProfile} from '../../auth';
-import {MemberList} from './MemberList';
+import {AnsweredLine, useAnsweredCount} from './Answered';
+import {MemberList, type FeaturedCard} from './MemberList';
 import {NobodyToShow} from './NobodyToShow';
 import {PreferencesSheet} from './PreferencesSheet';
+import {useUnanswered} from './useUnanswered';
 
-function PausedBanner() {
-  const t = useTexts('discover');
-  const toast = useToast();
-  async function resume() {
-    const {error} = await saveProfile({paused: false});
-    if (error) toast(error.message);
-  }
-  const action = {label: t('resume'), onPress: resume};
-  return (
-    <Banner icon={CirclePause} title={t('paused')} message={t('pausedHint')} action={action} />
-  );
+interface DiscoverProps {
+  /** Stand above the list and scroll away with it. */
+  children: ReactNode;
+  /** Follows the first card. */
+  aside: ReactNode;
+  /** They come first, and only once. */
+  featured?: FeaturedCard[];
 }
 
-/** `children` stand above the list and scroll away with it. */
-export function Discover({children}: {children: ReactNode}): ReactNode {
+export function Discover({children, aside, featured = []}: DiscoverProps): ReactNode {
   const t = useTexts('discover');
-  const {maxDistanceKm: km, paused} = useProfile();
+  const {maxDistanceKm: km, ownCountryOnly} = useProfile();
   const [order, setOrder] = useState<DiscoverOrder>('best');
   const [choosing, setChoosing] = useState(false);
   const members = useList(discover, {query: {order}}, {keep: DISCOVER_ORDERS.length});
+  const items = useUnanswered(members, featured);
+  const answered = useAnsweredCount();
   const list = {
     ...members,
+    items,
     refresh() {
       members.refresh();
       refresh('introductions', 'me');
     },
   };
-  const why = list.firstPage?.empty ?? {reason: 'nobody_yet', count: 0};
+  const why = list.lastPage?.end ?? list.firstPage?.empty ?? {reason: 'nobody_yet', count: 0};
   const choosePreferences = () => setChoosing(true);
 
   return (
@@ -57,7 +46,7 @@ export function Discover({children}: {children: ReactNode}): ReactNode {
       actions={
         <Chip
           icon={MapPin}
-          label={km ? t('within', {km}) : t('anywhere')}
+          label={km ? t('within', {km}) : t(ownCountryOnly ? 'myCountry' : 'anywhere')}
           onPress={choosePreferences}
         />
       }
@@ -66,7 +55,6 @@ export function Discover({children}: {children: ReactNode}): ReactNode {
         list={list}
         header={
           <>
-            {paused && <PausedBanner />}
             {children}
             <Row>
               <Column grow>
@@ -78,13 +66,21 @@ export function Discover({children}: {children: ReactNode}): ReactNode {
               </Column>
               <RefreshButton list={list} />
             </Row>
+            <AnsweredLine count={answered} />
           </>
         }
-        aside={<LifePlansInvitation />}
+        featured={featured}
+        aside={aside}
+        ending={
+          list.isWhole &&
+          !!items?.length && (
+            <NobodyToShow atEnd why={why} onChangePreferences={choosePreferences} />
+          )
+        }
         empty={
           <>
-            <NobodyToShow why={why} onChangePreferences={choosePreferences} />
-            <LifePlansInvitation />
+            <NobodyToShow atEnd={answered > 0} why={why} onChangePreferences={choosePreferences} />
+            {aside}
           </>
         }
       />

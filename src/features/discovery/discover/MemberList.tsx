@@ -4,16 +4,25 @@ import {Column, PagedList} from '../../../components';
 import type {ListState} from '../../../hooks';
 import {MemberCardView} from '../../members';
 
+/** A card that leads a list, with a tag on its photo and a sentence that says why. */
+export interface FeaturedCard {
+  card: MemberCard;
+  label: string;
+  note: string;
+}
+
 interface MemberListProps {
   list: ListState<MemberCard>;
   header: ReactNode;
   empty: ReactNode;
   /** Follows the first card, so that it does not push every member off the screen. */
   aside?: ReactNode;
+  ending?: ReactNode;
   newIds?: string[];
+  featured?: FeaturedCard[];
 }
 
-export function MemberList({aside, newIds, ...props}: MemberListProps): ReactNode {
+export function MemberList({aside, newIds, featured, ...props}: MemberListProps): ReactNode {
   const first = props.list.items?.[0];
   return (
     <PagedList
@@ -22,7 +31,11 @@ export function MemberList({aside, newIds, ...props}: MemberListProps): ReactNod
       keyOf={card => card.userId}
       renderItem={card => (
         <Column gap="lg">
-          <MemberCardView card={card} isNew={newIds?.includes(card.userId)} />
+          <MemberCardView
+            {...featured?.find(one => one.card.userId === card.userId)}
+            card={card}
+            isNew={newIds?.includes(card.userId)}
+          />
           {card === first && aside}
         </Column>
       )}

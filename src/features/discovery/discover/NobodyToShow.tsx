@@ -45,12 +45,15 @@ function AlertOffer({variant}: {variant: 'primary' | 'secondary'}) {
 
 interface NobodyToShowProps {
   why: EmptyDiscover;
+  /** There were people, and she has come past or answered them all. */
+  atEnd: boolean;
   onChangePreferences: () => void;
 }
 
 /** Names the member's own setting that hides everyone, or admits that there is nobody. */
 export function NobodyToShow({
   why: {reason, count},
+  atEnd,
   onChangePreferences,
 }: NobodyToShowProps): ReactNode {
   const t = useTexts('discover');
@@ -62,7 +65,11 @@ export function NobodyToShow({
     deal_breakers: () => open('DealBreakers'),
   };
   return (
-    <EmptyState icon={Compass} title={t(`empty_${reason}`)} message={t(`why_${reason}`, {count})}>
+    <EmptyState
+      icon={Compass}
+      title={t(atEnd ? 'end' : `empty_${reason}`)}
+      message={t(atEnd ? `more_${reason}` : `why_${reason}`, {count})}
+    >
       <Column style={{alignSelf: 'stretch'}}>
         {reason !== 'nobody_yet' && <Button label={t(`fix_${reason}`)} onPress={fixes[reason]} />}
         <AlertOffer variant={reason === 'nobody_yet' ? 'primary' : 'secondary'} />

@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import {useState, type ReactNode} from 'react';
 import {Button, FormError, ListRow, RowGroup, Sheet, SwitchRow} from '../../../components';
 import {useNavigate, useTexts, useTownName} from '../../../hooks';
@@ -16,14 +17,19 @@ export function PreferencesSheet({distanceOnly, onClose}: PreferencesSheetProps)
   const common = useTexts('common');
   const townName = useTownName();
   const {open} = useNavigate();
-  const {maxDistanceKm, city, ageMin, ageMax} = useProfile();
+  const {maxDistanceKm, ownCountryOnly = false, city, ageMin, ageMax} = useProfile();
   const [km, setKm] = useState(maxDistanceKm);
+  const [inCountry, setInCountry] = useState(ownCountryOnly);
   const [saving, setSaving] = useState<{busy: boolean; status?: string}>({busy: false});
   const sought = useSoughtGenders();
 
   async function saveAndClose(): Promise<boolean> {
     setSaving({busy: true});
-    const error = km === maxDistanceKm ? undefined : (await saveProfile({maxDistanceKm: km})).error;
+    const changes = {
+      ...(km !== maxDistanceKm && {maxDistanceKm: km}),
+      ...(inCountry !== ownCountryOnly && {ownCountryOnly: inCountry}),
+    };
+    const error = isEmpty(changes) ? undefined : (await saveProfile(changes)).error;
     if (error) setSaving({busy: false, status: error.message});
     else onClose();
     return !error;
@@ -40,6 +46,7 @@ export function PreferencesSheet({distanceOnly, onClose}: PreferencesSheetProps)
       onClose={onClose}
       footer={<Button label={common('save')} busy={saving.busy} onPress={saveAndClose} />}
     >
+      <SwitchRow flush label={t('limitCountry')} value={inCountry} onChange={setInCountry} />
       <SwitchRow
         flush
         label={t('limitDistance')}

@@ -16,6 +16,7 @@ const RANKED_BY = [
   'ageMin',
   'ageMax',
   'maxDistanceKm',
+  'ownCountryOnly',
 ] as const;
 
 /** A long list is not reloaded on return, so it would keep whom another device blocked meanwhile. */

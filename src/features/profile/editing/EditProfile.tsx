@@ -10,7 +10,6 @@ import {
   AnswerFields,
   BioField,
   ConsentField,
-  DistanceField,
   SeekingFields,
   TasteFields,
 } from '../form/fields';
@@ -41,7 +40,6 @@ function PartFields({part, form, uploads}: DraftForm & {part: ProfilePart}): Rea
       return (
         <>
           <SeekingFields form={form} />
-          <DistanceField form={form} />
         </>
       );
     case 'views':

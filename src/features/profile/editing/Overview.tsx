@@ -108,7 +108,7 @@ export function Overview(): ReactNode {
   const preferences = [
     sought,
     t('ages', {ageMin, ageMax}),
-    km === null ? t('anywhere') : t('within', {km}),
+    km === null ? t(profile.ownCountryOnly ? 'myCountry' : 'anywhere') : t('within', {km}),
   ];
 
   return (

@@ -25,6 +25,8 @@ export interface Draft extends Answers {
   ageMin: string;
   ageMax: string;
   maxDistanceKm: number | null;
+  /** Missing from a draft that an earlier release saved. */
+  ownCountryOnly?: boolean;
   goal: Goal | null;
   values: Value[];
   interests: Interest[];
@@ -44,6 +46,7 @@ export const EMPTY_DRAFT: Draft = {
   ageMin: '',
   ageMax: '',
   maxDistanceKm: null,
+  ownCountryOnly: true,
   goal: null,
   values: [],
   interests: [],
@@ -58,6 +61,7 @@ export function draftOf(profile: OwnProfile): Draft {
     ...pick(profile, ANSWER_FIELDS),
     ...pick(profile, 'displayName', 'gender', 'goal', 'values', 'interests', 'prompts', 'photos'),
     ...pick(profile, 'seekingGender', 'maxDistanceKm'),
+    ownCountryOnly: profile.ownCountryOnly ?? false,
     birthDate: typedDateOf(profile.birthDate),
     town: {id: profile.cityId, name: profile.city},
     ageMin: String(profile.ageMin),
@@ -90,6 +94,7 @@ function preferencesOf(draft: Draft) {
     ageMin: Number(draft.ageMin),
     ageMax: Number(draft.ageMax),
     maxDistanceKm: draft.maxDistanceKm,
+    ownCountryOnly: draft.ownCountryOnly ?? false,
     photoIds: draft.photos.map(photo => photo.id),
   };
 }

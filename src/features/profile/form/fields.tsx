@@ -107,6 +107,7 @@ export function SeekingFields({form}: FieldsProps): ReactNode {
           </Column>
         ))}
       </Row>
+      <DistanceField form={form} />
       <RadioGroup
         label={t('goal')}
         options={options(GOALS, id => `catalogue:goal.${id}`)}
@@ -118,16 +119,29 @@ export function SeekingFields({form}: FieldsProps): ReactNode {
 
 const DISTANCES = [DISTANCE_KM.min, 25, 50, 100, 200, DISTANCE_KM.max];
 
-export function DistanceField({form}: FieldsProps): ReactNode {
+const COUNTRY = 'country';
+
+function DistanceField({form}: FieldsProps) {
   const t = useTexts('profileForm');
   const saved = form.initialValues.maxDistanceKm ?? DISTANCE_KM.min;
   const distances = [...new Set([...DISTANCES, saved])].sort((a, b) => a - b);
+  const {maxDistanceKm, ownCountryOnly} = form.values;
+  const choose = (reach: number | typeof COUNTRY | null) =>
+    void form.setValues(values => ({
+      ...values,
+      maxDistanceKm: reach === COUNTRY ? null : reach,
+      ownCountryOnly: reach === COUNTRY,
+    }));
   return (
-    <Select
+    <Select<number | typeof COUNTRY>
       label={t('distance')}
       placeholder={t('anywhere')}
-      options={distances.map(km => ({value: km, label: t('within', {km})}))}
-      {...bind(form, 'maxDistanceKm')}
+      options={[
+        {value: COUNTRY, label: t('myCountry')},
+        ...distances.map(km => ({value: km, label: t('within', {km})})),
+      ]}
+      value={maxDistanceKm ?? (ownCountryOnly ? COUNTRY : null)}
+      onChange={choose}
     />
   );
 }

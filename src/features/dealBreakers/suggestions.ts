@@ -1,0 +1,21 @@
+import type {DealBreakers} from '#contract/dealBreakers/endpoints';
+import type {ChoiceAnswers} from '#contract/discovery/choices';
+
+const accepting = <const Answer>(...accepted: Answer[]) => ({accepted, acceptUnanswered: true});
+
+/** What a member's own answers hint at. None hides someone who is undecided or has not answered. */
+export function suggestionsFor({
+  childrenWanted,
+  goal,
+  religion,
+  smoking,
+}: ChoiceAnswers): DealBreakers {
+  return {
+    ...((childrenWanted === 'yes' || childrenWanted === 'no') && {
+      childrenWanted: accepting(childrenWanted, 'maybe'),
+    }),
+    ...(goal !== 'friendship' && {goal: accepting('marriage', 'relationship')}),
+    ...(religion && {religion: accepting(religion)}),
+    ...(smoking === 'never' && {smoking: accepting('never')}),
+  };
+}
