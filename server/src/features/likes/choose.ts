@@ -35,13 +35,19 @@ function ownRow(tx: Tx, {ownerId, targetId}: Pair) {
 }
 
 /** Removes the owner's choice. The target hears of it only if they could see it. */
-async function withdraw(tx: Tx, deps: Deps, {ownerId, targetId}: Pair): Promise<void> {
+export async function withdraw(tx: Tx, deps: Deps, {ownerId, targetId}: Pair): Promise<void> {
   const gone = await tx
     .deleteFrom('choices')
     .where('ownerId', '=', ownerId)
     .where('targetId', '=', targetId)
     .returning(['waiting', 'matchedAt'])
     .executeTakeFirst();
+  await tx
+    .deleteFrom('acquaintances')
+    .where('ownerId', '=', ownerId)
+    .where('targetId', '=', targetId)
+    .where('via', '=', 'liked')
+    .execute();
   if (gone?.waiting || gone?.matchedAt) await deps.events.publish(tx, [targetId], likesChanged, {});
 }
 
@@ -75,6 +81,8 @@ export async function like(
     .insertInto('choices')
     .values({ownerId, targetId, kind: 'like', ...pointer, chosenAt, held})
     .execute();
+  // The target can see the liker, even in incognito, for as long as the like stands.
+  await tx.insertInto('acquaintances').values({ownerId, targetId, via: 'liked'}).execute();
   await settle(tx, deps, pair);
   if (matched) await announceMatch(tx, deps, pair);
   else if (!held && !theirs) await announceLike(tx, deps, pair);

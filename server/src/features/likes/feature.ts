@@ -1,14 +1,13 @@
 import {sql} from 'kysely';
-import {likesChanged} from '#contract/likes/endpoints';
 import type {Tx} from '../../services/database/database.ts';
-import {eitherWay} from '../../services/database/eitherWay.ts';
 import {on, type Deps} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
 import {stateOf} from '../members/index.ts';
 import {memberBlocked, revisionDecided} from '../signals.ts';
 import {forgetSpentLikes} from './allowance.ts';
+import {withdraw} from './choose.ts';
 import {waitingLikes} from './likesYou.ts';
-import {announceLike, OWNER_AND_TARGET, settle, type Pair} from './pair.ts';
+import {announceLike, findChoice, type Pair} from './pair.ts';
 
 /** Nobody could like back someone whom they could not see, so no match comes of this. */
 async function releaseHeldLikes(tx: Tx, deps: Deps, ownerId: string): Promise<void> {
@@ -27,17 +26,10 @@ async function releaseHeldLikes(tx: Tx, deps: Deps, ownerId: string): Promise<vo
 }
 
 /** Passes stay, so that blocking and unblocking someone does not put one back before them. */
-async function dropLikes(tx: Tx, deps: Deps, pair: Pair): Promise<void> {
-  const dropped = await tx
-    .deleteFrom('choices')
-    .where(eitherWay(OWNER_AND_TARGET, pair.ownerId, pair.targetId))
-    .where('kind', '=', 'like')
-    .returning(['targetId', 'waiting', 'matchedAt'])
-    .execute();
-  if (dropped.length === 0) return;
-  await settle(tx, deps, pair);
-  const sawIt = dropped.filter(like => like.waiting || like.matchedAt);
-  for (const {targetId} of sawIt) await deps.events.publish(tx, [targetId], likesChanged, {});
+async function dropLikes(tx: Tx, deps: Deps, {ownerId, targetId}: Pair): Promise<void> {
+  for (const pair of [{ownerId, targetId}, {ownerId: targetId, targetId: ownerId}]) {
+    if ((await findChoice(tx, pair))?.kind === 'like') await withdraw(tx, deps, pair);
+  }
 }
 
 export const feature: Feature = {

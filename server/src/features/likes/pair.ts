@@ -5,7 +5,7 @@ import {eitherWay} from '../../services/database/eitherWay.ts';
 import type {Deps} from '../../services/deps.ts';
 import {matchMade, notificationRequested} from '../signals.ts';
 
-export const OWNER_AND_TARGET = ['ownerId', 'targetId'] as const;
+const OWNER_AND_TARGET = ['ownerId', 'targetId'] as const;
 
 export interface Pair {
   ownerId: string;
@@ -21,9 +21,8 @@ export function findChoice(db: Db, {ownerId, targetId}: Pair) {
     .executeTakeFirst();
 }
 
-/** Works out what follows from the two members' choices: what waits, a match, who is revealed. */
+/** Works out what follows from the two members' choices: a like that waits, or a match. */
 export async function settle(tx: Tx, {clock}: Deps, {ownerId, targetId}: Pair): Promise<void> {
-  const ofPair = eitherWay(OWNER_AND_TARGET, ownerId, targetId);
   const reply = sql`(select reply.kind from choices reply
     where reply.owner_id = choices.target_id and reply.target_id = choices.owner_id)`;
   await tx
@@ -34,14 +33,9 @@ export async function settle(tx: Tx, {clock}: Deps, {ownerId, targetId}: Pair): 
       talking: sql`exists (select from conversation_sides
         where user_id = ${ownerId} and partner_id = ${targetId})`,
     })
-    .where(ofPair)
+    .where(eitherWay(OWNER_AND_TARGET, ownerId, targetId))
     .where('kind', '=', 'like')
     .execute();
-
-  // Whoever is liked can see the liker, even in incognito, for as long as the like stands.
-  await tx.deleteFrom('acquaintances').where(ofPair).where('via', '=', 'liked').execute();
-  await sql`insert into acquaintances (owner_id, target_id, via)
-    select owner_id, target_id, 'liked' from choices where ${ofPair} and kind = 'like'`.execute(tx);
 }
 
 export async function announceLike(tx: Tx, deps: Deps, {ownerId, targetId}: Pair): Promise<void> {
