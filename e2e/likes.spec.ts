@@ -21,7 +21,7 @@ test('Jan likes an answer, Ola likes him back, and their match waits until one w
 
   await button(his, 'Like this answer').click();
   await button(his, 'Send like').click();
-  await expect(his.getByText('Like sent')).toBeVisible();
+  await expect(his.getByText('Ola will see your like.')).toBeVisible();
 
   await button(hers, '1 person likes you').click();
   await expect(hers.getByText('Jan likes your answer')).toBeVisible();

@@ -25,7 +25,7 @@ async function match(member: Character, other: Character) {
 
 /**
  * Ola and Jan each have two likes to answer (liking back shows the celebration), a new match, a
- * like that is not returned and a pass. Piotr, whose trial is over, has a match that he cannot
+ * like that is not returned and a pass. Ewa, whose trial is over, has a match that she cannot
  * write to.
  */
 export const story: Story = async cast => {
@@ -39,6 +39,6 @@ export const story: Story = async cast => {
     await cast.hoursAgo(2, () => like(cast.extra(sought), member, atAnswer));
     await like(member, cast.extra(sought));
     await member.call(passMember, about(cast.extra(sought)));
-    if (sought === 'woman') await match(cast.piotr, partner);
+    if (sought === 'man') await match(cast.ewa, partner);
   }
 };
