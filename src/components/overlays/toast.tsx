@@ -11,6 +11,8 @@ const BASE_MS = 3_000;
 const BASE_MS_WITH_ACTION = 6_000;
 const MS_PER_CHARACTER = 50;
 const ABOVE_TAB_BAR = 88;
+/** An action must not land on a footer's buttons. */
+const ABOVE_FOOTER = 132;
 
 interface ToastAction {
   label: string;
@@ -25,6 +27,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactNode {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<{message: string; action?: ToastAction}>();
   const show = useCallback<ShowToast>((message, action) => setToast({message, action}), []);
+  const lift = toast?.action ? ABOVE_FOOTER : ABOVE_TAB_BAR;
   useAnnouncement(toast?.message);
 
   function act({onPress}: ToastAction) {
@@ -47,7 +50,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactNode {
       {children}
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <AboveKeyboard>
-          <View role="status" style={[styles.area, {marginBottom: insets.bottom + ABOVE_TAB_BAR}]}>
+          <View role="status" style={[styles.area, {marginBottom: insets.bottom + lift}]}>
             {toast && (
               <View style={styles.toast}>
                 <Text variant="label" color="background" style={styles.message}>
