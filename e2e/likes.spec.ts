@@ -50,6 +50,8 @@ test('a Premium member writes with a like', async ({world, openAs}) => {
   await button(page, 'Send like and message').click();
 
   await expect(page).toHaveURL(`/messages/${ola.id}`);
-  await expect.poll(() => conversationsOf(ola)).toMatchObject([{lastMessage: {text: 'Who taught you it?'}}]);
+  await expect
+    .poll(() => conversationsOf(ola))
+    .toMatchObject([{lastMessage: {text: 'Who taught you it?'}}]);
   expect((await ola.call(listLikes)).items).toMatchObject([{about: {value: 'honesty'}}]);
 });

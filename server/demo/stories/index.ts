@@ -12,4 +12,12 @@ import {story as social} from './social.ts';
 export const personaStories: Story[] = [billing];
 
 /** These also cast the members from around Kraków. */
-export const crowdStories: Story[] = [chat, dates, introductions, likes, moderation, profile, social];
+export const crowdStories: Story[] = [
+  chat,
+  dates,
+  introductions,
+  likes,
+  moderation,
+  profile,
+  social,
+];

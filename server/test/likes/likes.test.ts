@@ -2,7 +2,13 @@ import {expect, test} from 'vitest';
 import {deleteMe} from '#contract/account/endpoints';
 import {blockMember, unblockMember} from '#contract/blocks/endpoints';
 import {PROMPTS} from '#contract/catalogue/ids';
-import {getLikesSummary, listLikes, passMember, undoLike, undoPass} from '#contract/likes/endpoints';
+import {
+  getLikesSummary,
+  listLikes,
+  passMember,
+  undoLike,
+  undoPass,
+} from '#contract/likes/endpoints';
 import {getMember} from '#contract/members/endpoints';
 import {updateProfile} from '#contract/profile/endpoints';
 import {admirersOf, choiceOn, like, matchesOf} from '../support/likes.ts';
@@ -96,7 +102,11 @@ test('a like points at what is on the profile, and outlives it', async () => {
   expect(await pointedAt()).toEqual([{kind: 'value', value: 'family'}]);
   await like(jan, ola, {kind: 'photo', id: photo!.id});
   expect(await pointedAt()).toEqual([{kind: 'photo', photo}]);
-  await world.db.updateTable('photos').set({reviewStatus: 'rejected'}).where('id', '=', photo!.id).execute();
+  await world.db
+    .updateTable('photos')
+    .set({reviewStatus: 'rejected'})
+    .where('id', '=', photo!.id)
+    .execute();
   expect(await pointedAt()).toEqual([null]);
 
   await like(jan, ola, {kind: 'prompt', id: PROMPTS[0]});

@@ -1,4 +1,4 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Alert} from 'react-native';
 import {listFavourites} from '#contract/favourites/endpoints';
 import {likeMember, passMember, undoPass} from '#contract/likes/endpoints';
@@ -43,7 +43,7 @@ test('an incognito member is asked before a like leaves, and a refusal is shown'
   await waitFor(() => expect(alert).toHaveBeenCalled());
   const [title, , buttons] = alert.mock.lastCall!;
   expect([title, likes]).toEqual(['A like reveals you', []]);
-  buttons!.find(({text}) => text === 'Like and be seen')!.onPress!();
+  await act(() => buttons!.find(({text}) => text === 'Like and be seen')!.onPress!());
   expect(await screen.findByText(/^You can like 10 people/)).toBeOnTheScreen();
 });
 

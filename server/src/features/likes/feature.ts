@@ -27,7 +27,10 @@ async function releaseHeldLikes(tx: Tx, deps: Deps, ownerId: string): Promise<vo
 
 /** Passes stay, so that blocking and unblocking someone does not put one back before them. */
 async function dropLikes(tx: Tx, deps: Deps, {ownerId, targetId}: Pair): Promise<void> {
-  for (const pair of [{ownerId, targetId}, {ownerId: targetId, targetId: ownerId}]) {
+  for (const pair of [
+    {ownerId, targetId},
+    {ownerId: targetId, targetId: ownerId},
+  ]) {
     if ((await findChoice(tx, pair))?.kind === 'like') await withdraw(tx, deps, pair);
   }
 }
