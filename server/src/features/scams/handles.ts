@@ -13,10 +13,11 @@ const OTHER_APPS_IN_CYRILLIC = /телеграм|вайбер|в[ао](?:тс|ц
 const LABEL =
   /^(?:ig|fb|sc|snap|tg|gg|tt|yt|vk|tiktok|facebook|fejs|twitter|twitch|youtube|signal|telega|patreon|👻)$/u;
 /** These are also words, so they need both. */
-const WEAK_LABEL = /^(?:of|x|wa|dc|nick|login)$/;
+const WEAK_LABEL = /^(?:of|x|wa|dc|tele|nick|login)$/;
 
 const WORD_AND_NEXT =
   /((?<![a-z0-9$])[a-z0-9$]+|👻)(?=( ?[:@=>→➡👉–—-]{1,3} ?| ?(?<![a-z0-9$]))([a-z0-9_.#]{3,}))/gu;
+const DOTTED_INITIALS = /\b([a-z])\.([a-z])\.?(?=[ :])/g;
 const USER_NAME = /[a-z]{3}[_.#]?\d|[a-z0-9][_.][a-z0-9]/;
 const BARE_HANDLE = /(?:^|\s)@[a-z0-9_.]{3,}|[a-z]{3}_[a-z0-9]/;
 
@@ -31,7 +32,7 @@ function isLabelled([, word = '', joint = '', name = '']: string[]): boolean {
 export function givesHandle(text: string, plain: string): boolean {
   return (
     BARE_HANDLE.test(plain) ||
-    plain.matchAll(WORD_AND_NEXT).some(isLabelled) ||
+    plain.replace(DOTTED_INITIALS, '$1$2').matchAll(WORD_AND_NEXT).some(isLabelled) ||
     OTHER_APPS.test(plainWords(text)) ||
     OTHER_APPS_IN_CYRILLIC.test(undisguisedKeepingCyrillic(text))
   );
