@@ -37,3 +37,15 @@ export const memberParams = z.object({userId: id});
 
 /** A moment in UTC, as responses give it. */
 export const instant = z.iso.datetime();
+
+const timeZoneRule: Rule<string> = name => {
+  try {
+    new Intl.DateTimeFormat('en', {timeZone: name});
+    return null;
+  } catch {
+    return 'common:timeZoneUnknown';
+  }
+};
+
+/** An IANA zone, such as `Europe/London`. */
+export const timeZone = z.string().max(64).check(obeys(timeZoneRule)).default('Europe/Warsaw');

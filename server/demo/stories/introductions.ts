@@ -1,10 +1,11 @@
 import {setDealBreakers} from '#contract/dealBreakers/endpoints';
 import {saveSearch} from '#contract/discovery/savedSearches';
 import {listIntroductions} from '#contract/introductions/endpoints';
-import {makeIntroductions, recordAnswer} from '../../src/features/introductions/index.ts';
+import {makeIntroductions} from '../../src/features/introductions/index.ts';
+import {like, pairOf} from '../../src/features/likes/index.ts';
 import type {Story} from '../cast.ts';
 
-/** One of Ola's introductions and one of Jan's is already interested, so a tap can find a match. */
+/** One of Ola's introductions and one of Jan's has already liked them, so a tap can find a match. */
 export const story: Story = async cast => {
   const {deps, ola, jan, ewa, piotr} = cast;
   await ewa.call(setDealBreakers, {
@@ -24,8 +25,10 @@ export const story: Story = async cast => {
   await makeIntroductions.run(deps, {});
   const personaIds = [ola, jan, ewa, piotr].map(persona => persona.id);
   for (const persona of [ola, jan]) {
-    const {items} = await persona.call(listIntroductions);
+    const {items} = await persona.call(listIntroductions, {query: {}});
     const admirer = items.find(({member}) => !personaIds.includes(member.userId));
-    if (admirer) await recordAnswer(deps, admirer.member.userId, persona.id, 'interested');
+    if (!admirer) continue;
+    const pair = pairOf(admirer.member, {userId: persona.id});
+    await deps.db.transaction().execute(tx => like(tx, deps, pair));
   }
 };

@@ -5,6 +5,22 @@ interface DeliberateBreak {
   change: RegExp;
   /** What members gain, and what a client must do instead. */
   reason: string;
+  /** Brings the answers that the release saved into line with the change. */
+  amend?(answers): void;
 }
 
-export const DELIBERATE_BREAKS: DeliberateBreak[] = [];
+export const DELIBERATE_BREAKS: DeliberateBreak[] = [
+  {
+    release: '0.1.0',
+    change: /PUT \/introductions\/\{userId\}\/answer|GET \/introductions.*\.(answer|mutual) is gone/,
+    reason:
+      'An introduction is answered like any other member, so a yes is no longer lost at midnight. ' +
+      'Use PUT /likes/{userId}, PUT /passes/{userId} and GET /matches. The export has `likesAndPasses`.',
+    amend(answers) {
+      const data = answers['/api/me/export']['data.json'];
+      const matches = data.introductions.filter(({mutual}) => mutual);
+      data.likesAndPasses = matches.map(({memberId}) => ({userId: memberId, kind: 'like'}));
+      data.introductions = data.introductions.map(({day, memberId}) => ({day, memberId}));
+    },
+  },
+];

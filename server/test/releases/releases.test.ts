@@ -18,6 +18,7 @@ import {scratchFolder} from '../support/command.ts';
 import {connect, createPostgresDatabase} from '../support/databases.ts';
 import {drainJobs} from '../support/jobs.ts';
 import {scenarios} from '../support/stage.ts';
+import {DELIBERATE_BREAKS} from './deliberateBreaks.ts';
 import {answerAt} from './served.ts';
 
 const RELEASES = path.join(import.meta.dirname, '../../../test/releases');
@@ -71,6 +72,7 @@ test.each(versions)('what %s stored is served as it was, and can be added to', a
 
   const http = () => server.http;
   const {accessToken} = await createClient(http).call(refreshSession, {body: {refreshToken}});
+  for (const {release, amend} of DELIBERATE_BREAKS) if (release === version) amend?.(answers);
   // A later release may add fields, but not change or drop one.
   for (const [url, answer] of Object.entries(answers)) {
     expect(await answerAt(server.http, accessToken, url), url).toMatchObject(answer);

@@ -1,1 +1,1 @@
-export {Introductions} from './Introductions';
+export {useIntroductions} from './useIntroductions';

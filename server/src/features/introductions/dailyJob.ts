@@ -3,21 +3,11 @@ import {warsawDate} from '#contract/common/calendar';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {todayAt} from '../ranking/index.ts';
+import {introduce, loadCandidates} from './candidates.ts';
 import {pairUp} from './pairUp.ts';
-import {loadCandidates, planPools, ROUND_CELL_DEGREES, takePool} from './pools.ts';
+import {planPools, ROUNDS, takePool} from './pools.ts';
 
-const STEPS_PER_JOB = 25;
-
-async function introducePool(tx: Tx, userIds: string[], now: Date): Promise<void> {
-  const pairs = pairUp(await loadCandidates(tx, userIds, now), todayAt(now));
-  const [firsts, seconds] = [pairs.map(pair => pair[0]), pairs.map(pair => pair[1])];
-  // Someone may have left while the pool was being paired.
-  await sql`
-    insert into introductions (member_a, member_b, day)
-    select least(one, other), greatest(one, other), ${warsawDate(now)}
-    from unnest(${firsts}::uuid[], ${seconds}::uuid[]) pair (one, other)
-    where (select count(*) from profiles where user_id in (one, other)) = 2`.execute(tx);
-}
+const STEPS_PER_JOB = 8;
 
 /**
  * Pairs one pool or plans the next round, and tells whether there was anything to do. All progress
@@ -44,13 +34,13 @@ export async function takeStep(tx: Tx, now: Date): Promise<boolean> {
 
   const pool = await takePool(tx);
   if (pool) {
-    await introducePool(tx, pool, now);
+    const candidates = await loadCandidates(tx, pool, now);
+    await introduce(tx, await pairUp(candidates, todayAt(now)), now);
     return true;
   }
 
-  const cellDegrees = ROUND_CELL_DEGREES[progress.roundsPlanned];
-  if (cellDegrees === undefined) return false;
-  await planPools(tx, now, cellDegrees);
+  if (progress.roundsPlanned >= ROUNDS) return false;
+  await planPools(tx, now, progress.roundsPlanned);
   await tx
     .updateTable('introductionProgress')
     .set({roundsPlanned: progress.roundsPlanned + 1})

@@ -1,16 +1,22 @@
+import {on} from '../../services/deps.ts';
 import type {Feature} from '../../services/feature.ts';
-import {forgetAnswers} from './answers.ts';
+import {revisionDecided} from '../signals.ts';
 import {catchUpOnToday, makeIntroductions} from './dailyJob.ts';
-import {seenBy} from './introductions.ts';
+import {introductionsOf} from './introductions.ts';
+import {welcomeIfNew, welcomeNewcomer} from './welcome.ts';
 
 export const feature: Feature = {
-  jobs: [makeIntroductions, forgetAnswers],
+  jobs: [makeIntroductions, welcomeNewcomer],
   start: catchUpOnToday,
+  reactions: [
+    on(revisionDecided, async (tx, deps, {userId, approved}) => {
+      if (approved) await welcomeIfNew(tx, deps, userId);
+    }),
+  ],
 
   async exportData({db}, userId) {
-    const introductions = await seenBy(db, userId)
-      .select(['day', 'memberId', 'answer', 'mutual'])
-      // In the order of storage, a row would move when the other member answers.
+    const introductions = await introductionsOf(db, userId)
+      .select(['day', 'memberId'])
       .orderBy('day')
       .orderBy('memberId')
       .execute();

@@ -1,3 +1,2 @@
-export {recordAnswer} from './answers.ts';
 export {makeIntroductions} from './dailyJob.ts';
 export {loadIntroductions} from './introductions.ts';

@@ -1,48 +1,53 @@
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import {DAY_MS, warsawDate} from '#contract/common/calendar';
 import {INTRODUCTIONS_PER_DAY} from '#contract/introductions/endpoints';
-import {later} from '../../services/clock.ts';
 import type {Tx} from '../../services/database/database.ts';
-import {isListed, loadListings, withIds} from '../ranking/index.ts';
-import type {Candidate} from './pairUp.ts';
+import {takesPart} from './candidates.ts';
 
 /** Members are paired within pools of at most this many, which keeps the whole job linear. */
-const POOL_SIZE = 1000;
+const POOL_SIZE = 10_000;
 
-/** Each round pools those who still have room, over map cells of this many degrees. */
-export const ROUND_CELL_DEGREES = [0.5, 2, 360];
+/** Each round pools those who still have room. They are fewer, so a pool reaches farther. */
+export const ROUNDS = 3;
 
 const AGE_SHUFFLE_DAYS = 3000;
-const AWAY_MS = 30 * DAY_MS;
-
-/** For a query with `users` and `profiles` in scope. */
-export function takesPart(now: Date): RawBuilder<boolean> {
-  return sql`${isListed} and not incognito and last_active_at > ${later(now, -AWAY_MS)}`;
-}
+/** The length of a degree of longitude in Poland, in degrees of latitude. */
+const NARROWING = 0.6;
 
 /**
- * Lines members up by map cell and then roughly by age, and cuts the line into pools. The ages are
- * shuffled afresh each day, so that a member meets a different pool.
+ * Cuts the map into strips and each strip into pools of equal size; a town too large for one is cut
+ * roughly by age. The strips turn with every day and round, so no border parts neighbours for long.
  */
-export async function planPools(tx: Tx, now: Date, cellDegrees: number): Promise<void> {
+export async function planPools(tx: Tx, now: Date, round: number): Promise<void> {
   const day = warsawDate(now);
+  const angle = Date.parse(day) / DAY_MS + round;
+  const towards = (radians: number) =>
+    sql`lat * ${Math.cos(radians)} + lng * ${Math.sin(radians) * NARROWING}`;
   await sql`
     with sated as (
       select member_id from introductions, unnest(array[member_a, member_b]) member_id
       where day = ${day} group by member_id having count(*) >= ${INTRODUCTIONS_PER_DAY}
-    ), line as (
-      select users.id, row_number() over (order by
-        floor((lat + 90) / ${cellDegrees}), floor((lng + 180) / ${cellDegrees}),
-        birth_date + abs(hashtext(users.id::text || ${`${day} ${cellDegrees}`}) % ${AGE_SHUFFLE_DAYS})
-      ) - 1 as place
+    ), waiting as (
+      select users.id, ${towards(angle)} as across, ${towards(angle + Math.PI / 2)} as along,
+        birth_date + abs(hashtext(users.id::text || ${`${day} ${round}`}) % ${AGE_SHUFFLE_DAYS}) as born
       from profiles
       join users on users.id = profiles.user_id
       join profile_revisions on profile_revisions.id = profiles.approved_revision_id
       where ${takesPart(now)}
         and not exists (select from sated where member_id = users.id)
+    ), plan as (
+      select strips::int, ceil(pools / strips)::int as pools_in_strip
+      from (select greatest(1, count(*)::float8 / ${POOL_SIZE}) as pools from waiting) needed,
+        round(sqrt(pools)) strips
+    ), in_strips as (
+      select *, ntile(strips) over (order by across, born) as strip from waiting, plan
+    ), in_pools as (
+      select id, strip * pools_in_strip
+        + ntile(pools_in_strip) over (partition by strip order by along, born) as number
+      from in_strips
     )
     insert into introduction_pools (number, member_ids)
-    select place / ${POOL_SIZE}, array_agg(id) from line group by 1`.execute(tx);
+    select number, array_agg(id) from in_pools group by number`.execute(tx);
 }
 
 /** Removes a pool from those that are left, and returns its members. */
@@ -57,32 +62,4 @@ export async function takePool(tx: Tx): Promise<string[] | undefined> {
     .returning('memberIds')
     .executeTakeFirst();
   return pool?.memberIds;
-}
-
-interface History {
-  id: string;
-  lastActiveAt: Date;
-  introducedToday: number;
-  ruledOut: string[];
-}
-
-export async function loadCandidates(tx: Tx, userIds: string[], now: Date): Promise<Candidate[]> {
-  const members = await loadListings(tx, sql`${withIds(userIds)} and not incognito`);
-  const day = warsawDate(now);
-  const {rows} = await sql<History>`
-    select id, last_active_at,
-      (select count(*) from introductions where member_a = id and day = ${day})
-        + (select count(*) from introductions where member_b = id and day = ${day}) as introduced_today,
-      array(
-        select member_b from introductions where member_a = id union all
-        select target_id from blocks where owner_id = id union all
-        select target_id from acquaintances where owner_id = id) as ruled_out
-    from users where id = any(${userIds})`.execute(tx);
-  const histories = new Map(rows.map(row => [row.id, row]));
-
-  return members.map(member => {
-    const {lastActiveAt, introducedToday, ruledOut} = histories.get(member.userId)!;
-    const idleDays = Math.max(0, now.getTime() - lastActiveAt.getTime()) / DAY_MS;
-    return {member, idleDays, introducedToday, ruledOut};
-  });
 }

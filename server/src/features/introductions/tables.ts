@@ -1,4 +1,4 @@
-import type {IntroductionAnswer} from '#contract/introductions/endpoints';
+export {};
 
 declare module '../../services/database/database.ts' {
   interface Tables {
@@ -7,11 +7,11 @@ declare module '../../services/database/database.ts' {
       memberA: string;
       memberB: string;
       day: string;
-      answerA: IntroductionAnswer | null;
-      answerB: IntroductionAnswer | null;
+      /** When it was made for a newcomer. Each of the two has it on their own date of that moment. */
+      welcomedAt: Date | null;
     };
 
-    /** One row, which is also the daily job's lock. */
+    /** One row, which is also the lock for making introductions. */
     introductionProgress: {day: string; roundsPlanned: number};
 
     /** What is left to do in the current round. */
