@@ -356,17 +356,13 @@ CREATE TABLE introductions (
   member_a uuid NOT NULL,
   member_b uuid NOT NULL,
   day date NOT NULL,
-  answer_a text,
-  answer_b text,
+  welcomed_at timestamp with time zone,
   PRIMARY KEY (member_a, member_b),
   FOREIGN KEY (member_a) REFERENCES users(id) ON DELETE CASCADE,
   FOREIGN KEY (member_b) REFERENCES users(id) ON DELETE CASCADE,
-  CHECK (answer_a = ANY (ARRAY['interested'::text, 'not_for_me'::text])),
-  CHECK (answer_b = ANY (ARRAY['interested'::text, 'not_for_me'::text])),
   CHECK (member_a < member_b)
 );
 CREATE INDEX introductions_day_idx ON introductions USING btree (day);
-CREATE INDEX introductions_day_idx1 ON introductions USING btree (day) WHERE answer_a IS NOT NULL OR answer_b IS NOT NULL;
 CREATE INDEX introductions_member_a_day_idx ON introductions USING btree (member_a, day);
 CREATE INDEX introductions_member_b_day_idx ON introductions USING btree (member_b, day);
 CREATE TRIGGER present_member_a AFTER INSERT OR UPDATE OF member_a ON introductions FOR EACH ROW WHEN (has_left(new.member_a)) EXECUTE FUNCTION refuse_late_write();

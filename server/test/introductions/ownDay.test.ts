@@ -27,7 +27,7 @@ test('introductions last until the member’s own midnight', async () => {
     world.clock.set(midnight);
     expect(await namesFor(ola, timeZone)).toEqual([]);
   }
-  await expect(namesFor(ola, 'Mars/Olympus')).rejects.toMatchObject({code: 'validation'});
+  await expect(namesFor(ola, 'Mars/Olympus')).rejects.toMatchObject({code: 'invalid_input'});
 });
 
 test('a newcomer is introduced on approval, though everyone has had their three', async () => {
@@ -35,7 +35,7 @@ test('a newcomer is introduced on approval, though everyone has had their three'
   const men = [];
   for (const name of ['Adam', 'Igor', 'Jan']) {
     men.push(await man(world, name));
-    await world.approvedMember('Earlier');
+    await world.approvedMember('Earlier', {seekingGender: ['man']});
   }
   await world.run(makeIntroductions);
   const adamsEvents = await world.eventsOf(men[0]);

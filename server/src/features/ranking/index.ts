@@ -11,3 +11,4 @@ export type {Listing} from './memory/listing.ts';
 export type {AcquaintedViewer, Viewer} from './memory/viewer.ts';
 export type {Criteria} from './memory/criteria.ts';
 export {forEachFittingPair} from './pairs.ts';
+export {meetingCriteria} from './meetingCriteria.ts';
