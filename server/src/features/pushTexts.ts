@@ -16,7 +16,6 @@ export const PUSH_TEXTS = [
   'server/discovery:alertMail.news',
   'server/friends:requested',
   'server/friends:accepted',
-  'server/introductions:mutualNews',
   'server/likes:like',
   'server/likes:match',
   'server/moderation:decideProfile.profileApproved',
