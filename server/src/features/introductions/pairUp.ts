@@ -18,7 +18,7 @@ interface Option {
   appeal: number;
 }
 
-const KM_PER_POINT = 7.5;
+const KM_PER_POINT = 6;
 const FARTHEST_KM = 300;
 const IDLE_DAYS_PER_POINT = 5;
 /** Only each member's best options are weighed against everyone else's. */
