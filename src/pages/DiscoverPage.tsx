@@ -3,7 +3,7 @@ import {useProfile} from '../features/auth';
 import {PremiumStatus, usePremiumSummary} from '../features/billing';
 import {DealBreakersOffer} from '../features/dealBreakers';
 import {Discover, PausedBanner} from '../features/discovery';
-import {Introductions} from '../features/introductions';
+import {useIntroductions} from '../features/introductions';
 import {LikesYouEntry, WithChoices} from '../features/likes';
 import {MatchCelebration} from '../features/matches';
 import {ConsentBanner, LifePlansInvitation, ReviewBanner} from '../features/profile';
@@ -11,6 +11,7 @@ import {ConsentBanner, LifePlansInvitation, ReviewBanner} from '../features/prof
 export default function DiscoverPage(): ReactNode {
   const {seekingGender, reviewStatus, photos, paused} = useProfile();
   const premium = usePremiumSummary().kind;
+  const introductions = useIntroductions();
   const underReview = reviewStatus === 'pending_review';
   const rejected = [{reviewStatus}, ...photos].some(part => part.reviewStatus === 'rejected');
   // Only the weightiest stands above the first card, beside the review and the trial.
@@ -25,6 +26,7 @@ export default function DiscoverPage(): ReactNode {
   return (
     <WithChoices>
       <Discover
+        featured={introductions}
         aside={
           <>
             {later}
@@ -37,7 +39,6 @@ export default function DiscoverPage(): ReactNode {
         {underReview && <ReviewBanner />}
         {premium === 'trial' && <PremiumStatus />}
         {leading}
-        <Introductions />
       </Discover>
       <MatchCelebration />
     </WithChoices>

@@ -8,7 +8,6 @@ import demo from './demo.json' with {type: 'json'};
 import discovery from './discovery.json' with {type: 'json'};
 import friends from './friends.json' with {type: 'json'};
 import http from './http.json' with {type: 'json'};
-import introductions from './introductions.json' with {type: 'json'};
 import legal from './legal.json' with {type: 'json'};
 import likes from './likes.json' with {type: 'json'};
 import moderation from './moderation.json' with {type: 'json'};
@@ -29,7 +28,6 @@ export default {
   'server/discovery': discovery,
   'server/friends': friends,
   'server/http': http,
-  'server/introductions': introductions,
   'server/legal': legal,
   'server/likes': likes,
   'server/moderation': moderation,

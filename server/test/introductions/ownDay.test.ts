@@ -35,7 +35,7 @@ test('a newcomer is introduced on approval, though everyone has had their three'
   const men = [];
   for (const name of ['Adam', 'Igor', 'Jan']) {
     men.push(await man(world, name));
-    await world.approvedMember('Earlier', {seekingGender: ['man']});
+    await world.approvedMember('Earlier', {gender: 'woman', seekingGender: ['man']});
   }
   await world.run(makeIntroductions);
   const adamsEvents = await world.eventsOf(men[0]);

@@ -12,7 +12,8 @@ interface DeliberateBreak {
 export const DELIBERATE_BREAKS: DeliberateBreak[] = [
   {
     release: '0.1.0',
-    change: /PUT \/introductions\/\{userId\}\/answer|GET \/introductions.*\.(answer|mutual) is gone/,
+    change:
+      /PUT \/introductions\/\{userId\}\/answer|GET \/introductions.*\.(answer|mutual) is gone/,
     reason:
       'An introduction is answered like any other member, so a yes is no longer lost at midnight. ' +
       'Use PUT /likes/{userId}, PUT /passes/{userId} and GET /matches. The export has `likesAndPasses`.',

@@ -6,3 +6,4 @@ export {Search} from './search/Search';
 export {useFilterWording} from './search/wording';
 export {Answered} from './discover/Answered';
 export {PausedBanner} from './discover/PausedBanner';
+export type {FeaturedCard} from './discover/MemberList';

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import type {Value} from '#contract/catalogue/ids';
 import {calendarOf, DAY_MS} from '#contract/common/calendar';
 import {discover} from '#contract/discovery/endpoints';
-import {listIntroductions} from '#contract/introductions/endpoints';
+import {listIntroductions, type Reason} from '#contract/introductions/endpoints';
 import {serverNow} from '../../services/clock';
 import {serve} from '../../../test/support/api';
 import {cardOf} from '../../../test/support/fixtures';
@@ -11,7 +12,9 @@ const {timeZone} = new Intl.DateTimeFormat().resolvedOptions();
 const daysAgo = (days: number) => calendarOf(timeZone)(new Date(+serverNow() - days * DAY_MS));
 const NOTHING = {goal: null, wantChildren: false, interests: [], sameTown: false};
 
-async function openWith({reason = {}, day = daysAgo(0), sharedValues = []}) {
+type Facts = Partial<{reason: Partial<Reason>; day: string; sharedValues: Value[]}>;
+
+async function openWith({reason = {}, day = daysAgo(0), sharedValues = []}: Facts) {
   const jan = cardOf({sharedValues});
   const marek = cardOf({displayName: 'Marek', userId: 'marek'});
   serve(discover, {items: [marek, jan], nextCursor: null, empty: null});
@@ -41,7 +44,7 @@ test('yesterday’s introduction is an ordinary card', async () => {
   expect(names()).toEqual([expect.stringMatching(/^Marek/), expect.stringMatching(/^Jan/)]);
 });
 
-test.each([
+test.each<[string, Facts]>([
   [
     'You are both hoping for marriage. You both want children.',
     {reason: {goal: 'marriage', wantChildren: true, sameTown: true}},

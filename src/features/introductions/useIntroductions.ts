@@ -1,21 +1,15 @@
 import {useMemo} from 'react';
 import {calendarOf, MINUTE_MS} from '#contract/common/calendar';
 import {listIntroductions} from '#contract/introductions/endpoints';
-import type {MemberCard} from '#contract/members/views';
 import {useNow, useQuery, useTexts} from '../../hooks';
+import type {FeaturedCard} from '../discovery';
 import {useReason} from './useReason';
 
 // No event announces a new day's introductions.
 const READING = {keep: 1, pollMs: 10 * MINUTE_MS};
 
-interface Introduced {
-  card: MemberCard;
-  label: string;
-  note: string;
-}
-
 /** Today's by the device's calendar, so a copy kept for offline use ends at midnight too. */
-export function useIntroductions(): Introduced[] {
+export function useIntroductions(): FeaturedCard[] {
   const t = useTexts('introductions');
   const reasonFor = useReason();
   const {timeZone} = new Intl.DateTimeFormat().resolvedOptions();
