@@ -1,29 +1,28 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
-import {listMatches, markMatchSeen, type Match} from '#contract/matches/endpoints';
+import {markMatchSeen, type Match} from '#contract/matches/endpoints';
 import {Sheet} from '../../components';
-import {useList, useTexts} from '../../hooks';
+import {useTexts} from '../../hooks';
 import {call} from '../../services/http';
 import {MatchActions, MatchSummary} from './MatchSummary';
+import {unseenMatches} from './unseenMatches';
 
 /** Notes on the server, for all of the member's devices, that this match has been shown. */
 export function useMarkSeen(userId: string | undefined): void {
   useEffect(() => {
-    if (userId) void call(markMatchSeen, {params: {userId}});
+    if (!userId) return;
+    unseenMatches.actions.shown(userId);
+    void call(markMatchSeen, {params: {userId}});
   }, [userId]);
 }
 
 function Celebration() {
   const t = useTexts('matches');
-  const {items, isFetching} = useList(listMatches, {query: {only: 'unseen'}});
+  const next = unseenMatches.useValue(({matches, shownIds}) =>
+    matches.find(({userId}) => !shownIds.includes(userId)),
+  );
   const [shown, setShown] = useState<Match>();
-  const [celebrated, setCelebrated] = useState<string[]>([]);
-  // A cached answer may be older than a celebration on another screen.
-  const next = isFetching ? undefined : items?.find(({userId}) => !celebrated.includes(userId));
-  if (next && !shown) {
-    setShown(next);
-    setCelebrated([...celebrated, next.userId]);
-  }
+  if (next && !shown) setShown(next);
   useMarkSeen(shown?.userId);
 
   if (!shown) return null;

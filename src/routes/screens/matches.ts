@@ -1,3 +1,4 @@
+import {UnseenMatchesWatch} from '../../features/matches';
 import type {Area} from '../area';
 
 declare module '../../hooks/useNavigate' {
@@ -14,4 +15,5 @@ export const matches: Area = {
       page: () => import('../../pages/MatchPage'),
     },
   },
+  background: [{access: 'member', component: UnseenMatchesWatch}],
 };

@@ -4,7 +4,3 @@ import {choiceOf, type Id} from '../members/index.ts';
 export function isMatch(oneId: Id, otherId: Id): RawBuilder<boolean> {
   return sql`(${choiceOf(oneId, otherId)} is not distinct from 'matched')`;
 }
-
-export function hasAnswered(ownerId: Id, targetId: Id): RawBuilder<boolean> {
-  return sql`(${choiceOf(ownerId, targetId)} is not null)`;
-}
