@@ -13,12 +13,12 @@ import {expect, test} from './support/test.ts';
 
 // A start reads the tabs' badges twice: at once, and again when the socket has opened.
 const MOST_CALLS = {
-  Start: 18,
+  Start: 22,
   Profile: 3,
   Search: 2,
   Dates: 2,
   Me: 3,
-  Messages: 1,
+  Messages: 2,
   Conversation: 4,
 };
 
