@@ -168,17 +168,35 @@ CREATE TABLE conversations (
   read_seq_b integer NOT NULL DEFAULT 0,
   unread_a integer NOT NULL DEFAULT 0,
   unread_b integer NOT NULL DEFAULT 0,
+  requested_of uuid,
+  request_entries smallint NOT NULL DEFAULT 0,
+  archived_a boolean NOT NULL DEFAULT false,
+  archived_b boolean NOT NULL DEFAULT false,
+  muted_a boolean NOT NULL DEFAULT false,
+  muted_b boolean NOT NULL DEFAULT false,
   UNIQUE (member_a, member_b),
   PRIMARY KEY (id),
   FOREIGN KEY (member_a) REFERENCES users(id) DEFERRABLE INITIALLY DEFERRED,
   FOREIGN KEY (member_b) REFERENCES users(id) DEFERRABLE INITIALLY DEFERRED,
   CHECK (member_a < member_b)
 );
-CREATE INDEX conversations_member_a_idx ON conversations USING btree (member_a) WHERE unread_a > 0;
+CREATE INDEX conversations_folder_a ON conversations USING btree (member_a, (
+CASE
+    WHEN archived_a THEN 'archive'::text
+    WHEN requested_of = member_a THEN 'requests'::text
+    ELSE 'inbox'::text
+END), last_message_at, id);
+CREATE INDEX conversations_folder_b ON conversations USING btree (member_b, (
+CASE
+    WHEN archived_b THEN 'archive'::text
+    WHEN requested_of = member_b THEN 'requests'::text
+    ELSE 'inbox'::text
+END), last_message_at, id);
 CREATE INDEX conversations_member_a_last_message_at_id_idx ON conversations USING btree (member_a, last_message_at, id);
-CREATE INDEX conversations_member_b_idx ON conversations USING btree (member_b) WHERE unread_b > 0;
 CREATE INDEX conversations_member_b_last_message_at_id_idx ON conversations USING btree (member_b, last_message_at, id);
 CREATE INDEX conversations_started_by_started_at_idx ON conversations USING btree (started_by, started_at);
+CREATE INDEX conversations_unread_a ON conversations USING btree (member_a) WHERE unread_a > 0 AND NOT archived_a AND NOT muted_a;
+CREATE INDEX conversations_unread_b ON conversations USING btree (member_b) WHERE unread_b > 0 AND NOT archived_b AND NOT muted_b;
 CREATE TRIGGER match_talking AFTER INSERT ON conversations FOR EACH ROW EXECUTE FUNCTION note_match_talking();
 
 CREATE TABLE date_safety (
@@ -215,6 +233,7 @@ CREATE TABLE dates (
   warning text,
   settled_at timestamp with time zone,
   suspended_role text,
+  folded boolean NOT NULL DEFAULT false,
   PRIMARY KEY (id),
   FOREIGN KEY (conversation_id) REFERENCES conversations(id) ON DELETE CASCADE,
   FOREIGN KEY (proposer_id) REFERENCES users(id) DEFERRABLE INITIALLY DEFERRED,
@@ -389,11 +408,13 @@ CREATE TABLE messages (
   warning text,
   sent_at timestamp with time zone NOT NULL,
   read_at timestamp with time zone,
+  folded boolean NOT NULL DEFAULT false,
   UNIQUE (sender_id, client_id),
   PRIMARY KEY (conversation_id, seq),
   FOREIGN KEY (conversation_id) REFERENCES conversations(id) ON DELETE CASCADE,
   CHECK ((text IS NOT NULL) = (kind = 'text'::text) AND (date_id IS NOT NULL) = (kind ~~ 'date%'::text)) NOT VALID
 );
+CREATE INDEX messages_sender_id_sent_at_idx ON messages USING btree (sender_id, sent_at);
 
 CREATE TABLE notices (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
@@ -654,6 +675,16 @@ CREATE TABLE reports (
 CREATE INDEX reports_case_id_idx ON reports USING btree (case_id);
 CREATE TRIGGER present_reporter_id AFTER INSERT OR UPDATE OF reporter_id ON reports FOR EACH ROW WHEN (has_left(new.reporter_id)) EXECUTE FUNCTION refuse_late_write();
 
+CREATE TABLE request_settings (
+  user_id uuid NOT NULL,
+  first_contact text NOT NULL DEFAULT 'anyone'::text,
+  hidden_words text[] NOT NULL DEFAULT '{}'::text[],
+  PRIMARY KEY (user_id),
+  FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE,
+  CHECK (first_contact = ANY (ARRAY['anyone'::text, 'verified_only'::text, 'matches_only'::text]))
+);
+CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON request_settings FOR EACH ROW WHEN (has_left(new.user_id)) EXECUTE FUNCTION refuse_late_write();
+
 CREATE TABLE saved_searches (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   number bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
@@ -797,8 +828,20 @@ CREATE VIEW conversation_sides AS
     conversations.last_seq,
     conversations.last_message_at,
     conversations.read_seq_a AS read_seq,
-    conversations.read_seq_b AS partner_read_seq,
-    conversations.unread_a AS unread
+        CASE
+            WHEN conversations.requested_of = conversations.member_b THEN 0
+            ELSE conversations.read_seq_b
+        END AS partner_read_seq,
+    conversations.unread_a AS unread,
+    conversations.requested_of,
+    conversations.request_entries,
+    conversations.archived_a AS archived,
+    conversations.muted_a AS muted,
+        CASE
+            WHEN conversations.archived_a THEN 'archive'::text
+            WHEN conversations.requested_of = conversations.member_a THEN 'requests'::text
+            ELSE 'inbox'::text
+        END AS folder
    FROM conversations
 UNION ALL
  SELECT conversations.id,
@@ -808,8 +851,20 @@ UNION ALL
     conversations.last_seq,
     conversations.last_message_at,
     conversations.read_seq_b AS read_seq,
-    conversations.read_seq_a AS partner_read_seq,
-    conversations.unread_b AS unread
+        CASE
+            WHEN conversations.requested_of = conversations.member_a THEN 0
+            ELSE conversations.read_seq_a
+        END AS partner_read_seq,
+    conversations.unread_b AS unread,
+    conversations.requested_of,
+    conversations.request_entries,
+    conversations.archived_b AS archived,
+    conversations.muted_b AS muted,
+        CASE
+            WHEN conversations.archived_b THEN 'archive'::text
+            WHEN conversations.requested_of = conversations.member_b THEN 'requests'::text
+            ELSE 'inbox'::text
+        END AS folder
    FROM conversations;
 
 CREATE OR REPLACE FUNCTION public.guard_audit_entry()

@@ -3,7 +3,7 @@ import {markRead} from '#contract/chat/endpoints';
 import {MESSAGES_PER_PAGE, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import {blockMember} from '#contract/blocks/endpoints';
 import {TencentStandIn} from '../server/test/stand-ins/tencent.ts';
-import {conversationsOf, historyOf, say} from '../server/test/support/chat.ts';
+import {conversationsOf, historyOf, pairUp, say} from '../server/test/support/chat.ts';
 import {button} from './support/screens.ts';
 import {bridgeToTencent, TENCENT_SDK_FILE} from './support/tencent.ts';
 import {expect, expectAccessible, signIn, test} from './support/test.ts';
@@ -32,8 +32,10 @@ async function helloArrives(olas: Page, jans: Page) {
 
   await expect(jans.getByRole('tab', {name: /^Messages, 1 /})).toBeVisible();
   await expect(olas.getByText(/ · Sent$/)).toBeVisible();
-  await button(jans, /^New member, under review .*Hello Your turn 1 unread message$/).click();
+  await button(jans, /^New member, under review .*1 unread message Hello$/).click();
   await expect(bubble(jans, 'Hello')).toBeVisible();
+  await expect(olas.getByText(/ · Sent$/), 'a request is read unseen').toBeVisible();
+  await button(jans, 'Accept').click();
   await expect(olas.getByText(/ · Read$/)).toBeVisible();
 
   await composer(jans).fill('Hello to you');
@@ -141,8 +143,10 @@ test('older messages load on scrolling, and what arrives meanwhile stays unread'
   const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
   const count = MESSAGES_PER_PAGE + MOST_MESSAGES_PER_PAGE + 10;
   world.clock.advance({days: -1});
-  for (let line = 1; line <= count; line++)
+  for (let line = 1; line <= count; line++) {
     await (line % 3 ? say(jan, ola, `Line ${line}`) : say(ola, jan, `Line ${line}`));
+    world.clock.advance({seconds: 1});
+  }
   world.clock.advance({days: 1});
   const [conversation] = await conversationsOf(ola);
   await ola.call(markRead, {params: {id: conversation!.id}, body: {seq: count - 5}});
@@ -178,6 +182,7 @@ test('older messages load on scrolling, and what arrives meanwhile stays unread'
 
 test('a window that holds more than a page of messages is filled', async ({world, openAs}) => {
   const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  await pairUp(ola, jan);
   for (let line = 1; line <= MESSAGES_PER_PAGE + 5; line++) await say(jan, ola, `Line ${line}`);
   const page = await openAs(ola, {
     path: `/messages/${jan.id}`,

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import {whenUnknown} from '../common/unknown.ts';
 import {instant} from '../common/schemas.ts';
-import {memberRef} from '../members/views.ts';
+import {memberCard, memberRef} from '../members/views.ts';
+import {CONTACT_LIMITS} from '../requests/rules.ts';
 import {SCAM_WARNINGS} from '../scams/kinds.ts';
 import {BASIC_KINDS, messageContent} from './content.ts';
 
@@ -21,6 +22,8 @@ export const messageView = z.object({
   dateId: z.string().nullable(),
   /** Only the recipient receives it. */
   warning: z.enum(SCAM_WARNINGS).nullable(),
+  /** Part of a request that may offend, to be hidden until asked for. Only the recipient receives it. */
+  folded: z.boolean().optional(),
   sentAt: instant,
   readAt: instant.nullable(),
 });
@@ -44,6 +47,15 @@ export const conversationView = z.object({
   /** How far each side has read. */
   readSeq: z.number(),
   partnerReadSeq: z.number(),
+  /** For both members, until its recipient replies or accepts. */
+  isRequest: z.boolean().optional(),
+  /** Only for a request's sender: how many more entries they can write. */
+  entriesLeft: z.number().nullish(),
+  /** Only for a request's recipient, and only of a sender who can be seen. */
+  sender: memberCard.nullish(),
+  /** The caller's own side, which the partner never sees. */
+  archived: z.boolean().optional(),
+  muted: z.boolean().optional(),
 });
 export type Conversation = z.infer<typeof conversationView>;
 
@@ -54,6 +66,8 @@ export const threadView = z.object({
   conversation: conversationView.nullable(),
   /** False while the partner can read but not answer. Null when they cannot be reached at all. */
   partnerCanReply: z.boolean().nullable(),
+  /** The partner's limit on first contact, if it stops the caller from writing first. */
+  contactLimit: z.enum(CONTACT_LIMITS).nullish(),
 });
 export type ThreadView = z.infer<typeof threadView>;
 

@@ -21,6 +21,9 @@ export const SUBJECTS = [
   'favourites',
   'friends',
   'dates',
+  /** Which conversations are requests, and which are archived. */
+  'requests',
+  'requestSettings',
   /** The list of items that wait for a moderator. */
   'queue',
   /** A member's record, as moderators see it. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {coinErrors} from '../billing/errors.ts';
-import {writingErrors} from '../chat/endpoints.ts';
+import {askIfOffensive, writingErrors} from '../chat/endpoints.ts';
 import {endpoint, pageOf, pageQuery} from '../common/endpoint.ts';
 import {commonErrors} from '../common/errors.ts';
 import {serverEvent} from '../common/event.ts';
@@ -31,6 +31,7 @@ export const proposeDate = endpoint({
     highlighted: z.boolean().optional(),
     /** The recipient's open proposal, which this one closes as `countered`. */
     counterTo: id.optional(),
+    askIfOffensive,
   }),
   response: dateView,
   errors: [...writingErrors, ...answerErrors, dateErrors.date_open, coinErrors.insufficient_coins],

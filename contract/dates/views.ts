@@ -28,6 +28,8 @@ export const dateView = z.object({
   note: z.string().nullable(),
   /** About the place or the note. Only the recipient receives it. */
   warning: z.enum(SCAM_WARNINGS).optional(),
+  /** The place or the note may offend. Only the recipient receives it. */
+  folded: z.boolean().optional(),
   highlighted: z.boolean(),
   /** Null until the date is accepted; a later cancellation leaves it in place. */
   safety: dateSafety.nullable(),

@@ -87,6 +87,7 @@ export async function gatherLongest(world: World) {
     await world.approvedMember(named('Olek'), LONGEST),
   ];
   await admirer.call(likeMember, liking);
+  await say(admirer, member, 'Ty idiotko');
   await match.call(likeMember, liking);
   await member.call(likeMember, {params: {userId: match.id}, body: {}});
   await member.call(markMatchSeen, {params: {userId: match.id}});

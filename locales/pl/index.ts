@@ -36,6 +36,7 @@ import profileForm from './profileForm.json' with {type: 'json'};
 import publicPages from './publicPages.json' with {type: 'json'};
 import purchases from './purchases.json' with {type: 'json'};
 import reports from './reports.json' with {type: 'json'};
+import requests from './requests.json' with {type: 'json'};
 import scams from './scams.json' with {type: 'json'};
 import search from './search.json' with {type: 'json'};
 import settings from './settings.json' with {type: 'json'};
@@ -84,6 +85,7 @@ export default {
   publicPages,
   purchases,
   reports,
+  requests,
   scams,
   search,
   settings,

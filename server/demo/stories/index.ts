@@ -6,6 +6,7 @@ import {story as introductions} from './introductions.ts';
 import {story as likes} from './likes.ts';
 import {story as moderation} from './moderation.ts';
 import {story as profile} from './profile.ts';
+import {story as requests} from './requests.ts';
 import {story as social} from './social.ts';
 
 /** These need only the one-tap members. */
@@ -19,5 +20,6 @@ export const crowdStories: Story[] = [
   likes,
   moderation,
   profile,
+  requests,
   social,
 ];

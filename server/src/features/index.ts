@@ -21,6 +21,7 @@ import {feature as profile} from './profile/feature.ts';
 import {feature as publicPages} from './publicPages/feature.ts';
 import {feature as ranking} from './ranking/feature.ts';
 import {feature as reports} from './reports/feature.ts';
+import {feature as requests} from './requests/feature.ts';
 import {feature as sanctions} from './sanctions/feature.ts';
 import {feature as socket} from './socket/feature.ts';
 import {feature as users} from './users/feature.ts';
@@ -51,6 +52,7 @@ export const features: Feature[] = [
   publicPages,
   ranking,
   reports,
+  requests,
   sanctions,
   discovery,
   socket,

@@ -40,6 +40,14 @@ export const memberBlocked: Signal<{ownerId: string; targetId: string}> = {name:
 /** The second of two likes was given. Both members are locked. */
 export const matchMade: Signal<{userIds: [string, string]}> = {name: 'match.made'};
 
+/** A request to be friends was accepted. Both members are locked. */
+export const friendshipMade: Signal<{userIds: [string, string]}> = {name: 'friendship.made'};
+
+/** A pass was given or taken back. Both members are locked, and the target must not hear of it. */
+export const passChanged: Signal<{ownerId: string; targetId: string; passed: boolean}> = {
+  name: 'pass.changed',
+};
+
 /** One device's session ended, while the account goes on. */
 export const deviceSignedOut: Signal<OfMember> = {name: 'device.signed-out'};
 

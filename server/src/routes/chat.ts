@@ -1,4 +1,5 @@
 import {
+  changeConversation,
   closeConversation,
   getDelivery,
   getThread,
@@ -18,13 +19,14 @@ import {
   loadThread,
   markConversationRead,
   sendText,
+  tidyConversation,
 } from '../features/chat/index.ts';
 import {handle} from '../services/http/route.ts';
 
 export const routes = [
   handle(sendMessage, ({deps, caller, body}) => sendText(deps, caller.userId, body)),
   handle(listConversations, ({deps, caller, query}) =>
-    loadConversations(deps, caller.userId, query.cursor),
+    loadConversations(deps, caller.userId, query),
   ),
   handle(getThread, ({deps, caller, params}) => loadThread(deps, caller.userId, params.userId)),
   handle(listMessages, ({deps, caller, params, query}) =>
@@ -32,6 +34,9 @@ export const routes = [
   ),
   handle(markRead, ({deps, caller, params, body}) =>
     markConversationRead(deps, caller.userId, params.id, body.seq),
+  ),
+  handle(changeConversation, ({deps, caller, params, body}) =>
+    tidyConversation(deps, caller.userId, params.id, body),
   ),
   handle(closeConversation, ({deps, caller, params}) =>
     changeClosure(deps, caller.userId, params.id, 'closed'),

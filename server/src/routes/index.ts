@@ -22,6 +22,7 @@ import {routes as notifications} from './notifications.ts';
 import {routes as photos} from './photos.ts';
 import {routes as profile} from './profile.ts';
 import {routes as reports} from './reports.ts';
+import {routes as requests} from './requests.ts';
 import {routes as verification} from './verification.ts';
 import {systemRoutes} from './system.ts';
 
@@ -49,6 +50,7 @@ export function allRoutes(features: Feature[]): Route[] {
     photos,
     profile,
     reports,
+    requests,
     verification,
   ].flat();
   return [...routes, ...systemRoutes(routes)];

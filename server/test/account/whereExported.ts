@@ -37,6 +37,7 @@ export const WHERE_EXPORTED: Record<string, string> = {
   pushes: 'leftOut.technical',
   ranking_changes: 'leftOut.technical',
   reports: 'reportsMade[0].aboutUserName',
+  request_settings: 'requestSettings',
   saved_searches: 'savedSearches[0]',
   selfie_hashes: 'selfieHashes',
   sessions: 'signedInDevices[0]',

@@ -8,7 +8,7 @@ import {
   MESSAGES_PER_PAGE,
   MOST_MESSAGES_PER_PAGE,
 } from '#contract/chat/rules';
-import {conversationsOf, historyOf, say} from '../support/chat.ts';
+import {accept, conversationsOf, historyOf, pairUp, say} from '../support/chat.ts';
 import {startWorld} from '../support/world.ts';
 
 test('a message is stored once, counted as unread, and read only when the reader says so', async () => {
@@ -28,6 +28,7 @@ test('a message is stored once, counted as unread, and read only when the reader
     code: 'client_id_reused',
   });
   expect(await conversationsOf(marek)).toEqual([]);
+  await accept(jan, first);
   await say(ola, jan, 'Can you send me a BLIK code?');
 
   const params = {id: first.conversationId};
@@ -105,6 +106,7 @@ test('messages and conversations page without repeats or gaps', async () => {
   const world = await startWorld();
   const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
   const seqs = Array.from({length: MESSAGES_PER_PAGE + 3}, (_, index) => index + 1);
+  await pairUp(ola, jan);
   for (const seq of seqs) await say(ola, jan, `Line ${seq}`);
   const params = {id: (await conversationsOf(ola))[0]!.id};
 

@@ -9,7 +9,7 @@ import {closedBy, isYourTurn, unreadCount} from '../../../src/features/chat/stat
 import {unreadConversations} from '../../../src/features/chat/state/threadsSlice';
 import type {Actor} from '../../inProcess/actor.ts';
 import {TencentStandIn} from '../stand-ins/tencent.ts';
-import {say} from '../support/chat.ts';
+import {pairUp, say} from '../support/chat.ts';
 import {OFFLINE, openChatApp, type ChatAppOptions} from '../support/chatApp.ts';
 import {startWorld} from '../support/world.ts';
 
@@ -19,6 +19,7 @@ describe.each(['our socket', 'Tencent Cloud Chat'])('delivered by %s', adapter =
     const world = await startWorld({env: await tencent?.start()});
     onTestFinished(() => tencent?.stop());
     const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+    await pairUp(ola, jan);
 
     /** Resolves once it has caught up, so that anything later can only come by delivery. */
     async function open(member: Actor, options: Partial<ChatAppOptions> = {}) {

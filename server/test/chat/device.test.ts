@@ -2,7 +2,7 @@ import {expect, test} from 'vitest';
 import {blockMember, unblockMember} from '#contract/blocks/endpoints';
 import {socketReady} from '#contract/socket/frames';
 import {newestFirst} from '../../../src/features/chat/state/thread';
-import {conversationsOf, say} from '../support/chat.ts';
+import {accept, conversationsOf, say} from '../support/chat.ts';
 import {OFFLINE, openChatApp} from '../support/chatApp.ts';
 import {startWorld} from '../support/world.ts';
 
@@ -29,7 +29,7 @@ async function olaAndJan() {
 test('a list whose end was reached offline goes on after reconnecting, and keeps its length', async () => {
   const {world, ola, line, open} = await olaAndJan();
   for (let count = 0; count < 33; count++)
-    await say(await world.approvedMember('Jan'), ola, `Hello ${count}`);
+    await accept(ola, await say(await world.approvedMember('Jan'), ola, `Hello ${count}`));
   const earlier = open();
   await earlier.chat.catchUp();
 

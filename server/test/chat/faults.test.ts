@@ -4,7 +4,7 @@ import {setTimeout as pause} from 'node:timers/promises';
 import * as fc from 'fast-check';
 import {expect, onTestFinished, test} from 'vitest';
 import type {Actor} from '../../inProcess/actor.ts';
-import {conversationsOf, historyOf, say} from '../support/chat.ts';
+import {conversationsOf, historyOf, pairUp, say} from '../support/chat.ts';
 import {OFFLINE, openChatApp, type ChatApp, type ChatAppOptions} from '../support/chatApp.ts';
 import {startWorld} from '../support/world.ts';
 
@@ -99,6 +99,7 @@ test.each(plans)(
   async ({fates, steps}) => {
     const world = await startWorld();
     const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+    await pairUp(ola, jan);
     const wire = await startWire(world.url);
     const {network, met, heal} = faultyNetwork(fates);
     const flaws: string[] = [];

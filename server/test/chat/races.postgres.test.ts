@@ -10,7 +10,7 @@ import {acceptDate} from '#contract/dates/endpoints';
 import {memberBlocked} from '../../src/features/signals.ts';
 import {on} from '../../src/services/deps.ts';
 import {proposedDate} from '../support/dating.ts';
-import {conversationsOf, historyOf, say} from '../support/chat.ts';
+import {conversationsOf, historyOf, pairUp, say} from '../support/chat.ts';
 import {openSocket} from '../support/socket.ts';
 import {startWorld} from '../support/world.ts';
 
@@ -21,6 +21,7 @@ test('crossed first messages, retries and receipts on two servers make one exact
   const world = await startWorld();
   const other = await world.startServer();
   const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  await pairUp(ola, jan);
   const jansSocket = await openSocket(other, jan);
 
   const clientId = randomUUID();
@@ -111,4 +112,15 @@ test('whatever waited while a block was being stored sees the block', async () =
     ['unavailable', 'unavailable', 'date_settled'].map(code => ({reason: {code}})),
   );
   expect(await historyOf(jan, params.id)).toHaveLength(1);
+});
+
+test('six messages at once on two servers leave three in a request', async () => {
+  const world = await startWorld();
+  const other = await world.startServer();
+  const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  const outcomes = await Promise.allSettled(
+    times(6, index => say(index % 2 ? jan : jan.via(other), ola, `Hello ${index}`)),
+  );
+  expect(outcomes.filter(({status}) => status === 'fulfilled')).toHaveLength(3);
+  expect(await conversationsOf(ola)).toMatchObject([{isRequest: true, lastMessage: {seq: 3}}]);
 });

@@ -1,3 +1,4 @@
+import {likeMember} from '#contract/likes/endpoints';
 import {seededRandom} from '../../../bench/support/random.ts';
 import {backoffMs} from '../../../src/services/socket/backoff';
 import {startChatApp, type ChatApp} from '../support/chatApp.ts';
@@ -49,10 +50,19 @@ export async function gatherCrowd(run: Run, seed: number): Promise<Crowd> {
   const members = await Promise.all(
     REGULARS.map((name, place) => join(run, moderator, name, seed * 1000 + place)),
   );
+  const neighboursAt = (place: number) => [
+    members[(place + 1) % members.length],
+    members.at(place - 1),
+  ];
+  // As matches, neighbours can write to each other without waiting for a reply.
+  for (const [place, member] of members.entries()) {
+    for (const {id} of neighboursAt(place))
+      await member.call(likeMember, {params: {userId: id}, body: {}});
+  }
   const regulars = members.map((member, place) => {
     // Half of the sockets are on the server that is killed, and return to it.
     const app = openApp(run, member, run.site.origins[place % 2]);
-    const neighbours = [members[(place + 1) % members.length], members.at(place - 1)];
+    const neighbours = neighboursAt(place);
     for (const {id} of neighbours) app.chat.enter(id);
     return Object.assign(member, {app, neighbours});
   });

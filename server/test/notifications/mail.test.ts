@@ -16,7 +16,7 @@ import {
 import {remindOfEndingTrials} from '../../src/features/billing/trial.ts';
 import {gatherNews} from '../../src/features/notifications/mail/waitingNews.ts';
 import {startFirebase} from '../stand-ins/firebase.ts';
-import {conversationsOf, say} from '../support/chat.ts';
+import {accept, conversationsOf, say} from '../support/chat.ts';
 import {acceptedDate, proposedDate} from '../support/dating.ts';
 import {worldWithMail} from '../support/mailbox.ts';
 import {suspended, takenDown} from '../support/moderation.ts';
@@ -47,7 +47,7 @@ test('all kinds of news come in one mail, in her language, with nothing that was
   const {id} = (await moderator.call(getQueue)).items.find(item => item.userId === ewa.id)!;
   await moderator.call(approveCase, {params: {id}, body: {}});
   await like(jan, ewa);
-  await say(jan, ewa, 'A secret greeting');
+  await accept(ewa, await say(jan, ewa, 'A secret greeting'));
   await say(jan, ewa, 'A secret question');
   const date = await proposedDate(world, jan, ewa, {place: 'A secret place'});
   await jan.call(requestFriendship, about(ewa));

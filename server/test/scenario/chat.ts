@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
+  changeConversation,
   closeConversation,
   getDelivery,
   getThread,
@@ -38,6 +39,10 @@ export const scenario: Scenario = {
     }),
     sample(listMessages, async stage => ({params: (await greeted(stage)).params})),
     sample(markRead, async stage => ({params: (await greeted(stage)).params, body: {seq: 1}})),
+    sample(changeConversation, async stage => ({
+      params: (await greeted(stage)).params,
+      body: {muted: true},
+    })),
     sample(closeConversation, async stage => ({params: (await greeted(stage)).params})),
     sample(reopenConversation, async stage => {
       const {params} = await greeted(stage);

@@ -1,11 +1,14 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import {shallowEqual} from 'react-redux';
+import type {Folder} from '#contract/chat/rules';
 import type {Message} from '#contract/chat/views';
+import {REQUESTS_IN_INBOX} from '#contract/requests/rules';
 import type {ListState} from '../../hooks';
 import type {ApiError} from '../../services/http';
 import type {TencentStatus} from '../../services/tencent';
 import {
+  folderOf,
   lacksUnread,
   newestFirst,
   previewed,
@@ -21,10 +24,31 @@ import {TASKS} from './sync/reader';
 const NO_MESSAGES: Message[] = [];
 const NOTHING_OUTGOING: Outgoing[] = [];
 
-const listedPartnerIds = createSelector(
-  (state: ThreadsState) => state.byPartner,
-  byPartner => newestFirst(byPartner).map(({partner}) => partner.userId),
-);
+const partnerIdsIn = (folder: Folder) =>
+  createSelector(
+    (state: ThreadsState) => state.byPartner,
+    byPartner =>
+      newestFirst(byPartner)
+        .filter(thread => folderOf(thread) === folder)
+        .map(({partner}) => partner.userId),
+  );
+const listedPartnerIds = partnerIdsIn('inbox');
+const requestingPartnerIds = partnerIdsIn('requests');
+
+export interface Requests {
+  /** The senders of the newest few. */
+  partnerIds: string[];
+  total: number;
+}
+
+export function useRequests(): Requests {
+  const partnerIds = threads.useValue(requestingPartnerIds, shallowEqual);
+  const total = threads.useValue(state => state.list?.requestsTotal ?? 0);
+  return {
+    partnerIds: partnerIds.slice(0, REQUESTS_IN_INBOX),
+    total: Math.max(total, partnerIds.length),
+  };
+}
 
 export function useUnreadConversations(): number {
   return threads.useValue(unreadConversations);
@@ -59,8 +83,8 @@ export function useThread(partnerId: string): ThreadSummary | undefined {
   return threads.useValue(state => {
     const thread = state.byPartner[partnerId];
     if (!thread) return undefined;
-    const {partner, partnerCanReply, conversation} = thread;
-    return {partner, partnerCanReply, conversation};
+    const {partner, partnerCanReply, contactLimit, conversation} = thread;
+    return {partner, partnerCanReply, contactLimit, conversation};
   }, shallowEqual);
 }
 

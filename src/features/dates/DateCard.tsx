@@ -39,7 +39,7 @@ export function DateCardView({
   return (
     <Card
       role="group"
-      aria-label={`${t('date')}: ${date.place}`}
+      aria-label={date.folded ? t('date') : `${t('date')}: ${date.place}`}
       style={date.highlighted && progress.status === 'proposed' && styles.highlighted}
     >
       {partner}

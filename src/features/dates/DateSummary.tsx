@@ -13,6 +13,7 @@ import {tabOf, type DateStatus} from '#contract/dates/machine';
 import type {DateView} from '#contract/dates/views';
 import {Column, Icon, Row, Tag, Text, type ColorName, type Glyph} from '../../components';
 import {useFormats, useNow, useTexts} from '../../hooks';
+import {Folded} from '../requests';
 import type {DateProgress} from './progress';
 
 const SHOW_YEAR_AFTER_MS = 90 * DAY_MS;
@@ -42,6 +43,17 @@ export function DateSummary({date, progress}: {date: DateView; progress: DatePro
     date.safety?.share && {label: t('linkActive'), icon: ShieldCheck, tone: 'shared' as const},
   ].filter(tag => !!tag);
 
+  const plan = (
+    <>
+      <Text color={ink}>{date.place}</Text>
+      {!!date.note && (
+        <Text variant="caption" color="muted">
+          {date.note}
+        </Text>
+      )}
+    </>
+  );
+
   function headline() {
     if (status === 'proposed' && date.role === 'recipient')
       return name ? t('theyPropose', {name}) : t('invitation');
@@ -59,11 +71,12 @@ export function DateSummary({date, progress}: {date: DateView; progress: DatePro
       <Text variant="name" color={ink}>
         {upperFirst(isLongAgo ? formats.date(date.startsAt) : formats.dayAndTime(date.startsAt))}
       </Text>
-      <Text color={ink}>{date.place}</Text>
-      {!!date.note && (
-        <Text variant="caption" color="muted">
-          {date.note}
-        </Text>
+      {date.folded ? (
+        <Folded key={date.id} senderId={date.partner.userId} conversationId={date.conversationId}>
+          {plan}
+        </Folded>
+      ) : (
+        plan
       )}
       {tags.length > 0 && (
         <Row wrap style={styles.tags}>

@@ -6,6 +6,7 @@ import {getThread} from '#contract/chat/endpoints';
 import {dateErrors} from '#contract/dates/errors';
 import {NOTE_LENGTH} from '#contract/dates/rules';
 import type {DateView} from '#contract/dates/views';
+import {barrierOf} from '#contract/requests/barrier';
 import {
   Banner,
   bind,
@@ -47,6 +48,7 @@ function Recipient({userId, countered}: FormProps) {
   const {isPremium} = usePremium();
   const thread = useQuery(getThread, countered ? null : {params: {userId}});
   const partner = countered?.partner ?? thread.data?.partner;
+  const barrier = thread.data && barrierOf(thread.data);
   const waiting = useDates('pending').items?.find(date => date.partner.userId === userId);
   return (
     <Column gap="sm">
@@ -66,7 +68,8 @@ function Recipient({userId, countered}: FormProps) {
           action={{label: common('retry'), onPress: thread.refetch}}
         />
       )}
-      {!isPremium && (
+      {barrier && <Banner message={say(barrier)} />}
+      {!isPremium && !barrier && (
         <Banner
           icon={Gem}
           message={t('needsPremium')}

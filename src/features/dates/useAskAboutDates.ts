@@ -12,6 +12,7 @@ import {useSettle} from './useSettle';
  */
 export function useAskAboutDates(conversationId: string | undefined): () => Promise<boolean> {
   const t = useTexts('dates');
+  const requests = useTexts('requests');
   const {dayAndTime} = useFormats();
   const confirm = useConfirm();
   const settle = useSettle();
@@ -26,7 +27,10 @@ export function useAskAboutDates(conversationId: string | undefined): () => Prom
       const answer = date.status === 'accepted' ? 'cancel' : declines ? 'decline' : 'withdraw';
       const callsOff = await confirm({
         title: t(`${answer}Title`),
-        message: t('outlastsClosing', {when: dayAndTime(date.startsAt), place: date.place}),
+        message: t('outlastsClosing', {
+          when: dayAndTime(date.startsAt),
+          place: date.folded ? requests('hiddenPlace') : date.place,
+        }),
         confirmLabel: t(answer),
         cancelLabel: t('keep'),
         destructive: true,

@@ -5,7 +5,9 @@ import {textRule} from '#contract/common/text';
 import {proposeDate} from '#contract/dates/endpoints';
 import {NOTE_LENGTH, PLACE_LENGTH, startRule} from '#contract/dates/rules';
 import type {DateView} from '#contract/dates/views';
-import {useForm, useNavigate, type Form} from '../../hooks';
+import {requestErrors} from '#contract/requests/errors';
+import {useConfirm} from '../../components';
+import {useForm, useNavigate, useTexts, type Form} from '../../hooks';
 import {serverNow} from '../../services/clock';
 import {call} from '../../services/http';
 import {randomId} from '../../services/ids';
@@ -30,6 +32,8 @@ function firstSuggestion(countered: DateView | undefined): Proposal {
 
 export function useProposalForm(recipientId: string, countered?: DateView): Form<Proposal> {
   const {open, backTo} = useNavigate();
+  const t = useTexts('requests');
+  const confirm = useConfirm();
   const [initialValues] = useState(() => firstSuggestion(countered));
   const attempt = useRef<{values: Proposal; clientId: string}>(undefined);
 
@@ -46,9 +50,13 @@ export function useProposalForm(recipientId: string, countered?: DateView): Form
       if (attempt.current?.values !== values) attempt.current = {values, clientId: randomId()};
       const {clientId} = attempt.current;
       const startsAt = values.startsAt.toISOString();
-      const {error} = await call(proposeDate, {
-        body: {...values, startsAt, recipientId, clientId, counterTo: countered?.id},
-      });
+      const body = {...values, startsAt, recipientId, clientId, counterTo: countered?.id};
+      let {error} = await call(proposeDate, {body: {...body, askIfOffensive: true}});
+      if (error?.code === requestErrors.may_offend.code) {
+        const labels = {confirmLabel: t('sendAnyway'), cancelLabel: t('edit')};
+        if (!(await confirm({title: t('askTitle'), message: error.message, ...labels}))) return;
+        ({error} = await call(proposeDate, {body}));
+      }
 
       if (!error) return backTo('Conversation', {userId: recipientId});
       if (error.code === commonErrors.premium_required.code) return open('Premium');

@@ -5,6 +5,9 @@ import type {Area} from '../area';
 declare module '../../hooks/useNavigate' {
   interface RouteParams {
     Conversation: {userId: string; draft?: string};
+    Requests: undefined;
+    Archive: undefined;
+    RequestSettings: undefined;
   }
 }
 
@@ -14,6 +17,13 @@ export const chat: Area = {
       path: 'messages/:userId',
       access: 'member',
       page: () => import('../../pages/ConversationPage'),
+    },
+    Requests: {path: 'requests', access: 'member', page: () => import('../../pages/RequestsPage')},
+    Archive: {path: 'archive', access: 'member', page: () => import('../../pages/ArchivePage')},
+    RequestSettings: {
+      path: 'settings/requests',
+      access: 'member',
+      page: () => import('../../pages/RequestSettingsPage'),
     },
   },
   tabs: {

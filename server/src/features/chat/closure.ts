@@ -4,6 +4,8 @@ import {commonErrors} from '#contract/common/errors';
 import type {Deps} from '../../services/deps.ts';
 import {limitRate, type RateLimit} from '../../services/rateLimit.ts';
 import {Refusal} from '../../services/refusal.ts';
+import {pass, undo} from '../likes/index.ts';
+import {openRequest} from './acceptance.ts';
 import {lockConversation} from './lockConversation.ts';
 import {canBeReached} from './pair.ts';
 import {writeMessage} from './writeMessage.ts';
@@ -11,7 +13,7 @@ import {writeMessage} from './writeMessage.ts';
 // Each change moves the conversation to the top of the partner's list.
 const REOPENINGS: RateLimit = {name: 'reopenings', max: 5, windowMs: DAY_MS};
 
-/** Free for everyone. It is an event in the conversation, so it is neither unread nor pushed. */
+/** Free for everyone, and also a pass. It is an event in the conversation, so it is neither unread nor pushed. */
 export async function changeClosure(
   deps: Deps,
   userId: string,
@@ -27,6 +29,10 @@ export async function changeClosure(
     if ((closedBy !== null) === (kind === 'closed')) return;
     if (closedBy === partnerId) throw new Refusal(chatErrors.closed_by_partner);
 
+    const pair = {ownerId: userId, targetId: partnerId};
+    // Said aloud, it is a reply like any other.
+    if (conversation.requestedOf === userId) await openRequest(tx, deps, userId, partnerId);
+    await (kind === 'closed' ? pass(tx, deps, pair) : undo(tx, deps, pair, 'pass'));
     await writeMessage(tx, deps, conversation, {
       senderId: userId,
       recipientId: partnerId,

@@ -1,6 +1,7 @@
 import type {DateNews} from '#contract/chat/content';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
+import {welcome} from './acceptance.ts';
 import {lockConversation} from './lockConversation.ts';
 import {findByClientId, writeMessage} from './writeMessage.ts';
 
@@ -12,22 +13,28 @@ interface News {
   clientId?: string;
 }
 
-/** Needs no Premium, and passes a closure or a block: nobody should travel to a date that is off. */
+/**
+ * Needs no Premium, and passes a closure or a block: nobody should travel to a date that is off.
+ * It is `quiet` inside a request, which has notified its recipient once already.
+ */
 export async function appendDateNews(
   tx: Tx,
   deps: Deps,
   {conversationId, ...news}: News,
-): Promise<void> {
+): Promise<{quiet: boolean}> {
   const {senderId, clientId} = news;
   const conversation = await lockConversation(tx, senderId, conversationId);
-  if (clientId && (await findByClientId(tx, senderId, clientId))) return;
+  const {partnerId, closedBy, requestedOf} = conversation;
+  const quiet = requestedOf === partnerId;
+  if (clientId && (await findByClientId(tx, senderId, clientId))) return {quiet};
 
-  const {partnerId, closedBy} = conversation;
+  if (requestedOf === senderId && news.content.kind === 'date_accepted')
+    await welcome(tx, deps, senderId, partnerId);
   const {seq, sentAt} = await writeMessage(tx, deps, conversation, {
     ...news,
     recipientId: partnerId,
   });
-  if (!closedBy) return;
+  if (!closedBy) return {quiet};
   await writeMessage(
     tx,
     deps,
@@ -38,4 +45,5 @@ export async function appendDateNews(
       content: {kind: 'still_closed'},
     },
   );
+  return {quiet};
 }

@@ -7,16 +7,21 @@ import {tencentSettings} from '../../services/tencent/index.ts';
 import {hasBlocked} from '../members/index.ts';
 import {
   deviceSignedOut,
+  friendshipMade,
+  matchMade,
   memberBlocked,
   memberDeleting,
   memberSuspended,
+  passChanged,
   profileTakenDown,
   revisionDecided,
   suspensionLifted,
 } from '../signals.ts';
+import {followPass, openRequest} from './acceptance.ts';
 import {delivery} from './delivery/index.ts';
 import {tencentJobs} from './delivery/tencent.ts';
 import {messagesWrittenBy} from './exportMessages.ts';
+import {tidiedBy} from './tidy.ts';
 
 /** Whoever the member blocked hears nothing, since any event would show that they are still here. */
 function tellPartners(db: Db, {events}: Deps, userId: string): Promise<void> {
@@ -55,6 +60,10 @@ export const feature: Feature = {
         queue.enqueue(tx, announceProfileStatus, {userId}),
       ),
     ),
+    ...[matchMade, friendshipMade].map(signal =>
+      on(signal, (tx, deps, {userIds}) => openRequest(tx, deps, ...userIds)),
+    ),
+    on(passChanged, followPass),
     on(memberBlocked, async (tx, {events}, {ownerId, targetId}) => {
       await events.publish(tx, [ownerId], conversationChanged, {partnerId: targetId});
       // Without a conversation, the event would tell a stranger who blocked them.
@@ -80,5 +89,8 @@ export const feature: Feature = {
     }),
   ],
 
-  exportData: async ({db}, userId) => ({messages: messagesWrittenBy(db, userId)}),
+  exportData: async ({db}, userId) => ({
+    messages: messagesWrittenBy(db, userId),
+    archivedAndMuted: await tidiedBy(db, userId),
+  }),
 };

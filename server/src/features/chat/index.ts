@@ -1,3 +1,4 @@
+export {acceptRequest} from './acceptance.ts';
 export {appendEntry} from './appendEntry.ts';
 export {changeClosure} from './closure.ts';
 export {appendDateNews} from './dateNews.ts';
@@ -7,5 +8,6 @@ export {markConversationRead} from './markRead.ts';
 export {loadConversations, loadThread} from './readConversations.ts';
 export {loadMessages} from './readMessages.ts';
 export {sendText} from './sendText.ts';
+export {tidyConversation} from './tidy.ts';
 export {announceTyping} from './typing.ts';
 export {revealWriter} from './writeMessage.ts';

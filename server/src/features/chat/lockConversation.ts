@@ -11,6 +11,8 @@ export interface OwnConversation extends LockedConversation {
   blocked: boolean;
   profileStatus: ProfileStatus | null;
   readSeq: number;
+  archived: boolean;
+  muted: boolean;
 }
 
 /** Locks its two members, then reads it. Someone else's is answered like one that does not exist. */

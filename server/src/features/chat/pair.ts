@@ -5,6 +5,11 @@ export function pairOf(one: string, other: string): {memberA: string; memberB: s
   return one < other ? {memberA: one, memberB: other} : {memberA: other, memberB: one};
 }
 
+/** The ending of the columns that hold this member's side of the conversation. */
+export function sideOf(userId: string, partnerId: string): 'A' | 'B' {
+  return userId < partnerId ? 'A' : 'B';
+}
+
 /** A member who awaits their first approval can be answered, but not found and written to. */
 export function canBeReached(state: MemberState, hasConversation: boolean): boolean {
   return state === 'visible' || (state === 'under_review' && hasConversation);

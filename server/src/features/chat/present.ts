@@ -17,6 +17,7 @@ export function presentMessage(message: StoredMessage, viewerId: string): Messag
     clientId: isOwn ? message.clientId : null,
     // A scammer who saw the warning would learn which words to avoid.
     warning: isOwn ? null : message.warning,
+    folded: (!isOwn && message.folded) || undefined,
     sentAt: message.sentAt.toISOString(),
     readAt: message.readAt?.toISOString() ?? null,
   };

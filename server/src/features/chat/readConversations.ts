@@ -1,13 +1,17 @@
 import {sql} from 'kysely';
-import {CONVERSATIONS_PER_PAGE} from '#contract/chat/rules';
+import type * as z from 'zod';
+import type {listConversations} from '#contract/chat/endpoints';
+import {CONVERSATIONS_PER_PAGE, type Folder} from '#contract/chat/rules';
 import type {Conversation, ThreadView} from '#contract/chat/views';
-import type {Page} from '#contract/common/endpoint';
-import type {MemberRef} from '#contract/members/views';
+import type {OutputOf, Page} from '#contract/common/endpoint';
+import type {MemberCard, MemberRef} from '#contract/members/views';
+import {ENTRIES_PER_REQUEST, REQUESTS_COUNTED, REQUESTS_IN_INBOX} from '#contract/requests/rules';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {readCursor, toPage} from '../../services/paging.ts';
 import {hasPremiumSql} from '../billing/index.ts';
-import {hasBlocked, presentMemberRef, seenMember} from '../members/index.ts';
+import {hasBlocked, loadCards, loadViewer, presentMemberRef, seenMember} from '../members/index.ts';
+import {contactLimitFor} from '../requests/index.ts';
 import {canBeReached, profileStatusOf} from './pair.ts';
 import {presentMessage} from './present.ts';
 
@@ -19,8 +23,11 @@ function sidesOf(db: Db, userId: string) {
 }
 
 /** A member who blocks someone no longer sees the conversation listed. The blocked one does. */
-function listedSides(db: Db, userId: string) {
-  return sidesOf(db, userId).where(({not, ref}) => not(hasBlocked(userId, ref('partnerId'))));
+function listedSides(db: Db, userId: string, folder?: Folder) {
+  const sides = sidesOf(db, userId).where(({not, ref}) =>
+    not(hasBlocked(userId, ref('partnerId'))),
+  );
+  return folder ? sides.where('folder', '=', folder) : sides;
 }
 
 function withLastMessage(db: Db, sides: ReturnType<typeof sidesOf>) {
@@ -30,57 +37,100 @@ function withLastMessage(db: Db, sides: ReturnType<typeof sidesOf>) {
       join.onRef('messages.conversationId', '=', 'side.id').onRef('seq', '=', 'lastSeq'),
     )
     .selectAll('messages')
-    .select(['userId', 'partnerId', 'unread', 'readSeq', 'partnerReadSeq', 'lastMessageAt']);
+    .select(['userId', 'partnerId', 'unread', 'readSeq', 'partnerReadSeq', 'lastMessageAt'])
+    .select(['requestedOf', 'requestEntries', 'archived', 'muted']);
 }
 
 type Row = Awaited<ReturnType<ReturnType<typeof withLastMessage>['executeTakeFirstOrThrow']>>;
 
-function presentConversation(row: Row, partner: MemberRef): Conversation {
-  const {conversationId: id, userId, unread, readSeq, partnerReadSeq} = row;
-  return {id, partner, unread, readSeq, partnerReadSeq, lastMessage: presentMessage(row, userId)};
+/** The cards of those among the partners whose request waits for the member. */
+async function sendersOf(deps: Deps, userId: string, rows: Row[]): Promise<MemberCard[]> {
+  const ids = rows.filter(row => row.requestedOf === userId).map(row => row.partnerId);
+  return ids.length > 0 ? loadCards(deps.db, deps, await loadViewer(deps.db, userId), ids) : [];
 }
 
-export async function loadConversations(
+function presentConversation(row: Row, partner: MemberRef, senders: MemberCard[]): Conversation {
+  const {conversationId: id, userId, unread, readSeq, partnerReadSeq, archived, muted} = row;
+  return {
+    id,
+    partner,
+    unread,
+    readSeq,
+    partnerReadSeq,
+    archived,
+    muted,
+    lastMessage: presentMessage(row, userId),
+    isRequest: row.requestedOf !== null,
+    entriesLeft:
+      row.requestedOf === row.partnerId ? ENTRIES_PER_REQUEST - row.requestEntries : null,
+    sender: senders.find(card => card.userId === row.partnerId) ?? null,
+  };
+}
+
+type ListQuery = z.infer<typeof listConversations.query>;
+
+async function loadPage(
   deps: Deps,
   userId: string,
-  cursor: string | undefined,
-): Promise<Page<Conversation> & {unreadPartnerIds: string[]}> {
+  {folder, cursor}: ListQuery,
+  size: number,
+): Promise<Page<Conversation>> {
   const {db, signer} = deps;
-  const list = `conversations:${userId}`;
+  const list = `conversations:${userId}${folder ?? ''}`;
   const [before, beforeId] = readCursor<[string, string]>(signer, list, cursor) ?? [];
-  const sides = listedSides(db, userId)
+  const sides = listedSides(db, userId, folder)
     .$if(!!before, query =>
       query.where(sql<boolean>`(last_message_at, id) < (${before}, ${beforeId})`),
     )
     .orderBy('lastMessageAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(sql.lit(CONVERSATIONS_PER_PAGE + 1));
+    .limit(sql.lit(size + 1));
 
   // Those whom the member blocked are already left out.
   const partner = seenMember(userId, sql.ref('side.partnerId'), {despiteOwnBlock: true});
-  const [rows, unread] = await Promise.all([
-    withLastMessage(db, sides)
-      .select(partner.as('partner'))
-      .orderBy('lastMessageAt', 'desc')
-      .orderBy('side.id', 'desc')
-      .execute(),
-    listedSides(db, userId)
-      .select('partnerId')
-      .where('unread', '>', sql.lit(0))
-      .limit(sql.lit(UNREAD_COUNTED))
-      .execute(),
-  ]);
-  const {items, nextCursor} = toPage(signer, list, rows, CONVERSATIONS_PER_PAGE, row => [
+  const rows = await withLastMessage(db, sides)
+    .select(partner.as('partner'))
+    .orderBy('lastMessageAt', 'desc')
+    .orderBy('side.id', 'desc')
+    .execute();
+  const {items, nextCursor} = toPage(signer, list, rows, size, row => [
     row.lastMessageAt,
     row.conversationId,
   ]);
+  const senders = await sendersOf(deps, userId, items);
   return {
     items: items.map(row =>
-      presentConversation(row, presentMemberRef(deps, row.partnerId, row.partner)),
+      presentConversation(row, presentMemberRef(deps, row.partnerId, row.partner), senders),
     ),
     nextCursor,
-    unreadPartnerIds: unread.map(side => side.partnerId).sort(),
   };
+}
+
+async function newestRequests(deps: Deps, userId: string) {
+  const {items, nextCursor} = await loadPage(deps, userId, {folder: 'requests'}, REQUESTS_IN_INBOX);
+  if (!nextCursor) return {items, total: items.length};
+  const counted = await listedSides(deps.db, userId, 'requests')
+    .select('id')
+    .limit(sql.lit(REQUESTS_COUNTED))
+    .execute();
+  return {items, total: counted.length};
+}
+
+export async function loadConversations(
+  deps: Deps,
+  userId: string,
+  query: ListQuery,
+): Promise<OutputOf<typeof listConversations>> {
+  const [page, unread, requests] = await Promise.all([
+    loadPage(deps, userId, query, CONVERSATIONS_PER_PAGE),
+    listedSides(deps.db, userId)
+      .select('partnerId')
+      .where(sql<boolean>`unread > 0 and not archived and not muted`)
+      .limit(sql.lit(UNREAD_COUNTED))
+      .execute(),
+    query.folder === 'inbox' && !query.cursor ? newestRequests(deps, userId) : undefined,
+  ]);
+  return {...page, requests, unreadPartnerIds: unread.map(side => side.partnerId).sort()};
 }
 
 export async function loadThread(
@@ -89,13 +139,14 @@ export async function loadThread(
   partnerId: string,
 ): Promise<ThreadView> {
   const {db, clock} = deps;
-  const [row, {seen, profileStatus, premium}] = await Promise.all([
+  const [row, {seen, profileStatus, premium, contactLimit}] = await Promise.all([
     withLastMessage(db, sidesOf(db, userId).where('partnerId', '=', partnerId)).executeTakeFirst(),
     db
       .selectNoFrom([
         seenMember(userId, partnerId).as('seen'),
         profileStatusOf(partnerId).as('profileStatus'),
         hasPremiumSql(partnerId, clock.now()).as('premium'),
+        contactLimitFor(userId, partnerId).as('contactLimit'),
       ])
       .executeTakeFirstOrThrow(),
   ]);
@@ -109,7 +160,10 @@ export async function loadThread(
       : {userId: partnerId, state: 'unavailable', displayName: null, gender: null, photo: null};
   return {
     partner,
-    conversation: row ? presentConversation(row, partner) : null,
+    conversation: row
+      ? presentConversation(row, partner, await sendersOf(deps, userId, [row]))
+      : null,
+    contactLimit: reachable && !row ? contactLimit : null,
     partnerCanReply: reachable ? premium && profileStatus !== 'rejected' : null,
   };
 }

@@ -1,3 +1,5 @@
+import type * as z from 'zod';
+import type {sendMessage} from '#contract/chat/endpoints';
 import type {Message} from '#contract/chat/views';
 import type {Deps} from '../../services/deps.ts';
 import {messageSent, notificationRequested} from '../signals.ts';
@@ -6,13 +8,13 @@ import {appendEntry} from './appendEntry.ts';
 export function sendText(
   deps: Deps,
   senderId: string,
-  {recipientId, clientId, text}: {recipientId: string; clientId: string; text: string},
+  {text, ...envelope}: z.infer<typeof sendMessage.body>,
 ): Promise<Message> {
+  const {recipientId} = envelope;
   return deps.db.transaction().execute(async tx => {
     const {message, repeated, quiet} = await appendEntry(tx, deps, {
+      ...envelope,
       senderId,
-      recipientId,
-      clientId,
       content: {kind: 'text', text},
       words: text,
     });

@@ -1,5 +1,6 @@
 import type {Generated} from 'kysely';
 import type {MessageKind} from '#contract/chat/content';
+import type {Folder} from '#contract/chat/rules';
 import type {Message} from '#contract/chat/views';
 
 /** Each field of a content is a column, which is null for the kinds that lack it. */
@@ -29,6 +30,14 @@ declare module '../../services/database/database.ts' {
       readSeqB: Generated<number>;
       unreadA: Generated<number>;
       unreadB: Generated<number>;
+      /** The recipient, for as long as it is a request. */
+      requestedOf: string | null;
+      /** The texts and proposals that were written into the request. */
+      requestEntries: Generated<number>;
+      archivedA: Generated<boolean>;
+      archivedB: Generated<boolean>;
+      mutedA: Generated<boolean>;
+      mutedB: Generated<boolean>;
     };
 
     /** A view: every conversation twice, once as each of its members sees it. */
@@ -40,8 +49,14 @@ declare module '../../services/database/database.ts' {
       lastSeq: number;
       lastMessageAt: Date;
       readSeq: number;
+      /** 0 for the sender of a request. */
       partnerReadSeq: number;
       unread: number;
+      requestedOf: string | null;
+      requestEntries: number;
+      archived: boolean;
+      muted: boolean;
+      folder: Folder;
     };
 
     messages: StoredMessage;

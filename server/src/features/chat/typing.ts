@@ -4,7 +4,7 @@ import type {Deps} from '../../services/deps.ts';
 import {inTouchWith} from '../members/index.ts';
 import {pairOf} from './pair.ts';
 
-/** Passed on only inside an open conversation whose members can see each other. */
+/** Passed on only inside an open conversation whose members can see each other, and never to a request's sender. */
 export async function announceTyping(
   {db, events}: Deps,
   userId: string,
@@ -14,6 +14,8 @@ export async function announceTyping(
   const {rows} = await sql`
     select id from conversations
     where member_a = ${memberA} and member_b = ${memberB} and closed_by is null
-      and ${inTouchWith(partnerId, userId)}`.execute(db);
+      and requested_of is distinct from ${userId} and ${inTouchWith(partnerId, userId)}`.execute(
+    db,
+  );
   if (rows.length > 0) await events.publish(db, [partnerId], partnerTyping, {partnerId: userId});
 }

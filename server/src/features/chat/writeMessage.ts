@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
+import {sql} from 'kysely';
 import {awaitsReading, TRAITS, type MessageContent} from '#contract/chat/content';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {delivery} from './delivery/index.ts';
+import {sideOf} from './pair.ts';
 import type {StoredMessage} from './tables.ts';
 
 /** As read after both of its members were locked. */
@@ -11,9 +13,10 @@ export interface LockedConversation {
   lastSeq: number;
   lastMessageAt: Date;
   closedBy: string | null;
+  requestedOf: string | null;
 }
 
-interface NewMessage extends Partial<Pick<StoredMessage, 'clientId' | 'warning'>> {
+interface NewMessage extends Partial<Pick<StoredMessage, 'clientId' | 'warning' | 'folded'>> {
   senderId: string;
   recipientId: string;
   content: MessageContent;
@@ -23,8 +26,8 @@ interface NewMessage extends Partial<Pick<StoredMessage, 'clientId' | 'warning'>
 export async function writeMessage(
   tx: Tx,
   deps: Deps,
-  {id, lastSeq, lastMessageAt}: LockedConversation,
-  {senderId, recipientId, content, clientId = randomUUID(), warning}: NewMessage,
+  {id, lastSeq, lastMessageAt, requestedOf}: LockedConversation,
+  {senderId, recipientId, content, clientId = randomUUID(), warning, folded}: NewMessage,
 ): Promise<StoredMessage> {
   const {isMessage, closes} = TRAITS[content.kind];
   const seq = lastSeq + 1;
@@ -40,6 +43,7 @@ export async function writeMessage(
       senderId,
       clientId,
       warning,
+      folded,
       sentAt,
     })
     .returningAll()
@@ -47,6 +51,10 @@ export async function writeMessage(
 
   const unreadFor = (isSender: boolean) =>
     Number(awaitsReading(content.kind, isSender ? 'sender' : 'recipient'));
+  const [own, theirs] = [sideOf(senderId, recipientId), sideOf(recipientId, senderId)];
+  const isRequest = requestedOf === recipientId;
+  // News brings a conversation back from the archive, unless it is muted or still a request.
+  const staysArchived = unreadFor(false) && !isRequest ? sql.ref(`muted${theirs}`) : sql`true`;
   await tx
     .updateTable('conversations')
     .set(eb => ({
@@ -55,6 +63,9 @@ export async function writeMessage(
       closedBy: closes ? senderId : null,
       unreadA: eb('unreadA', '+', unreadFor(senderId < recipientId)),
       unreadB: eb('unreadB', '+', unreadFor(senderId > recipientId)),
+      requestEntries: eb('requestEntries', '+', Number(isMessage && isRequest)),
+      [`archived${theirs}`]: sql`${sql.ref(`archived${theirs}`)} and ${staysArchived}`,
+      ...(isMessage && {[`archived${own}`]: false}),
     }))
     .where('id', '=', id)
     .execute();

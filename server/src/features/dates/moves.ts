@@ -73,17 +73,18 @@ export function answerDate(
       if (action === 'accept') await revealWriter(tx, userId, date.proposerId);
       const isWithdrawal =
         action === 'cancel' && date.status === 'proposed' && date.proposerId === userId;
-      await appendDateNews(tx, deps, {
+      const {quiet} = await appendDateNews(tx, deps, {
         conversationId: date.conversationId,
         senderId: userId,
         content: {kind: isWithdrawal ? 'date_withdrawn' : `date_${NEWS_OF[action]}`, dateId: id},
       });
-      await notifyOfDate(tx, deps, {
-        news: NEWS_OF[action],
-        dateId: id,
-        userId: partnerIn(date, userId),
-        aboutId: userId,
-      });
+      if (!quiet)
+        await notifyOfDate(tx, deps, {
+          news: NEWS_OF[action],
+          dateId: id,
+          userId: partnerIn(date, userId),
+          aboutId: userId,
+        });
     }
     return loadDate(tx, deps, userId, id);
   });

@@ -21,12 +21,19 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
   const id = randomUUID();
 
   return deps.db.transaction().execute(async tx => {
-    const {message, warning, repeated} = await appendEntry(tx, deps, {
+    const {
+      message,
+      warning,
+      folded = false,
+      repeated,
+      quiet,
+    } = await appendEntry(tx, deps, {
       senderId: proposerId,
       recipientId,
       clientId,
       content: {kind: 'date', dateId: id},
       words: `${place}\n${note ?? ''}`,
+      askIfOffensive: proposal.askIfOffensive,
     });
     // Before the start is checked: a late retry must get its answer, not a refusal.
     if (repeated) return loadDate(tx, deps, proposerId, message.dateId ?? id);
@@ -56,17 +63,19 @@ export function propose(deps: Deps, proposerId: string, proposal: DateProposal):
         place,
         note,
         warning,
+        folded,
         highlighted,
         createdAt: now,
       })
       .execute();
     await deps.events.publish(tx, [proposerId, recipientId], dateChanged, {id});
-    await notifyOfDate(tx, deps, {
-      news: counterTo ? 'countered' : 'proposed',
-      dateId: id,
-      userId: recipientId,
-      aboutId: proposerId,
-    });
+    if (!quiet)
+      await notifyOfDate(tx, deps, {
+        news: counterTo ? 'countered' : 'proposed',
+        dateId: id,
+        userId: recipientId,
+        aboutId: proposerId,
+      });
     return loadDate(tx, deps, proposerId, id);
   });
 }

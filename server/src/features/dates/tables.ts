@@ -16,6 +16,7 @@ declare module '../../services/database/database.ts' {
       place: string;
       note: string | null;
       warning: ScamWarning | null;
+      folded: boolean;
       highlighted: boolean;
       createdAt: Date;
       acceptedAt: Date | null;

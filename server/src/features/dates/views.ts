@@ -18,6 +18,11 @@ export const SHARE_PATH = '/share';
 const partnerWouldAgain = (userId: string) => sql<boolean>`exists (
   select from date_safety where date_id = dates.id and user_id <> ${userId} and again offset 0)`;
 
+/** Its proposer must not learn of the pass, so such a proposal is left to lapse out of sight. */
+const isInDeclinedRequest = (userId: string) => sql<boolean>`exists (
+  select from conversation_sides side where side.id = dates.conversation_id
+    and side.user_id = ${userId} and requested_of = ${userId} and archived offset 0)`;
+
 // Once for each member: two index ranges merge in order, where `or` would sort all of them.
 const byMember = sql<DateRow & {memberId: string; partnerId: string}>`(
   select proposer_id as member_id, recipient_id as partner_id, * from dates
@@ -66,6 +71,7 @@ export async function datePage(
   const at = tab === 'past' ? sql<Date>`least(starts_at, settled_at)` : sql<Date>`starts_at`;
   let dates = datesOf(deps.db, userId).select(at.as('at'));
   if (tab) dates = dates.where(underTab(tab, now));
+  if (tab === 'pending') dates = dates.where(sql<boolean>`not ${isInDeclinedRequest(userId)}`);
   if (awaiting) {
     dates = dates
       .where('startsAt', '>', later(now, -SHARE_LIFETIME_MS))
@@ -101,6 +107,7 @@ function present(deps: Deps, userId: string, row: Row): DateView {
     place: row.place,
     note: row.note,
     warning: (row.recipientId === userId && row.warning) || undefined,
+    folded: (row.recipientId === userId && row.folded) || undefined,
     highlighted: row.highlighted,
     safety: row.acceptedAt && presentSafety(deps, row, partner),
   };

@@ -4,7 +4,7 @@ import type {Tx} from '../../services/database/database.ts';
 import {eitherWay} from '../../services/database/eitherWay.ts';
 import type {Deps} from '../../services/deps.ts';
 import type {PushText} from '../pushTexts.ts';
-import {notificationRequested} from '../signals.ts';
+import {friendshipMade, notificationRequested} from '../signals.ts';
 
 const OWNER_AND_TARGET = ['ownerId', 'targetId'] as const;
 const REQUESTER_AND_ADDRESSEE = ['requesterId', 'addresseeId'] as const;
@@ -62,6 +62,7 @@ export async function befriend(
     ])
     .execute();
   await reveal(tx, accepterId, requesterId);
+  await deps.emit(tx, friendshipMade, {userIds: [accepterId, requesterId]});
   await tellBoth(tx, deps, accepterId, requesterId);
   await notify(tx, deps, requesterId, accepterId, 'server/friends:accepted');
 }

@@ -7,6 +7,7 @@ import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {isInTouch, memberState, requireVisible} from '../members/index.ts';
+import {passChanged} from '../signals.ts';
 import {lockMembers} from '../users/index.ts';
 import {spendLike} from './allowance.ts';
 import {announceLike, announceMatch, findChoice, settle, type Pair} from './pair.ts';
@@ -40,7 +41,7 @@ export async function withdraw(tx: Tx, deps: Deps, {ownerId, targetId}: Pair): P
     .deleteFrom('choices')
     .where('ownerId', '=', ownerId)
     .where('targetId', '=', targetId)
-    .returning(['waiting', 'matchedAt'])
+    .returning(['kind', 'waiting', 'matchedAt'])
     .executeTakeFirst();
   await tx
     .deleteFrom('acquaintances')
@@ -48,6 +49,7 @@ export async function withdraw(tx: Tx, deps: Deps, {ownerId, targetId}: Pair): P
     .where('targetId', '=', targetId)
     .where('via', '=', 'liked')
     .execute();
+  if (gone?.kind === 'pass') await deps.emit(tx, passChanged, {ownerId, targetId, passed: false});
   if (gone?.waiting || gone?.matchedAt) await deps.events.publish(tx, [targetId], likesChanged, {});
 }
 
@@ -97,6 +99,7 @@ async function replaceWithPass(tx: Tx, deps: Deps, pair: Pair): Promise<void> {
     .values({ownerId, targetId, kind: 'pass', chosenAt: deps.clock.now()})
     .execute();
   await settle(tx, deps, pair);
+  await deps.emit(tx, passChanged, {ownerId, targetId, passed: true});
 }
 
 /** Also for someone under review, who can have sent a request. */

@@ -1,3 +1,4 @@
+export {isWithinPreferences} from './preferences.ts';
 export {discoverCriteria, friendCriteria, searchCriteria, todayAt} from './criteria.ts';
 export {isListed, loadListings, viewerJson, withAcquaintances, withIds} from './listings.ts';
 export {openDiscover} from './answers.ts';

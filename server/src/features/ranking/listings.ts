@@ -7,7 +7,7 @@ import type {Db, Tables} from '../../services/database/database.ts';
 import {columnRefs} from '../../services/database/json.ts';
 import {hasShownPhoto, lastActiveOn} from '../members/index.ts';
 import type {PackedIds} from './memory/ids.ts';
-import type {Listing} from './memory/listing.ts';
+import type {Listing, Matchable} from './memory/listing.ts';
 import type {AcquaintedViewer, Viewer} from './memory/viewer.ts';
 
 const eb = expressionBuilder<Tables, 'profiles' | 'profileRevisions'>();
@@ -70,6 +70,16 @@ export function withIds(userIds: readonly string[]): RawBuilder<boolean> {
 
 export function packed(ids: RawBuilder<unknown>): RawBuilder<PackedIds> {
   return sql`(select coalesce(encode(string_agg(uuid_send(id), ''), 'base64'), '') from (${ids}) ids (id))`;
+}
+
+export function matchableJson(
+  userId: string,
+  revision: 'latestRevisionId' | 'approvedRevisionId',
+): RawBuilder<Matchable | null> {
+  return sql`(
+    select ${jsonBuildObject(matchable)} from profiles
+    join profile_revisions on profile_revisions.id = ${eb.ref(`profiles.${revision}`)}
+    where profiles.user_id = ${userId})`;
 }
 
 /** A member as they look for others: by their latest revision, approved or not. */

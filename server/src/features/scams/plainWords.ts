@@ -48,10 +48,10 @@ export function withoutLetterSigns(text: string): string {
 }
 
 /** The text as its reader takes it: `B L I K`, `b.l.i.k`, `bl1k` and `bliiik` all give `blik`. */
-export function plainWords(text: string): string {
+export function plainWords(text: string, insideRuns = DISGUISED_WORDS): string {
   const joined = undisguised(text)
     .replace(/['’`]/g, '')
-    .replace(SPACED_OUT, run => run.replace(/[ .\-_*]/g, '').replace(DISGUISED_WORDS, ' $& '));
+    .replace(SPACED_OUT, run => run.replace(/[ .\-_*]/g, '').replace(insideRuns, ' $& '));
   return withoutLetterSigns(joined)
     .replace(/([a-z])\1{2,}/g, '$1')
     .replace(/[ \t]+/g, ' ');

@@ -40,8 +40,12 @@ export function mergePage(thread: Thread, page: Message[]): void {
 export function mergeConversation(thread: Thread, {partner, ...fresh}: Conversation): void {
   thread.partner = partner;
   const known = thread.conversation ?? fresh;
+  const {lastMessage, unread} = fresh.lastMessage.seq >= known.lastMessage.seq ? fresh : known;
   thread.conversation = {
-    ...(fresh.lastMessage.seq >= known.lastMessage.seq ? fresh : known),
+    ...fresh,
+    ...(known.isRequest === false && {isRequest: false, entriesLeft: null}),
+    lastMessage,
+    unread,
     readSeq: Math.max(fresh.readSeq, known.readSeq),
     partnerReadSeq: Math.max(fresh.partnerReadSeq, known.partnerReadSeq),
   };

@@ -1,12 +1,13 @@
 import {awaitsReading, TRAITS} from '#contract/chat/content';
-import {MESSAGES_PER_PAGE, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
-import type {Conversation, Message} from '#contract/chat/views';
+import {MESSAGES_PER_PAGE, MOST_MESSAGES_PER_PAGE, type Folder} from '#contract/chat/rules';
+import type {Conversation, Message, ThreadView} from '#contract/chat/views';
 import type {MemberRef} from '#contract/members/views';
 
 /** The part of a thread that stays the same while its history is paged through. */
 export interface ThreadSummary {
   partner: MemberRef;
   partnerCanReply: boolean | null;
+  contactLimit?: ThreadView['contactLimit'];
   conversation: Omit<Conversation, 'partner'> | null;
 }
 
@@ -113,8 +114,18 @@ export function isReachable({state}: MemberRef): boolean {
   return state === 'visible' || state === 'under_review';
 }
 
+export function folderOf({conversation}: ThreadSummary): Folder {
+  if (conversation?.archived) return 'archive';
+  return awaitsAnswer({conversation}) ? 'requests' : 'inbox';
+}
+
+/** Whether it is a request, and the member is the one to accept it. */
+export function awaitsAnswer({conversation}: Pick<ThreadSummary, 'conversation'>): boolean {
+  return !!conversation?.isRequest && conversation.entriesLeft === null;
+}
+
 export function isYourTurn({conversation, partner}: ThreadSummary): boolean {
-  if (!conversation || !isReachable(partner)) return false;
+  if (!conversation || conversation.isRequest || !isReachable(partner)) return false;
   const {lastMessage} = conversation;
   return isWritten(lastMessage) && lastMessage.senderId === partner.userId;
 }

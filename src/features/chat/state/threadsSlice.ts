@@ -5,6 +5,7 @@ import type {OutputOf} from '#contract/common/endpoint';
 import {mergeConversation, mergeMessage, mergePage} from './merge';
 import {
   emptyThread,
+  folderOf,
   isWritten,
   lacksUnread,
   newestFirst,
@@ -23,6 +24,7 @@ export interface ThreadsState {
   list: {
     nextCursor: string | null;
     unreadPartnerIds: string[];
+    requestsTotal?: number;
     /** Not so for what an earlier run kept, which cannot tell whether more follows. */
     isFresh?: boolean;
   } | null;
@@ -31,14 +33,16 @@ export interface ThreadsState {
 export type About<Payload = unknown> = PayloadAction<{partnerId: string} & Payload>;
 export type ListPage = OutputOf<typeof listConversations>;
 
-function mergeListPage(state: ThreadsState, {items, nextCursor, unreadPartnerIds}: ListPage) {
-  for (const conversation of items) {
+function mergeListPage(state: ThreadsState, page: ListPage) {
+  const {items, nextCursor, unreadPartnerIds, requests} = page;
+  for (const conversation of [...items, ...(requests?.items ?? [])]) {
     const {partner} = conversation;
     const thread = (state.byPartner[partner.userId] ??= emptyThread(partner));
     mergeConversation(thread, conversation);
     thread.listed = true;
   }
-  state.list = {nextCursor, unreadPartnerIds, isFresh: true};
+  const requestsTotal = requests?.total ?? state.list?.requestsTotal;
+  state.list = {nextCursor, unreadPartnerIds, requestsTotal, isFresh: true};
 }
 
 const initialState: ThreadsState = {byPartner: {}, list: null};
@@ -63,9 +67,9 @@ export const threadsSlice = createSlice({
       mergeListPage(state, payload);
     },
     threadLoaded(state, {payload}: PayloadAction<ThreadView>) {
-      const {partner, partnerCanReply, conversation} = payload;
+      const {partner, partnerCanReply, contactLimit, conversation} = payload;
       const thread = (state.byPartner[partner.userId] ??= emptyThread(partner));
-      Object.assign(thread, {partner, partnerCanReply});
+      Object.assign(thread, {partner, partnerCanReply, contactLimit});
       if (conversation) mergeConversation(thread, conversation);
     },
     pageLoaded(state, {payload: {partnerId, page}}: About<{page: Message[]}>) {
@@ -76,7 +80,8 @@ export const threadsSlice = createSlice({
       const thread = state.byPartner[partnerId];
       if (!thread) return;
       if (message.seq > (thread.conversation?.lastMessage.seq ?? 0)) {
-        thread.listed = true;
+        // Only the list can tell where a first message or an archived conversation now belongs.
+        thread.listed ||= message.senderId !== partnerId || thread.conversation?.archived === false;
         if (message.senderId === partnerId && isWritten(message)) thread.partnerCanReply = true;
       }
       mergeMessage(thread, message);
@@ -123,7 +128,11 @@ export function worthKeeping({byPartner, list}: ThreadsState): ThreadsState {
 
 export function unreadConversations({byPartner, list}: ThreadsState): number {
   const loaded = Object.values(byPartner).filter(
-    thread => thread.listed && unreadCount(thread) > 0,
+    thread =>
+      thread.listed &&
+      !thread.conversation?.muted &&
+      folderOf(thread) !== 'archive' &&
+      unreadCount(thread) > 0,
   );
   const onLaterPages = list?.unreadPartnerIds.filter(partnerId => {
     const thread = byPartner[partnerId];

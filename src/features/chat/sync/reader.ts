@@ -2,7 +2,7 @@ import {getThread, listConversations, listMessages, markRead} from '#contract/ch
 import {cursorBefore, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import type {Message} from '#contract/chat/views';
 import {commonErrors} from '#contract/common/errors';
-import {isBehind, isShort, lacksUnread, newestSeq, oldestSeq} from '../state/thread';
+import {folderOf, isBehind, isShort, lacksUnread, newestSeq, oldestSeq} from '../state/thread';
 import type {ListPage} from '../state/threadsSlice';
 import type {ChatPorts} from './ports';
 import type {Tasks} from './tasks';
@@ -111,8 +111,14 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
     });
   }
 
+  function loadList(cursor?: string) {
+    return call(listConversations, {query: {folder: 'inbox', ...(cursor && {cursor})}});
+  }
+
   function rowsWanted() {
-    const listed = Object.values(threads.get().byPartner).filter(thread => thread.listed);
+    const listed = Object.values(threads.get().byPartner).filter(
+      thread => thread.listed && folderOf(thread) === 'inbox',
+    );
     return listed.length + Number(wantsMoreOfList);
   }
 
@@ -127,14 +133,15 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
       const rows = () => pages.flatMap(({items}) => items);
       let cursor: string | undefined;
       do {
-        const {data, error} = await call(listConversations, cursor ? {query: {cursor}} : {});
+        const {data, error} = await loadList(cursor);
         if (error) return error;
         pages.push(data);
         cursor = data.nextCursor ?? undefined;
       } while (cursor && rows().length < rowsWanted());
       wantsMoreOfList = false;
       threads.actions.listRefreshed({pages, asOf});
-      for (const {partner} of rows()) reconcile(partner.userId);
+      const requests = pages[0]?.requests?.items ?? [];
+      for (const {partner} of [...rows(), ...requests]) reconcile(partner.userId);
     });
   }
 
@@ -154,7 +161,7 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
         const {nextCursor: cursor, isFresh} = threads.get().list ?? {};
         if (!isFresh) return extendByRefresh();
         if (!cursor) return;
-        const {data, error} = await call(listConversations, {query: {cursor}});
+        const {data, error} = await loadList(cursor);
         if (error) return error;
         // After a refresh, this page would no longer follow the last one shown.
         if (threads.get().list?.nextCursor !== cursor) return extendByRefresh();
@@ -174,8 +181,10 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
       threads.actions.messageArrived({partnerId, message});
       confirm(partnerId, [message]);
       const thread = threadOf(partnerId);
-      if (!thread?.listed) void refreshList();
-      else if (isBehind(thread)) void refreshThread(partnerId);
+      // A message may have begun a request, used up an entry of one, or ended it.
+      const {isRequest, archived} = thread?.conversation ?? {};
+      if (!thread?.listed || message.seq === 1 || isRequest || archived) void refreshList();
+      if (thread?.listed && isBehind(thread)) void refreshThread(partnerId);
     },
 
     markSeen(partnerId, seq) {

@@ -1,5 +1,6 @@
 import {sendMessage} from '#contract/chat/endpoints';
 import {cleanText} from '#contract/common/text';
+import {requestErrors} from '#contract/requests/errors';
 import type {ApiError} from '../../../services/http/types';
 import {isSending} from '../state/writingSlice';
 import {isInconclusive, type ChatPorts} from './ports';
@@ -18,6 +19,8 @@ export interface Sender {
 export function createSender(ports: ChatPorts, reader: Reader): Sender {
   const {call, threads, writing, live, randomId, onFirstMessage} = ports;
   const turns = new Map<string, Promise<void>>();
+  /** A refused text keeps its client id until it is edited, so its writer is asked once. */
+  const asked = new Set<string>();
   const outboxOf = (partnerId: string) => writing.get().outboxes[partnerId] ?? [];
 
   function giveUp(partnerId: string, error: ApiError) {
@@ -37,8 +40,9 @@ export function createSender(ports: ChatPorts, reader: Reader): Sender {
     for (let next; (next = outboxOf(partnerId).find(isSending));) {
       const {clientId, text} = next;
       const {data, error} = await call(sendMessage, {
-        body: {recipientId: partnerId, clientId, text},
+        body: {recipientId: partnerId, clientId, text, askIfOffensive: !asked.has(clientId)},
       });
+      if (error?.code === requestErrors.may_offend.code) asked.add(clientId);
       // The socket may have confirmed it while its own response was being lost.
       const isOpen = outboxOf(partnerId).some(
         item => item.clientId === clientId && isSending(item),

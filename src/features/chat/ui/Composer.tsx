@@ -2,12 +2,15 @@ import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import {useEffect, type ReactNode} from 'react';
 import {commonErrors} from '#contract/common/errors';
+import {barrierOf} from '#contract/requests/barrier';
+import {requestErrors} from '#contract/requests/errors';
 import {Banner, Button, FieldError, Text} from '../../../components';
-import {useNavigate, useOnline, useTexts} from '../../../hooks';
+import {useNavigate, useOnline, useSay, useTexts} from '../../../hooks';
 import {refresh} from '../../../services/http';
 import {chat} from '../store';
 import {useDeliveryStatus, useSetback} from '../hooks';
-import type {ThreadSummary} from '../state/thread';
+import {awaitsAnswer, closedBy, isReachable, type ThreadSummary} from '../state/thread';
+import {RequestAnswers} from '../../requests';
 import {useMemberName} from '../../members';
 import {usePremium} from '../../billing';
 import {composerMode} from './composerMode';
@@ -18,6 +21,7 @@ import {useClosure} from './useClosure';
 function Setback({partnerId}: {partnerId: string}) {
   const t = useTexts('chat');
   const navigate = useNavigate();
+  const requests = useTexts('requests');
   const setback = useSetback(partnerId);
   const needsPremium = setback?.code === commonErrors.premium_required.code;
 
@@ -30,6 +34,12 @@ function Setback({partnerId}: {partnerId: string}) {
 
   if (!setback) return null;
   const {code, message} = setback;
+  if (code === requestErrors.may_offend.code) {
+    const action = {label: requests('sendAnyway'), onPress: () => chat.send(partnerId)};
+    return <Banner tone="danger" message={message} action={action} />;
+  }
+  // The conversation is reread after a refusal, and then says these itself for as long as they hold.
+  if (code in requestErrors) return null;
   return <FieldError message={code === 'offline' ? t('notSent') : message} />;
 }
 
@@ -111,9 +121,36 @@ function Controls({thread}: {thread: ThreadSummary}) {
   }
 }
 
-export function Composer({thread}: {thread: ThreadSummary}): ReactNode {
+/** Where a request stands, for either of its members. */
+function RequestState({thread}: {thread: ThreadSummary}) {
+  const t = useTexts('requests');
+  const navigate = useNavigate();
+  const {partner, conversation} = thread;
+  if (!conversation || !isReachable(partner) || closedBy(thread)) return null;
+  if (conversation.entriesLeft)
+    return <Note>{t('entriesLeft', {count: conversation.entriesLeft})}</Note>;
+  if (!awaitsAnswer(thread)) return null;
   return (
     <>
+      <Note>{t('unseen')}</Note>
+      <RequestAnswers
+        request={{...conversation, partner}}
+        onAnswered={answer => {
+          void chat.catchUp();
+          if (answer === 'declined') navigate.back();
+        }}
+      />
+    </>
+  );
+}
+
+export function Composer({thread}: {thread: ThreadSummary}): ReactNode {
+  const say = useSay();
+  const barrier = isReachable(thread.partner) && !closedBy(thread) && barrierOf(thread);
+  if (barrier) return <Banner tone="neutral" icon={Info} message={say(barrier)} />;
+  return (
+    <>
+      <RequestState thread={thread} />
       <Setback partnerId={thread.partner.userId} />
       <Controls thread={thread} />
     </>

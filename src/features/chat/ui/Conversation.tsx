@@ -34,7 +34,7 @@ function Messages({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}) 
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.empty}
     >
-      {isReachable(thread.partner) && (
+      {isReachable(thread.partner) && !thread.contactLimit && (
         <EmptyState icon={MessageCircle} title={t('firstTitle')} message={t('firstHint')} />
       )}
     </ScrollView>

@@ -3,9 +3,22 @@ import type {ReactNode} from 'react';
 import {IconButton, Touchable} from '../../../components';
 import {useNavigate, useTexts} from '../../../hooks';
 import {useMemberMenu} from '../../blocks';
-import {closedBy, isReachable, type ThreadSummary} from '../state/thread';
+import {awaitsAnswer, closedBy, isReachable, type ThreadSummary} from '../state/thread';
 import {MemberAvatar} from '../../members';
+import {useTidy} from '../../requests';
+import {chat} from '../store';
 import {useClosure} from './useClosure';
+
+function useTidyActions({conversation}: ThreadSummary) {
+  const t = useTexts('requests');
+  const tidy = useTidy();
+  if (!conversation) return [];
+  const {id, muted, archived} = conversation;
+  return ([muted ? 'unmute' : 'mute', archived ? 'unarchive' : 'archive'] as const).map(change => ({
+    label: t(`do.${change}`),
+    onPress: () => tidy(id, change).then(() => chat.catchUp()),
+  }));
+}
 
 export function Menu({thread}: {thread: ThreadSummary}): ReactNode {
   const t = useTexts('chat');
@@ -13,14 +26,17 @@ export function Menu({thread}: {thread: ThreadSummary}): ReactNode {
   const closure = useClosure(thread);
   const {partner, conversation} = thread;
   const {userId, displayName} = partner;
-  const canClose = conversation && isReachable(partner) && !closedBy(thread);
+  const canClose =
+    conversation && isReachable(partner) && !closedBy(thread) && !awaitsAnswer(thread);
   const viewProfile = {label: t('viewProfile'), onPress: () => navigate.open('Member', {userId})};
+  const tidyActions = useTidyActions(thread);
   const openMenu = useMemberMenu({
     userId,
     displayName,
     conversationId: conversation?.id,
     actions: [
       ...(partner.state === 'visible' ? [viewProfile] : []),
+      ...tidyActions,
       ...(canClose ? [{label: t('sayNoThanks'), onPress: closure.close}] : []),
     ],
     onBlocked: () => navigate.openTab('Messages'),

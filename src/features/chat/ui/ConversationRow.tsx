@@ -1,3 +1,4 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Message} from '#contract/chat/views';
@@ -18,6 +19,7 @@ import {useEventText} from './useEventText';
 
 function usePreview(thread: ThreadSummary, unread: number): {text: string; color?: ColorName} {
   const t = useTexts('chat');
+  const requests = useTexts('requests');
   const {userId} = thread.partner;
   const isTyping = usePartnerTyping(userId);
   const hasFailed = useOutbox(userId).some(({status}) => status === 'failed');
@@ -25,11 +27,11 @@ function usePreview(thread: ThreadSummary, unread: number): {text: string; color
   const last = usePreviewed(userId);
   const eventText = useEventText(thread.partner);
 
-  function previewOf({content, senderId}: Message): string {
+  function previewOf({content, senderId, folded}: Message): string {
     const signed = (text: string) => (senderId === userId ? text : t('byYou', {text}));
     switch (content.kind) {
       case 'text':
-        return signed(content.text);
+        return folded ? requests('hiddenPreview') : signed(content.text);
       case 'date':
         return signed(t('dateProposal'));
       case 'closed':
@@ -51,6 +53,7 @@ function usePreview(thread: ThreadSummary, unread: number): {text: string; color
 function Summary({thread}: {thread: ThreadSummary}) {
   const t = useTexts('chat');
   const navigate = useNavigate();
+  const requests = useTexts('requests');
   const dayName = useDayName('brief');
   const {partner, conversation} = thread;
   const name = useMemberName()(partner);
@@ -87,6 +90,7 @@ function Summary({thread}: {thread: ThreadSummary}) {
           >
             {preview.text}
           </Text>
+          {conversation?.muted && <Tag label={requests('muted')} icon={BellOff} />}
           {isYourTurn(thread) && <Tag label={t('yourTurn')} tone="accent" />}
           {unread > 0 && (
             <View role="img" aria-label={t('unread', {count: unread})}>

@@ -5,6 +5,7 @@ import type {MemberRef} from '#contract/members/views';
 import type {ScamWarning} from '#contract/scams/kinds';
 import {Column, space, Text} from '../../../components';
 import {useFormats, useTexts} from '../../../hooks';
+import {Folded} from '../../requests';
 import {isWritten} from '../state/thread';
 import {Bubble} from './Bubble';
 import {useDayName} from './days';
@@ -83,7 +84,17 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
     switch (content.kind) {
       case 'text': {
         const author = isOwn ? authors.own : authors.partner;
-        return <Bubble text={content.text} author={author} isOwn={isOwn} hasTail={endsRun} />;
+        const bubble = (
+          <Bubble text={content.text} author={author} isOwn={isOwn} hasTail={endsRun} />
+        );
+        if (!message.folded) return bubble;
+        return (
+          <View style={insert}>
+            <Folded key={message.id} senderId={senderId} conversationId={message.conversationId}>
+              {bubble}
+            </Folded>
+          </View>
+        );
       }
       case 'date':
         return <View style={insert}>{inserts.date(content.dateId)}</View>;

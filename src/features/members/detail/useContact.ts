@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {commonErrors} from '#contract/common/errors';
-import {getMember} from '#contract/members/endpoints';
+import {getThread} from '#contract/chat/endpoints';
 import type {MemberCard} from '#contract/members/views';
+import {barrierOf} from '#contract/requests/barrier';
 import {useNavigate} from '../../../hooks';
 import {call} from '../../../services/http';
 import {usePremium} from '../../billing';
@@ -22,11 +22,12 @@ export function useContact({userId, choice}: MemberCard, onUnavailable: () => vo
     if (isPremium) return proceed();
     // The match's own screen first says whether the other could answer.
     if (choice === 'matched') return open('Match', {userId});
-    // Never offer Premium for writing to someone who can no longer be reached.
+    // Never offer Premium for writing to someone whom it would not reach.
     setChecking(true);
-    const {error} = await call(getMember, {params: {userId}});
+    const {data} = await call(getThread, {params: {userId}});
     setChecking(false);
-    if (error?.code === commonErrors.unavailable.code) onUnavailable();
+    if (data && data.partner.state !== 'visible') onUnavailable();
+    else if (data && barrierOf(data)) open('Conversation', {userId});
     else open('Premium');
   }
 

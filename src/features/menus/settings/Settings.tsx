@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Inbox from 'lucide-react-native/icons/inbox';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -19,6 +20,7 @@ const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({value, label: LOCALES[value].n
 
 export function Settings(): ReactNode {
   const t = useTexts('settings');
+  const requests = useTexts('requests');
   const language = useLanguage();
   const {open} = useNavigate();
   const {email, profile} = useMe();
@@ -37,6 +39,11 @@ export function Settings(): ReactNode {
         <Section title={t('privacy')}>
           <PrivacySwitches />
           <RowGroup>
+            <ListRow
+              icon={Inbox}
+              title={requests('settings')}
+              onPress={() => open('RequestSettings')}
+            />
             <ListRow icon={Ban} title={t('blocked')} onPress={() => open('Blocked')} />
           </RowGroup>
           <ConsentCard />

@@ -1,0 +1,18 @@
+import {
+  acceptConversation,
+  changeRequestSettings,
+  getRequestSettings,
+} from '#contract/requests/endpoints';
+import {acceptRequest} from '../features/chat/index.ts';
+import {loadRequestSettings, saveRequestSettings} from '../features/requests/index.ts';
+import {handle} from '../services/http/route.ts';
+
+export const routes = [
+  handle(acceptConversation, ({deps, caller, params}) =>
+    acceptRequest(deps, caller.userId, params.id),
+  ),
+  handle(getRequestSettings, ({deps, caller}) => loadRequestSettings(deps.db, caller.userId)),
+  handle(changeRequestSettings, ({deps, caller, body}) =>
+    saveRequestSettings(deps.db, caller.userId, body),
+  ),
+];
