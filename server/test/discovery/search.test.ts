@@ -96,6 +96,7 @@ test('no series of searches tells apart two hidden ages in one band', async () =
     ['2027-12-31T23:00:00Z', 33],
   ] as const) {
     world.clock.set(moment);
+    await world.db.updateTable('users').set({lastActiveAt: world.clock.now()}).execute();
     for (let age = 30; age <= 40; age++) {
       const expected = age >= youngest && age <= youngest + 5 ? everyone : [];
       const body = {ageMin: age, ageMax: age};

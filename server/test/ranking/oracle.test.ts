@@ -28,8 +28,12 @@ function change<Data>(name: string, data: fc.Arbitrary<Data>, make: (data: Data)
   return data.map(value => ({name, value, apply: make(value)}));
 }
 
-const profileOf = (world: World, {id}: Actor) =>
+const profileOf = (world: World, {id}: Pick<Actor, 'id'>) =>
   world.db.updateTable('profiles').where('userId', '=', id);
+const boost = (world: World, id: string) =>
+  profileOf(world, {id})
+    .set({boostedUntil: later(world.clock.now(), HOUR_MS)})
+    .execute();
 const lastHere = (world: World, members: Actor[], daysAgo: number) =>
   world.db
     .updateTable('users')
@@ -85,14 +89,7 @@ const anyChange = fc.oneof(
         .execute();
     },
   ),
-  change(
-    'boost',
-    nothing,
-    () => (world, member) =>
-      profileOf(world, member)
-        .set({boostedUntil: later(world.clock.now(), HOUR_MS)})
-        .execute(),
-  ),
+  change('boost', nothing, () => (world, member) => boost(world, member.id)),
   change(
     'verify',
     nothing,
@@ -160,6 +157,8 @@ test('every page of every list equals plain SQL while members change and have bi
         await answer(member, shown[place].userId, world);
         seen.answers++;
       }
+      if (seen.rounds % 3 === 0)
+        for (const card of shown.slice(5, 9)) await boost(world, card.userId);
       for (const step of changes) await step.change.apply(world, members[step.member]!, member);
 
       for (const list of ['best', 'newest', 'friends', search] as const) {

@@ -24,9 +24,9 @@ test.each(releases)('clients of %s keep working', release => {
   const breaks = apiBreaks(operationsIn(release), operationsOf(today));
   const meant = DELIBERATE_BREAKS.filter(entry => entry.release === release);
 
-  const accidents = breaks.filter(line => !meant.some(({change}) => change.test(line)));
+  const accidents = breaks.filter(line => !meant.some(({change}) => change?.test(line)));
   expect(accidents, 'Undo these, or give the reason in deliberateBreaks.ts').toEqual([]);
-  const outdated = meant.filter(({change}) => !breaks.some(line => change.test(line)));
+  const outdated = meant.filter(({change}) => change && !breaks.some(line => change.test(line)));
   expect(outdated, 'These break nothing').toEqual([]);
 });
 

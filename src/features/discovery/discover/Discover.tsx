@@ -37,6 +37,12 @@ export function Discover({children, aside, featured = []}: DiscoverProps): React
     },
   };
   const why = list.lastPage?.end ?? list.firstPage?.empty ?? {reason: 'nobody_yet', count: 0};
+  const afterFirstCard = (
+    <>
+      <AnsweredLine count={answered} />
+      {aside}
+    </>
+  );
   const choosePreferences = () => setChoosing(true);
 
   return (
@@ -66,11 +72,10 @@ export function Discover({children, aside, featured = []}: DiscoverProps): React
               </Column>
               <RefreshButton list={list} />
             </Row>
-            <AnsweredLine count={answered} />
           </>
         }
         featured={featured}
-        aside={aside}
+        aside={afterFirstCard}
         ending={
           list.isWhole &&
           !!items?.length && (
@@ -80,7 +85,7 @@ export function Discover({children, aside, featured = []}: DiscoverProps): React
         empty={
           <>
             <NobodyToShow atEnd={answered > 0} why={why} onChangePreferences={choosePreferences} />
-            {aside}
+            {afterFirstCard}
           </>
         }
       />
