@@ -147,11 +147,13 @@ test('an overdue check-in, a warning and a cancellation all reach her, and closi
   await expect(overdue).toBeInViewport();
   await expect(cardAt(page, 'The park')).toContainText('A BLIK or bank code');
   await expectAccessible(page);
-  await button(page, 'I’m safe').click();
-  await expect(overdue).toBeHidden();
 
   await page.getByRole('tab', {name: /^Messages, 1 /}).click();
   await button(page, /Jan cancelled the date\./).click();
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await expect(overdue).toBeInViewport();
+  await button(page, 'I’m safe').first().click();
+  await expect(overdue).toBeHidden();
   await button(page, 'More options').click();
   await page.getByText('Say “No, thank you”').click();
   await button(page, 'Close conversation').click();

@@ -1,5 +1,6 @@
 import {useMemo, type ReactNode} from 'react';
 import {DateCard, DateLink} from '../features/dates';
+import {OverdueCheckIn} from '../features/dateSafety';
 import {Conversation, type Inserts} from '../features/chat';
 import {ScamWarning} from '../features/scams';
 import {useNavigate, type RouteParams} from '../hooks';
@@ -16,5 +17,5 @@ export default function ConversationPage({userId, draft}: RouteParams['Conversat
     }),
     [open, userId],
   );
-  return <Conversation key={userId} userId={userId} draft={draft} inserts={inserts} />;
+  return <Conversation key={userId} userId={userId} draft={draft} inserts={inserts} urgent={<OverdueCheckIn />} />;
 }

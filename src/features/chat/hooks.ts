@@ -9,6 +9,7 @@ import type {ApiError} from '../../services/http';
 import type {TencentStatus} from '../../services/tencent';
 import {
   folderOf,
+  firstUnreadSeq,
   lacksUnread,
   newestFirst,
   previewed,
@@ -102,6 +103,10 @@ export function usePreviewed(partnerId: string): Message | undefined {
 
 export function useLacksUnread(partnerId: string): boolean {
   return threads.useValue(({byPartner: {[partnerId]: thread}}) => !!thread && lacksUnread(thread));
+}
+
+export function useFirstUnreadSeq(partnerId: string): number | undefined {
+  return threads.useValue(({byPartner: {[partnerId]: thread}}) => thread && firstUnreadSeq(thread));
 }
 
 export function useUnreadCount(partnerId: string): number {

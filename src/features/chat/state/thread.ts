@@ -94,6 +94,15 @@ export function lacksUnread(thread: Thread): boolean {
   return oldestSeq(thread) > readSeq + 1 && unreadCount(thread) > receivedAfter(thread, readSeq);
 }
 
+/** The first message that waits to be read, unless an earlier one is missing. */
+export function firstUnreadSeq(thread: Thread): number | undefined {
+  if (!thread.conversation || lacksUnread(thread)) return undefined;
+  const readSeq = Math.max(thread.conversation.readSeq, thread.seenSeq);
+  return thread.messages
+    .slice(Math.max(0, readSeq + 1 - oldestSeq(thread)))
+    .find(message => isToRead(thread, message))?.seq;
+}
+
 /** What stays at hand while a conversation is not shown: its newest page, and what is unread. */
 export function worthHolding(thread: Thread): Message[] {
   const sinceRead =

@@ -21,6 +21,8 @@ interface ConversationProps {
   /** A text to put in the composer, such as a conversation starter. */
   draft?: string;
   inserts: Inserts;
+  /** What cannot wait until the member leaves the conversation. */
+  urgent: ReactNode;
 }
 
 function Messages({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}) {
@@ -41,7 +43,7 @@ function Messages({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}) 
   );
 }
 
-export function Conversation({userId, draft, inserts}: ConversationProps): ReactNode {
+export function Conversation({userId, draft, inserts, urgent}: ConversationProps): ReactNode {
   const t = useTexts('chat');
   const nameOf = useMemberName();
   const navigation = useNavigation<{setParams(params: {draft: undefined}): void}>();
@@ -90,6 +92,7 @@ export function Conversation({userId, draft, inserts}: ConversationProps): React
       }
       scroll={false}
     >
+      {urgent}
       <Messages thread={thread} inserts={inserts} />
       <Activity thread={thread} />
     </Screen>

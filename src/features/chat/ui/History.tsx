@@ -1,12 +1,12 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import {useCallback, useEffect, useMemo, useRef, type ReactNode} from 'react';
+import {useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Badge, IconButton, LIST_DEFAULTS, space, Spinner, Text} from '../../../components';
 import {useTexts} from '../../../hooks';
 import {chat} from '../store';
 import {isShort, oldestSeq, type ThreadSummary} from '../state/thread';
-import {useMessages, useOlderFailure, useOutbox, useUnreadCount} from '../hooks';
+import {useFirstUnreadSeq, useLacksUnread, useMessages, useOlderFailure, useOutbox, useUnreadCount} from '../hooks';
 import {useMemberName} from '../../members';
 import {endsRun, isStored, keyOf, startsDay, typeOf, type Line} from './lines';
 import {MessageRow, type Inserts} from './MessageRow';
@@ -40,7 +40,12 @@ function ToNewest({partnerId, onPress}: {partnerId: string; onPress: () => void}
   );
 }
 
-export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}): ReactNode {
+interface HistoryProps {
+  thread: ThreadSummary;
+  inserts: Inserts;
+}
+
+function Lines({thread, inserts, newFrom}: HistoryProps & {newFrom: number | undefined}) {
   const t = useTexts('chat');
   const {partner} = thread;
   const {userId: partnerId} = partner;
@@ -51,13 +56,17 @@ export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inse
   const outbox = useOutbox(partnerId);
   const lines = useMemo(() => [...messages, ...outbox], [messages, outbox]);
   const list = useRef<FlashListRef<Line>>(null);
-  const {isFar, goToEnd, listProps} = useFollowEnd(list);
+  const indexOf = (seq: number | undefined) =>
+    seq === undefined ? undefined : Math.max(0, seq - oldestSeq({messages}));
+  const {offersEnd, goToEnd, listProps} = useFollowEnd(list, indexOf(useFirstUnreadSeq(partnerId)));
   const onViewableItemsChanged = useReadOnScreen(partnerId);
 
   const newestOutgoing = outbox[outbox.length - 1]?.clientId;
+  const [leftUnsent] = useState(newestOutgoing);
+  const showOutgoing = useEffectEvent(goToEnd);
   useEffect(() => {
-    if (newestOutgoing) goToEnd();
-  }, [newestOutgoing, goToEnd]);
+    if (newestOutgoing && newestOutgoing !== leftUnsent) showOutgoing();
+  }, [newestOutgoing, leftUnsent]);
 
   const renderItem = useCallback(
     ({item, index}: {item: Line; index: number}) => {
@@ -68,20 +77,19 @@ export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inse
           partner={partner}
           authors={authors}
           startsDay={startsDay(item, messages[index - 1])}
+          startsNew={item.seq === newFrom && item.seq > 1}
           endsRun={endsRun(item, messages[index + 1], readSeq)}
           isRead={item.seq <= readSeq}
           inserts={inserts}
         />
       );
     },
-    [messages, partner, authors, readSeq, inserts],
+    [messages, partner, authors, readSeq, newFrom, inserts],
   );
 
   return (
     <>
       <FlashList
-        // It starts afresh from the bottom when the newest page joins the last message.
-        key={isShort({messages}) ? 'short' : 'paged'}
         ref={list}
         data={lines}
         keyExtractor={keyOf}
@@ -89,6 +97,7 @@ export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inse
         renderItem={renderItem}
         ListHeaderComponent={oldestSeq({messages}) > 1 ? <Older partnerId={partnerId} /> : null}
         maintainVisibleContentPosition={{startRenderingFromBottom: true}}
+        initialScrollIndex={indexOf(newFrom)}
         onStartReached={() => void chat.loadOlder(partnerId)}
         onStartReachedThreshold={1}
         onViewableItemsChanged={onViewableItemsChanged}
@@ -99,9 +108,23 @@ export function History({thread, inserts}: {thread: ThreadSummary; inserts: Inse
         tabIndex={0}
         contentContainerStyle={styles.content}
       />
-      {isFar && <ToNewest partnerId={partnerId} onPress={goToEnd} />}
+      {offersEnd && <ToNewest partnerId={partnerId} onPress={goToEnd} />}
     </>
   );
+}
+
+/** Opens at the first unread message, or else at the end. */
+export function History({thread, inserts}: HistoryProps): ReactNode {
+  const {userId: partnerId} = thread.partner;
+  const messages = useMessages(partnerId);
+  const lacksUnread = useLacksUnread(partnerId);
+  const firstUnread = useFirstUnreadSeq(partnerId);
+  // It starts afresh when the newest page, or the unread, join the messages at hand.
+  const stage = lacksUnread ? 'lacking' : isShort({messages}) ? 'short' : 'paged';
+  const [opening, setOpening] = useState({stage, newFrom: firstUnread});
+  if (opening.stage !== stage)
+    setOpening({stage, newFrom: lacksUnread ? undefined : (opening.newFrom ?? firstUnread)});
+  return <Lines key={opening.stage} thread={thread} inserts={inserts} newFrom={opening.newFrom} />;
 }
 
 const styles = StyleSheet.create({

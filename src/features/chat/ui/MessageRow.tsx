@@ -25,6 +25,8 @@ interface MessageRowProps {
   /** What a screen reader calls the two. */
   authors: {own: string; partner: string};
   startsDay: boolean;
+  /** It was the first unread one when the conversation opened. */
+  startsNew: boolean;
   /** Messages written in one go share the time under the last of them. */
   endsRun: boolean;
   isRead: boolean;
@@ -63,6 +65,15 @@ function DayHeading({moment}: {moment: string}) {
   );
 }
 
+function NewHeading() {
+  const t = useTexts('chat');
+  return (
+    <Text variant="captionStrong" color="accent" level={2} center style={styles.day}>
+      {t('newFromHere')}
+    </Text>
+  );
+}
+
 function Stamp({sentAt, isOwn, isRead}: {sentAt: string; isOwn: boolean; isRead: boolean}) {
   const t = useTexts('chat');
   const time = useFormats().time(sentAt);
@@ -75,7 +86,7 @@ function Stamp({sentAt, isOwn, isRead}: {sentAt: string; isOwn: boolean; isRead:
 
 /** Scrolling renders one in nearly every frame, so a plain message is only its bubble. */
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
-  const {message, partner, authors, startsDay, endsRun, isRead, inserts} = props;
+  const {message, partner, authors, startsDay, startsNew, endsRun, isRead, inserts} = props;
   const {content, senderId, warning, sentAt} = message;
   const isOwn = senderId !== partner.userId;
   const insert = [styles.insert, isOwn && styles.own];
@@ -110,6 +121,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   return (
     <>
       {startsDay && <DayHeading moment={sentAt} />}
+      {startsNew && <NewHeading />}
       {body()}
       {warning && <View style={insert}>{inserts.warning(warning, message.conversationId)}</View>}
       {endsRun && isWritten(message) && <Stamp sentAt={sentAt} isOwn={isOwn} isRead={isRead} />}

@@ -2,7 +2,6 @@ import {useIsFocused} from '@react-navigation/native';
 import type {ViewToken} from '@shopify/flash-list';
 import {useCallback, useEffect, useState} from 'react';
 import {useForeground} from '../../../hooks';
-import {useLacksUnread} from '../hooks';
 import {chat} from '../store';
 import {isStored, type Line} from './lines';
 
@@ -13,11 +12,9 @@ export function useReadOnScreen(partnerId: string): OnViewable {
   const [newestShown, setNewestShown] = useState(0);
   const focused = useIsFocused();
   const inFront = useForeground() && focused;
-  // Nothing is marked while earlier unread messages are missing, so it is tried again once they come.
-  const lacksUnread = useLacksUnread(partnerId);
   useEffect(() => {
     if (inFront && newestShown > 0) chat.markSeen(partnerId, newestShown);
-  }, [inFront, newestShown, partnerId, lacksUnread]);
+  }, [inFront, newestShown, partnerId]);
 
   return useCallback(({viewableItems}) => {
     const seqs = viewableItems.map(({item}) => (isStored(item) ? item.seq : 0));
