@@ -45,3 +45,23 @@ test('an approval, a change of address and a deletion say what happened, though 
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(page.getByText('Your session has ended')).toBeHidden();
 });
+
+test('a deletion during which the app was closed is found out at the next start', async ({
+  world,
+  openAs,
+}) => {
+  const page = await openAs(await world.member('Ola'), {path: '/settings/delete-account'});
+  await page.routeWebSocket(/socket/, socket => socket.close());
+  await page.reload();
+  const deleted = Promise.withResolvers<unknown>();
+  await page.route(/api\/me$/, route =>
+    route.request().method() === 'DELETE' ? deleted.resolve(route.fetch()) : route.fallback(),
+  );
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete for good').click();
+  await deleted.promise;
+
+  await page.reload();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(page.getByText('Your session has ended')).toBeHidden();
+});

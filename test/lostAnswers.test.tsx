@@ -3,6 +3,7 @@ import {Alert} from 'react-native';
 import {confirmEmailChange, deleteMe} from '#contract/account/endpoints';
 import {getMe} from '#contract/account/me';
 import {refreshSession} from '#contract/auth/endpoints';
+import {blockMember} from '#contract/blocks/endpoints';
 import {INTERESTS} from '#contract/catalogue/ids';
 import {HEADERS} from '#contract/common/endpoint';
 import {commonErrors} from '#contract/common/errors';
@@ -64,6 +65,25 @@ test.each([
     expect(keysOf([...sent, ...again]).size).toBe(1);
   },
 );
+
+test.each([
+  ['no answer', NO_RESPONSE],
+  ["a proxy's 503", refuse(commonErrors.service_unavailable)],
+])('a block that got %s twice is told later, and the next one is a new write', async (_, lost) => {
+  await renderApp();
+  const sent = serve(blockMember, lost);
+  const asked = serve(findReceipt, {outcome: 'done'});
+  const block = () => call(blockMember, {params: {userId: JAN_ID}});
+
+  await happen(block);
+  await reconnect();
+  await screen.findByText(say('common:lostAnswer.confirmed'));
+  expect([...keysOf(sent)]).toEqual([asked[0]?.body?.key]);
+
+  const again = serve(blockMember, undefined);
+  await happen(block);
+  expect(keysOf([...sent, ...again]).size).toBe(2);
+});
 
 test.each(['at once', 'after an outage'])(
   'a deletion whose answer is lost wipes the device %s',

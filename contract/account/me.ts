@@ -32,7 +32,7 @@ export const setLanguage = endpoint({
   summary: 'Choose the language of mail and notifications',
   access: 'activeAccount',
   changes: [],
-  ifLost: 'repeat',
+  ifLost: 'background',
   body: z.object({language: z.enum(LANGUAGES)}),
 });
 

@@ -65,7 +65,7 @@ export const refreshSession = endpoint({
   summary: 'Rotate the refresh token, taken from the body or else from the cookie',
   access: 'public',
   changes: [],
-  ifLost: 'repeat',
+  ifLost: 'background',
   body: z.object({refreshToken: z.string().max(200).optional(), cookieKey}),
   response: sessionView,
   errors: [commonErrors.unauthorized],
@@ -77,7 +77,7 @@ export const signOut = endpoint({
   summary: 'End the session that the token came with, if it is still open',
   access: 'public',
   changes: [],
-  ifLost: 'repeat',
+  ifLost: 'background',
   body: z.object({signOutToken: z.string().max(200)}),
 });
 
@@ -87,6 +87,6 @@ export const setDeviceLanguage = endpoint({
   summary: 'Choose the language of this device’s notifications, in place of the account’s',
   access: 'activeAccount',
   changes: [],
-  ifLost: 'repeat',
+  ifLost: 'background',
   body: z.object({language: z.enum(LANGUAGES)}),
 });

@@ -28,8 +28,9 @@ interface Write {
    * How a client that got no answer finds out what happened.
    * - `repeat`: the same call again changes nothing more, and is answered alike.
    * - `receipt`: the server keeps the answer under the call's `Idempotency-Key`, and gives it again.
+   * - `background`: as `repeat`, and the app sees it through without asking or telling the member.
    */
-  readonly ifLost: 'repeat' | 'receipt';
+  readonly ifLost: 'repeat' | 'receipt' | 'background';
 }
 
 export interface Endpoint extends Partial<Read>, Partial<Omit<Write, 'method'>> {

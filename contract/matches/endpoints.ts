@@ -47,7 +47,7 @@ export const markMatchSeen = endpoint({
   summary: 'Note that a match was celebrated, so that no device does it again',
   access: 'member',
   changes: ['likes'],
-  ifLost: 'repeat',
+  ifLost: 'background',
   params: memberParams,
 });
 

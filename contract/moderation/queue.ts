@@ -64,7 +64,7 @@ export const claimCase = endpoint({
   summary: 'Claim an item for ten minutes, releasing any other',
   access: 'moderator',
   changes: [],
-  ifLost: 'repeat',
+  ifLost: 'background',
   params: idParams,
   response: z.object({claimedUntil: instant}),
   errors: [...caseErrors, moderationErrors.claimed],
@@ -76,7 +76,7 @@ export const releaseCase = endpoint({
   summary: 'Give up a claim',
   access: 'moderator',
   changes: [],
-  ifLost: 'repeat',
+  ifLost: 'background',
   params: idParams,
 });
 

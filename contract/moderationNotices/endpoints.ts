@@ -93,7 +93,7 @@ export const markNoticesRead = endpoint({
   summary: 'Mark notices as read',
   access: 'activeAccount',
   changes: ['notices'],
-  ifLost: 'repeat',
+  ifLost: 'background',
   body: z.object({ids: z.array(id).max(100)}),
 });
 

@@ -24,7 +24,7 @@ export const registerDevice = endpoint({
   summary: 'Send pushes to this phone for as long as this session lasts',
   access: 'activeAccount',
   changes: [],
-  ifLost: 'repeat',
+  ifLost: 'background',
   body: deviceRegistration,
 });
 

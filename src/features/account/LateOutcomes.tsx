@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useToast} from '../../components';
 import {useOnline, useSay} from '../../hooks';
-import {isDeletion, openWrites, tookEffect} from '../../services/http';
+import {isDeletion, isUnattended, openWrites, tookEffect} from '../../services/http';
 
 const ASK_EVERY_MS = 5_000;
 
@@ -10,7 +10,7 @@ export function LateOutcomes(): null {
   const say = useSay();
   const toast = useToast();
   const online = useOnline();
-  const write = openWrites.useValue(({writes}) => writes[0]);
+  const write = openWrites.useValue(({writes}) => writes.find(isUnattended));
 
   const ask = useEffectEvent(async () => {
     const done = write && (await tookEffect(write));

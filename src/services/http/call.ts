@@ -2,10 +2,9 @@ import {HEADERS, type Endpoint, type OutputOf} from '#contract/common/endpoint';
 import {commonErrors} from '#contract/common/errors';
 import {isOnline} from '../connectivity';
 import {say} from '../i18n';
-import {randomId} from '../ids';
 import {applyChange} from './cache';
 import {requestOf, send} from './client';
-import {receiptFor} from './receipts';
+import {appInstance, openReceipt} from './receipts';
 import type {ApiError, CallOptions, InputArgs, Result} from './types';
 
 const {in_progress, internal, service_unavailable, unauthorized} = commonErrors;
@@ -16,13 +15,6 @@ const ENDED_SESSION = ['cancelled', unauthorized.code];
 const TELLING_STATUSES = [403, 404, 409];
 const ASK_AGAIN_MS = 1_000;
 const TRIES_WHILE_RUNNING = 10;
-
-let instance: string | undefined;
-
-/** Names this running app, so that it does not reload twice for a write of its own. */
-export function appInstance(): string {
-  return (instance ??= randomId());
-}
 
 const isUnknown = (error: ApiError | undefined) => UNKNOWN_OUTCOMES.includes(error?.code ?? '');
 
@@ -48,7 +40,9 @@ export async function call<E extends Endpoint>(
   const {ifLost, changes = [], hidesMember} = endpoint;
   if (!ifLost) return send(request, options);
 
-  const receipt = ifLost === 'receipt' ? receiptFor(request, options?.file) : undefined;
+  const runsOnce = ifLost === 'receipt';
+  const receipt =
+    ifLost === 'background' ? undefined : openReceipt(request, {file: options?.file, runsOnce});
   const headers = {
     [HEADERS.origin]: appInstance(),
     ...(receipt && {[HEADERS.receiptKey]: receipt.key}),
@@ -64,11 +58,11 @@ export async function call<E extends Endpoint>(
 
   // The write may itself have ended the session, and with it the right to send it again.
   const signedOut = ENDED_SESSION.includes(error?.code ?? '') && !options?.signal?.aborted;
-  if (signedOut && !endpoint.response && (await receipt?.tookEffect()))
+  if (signedOut && runsOnce && !endpoint.response && (await receipt?.tookEffect()))
     return {data: undefined as OutputOf<E>};
   if (error && (signedOut || isUnknown(error))) {
-    receipt?.keep();
-    if (error.status < 500) receipt?.askLater();
+    // Our own server's failure may have come after the change, and leaves no receipt to go by.
+    receipt?.leaveOpen({askLater: (inDoubt || runsOnce) && error.code !== internal.code});
   } else {
     receipt?.close();
   }

@@ -7,10 +7,10 @@ export {
   updateQueries,
   type ItemOf,
 } from './cache';
-export {appInstance, call} from './call';
+export {call} from './call';
 export {accessToken} from './client';
 export {download} from './download';
 export {apiOrigin} from '../device';
-export {isDeletion, openWrites, tookEffect} from './receipts';
+export {appInstance, isDeletion, isUnattended, openWrites, tookEffect} from './receipts';
 export {keepDataFresh} from './recovery';
 export type {ApiError, CallOptions, Input, InputArgs, Result} from './types';

@@ -17,6 +17,15 @@ interface OpenWrite {
   key: string;
   route: string;
   userId: string | null;
+  /** The run of the app that still waits for the answer, and will tell the member itself. */
+  awaitedBy?: string;
+}
+
+let instance: string | undefined;
+
+/** Names this run of the app. */
+export function appInstance(): string {
+  return (instance ??= randomId());
 }
 
 /** Writes whose outcome is still unknown. They outlast an ended session, as a deletion ends it. */
@@ -37,6 +46,8 @@ export const openWrites = addSlice(
   {lifetime: 'account'},
 );
 
+export const isUnattended = ({awaitedBy}: OpenWrite): boolean => awaitedBy !== appInstance();
+
 export const isDeletion = ({route}: {route: string}): boolean => route === routeOf(deleteMe);
 
 /** Asks whether a write took effect, without sending it again. Undefined while nobody knows. */
@@ -55,31 +66,36 @@ let lastTries: {asked: string; url: string; file: CallOptions['file']; key: stri
 interface Receipt {
   key: string;
   tookEffect(): Promise<boolean | undefined>;
-  /** Keeps the key for the member's next try. */
-  keep(): void;
-  /** Has the outcome asked for, and told, once the server can be reached. */
-  askLater(): void;
+  /** Keeps the key for the member's next try, and with `askLater` has the outcome found and told. */
+  leaveOpen(options: {askLater: boolean}): void;
   close(): void;
 }
 
-/** The key for a write: a new one, unless the member is trying again after a lost answer. */
-export function receiptFor({route, url, body}: ApiRequest, file: CallOptions['file']): Receipt {
+/**
+ * The key for a write: a new one, unless the member is trying again what must not run twice. It is
+ * stored before the write leaves, in case the app is closed meanwhile.
+ */
+export function openReceipt(
+  {route, url, body}: ApiRequest,
+  {file, runsOnce}: {file: CallOptions['file']; runsOnce: boolean},
+): Receipt {
   const {userId} = session.get();
   const asked = JSON.stringify([userId, route, url, body]);
   lastTries = lastTries.filter(({at}) => Date.now() - at < SAME_WRITE_MS);
   const earlier = lastTries.find(tried => tried.asked === asked && tried.file === file);
   const write = {key: earlier?.key ?? randomId(), route, userId};
+  // An upload shows its own state, and a stranger needs the answer itself.
+  const isTold = userId !== null && !file;
+  if (isTold) openWrites.actions.opened({...write, awaitedBy: appInstance()});
   return {
     key: write.key,
     tookEffect: () => tookEffect(write),
-    keep() {
-      if (!earlier) lastTries.push({asked, url, file, key: write.key, at: Date.now()});
-    },
-    askLater() {
+    leaveOpen({askLater}) {
+      if (runsOnce && !earlier) lastTries.push({asked, url, file, key: write.key, at: Date.now()});
       const now = session.get();
-      // An upload shows its own state, and a stranger needs the answer itself.
-      if (userId && !file && userId === (now.userId ?? now.expiredUserId))
+      if (askLater && isTold && userId === (now.userId ?? now.expiredUserId))
         openWrites.actions.opened(write);
+      else openWrites.actions.closed(write.key);
     },
     close() {
       // An answered write may undo a lost one to the same address, which is then meant anew.

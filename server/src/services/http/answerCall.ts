@@ -44,7 +44,7 @@ export async function answerCall(route: Route, call: Call<Endpoint>): Promise<un
   }
 
   const key = headers[HEADERS.receiptKey];
-  if (ifLost === 'repeat' || !key) return write();
+  if (ifLost === 'background' || !key) return write();
   const asked = [caller?.userId, request.method, request.url, call.body];
   const {body, cookies} = await withReceipt(deps, {key, request: asked}, async () => ({
     body: await write(),

@@ -27,6 +27,8 @@ const UPLOAD = {
   properties: {file: {type: 'string', contentMediaType: 'image/*'}},
 };
 
+const takesKey = (ifLost: Endpoint['ifLost']) => ifLost === 'receipt' || ifLost === 'repeat';
+
 const RECEIPT_KEY = {
   name: HEADERS.receiptKey,
   in: 'header',
@@ -82,7 +84,7 @@ function operation(endpoint: Endpoint, operationId: string, schemas: NamedSchema
     parameters: [
       ...parameters(params, 'path', schemas),
       ...parameters(query, 'query', schemas),
-      ...(ifLost === 'receipt' ? [RECEIPT_KEY] : []),
+      ...(takesKey(ifLost) ? [RECEIPT_KEY] : []),
     ],
     requestBody: content && {required: true, content},
     responses: {...success(endpoint, `${name}Response`, schemas), ...refusals(endpoint)},
@@ -118,7 +120,7 @@ function refusals({access, errors = [], params, query, body, ifLost}: Endpoint):
     ...((params ?? query ?? body) ? [invalid_input] : []),
     ...ACCESS_ERRORS[access],
     ...errors,
-    ...(ifLost === 'receipt' ? [commonErrors.in_progress] : []),
+    ...(takesKey(ifLost) ? [commonErrors.in_progress] : []),
   ]);
   return Object.fromEntries(
     [...Map.groupBy(kinds, kind => kind.status)].map(([status, group]) => [
