@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {FormikProps} from 'formik';
 import mapValues from 'lodash/mapValues';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {session} from '../services/session';
+import {watchInterruption} from '../services/session';
 import {addSlice} from '../services/store';
 
 interface Input<Values = object> {
@@ -36,13 +36,14 @@ export function keptInput<Values extends object>(
   fresh: Values,
 ): Omit<Input<Values>, 'name'> | undefined {
   const input = unsaved.get().find(kept => kept.name === name);
+  if (!input) return undefined;
+  // A later release may have added fields to the form.
+  const added = Object.fromEntries(Object.entries(fresh).filter(([field]) => !(field in input.initialValues)));
   const revived = (stored: object) =>
-    mapValues(fresh, (value, field) => {
-      if (!(field in stored)) return value;
-      const kept: unknown = Reflect.get(stored, field);
-      return value instanceof Date ? new Date(kept as string) : kept;
-    }) as Values;
-  return input && {initialValues: revived(input.initialValues), values: revived(input.values)};
+    mapValues({...added, ...stored}, (value: unknown, field) =>
+      Reflect.get(fresh, field) instanceof Date ? new Date(value as string) : value,
+    ) as Values;
+  return {initialValues: revived(input.initialValues), values: revived(input.values)};
 }
 
 /** Gives the form the values that it resumes with, and stores its changes until it is left. */
@@ -65,12 +66,9 @@ export function useKeptInput<Values extends object>(
 
   useEffect(() => {
     if (!name) return;
-    const opened = session.get();
+    const wasInterrupted = watchInterruption();
     return () => {
-      // A form that closes with its session was not left by the member.
-      const {userId, suspended} = session.get();
-      if (userId === opened.userId && suspended === opened.suspended)
-        unsaved.actions.forgotten(name);
+      if (!wasInterrupted()) unsaved.actions.forgotten(name);
     };
   }, [name]);
 }

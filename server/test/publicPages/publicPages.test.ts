@@ -90,3 +90,13 @@ test('an account is deleted from the web only with the mailed code', async () =>
   });
   await expect(ola.call(getMe)).rejects.toMatchObject({status: 401});
 });
+
+test('a form past its limit says how long to wait', async () => {
+  const world = await startWorld();
+  const ask = () => post(world, 'delete-account', {email: 'ola@example.test'});
+  let answer = await ask();
+  for (let tries = 0; tries < 100 && answer.status === 200; tries++) answer = await ask();
+
+  expect(answer.status).toBe(429);
+  expect(answer.page).toMatch(/You can try again in \d+ (minute|hour)s?\./);
+});

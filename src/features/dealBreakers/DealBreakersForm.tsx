@@ -30,6 +30,7 @@ function Editor({saved}: {saved: DealBreakers}) {
   const saving = useMutation(setDealBreakers);
   const form = useForm({
     initialValues: saved,
+    keptAs: `dealBreakers:${JSON.stringify(saved)}`,
     async onSubmit(body) {
       const {data, error} = await saving.run({body});
       if (error) return {...error, fields: undefined};

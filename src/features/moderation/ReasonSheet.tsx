@@ -27,6 +27,8 @@ export interface Grounds<Why> {
 
 interface ReasonSheetProps<Why> {
   action: 'reject' | 'rejectPhoto' | 'refuse' | 'suspend' | 'take_down' | 'take_down_photo';
+  /** The id of the item or member, under which unsent words are kept. */
+  aboutId?: string;
   /** Whom it is about. */
   name?: string | null;
   /** Empty for a decision that is explained in words alone. */
@@ -40,6 +42,7 @@ interface ReasonSheetProps<Why> {
 /** Asks for the grounds of a decision against a member, which also confirms it. */
 export function ReasonSheet<Why extends Reason>({
   action,
+  aboutId,
   name,
   reasons,
   photos,
@@ -54,6 +57,7 @@ export function ReasonSheet<Why extends Reason>({
   const listed = reasons.length > 0;
   const form = useForm({
     initialValues: {reason: null as Why | null, note: '', photoId: null as string | null},
+    keptAs: aboutId && `${action}:${aboutId}`,
     rules: {
       photoId: photos && photoRule,
       reason: listed ? reasonRule : undefined,

@@ -5,6 +5,7 @@ import type {CaseView, QueueItem} from '#contract/moderation/views';
 import {refuse, serve} from '../../../test/support/api';
 import {meOf, ownProfileOf, photo} from '../../../test/support/fixtures';
 import {renderApp} from '../../../test/support/render';
+import {endSession} from '../../services/session';
 
 const openedAt = '2027-03-01T10:00:00.000Z';
 const NAMES = ['Ola', 'Taken', 'Ewa'];
@@ -129,6 +130,24 @@ describe('the desk', () => {
     await openItem(0);
     await failPhoto();
     expect(await approveButton()).toBeEnabled();
+  test('a note outlives an expired session, with the item that it is about', async () => {
+    async function openNote(index: number) {
+      await openItem(index);
+      await pass(1_000);
+      await fireEvent.press(screen.getByRole('button', {name: 'Reject'}));
+      return screen.findByLabelText(/^Words for the member/);
+    }
+    async function expire() {
+      await act(() => endSession('expired'));
+      await screen.unmount();
+      await pass(1_000);
+      jest.useRealTimers();
+    }
+    await fireEvent.changeText(await openNote(0), 'Use your second photo');
+    await expire();
+    expect(await openNote(2)).toHaveDisplayValue('');
+    await expire();
+    expect(await openNote(0)).toHaveDisplayValue('Use your second photo');
   });
 
   test('an item stays locked, and says so, only until the colleague lets go', async () => {

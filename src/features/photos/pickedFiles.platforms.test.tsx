@@ -5,7 +5,7 @@ import {commonErrors} from '#contract/common/errors';
 import {uploadPhoto} from '#contract/photos/endpoints';
 import {getVerification, sendSelfie} from '#contract/verification/endpoints';
 import {refuse, serve} from '../../../test/support/api';
-import {photo} from '../../../test/support/fixtures';
+import {JAN_ID, meOf, OLA_ID, photo} from '../../../test/support/fixtures';
 import {happen} from '../../../test/support/phone';
 import {renderApp} from '../../../test/support/render';
 import {serveSamples} from '../../../test/support/sampleApi';
@@ -64,6 +64,28 @@ test('a picked photo stays on the phone until it is uploaded, or the member sign
   newFile().create();
   await happen(() => endSession('signed_out'));
   expect(onPhone()).toEqual([unrelated.uri]);
+});
+
+test('an unsent photo outlives an expired session, for its owner only', async () => {
+  const open = (userId: string) =>
+    renderApp({me: {...meOf(), userId}, path: 'profile/edit?part=photos'});
+  async function expire() {
+    await screen.findByText(/was not added/);
+    await happen(() => endSession('expired'));
+    await screen.unmount();
+  }
+  await open(OLA_ID);
+  const uploads = serve(uploadPhoto, refuse(commonErrors.service_unavailable));
+  choose('launchImageLibrary', 'loaded');
+  await press('Choose photos');
+  await expire();
+
+  await open(OLA_ID);
+  await waitFor(() => expect(uploads).toHaveLength(2));
+  await expire();
+
+  await open(JAN_ID);
+  expect(onPhone()).toEqual([]);
 });
 
 test.each([

@@ -5,6 +5,7 @@ import type {PhotoView} from '#contract/photos/views';
 import {useReconnect, useSay} from '../../hooks';
 import {call, type ApiError, type Result} from '../../services/http';
 import {forgetPicked, keepPicked, recallPicked, type PickedPhoto} from '../../services/photoPicker';
+import {watchInterruption} from '../../services/session';
 import {isUnsent, type PhotoSlot} from './slots';
 
 export interface Upload {
@@ -92,11 +93,12 @@ export function useUploads(
   const resume = useEffectEvent(() => unsentIds.forEach(id => send(id, recallPicked(id))));
   useEffect(() => {
     const started = transfers.current;
+    const wasInterrupted = watchInterruption();
     resume();
     return () =>
       started.forEach(({abort}, uri) => {
         abort.abort();
-        if (!outliveScreen) forgetPicked({uri});
+        if (!outliveScreen && !wasInterrupted()) forgetPicked({uri});
       });
   }, [outliveScreen]);
 

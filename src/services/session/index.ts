@@ -63,6 +63,7 @@ export async function adoptSession({
   signOutTokens.actions.issued(signOutToken);
 
   const before = session.get();
+  if ((before.userId ?? before.expiredUserId ?? userId) !== userId) forgetAllPicked();
   if (before.userId !== userId)
     store.dispatch(sessionStarted({userId, sameAccount: before.expiredUserId === userId}));
   // Last, so that signing out while the keychain is busy is not undone.
@@ -76,14 +77,26 @@ export async function endSession(reason: SessionEnd): Promise<void> {
   store.dispatch(sessionClosed(reason));
   await tokenVault.clear();
   forgetFiles();
-  forgetAllPicked();
+  // Unsent photos are part of a draft, which waits for the same account.
+  if (reason === 'signed_out') forgetAllPicked();
 }
 
 /** Wipes what is left of a deleted account, even if its session has expired meanwhile. */
 export async function forgetAccount(deletedId: string | null): Promise<void> {
   const {userId, expiredUserId} = session.get();
-  if (userId === deletedId) await endSession('signed_out');
-  else if (expiredUserId === deletedId) store.dispatch(sessionClosed('signed_out'));
+  if (userId === deletedId) return endSession('signed_out');
+  if (expiredUserId !== deletedId) return;
+  store.dispatch(sessionClosed('signed_out'));
+  forgetAllPicked();
+}
+
+/** Gives a way to tell, as a screen closes, that its session did that rather than the member. */
+export function watchInterruption(): () => boolean {
+  const opened = session.get();
+  return () => {
+    const {userId, suspended} = session.get();
+    return userId !== opened.userId || suspended !== opened.suspended;
+  };
 }
 
 export function markSuspended(): void {

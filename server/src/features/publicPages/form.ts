@@ -1,4 +1,5 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
+import {MINUTE_MS} from '#contract/common/calendar';
 import type {Language, Wording} from '#contract/common/wording';
 import type {Deps} from '../../services/deps.ts';
 import {visitorAddress} from '../../services/http/visitorAddress.ts';
@@ -39,7 +40,7 @@ export async function submitForm(
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     reply.code(error.kind.status);
-    return html`${problemsOf(form, error, language)} ${form.render({...state, refusal: error})}`;
+    return html`${problemsOf(form, error, language, deps.clock.now())} ${form.render({...state, refusal: error})}`;
   }
 }
 
@@ -48,8 +49,17 @@ export function fieldError({refusal, language}: FormState, name: string): Html {
   return html`${problem && html`<p class="error">${say(problem, language)}</p>`}`;
 }
 
+/** As a length of time, since a page does not know the visitor's time zone. */
+function whenToRetry(retryAt: Date, now: Date, language: Language): string {
+  const minutes = Math.ceil((retryAt.getTime() - now.getTime()) / MINUTE_MS);
+  const format = new Intl.RelativeTimeFormat(language);
+  const when =
+    minutes > 120 ? format.format(Math.ceil(minutes / 60), 'hour') : format.format(minutes, 'minute');
+  return say({key: 'server/publicPages:retry', values: {when}}, language);
+}
+
 /** Heads the page, because the browser opens the answer to a form at its top. */
-function problemsOf({labels}: PublicForm, {details, kind}: Refusal, language: Language): Html {
+function problemsOf({labels}: PublicForm, {details, kind}: Refusal, language: Language, now: Date): Html {
   const problems = Object.entries(details.fields ?? {form: kind}).map(([name, problem]) => {
     const label = labels[name];
     return html`<p>
@@ -58,7 +68,7 @@ function problemsOf({labels}: PublicForm, {details, kind}: Refusal, language: La
   });
   return html`<div class="card error" role="alert">
     <strong>${say('server/publicPages:refused', language)}</strong>
-    ${problems}
+    ${problems} ${details.retryAt && html`<p>${whenToRetry(details.retryAt, now, language)}</p>`}
   </div>`;
 }
 

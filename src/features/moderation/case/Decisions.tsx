@@ -134,6 +134,7 @@ export function Decisions({
       {asking && (
         <ReasonSheet
           action={asking.action}
+          aboutId={id}
           photos={asking.action === 'take_down_photo' ? member?.photos : undefined}
           name={member?.displayName}
           reasons={reasonsFor(asking.action, details.kind)}

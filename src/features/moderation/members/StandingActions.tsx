@@ -93,6 +93,7 @@ export function StandingActions({userId, displayName, standing, photos}: MemberF
       {asking === 'suspend' && (
         <ReasonSheet
           action={asking}
+          aboutId={userId}
           name={displayName}
           reasons={SUSPENSION_REASONS}
           onClose={onClose}
@@ -102,6 +103,7 @@ export function StandingActions({userId, displayName, standing, photos}: MemberF
       {asking === 'take_down' && (
         <ReasonSheet
           action={asking}
+          aboutId={userId}
           name={displayName}
           reasons={REJECTION_REASONS}
           onClose={onClose}
@@ -111,6 +113,7 @@ export function StandingActions({userId, displayName, standing, photos}: MemberF
       {asking === 'take_down_photo' && (
         <ReasonSheet
           action={asking}
+          aboutId={userId}
           name={displayName}
           photos={photos}
           reasons={REJECTION_REASONS}
