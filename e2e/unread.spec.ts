@@ -25,6 +25,9 @@ test('a conversation stops at its first unread message, and what lies below stay
   await expect(page.getByRole('heading', {name: 'New messages'})).toBeInViewport();
   await expect.poll(readSeq).toBeGreaterThan(11);
   await expect(line(page, await readSeq())).toBeInViewport();
+  await expect(line(page, 10), 'earlier ones join above').toBeAttached();
+  await expect(line(page, 11)).toBeInViewport();
+  await expect(line(page, 5)).not.toBeInViewport();
   await expect(line(page, 60)).not.toBeInViewport();
 
   await button(page, 'Go to the newest message').click();

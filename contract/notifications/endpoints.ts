@@ -65,7 +65,7 @@ export const markNewsSeen = endpoint({
   summary: 'Leave the news on these screens out of the next mail',
   access: 'activeAccount',
   changes: ['waitingNews'],
-  ifLost: 'repeat',
+  ifLost: 'background',
   body: z.object({links: z.array(text({min: 1, max: 200})).max(WAITING_LINKS_LISTED)}),
 });
 

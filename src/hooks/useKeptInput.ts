@@ -38,7 +38,9 @@ export function keptInput<Values extends object>(
   const input = unsaved.get().find(kept => kept.name === name);
   if (!input) return undefined;
   // A later release may have added fields to the form.
-  const added = Object.fromEntries(Object.entries(fresh).filter(([field]) => !(field in input.initialValues)));
+  const added = Object.fromEntries(
+    Object.entries(fresh).filter(([field]) => !(field in input.initialValues)),
+  );
   const revived = (stored: object) =>
     mapValues({...added, ...stored}, (value: unknown, field) =>
       Reflect.get(fresh, field) instanceof Date ? new Date(value as string) : value,

@@ -17,5 +17,13 @@ export default function ConversationPage({userId, draft}: RouteParams['Conversat
     }),
     [open, userId],
   );
-  return <Conversation key={userId} userId={userId} draft={draft} inserts={inserts} urgent={<OverdueCheckIn />} />;
+  return (
+    <Conversation
+      key={userId}
+      userId={userId}
+      draft={draft}
+      inserts={inserts}
+      urgent={<OverdueCheckIn />}
+    />
+  );
 }

@@ -130,6 +130,8 @@ describe('the desk', () => {
     await openItem(0);
     await failPhoto();
     expect(await approveButton()).toBeEnabled();
+  });
+
   test('a note outlives an expired session, with the item that it is about', async () => {
     async function openNote(index: number) {
       await openItem(index);

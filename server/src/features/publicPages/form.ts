@@ -40,7 +40,8 @@ export async function submitForm(
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     reply.code(error.kind.status);
-    return html`${problemsOf(form, error, language, deps.clock.now())} ${form.render({...state, refusal: error})}`;
+    return html`${problemsOf(form, error, language, deps.clock.now())}
+    ${form.render({...state, refusal: error})}`;
   }
 }
 
@@ -54,12 +55,19 @@ function whenToRetry(retryAt: Date, now: Date, language: Language): string {
   const minutes = Math.ceil((retryAt.getTime() - now.getTime()) / MINUTE_MS);
   const format = new Intl.RelativeTimeFormat(language);
   const when =
-    minutes > 120 ? format.format(Math.ceil(minutes / 60), 'hour') : format.format(minutes, 'minute');
+    minutes > 120
+      ? format.format(Math.ceil(minutes / 60), 'hour')
+      : format.format(minutes, 'minute');
   return say({key: 'server/publicPages:retry', values: {when}}, language);
 }
 
 /** Heads the page, because the browser opens the answer to a form at its top. */
-function problemsOf({labels}: PublicForm, {details, kind}: Refusal, language: Language, now: Date): Html {
+function problemsOf(
+  {labels}: PublicForm,
+  {details, kind}: Refusal,
+  language: Language,
+  now: Date,
+): Html {
   const problems = Object.entries(details.fields ?? {form: kind}).map(([name, problem]) => {
     const label = labels[name];
     return html`<p>

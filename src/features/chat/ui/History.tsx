@@ -1,12 +1,27 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import {useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Badge, IconButton, LIST_DEFAULTS, space, Spinner, Text} from '../../../components';
 import {useTexts} from '../../../hooks';
 import {chat} from '../store';
 import {isShort, oldestSeq, type ThreadSummary} from '../state/thread';
-import {useFirstUnreadSeq, useLacksUnread, useMessages, useOlderFailure, useOutbox, useUnreadCount} from '../hooks';
+import {
+  useFirstUnreadSeq,
+  useLacksUnread,
+  useMessages,
+  useOlderFailure,
+  useOutbox,
+  useUnreadCount,
+} from '../hooks';
 import {useMemberName} from '../../members';
 import {endsRun, isStored, keyOf, startsDay, typeOf, type Line} from './lines';
 import {MessageRow, type Inserts} from './MessageRow';
@@ -59,7 +74,13 @@ function Lines({thread, inserts, newFrom}: HistoryProps & {newFrom: number | und
   const indexOf = (seq: number | undefined) =>
     seq === undefined ? undefined : Math.max(0, seq - oldestSeq({messages}));
   const {offersEnd, goToEnd, listProps} = useFollowEnd(list, indexOf(useFirstUnreadSeq(partnerId)));
-  const onViewableItemsChanged = useReadOnScreen(partnerId);
+  const {hasShown, watchers} = useReadOnScreen(partnerId);
+
+  // Rows that are added above while the list is still finding its first place make it lose that.
+  const [timesAtStart, setTimesAtStart] = useState(0);
+  useEffect(() => {
+    if (hasShown && timesAtStart > 0) void chat.loadOlder(partnerId);
+  }, [hasShown, timesAtStart, partnerId]);
 
   const newestOutgoing = outbox[outbox.length - 1]?.clientId;
   const [leftUnsent] = useState(newestOutgoing);
@@ -98,9 +119,9 @@ function Lines({thread, inserts, newFrom}: HistoryProps & {newFrom: number | und
         ListHeaderComponent={oldestSeq({messages}) > 1 ? <Older partnerId={partnerId} /> : null}
         maintainVisibleContentPosition={{startRenderingFromBottom: true}}
         initialScrollIndex={indexOf(newFrom)}
-        onStartReached={() => void chat.loadOlder(partnerId)}
+        onStartReached={() => setTimesAtStart(times => times + 1)}
         onStartReachedThreshold={1}
-        onViewableItemsChanged={onViewableItemsChanged}
+        viewabilityConfigCallbackPairs={watchers}
         {...listProps}
         {...LIST_DEFAULTS}
         keyboardDismissMode="interactive"
