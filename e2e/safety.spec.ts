@@ -57,7 +57,11 @@ test('a scam is warned about, reported and suspended, and the suspended member a
   await desk.getByTestId('queue-item').click();
   await expect(desk.getByText('It was a bad joke.')).toBeVisible();
   await desk.getByRole('button', {name: 'Accept appeal'}).click();
-  await expect.poll(() => world.mails.at(-1)?.subject).toBe('Your appeal was accepted');
+  await expect
+    .poll(() => world.mails.map(({subject}) => subject))
+    .toEqual(
+      expect.arrayContaining(['Your appeal was accepted', 'A correction to our scam warning']),
+    );
   await his.reload();
   await expect(his.getByRole('tab', {name: 'Discover'})).toBeVisible();
 });
