@@ -489,6 +489,7 @@ CREATE TABLE photos (
   created_at timestamp with time zone NOT NULL,
   vouched_for boolean NOT NULL DEFAULT false,
   may_have_lookalike boolean NOT NULL DEFAULT false,
+  crop jsonb,
   PRIMARY KEY (id),
   FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE,
   CHECK (review_status = ANY (ARRAY['pending_review'::text, 'approved'::text, 'rejected'::text]))
@@ -497,7 +498,7 @@ CREATE INDEX photos_created_at_idx ON photos USING btree (created_at) WHERE "pos
 CREATE INDEX photos_substring_perceptual_hash_id_idx ON photos USING btree ((SUBSTRING(perceptual_hash FROM 1 FOR 21)::integer)) INCLUDE (perceptual_hash, id);
 CREATE INDEX photos_substring_perceptual_hash_id_idx1 ON photos USING btree ((SUBSTRING(perceptual_hash FROM 22 FOR 21)::integer)) INCLUDE (perceptual_hash, id);
 CREATE INDEX photos_substring_perceptual_hash_id_idx2 ON photos USING btree ((SUBSTRING(perceptual_hash FROM 43 FOR 22)::integer)) INCLUDE (perceptual_hash, id);
-CREATE INDEX photos_user_id_position_id_blurhash_idx ON photos USING btree (user_id, "position") INCLUDE (id, blurhash) WHERE review_status = 'approved'::text AND "position" IS NOT NULL;
+CREATE INDEX photos_user_id_position_id_blurhash_crop_idx ON photos USING btree (user_id, "position") INCLUDE (id, blurhash, crop) WHERE review_status = 'approved'::text AND "position" IS NOT NULL;
 CREATE INDEX photos_user_id_position_idx ON photos USING btree (user_id, "position");
 CREATE TRIGGER log_ranking_delete AFTER DELETE ON photos FOR EACH ROW WHEN (old.review_status = 'approved'::text AND old."position" IS NOT NULL) EXECUTE FUNCTION log_ranking_change();
 CREATE TRIGGER log_ranking_insert AFTER INSERT ON photos FOR EACH ROW WHEN (new.review_status = 'approved'::text AND new."position" IS NOT NULL) EXECUTE FUNCTION log_ranking_change();
@@ -531,6 +532,15 @@ CREATE TABLE profile_revisions (
   bio text,
   prompts jsonb NOT NULL DEFAULT '[]'::jsonb,
   former_birth_date date,
+  occupation text,
+  hometown text,
+  education text,
+  drinking text,
+  settle_in text,
+  height_cm smallint,
+  height_range text,
+  languages text[] NOT NULL DEFAULT '{}'::text[],
+  captions jsonb NOT NULL DEFAULT '[]'::jsonb,
   PRIMARY KEY (id),
   FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE,
   CHECK (review_status = ANY (ARRAY['pending_review'::text, 'approved'::text, 'rejected'::text]))

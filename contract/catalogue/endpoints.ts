@@ -16,6 +16,7 @@ export const getCatalogue = endpoint({
     smoking: ids,
     prompts: ids,
     lifePlans: z.record(z.string(), ids),
+    background: z.record(z.string(), ids).optional(),
   }),
 });
 

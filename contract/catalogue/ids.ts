@@ -51,18 +51,51 @@ export const LIFE_PLANS = {
   faithPractice: ['central', 'important', 'occasional', 'none'],
 } as const;
 
+/** Where most members live or hope to, as ISO 3166 codes. */
+// prettier-ignore
+export const COUNTRIES = [
+  'PL', 'UA', 'GB', 'DE', 'IE', 'NL', 'BE', 'FR', 'ES', 'PT', 'IT', 'AT', 'CH', 'CZ', 'SK',
+  'HU', 'RO', 'LT', 'LV', 'BY', 'NO', 'SE', 'DK', 'FI', 'IS', 'GR', 'US', 'CA', 'AU', 'NZ',
+] as const;
+
+/** ISO 639 codes, and Polish Sign Language. */
+// prettier-ignore
+export const SPOKEN_LANGUAGES = [
+  'pl', 'en', 'uk', 'de', 'ru', 'es', 'fr', 'it', 'be', 'cs', 'sk', 'lt', 'nl', 'no', 'sv',
+  'pt', 'ro', 'hu', 'tr', 'ar', 'hi', 'zh', 'vi', 'pso', 'other',
+] as const;
+export type SpokenLanguage = (typeof SPOKEN_LANGUAGES)[number];
+
+/** Like life plans, these are shown and filtered by, but never scored. */
+export const BACKGROUND = {
+  education: ['primary', 'vocational', 'secondary', 'studying', 'bachelor', 'master', 'doctorate'],
+  drinking: ['never', 'rarely', 'socially', 'regularly'],
+  settleIn: [...COUNTRIES, 'elsewhere', 'undecided'],
+} as const;
+
+export const BACKGROUND_FIELDS = Object.keys(BACKGROUND) as (keyof typeof BACKGROUND)[];
 export const VIEW_FIELDS = Object.keys(VIEWS) as (keyof typeof VIEWS)[];
 export const LIFE_PLAN_FIELDS = Object.keys(LIFE_PLANS) as (keyof typeof LIFE_PLANS)[];
 
-export const OPTIONAL_ANSWERS = {...VIEWS, ...LIFE_PLANS};
+export const OPTIONAL_ANSWERS = {...VIEWS, ...LIFE_PLANS, ...BACKGROUND};
 export type AnswerField = keyof typeof OPTIONAL_ANSWERS;
 export const ANSWER_FIELDS = Object.keys(OPTIONAL_ANSWERS) as AnswerField[];
-export type Answers = {[Field in AnswerField]: (typeof OPTIONAL_ANSWERS)[Field][number] | null};
+type AnswersTo<Questions extends Record<string, readonly string[]>> = {
+  -readonly [Field in keyof Questions]: Questions[Field][number] | null;
+};
+/** What an earlier release stored has no background. */
+export type Answers = AnswersTo<typeof VIEWS & typeof LIFE_PLANS> & Partial<AnswersTo<typeof BACKGROUND>>;
 
 // prettier-ignore
 export const PROMPTS = [
   'home_means', 'i_show_love_by', 'ordinary_sunday', 'after_an_argument', 'in_ten_years',
   'learned_from_family', 'never_compromise', 'grateful_for',
+  'good_marriage', 'feel_loved_when', 'friends_rely_on', 'changed_my_mind',
+  'hard_times', 'tradition_to_keep', 'money_is_for', 'work_means',
+  'look_up_to', 'still_learning', 'quietly_proud', 'at_our_table',
+  'trust_grows', 'saying_sorry', 'growing_old', 'find_peace',
+  'teach_a_child', 'small_kindness', 'laugh_together', 'make_time_for',
+  'can_promise', 'ready_because',
 ] as const;
 export type Prompt = (typeof PROMPTS)[number];
 

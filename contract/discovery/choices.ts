@@ -1,13 +1,19 @@
 import * as z from 'zod';
-import {GOALS, OPTIONAL_ANSWERS} from '../catalogue/ids.ts';
+import {HEIGHT_RANGES} from '../catalogue/heights.ts';
+import {GOALS, OPTIONAL_ANSWERS, SPOKEN_LANGUAGES} from '../catalogue/ids.ts';
 import {choices} from '../common/schemas.ts';
 import {CONSENTED_ANSWERS} from '../profile/content.ts';
 
-/** The questions with one answer each that members filter by and set deal-breakers on. */
-export const CHOICES = {goal: GOALS, ...OPTIONAL_ANSWERS};
+const SINGLE_CHOICES = {goal: GOALS, ...OPTIONAL_ANSWERS, heightRange: HEIGHT_RANGES};
+export type SingleChoiceField = keyof typeof SINGLE_CHOICES;
+/** The questions to which a member gives one answer at most. */
+export const SINGLE_CHOICE_FIELDS = Object.keys(SINGLE_CHOICES) as SingleChoiceField[];
+
+/** What members filter by and set deal-breakers on. Of someone's languages, any one is enough. */
+export const CHOICES = {...SINGLE_CHOICES, languages: SPOKEN_LANGUAGES};
 export type ChoiceField = keyof typeof CHOICES;
 export type Choice<Field extends ChoiceField> = (typeof CHOICES)[Field][number];
-export type ChoiceAnswers = {[Field in ChoiceField]: Choice<Field> | null};
+export type ChoiceAnswers = {[Field in SingleChoiceField]: Choice<Field> | null};
 export const CHOICE_FIELDS = Object.keys(CHOICES) as ChoiceField[];
 
 export function someOf<const Id extends string>(ids: readonly Id[], min = 0) {

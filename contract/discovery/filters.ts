@@ -21,6 +21,8 @@ export const searchFilters = z
     cityId: z.string().max(20),
     /** From `cityId`, else from the search's `origin`, else from the member's own town. */
     distanceKm: z.int().min(DISTANCE_KM.min).max(DISTANCE_KM.max),
+    /** Where the member's town is, as an ISO 3166 code. */
+    country: z.string().regex(/^[A-Z]{2}$/),
     values: someOf(VALUES),
     interests: someOf(INTERESTS),
     ...choiceFilters,
@@ -40,6 +42,7 @@ const choiceFilterFields = Object.fromEntries(CHOICE_FIELDS.map(field => [field,
 /** The filters as a member sees them, each with the fields that clearing it removes. */
 export const FILTER_FIELDS = {
   place: ['cityId', 'distanceKm'],
+  country: ['country'],
   age: ['ageMin', 'ageMax'],
   gender: ['gender'],
   values: ['values'],

@@ -9,7 +9,7 @@ import {memberCard} from './views.ts';
 
 const memberDetail = memberCard.extend({
   ...publicContent.shape,
-  photos: z.array(photoView),
+  photos: z.array(photoView.extend({caption: z.string().optional()})),
   sharedInterests: z.array(z.enum(INTERESTS)),
   /** Whole points that add up to `score`. */
   scoreParts: z.object({

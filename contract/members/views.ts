@@ -13,6 +13,7 @@ export const memberCard = z.object({
   /** Null when the member hides it. */
   age: z.number().nullable(),
   city: z.string(),
+  occupation: z.string().nullish(),
   goal: z.enum(GOALS),
   score: z.number(),
   sharedValues: z.array(z.enum(VALUES)),

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import {endpoint, pageOf} from '../common/endpoint.ts';
 import {commonErrors, defineErrors} from '../common/errors.ts';
-import {id} from '../common/schemas.ts';
+import {id, idParams} from '../common/schemas.ts';
+import {crop} from './crop.ts';
 import {PHOTO_MAX_MEGABYTES, PHOTO_MAX_MEGAPIXELS} from './limits.ts';
 import {PHOTO_SIZES, photoView} from './views.ts';
 
@@ -35,6 +36,19 @@ export const listUnusedPhotos = endpoint({
   access: 'activeAccount',
   about: ['me'],
   response: pageOf(photoView),
+});
+
+export const cropPhoto = endpoint({
+  method: 'PUT',
+  path: '/photos/{id}/crop',
+  summary: 'Choose the part of your photo that cards and avatars show. It applies at once',
+  access: 'activeAccount',
+  changes: ['me'],
+  ifLost: 'repeat',
+  params: idParams,
+  body: crop,
+  response: photoView,
+  errors: [commonErrors.not_found, commonErrors.rate_limited, commonErrors.service_unavailable],
 });
 
 export const getPhotoFile = endpoint({

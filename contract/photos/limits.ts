@@ -12,3 +12,4 @@ export const UPLOADS_PER_DAY = 200;
 export const NEWCOMER_UPLOADS_PER_DAY = 30;
 /** Long enough to come back to an unfinished wizard. */
 export const UNUSED_PHOTO_DAYS = 7;
+export const CROPS_PER_DAY = 200;

@@ -1,14 +1,17 @@
 import {ANSWER_FIELDS, type Answers} from '../catalogue/ids.ts';
-import type {RevisionContent} from './views.ts';
+import type {Caption, RevisionContent} from './views.ts';
 
 /** One choice from a short list, in which a moderator has nothing to find. */
-const FIXED_ANSWERS = ['goal', ...ANSWER_FIELDS] as const;
+const FIXED_ANSWERS = ['goal', 'heightCm', 'languages', ...ANSWER_FIELDS] as const;
+
+/** Free text that a member may leave out. */
+const OPTIONAL_TEXTS = ['bio', 'occupation', 'hometown'] as const;
 
 /** What a revision holds and a moderator is shown. The town's name follows from `cityId`. */
 // prettier-ignore
 export const REVIEWED_FIELDS = [
-  'displayName', 'birthDate', 'gender', 'cityId', 'values', 'interests', 'prompts', 'bio',
-  ...FIXED_ANSWERS,
+  'displayName', 'birthDate', 'gender', 'cityId', 'values', 'interests', 'prompts', 'captions',
+  ...OPTIONAL_TEXTS, ...FIXED_ANSWERS,
 ] as const;
 export type ReviewedField = (typeof REVIEWED_FIELDS)[number];
 export type Content = Pick<RevisionContent, ReviewedField>;
@@ -24,11 +27,14 @@ export function contentOf(source: Content): Content {
   return Object.fromEntries(REVIEWED_FIELDS.map(field => [field, source[field]])) as Content;
 }
 
-/** The order in which values and interests were picked is not a change. */
+/** The order in which values, interests and languages were picked is not a change. */
 function comparable(content: Content, field: ReviewedField): string {
-  if (field === 'values' || field === 'interests') return [...content[field]].sort().join();
+  if (field === 'values' || field === 'interests' || field === 'languages')
+    return [...(content[field] ?? [])].sort().join();
+  if (field === 'captions')
+    return JSON.stringify((content.captions ?? []).map(c => [c.photoId, c.text]).sort());
   if (field === 'prompts') return JSON.stringify(content.prompts.map(p => [p.prompt, p.answer]));
-  return JSON.stringify(content[field]);
+  return JSON.stringify(content[field] ?? null);
 }
 
 export function changedFields(before: Content, after: Content): ReviewedField[] {
@@ -41,16 +47,46 @@ export function withUnreviewed(shown: Content, edited: Content): Content {
   return {
     ...contentOf(shown),
     ...Object.fromEntries(FIXED_ANSWERS.map(field => [field, edited[field]])),
-    bio: edited.bio === null ? null : shown.bio,
+    ...Object.fromEntries(OPTIONAL_TEXTS.map(field => [field, edited[field] ? shown[field] : null])),
+    captions: captionsOf(shown, edited.captions?.map(({photoId}) => photoId) ?? []),
     prompts: shown.prompts.filter(p => answered.includes(p.prompt)),
   };
 }
 
-/** The content with those of its fields replaced that `changes` names. An empty bio is none. */
+/** The content with those of its fields replaced that `changes` names. An empty text is none. */
 export function withChanges(content: Content, changes: Partial<Content>): Content {
   const given = REVIEWED_FIELDS.filter(field => changes[field] !== undefined);
   const edited = {...contentOf(content), ...Object.fromEntries(given.map(f => [f, changes[f]]))};
-  return {...edited, bio: edited.bio || null};
+  return {
+    ...edited,
+    ...Object.fromEntries(OPTIONAL_TEXTS.map(field => [field, edited[field] || null])),
+    captions: edited.captions?.filter(({text}) => text !== ''),
+  };
+}
+
+/** The captions of these photos alone. */
+export function captionsOf({captions = []}: Pick<Content, 'captions'>, photoIds: string[]): Caption[] {
+  return captions.filter(({photoId}) => photoIds.includes(photoId));
+}
+
+export function withCaptions<Photo extends {id: string}>(
+  photos: Photo[],
+  captions: Caption[] = [],
+): (Photo & {caption?: string})[] {
+  return photos.map(photo => ({
+    ...photo,
+    caption: captions.find(({photoId}) => photoId === photo.id)?.text,
+  }));
+}
+
+/** All that the member wrote themselves. */
+export function writtenIn(content: Content): string[] {
+  return [
+    content.displayName,
+    ...OPTIONAL_TEXTS.flatMap(field => content[field] ?? []),
+    ...content.prompts.map(({answer}) => answer),
+    ...(content.captions ?? []).map(({text}) => text),
+  ];
 }
 
 export const NO_ANSWERS = Object.fromEntries(ANSWER_FIELDS.map(field => [field, null])) as Answers;

@@ -1,21 +1,25 @@
 import * as z from 'zod';
-import {GENDERS, GOALS, INTERESTS, PROMPTS, VALUES, type Prompt} from '../catalogue/ids.ts';
+import {GENDERS, GOALS, INTERESTS, PROMPTS, SPOKEN_LANGUAGES, VALUES, type Prompt} from '../catalogue/ids.ts';
 import {endpoint} from '../common/endpoint.ts';
 import {defineErrors} from '../common/errors.ts';
 import {choices, id, obeys, text} from '../common/schemas.ts';
 import {
   AGE,
   BIO_LENGTH,
+  CAPTION_LENGTH,
   DISTANCE_KM,
+  FACT_LENGTH,
+  HEIGHT_CM,
   INTEREST_COUNT,
+  LANGUAGE_COUNT,
   NAME_LENGTH,
   PHOTO_COUNT,
   PROMPT_ANSWER_LENGTH,
   PROMPTS_MAX,
   VALUE_COUNT,
 } from './limits.ts';
-import {ageRangeRule, nameRule, promptsRule} from './rules.ts';
-import {answersShape, ownProfile} from './views.ts';
+import {ageRangeRule, captionsRule, heightRule, nameRule, promptsRule} from './rules.ts';
+import {answersShape, ownProfile, type Caption} from './views.ts';
 
 export const profileErrors = defineErrors('profile', {
   profile_exists: {status: 409},
@@ -43,6 +47,16 @@ const profileFields = z.object({
     .array(z.object({prompt: z.enum(PROMPTS), answer: text(PROMPT_ANSWER_LENGTH)}))
     .max(PROMPTS_MAX)
     .check(obeys<{prompt: Prompt; answer: string}[]>(promptsRule))
+    .optional(),
+  occupation: text(FACT_LENGTH).nullish(),
+  hometown: text(FACT_LENGTH).nullish(),
+  heightCm: z.number().check(obeys(heightRule)).meta({minimum: HEIGHT_CM.min, maximum: HEIGHT_CM.max}).nullish(),
+  languages: choices(z.enum(SPOKEN_LANGUAGES), LANGUAGE_COUNT).optional(),
+  /** Replaces all of them. A caption goes when its photo does. */
+  captions: z
+    .array(z.object({photoId: id, text: text(CAPTION_LENGTH)}))
+    .max(PHOTO_COUNT.max)
+    .check(obeys<Caption[]>(captionsRule))
     .optional(),
   ...z.object(answersShape).partial().shape,
 });

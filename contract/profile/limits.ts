@@ -7,3 +7,7 @@ export const INTEREST_COUNT = {min: 1, max: 15};
 export const PHOTO_COUNT = {min: 1, max: 6};
 export const AGE = {min: 18, max: 120};
 export const DISTANCE_KM = {min: 10, max: 300};
+export const FACT_LENGTH = {min: 0, max: 50};
+export const CAPTION_LENGTH = {min: 0, max: 100};
+export const HEIGHT_CM = {min: 100, max: 250};
+export const LANGUAGE_COUNT = {min: 0, max: 8};

@@ -1,7 +1,7 @@
 import {ageOn, warsawDate} from '../common/calendar.ts';
 import {withoutInvisible} from '../common/text.ts';
 import type {Rule} from '../common/wording.ts';
-import {AGE} from './limits.ts';
+import {AGE, HEIGHT_CM} from './limits.ts';
 
 export function birthDateRule(now: Date): Rule<string> {
   return birthDate => {
@@ -31,3 +31,13 @@ export const promptsRule: Rule<readonly {prompt: string}[]> = answers =>
   new Set(answers.map(answer => answer.prompt)).size === answers.length
     ? null
     : 'profile:promptsRule.answerEachPrompt';
+
+export const heightRule: Rule<number> = cm =>
+  Number.isInteger(cm) && cm >= HEIGHT_CM.min && cm <= HEIGHT_CM.max
+    ? null
+    : {key: 'profile:notAHeight', values: HEIGHT_CM};
+
+export const captionsRule: Rule<readonly {photoId: string}[]> = captions =>
+  new Set(captions.map(({photoId}) => photoId)).size === captions.length
+    ? null
+    : 'profile:oneCaptionEach';

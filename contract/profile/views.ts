@@ -7,6 +7,7 @@ import {
   OPTIONAL_ANSWERS,
   PROMPTS,
   REJECTION_REASONS,
+  SPOKEN_LANGUAGES,
   VALUES,
 } from '../catalogue/ids.ts';
 import {instant} from '../common/schemas.ts';
@@ -21,10 +22,16 @@ export const answersShape = {
   marriageTiming: z.enum(OPTIONAL_ANSWERS.marriageTiming).nullable(),
   relocation: z.enum(OPTIONAL_ANSWERS.relocation).nullable(),
   faithPractice: z.enum(OPTIONAL_ANSWERS.faithPractice).nullable(),
+  education: z.enum(OPTIONAL_ANSWERS.education).nullish(),
+  drinking: z.enum(OPTIONAL_ANSWERS.drinking).nullish(),
+  settleIn: z.enum(OPTIONAL_ANSWERS.settleIn).nullish(),
 };
 
 const promptAnswer = z.object({prompt: z.enum(PROMPTS), answer: z.string()});
 export type PromptAnswer = z.infer<typeof promptAnswer>;
+
+const caption = z.object({photoId: z.string(), text: z.string()});
+export type Caption = z.infer<typeof caption>;
 
 /** The part of a revision that other members may read once it is approved. */
 export const publicContent = z.object({
@@ -36,13 +43,19 @@ export const publicContent = z.object({
   interests: z.array(z.enum(INTERESTS)),
   bio: z.string().nullable(),
   prompts: z.array(promptAnswer),
+  occupation: z.string().nullish(),
+  hometown: z.string().nullish(),
+  heightCm: z.number().nullish(),
+  languages: z.array(z.enum(SPOKEN_LANGUAGES)).optional(),
   ...answersShape,
 });
 
 export type PublicContent = z.infer<typeof publicContent>;
 
 /** Everything that a moderator reviews. */
-export const revisionContent = publicContent.extend({birthDate: z.string(), cityId: z.string()});
+export const revisionContent = publicContent.extend({birthDate: z.string(), cityId: z.string(),
+/** Others get a caption only with its photo. */
+captions: z.array(caption).optional()});
 export type RevisionContent = z.infer<typeof revisionContent>;
 
 const reviewStatus = whenUnknown(

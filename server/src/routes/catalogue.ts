@@ -1,5 +1,5 @@
 import {findCities, getCatalogue} from '#contract/catalogue/endpoints';
-import {INTERESTS, LIFE_PLANS, PROMPTS, RELIGIONS, SMOKING, VALUES} from '#contract/catalogue/ids';
+import {BACKGROUND, SPOKEN_LANGUAGES, INTERESTS, LIFE_PLANS, PROMPTS, RELIGIONS, SMOKING, VALUES} from '#contract/catalogue/ids';
 import {regionLabel, searchTowns} from '../features/towns/index.ts';
 import {handle} from '../services/http/route.ts';
 import {onePage} from '../services/paging.ts';
@@ -11,6 +11,7 @@ const catalogue = {
   smoking: SMOKING,
   prompts: PROMPTS,
   lifePlans: LIFE_PLANS,
+  background: {...BACKGROUND, languages: SPOKEN_LANGUAGES},
 };
 
 export const routes = [

@@ -1,7 +1,8 @@
-import {getPhotoFile, listUnusedPhotos, uploadPhoto} from '#contract/photos/endpoints';
+import {cropPhoto, getPhotoFile, listUnusedPhotos, uploadPhoto} from '#contract/photos/endpoints';
 import {isPhotoPublished} from '../features/members/index.ts';
 import {
   acceptImage,
+  applyCrop,
   audienceOf,
   isPhotoKept,
   limitUploads,
@@ -26,6 +27,8 @@ export const routes = [
   handle(listUnusedPhotos, async ({deps, caller}) =>
     onePage(await unusedPhotos(deps, caller.userId)),
   ),
+
+  handle(cropPhoto, ({deps, caller, params, body}) => applyCrop(deps, caller.userId, params.id, body)),
 
   handle(getPhotoFile, async ({deps, params: {id, size}, query, request, reply}) => {
     const audience = audienceOf(deps, id, query);

@@ -4,6 +4,7 @@ import {
   GOALS,
   INTERESTS,
   OPTIONAL_ANSWERS,
+  SPOKEN_LANGUAGES,
   VALUES,
   type Answers,
 } from '#contract/catalogue/ids';
@@ -60,6 +61,8 @@ const reviewed = {
   goal: fc.constantFrom(...GOALS),
   values: someOf([...VALUES.slice(0, 4), ...VALUES.slice(-3)], 3, 5),
   interests: someOf(interestPool, 1, 15),
+  heightCm: fc.option(fc.integer({min: 148, max: 202}), {freq: 3}),
+  languages: someOf(SPOKEN_LANGUAGES, 0, 3),
   ...(perField(OPTIONAL_ANSWERS, answers => fc.option(fc.constantFrom(...answers), {freq: 3})) as {
     [Field in keyof Answers]: fc.Arbitrary<Answers[Field]>;
   }),
@@ -103,6 +106,7 @@ const filters = fewOf<SearchRequest>(
     ageMax,
     values: someOf(VALUES, 0, 8),
     interests: someOf(interestPool, 0, 4),
+    country: fc.constantFrom('PL', 'DE', 'GB'),
     hasPhotos: fc.boolean(),
     verified: fc.boolean(),
     activeWithinDays: fc.integer({min: 1, max: 30}),

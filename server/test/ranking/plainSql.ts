@@ -1,6 +1,6 @@
 import {sql, type RawBuilder} from 'kysely';
 import {INTERESTS, VALUES} from '#contract/catalogue/ids';
-import {CHOICE_FIELDS, type ChoiceField} from '#contract/discovery/choices';
+import {CHOICE_FIELDS, SINGLE_CHOICE_FIELDS, type SingleChoiceField} from '#contract/discovery/choices';
 import type {DealBreakers} from '#contract/dealBreakers/endpoints';
 import type {SearchRequest} from '#contract/discovery/endpoints';
 import {allTowns, townById} from '../../src/features/towns/index.ts';
@@ -39,9 +39,10 @@ interface Point {
   lng: number;
 }
 
-export interface PlainViewer extends Point, Record<ChoiceField, string | null> {
+export interface PlainViewer extends Point, Record<SingleChoiceField, string | null> {
   userId: string;
   gender: string;
+  languages: string[];
   valueIds: number[];
   interestIds: number[];
   seekingGender: string[];
@@ -88,14 +89,25 @@ function aged({today}: PlainViewer, min = 0, max = 200) {
     else birth_date > ${yearsAgo(max + 1)} and birth_date <= ${yearsAgo(min)} end`;
 }
 
+function languagesFit({rules, languages}: PlainViewer) {
+  const mine = rules?.languages;
+  const theirs = sql`rules -> 'languages'`;
+  return [
+    mine && sql`(languages && ${mine.accepted}::text[] or languages = '{}' and ${mine.acceptUnanswered})`,
+    languages.length === 0
+      ? sql`(${theirs} -> 'acceptUnanswered' = 'true') is not false`
+      : sql`(${theirs} -> 'accepted' ?| ${languages}::text[]) is not false`,
+  ];
+}
+
 function fitsBothWays(viewer: PlainViewer) {
-  const mine = CHOICE_FIELDS.flatMap(field => {
+  const mine = SINGLE_CHOICE_FIELDS.flatMap(field => {
     const rule = viewer.rules?.[field];
     return rule
       ? sql`coalesce(${sql.ref(field)} = any(${rule.accepted}), ${rule.acceptUnanswered})`
       : [];
   });
-  const theirs = CHOICE_FIELDS.map(field => {
+  const theirs = SINGLE_CHOICE_FIELDS.map(field => {
     const rule = sql`rules -> ${sql.lit(field)}`;
     return viewer[field] === null
       ? sql`(${rule} -> 'acceptUnanswered' = 'true') is not false`
@@ -105,6 +117,7 @@ function fitsBothWays(viewer: PlainViewer) {
     sql`gender = any(${viewer.seekingGender}) and ${viewer.gender} = any(seeking_gender)`,
     sql`(rules is null or ${sql.join(theirs, sql` and `)})`,
     ...mine,
+    ...languagesFit(viewer),
   ];
 }
 
@@ -119,11 +132,13 @@ function searchConditions(viewer: PlainViewer, request: SearchRequest) {
     distanceKm ? within(centre, distanceKm) : cityId && sql`city_id = ${cityId}`,
     values.length > 0 && sql`value_ids && ${numbers(values, VALUES)}`,
     interests.length > 0 && sql`interest_ids && ${numbers(interests, INTERESTS)}`,
+    request.languages?.length && sql`languages && ${request.languages}::text[]`,
+    request.country && inCountry(request.country),
     request.hasPhotos && sql`has_photos`,
     request.verified && sql`verified_at is not null`,
     request.activeWithinDays &&
       sql`not hide_last_active and active_on >= ${viewer.today}::date - ${request.activeWithinDays}::int`,
-    ...(['gender', ...CHOICE_FIELDS] as const).map(
+    ...(['gender', ...SINGLE_CHOICE_FIELDS] as const).map(
       field => request[field]?.length && sql`${sql.ref(field)} = any(${request[field]})`,
     ),
   ];
@@ -131,8 +146,8 @@ function searchConditions(viewer: PlainViewer, request: SearchRequest) {
 
 export type List = 'best' | 'newest' | 'friends' | SearchRequest;
 
-function inCountryOf({cityId}: PlainViewer) {
-  const towns = allTowns().filter(town => town.country === townById(cityId)!.country);
+function inCountry(country: string) {
+  const towns = allTowns().filter(town => town.country === country);
   return sql`city_id in (select unnest(${towns.map(town => town.id)}::text[]))`;
 }
 
@@ -140,7 +155,7 @@ function conditionsOf(viewer: PlainViewer, list: List) {
   if (typeof list === 'object') return searchConditions(viewer, list);
   const around = [
     viewer.maxDistanceKm && within(viewer, viewer.maxDistanceKm),
-    viewer.ownCountryOnly && inCountryOf(viewer),
+    viewer.ownCountryOnly && inCountry(townById(viewer.cityId)!.country),
     sql`active_on >= ${viewer.today}::date - 30`,
   ];
   if (list === 'friends') return [...around, sql`open_to_friendship`];

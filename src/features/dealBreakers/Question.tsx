@@ -23,8 +23,10 @@ const hintOn = ({accepted}: Acceptance) => (accepted.length > 0 ? 'onlyThese' : 
 export function Question({field, value, onChange}: QuestionProps): ReactNode {
   const t = useTexts('dealBreakers');
   const {titleOf, answersTo} = useFilterWording();
-  const own = useProfile()[field];
-  const likeMine = {accepted: own ? [own] : [], acceptUnanswered: true};
+  const profile = useProfile();
+  // A member's own height says nothing of whom they would accept.
+  const own = field === 'heightRange' ? null : profile[field];
+  const likeMine = {accepted: [own ?? []].flat(), acceptUnanswered: true};
   return (
     <Card flush>
       <SwitchRow

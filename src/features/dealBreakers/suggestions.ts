@@ -1,5 +1,5 @@
 import type {DealBreakers} from '#contract/dealBreakers/endpoints';
-import type {ChoiceAnswers} from '#contract/discovery/choices';
+import type {PublicContent} from '#contract/profile/views';
 
 const accepting = <const Answer>(...accepted: Answer[]) => ({accepted, acceptUnanswered: true});
 
@@ -9,7 +9,7 @@ export function suggestionsFor({
   goal,
   religion,
   smoking,
-}: ChoiceAnswers): DealBreakers {
+}: PublicContent): DealBreakers {
   return {
     ...((childrenWanted === 'yes' || childrenWanted === 'no') && {
       childrenWanted: accepting(childrenWanted, 'maybe'),

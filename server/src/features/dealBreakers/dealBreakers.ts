@@ -4,10 +4,9 @@ import type {Deps} from '../../services/deps.ts';
 import {lockMembers} from '../users/index.ts';
 import {requireConsentFor} from '../profile/index.ts';
 import {
-  countWithTraits,
+  countRuledOut,
   discoverCriteria,
   openDiscover,
-  refusedTraits,
   todayAt,
   withAcquaintances,
 } from '../ranking/index.ts';
@@ -45,9 +44,9 @@ export async function countHidden(
   proposed: DealBreakers,
 ): Promise<DealBreakersPreview> {
   const {index, viewer} = await openDiscover(deps, userId);
-  const criteria = discoverCriteria({...viewer, dealBreakers: {}}, todayAt(deps.clock.now()));
-  const refused = refusedTraits({...viewer, dealBreakers: proposed});
+  const today = todayAt(deps.clock.now());
+  const under = (dealBreakers: DealBreakers) => discoverCriteria({...viewer, dealBreakers}, today);
   const acquainted = await withAcquaintances(deps.db, viewer);
-  const {total, having} = countWithTraits(index, acquainted, criteria, refused);
-  return {total, hidden: having};
+  const {total, ruledOut} = countRuledOut(index, acquainted, under({}), under(proposed));
+  return {total, hidden: ruledOut};
 }

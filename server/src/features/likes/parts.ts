@@ -23,7 +23,7 @@ export async function partFinder(
     .executeTakeFirst();
   const photos = await db
     .selectFrom('photos')
-    .select(['id', 'blurhash'])
+    .select(['id', 'blurhash', 'crop'])
     .where('userId', '=', memberId)
     .where(isShownPhoto)
     .execute();

@@ -51,6 +51,7 @@ export async function loadCards(
     .innerJoin('profileRevisions', 'profileRevisions.id', 'profiles.approvedRevisionId')
     .select(['users.id', 'displayName', 'gender', 'city', 'lat', 'lng', 'verifiedAt', ...TASTES])
     .select([
+      'occupation',
       shownBirthDate.as('birthDate'),
       shownLastActiveOn.as('lastActiveOn'),
       isResting(deps.clock.now()).as('resting'),
@@ -73,6 +74,7 @@ export async function loadCards(
       gender: row.gender,
       age: row.birthDate === null ? null : ageOn(row.birthDate, today),
       city: row.city,
+      occupation: row.occupation,
       goal: row.goal,
       score: scoreOf(overlapOf(viewer, row)),
       sharedValues: sharedItems(viewer.values, row.values),

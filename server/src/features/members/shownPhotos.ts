@@ -22,7 +22,7 @@ const eb = expressionBuilder<Tables, 'profiles'>();
 // The rest are for a query with `profiles` in scope.
 const shownPhotos = eb
   .selectFrom('photos')
-  .select(['id', 'blurhash'])
+  .select(['id', 'blurhash', 'crop'])
   .whereRef('photos.userId', '=', 'profiles.userId')
   .where(isShownPhoto)
   .orderBy('position');

@@ -1,11 +1,13 @@
 import type {Generated, JSONColumnType} from 'kysely';
-import type {Gender, RejectionReason} from '#contract/catalogue/ids';
-import type {PromptAnswer, ReviewStatus, RevisionContent} from '#contract/profile/views';
+import type {HeightRange} from '#contract/catalogue/heights';
+import type {Gender, RejectionReason, SpokenLanguage} from '#contract/catalogue/ids';
+import type {Crop} from '#contract/photos/crop';
+import type {Caption, PromptAnswer, ReviewStatus, RevisionContent} from '#contract/profile/views';
 
 declare module '../../services/database/database.ts' {
   interface Tables {
     /** What needs review. Others see a profile's approved revision; its owner, the latest. */
-    profileRevisions: Omit<RevisionContent, 'prompts'> & {
+    profileRevisions: Required<Omit<RevisionContent, 'prompts' | 'captions' | 'languages'>> & {
       id: Generated<string>;
       userId: string;
       reviewStatus: ReviewStatus;
@@ -17,6 +19,10 @@ declare module '../../services/database/database.ts' {
       lat: number;
       lng: number;
       prompts: JSONColumnType<PromptAnswer[], string | undefined>;
+      captions: JSONColumnType<Caption[], string | undefined>;
+      languages: Generated<SpokenLanguage[]>;
+      /** Follows from `heightCm`. */
+      heightRange: HeightRange | null;
     };
 
     /** What applies at once. */
@@ -55,6 +61,8 @@ declare module '../../services/database/database.ts' {
       /** It was among the approved photos when the member's selfie was accepted. */
       vouchedFor: Generated<boolean>;
       blurhash: string;
+      /** What the card and thumbnail were cut to; null for the middle. */
+      crop: Crop | null;
       /** 64 characters, each `0` or `1`. */
       perceptualHash: string;
       /** False while no other account has uploaded a photo that nearly matches. */

@@ -9,7 +9,7 @@ import {sweepUnusedPhotos} from './unused.ts';
 function photosOf(db: Db, userId: string) {
   return db
     .selectFrom('photos')
-    .select(['id', 'position', 'reviewStatus', 'rejectReason', 'createdAt'])
+    .select(['id', 'position', 'crop', 'reviewStatus', 'rejectReason', 'createdAt'])
     .where('userId', '=', userId)
     .orderBy('position')
     .orderBy('createdAt', 'desc')

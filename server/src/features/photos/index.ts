@@ -1,4 +1,5 @@
 export {arrangePhotos} from './arrangePhotos.ts';
+export {applyCrop} from './crops.ts';
 export {isPhotoKept, photoKey, readPhoto} from './files.ts';
 export {holdPhotos, releasePhotos} from './holds.ts';
 export {audienceOf, presentPhoto, presentPrivatePhoto} from './signedUrls.ts';

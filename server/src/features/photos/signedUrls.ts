@@ -1,24 +1,27 @@
 import {DAY_MS} from '#contract/common/calendar';
 import {API_PREFIX} from '#contract/common/endpoint';
+import {cropName, type Crop} from '#contract/photos/crop';
 import type {PhotoSize, PhotoView} from '#contract/photos/views';
 import type {Deps} from '../../services/deps.ts';
 
 /** Who a URL was made for, and the purpose under which it is signed. */
 const PURPOSES = {members: 'photo', private: 'private-photo'};
 type Audience = keyof typeof PURPOSES;
-type Photo = Pick<PhotoView, 'id' | 'blurhash'>;
+type Photo = Pick<PhotoView, 'id' | 'blurhash'> & {crop?: Crop | null};
 
 /** URLs stay the same for a whole day, so that they can be cached, and then last one more. */
 function present(
   {clock, signer, settings}: Deps,
-  {id, blurhash}: Photo,
+  {id, blurhash, crop}: Photo,
   audience: Audience,
 ): PhotoView {
   const expires = (Math.floor(clock.now().getTime() / DAY_MS) + 2) * DAY_MS;
   const query = `expires=${expires}&signature=${signer.sign(PURPOSES[audience], `${id}.${expires}`)}`;
   const urlOf = (size: PhotoSize) =>
     `${settings.publicUrl}${API_PREFIX}/photos/${id}/${size}?${query}`;
-  return {id, blurhash, url: urlOf('full'), cardUrl: urlOf('card'), thumbUrl: urlOf('thumb')};
+  // A new crop gets new addresses, so that no cache answers with the old one.
+  const version = crop ? `&crop=${cropName(crop)}` : '';
+  return {id, blurhash, crop: crop ?? undefined, url: urlOf('full'), cardUrl: urlOf('card') + version, thumbUrl: urlOf('thumb') + version};
 }
 
 /** For any member. These URLs work only while the photo is approved and its owner can be seen. */

@@ -11,7 +11,7 @@ const SWEEP_BATCH = 200;
 export async function unusedPhotos(deps: Deps, userId: string): Promise<PhotoView[]> {
   const photos = await deps.db
     .selectFrom('photos')
-    .select(['id', 'blurhash'])
+    .select(['id', 'blurhash', 'crop'])
     .where('userId', '=', userId)
     .where('position', 'is', null)
     .orderBy('createdAt')

@@ -8,15 +8,15 @@ import {lockMembers} from '../users/index.ts';
 import {arrangePhotos} from '../photos/index.ts';
 import {photosChanged, profileSubmitted, revisionSubmitted} from '../signals.ts';
 import {findProfile, loadOwnProfile, required} from './ownProfile.ts';
-import {addRevision} from './revisions.ts';
+import {addRevision, editedContent} from './revisions.ts';
 
 export function createProfile(
   deps: Deps,
   userId: string,
   submission: ProfileSubmission,
 ): Promise<OwnProfile> {
-  const {seekingGender, ageMin, ageMax, photoIds, goal, bio, prompts = []} = submission;
-  const content = {...NO_ANSWERS, ...submission, bio: bio || null, prompts};
+  const {seekingGender, ageMin, ageMax, photoIds, goal} = submission;
+  const content = editedContent({...NO_ANSWERS, bio: null, prompts: [], ...submission}, submission, photoIds);
   const now = deps.clock.now();
 
   return deps.db.transaction().execute(async tx => {

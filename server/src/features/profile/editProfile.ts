@@ -2,7 +2,6 @@ import {meChanged} from '#contract/account/me';
 import {
   changedFields,
   CONSENTED_ANSWERS,
-  withChanges,
   withUnreviewed,
   type Content,
 } from '#contract/profile/content';
@@ -18,7 +17,7 @@ import {arrangePhotos} from '../photos/index.ts';
 import {photosChanged, revisionSubmitted, revisionWithdrawn} from '../signals.ts';
 import {findProfile, loadOwnProfile, required, type StoredProfile} from './ownProfile.ts';
 import {planEdit, type EditPlan} from './planEdit.ts';
-import {addRevision, dropSupersededRevisions, amendRevision} from './revisions.ts';
+import {addRevision, dropSupersededRevisions, amendRevision, editedContent} from './revisions.ts';
 
 export function editProfile(
   deps: Deps,
@@ -29,9 +28,9 @@ export function editProfile(
     await lockMembers(tx, userId);
     const current = required(await findProfile(tx, userId));
     const preferences = preferencesOf(current, changes, deps.clock.now());
-    const edited = withChanges(current, changes);
     const placedIds = current.photos.map(photo => photo.id);
     const photoIds = changes.photoIds ?? placedIds;
+    const edited = editedContent(current, changes, photoIds);
     const photosMoved = photoIds.join() !== placedIds.join();
 
     // Resubmitting ends an appeal. The edit form says so, but nobody expects it of a switch.

@@ -1,6 +1,7 @@
 import {commonErrors} from '#contract/common/errors';
 import type {MemberDetail} from '#contract/members/endpoints';
 import {overlapOf, scorePartsOf, sharedItems} from '#contract/members/score';
+import {withCaptions} from '#contract/profile/content';
 import {publicContent} from '#contract/profile/views';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
@@ -23,7 +24,7 @@ export async function loadMemberDetail(
   return {
     ...card,
     ...content,
-    photos: profile.photos.filter(photo => photo.shown).map(photo => presentPhoto(deps, photo)),
+    photos: withCaptions(profile.photos.filter(photo => photo.shown).map(photo => presentPhoto(deps, photo)), profile.approved.captions),
     sharedInterests: sharedItems(viewer.interests, content.interests),
     scoreParts: scorePartsOf(overlapOf(viewer, content)),
   };

@@ -12,7 +12,7 @@ import {presentPhoto, presentPrivatePhoto} from '../photos/index.ts';
 const eb = expressionBuilder<Tables, 'photos' | 'profiles'>();
 
 const placedPhoto = jsonBuildObject({
-  ...columnRefs(eb, ['id', 'blurhash', 'reviewStatus', 'rejectReason', 'vouchedFor']),
+  ...columnRefs(eb, ['id', 'blurhash', 'crop', 'reviewStatus', 'rejectReason', 'vouchedFor']),
   shown: isShownPhoto,
   published: isPublishedPhoto,
 });

@@ -1,14 +1,24 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
+import {heightRangeOf} from '#contract/catalogue/heights';
 import {birthDateRule} from '#contract/profile/rules';
-import {contentOf, type Content} from '#contract/profile/content';
+import {captionsOf, contentOf, withChanges, type Content} from '#contract/profile/content';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
-import {refuseField} from '../../services/refusal.ts';
+import {invalidField, refuseField} from '../../services/refusal.ts';
 import {requireTown} from '../towns/index.ts';
 
 function columnsOf(content: Content) {
-  return {...contentOf(content), prompts: JSON.stringify(content.prompts)};
+  return {...contentOf(content), prompts: JSON.stringify(content.prompts), captions: JSON.stringify(content.captions ?? []), heightRange: heightRangeOf(content.heightCm)};
+}
+
+/** The content after these changes, for a profile that then has these photos. */
+export function editedContent(content: Content, changes: Partial<Content>, photoIds: string[]): Content {
+  if (changes.captions?.some(({photoId}) => !photoIds.includes(photoId))) {
+    throw invalidField('captions', 'profile:captionWithoutPhoto');
+  }
+  const edited = withChanges(content, changes);
+  return {...edited, captions: captionsOf(edited, photoIds)};
 }
 
 /** Stores the content as a revision that awaits review, and returns its id. */

@@ -1,10 +1,11 @@
 import {warsawDate} from '#contract/common/calendar';
-import {CHOICE_FIELDS} from '#contract/discovery/choices';
+import {SINGLE_CHOICE_FIELDS} from '#contract/discovery/choices';
 import type {SearchRequest} from '#contract/discovery/endpoints';
 import {REST_AFTER_DAYS} from '#contract/members/rest';
 import {requireTown} from '../towns/index.ts';
 import {ageAt, birthSpan, dateNumber, daysEarlier} from './memory/ages.ts';
 import {countryOf, townNumber, type Area} from './memory/places.ts';
+import {acceptedBy, spokenBy} from './memory/languages.ts';
 import type {Matchable} from './memory/listing.ts';
 import type {Criteria} from './memory/criteria.ts';
 import {allBut, answerTraits, FLAGS, refusedTraits} from './memory/traits.ts';
@@ -27,9 +28,16 @@ function nearby(seeker: Matchable, today: number): Criteria {
     activeSince: daysEarlier(today, REST_AFTER_DAYS),
     values: [],
     interests: [],
+    languages: [],
+    ownLanguages: [],
     ownTraits: [],
     ownAges: null,
   };
+}
+
+function languagesFit(seeker: Matchable, chosen: readonly string[] = []) {
+  const lists = [acceptedBy(seeker) ?? [], chosen];
+  return {languages: lists.filter(list => list.length > 0), ownLanguages: spokenBy(seeker)};
 }
 
 /** Gender, age and deal-breakers fit both ways. */
@@ -37,6 +45,7 @@ export function discoverCriteria(seeker: Matchable, today: number): Criteria {
   const {earliest, latest} = birthSpan(seeker);
   return {
     ...nearby(seeker, today),
+    ...languagesFit(seeker),
     refused: refusedTraits(seeker),
     ages: {min: seeker.ageMin, max: seeker.ageMax},
     ownTraits: answerTraits(seeker),
@@ -55,7 +64,7 @@ function searchArea(seeker: Matchable, {cityId, distanceKm, origin}: SearchReque
 
 /** Gender and deal-breakers fit both ways, and the filters stand in for the other preferences. */
 export function searchCriteria(seeker: Matchable, today: number, request: SearchRequest): Criteria {
-  const unchosen = (['gender', ...CHOICE_FIELDS] as const).flatMap(field => {
+  const unchosen = (['gender', ...SINGLE_CHOICE_FIELDS] as const).flatMap(field => {
     const chosen = request[field] ?? [];
     return chosen.length > 0 ? allBut(field, chosen) : [];
   });
@@ -71,10 +80,11 @@ export function searchCriteria(seeker: Matchable, today: number, request: Search
     ],
     ages: {min: request.ageMin ?? ANY_AGE.min, max: request.ageMax ?? ANY_AGE.max},
     area: searchArea(seeker, request),
-    country: null,
+    country: request.country ?? null,
     activeSince: request.activeWithinDays ? daysEarlier(today, request.activeWithinDays) : null,
     values: request.values ?? [],
     interests: request.interests ?? [],
+    ...languagesFit(seeker, request.languages),
     ownTraits: answerTraits(seeker),
     ownAges: null,
   };

@@ -1,4 +1,5 @@
 import type {WarningSign} from '#contract/moderation/views';
+import {writtenIn} from '#contract/profile/content';
 import type {RevisionContent} from '#contract/profile/views';
 import {contactDetailsIn} from '../scams/index.ts';
 import type {Deps} from '../../services/deps.ts';
@@ -28,9 +29,9 @@ export async function signsInConduct(deps: Deps, userId: string): Promise<Warnin
   return signs;
 }
 
-export function signsInProfile({displayName, bio, prompts}: RevisionContent): WarningSign[] {
+export function signsInProfile(content: RevisionContent): WarningSign[] {
   const found = contactDetailsIn(
-    [displayName, bio, ...prompts.map(({answer}) => answer)].join('\n'),
+    writtenIn(content).join('\n'),
   );
   return found.length > 0 ? [{kind: 'contact_details', found}] : [];
 }

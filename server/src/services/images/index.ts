@@ -1,9 +1,11 @@
 import {availableParallelism} from 'node:os';
 import {Tinypool} from 'tinypool';
+import type {Crop} from '#contract/photos/crop';
+import {PHOTO_FULL_EDGE} from '#contract/photos/limits';
 import {admission} from '../admission.ts';
 import {inspectImage, type ImageProblem} from './inspect.ts';
 import {DECODING_BUDGET_BYTES} from './memory.ts';
-import {WORKER_URL, type ProcessedImage, type RenderTask} from './render.ts';
+import {WORKER_URL, type ProcessedImage, type RenderTask, type SmallSizes} from './render.ts';
 
 export type {ProcessedImage};
 
@@ -34,4 +36,12 @@ export async function processImage(bytes: Uint8Array): Promise<Rendered> {
   if ('problem' in header) return header;
   const task: RenderTask = {bytes, ...header};
   return whenThereIsRoom(header.memoryBytes, () => decoder.run(task) as Promise<Rendered>);
+}
+
+/** The largest size decoded, and a copy of it. */
+const CROP_MEMORY_BYTES = 2 * 4 * PHOTO_FULL_EDGE ** 2;
+
+/** The card and thumbnail of one part of a photo's largest size. */
+export function cropImage(full: Uint8Array, crop: Crop): Promise<SmallSizes> {
+  return whenThereIsRoom(CROP_MEMORY_BYTES, () => decoder.run({full, crop}, {name: 'renderCrop'}) as Promise<SmallSizes>);
 }

@@ -1,5 +1,6 @@
 import {encode as encodeBlurhash} from 'blurhash';
 import sharp, {type Sharp} from 'sharp';
+import {regionOf, type Crop} from '#contract/photos/crop';
 import {
   CARD_MAX_BYTES,
   PHOTO_ASPECT,
@@ -63,6 +64,23 @@ async function cardOf(picture: Sharp): Promise<Buffer> {
   return card;
 }
 
+export type SmallSizes = Record<'card' | 'thumb', Uint8Array>;
+
+async function smallSizesOf(picture: Sharp): Promise<SmallSizes> {
+  const card = await cardOf(picture);
+  // In a portrait the face is nearer the top.
+  const thumb = await sharp(card)
+    .resize(THUMB_EDGE, THUMB_EDGE, {position: 'top', withoutEnlargement: true})
+    .webp({quality: 75, effort: EFFORT})
+    .toBuffer();
+  return {card, thumb};
+}
+
+export async function renderCrop({full, crop}: {full: Uint8Array; crop: Crop}): Promise<SmallSizes> {
+  const picture = sharp(full);
+  return smallSizesOf(picture.extract(regionOf(await picture.metadata(), crop)));
+}
+
 /** Every size is made from bare pixels, so no metadata can reach it. */
 async function render(task: RenderTask): Promise<ProcessedImage | {problem: ImageProblem}> {
   const decoded = await decode(task).catch(() => null);
@@ -71,12 +89,7 @@ async function render(task: RenderTask): Promise<ProcessedImage | {problem: Imag
   const picture = sharp(decoded.data, {raw: {width, height, channels}});
 
   const full = await picture.clone().webp({quality: 80, effort: EFFORT}).toBuffer();
-  const card = await cardOf(picture);
-  // In a portrait the face is nearer the top.
-  const thumb = await sharp(card)
-    .resize(THUMB_EDGE, THUMB_EDGE, {position: 'top', withoutEnlargement: true})
-    .webp({quality: 75, effort: EFFORT})
-    .toBuffer();
+  const {card, thumb} = await smallSizesOf(picture);
   const sample = await picture
     .resize(SAMPLE_EDGE, SAMPLE_EDGE, {fit: 'fill'})
     .ensureAlpha()

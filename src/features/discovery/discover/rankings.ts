@@ -1,12 +1,15 @@
 import {useEffect, useRef} from 'react';
 import {listBlocks} from '#contract/blocks/endpoints';
-import {CHOICE_FIELDS} from '#contract/discovery/choices';
+import {ANSWER_FIELDS} from '#contract/catalogue/ids';
 import {useCatchUp} from '../../../hooks';
 import {applyChange, call, refresh} from '../../../services/http';
 import {useProfile} from '../../auth';
 
 const RANKED_BY = [
-  ...CHOICE_FIELDS,
+  ...ANSWER_FIELDS,
+  'goal',
+  'heightCm',
+  'languages',
   'values',
   'interests',
   'gender',

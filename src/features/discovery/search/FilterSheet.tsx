@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState, type ReactNode} from 'react';
-import {INTERESTS, LIFE_PLAN_FIELDS, VALUES} from '#contract/catalogue/ids';
+import {BACKGROUND_FIELDS, INTERESTS, LIFE_PLAN_FIELDS, VALUES} from '#contract/catalogue/ids';
 import type {ChoiceField} from '#contract/discovery/choices';
 import {activeFilters} from '#contract/discovery/filters';
 import {REST_AFTER_DAYS} from '#contract/members/rest';
@@ -26,7 +26,7 @@ import {useFilterWording} from './wording';
 
 const AGES = range(AGE.min, AGE.max + 1).map(value => ({value, label: String(value)}));
 const ACTIVITY_DAYS = [1, 7, REST_AFTER_DAYS];
-const RARER_FIELDS = ['religion', 'smoking', ...LIFE_PLAN_FIELDS] as const;
+const RARER_FIELDS = ['religion', 'smoking', ...LIFE_PLAN_FIELDS, 'heightRange', 'languages', ...BACKGROUND_FIELDS] as const;
 
 const {changed, cleared} = criteria.actions;
 const useFilters = () => criteria.useValue(state => state.filters);
@@ -87,6 +87,20 @@ function ActivityFilter() {
   );
 }
 
+function CountryFilter() {
+  const t = useTexts('search');
+  const {countries} = useFilterWording();
+  return (
+    <Select
+      label={t('country')}
+      placeholder={t('anyCountry')}
+      options={countries}
+      value={useFilters().country ?? null}
+      onChange={country => changed({country: country ?? undefined})}
+    />
+  );
+}
+
 function ChoiceFilter({field}: {field: ChoiceField}) {
   const {titleOf, answersTo} = useFilterWording();
   const chosen = criteria.useValue(state => state.filters[field]);
@@ -132,6 +146,7 @@ export function FilterSheet({count, onClose}: {count?: number; onClose: () => vo
       }
     >
       <PlaceFilter />
+      <CountryFilter />
       <AgeFilter />
       <ActivityFilter />
       <GenderFilter />

@@ -1,4 +1,4 @@
-import {OPTIONAL_ANSWERS, type AnswerField} from '#contract/catalogue/ids';
+import {COUNTRIES} from '#contract/catalogue/ids';
 import type {TextKey} from '#contract/common/wording';
 import {CHOICES, type ChoiceField} from '#contract/discovery/choices';
 import {activeFilters, type FilterName} from '#contract/discovery/filters';
@@ -18,13 +18,14 @@ interface FilterWording {
   titleOf: (name: FilterName) => string;
   optionsOf: <Id extends string>(name: ListFilter, ids: readonly Id[]) => Option<Id>[];
   answersTo: (field: ChoiceField) => Option<string>[];
+  countries: Option<string>[];
   /** A filter with what it is set to, short enough for a chip. */
   summaryOf: (name: FilterName, criteria: Criteria) => string;
   summariesOf: (criteria: Criteria) => string[];
 }
 
-function isAnswerField(name: string): name is AnswerField {
-  return name in OPTIONAL_ANSWERS;
+function isAnswerField(name: string): name is Exclude<ChoiceField, 'goal'> {
+  return name !== 'goal' && name in CHOICES;
 }
 
 function labelOf(name: ListFilter, id: string) {
@@ -42,9 +43,15 @@ export function useFilterWording(): FilterWording {
   const optionsOf: FilterWording['optionsOf'] = (name, ids) =>
     ids.map(value => ({value, label: say(labelOf(name, value))}));
 
+  const countries = optionsOf<string>('settleIn', COUNTRIES);
+
   function summaryOf(name: FilterName, {filters, city, origin}: Criteria): string {
     if (name === 'hasPhotos' || name === 'verified') return t(name);
     if (name === 'activity') return t('activeWithin', {count: filters.activeWithinDays});
+    if (name === 'country') {
+      const {country = ''} = filters;
+      return countries.find(({value}) => value === country)?.label ?? country;
+    }
     if (name === 'age') {
       return t(filters.ageMax ? 'ages' : 'agesFrom', {
         from: filters.ageMin ?? AGE.min,
@@ -64,6 +71,7 @@ export function useFilterWording(): FilterWording {
 
   return {
     titleOf,
+    countries,
     optionsOf,
     summaryOf,
     summariesOf: criteria => activeFilters(criteria.filters).map(name => summaryOf(name, criteria)),

@@ -7,7 +7,7 @@ import {Column, Row, Text} from '../../../components';
 import {useFieldWords} from './useFieldWords';
 
 /** Free text first, since that is where rules get broken. */
-const WRITTEN: ReviewedField[] = ['displayName', 'bio', 'prompts'];
+const WRITTEN: ReviewedField[] = ['displayName', 'bio', 'prompts', 'captions', 'occupation', 'hometown'];
 const FIELDS: ReviewedField[] = [
   ...WRITTEN,
   'birthDate',
@@ -16,6 +16,8 @@ const FIELDS: ReviewedField[] = [
   'goal',
   'values',
   'interests',
+  'heightCm',
+  'languages',
   ...ANSWER_FIELDS,
 ];
 

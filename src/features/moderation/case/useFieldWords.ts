@@ -14,6 +14,9 @@ interface FieldWords {
 
 const isAnswer = (field: ReviewedField): field is AnswerField => field in OPTIONAL_ANSWERS;
 
+const FACTS = ['occupation', 'hometown', 'heightCm', 'languages'] as const;
+const isFact = (field: ReviewedField): field is (typeof FACTS)[number] => FACTS.some(fact => fact === field);
+
 export function useFieldWords(): FieldWords {
   const t = useTexts('moderationCase');
   const say = useSay();
@@ -41,6 +44,12 @@ export function useFieldWords(): FieldWords {
         return content.prompts
           .map(({prompt, answer}) => `${say(`catalogue:prompt.${prompt}`)}: ${answer}`)
           .join('\n');
+      case 'captions':
+        return (content.captions ?? []).map(({text}) => text).join('\n');
+      case 'heightCm':
+        return content.heightCm ? say({key: 'catalogue:centimetres', values: {cm: content.heightCm}}) : '';
+      case 'languages':
+        return (content.languages ?? []).map(id => say(`catalogue:answer.languages.${id}`)).join(', ');
       default:
         return content[field] ?? '';
     }
@@ -48,6 +57,6 @@ export function useFieldWords(): FieldWords {
   return {
     valueOf,
     nameOf: (field: ReviewedField) =>
-      isAnswer(field) ? say(`catalogue:answerField.${field}`) : t(field),
+      isAnswer(field) || isFact(field) ? say(`catalogue:answerField.${field}`) : t(field),
   };
 }

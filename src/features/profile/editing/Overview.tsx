@@ -84,7 +84,7 @@ export function Overview(): ReactNode {
   const changed = (field: ReviewedField) => changes.includes(field);
 
   const entry = (
-    field: Exclude<ReviewedField, AnswerField | 'bio' | 'prompts'>,
+    field: 'displayName' | 'birthDate' | 'cityId' | 'gender' | 'goal' | 'values' | 'interests',
     value: ReactNode,
   ) => (
     <Entry label={t(field)} changed={changed(field)}>

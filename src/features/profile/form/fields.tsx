@@ -181,6 +181,7 @@ export function AnswerFields({
         label: label(answerLabel(field, value)),
       }))}
       {...bind(form, field)}
+      value={form.values[field] ?? null}
     />
   ));
 }

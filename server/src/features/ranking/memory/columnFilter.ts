@@ -1,6 +1,6 @@
 import {birthLimits, type BirthLimits} from './ages.ts';
 import type {Batch} from './batch.ts';
-import {hasInterest, hasTrait, holdsValue, OCCUPIED, refusesTrait, seeksAges} from './columns.ts';
+import {acceptsLanguage, hasInterest, hasTrait, holdsValue, OCCUPIED, refusesTrait, seeksAges, speaks} from './columns.ts';
 import type {Criteria} from './criteria.ts';
 import type {ColumnTable} from './columnTable.ts';
 
@@ -14,7 +14,7 @@ export class ColumnFilter {
   constructor(criteria: Criteria) {
     const {today, refused, ages, values, interests, ownTraits, ownAges} = criteria;
     this.#noneOf = new Int32Array([...refused.map(hasTrait), ...ownTraits.map(refusesTrait)]);
-    const lists = [values.map(holdsValue), interests.map(hasInterest)].filter(
+    const lists = [values.map(holdsValue), interests.map(hasInterest), ...criteria.languages.map(list => list.map(speaks)), criteria.ownLanguages.map(acceptsLanguage)].filter(
       list => list.length > 0,
     );
     // Only a row with a member in it seeks an age.

@@ -2,6 +2,7 @@ import {INTERESTS, VALUES} from '#contract/catalogue/ids';
 import {SCORED_VIEWS} from '#contract/members/score';
 import {birthSpan, dateNumber} from './ages.ts';
 import {
+  acceptsLanguage,
   doesNotOppose,
   FEW_INTERESTS,
   hasInterest,
@@ -11,11 +12,13 @@ import {
   OCCUPIED,
   refusesTrait,
   seeksAges,
+  speaks,
   WORDS_PER_COLUMN,
   WORDS_PER_TABLE,
 } from './columns.ts';
 import {DateColumn} from './dateColumn.ts';
 import {idWords, type IdWords} from './ids.ts';
+import {acceptedBy, ANY_LANGUAGE, spokenBy} from './languages.ts';
 import type {Listing} from './listing.ts';
 import {townNumber} from './places.ts';
 import {allBut, answerTraits, FLAGS, flagTraits, refusedTraits, traitOf} from './traits.ts';
@@ -72,6 +75,8 @@ export class ColumnTable {
     for (const trait of [...answerTraits(member), ...flagTraits(member)]) mark(hasTrait(trait));
     for (const trait of refusedTraits(member)) mark(refusesTrait(trait));
     for (const column of seeksAges({min: member.ageMin, max: member.ageMax})) mark(column);
+    for (const language of spokenBy(member)) mark(speaks(language));
+    for (const language of acceptedBy(member) ?? ANY_LANGUAGE) mark(acceptsLanguage(language));
     for (const value of member.values) mark(holdsValue(value));
     for (const interest of member.interests) mark(hasInterest(interest));
     if (member.interests.length <= FEW_INTERESTS) {

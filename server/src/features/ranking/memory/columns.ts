@@ -2,6 +2,7 @@ import {INTERESTS, VALUES} from '#contract/catalogue/ids';
 import type {Range} from '#contract/common/text';
 import {SCORED_VIEWS} from '#contract/members/score';
 import {AGE} from '#contract/profile/limits';
+import {ANY_LANGUAGE} from './languages.ts';
 import {allBut, TRAIT_COUNT, type Trait} from './traits.ts';
 
 // A column holds one yes-or-no fact about every member of a table, 32 members to a word, so one
@@ -29,6 +30,8 @@ export const hasTrait: (trait: Trait) => number = newColumns(TRAIT_COUNT);
 export const refusesTrait: (trait: Trait) => number = newColumns(TRAIT_COUNT);
 export const holdsValue = newColumnsFor<string>(VALUES);
 export const hasInterest = newColumnsFor<string>(INTERESTS);
+export const speaks = newColumnsFor(ANY_LANGUAGE);
+export const acceptsLanguage = newColumnsFor(ANY_LANGUAGE);
 export const FEW_INTERESTS = 4;
 /** Has this interest, and no more than a few in all. */
 export const hasInterestAmongFew = newColumnsFor<string>(INTERESTS);

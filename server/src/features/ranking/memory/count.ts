@@ -1,10 +1,10 @@
-import {hasTrait} from './columns.ts';
+import {ColumnFilter} from './columnFilter.ts';
 import {unpackIds} from './ids.ts';
 import type {AcquaintedViewer} from './viewer.ts';
 import type {MemberIndex} from './memberIndex.ts';
 import {Selection, type Visit} from './selection.ts';
 import type {Criteria} from './criteria.ts';
-import {FLAGS, type Trait} from './traits.ts';
+import {FLAGS} from './traits.ts';
 
 /** The slots of the incognito members who let the viewer see them. */
 function unmasked(index: MemberIndex, viewer: AcquaintedViewer, hidden: Set<number>): Set<number> {
@@ -18,26 +18,26 @@ function unmasked(index: MemberIndex, viewer: AcquaintedViewer, hidden: Set<numb
   return slots;
 }
 
-/** How many members all the pages hold together, and how many of those have one of the traits. */
-export function countWithTraits(
+/** How many members all the pages hold together, and how many of those `stricter` rules out. */
+export function countRuledOut(
   index: MemberIndex,
   viewer: AcquaintedViewer,
   criteria: Criteria,
-  traits: readonly Trait[],
-): {total: number; having: number} {
+  stricter?: Criteria,
+): {total: number; ruledOut: number} {
   const refused = [...criteria.refused, FLAGS.incognito];
   const inPublic = new Selection(index, viewer, {...criteria, refused});
-  const columns = new Int32Array(traits.map(hasTrait));
-  const found = {total: 0, having: 0};
+  const filter = stricter && new ColumnFilter(stricter);
+  const found = {total: 0, ruledOut: 0};
   const tally =
     (sign: number): Visit =>
     (segment, batch, selection) => {
       selection.narrow(segment, batch);
       const admitted = batch.count();
       found.total += sign * admitted;
-      if (columns.length === 0) return;
-      batch.dropInAny(segment.table.bits, columns);
-      found.having += sign * (admitted - batch.count());
+      if (!filter) return;
+      filter.narrow(batch, segment.table);
+      found.ruledOut += sign * (admitted - batch.count());
     };
 
   inPublic.scan(tally(1));
@@ -48,5 +48,5 @@ export function countWithTraits(
 }
 
 export function count(index: MemberIndex, viewer: AcquaintedViewer, criteria: Criteria): number {
-  return countWithTraits(index, viewer, criteria, []).total;
+  return countRuledOut(index, viewer, criteria).total;
 }

@@ -1,4 +1,5 @@
 import type {Range} from '#contract/common/text';
+import type {Languages} from './languages.ts';
 import type {Area} from './places.ts';
 import type {Trait} from './traits.ts';
 
@@ -15,6 +16,10 @@ export interface Criteria {
   /** At least one of each, unless the list is empty. */
   values: readonly string[];
   interests: readonly string[];
+  /** The member speaks one language of each list. */
+  languages: readonly Languages[];
+  /** The viewer's languages, one of which the member must accept, unless the list is empty. */
+  ownLanguages: Languages;
   /** The viewer's traits, none of which the member may refuse. */
   ownTraits: readonly Trait[];
   /** The ages that the viewer counts as, one of which the member must seek; null to ignore. */

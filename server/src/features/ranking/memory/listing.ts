@@ -12,6 +12,7 @@ export interface Matchable extends ChoiceAnswers, Home {
   goal: Goal;
   values: readonly string[];
   interests: readonly string[];
+  languages: readonly string[];
   seekingGender: readonly Gender[];
   dealBreakers: DealBreakers;
   ageMin: number;

@@ -1,5 +1,5 @@
 import {GENDERS} from '#contract/catalogue/ids';
-import {CHOICE_FIELDS, CHOICES, type ChoiceField} from '#contract/discovery/choices';
+import {CHOICES, SINGLE_CHOICE_FIELDS, type SingleChoiceField} from '#contract/discovery/choices';
 import type {Listing, Matchable} from './listing.ts';
 
 /**
@@ -15,7 +15,7 @@ function newTrait(): Trait {
   return traitsUsed++;
 }
 
-type Field = ChoiceField | 'gender';
+type Field = SingleChoiceField | 'gender';
 type Answer = string | null;
 
 function newTraits(answers: readonly Answer[]): Map<Answer, Trait> {
@@ -24,7 +24,7 @@ function newTraits(answers: readonly Answer[]): Map<Answer, Trait> {
 
 const traitsByField = Object.fromEntries([
   ['gender', newTraits(GENDERS)],
-  ...CHOICE_FIELDS.map(field => [field, newTraits([...CHOICES[field], null])]),
+  ...SINGLE_CHOICE_FIELDS.map(field => [field, newTraits([...CHOICES[field], null])]),
 ]) as Record<Field, Map<Answer, Trait>>;
 
 const flagTests: [Trait, (member: Listing) => boolean][] = [];
@@ -60,7 +60,7 @@ export function allBut(field: Field, accepted: readonly Answer[]): Trait[] {
 }
 
 export function answerTraits(member: Matchable): Trait[] {
-  const answers = CHOICE_FIELDS.map(field => traitOf(field, member[field]));
+  const answers = SINGLE_CHOICE_FIELDS.map(field => traitOf(field, member[field]));
   return [traitOf('gender', member.gender), ...answers];
 }
 
@@ -70,7 +70,7 @@ export function flagTraits(member: Listing): Trait[] {
 
 export function refusedTraits({seekingGender, dealBreakers}: Matchable): Trait[] {
   const refused = allBut('gender', seekingGender);
-  for (const field of CHOICE_FIELDS) {
+  for (const field of SINGLE_CHOICE_FIELDS) {
     const rule = dealBreakers[field];
     if (!rule) continue;
     refused.push(
