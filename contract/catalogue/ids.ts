@@ -84,7 +84,8 @@ type AnswersTo<Questions extends Record<string, readonly string[]>> = {
   -readonly [Field in keyof Questions]: Questions[Field][number] | null;
 };
 /** What an earlier release stored has no background. */
-export type Answers = AnswersTo<typeof VIEWS & typeof LIFE_PLANS> & Partial<AnswersTo<typeof BACKGROUND>>;
+export type Answers = AnswersTo<typeof VIEWS & typeof LIFE_PLANS> &
+  Partial<AnswersTo<typeof BACKGROUND>>;
 
 // prettier-ignore
 export const PROMPTS = [

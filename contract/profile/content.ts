@@ -47,7 +47,9 @@ export function withUnreviewed(shown: Content, edited: Content): Content {
   return {
     ...contentOf(shown),
     ...Object.fromEntries(FIXED_ANSWERS.map(field => [field, edited[field]])),
-    ...Object.fromEntries(OPTIONAL_TEXTS.map(field => [field, edited[field] ? shown[field] : null])),
+    ...Object.fromEntries(
+      OPTIONAL_TEXTS.map(field => [field, edited[field] ? shown[field] : null]),
+    ),
     captions: captionsOf(shown, edited.captions?.map(({photoId}) => photoId) ?? []),
     prompts: shown.prompts.filter(p => answered.includes(p.prompt)),
   };
@@ -65,7 +67,10 @@ export function withChanges(content: Content, changes: Partial<Content>): Conten
 }
 
 /** The captions of these photos alone. */
-export function captionsOf({captions = []}: Pick<Content, 'captions'>, photoIds: string[]): Caption[] {
+export function captionsOf(
+  {captions = []}: Pick<Content, 'captions'>,
+  photoIds: string[],
+): Caption[] {
   return captions.filter(({photoId}) => photoIds.includes(photoId));
 }
 

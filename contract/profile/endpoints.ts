@@ -1,5 +1,13 @@
 import * as z from 'zod';
-import {GENDERS, GOALS, INTERESTS, PROMPTS, SPOKEN_LANGUAGES, VALUES, type Prompt} from '../catalogue/ids.ts';
+import {
+  GENDERS,
+  GOALS,
+  INTERESTS,
+  PROMPTS,
+  SPOKEN_LANGUAGES,
+  VALUES,
+  type Prompt,
+} from '../catalogue/ids.ts';
 import {endpoint} from '../common/endpoint.ts';
 import {defineErrors} from '../common/errors.ts';
 import {choices, id, obeys, text} from '../common/schemas.ts';
@@ -50,7 +58,11 @@ const profileFields = z.object({
     .optional(),
   occupation: text(FACT_LENGTH).nullish(),
   hometown: text(FACT_LENGTH).nullish(),
-  heightCm: z.number().check(obeys(heightRule)).meta({minimum: HEIGHT_CM.min, maximum: HEIGHT_CM.max}).nullish(),
+  heightCm: z
+    .number()
+    .check(obeys(heightRule))
+    .meta({minimum: HEIGHT_CM.min, maximum: HEIGHT_CM.max})
+    .nullish(),
   languages: choices(z.enum(SPOKEN_LANGUAGES), LANGUAGE_COUNT).optional(),
   /** Replaces all of them. A caption goes when its photo does. */
   captions: z

@@ -53,9 +53,12 @@ export const publicContent = z.object({
 export type PublicContent = z.infer<typeof publicContent>;
 
 /** Everything that a moderator reviews. */
-export const revisionContent = publicContent.extend({birthDate: z.string(), cityId: z.string(),
-/** Others get a caption only with its photo. */
-captions: z.array(caption).optional()});
+export const revisionContent = publicContent.extend({
+  birthDate: z.string(),
+  cityId: z.string(),
+  /** Others get a caption only with its photo. */
+  captions: z.array(caption).optional(),
+});
 export type RevisionContent = z.infer<typeof revisionContent>;
 
 const reviewStatus = whenUnknown(

@@ -2,6 +2,7 @@ import {Image} from 'expo-image';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
+import {cropName, type Crop, type Size} from '#contract/photos/crop';
 import type {PhotoSize, PhotoView} from '#contract/photos/views';
 import {useMediaUrl, useReconnect} from '../hooks';
 import {Icon} from './Icon';
@@ -22,9 +23,27 @@ interface PhotoProps extends Pick<ViewProps, 'style'> {
   cachedAs?: PhotoSize;
   /** Hears whether it loaded. With this it loads at once, even out of view. */
   onSettled?: (loaded: boolean) => void;
+  /** Hears the picture's size in pixels. */
+  onMeasured?: (size: Size) => void;
 }
 
 const NONE: string[] = [];
+
+/** The server cuts the small sizes to the crop, so each crop has its own. */
+function cacheKeyOf(photo: PhotoView | null, size?: PhotoSize): string {
+  const cut = photo?.crop && size !== 'full' ? `-${cropName(photo.crop)}` : '';
+  return `${photo?.id}-${size}${cut}`;
+}
+
+/** Moves and enlarges the uncropped size until its frame shows the crop. */
+function framing({x, y, zoom}: Crop) {
+  const offset = (position: number) => `${((100 - zoom) * position) / 100}%` as const;
+  const side = `${zoom}%` as const;
+  return {
+    contentPosition: {left: `${x}%`, top: `${y}%`},
+    style: {position: 'absolute', width: side, height: side, left: offset(x), top: offset(y)},
+  } as const;
+}
 
 /** The sizes still worth asking for, best first. One that failed waits for the connection to return. */
 function useSources(photo: PhotoView | null, size: PhotoSize, cachedAs?: PhotoSize) {
@@ -33,8 +52,8 @@ function useSources(photo: PhotoView | null, size: PhotoSize, cachedAs?: PhotoSi
   const [failed, setFailed] = useState(NONE);
   useReconnect(() => setFailed(NONE));
   const [source, standIn] = [
-    {uri, cacheKey: `${photo?.id}-${size}`},
-    {uri: cachedUri, cacheKey: `${photo?.id}-${cachedAs}`},
+    {uri, cacheKey: cacheKeyOf(photo, size)},
+    {uri: cachedUri, cacheKey: cacheKeyOf(photo, cachedAs)},
   ].filter(each => each.uri && !failed.includes(each.uri));
   return {
     failures: failed.filter(each => each === uri || each === cachedUri).length,
@@ -52,10 +71,13 @@ export function Photo({
   fit = 'cover',
   cachedAs,
   onSettled,
+  onMeasured,
   style,
 }: PhotoProps): ReactNode {
   const styles = useStyles();
   const {failures, source, standIn, onError} = useSources(photo, size, cachedAs);
+  const crop = source?.cacheKey === cacheKeyOf(photo, 'full') && fit === 'cover' && photo?.crop;
+  const blur = photo && {blurhash: photo.blurhash, ...BLUR_SIZE};
   return (
     <View aria-hidden={!label} style={[styles.frame, fit === 'cover' && styles.filled, style]}>
       {photo ? (
@@ -66,19 +88,25 @@ export function Photo({
             onError();
             onSettled?.(false);
           }}
-          onLoad={onSettled && (() => onSettled(true))}
+          onLoad={
+            (onSettled ?? onMeasured) &&
+            (event => {
+              onSettled?.(true);
+              onMeasured?.(event.source);
+            })
+          }
           loading={onSettled && 'eager'}
           source={source}
           recyclingKey={photo.id}
           // A browser reports a placeholder's loading as the photo's own.
-          placeholder={onSettled ? null : (standIn ?? {blurhash: photo.blurhash, ...BLUR_SIZE})}
+          placeholder={onSettled ? null : (!crop && standIn) || blur}
           contentFit={fit}
           placeholderContentFit={fit}
           cachePolicy="memory-disk"
           accessible={!!label}
           accessibilityLabel={label ?? ''}
           draggable={false}
-          style={StyleSheet.absoluteFill}
+          {...(crop ? framing(crop) : {style: StyleSheet.absoluteFill})}
         />
       ) : (
         <Icon

@@ -1,5 +1,14 @@
 import {findCities, getCatalogue} from '#contract/catalogue/endpoints';
-import {BACKGROUND, SPOKEN_LANGUAGES, INTERESTS, LIFE_PLANS, PROMPTS, RELIGIONS, SMOKING, VALUES} from '#contract/catalogue/ids';
+import {
+  BACKGROUND,
+  SPOKEN_LANGUAGES,
+  INTERESTS,
+  LIFE_PLANS,
+  PROMPTS,
+  RELIGIONS,
+  SMOKING,
+  VALUES,
+} from '#contract/catalogue/ids';
 import {regionLabel, searchTowns} from '../features/towns/index.ts';
 import {handle} from '../services/http/route.ts';
 import {onePage} from '../services/paging.ts';

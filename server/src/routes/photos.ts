@@ -28,7 +28,9 @@ export const routes = [
     onePage(await unusedPhotos(deps, caller.userId)),
   ),
 
-  handle(cropPhoto, ({deps, caller, params, body}) => applyCrop(deps, caller.userId, params.id, body)),
+  handle(cropPhoto, ({deps, caller, params, body}) =>
+    applyCrop(deps, caller.userId, params.id, body),
+  ),
 
   handle(getPhotoFile, async ({deps, params: {id, size}, query, request, reply}) => {
     const audience = audienceOf(deps, id, query);

@@ -27,7 +27,13 @@ async function olaAndJan() {
 test('fixed facts show at once, leave the score alone and ask for no review', async () => {
   const {edit, seen} = await olaAndJan();
   const {score} = await seen();
-  const facts = {education: 'master', heightCm: 168, languages: ['pl', 'uk'], drinking: 'rarely', settleIn: 'NO'} satisfies ProfileChanges;
+  const facts = {
+    education: 'master',
+    heightCm: 168,
+    languages: ['pl', 'uk'],
+    drinking: 'rarely',
+    settleIn: 'NO',
+  } satisfies ProfileChanges;
 
   expect(await edit(facts)).toMatchObject({reviewStatus: 'approved'});
   expect(await seen()).toMatchObject({...facts, score});
@@ -40,13 +46,19 @@ test('written facts wait for review, are frozen as evidence, and go at once when
   expect(JSON.stringify(await seen())).not.toMatch(/"Vet"|Ełk|At home/);
 
   await world.approve(ola);
-  expect(await seen()).toMatchObject({occupation: 'Vet', hometown: 'Ełk', photos: [{caption: 'At home'}]});
-  await jan.call(reportMember, {body: {userId: ola.id, reason: 'other', details: 'Look at this'}});
+  expect(await seen()).toMatchObject({
+    occupation: 'Vet',
+    hometown: 'Ełk',
+    photos: [{caption: 'At home'}],
+  });
+  await jan.call(reportMember, {body: {userId: ola.id, reason: 'other', text: 'Look at this'}});
 
   const cleared = await edit({occupation: ' ', hometown: null, captions: [{photoId, text: ''}]});
   expect(cleared.reviewStatus).toBe('approved');
   expect(JSON.stringify(await seen())).not.toMatch(/"Vet"|Ełk|At home/);
-  expect(await world.db.selectFrom('reports').select('profile').execute()).toMatchObject([{profile: written}]);
+  expect(await world.db.selectFrom('reports').select('profile').execute()).toMatchObject([
+    {profile: written},
+  ]);
 });
 
 test('a caption goes with its photo', async () => {
@@ -68,18 +80,22 @@ test('contact details are pointed out wherever they were written', async () => {
 
 test('an impossible height, or a caption too long or astray, is refused by name', async () => {
   const {jan, photoId, edit} = await olaAndJan();
-  const refusalOf = async (body: ProfileChanges) => JSON.stringify(await edit(body).catch((error: object) => ({...error})));
+  const refusalOf = async (body: ProfileChanges) =>
+    JSON.stringify(await edit(body).catch((error: object) => ({...error})));
   for (const heightCm of [1.8, 99, 251]) {
     expect(await refusalOf({heightCm})).toMatch(/"heightCm":"Enter your height .* 100 to 250/);
   }
-  expect(await refusalOf({captions: [{photoId, text: 'a'.repeat(101)}]})).toMatch(/"captions[^"]*":"[^"]*100/);
+  expect(await refusalOf({captions: [{photoId, text: 'a'.repeat(101)}]})).toMatch(
+    /"captions[^"]*":"[^"]*100/,
+  );
   expect(await refusalOf({captions: [{photoId: jan.id, text: 'Hi'}]})).toMatch(/must belong to/);
 });
 
 test('one accepted language is enough, and the preview counts by it', async () => {
   const {jan, edit} = await olaAndJan();
   await edit({languages: ['pl', 'uk']});
-  const preview = (...accepted: ('uk' | 'de')[]) => jan.call(previewDealBreakers, {body: {languages: {accepted, acceptUnanswered: true}}});
+  const preview = (...accepted: ('uk' | 'de')[]) =>
+    jan.call(previewDealBreakers, {body: {languages: {accepted, acceptUnanswered: true}}});
   expect(await preview('uk', 'de')).toEqual({total: 1, hidden: 0});
   expect(await preview('de')).toEqual({total: 1, hidden: 1});
 });
@@ -90,7 +106,8 @@ test('a crop recuts the card and thumbnail at once, and leaves the whole photo a
     <rect width="400" height="200" fill="blue"/><rect width="200" height="200" fill="red"/></svg>`;
   const {id} = await upload(ola, await sharp(Buffer.from(halves)).png().toBuffer());
   const file = (size: PhotoSize) => world.deps.use(mediaStore).get(photoKey(id, size));
-  const redIn = async (size: PhotoSize) => (await sharp((await file(size))!).stats()).channels[0]!.mean;
+  const redIn = async (size: PhotoSize) =>
+    (await sharp((await file(size))!).stats()).channels[0]!.mean;
   const whole = await file('full');
 
   await ola.call(cropPhoto, {params: {id}, body: {x: 0, y: 50, zoom: 100}});

@@ -64,7 +64,7 @@ const reviewed = {
   heightCm: fc.option(fc.integer({min: 148, max: 202}), {freq: 3}),
   languages: someOf(SPOKEN_LANGUAGES, 0, 3),
   ...(perField(OPTIONAL_ANSWERS, answers => fc.option(fc.constantFrom(...answers), {freq: 3})) as {
-    [Field in keyof Answers]: fc.Arbitrary<Answers[Field]>;
+    [Field in keyof Answers]-?: fc.Arbitrary<Required<Answers>[Field]>;
   }),
 };
 const sought = {seekingGender: mostOf(GENDERS), ageMin, ageMax};

@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import {expect, test} from 'vitest';
+import {heightRangeOf} from '#contract/catalogue/heights';
 import {INTERESTS, VALUES} from '#contract/catalogue/ids';
 import {overlapOf, scoreOf} from '#contract/members/score';
 import {
   count,
-  countWithTraits,
+  countRuledOut,
   discoverCriteria,
   friendCriteria,
   MemberIndex,
   rank,
-  refusedTraits,
   todayAt,
   type Listing,
 } from '../../src/features/ranking/index.ts';
@@ -51,6 +51,7 @@ async function someMembers(numRuns: number, towns = 1, spacing = 1): Promise<Lis
   return sampled.map((facts, place) => ({
     ...facts,
     ...plain,
+    heightRange: heightRangeOf(facts.heightCm),
     userId: crypto.randomUUID(),
     ...townAt(place % towns, spacing),
   }));
@@ -236,8 +237,13 @@ test('the members counted as refused are those that saving the deal-breakers wou
         const viewer = {...member, blocked, acquaintances};
         const strict = {...viewer, dealBreakers};
         const criteria = discoverCriteria(viewer, today);
-        const {total, having} = countWithTraits(index, viewer, criteria, refusedTraits(strict));
-        expect(total - having).toBe(count(index, viewer, discoverCriteria(strict, today)));
+        const {total, ruledOut} = countRuledOut(
+          index,
+          viewer,
+          criteria,
+          discoverCriteria(strict, today),
+        );
+        expect(total - ruledOut).toBe(count(index, viewer, discoverCriteria(strict, today)));
       },
     ),
   );

@@ -1,6 +1,10 @@
 import {sql, type RawBuilder} from 'kysely';
 import {INTERESTS, VALUES} from '#contract/catalogue/ids';
-import {CHOICE_FIELDS, SINGLE_CHOICE_FIELDS, type SingleChoiceField} from '#contract/discovery/choices';
+import {
+  CHOICE_FIELDS,
+  SINGLE_CHOICE_FIELDS,
+  type SingleChoiceField,
+} from '#contract/discovery/choices';
 import type {DealBreakers} from '#contract/dealBreakers/endpoints';
 import type {SearchRequest} from '#contract/discovery/endpoints';
 import {allTowns, townById} from '../../src/features/towns/index.ts';
@@ -93,7 +97,8 @@ function languagesFit({rules, languages}: PlainViewer) {
   const mine = rules?.languages;
   const theirs = sql`rules -> 'languages'`;
   return [
-    mine && sql`(languages && ${mine.accepted}::text[] or languages = '{}' and ${mine.acceptUnanswered})`,
+    mine &&
+      sql`(languages && ${mine.accepted}::text[] or languages = '{}' and ${mine.acceptUnanswered})`,
     languages.length === 0
       ? sql`(${theirs} -> 'acceptUnanswered' = 'true') is not false`
       : sql`(${theirs} -> 'accepted' ?| ${languages}::text[]) is not false`,

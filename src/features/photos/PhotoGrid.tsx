@@ -7,6 +7,7 @@ import {Button, Field, FieldError, Row, type Binding} from '../../components';
 import {useSay, useTexts} from '../../hooks';
 import {pickPhotos, type PhotoSource} from '../../services/photoPicker';
 import {PickerBanner, UploadFailure, type PickerProblem} from './banners';
+import {CropSheet} from './CropSheet';
 import {isUnsent, type PhotoSlot} from './slots';
 import {EmptyTile, PhotoTile, TileGrid, UploadTile} from './tiles';
 import {usePhotoMenu} from './usePhotoMenu';
@@ -20,7 +21,9 @@ export function PhotoGrid({
 }: Binding<PhotoSlot[]> & {uploads: Uploads}): ReactNode {
   const t = useTexts('photos');
   const say = useSay();
-  const openMenu = usePhotoMenu(photos, onChange);
+  const [croppingId, setCroppingId] = useState<string>();
+  const cropping = photos.find(({id}) => id === croppingId);
+  const openMenu = usePhotoMenu(photos, onChange, setCroppingId);
   const [problem, setProblem] = useState<PickerProblem | null>(null);
   const room = Math.max(0, PHOTO_COUNT.max - photos.length);
 
@@ -82,6 +85,13 @@ export function PhotoGrid({
             />
           )
         ),
+      )}
+      {cropping && !isUnsent(cropping) && (
+        <CropSheet
+          photo={cropping}
+          onCropped={uploads.showCropped}
+          onClose={() => setCroppingId(undefined)}
+        />
       )}
       {problem && <PickerBanner {...problem} />}
       {room > 0 && (

@@ -3,10 +3,11 @@ import {useActionSheet, useConfirm} from '../../components';
 import {useTexts} from '../../hooks';
 import type {PhotoSlot} from './slots';
 
-/** Returns what opens the menu that moves or removes a photo. */
+/** Returns what opens the menu that crops, moves or removes a photo. */
 export function usePhotoMenu(
   photos: PhotoSlot[],
   onChange: (photos: PhotoSlot[]) => void,
+  onCrop: (id: string) => void,
 ): (photo: PhotoSlot, index: number) => void {
   const t = useTexts('photos');
   const showMenu = useActionSheet();
@@ -31,6 +32,7 @@ export function usePhotoMenu(
         ...(index > 0 ? [move(t('makeMain'), 0)] : []),
         ...(index > 1 ? [move(t('moveEarlier'), index - 1)] : []),
         ...(index < photos.length - 1 ? [move(t('moveLater'), index + 1)] : []),
+        {label: t('crop.title'), onPress: () => onCrop(photo.id)},
         {label: t('remove'), onPress: remove, destructive: true},
       ],
     });

@@ -22,6 +22,7 @@ export interface Uploads {
   add: (picked: PickedPhoto[]) => void;
   retry: (id: string) => void;
   drop: (id: string) => void;
+  showCropped: (photo: PhotoView) => void;
 }
 
 interface Transfer {
@@ -118,6 +119,11 @@ export function useUploads(
       }
     },
     retry,
+    // A photo that is on the profile already comes back with the profile, and is no unsaved edit.
+    showCropped: photo =>
+      changeSlots(all =>
+        all.map(slot => (slot.id === photo.id && !('reviewStatus' in slot) ? photo : slot)),
+      ),
     drop: id => finish(id, []),
   };
 }

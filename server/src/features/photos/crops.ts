@@ -12,7 +12,12 @@ import {photoKey, readPhoto} from './files.ts';
 import {presentPrivatePhoto} from './signedUrls.ts';
 
 /** Cuts the small sizes again from the one that moderators see whole, so it needs no review. */
-export async function applyCrop(deps: Deps, userId: string, id: string, crop: Crop): Promise<PhotoView> {
+export async function applyCrop(
+  deps: Deps,
+  userId: string,
+  id: string,
+  crop: Crop,
+): Promise<PhotoView> {
   await deps.db
     .selectFrom('photos')
     .select('id')

@@ -21,7 +21,14 @@ function present(
     `${settings.publicUrl}${API_PREFIX}/photos/${id}/${size}?${query}`;
   // A new crop gets new addresses, so that no cache answers with the old one.
   const version = crop ? `&crop=${cropName(crop)}` : '';
-  return {id, blurhash, crop: crop ?? undefined, url: urlOf('full'), cardUrl: urlOf('card') + version, thumbUrl: urlOf('thumb') + version};
+  return {
+    id,
+    blurhash,
+    crop: crop ?? undefined,
+    url: urlOf('full'),
+    cardUrl: urlOf('card') + version,
+    thumbUrl: urlOf('thumb') + version,
+  };
 }
 
 /** For any member. These URLs work only while the photo is approved and its owner can be seen. */

@@ -16,7 +16,11 @@ export function createProfile(
   submission: ProfileSubmission,
 ): Promise<OwnProfile> {
   const {seekingGender, ageMin, ageMax, photoIds, goal} = submission;
-  const content = editedContent({...NO_ANSWERS, bio: null, prompts: [], ...submission}, submission, photoIds);
+  const content = editedContent(
+    {...NO_ANSWERS, bio: null, prompts: [], ...submission},
+    submission,
+    photoIds,
+  );
   const now = deps.clock.now();
 
   return deps.db.transaction().execute(async tx => {

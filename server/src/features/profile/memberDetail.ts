@@ -24,7 +24,10 @@ export async function loadMemberDetail(
   return {
     ...card,
     ...content,
-    photos: withCaptions(profile.photos.filter(photo => photo.shown).map(photo => presentPhoto(deps, photo)), profile.approved.captions),
+    photos: withCaptions(
+      profile.photos.filter(photo => photo.shown).map(photo => presentPhoto(deps, photo)),
+      profile.approved.captions,
+    ),
     sharedInterests: sharedItems(viewer.interests, content.interests),
     scoreParts: scorePartsOf(overlapOf(viewer, content)),
   };

@@ -9,11 +9,20 @@ import {invalidField, refuseField} from '../../services/refusal.ts';
 import {requireTown} from '../towns/index.ts';
 
 function columnsOf(content: Content) {
-  return {...contentOf(content), prompts: JSON.stringify(content.prompts), captions: JSON.stringify(content.captions ?? []), heightRange: heightRangeOf(content.heightCm)};
+  return {
+    ...contentOf(content),
+    prompts: JSON.stringify(content.prompts),
+    captions: JSON.stringify(content.captions ?? []),
+    heightRange: heightRangeOf(content.heightCm),
+  };
 }
 
 /** The content after these changes, for a profile that then has these photos. */
-export function editedContent(content: Content, changes: Partial<Content>, photoIds: string[]): Content {
+export function editedContent(
+  content: Content,
+  changes: Partial<Content>,
+  photoIds: string[],
+): Content {
   if (changes.captions?.some(({photoId}) => !photoIds.includes(photoId))) {
     throw invalidField('captions', 'profile:captionWithoutPhoto');
   }

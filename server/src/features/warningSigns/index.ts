@@ -30,8 +30,6 @@ export async function signsInConduct(deps: Deps, userId: string): Promise<Warnin
 }
 
 export function signsInProfile(content: RevisionContent): WarningSign[] {
-  const found = contactDetailsIn(
-    writtenIn(content).join('\n'),
-  );
+  const found = contactDetailsIn(writtenIn(content).join('\n'));
   return found.length > 0 ? [{kind: 'contact_details', found}] : [];
 }

@@ -43,5 +43,8 @@ const CROP_MEMORY_BYTES = 2 * 4 * PHOTO_FULL_EDGE ** 2;
 
 /** The card and thumbnail of one part of a photo's largest size. */
 export function cropImage(full: Uint8Array, crop: Crop): Promise<SmallSizes> {
-  return whenThereIsRoom(CROP_MEMORY_BYTES, () => decoder.run({full, crop}, {name: 'renderCrop'}) as Promise<SmallSizes>);
+  return whenThereIsRoom(
+    CROP_MEMORY_BYTES,
+    () => decoder.run({full, crop}, {name: 'renderCrop'}) as Promise<SmallSizes>,
+  );
 }

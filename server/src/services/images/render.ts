@@ -76,7 +76,13 @@ async function smallSizesOf(picture: Sharp): Promise<SmallSizes> {
   return {card, thumb};
 }
 
-export async function renderCrop({full, crop}: {full: Uint8Array; crop: Crop}): Promise<SmallSizes> {
+export async function renderCrop({
+  full,
+  crop,
+}: {
+  full: Uint8Array;
+  crop: Crop;
+}): Promise<SmallSizes> {
   const picture = sharp(full);
   return smallSizesOf(picture.extract(regionOf(await picture.metadata(), crop)));
 }

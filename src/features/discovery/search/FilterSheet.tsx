@@ -26,7 +26,8 @@ import {useFilterWording} from './wording';
 
 const AGES = range(AGE.min, AGE.max + 1).map(value => ({value, label: String(value)}));
 const ACTIVITY_DAYS = [1, 7, REST_AFTER_DAYS];
-const RARER_FIELDS = ['religion', 'smoking', ...LIFE_PLAN_FIELDS, 'heightRange', 'languages', ...BACKGROUND_FIELDS] as const;
+const VIEWS_AND_PLANS = ['religion', 'smoking', ...LIFE_PLAN_FIELDS] as const;
+const FACTS = ['heightRange', 'languages', ...BACKGROUND_FIELDS] as const;
 
 const {changed, cleared} = criteria.actions;
 const useFilters = () => criteria.useValue(state => state.filters);
@@ -114,15 +115,27 @@ function ChoiceFilter({field}: {field: ChoiceField}) {
   );
 }
 
+/** Starts folded unless one of them is in use. */
+function FoldedFilters({label, fields}: {label: string; fields: readonly ChoiceField[]}) {
+  const filters = useFilters();
+  const [unfolded, setUnfolded] = useState(() => fields.some(field => filters[field]?.length));
+  if (unfolded) return fields.map(field => <ChoiceFilter key={field} field={field} />);
+  return (
+    <Button
+      variant="secondary"
+      icon={ChevronDown}
+      label={label}
+      onPress={() => setUnfolded(true)}
+    />
+  );
+}
+
 /** Every change applies at once. `count` is how many members the filters find. */
 export function FilterSheet({count, onClose}: {count?: number; onClose: () => void}): ReactNode {
   const t = useTexts('search');
   const formats = useFormats();
   const {optionsOf} = useFilterWording();
   const filters = useFilters();
-  const [unfolded, setUnfolded] = useState(() =>
-    RARER_FIELDS.some(field => filters[field]?.length),
-  );
   const result = count
     ? t('show', {count, number: formats.number(count)})
     : t(count === 0 ? 'none' : 'showResults');
@@ -174,16 +187,8 @@ export function FilterSheet({count, onClose}: {count?: number; onClose: () => vo
           />
         ))}
       </Column>
-      {unfolded ? (
-        RARER_FIELDS.map(field => <ChoiceFilter key={field} field={field} />)
-      ) : (
-        <Button
-          variant="secondary"
-          icon={ChevronDown}
-          label={t('more')}
-          onPress={() => setUnfolded(true)}
-        />
-      )}
+      <FoldedFilters label={t('more')} fields={VIEWS_AND_PLANS} />
+      <FoldedFilters label={t('facts')} fields={FACTS} />
     </Sheet>
   );
 }

@@ -7,7 +7,14 @@ import {Column, Row, Text} from '../../../components';
 import {useFieldWords} from './useFieldWords';
 
 /** Free text first, since that is where rules get broken. */
-const WRITTEN: ReviewedField[] = ['displayName', 'bio', 'prompts', 'captions', 'occupation', 'hometown'];
+const WRITTEN: ReviewedField[] = [
+  'displayName',
+  'bio',
+  'prompts',
+  'captions',
+  'occupation',
+  'hometown',
+];
 const FIELDS: ReviewedField[] = [
   ...WRITTEN,
   'birthDate',

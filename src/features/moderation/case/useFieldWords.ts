@@ -15,7 +15,8 @@ interface FieldWords {
 const isAnswer = (field: ReviewedField): field is AnswerField => field in OPTIONAL_ANSWERS;
 
 const FACTS = ['occupation', 'hometown', 'heightCm', 'languages'] as const;
-const isFact = (field: ReviewedField): field is (typeof FACTS)[number] => FACTS.some(fact => fact === field);
+const isFact = (field: ReviewedField): field is (typeof FACTS)[number] =>
+  FACTS.some(fact => fact === field);
 
 export function useFieldWords(): FieldWords {
   const t = useTexts('moderationCase');
@@ -47,9 +48,13 @@ export function useFieldWords(): FieldWords {
       case 'captions':
         return (content.captions ?? []).map(({text}) => text).join('\n');
       case 'heightCm':
-        return content.heightCm ? say({key: 'catalogue:centimetres', values: {cm: content.heightCm}}) : '';
+        return content.heightCm
+          ? say({key: 'catalogue:centimetres', values: {cm: content.heightCm}})
+          : '';
       case 'languages':
-        return (content.languages ?? []).map(id => say(`catalogue:answer.languages.${id}`)).join(', ');
+        return (content.languages ?? [])
+          .map(id => say(`catalogue:answer.languages.${id}`))
+          .join(', ');
       default:
         return content[field] ?? '';
     }

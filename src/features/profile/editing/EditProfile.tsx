@@ -13,6 +13,8 @@ import {
   SeekingFields,
   TasteFields,
 } from '../form/fields';
+import {CaptionFields} from '../form/CaptionFields';
+import {FactFields} from '../form/FactFields';
 import {needsConsent} from '../form/rules';
 import type {DraftForm} from '../form/useDraftForm';
 import {PromptFields} from '../form/PromptFields';
@@ -28,10 +30,13 @@ function PartFields({part, form, uploads}: DraftForm & {part: ProfilePart}): Rea
         <>
           <PhotoGrid uploads={uploads} {...bind(form, 'photos')} />
           <PhotoWarnings photos={form.values.photos} />
+          <CaptionFields form={form} />
         </>
       );
     case 'about':
       return <AboutFields form={form} />;
+    case 'facts':
+      return <FactFields form={form} />;
     case 'story':
       return <BioField form={form} />;
     case 'tastes':
@@ -45,12 +50,9 @@ function PartFields({part, form, uploads}: DraftForm & {part: ProfilePart}): Rea
     case 'views':
       return <AnswerFields form={form} fields={VIEW_FIELDS} />;
     case 'plans':
-      return (
-        <>
-          <AnswerFields form={form} fields={LIFE_PLAN_FIELDS} />
-          <PromptFields form={form} />
-        </>
-      );
+      return <AnswerFields form={form} fields={LIFE_PLAN_FIELDS} />;
+    case 'prompts':
+      return <PromptFields form={form} />;
   }
 }
 
@@ -60,7 +62,8 @@ export function EditProfile({part}: {part?: ProfilePart}): ReactNode {
   const common = useTexts('common');
   const {back} = useNavigate();
   const profile = useProfile();
-  const parts = PARTS.filter(name => name === part);
+  // Whoever is thinking about their plans is invited to put them into words too.
+  const parts = PARTS.filter(name => name === part || (part === 'plans' && name === 'prompts'));
   const {form, uploads, saved} = useEditForm(part);
 
   useDiscardGuard(form.dirty && !saved);

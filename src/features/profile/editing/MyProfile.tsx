@@ -7,10 +7,10 @@ import {useSay, useTexts, useTownName} from '../../../hooks';
 import {serverNow} from '../../../services/clock';
 import {PhotoCarousel, ProfileContent, MemberHeading, useActivity} from '../../members';
 import {ConsentBanner} from '../ConsentCard';
-import {LifePlansInvitation} from '../LifePlansInvitation';
 import {PrivacySwitches, ProfileSwitch} from '../PrivacySwitches';
 import {ReviewBanner} from '../ReviewBanner';
 import {useProfile} from '../../auth';
+import {NextStep} from './NextStep';
 import {Overview} from './Overview';
 
 /** The approved version, or until there is one, the version that awaits approval. */
@@ -59,7 +59,7 @@ export function MyProfile(): ReactNode {
         <>
           <ReviewBanner />
           <ConsentBanner />
-          <LifePlansInvitation />
+          <NextStep />
           <Overview />
           <RowGroup>
             <ProfileSwitch name="openToFriendship" />

@@ -3,8 +3,13 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {answerLabel} from '#contract/catalogue/labels';
-import {LIFE_PLAN_FIELDS, VIEW_FIELDS, type AnswerField} from '#contract/catalogue/ids';
-import {changedFields, type ReviewedField} from '#contract/profile/content';
+import {
+  BACKGROUND_FIELDS,
+  LIFE_PLAN_FIELDS,
+  VIEW_FIELDS,
+  type AnswerField,
+} from '#contract/catalogue/ids';
+import {changedFields, withCaptions, type ReviewedField} from '#contract/profile/content';
 import {Button, Card, Column, Row, space, Tag, Text} from '../../../components';
 import {useFormats, useNavigate, useSay, useTexts, useTownName} from '../../../hooks';
 import {Tags} from '../../members';
@@ -105,6 +110,16 @@ export function Overview(): ReactNode {
         </Entry>
       );
     });
+  const fact = (
+    field: 'occupation' | 'hometown' | 'heightCm' | 'languages',
+    value?: string | null,
+  ) => (
+    <Entry label={label(`catalogue:answerField.${field}`)} changed={changed(field)} blank={!value}>
+      {value || t('unanswered')}
+    </Entry>
+  );
+  const {heightCm: cm, languages = []} = profile;
+  const shownPhotos = withCaptions(profile.photos, approved?.captions);
   const preferences = [
     sought,
     t('ages', {ageMin, ageMax}),
@@ -119,12 +134,34 @@ export function Overview(): ReactNode {
             <PhotoTile key={photo.id} photo={photo} number={index + 1} />
           ))}
         </TileGrid>
+        {withCaptions(profile.photos, profile.captions).map(
+          ({id, caption}, index) =>
+            !!caption && (
+              <Entry
+                key={id}
+                label={label({key: 'profileForm:caption', values: {number: index + 1}})}
+                changed={!!approved && caption !== shownPhotos[index]?.caption}
+              >
+                {caption}
+              </Entry>
+            ),
+        )}
       </PartCard>
       <PartCard part="about">
         {entry('displayName', profile.displayName)}
         {entry('birthDate', formats.calendarDate(profile.birthDate))}
         {entry('cityId', townName(profile.city))}
         {entry('gender', label(`catalogue:gender.${profile.gender}`))}
+      </PartCard>
+      <PartCard part="facts">
+        {fact('occupation', profile.occupation)}
+        {fact('hometown', profile.hometown)}
+        {fact('heightCm', cm ? label({key: 'catalogue:centimetres', values: {cm}}) : null)}
+        {answers(BACKGROUND_FIELDS)}
+        {fact(
+          'languages',
+          languages.map(id => label(`catalogue:answer.languages.${id}`)).join(', '),
+        )}
       </PartCard>
       <PartCard part="story">
         <Entry changed={changed('bio')} blank={!profile.bio}>
@@ -143,8 +180,9 @@ export function Overview(): ReactNode {
         <Entry label={t('preferences')}>{preferences.filter(Boolean).join(' · ')}</Entry>
       </PartCard>
       <PartCard part="views">{answers(VIEW_FIELDS)}</PartCard>
-      <PartCard part="plans">
-        {answers(LIFE_PLAN_FIELDS)}
+      <PartCard part="plans">{answers(LIFE_PLAN_FIELDS)}</PartCard>
+      <PartCard part="prompts">
+        {profile.prompts.length === 0 && <Entry blank>{t('unanswered')}</Entry>}
         {profile.prompts.map(({prompt, answer}) => (
           <Entry
             key={prompt}

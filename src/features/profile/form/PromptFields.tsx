@@ -16,7 +16,8 @@ import {useSay, useTexts, type Form} from '../../../hooks';
 import type {Draft} from './draft';
 import {promptAnswerRule} from './rules';
 
-export function PromptFields({form}: {form: Form<Draft>}): ReactNode {
+/** `justOne` is for the wizard, which invites a first answer and leaves the rest for later. */
+export function PromptFields({form, justOne}: {form: Form<Draft>; justOne?: boolean}): ReactNode {
   const t = useTexts('profileForm');
   const say = useSay();
   const label = useSay(form.values.gender);
@@ -48,7 +49,10 @@ export function PromptFields({form}: {form: Form<Draft>}): ReactNode {
   }
 
   return (
-    <Section title={t('prompts')} hint={t('promptsHint', {max: PROMPTS_MAX})}>
+    <Section
+      title={t('prompts')}
+      hint={justOne ? t('firstPromptHint') : t('promptsHint', {max: PROMPTS_MAX})}
+    >
       {answers.map(entry => {
         const sentence = label(`catalogue:prompt.${entry.prompt}`);
         const problem = promptAnswerRule(entry.answer);
@@ -76,7 +80,7 @@ export function PromptFields({form}: {form: Form<Draft>}): ReactNode {
           </Column>
         );
       })}
-      {answers.length < PROMPTS_MAX && (
+      {answers.length < (justOne ? 1 : PROMPTS_MAX) && (
         <Button variant="secondary" icon={Plus} label={t('addPrompt')} onPress={offerPrompts} />
       )}
     </Section>

@@ -5,13 +5,14 @@ import {
   type Gender,
   type Goal,
   type Interest,
+  type SpokenLanguage,
   type Value,
 } from '#contract/catalogue/ids';
 import {cleanText} from '#contract/common/text';
 import {parseTypedDate, typedDateOf} from '#contract/profile/birthDate';
-import {changedFields, NO_ANSWERS, type Content} from '#contract/profile/content';
+import {captionsOf, changedFields, NO_ANSWERS, type Content} from '#contract/profile/content';
 import type {ProfileChanges, ProfileSubmission} from '#contract/profile/endpoints';
-import type {OwnProfile, PromptAnswer} from '#contract/profile/views';
+import type {Caption, OwnProfile, PromptAnswer} from '#contract/profile/views';
 import type {PhotoSlot} from '../../photos';
 import type {Town} from '../fields/TownField';
 
@@ -31,6 +32,11 @@ export interface Draft extends Answers {
   values: Value[];
   interests: Interest[];
   bio: string;
+  occupation: string;
+  hometown: string;
+  heightCm: string;
+  languages: SpokenLanguage[];
+  captions: Caption[];
   prompts: PromptAnswer[];
   photos: PhotoSlot[];
   consent: boolean;
@@ -51,6 +57,11 @@ export const EMPTY_DRAFT: Draft = {
   values: [],
   interests: [],
   bio: '',
+  occupation: '',
+  hometown: '',
+  heightCm: '',
+  languages: [],
+  captions: [],
   prompts: [],
   photos: [],
   consent: false,
@@ -58,6 +69,7 @@ export const EMPTY_DRAFT: Draft = {
 
 export function draftOf(profile: OwnProfile): Draft {
   return {
+    ...NO_ANSWERS,
     ...pick(profile, ANSWER_FIELDS),
     ...pick(profile, 'displayName', 'gender', 'goal', 'values', 'interests', 'prompts', 'photos'),
     ...pick(profile, 'seekingGender', 'maxDistanceKm'),
@@ -67,21 +79,45 @@ export function draftOf(profile: OwnProfile): Draft {
     ageMin: String(profile.ageMin),
     ageMax: String(profile.ageMax),
     bio: profile.bio ?? '',
+    occupation: profile.occupation ?? '',
+    hometown: profile.hometown ?? '',
+    heightCm: String(profile.heightCm ?? ''),
+    languages: profile.languages ?? [],
+    captions: profile.captions ?? [],
     consent: profile.consentedAt !== null,
   };
 }
 
+/** Reads "172" and "172 cm". Null for an empty field. */
+export function typedHeightOf(typed: string): number | null {
+  return typed.trim() ? Number(typed.replace(/cm\s*$/i, '')) : null;
+}
+
+/** A removed photo's caption is neither checked nor sent. */
+export function captionsIn(draft: Draft): Caption[] {
+  return captionsOf(
+    draft,
+    draft.photos.map(photo => photo.id),
+  );
+}
+
 function contentOf(draft: Draft): Content {
-  const {gender, goal, town, values, interests} = draft;
+  const {gender, goal, town, values, interests, languages} = draft;
   const birthDate = parseTypedDate(draft.birthDate);
   if (!gender || !goal || !town || !birthDate)
     throw new Error('The draft has not passed its rules');
   return {
     ...pick(draft, ANSWER_FIELDS),
-    ...{birthDate, gender, goal, values, interests},
+    ...{birthDate, gender, goal, values, interests, languages},
     displayName: cleanText(draft.displayName),
     cityId: town.id,
     bio: cleanText(draft.bio) || null,
+    occupation: cleanText(draft.occupation) || null,
+    hometown: cleanText(draft.hometown) || null,
+    heightCm: typedHeightOf(draft.heightCm),
+    captions: captionsIn(draft)
+      .map(({photoId, text}) => ({photoId, text: cleanText(text)}))
+      .filter(({text}) => text !== ''),
     prompts: draft.prompts
       .map(({prompt, answer}) => ({prompt, answer: cleanText(answer)}))
       .filter(({answer}) => answer !== ''),

@@ -1,10 +1,14 @@
 import isEqual from 'lodash/isEqual';
 import type {Draft} from './draft';
 
-type Item = string | {id: string} | {prompt: string};
+type Item = string | {id: string} | {prompt: string} | {photoId: string};
 
-const keyOf = (item: Item) =>
-  typeof item === 'string' ? item : 'id' in item ? item.id : item.prompt;
+function keyOf(item: Item): string {
+  if (typeof item === 'string') return item;
+  if ('photoId' in item) return item.photoId;
+  return 'id' in item ? item.id : item.prompt;
+}
+
 const isPhoto = (item: Item) => typeof item !== 'string' && 'id' in item;
 const twinIn = (list: Item[], item: Item) => list.find(other => keyOf(other) === keyOf(item));
 

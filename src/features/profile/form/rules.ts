@@ -5,17 +5,20 @@ import {CONSENTED_ANSWERS} from '#contract/profile/content';
 import {
   AGE,
   BIO_LENGTH,
+  CAPTION_LENGTH,
+  FACT_LENGTH,
   INTEREST_COUNT,
+  LANGUAGE_COUNT,
   NAME_LENGTH,
   PHOTO_COUNT,
   PROMPT_ANSWER_LENGTH,
   VALUE_COUNT,
 } from '#contract/profile/limits';
-import {ageRangeRule, birthDateRule, nameRule} from '#contract/profile/rules';
+import {ageRangeRule, birthDateRule, heightRule, nameRule} from '#contract/profile/rules';
 import type {FormRules} from '../../../hooks';
 import {serverNow} from '../../../services/clock';
 import {isUnsent} from '../../photos';
-import type {Draft} from './draft';
+import {captionsIn, typedHeightOf, type Draft} from './draft';
 
 const NOT_AN_AGE: Wording = {
   key: 'profileForm:notAnAge',
@@ -29,6 +32,8 @@ const typedAgeRule: Rule<string> = typed => {
 
 /** An answer that is left empty is dropped, not refused. */
 export const promptAnswerRule: Rule<string> = textRule({...PROMPT_ANSWER_LENGTH, min: 0});
+
+export const captionRule: Rule<string> = textRule(CAPTION_LENGTH);
 
 export const DRAFT_RULES: FormRules<Draft> = {
   displayName: name => textRule(NAME_LENGTH)(name) ?? nameRule(name),
@@ -46,6 +51,17 @@ export const DRAFT_RULES: FormRules<Draft> = {
   values: countRule(VALUE_COUNT),
   interests: countRule(INTEREST_COUNT),
   bio: textRule(BIO_LENGTH),
+  occupation: textRule(FACT_LENGTH),
+  hometown: textRule(FACT_LENGTH),
+  heightCm(typed) {
+    const cm = typedHeightOf(typed);
+    return cm === null ? null : heightRule(cm);
+  },
+  languages: countRule(LANGUAGE_COUNT),
+  captions: (_, draft) =>
+    captionsIn(draft)
+      .map(({text}) => captionRule(text))
+      .find(Boolean) ?? null,
   prompts: answers => answers.map(({answer}) => promptAnswerRule(answer)).find(Boolean) ?? null,
   photos(photos) {
     if (photos.some(isUnsent)) return 'profileForm:photoUnsent';

@@ -26,6 +26,7 @@ import {
   SeekingFields,
   TasteFields,
 } from '../form/fields';
+import {PromptFields} from '../form/PromptFields';
 import {SubmitBar} from '../form/SubmitBar';
 import {useMe} from '../../auth';
 import {STEPS, useWizard} from './useWizard';
@@ -104,6 +105,7 @@ export function SetupWizard(): ReactNode {
       {name === 'photos' && (
         <>
           <PhotoGrid uploads={uploads} {...bind(form, 'photos')} />
+          <PromptFields form={form} justOne />
           <BioField form={form} />
           <Text variant="caption" color="muted">
             {t('whatNext', {days: TRIAL_DAYS})}

@@ -18,7 +18,7 @@ export function editsSince(
   const saved = draftOf(profile);
   const faulty = (Object.keys(draft) as (keyof Draft)[]).filter(field => isFaulty(draft, field));
   return {
-    changes: changesBetween(saved, {...draft, ...pick(saved, faulty)}),
+    changes: changesBetween(saved, {...saved, ...draft, ...pick(saved, faulty)}),
     isWhole: faulty.length === 0,
   };
 }

@@ -8,14 +8,14 @@ import {serverNow} from '../../../services/clock';
 import {call, updateQueries} from '../../../services/http';
 import {DRAFT_RULES} from '../form/rules';
 import {inDraftTerms, useDraftForm, type DraftForm} from '../form/useDraftForm';
-import {submissionOf, type Draft} from '../form/draft';
+import {EMPTY_DRAFT, submissionOf, type Draft} from '../form/draft';
 import {progress} from './progress';
 
 export const STEPS = [
   {name: 'about', fields: ['displayName', 'birthDate', 'town', 'gender']},
   {name: 'seeking', fields: ['seekingGender', 'ageMin', 'ageMax', 'goal', 'consent']},
   {name: 'tastes', fields: ['values', 'interests']},
-  {name: 'photos', fields: ['photos', 'bio']},
+  {name: 'photos', fields: ['photos', 'prompts', 'bio']},
 ] as const satisfies {name: string; fields: (keyof Draft)[]}[];
 
 const SUGGESTED_YEARS_APART = 8;
@@ -41,7 +41,8 @@ export function useWizard(): Wizard {
   const [step, setStep] = useState(resumed.step);
   const fields = STEPS[step]?.fields ?? [];
   const {form, uploads} = useDraftForm({
-    initialValues: resumed.draft,
+    // A draft from an earlier release lacks the newer fields.
+    initialValues: {...EMPTY_DRAFT, ...resumed.draft},
     rules: Object.fromEntries(fields.map(field => [field, DRAFT_RULES[field]])),
     onSubmit: async draft =>
       step < STEPS.length - 1 ? goTo(step + 1, withSuggestedAges(draft)) : submit(draft),

@@ -1,6 +1,15 @@
 import {birthLimits, type BirthLimits} from './ages.ts';
 import type {Batch} from './batch.ts';
-import {acceptsLanguage, hasInterest, hasTrait, holdsValue, OCCUPIED, refusesTrait, seeksAges, speaks} from './columns.ts';
+import {
+  acceptsLanguage,
+  hasInterest,
+  hasTrait,
+  holdsValue,
+  OCCUPIED,
+  refusesTrait,
+  seeksAges,
+  speaks,
+} from './columns.ts';
 import type {Criteria} from './criteria.ts';
 import type {ColumnTable} from './columnTable.ts';
 
@@ -14,9 +23,12 @@ export class ColumnFilter {
   constructor(criteria: Criteria) {
     const {today, refused, ages, values, interests, ownTraits, ownAges} = criteria;
     this.#noneOf = new Int32Array([...refused.map(hasTrait), ...ownTraits.map(refusesTrait)]);
-    const lists = [values.map(holdsValue), interests.map(hasInterest), ...criteria.languages.map(list => list.map(speaks)), criteria.ownLanguages.map(acceptsLanguage)].filter(
-      list => list.length > 0,
-    );
+    const lists = [
+      values.map(holdsValue),
+      interests.map(hasInterest),
+      ...criteria.languages.map(list => list.map(speaks)),
+      criteria.ownLanguages.map(acceptsLanguage),
+    ].filter(list => list.length > 0);
     // Only a row with a member in it seeks an age.
     lists.push(ownAges ? seeksAges(ownAges) : [OCCUPIED]);
     this.#oneOfEach = lists.map(list => new Int32Array(list));
