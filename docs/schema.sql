@@ -25,6 +25,21 @@ CREATE TABLE answer_changes (
 );
 CREATE INDEX answer_changes_owner_id_transaction_id_idx ON answer_changes USING btree (owner_id, transaction_id);
 
+CREATE TABLE answers_for_two (
+  owner_id uuid NOT NULL,
+  partner_id uuid NOT NULL,
+  question_id text NOT NULL,
+  offered boolean NOT NULL,
+  sealed_text text,
+  warning text,
+  PRIMARY KEY (owner_id, partner_id, question_id),
+  FOREIGN KEY (owner_id) REFERENCES users(id) ON DELETE CASCADE,
+  FOREIGN KEY (partner_id) REFERENCES users(id) ON DELETE CASCADE
+);
+CREATE INDEX answers_for_two_partner_id_idx ON answers_for_two USING btree (partner_id);
+CREATE TRIGGER present_owner_id AFTER INSERT OR UPDATE OF owner_id ON answers_for_two FOR EACH ROW WHEN (has_left(new.owner_id)) EXECUTE FUNCTION refuse_late_write();
+CREATE TRIGGER present_partner_id AFTER INSERT OR UPDATE OF partner_id ON answers_for_two FOR EACH ROW WHEN (has_left(new.partner_id)) EXECUTE FUNCTION refuse_late_write();
+
 CREATE TABLE appeals (
   notice_id uuid NOT NULL,
   case_id uuid,
@@ -409,10 +424,11 @@ CREATE TABLE messages (
   sent_at timestamp with time zone NOT NULL,
   read_at timestamp with time zone,
   folded boolean NOT NULL DEFAULT false,
+  question_id text,
   UNIQUE (sender_id, client_id),
   PRIMARY KEY (conversation_id, seq),
   FOREIGN KEY (conversation_id) REFERENCES conversations(id) ON DELETE CASCADE,
-  CHECK ((text IS NOT NULL) = (kind = 'text'::text) AND (date_id IS NOT NULL) = (kind ~~ 'date%'::text)) NOT VALID
+  CHECK ((text IS NOT NULL) = (kind = 'text'::text OR kind ~~ 'question%'::text) AND (question_id IS NOT NULL) = (kind ~~ 'question%'::text) AND (date_id IS NOT NULL) = (kind ~~ 'date%'::text)) NOT VALID
 );
 CREATE INDEX messages_sender_id_sent_at_idx ON messages USING btree (sender_id, sent_at);
 
@@ -636,6 +652,18 @@ CREATE TABLE pushes (
 );
 CREATE INDEX pushes_requested_at_idx ON pushes USING btree (requested_at);
 CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON pushes FOR EACH ROW WHEN (has_left(new.user_id)) EXECUTE FUNCTION refuse_late_write();
+
+CREATE TABLE question_answers (
+  user_id uuid NOT NULL,
+  question_id text NOT NULL,
+  answer text NOT NULL,
+  accepted text[] NOT NULL,
+  importance smallint NOT NULL,
+  PRIMARY KEY (user_id, question_id),
+  FOREIGN KEY (user_id) REFERENCES users(id) ON DELETE CASCADE,
+  CHECK (importance >= 0 AND importance <= 3)
+);
+CREATE TRIGGER present_user_id AFTER INSERT OR UPDATE OF user_id ON question_answers FOR EACH ROW WHEN (has_left(new.user_id)) EXECUTE FUNCTION refuse_late_write();
 
 CREATE TABLE ranking_changes (
   member_id uuid NOT NULL,

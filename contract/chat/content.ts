@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {OPEN_QUESTIONS} from '../questions/openQuestions.ts';
 
 /**
  * What became of a date. `date_severed` is the work of a block, suspension, take-down or deletion,
@@ -22,6 +23,12 @@ export const messageContent = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('text'), text: z.string()}),
   z.object({kind: z.literal('date'), dateId: z.string()}),
   dateNews,
+  // An offered question's `text` only puts it into words. Both answers follow once both are given.
+  z.object({
+    kind: z.enum(['question', 'question_answer']),
+    questionId: z.enum(OPEN_QUESTIONS),
+    text: z.string(),
+  }),
   // `still_closed` follows news that reaches a closed conversation, whose last line must say so.
   z.object({kind: z.enum(['closed', 'still_closed', 'reopened'])}),
 ]);
@@ -51,6 +58,8 @@ const DATE_NEWS: Traits = {
 export const TRAITS: Record<MessageKind, Traits> = {
   text: {isMessage: true, unreadFor: 'recipient', closes: false, basicKind: 'text'},
   date: {isMessage: true, unreadFor: 'recipient', closes: false, basicKind: 'date'},
+  question: {isMessage: true, unreadFor: 'recipient', closes: false, basicKind: 'text'},
+  question_answer: {isMessage: true, unreadFor: 'recipient', closes: false, basicKind: 'text'},
   date_accepted: DATE_NEWS,
   date_declined: DATE_NEWS,
   date_withdrawn: DATE_NEWS,

@@ -14,6 +14,9 @@ export const SUBJECTS = [
   'ranking',
   'dealBreakers',
   'savedSearches',
+  /** Answers to the fixed-choice questions. */
+  'answers',
+  'questionsForTwo',
   'introductions',
   /** Likes, passes and matches, and whom a first message took out of Discover. */
   'likes',

@@ -111,9 +111,9 @@ export type ProfileChanges = z.infer<typeof updateProfile.body>;
 export const withdrawConsent = endpoint({
   method: 'DELETE',
   path: '/profile/consent',
-  summary: 'Withdraw consent, which erases religion, faith in daily life and the gender sought',
+  summary: 'Withdraw consent, which erases religion, every answer on faith and the gender sought',
   access: 'member',
-  changes: ['me', 'dealBreakers', 'savedSearches'],
+  changes: ['me', 'dealBreakers', 'savedSearches', 'answers'],
   ifLost: 'repeat',
   response: ownProfile,
 });

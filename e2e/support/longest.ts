@@ -17,6 +17,8 @@ import {addFavourite} from '#contract/favourites/endpoints';
 import {requestFriendship} from '#contract/friends/endpoints';
 import {likeMember} from '#contract/likes/endpoints';
 import {markMatchSeen} from '#contract/matches/endpoints';
+import {setAnswer} from '#contract/questions/endpoints';
+import {answerForTwo} from '#contract/questions/forTwo';
 import {makeIntroductions} from '../../server/src/features/introductions/index.ts';
 import {allTowns} from '../../server/src/features/towns/index.ts';
 import {say} from '../../server/test/support/chat.ts';
@@ -91,6 +93,13 @@ export async function gatherLongest(world: World) {
   await match.call(likeMember, liking);
   await member.call(likeMember, {params: {userId: match.id}, body: {}});
   await member.call(markMatchSeen, {params: {userId: match.id}});
+  for (const [person, answer] of [
+    [member, 'little'],
+    [partner, 'corner'],
+  ] as const) {
+    const body = {answer, accepted: ['corner'], importance: 3};
+    await person.call(setAnswer, {params: {questionId: 'privacy'}, body});
+  }
   await giveCoins(world, member, 400);
   await member.call(saveSearch, {
     body: {name: filling(SEARCH_NAME_LENGTH), filters: {religion: ['other_christian']}},
@@ -100,6 +109,9 @@ export async function gatherLongest(world: World) {
   await say(partner, member, filling(MESSAGE_LENGTH));
   const date = await acceptedDate(world, partner, member, plan);
   await proposedDate(world, partner, member, {...plan, inHours: 48});
+  await partner.call(answerForTwo, {
+    body: {recipientId: member.id, clientId: randomUUID(), questionId: 'makingUp', text: 'Herbata'},
+  });
   await say(partner, member, 'Wyślesz mi kod BLIK?');
 
   const waiting = await itemOf(world, 'profile', await world.member(named('Ewa'), LONGEST));

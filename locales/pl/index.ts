@@ -35,6 +35,8 @@ import profileFields from './profileFields.json' with {type: 'json'};
 import profileForm from './profileForm.json' with {type: 'json'};
 import publicPages from './publicPages.json' with {type: 'json'};
 import purchases from './purchases.json' with {type: 'json'};
+import questions from './questions.json' with {type: 'json'};
+import questionsForTwo from './questionsForTwo.json' with {type: 'json'};
 import reports from './reports.json' with {type: 'json'};
 import requests from './requests.json' with {type: 'json'};
 import scams from './scams.json' with {type: 'json'};
@@ -84,6 +86,8 @@ export default {
   profileForm,
   publicPages,
   purchases,
+  questions,
+  questionsForTwo,
   reports,
   requests,
   scams,

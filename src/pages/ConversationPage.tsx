@@ -2,6 +2,7 @@ import {useMemo, type ReactNode} from 'react';
 import {DateCard, DateLink} from '../features/dates';
 import {OverdueCheckIn} from '../features/dateSafety';
 import {Conversation, type Inserts} from '../features/chat';
+import {QuestionCard} from '../features/questions';
 import {ScamWarning} from '../features/scams';
 import {useNavigate, type RouteParams} from '../hooks';
 
@@ -11,6 +12,7 @@ export default function ConversationPage({userId, draft}: RouteParams['Conversat
     () => ({
       date: dateId => <DateCard key={dateId} dateId={dateId} />,
       dateLink: dateId => <DateLink key={dateId} dateId={dateId} />,
+      question: questionId => <QuestionCard userId={userId} questionId={questionId} />,
       warning: (warning, conversationId) => (
         <ScamWarning warning={warning} onReport={() => open('Report', {userId, conversationId})} />
       ),

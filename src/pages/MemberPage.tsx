@@ -5,6 +5,7 @@ import {FriendButton} from '../features/friends';
 import {ChoiceButtons, LikePartButton} from '../features/likes';
 import {MatchCelebration} from '../features/matches';
 import {MemberProfile} from '../features/members';
+import {AgreementEntry} from '../features/questions';
 
 export default function MemberPage({userId}: {userId: string}): ReactNode {
   return (
@@ -20,6 +21,7 @@ export default function MemberPage({userId}: {userId: string}): ReactNode {
           </>
         )}
         footer={(member, message) => <ChoiceButtons card={member}>{message}</ChoiceButtons>}
+        compared={member => <AgreementEntry member={member} />}
         besidePart={(member, part) => <LikePartButton member={member} part={part} />}
       />
       <MatchCelebration />

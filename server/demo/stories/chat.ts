@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {closeConversation, markRead, sendMessage} from '#contract/chat/endpoints';
+import {answerForTwo} from '#contract/questions/forTwo';
 import type {Cast, Character, Story} from '../cast.ts';
 
 type Line = [hoursAgo: number, from: Character, text: string];
@@ -62,6 +63,17 @@ export const story: Story = async cast => {
       [48, walker, 'Babia, o wschodzie słońca. Trzy razy trafiłam na mgłę i dalej ją lubię.'],
       [47.5, jan, 'To brzmi jak dobra definicja wierności.'],
     ],
+  );
+
+  await cast.hoursAgo(20, () =>
+    walker.call(answerForTwo, {
+      body: {
+        recipientId: jan.id,
+        clientId: randomUUID(),
+        questionId: 'makingUp',
+        text: 'U nas nikt nie mówił „przepraszam”, tylko stawiał herbatę. Uczę się robić jedno i drugie.',
+      },
+    }),
   );
 
   const admirer = cast.extra('man');

@@ -19,6 +19,7 @@ import {feature as notifications} from './notifications/feature.ts';
 import {feature as photos} from './photos/feature.ts';
 import {feature as profile} from './profile/feature.ts';
 import {feature as publicPages} from './publicPages/feature.ts';
+import {feature as questions} from './questions/feature.ts';
 import {feature as ranking} from './ranking/feature.ts';
 import {feature as reports} from './reports/feature.ts';
 import {feature as requests} from './requests/feature.ts';
@@ -50,6 +51,7 @@ export const features: Feature[] = [
   photos,
   profile,
   publicPages,
+  questions,
   ranking,
   reports,
   requests,

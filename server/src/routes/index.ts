@@ -21,6 +21,7 @@ import {routes as moderationNotices} from './moderationNotices.ts';
 import {routes as notifications} from './notifications.ts';
 import {routes as photos} from './photos.ts';
 import {routes as profile} from './profile.ts';
+import {routes as questions} from './questions.ts';
 import {routes as reports} from './reports.ts';
 import {routes as requests} from './requests.ts';
 import {routes as verification} from './verification.ts';
@@ -49,6 +50,7 @@ export function allRoutes(features: Feature[]): Route[] {
     notifications,
     photos,
     profile,
+    questions,
     reports,
     requests,
     verification,

@@ -5,6 +5,7 @@
 export const WHERE_EXPORTED: Record<string, string> = {
   acquaintances: 'leftOut.technical',
   answer_changes: 'leftOut.technical',
+  answers_for_two: 'sealedAnswers[0].partnerName',
   appeals: 'notices[0].appeal',
   audit_log: 'moderationDecisions[0]',
   blocks: 'blocks[0].userName',
@@ -35,6 +36,7 @@ export const WHERE_EXPORTED: Record<string, string> = {
   public_reports: 'leftOut.reportsAboutYou',
   purchases: 'purchases[0]',
   pushes: 'leftOut.technical',
+  question_answers: 'questionAnswers[0].answer',
   ranking_changes: 'leftOut.technical',
   reports: 'reportsMade[0].aboutUserName',
   request_settings: 'requestSettings',

@@ -5,13 +5,12 @@ import {textRule} from '#contract/common/text';
 import {proposeDate} from '#contract/dates/endpoints';
 import {NOTE_LENGTH, PLACE_LENGTH, startRule} from '#contract/dates/rules';
 import type {DateView} from '#contract/dates/views';
-import {requestErrors} from '#contract/requests/errors';
-import {useConfirm} from '../../components';
-import {useForm, useNavigate, useTexts, type Form} from '../../hooks';
+import {useForm, useNavigate, type Form} from '../../hooks';
 import {serverNow} from '../../services/clock';
 import {call} from '../../services/http';
 import {randomId} from '../../services/ids';
 import {useMe} from '../auth';
+import {useAskIfOffensive} from '../requests';
 
 const USUAL_HOUR = 18;
 
@@ -32,8 +31,7 @@ function firstSuggestion(countered: DateView | undefined): Proposal {
 
 export function useProposalForm(recipientId: string, countered?: DateView): Form<Proposal> {
   const {open, backTo} = useNavigate();
-  const t = useTexts('requests');
-  const confirm = useConfirm();
+  const sendAsking = useAskIfOffensive();
   const [initialValues] = useState(() => firstSuggestion(countered));
   const attempt = useRef<{values: Proposal; clientId: string}>(undefined);
 
@@ -51,13 +49,12 @@ export function useProposalForm(recipientId: string, countered?: DateView): Form
       const {clientId} = attempt.current;
       const startsAt = values.startsAt.toISOString();
       const body = {...values, startsAt, recipientId, clientId, counterTo: countered?.id};
-      let {error} = await call(proposeDate, {body: {...body, askIfOffensive: true}});
-      if (error?.code === requestErrors.may_offend.code) {
-        const labels = {confirmLabel: t('sendAnyway'), cancelLabel: t('edit')};
-        if (!(await confirm({title: t('askTitle'), message: error.message, ...labels}))) return;
-        ({error} = await call(proposeDate, {body}));
-      }
+      const sent = await sendAsking(askIfOffensive =>
+        call(proposeDate, {body: {...body, askIfOffensive}}),
+      );
+      if (!sent) return;
 
+      const {error} = sent;
       if (!error) return backTo('Conversation', {userId: recipientId});
       if (error.code === commonErrors.premium_required.code) return open('Premium');
       const tooFewCoins = error.code === coinErrors.insufficient_coins.code;

@@ -5,3 +5,4 @@ export {RequestCard} from './RequestCard';
 export {RequestList} from './RequestList';
 export {RequestSettings} from './RequestSettings';
 export {useTidy} from './useTidy';
+export {useAskIfOffensive} from './useAskIfOffensive';

@@ -15,6 +15,7 @@ import {moderation} from './moderation';
 import {moderationNotices} from './moderationNotices';
 import {notifications} from './notifications';
 import {profile} from './profile';
+import {questions} from './questions';
 import {reports} from './reports';
 import {verification} from './verification';
 import type {Area} from '../area';
@@ -37,6 +38,7 @@ export const areas: Area[] = [
   moderationNotices,
   notifications,
   profile,
+  questions,
   reports,
   verification,
 ];

@@ -24,6 +24,10 @@ export interface Entry {
   /** Whatever the sender typed into it, which is checked for links, scams and abuse. */
   words: string;
   askIfOffensive?: boolean;
+  /** `content` does not show the words yet, so a warning about them is left to the caller. */
+  isSealed?: boolean;
+  /** The recipient's sealed words, which go in just before this entry. */
+  unseals?: {content: MessageContent; warning: Message['warning']};
 }
 
 export interface Appended {
@@ -67,6 +71,20 @@ async function isRequestNews(tx: Tx, {senderId, recipientId}: Entry, {door}: Fac
   return !!door && (await isWithinPreferences(tx, recipientId, senderId, now)) && !door.passed;
 }
 
+/** Gives the conversation as it then stands. */
+async function unseal(
+  tx: Tx,
+  deps: Deps,
+  conversation: WrittenInto,
+  entry: Entry,
+): Promise<WrittenInto> {
+  if (!entry.unseals) return conversation;
+  const theirs = {...entry.unseals, senderId: entry.recipientId, recipientId: entry.senderId};
+  // If it was a request, this entry has just accepted it.
+  const {seq, sentAt} = await writeMessage(tx, deps, {...conversation, requestedOf: null}, theirs);
+  return {...conversation, lastSeq: seq, lastMessageAt: sentAt};
+}
+
 /**
  * The one way for a member to write: locks the two members, checks, stores and delivers. A block,
  * suspension or deletion takes the same lock, so it comes wholly before or after.
@@ -90,7 +108,12 @@ export async function appendEntry(tx: Tx, deps: Deps, entry: Entry): Promise<App
   const isRequest = conversation.requestedOf === recipientId;
   const folded = isRequest && (await shouldFold(tx, entry));
   const warning = scamWarningOf(words, {earlierMessages: conversation.lastSeq});
-  const stored = await writeMessage(tx, deps, conversation, {...entry, warning, folded});
+  const end = await unseal(tx, deps, conversation, entry);
+  const stored = await writeMessage(tx, deps, end, {
+    ...entry,
+    warning: entry.isSealed ? null : warning,
+    folded,
+  });
   if (isRequest) await deps.events.publish(tx, [recipientId], requestsChanged, {});
 
   const isNews = isRequest ? await isRequestNews(tx, entry, facts, now) : !conversation.muted;

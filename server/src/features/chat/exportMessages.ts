@@ -14,7 +14,7 @@ export async function* messagesWrittenBy(db: Db, userId: string): AsyncGenerator
     for (let first = 1; first <= lastSeq; first += BATCH) {
       const entries = await db
         .selectFrom('messages')
-        .select(['senderId', 'kind', 'text', 'dateId', 'sentAt'])
+        .select(['senderId', 'kind', 'text', 'dateId', 'questionId', 'sentAt'])
         .where('conversationId', '=', id)
         .where(eb => eb.between('seq', first, first + BATCH - 1))
         .orderBy('seq')

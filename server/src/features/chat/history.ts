@@ -1,4 +1,4 @@
-import {BASIC_KINDS} from '#contract/chat/content';
+import {BASIC_KINDS, MESSAGE_KINDS, TRAITS} from '#contract/chat/content';
 import type {Message} from '#contract/chat/views';
 import type {Db} from '../../services/database/database.ts';
 import {pairOf} from './pair.ts';
@@ -8,6 +8,11 @@ export interface ConversationRecord {
   /** Oldest first. */
   messages: Pick<Message, 'seq' | 'senderId' | 'kind' | 'text' | 'dateId' | 'sentAt'>[];
 }
+
+// News of a date holds nobody's words.
+const KINDS_IN_EVIDENCE = [
+  ...new Set([...BASIC_KINDS, ...MESSAGE_KINDS.filter(kind => TRAITS[kind].isMessage)]),
+];
 
 /** The latest part of a pair's conversation, also after a block or a deletion. */
 export async function conversationAsEvidence(
@@ -23,9 +28,7 @@ export async function conversationAsEvidence(
     .select(['conversationId', 'seq', 'senderId', 'kind', 'text', 'dateId', 'sentAt'])
     .where('memberA', '=', memberA)
     .where('memberB', '=', memberB)
-    // News of a date holds nobody's words.
-    .where('kind', 'in', BASIC_KINDS)
-    .$narrowType<{kind: Message['kind']}>()
+    .where('kind', 'in', KINDS_IN_EVIDENCE)
     .orderBy('seq', 'desc')
     .limit(limit)
     .execute();
@@ -35,7 +38,7 @@ export async function conversationAsEvidence(
     messages: rows.toReversed().map(({seq, senderId, kind, text, dateId, sentAt}) => ({
       seq,
       senderId,
-      kind,
+      kind: TRAITS[kind].basicKind,
       text,
       dateId,
       sentAt: sentAt.toISOString(),

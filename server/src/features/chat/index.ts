@@ -7,7 +7,7 @@ export {conversationAsEvidence, partnersOf} from './history.ts';
 export {markConversationRead} from './markRead.ts';
 export {loadConversations, loadThread} from './readConversations.ts';
 export {loadMessages} from './readMessages.ts';
-export {sendText} from './sendText.ts';
+export {sendText, sendWords} from './sendText.ts';
 export {tidyConversation} from './tidy.ts';
 export {announceTyping} from './typing.ts';
 export {revealWriter} from './writeMessage.ts';

@@ -9,6 +9,7 @@ export interface StoredMessage extends Omit<
   'content' | 'kind' | 'clientId' | 'sentAt' | 'readAt'
 > {
   kind: MessageKind;
+  questionId: string | null;
   clientId: string;
   sentAt: Date;
   readAt: Date | null;

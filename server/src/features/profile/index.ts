@@ -11,4 +11,4 @@ export {
   takeDownProfile,
 } from './moderatorActions.ts';
 export {loadOwnProfile} from './ownProfile.ts';
-export {requireConsentFor} from './requireConsent.ts';
+export {requireConsent, requireConsentFor} from './requireConsent.ts';

@@ -11,7 +11,12 @@ export async function requireConsentFor(
   userId: string,
   choices: Record<string, unknown>,
 ): Promise<void> {
-  if (CONSENTED_CHOICES.flatMap(field => choices[field] ?? []).length === 0) return;
+  if (CONSENTED_CHOICES.flatMap(field => choices[field] ?? []).length > 0)
+    await requireConsent(tx, userId);
+}
+
+/** The caller holds the member's lock. */
+export async function requireConsent(tx: Tx, userId: string): Promise<void> {
   await tx
     .selectFrom('profiles')
     .select('userId')

@@ -20,6 +20,7 @@ import {useEventText} from './useEventText';
 function usePreview(thread: ThreadSummary, unread: number): {text: string; color?: ColorName} {
   const t = useTexts('chat');
   const requests = useTexts('requests');
+  const forTwo = useTexts('questionsForTwo');
   const {userId} = thread.partner;
   const isTyping = usePartnerTyping(userId);
   const hasFailed = useOutbox(userId).some(({status}) => status === 'failed');
@@ -30,7 +31,10 @@ function usePreview(thread: ThreadSummary, unread: number): {text: string; color
   function previewOf({content, senderId, folded}: Message): string {
     const signed = (text: string) => (senderId === userId ? text : t('byYou', {text}));
     switch (content.kind) {
+      case 'question':
+        return signed(forTwo('preview', {question: forTwo(`question.${content.questionId}`)}));
       case 'text':
+      case 'question_answer':
         return folded ? requests('hiddenPreview') : signed(content.text);
       case 'date':
         return signed(t('dateProposal'));

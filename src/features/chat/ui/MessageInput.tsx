@@ -1,5 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type {ReactNode} from 'react';
 import {TextInput} from 'react-native';
 import {MESSAGE_LENGTH} from '#contract/chat/rules';
@@ -70,6 +71,16 @@ export function MessageInput({
             style={styles.date}
           />
         )}
+        {canProposeDate && draft === '' && (
+          <IconButton
+            icon={MessagesSquare}
+            color="accent"
+            label={say('questionsForTwo:title')}
+            disabled={!canSend}
+            onPress={() => navigate.open('QuestionForTwo', {userId: partnerId})}
+            style={styles.question}
+          />
+        )}
         <TextInput
           {...growingInput(send)}
           aria-label={t('write')}
@@ -112,5 +123,6 @@ const useStyles = makeStyles(colors => ({
   },
   invalid: {borderColor: colors.danger},
   date: {marginLeft: -space.md, marginRight: -space.xs},
+  question: {marginHorizontal: -space.xs},
   count: {alignSelf: 'flex-end'},
 }));

@@ -2,6 +2,7 @@ import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Message} from '#contract/chat/views';
 import type {MemberRef} from '#contract/members/views';
+import type {OpenQuestion} from '#contract/questions/openQuestions';
 import type {ScamWarning} from '#contract/scams/kinds';
 import {Column, space, Text} from '../../../components';
 import {useFormats, useTexts} from '../../../hooks';
@@ -16,6 +17,7 @@ export interface Inserts {
   date: (dateId: string) => ReactNode;
   /** Names the date that a line of news is about. */
   dateLink: (dateId: string) => ReactNode;
+  question: (questionId: OpenQuestion) => ReactNode;
   warning: (warning: ScamWarning, conversationId: string) => ReactNode;
 }
 
@@ -74,6 +76,16 @@ function NewHeading() {
   );
 }
 
+/** An answer may come long after its question. */
+function AnswerTo({questionId, isOwn}: {questionId: OpenQuestion; isOwn: boolean}) {
+  const t = useTexts('questionsForTwo');
+  return (
+    <Text variant="caption" color="muted" style={[styles.asked, isOwn && styles.own]}>
+      {t(`question.${questionId}`)}
+    </Text>
+  );
+}
+
 function Stamp({sentAt, isOwn, isRead}: {sentAt: string; isOwn: boolean; isRead: boolean}) {
   const t = useTexts('chat');
   const time = useFormats().time(sentAt);
@@ -93,7 +105,8 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
 
   function body(): ReactElement {
     switch (content.kind) {
-      case 'text': {
+      case 'text':
+      case 'question_answer': {
         const author = isOwn ? authors.own : authors.partner;
         const bubble = (
           <Bubble text={content.text} author={author} isOwn={isOwn} hasTail={endsRun} />
@@ -107,6 +120,8 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
           </View>
         );
       }
+      case 'question':
+        return <View style={insert}>{inserts.question(content.questionId)}</View>;
       case 'date':
         return <View style={insert}>{inserts.date(content.dateId)}</View>;
       default:
@@ -122,6 +137,9 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
     <>
       {startsDay && <DayHeading moment={sentAt} />}
       {startsNew && <NewHeading />}
+      {content.kind === 'question_answer' && (
+        <AnswerTo questionId={content.questionId} isOwn={isOwn} />
+      )}
       {body()}
       {warning && <View style={insert}>{inserts.warning(warning, message.conversationId)}</View>}
       {endsRun && isWritten(message) && <Stamp sentAt={sentAt} isOwn={isOwn} isRead={isRead} />}
@@ -132,6 +150,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
 const styles = StyleSheet.create({
   day: {paddingTop: space.sm, paddingBottom: space.md},
   insert: {width: '88%', marginBottom: space.xs},
+  asked: {maxWidth: '84%', paddingBottom: space.xs},
   stamp: {paddingBottom: space.md},
   own: {alignSelf: 'flex-end'},
   event: {paddingTop: space.md, paddingBottom: space.lg},

@@ -3,7 +3,7 @@ import type {MemberRef} from '#contract/members/views';
 import {useTexts} from '../../../hooks';
 import {useMemberName} from '../../members';
 
-export type EventKind = Exclude<MessageKind, 'text' | 'date'>;
+export type EventKind = Exclude<MessageKind, 'text' | 'date' | 'question' | 'question_answer'>;
 
 const TEXTS = {
   date_accepted: {own: 'youAccepted', theirs: 'theyAccepted'},

@@ -35,6 +35,8 @@ export interface ProfileSlots {
   actions: (member: MemberCard) => ReactNode;
   /** The footer, which is given the Message button to place. */
   footer: (member: MemberCard, message: ReactNode) => ReactNode;
+  /** Under what the two share. */
+  compared: (member: MemberDetail) => ReactNode;
   /** Beside each photo and answer, and the values. */
   besidePart: (member: MemberDetail, part: LikedPart) => ReactNode;
 }
@@ -57,6 +59,7 @@ export const Detail = memo(function Detail({
   onUnavailable,
   actions,
   footer,
+  compared,
   besidePart,
 }: DetailProps): ReactNode {
   const t = useTexts('memberDetail');
@@ -114,6 +117,7 @@ export const Detail = memo(function Detail({
             {whole ? (
               <>
                 <ScoreCard member={whole} />
+                {compared(whole)}
                 <ProfileContent profile={whole} viewer={viewer} beside={beside} />
                 <AfterPaint>
                   <PlanDifferences member={whole} />

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gem from 'lucide-react-native/icons/gem';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
@@ -89,6 +90,7 @@ export function MeMenu(): ReactNode {
         <ListRow icon={Star} title={t('favourites')} onPress={() => open('Favourites')} />
       </RowGroup>
       <RowGroup>
+        <ListRow icon={MessagesSquare} title={t('questions')} onPress={() => open('Questions')} />
         <ListRow icon={ListChecks} title={t('dealBreakers')} onPress={() => open('DealBreakers')} />
         {!profile?.verified && (
           <ListRow

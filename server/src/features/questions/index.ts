@@ -1,0 +1,3 @@
+export {eraseAnswers, loadAnswers, saveAnswer} from './answers.ts';
+export {countAgreement, loadComparison} from './compare.ts';
+export {giveAnswerForTwo, loadQuestionsForTwo} from './forTwo.ts';
