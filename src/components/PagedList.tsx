@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useMemo, useRef, type ReactElement, type ReactNode} from 'react';
 import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import type {ListState} from '../hooks';
 import {useTexts} from '../hooks';
@@ -9,6 +9,9 @@ import {Column, Divider} from './layout';
 import {OrderedRow} from './rowOrder';
 import {ErrorState, ListSkeleton, Spinner, type ListShape} from './states';
 import {space, useColors} from './theme';
+import {CardShapeContext, GRID_GAP, useGrid} from './wide/grid';
+import {useRoom} from './wide/room';
+import {useKeepPlace} from './wide/useKeepPlace';
 
 interface PagedListProps<Item> {
   list: ListState<Item>;
@@ -19,9 +22,11 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   /** Scrolls away with the list. */
   header?: ReactNode;
+  /** Follows the first row of cards, so that it does not push them all off the screen. */
+  aside?: ReactNode;
   /** Follows the last item that has loaded. */
   ending?: ReactNode;
-  /** Rows are divided by lines and cards by gaps. */
+  /** Rows are divided by lines and cards by gaps. `cards` fill as many columns as fit. */
   shape?: ListShape;
 }
 
@@ -33,9 +38,13 @@ export const LIST_DEFAULTS = {
   CellRendererComponent: OrderedRow,
 };
 
+const ASIDE = Symbol('aside');
+
 function Gap() {
   return <View style={styles.gap} />;
 }
+
+const SEPARATORS = {rows: Divider, textCards: Gap, cards: undefined};
 
 /** An endless list with its loading, empty, error and offline states. For `<Screen scroll={false}>`. */
 export function PagedList<Item>({
@@ -44,14 +53,41 @@ export function PagedList<Item>({
   renderItem,
   empty,
   header,
+  aside,
   ending,
   shape = 'rows',
 }: PagedListProps<Item>): ReactNode {
   const t = useTexts('common');
   const colors = useColors();
-  const scroller = useRef<FlashListRef<Item>>(null);
+  const scroller = useRef<FlashListRef<Item | typeof ASIDE>>(null);
   useScrollToTop(scroller);
   const {items, error, refresh, identity} = list;
+
+  const isGrid = shape === 'cards';
+  const {columns, cardShape} = useGrid();
+  const hasAside = !!aside && !!items?.length;
+  const cells = useMemo(
+    (): readonly (Item | typeof ASIDE)[] | undefined =>
+      hasAside ? [...items.slice(0, columns), ASIDE, ...items.slice(columns)] : items,
+    [items, hasAside, columns],
+  );
+  const keyOfCell = (cell: Item | typeof ASIDE) => (cell === ASIDE ? 'aside' : keyOf(cell));
+  const keepPlace = useKeepPlace(scroller, cells, keyOfCell, `${useRoom()} ${cardShape}`);
+  // With one column FlashList changes its layout engine, and the other keeps stale widths.
+  const tracks = Math.max(2, columns);
+
+  function renderCell({item}: {item: Item | typeof ASIDE}) {
+    if (item !== ASIDE) {
+      return isGrid ? <View style={styles.cell}>{renderItem(item)}</View> : renderItem(item);
+    }
+    // The empty view ends it with a gap only when there is something in it.
+    return (
+      <Column gap="lg" style={styles.inset}>
+        {aside}
+        <View />
+      </Column>
+    );
+  }
 
   const shown = useRef(identity);
   useEffect(() => {
@@ -64,7 +100,7 @@ export function PagedList<Item>({
     return error ? (
       <ErrorState error={error} onRetry={refresh} isRetrying={list.isRefreshing} />
     ) : (
-      <ListSkeleton shape={shape} />
+      <ListSkeleton shape={shape} columns={columns} />
     );
   }
 
@@ -86,36 +122,49 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      ref={scroller}
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={({item}) => renderItem(item)}
-      ItemSeparatorComponent={shape === 'rows' ? Divider : Gap}
-      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
-      ListEmptyComponent={<>{whenEmpty()}</>}
-      ListFooterComponent={footer()}
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{disabled: true}}
-      {...LIST_DEFAULTS}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={list.isRefreshing}
-          onRefresh={refresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
-    />
+    <CardShapeContext value={cardShape}>
+      <FlashList
+        ref={scroller}
+        data={cells}
+        keyExtractor={keyOfCell}
+        getItemType={cell => (cell === ASIDE ? 'aside' : 'item')}
+        renderItem={renderCell}
+        numColumns={isGrid ? tracks : 1}
+        overrideItemLayout={(layout, cell) => {
+          layout.span = isGrid && (cell === ASIDE || columns === 1) ? tracks : 1;
+        }}
+        ItemSeparatorComponent={SEPARATORS[shape]}
+        ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+        ListHeaderComponentStyle={isGrid && styles.inset}
+        ListEmptyComponent={<View style={isGrid && styles.inset}>{whenEmpty()}</View>}
+        ListFooterComponentStyle={isGrid && styles.inset}
+        ListFooterComponent={footer()}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={{disabled: true}}
+        {...LIST_DEFAULTS}
+        {...keepPlace}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={isGrid ? styles.grid : styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={list.isRefreshing}
+            onRefresh={refresh}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+      />
+    </CardShapeContext>
   );
 }
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: space.edge, paddingBottom: space.xl},
+  grid: {paddingHorizontal: space.edge - GRID_GAP / 2, paddingBottom: space.sm},
+  cell: {flexGrow: 1, paddingHorizontal: GRID_GAP / 2, paddingBottom: GRID_GAP},
+  inset: {paddingHorizontal: GRID_GAP / 2},
   header: {paddingBottom: space.md},
   footer: {paddingTop: space.lg},
   gap: {height: space.lg},

@@ -37,6 +37,7 @@ export {StatusText, Text} from './Text';
 export {
   COLUMN_WIDTH,
   makeStyles,
+  PANE_WIDTH,
   radius,
   space,
   TOUCH_TARGET,
@@ -48,3 +49,9 @@ export {
 } from './theme';
 export {Touchable} from './Touchable';
 export {UiProvider} from './UiProvider';
+export {LIST_PANE_ID, ListPaneContext} from './wide/listPane';
+export {PictureCard} from './wide/PictureCard';
+export {Room} from './wide/room';
+export {SidePanel, WithSidePanel} from './wide/SidePanel';
+export {TwoPanes} from './wide/TwoPanes';
+export {PlaceContext} from './wide/useKeepPlace';

@@ -88,7 +88,13 @@ export function Skeleton(shape: ViewStyle): ReactNode {
 /** Rows with an avatar, cards with a photo, or cards of text alone. */
 export type ListShape = 'rows' | 'cards' | 'textCards';
 
-export function ListSkeleton({shape = 'rows'}: {shape?: ListShape}): ReactNode {
+export function ListSkeleton({
+  shape = 'rows',
+  columns = 1,
+}: {
+  shape?: ListShape;
+  columns?: number;
+}): ReactNode {
   const t = useTexts('common');
   const lines = (
     <Column gap="sm" grow={shape === 'rows'}>
@@ -99,10 +105,14 @@ export function ListSkeleton({shape = 'rows'}: {shape?: ListShape}): ReactNode {
   return (
     <Column gap="xl" accessible role="progressbar" aria-label={t('loading')}>
       {shape === 'cards' && (
-        <Column>
-          <Skeleton aspectRatio={1} borderRadius={radius.card} />
-          {lines}
-        </Column>
+        <Row gap="lg">
+          {Array.from({length: columns}, (_, column) => (
+            <Column key={column} grow>
+              <Skeleton aspectRatio={1} borderRadius={radius.card} />
+              {lines}
+            </Column>
+          ))}
+        </Row>
       )}
       {shape === 'textCards' &&
         [1, 2].map(card => <Skeleton key={card} height={160} borderRadius={radius.card} />)}

@@ -9,6 +9,7 @@ export {useMutation} from './useMutation';
 export {useNavigate, type RouteParams} from './useNavigate';
 export {useNow} from './useNow';
 export {useOnline} from './useOnline';
+export {useOpenBeside} from './useOpenBeside';
 export {useOpeningTab} from './useOpeningTab';
 export {useQuery, type Query} from './useQuery';
 export {useReconnect} from './useReconnect';
@@ -24,4 +25,5 @@ export {
   useTranslations,
   type Say,
 } from './useTexts';
+export {useIsWide, useWindowClass, windowClass} from './useWindowClass';
 export {useCatchUp, useServerEvent} from './useServerEvent';

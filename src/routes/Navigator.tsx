@@ -3,11 +3,13 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {DETACHES_COVERED_SCREENS, TabScene, useColors, useIsDark} from '../components';
-import {useReducedMotion} from '../hooks';
-import {backgrounds, screens, tabs} from './catalogue';
+import {useIsWide, useReducedMotion} from '../hooks';
+import {backgrounds, listBeside, screens, subjectOf, tabs} from './catalogue';
 import type {Admission} from './guards';
 import {preloadInTurn} from './deferred';
 import {linkingFor, stateOfLink, type PendingLink} from './links';
+import {BesideList, ListTab, swappingBesideList} from './listBeside';
+import {Shell} from './Shell';
 import {TabBar} from './TabBar';
 
 const Stack = createStackNavigator();
@@ -17,7 +19,9 @@ function Tabs() {
   return (
     <BottomTabs.Navigator
       tabBar={props => <TabBar {...props} />}
-      screenLayout={({children}) => <TabScene>{children}</TabScene>}
+      screenLayout={({route, children}) => (
+        <TabScene>{listBeside(route.name) ? <ListTab>{children}</ListTab> : children}</TabScene>
+      )}
       screenOptions={{headerShown: false}}
     >
       {tabs.map(({name, Component}) => (
@@ -25,12 +29,6 @@ function Tabs() {
       ))}
     </BottomTabs.Navigator>
   );
-}
-
-/** A screen about another member, date or case is another screen, with state of its own. */
-function subjectOf(path: string, params: object = {}): string | undefined {
-  const name = /:(\w+)/.exec(path)?.[1];
-  return name && String(Reflect.get(params, name));
 }
 
 function useNavigationTheme() {
@@ -51,6 +49,7 @@ export function Navigator(props: {admission: Admission; link: PendingLink}): Rea
   const linking = useMemo(() => linkingFor(admission), [admission]);
   const open = useMemo(() => screens.filter(({access}) => audiences.includes(access)), [audiences]);
   const reducedMotion = useReducedMotion();
+  const wide = useIsWide();
 
   useEffect(() => {
     if (linked || home === 'Tabs') clear();
@@ -70,20 +69,25 @@ export function Navigator(props: {admission: Admission; link: PendingLink}): Rea
       theme={useNavigationTheme()}
     >
       <Stack.Navigator
+        layout={home === 'Tabs' ? shell => <Shell {...shell} /> : undefined}
+        screenLayout={({route, children}) =>
+          listBeside(route.name) ? <BesideList>{children}</BesideList> : children
+        }
+        UNSTABLE_router={swappingBesideList}
         detachInactiveScreens={DETACHES_COVERED_SCREENS}
         screenOptions={{
           headerShown: false,
           cardStyle: {flex: 1},
-          ...(reducedMotion && {animation: 'none'}),
+          ...((reducedMotion || wide) && {animation: 'none'}),
         }}
       >
         {home === 'Tabs' && <Stack.Screen name="Tabs" component={Tabs} />}
-        {open.map(({name, path, Component}) => (
+        {open.map(({name, Component}) => (
           <Stack.Screen
             key={name}
             name={name}
             component={Component}
-            getId={({params}) => subjectOf(path, params)}
+            getId={({params}) => subjectOf(name, params)}
           />
         ))}
       </Stack.Navigator>

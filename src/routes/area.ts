@@ -24,6 +24,8 @@ export interface ScreenEntry<Props> {
 export interface TabEntry {
   page: PageLoader<object>;
   useBadge?: () => number;
+  /** From tablet width, the tab's page stays beside this screen, which its rows open. */
+  staysBeside?: keyof RouteParams;
 }
 
 type PropsOf<Params> = [Params] extends [undefined] ? object : NonNullable<Params>;

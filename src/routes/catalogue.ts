@@ -10,7 +10,18 @@ export const screens = areas
 export const tabs = TAB_NAMES.flatMap(name =>
   areas
     .flatMap(area => area.tabs?.[name] ?? [])
-    .map(({page, useBadge}) => ({name, path: name.toLowerCase(), useBadge, ...deferred(page)})),
+    .map(({page, ...tab}) => ({name, path: name.toLowerCase(), ...tab, ...deferred(page)})),
 );
+
+/** The tab whose page a wide window shows in a pane, while this tab or screen is in front. */
+export function listBeside(name: string): (typeof tabs)[number] | undefined {
+  return tabs.find(tab => tab.staysBeside && [tab.name, tab.staysBeside].some(one => one === name));
+}
+
+/** A screen about another member, date or case is another screen, with state of its own. */
+export function subjectOf(screen: string, params: object = {}): string | undefined {
+  const name = /:(\w+)/.exec(screens.find(one => one.name === screen)?.path ?? '')?.[1];
+  return name && String(Reflect.get(params, name));
+}
 
 export const backgrounds = areas.flatMap(area => area.background ?? []);

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useReducedMotion, useTexts} from '../../hooks';
+import {useIsWide, useReducedMotion, useTexts} from '../../hooks';
 import {IconButton} from '../Button';
 import {Footer} from '../Footer';
 import {Row} from '../layout';
@@ -20,12 +20,13 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A panel over the bottom of the screen. The backdrop, Escape and Android's back close it. */
+/** A panel over the bottom of a phone, or a centred dialog. The backdrop, Escape and Android's back close it. */
 export function Sheet({visible, title, onClose, footer, children}: SheetProps): ReactNode {
   const t = useTexts('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
+  const wide = useIsWide();
   return (
     <Overlay
       visible={visible}
@@ -38,11 +39,14 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps): 
     >
       <AboveKeyboard>
         {/* A browser focuses the first thing that it can, which must not be the hidden backdrop. */}
-        <View tabIndex={-1} style={[styles.backdrop, {paddingTop: insets.top + space.xl}]}>
+        <View
+          tabIndex={-1}
+          style={[styles.backdrop, wide && styles.centring, {paddingTop: insets.top + space.xl}]}
+        >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View
             onAccessibilityEscape={onClose}
-            style={[styles.sheet, {paddingBottom: insets.bottom}]}
+            style={[styles.sheet, wide ? styles.dialog : {paddingBottom: insets.bottom}]}
           >
             <Row style={styles.header}>
               <Text variant="name" level={2} style={styles.title}>
@@ -75,6 +79,8 @@ const useStyles = makeStyles(colors => ({
     borderTopRightRadius: space.xl,
     backgroundColor: colors.background,
   },
+  centring: {justifyContent: 'center', paddingBottom: space.xl},
+  dialog: {borderRadius: space.xl},
   header: {paddingLeft: space.edge, paddingRight: space.sm, paddingVertical: space.md},
   title: {flex: 1},
   content: {paddingHorizontal: space.edge, paddingBottom: space.edge, gap: space.edge},

@@ -1,6 +1,7 @@
 import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {LIST_PANE_ID} from '../wide/listPane';
 import type {UseScreenFocus, UseWindowCount, UseWindowTitle, Wrapper} from './types';
 
 export const PlatformRoot: Wrapper = ({children}) => children;
@@ -36,9 +37,12 @@ export const useWindowCount: UseWindowCount = count =>
     return () => nameTab({count: 0});
   }, [count]);
 
-function focusIsLost(): boolean {
+/** It is nowhere, on a covered screen, or on the row that opened this screen beside its list. */
+function focusIsLost(screen: HTMLElement): boolean {
   const {activeElement, body} = document;
-  return !activeElement || activeElement === body || !!activeElement.closest('[aria-hidden=true]');
+  if (!activeElement || activeElement === body) return true;
+  const left = activeElement.closest(`[aria-hidden=true], #${LIST_PANE_ID}`);
+  return !!left && !screen.contains(activeElement);
 }
 
 export const useScreenFocus: UseScreenFocus = ref => {
@@ -49,7 +53,7 @@ export const useScreenFocus: UseScreenFocus = ref => {
       const remember = ({target}: FocusEvent) => void (last.current = target as HTMLElement);
       screen.addEventListener('focusin', remember);
       const frame = requestAnimationFrame(() => {
-        if (!focusIsLost()) return;
+        if (!focusIsLost(screen)) return;
         // A tap leaves a caret in the hidden screen, which Chromium would search for in every frame.
         getSelection()?.removeAllRanges();
         const title = screen.querySelector('h1');

@@ -32,15 +32,21 @@ interface HeaderProps {
   onBack?: () => void;
   leading?: ReactNode;
   actions?: ReactNode;
+  /** 2 beside another screen. */
+  level?: 1 | 2;
 }
 
-export function Header({title, onBack, leading, actions}: HeaderProps): ReactNode {
+export function Header({title, onBack, leading, actions, level = 1}: HeaderProps): ReactNode {
   return (
     <Row wrap={!onBack} style={[styles.header, onBack && styles.withBack]}>
       {onBack && <BackButton onPress={onBack} />}
       {leading}
       <View style={onBack ? styles.title : styles.largeTitle}>
-        <Text variant={onBack ? 'name' : 'title'} level={1} numberOfLines={leading ? 2 : undefined}>
+        <Text
+          variant={onBack ? 'name' : 'title'}
+          level={level}
+          numberOfLines={leading ? 2 : undefined}
+        >
           {title}
         </Text>
       </View>

@@ -1,14 +1,18 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigation, useNavigationState, useRoute} from '@react-navigation/native';
-import {use, useRef, type ReactNode} from 'react';
+import {use, useRef, type ReactNode, type RefObject} from 'react';
 import {View, type ViewInstance} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Footer} from '../Footer';
 import {AboveKeyboard, useScreenFocus, useWindowTitle} from '../platform';
 import {ScrollArea} from '../ScrollArea';
-import {COLUMN_WIDTH, makeStyles, space} from '../theme';
+import {makeStyles, READING_WIDTH, space} from '../theme';
+import {ListPaneContext} from '../wide/listPane';
+import {Room} from '../wide/room';
 import {Header} from './Header';
 import {OfflineBanner} from './OfflineBanner';
+
+const WIDEST = 1600;
 
 interface ScreenProps {
   /** Also names the browser's tab. */
@@ -23,9 +27,16 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as `PagedList`. It then gets no padding. */
   scroll?: boolean;
-  /** Uses the whole of a wide window. */
+  /** For a grid or panes. Other screens keep to a comfortable line length. */
   wide?: boolean;
   children: ReactNode;
+}
+
+/** What only the screen in front does, and not a list beside it. */
+function InFront({title, frame}: {title: string; frame: RefObject<ViewInstance | null>}) {
+  useWindowTitle(title);
+  useScreenFocus(frame);
+  return <OfflineBanner />;
 }
 
 /** The frame of every page: safe areas, header, offline banner, scrolling and the keyboard. */
@@ -37,30 +48,37 @@ export function Screen(props: ScreenProps): ReactNode {
   const isPushed = useNavigationState(
     state => state.type === 'stack' && state.routes[0]?.key !== key,
   );
-  const onBack = props.onBack ?? (isPushed ? navigation.goBack : undefined);
+  const pane = use(ListPaneContext);
+  const isAside = pane === 'besideScreen';
+  const onBack = props.onBack ?? (isPushed && !pane ? navigation.goBack : undefined);
   const insets = useSafeAreaInsets();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
-    paddingRight: insets.right,
+    paddingRight: pane ? 0 : insets.right,
     paddingBottom: aboveTabs ? 0 : insets.bottom,
   };
 
   const frame = useRef<ViewInstance>(null);
-  useWindowTitle(title);
-  useScreenFocus(frame);
+  const maxWidth = wide ? WIDEST : READING_WIDTH;
 
   return (
     <AboveKeyboard>
       <View ref={frame} style={[styles.screen, safeArea]}>
-        <OfflineBanner />
-        <View style={[styles.column, !wide && styles.narrow]}>
-          {header === undefined ? <Header {...{title, onBack, leading, actions}} /> : header}
+        {!isAside && <InFront title={title} frame={frame} />}
+        <View style={[styles.column, {maxWidth}]}>
+          {header === undefined ? (
+            <Header {...{title, onBack, leading, actions}} level={isAside ? 2 : 1} />
+          ) : (
+            header
+          )}
           {scroll ? (
             <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
           ) : (
-            <View style={styles.fill}>{children}</View>
+            <View style={styles.fill}>
+              <Room most={maxWidth}>{children}</Room>
+            </View>
           )}
           <Footer>{footer}</Footer>
         </View>
@@ -72,7 +90,6 @@ export function Screen(props: ScreenProps): ReactNode {
 const useStyles = makeStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
   column: {flex: 1, width: '100%', alignSelf: 'center'},
-  narrow: {maxWidth: COLUMN_WIDTH},
   fill: {flex: 1},
   content: {
     flexGrow: 1,

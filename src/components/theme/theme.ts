@@ -50,8 +50,12 @@ export const space = {xs: 4, sm: 8, md: 12, lg: 16, edge: 20, xl: 24, xxl: 32} a
 export const radius = {control: 14, card: 18, pill: 999} as const;
 export const TOUCH_TARGET = 44;
 export const DISABLED_OPACITY = 0.45;
-/** In a wide window, member pages keep to a column of this width. */
+/** The widest that a sheet, a toast or a notice gets. */
 export const COLUMN_WIDTH = 480;
+/** Forms and reading keep to about 70 letters a line. */
+export const READING_WIDTH = 600;
+/** A side pane holds whatever fits the narrowest phone. */
+export const PANE_WIDTH = 320;
 
 /** A text colour with the fill that it is readable on. */
 export const TONES = {

@@ -12,7 +12,7 @@ export function Favourites(): ReactNode {
   const t = useTexts('favourites');
   const {openTab} = useNavigate();
   return (
-    <Screen title={t('title')} scroll={false}>
+    <Screen title={t('title')} scroll={false} wide>
       <PagedList
         shape="cards"
         list={useList(listFavourites, {}, {keep: 1})}

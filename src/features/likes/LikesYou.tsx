@@ -9,7 +9,7 @@ import {WithChoices} from './ChoiceButtons';
 import {WhatTheyLike} from './LikedPartView';
 
 const renderLike = (like: ReceivedLike) => (
-  <Column gap="sm">
+  <Column gap="sm" style={{flexGrow: 1}}>
     <WhatTheyLike name={like.displayName} about={like.about} />
     <MemberCardView card={like} />
   </Column>
@@ -21,7 +21,7 @@ export function LikesYou(): ReactNode {
   const list = useList(listLikes, {}, {keep: 1});
   const {data: summary} = useQuery(getLikesSummary, {}, {keep: 1});
   return (
-    <Screen title={t('title')} scroll={false}>
+    <Screen title={t('title')} scroll={false} wide>
       <WithChoices>
         <PagedList
           shape="cards"

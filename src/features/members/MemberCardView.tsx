@@ -2,18 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import {createElement, memo, use} from 'react';
 import {View} from 'react-native';
 import type {MemberCard} from '#contract/members/views';
-import {
-  Card,
-  Column,
-  makeStyles,
-  Photo,
-  radius,
-  Row,
-  space,
-  Tag,
-  Text,
-  Touchable,
-} from '../../components';
+import {makeStyles, Photo, PictureCard, radius, Row, space, Tag, Text} from '../../components';
 import {useTexts, useTownName} from '../../hooks';
 import {CardFooter} from './cardFooter';
 import {CardMarks} from './CardMarks';
@@ -46,20 +35,12 @@ export const MemberCardView = memo(function MemberCardView({
   const activity = useActivity(card);
   const footer = use(CardFooter);
   return (
-    <Card flush>
-      {/* Reversed, so that a screen reader says the name before the score on the photo. */}
-      <Touchable testID="member-card" style={styles.reversed} onPress={() => openCard(card)}>
-        <Column style={styles.details}>
-          <MemberHeading member={card} facts={[townName(card.city), distance, activity]} />
-          <SharedValues member={card} />
-          {note && (
-            <Text variant="captionStrong" color="shared">
-              {note}
-            </Text>
-          )}
-          <CardMarks card={card} />
-        </Column>
-        <View>
+    <PictureCard
+      testID="member-card"
+      onPress={() => openCard(card)}
+      footer={footer && createElement(footer, {card})}
+      picture={
+        <>
           <Photo photo={card.photo} size="card" style={styles.photo} />
           <Row wrap justify="space-between" style={styles.overlay}>
             <View style={styles.score}>
@@ -71,16 +52,23 @@ export const MemberCardView = memo(function MemberCardView({
             {(isNew || card.newcomer) && <Tag label={t('new')} tone="accent" />}
             {card.boosted && <Tag label={t('boosted')} tone="notice" icon={Sparkles} />}
           </Row>
-        </View>
-      </Touchable>
-      {footer && <View style={styles.footer}>{createElement(footer, {card})}</View>}
-    </Card>
+        </>
+      }
+    >
+      <MemberHeading member={card} facts={[townName(card.city), distance, activity]} />
+      <SharedValues member={card} />
+      {note && (
+        <Text variant="captionStrong" color="shared">
+          {note}
+        </Text>
+      )}
+      <CardMarks card={card} />
+    </PictureCard>
   );
 });
 
 const useStyles = makeStyles(colors => ({
-  reversed: {flexDirection: 'column-reverse'},
-  photo: {width: '100%', aspectRatio: 0.95},
+  photo: {flex: 1},
   overlay: {position: 'absolute', left: space.md, right: space.md, bottom: space.md},
   score: {
     maxWidth: '100%',
@@ -89,6 +77,4 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  details: {padding: space.lg},
-  footer: {paddingHorizontal: space.lg, paddingBottom: space.lg},
 }));

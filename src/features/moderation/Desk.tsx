@@ -25,7 +25,7 @@ import {QueueList} from './queue/QueueList';
 import {useQueue, useQueueReloading} from './queue/useQueue';
 import {useReview} from './queue/useReview';
 import {ShortcutHelp} from './ShortcutHelp';
-import {useIsWide} from './shortcuts';
+import {useFitsDesk} from './shortcuts';
 
 const SECTIONS = ['queue', 'members', 'log'] as const;
 const LOGS = ['decisions', 'decidedReports'] as const;
@@ -108,7 +108,7 @@ export function Desk(): ReactNode {
   const styles = useStyles();
   const {open} = useNavigate();
   const {profile} = useMe();
-  const wide = useIsWide();
+  const wide = useFitsDesk();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('queue');
   useQueueReloading();
 

@@ -31,7 +31,7 @@ export const preference = addSlice(
 /** Open sheets, innermost last. Only the innermost hears keys, and the desk only when none is open. */
 const sheets: object[] = [];
 
-export function useIsWide(): boolean {
+export function useFitsDesk(): boolean {
   const {width, fontScale} = useWindowDimensions();
   return width / fontScale >= WIDE_WINDOW;
 }
@@ -63,5 +63,5 @@ export function useShortcuts(
 /** Whether to print keys beside the actions that they trigger. */
 export function useShowsKeys(): boolean {
   const enabled = preference.useValue(state => state.enabled);
-  return useIsWide() && enabled && keyboard.hasKeys;
+  return useFitsDesk() && enabled && keyboard.hasKeys;
 }

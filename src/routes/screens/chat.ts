@@ -27,7 +27,11 @@ export const chat: Area = {
     },
   },
   tabs: {
-    Messages: {page: () => import('../../pages/MessagesPage'), useBadge: useUnreadConversations},
+    Messages: {
+      page: () => import('../../pages/MessagesPage'),
+      useBadge: useUnreadConversations,
+      staysBeside: 'Conversation',
+    },
   },
   background: [
     {access: 'activeAccount', component: LiveAccount},

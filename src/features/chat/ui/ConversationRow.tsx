@@ -2,8 +2,19 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Message} from '#contract/chat/views';
-import {Badge, Column, Row, space, Tag, Text, Touchable, type ColorName} from '../../../components';
-import {useNavigate, useTexts} from '../../../hooks';
+import {
+  Badge,
+  Column,
+  radius,
+  Row,
+  space,
+  Tag,
+  Text,
+  Touchable,
+  useColors,
+  type ColorName,
+} from '../../../components';
+import {useNavigate, useOpenBeside, useTexts} from '../../../hooks';
 import {closedBy, isYourTurn, type ThreadSummary} from '../state/thread';
 import {
   useDraft,
@@ -63,13 +74,17 @@ function Summary({thread}: {thread: ThreadSummary}) {
   const name = useMemberName()(partner);
   const unread = useUnreadCount(partner.userId);
   const preview = usePreview(thread, unread);
+  const isOpen = useOpenBeside('Conversation')?.userId === partner.userId;
+  const {accentFill} = useColors();
   const when = conversation && dayName(conversation.lastMessage.sentAt);
 
   return (
     <Touchable
       onPress={() => navigate.open('Conversation', {userId: partner.userId})}
+      aria-current={isOpen}
       style={styles.row}
     >
+      {isOpen && <View style={[styles.open, {backgroundColor: accentFill}]} />}
       <MemberAvatar member={partner} size={56} />
       <Column gap="xs" grow>
         <Row wrap justify="space-between" align="baseline" style={styles.tight}>
@@ -118,6 +133,14 @@ export const ConversationRow = memo(function ConversationRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md},
+  open: {
+    position: 'absolute',
+    top: 2,
+    bottom: 2,
+    left: -space.md,
+    right: -space.md,
+    borderRadius: radius.control,
+  },
   tight: {rowGap: 2},
   shrinking: {flexGrow: 1, flexBasis: 120},
 });

@@ -42,7 +42,7 @@ export function Answered(): ReactNode {
   }, [undone]);
 
   return (
-    <Screen title={t('answeredTitle')} scroll={false}>
+    <Screen title={t('answeredTitle')} scroll={false} wide>
       <MemberList
         list={list}
         header={<Text color="muted">{t('answeredHint')}</Text>}

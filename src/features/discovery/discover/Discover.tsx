@@ -49,6 +49,7 @@ export function Discover({children, aside, featured = []}: DiscoverProps): React
     <Screen
       title={t('title')}
       scroll={false}
+      wide
       actions={
         <Chip
           icon={MapPin}

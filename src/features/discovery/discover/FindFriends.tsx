@@ -20,7 +20,7 @@ export function FindFriends(): ReactNode {
       }
     : {title: t('noFriends'), message: t('noFriendsHint')};
   return (
-    <Screen title={t('findFriends')} scroll={false} actions={<RefreshButton list={list} />}>
+    <Screen title={t('findFriends')} scroll={false} wide actions={<RefreshButton list={list} />}>
       <MemberList
         list={list}
         header={

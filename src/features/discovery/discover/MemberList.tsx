@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import type {MemberCard} from '#contract/members/views';
-import {Column, PagedList} from '../../../components';
+import {PagedList} from '../../../components';
 import type {ListState} from '../../../hooks';
 import {MemberCardView} from '../../members';
 
@@ -15,29 +15,24 @@ interface MemberListProps {
   list: ListState<MemberCard>;
   header: ReactNode;
   empty: ReactNode;
-  /** Follows the first card, so that it does not push every member off the screen. */
   aside?: ReactNode;
   ending?: ReactNode;
   newIds?: string[];
   featured?: FeaturedCard[];
 }
 
-export function MemberList({aside, newIds, featured, ...props}: MemberListProps): ReactNode {
-  const first = props.list.items?.[0];
+export function MemberList({newIds, featured, ...props}: MemberListProps): ReactNode {
   return (
     <PagedList
       {...props}
       shape="cards"
       keyOf={card => card.userId}
       renderItem={card => (
-        <Column gap="lg">
-          <MemberCardView
-            {...featured?.find(one => one.card.userId === card.userId)}
-            card={card}
-            isNew={newIds?.includes(card.userId)}
-          />
-          {card === first && aside}
-        </Column>
+        <MemberCardView
+          {...featured?.find(one => one.card.userId === card.userId)}
+          card={card}
+          isNew={newIds?.includes(card.userId)}
+        />
       )}
     />
   );

@@ -7,7 +7,7 @@ import {statementOf} from '#contract/moderationNotices/statements';
 import {Banner, Card, Column, radius, Row, Section} from '../../../components';
 import {useFormats, useSay, useTexts} from '../../../hooks';
 import {Note} from '../members/Notes';
-import {useIsWide} from '../shortcuts';
+import {useFitsDesk} from '../shortcuts';
 import {Photos, type Verdicts} from './Photos';
 import {Fact} from './ProfileFacts';
 import {Reported} from './Reported';
@@ -31,7 +31,7 @@ function Beside({children: [first, second]}: {children: [ReactNode, ReactNode]})
 function Selfie({pose, selfie, member}: Details<'verification'> & Pick<CaseView, 'member'>) {
   const t = useTexts('moderationCase');
   const say = useSay();
-  const wide = useIsWide();
+  const wide = useFitsDesk();
   const onSettled = useMustBeSeen();
   return (
     <Beside>

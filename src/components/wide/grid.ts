@@ -1,0 +1,40 @@
+import {createContext} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {space} from '../theme';
+import {useRoom} from './room';
+
+export const GRID_GAP = space.lg;
+
+/** A picture's width over its height, wherever the window is tall enough. */
+const PORTRAIT = 0.95;
+/** What a screen's title and a card's words and buttons need of the window's height. */
+const BESIDES_PICTURE = 390;
+const LOWEST_PICTURE = 280;
+const NARROWEST = {upright: 280, sideways: 500};
+
+/** The proportions of a card's picture, or `sideways` where it stands beside the words. */
+export type CardShape = number | 'sideways';
+
+export const CardShapeContext = createContext<CardShape>(PORTRAIT);
+
+/** As many columns as fit, of cards that each fit the window's height. */
+export function gridFor(
+  room: number,
+  {height, fontScale}: {height: number; fontScale: number},
+): {columns: number; cardShape: CardShape} {
+  const inner = room - 2 * space.edge + GRID_GAP;
+  const fitting = (width: number) =>
+    Math.floor(inner / (width * Math.max(1, fontScale) + GRID_GAP));
+  const tallest = height - BESIDES_PICTURE;
+  const isLow = tallest < LOWEST_PICTURE && room >= NARROWEST.sideways;
+  if (isLow) return {columns: Math.max(1, fitting(NARROWEST.sideways)), cardShape: 'sideways'};
+
+  const columns = Math.max(1, fitting(NARROWEST.upright));
+  if (columns === 1 && room < NARROWEST.sideways) return {columns, cardShape: PORTRAIT};
+  const width = inner / columns - GRID_GAP;
+  return {columns, cardShape: Math.max(PORTRAIT, width / Math.max(tallest, LOWEST_PICTURE))};
+}
+
+export function useGrid(): ReturnType<typeof gridFor> {
+  return gridFor(useRoom(), useWindowDimensions());
+}
