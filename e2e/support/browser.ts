@@ -11,6 +11,9 @@ export const CHROMIUM: LaunchOptions = {
   args: ['--disable-background-networking'],
 };
 
+export const TABLET = {width: 768, height: 1024};
+export const LAPTOP = {width: 1280, height: 800};
+
 export const PHONE: BrowserContextOptions = {
   viewport: {width: 390, height: 844},
   locale: 'en-GB',
