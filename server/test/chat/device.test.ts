@@ -1,5 +1,7 @@
 import {expect, test} from 'vitest';
 import {blockMember, unblockMember} from '#contract/blocks/endpoints';
+import {markRead} from '#contract/chat/endpoints';
+import {CONVERSATIONS_PER_PAGE} from '#contract/chat/rules';
 import {socketReady} from '#contract/socket/frames';
 import {newestFirst} from '../../../src/features/chat/state/thread';
 import {accept, conversationsOf, say} from '../support/chat.ts';
@@ -28,8 +30,11 @@ async function olaAndJan() {
 
 test('a list whose end was reached offline goes on after reconnecting, and keeps its length', async () => {
   const {world, ola, line, open} = await olaAndJan();
-  for (let count = 0; count < 33; count++)
-    await accept(ola, await say(await world.approvedMember('Jan'), ola, `Hello ${count}`));
+  for (let count = 0; count < 33; count++) {
+    const message = await say(await world.approvedMember('Jan'), ola, `Hello ${count}`);
+    await accept(ola, message);
+    await ola.call(markRead, {params: {id: message.conversationId}, body: {seq: message.seq}});
+  }
   const earlier = open();
   await earlier.chat.catchUp();
 
@@ -45,6 +50,21 @@ test('a list whose end was reached offline goes on after reconnecting, and keeps
   await app.chat.extendList();
   await app.chat.refreshList();
   expect(rows()).toBe(33);
+});
+
+test('an unread conversation beyond the first page is kept on the device too', async () => {
+  const {world, ola, jan, line, open} = await olaAndJan();
+  await accept(ola, await say(jan, ola, 'One'));
+  await say(jan, ola, 'Two');
+  world.clock.advance({minutes: 1});
+  for (let count = 0; count < CONVERSATIONS_PER_PAGE; count++)
+    await say(ola, await world.approvedMember('Jan'), 'Hello');
+
+  const app = open();
+  await app.chat.catchUp();
+  await expect.poll(() => app.texts(jan)).toEqual(['One', 'Two']);
+  line.up = false;
+  expect(open({stored: app.close()}).texts(jan)).toEqual(['One', 'Two']);
 });
 
 test('unread messages are kept on the device, and none is marked while one is missing', async () => {

@@ -16,7 +16,7 @@ import {
 
 const KEPT_THREADS = 40;
 /** Older ones are kept while they are unread, up to this many in all. */
-const MOST_KEPT_THREADS = 100;
+export const MOST_KEPT_THREADS = 100;
 
 export interface ThreadsState {
   byPartner: Record<string, Thread>;

@@ -72,7 +72,7 @@ export function createChat(ports: ChatPorts): Chat {
   }
 
   async function catchUp() {
-    await Promise.all([reader.refreshList(), ...shown.map(load)]);
+    await Promise.all([reader.refreshList().then(() => reader.reachUnread()), ...shown.map(load)]);
   }
 
   return {

@@ -3,7 +3,7 @@ import {cursorBefore, MOST_MESSAGES_PER_PAGE} from '#contract/chat/rules';
 import type {Message} from '#contract/chat/views';
 import {commonErrors} from '#contract/common/errors';
 import {folderOf, isBehind, isShort, lacksUnread, newestSeq, oldestSeq} from '../state/thread';
-import type {ListPage} from '../state/threadsSlice';
+import {MOST_KEPT_THREADS, type ListPage} from '../state/threadsSlice';
 import type {ChatPorts} from './ports';
 import type {Tasks} from './tasks';
 
@@ -19,6 +19,8 @@ export const TASKS = {
 export interface Reader {
   refreshList(): Promise<void>;
   extendList(): Promise<void>;
+  /** Reads the list on until every unread conversation is at hand, or as many as a device keeps. */
+  reachUnread(): Promise<void>;
   refreshThread(partnerId: string): Promise<void>;
   /** Leaves a short history to `fillHistory`, which runs whenever a conversation is shown. */
   loadOlder(partnerId: string): Promise<void>;
@@ -151,13 +153,8 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
     await refreshList();
   }
 
-  return {
-    refreshList,
-    refreshThread,
-    fillHistory,
-
-    extendList: () =>
-      tasks.run(TASKS.moreOfList, async () => {
+  function extendList() {
+    return tasks.run(TASKS.moreOfList, async () => {
         const {nextCursor: cursor, isFresh} = threads.get().list ?? {};
         if (!isFresh) return extendByRefresh();
         if (!cursor) return;
@@ -167,7 +164,23 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
         if (threads.get().list?.nextCursor !== cursor) return extendByRefresh();
         threads.actions.listExtended(data);
         for (const {partner} of data.items) reconcile(partner.userId);
-      }),
+      });
+  }
+
+  async function reachUnread(reached?: string): Promise<void> {
+    const {nextCursor, unreadPartnerIds = []} = threads.get().list ?? {};
+    const isAtHand = unreadPartnerIds.every(partnerId => threadOf(partnerId)?.listed);
+    if (isAtHand || !nextCursor || nextCursor === reached || rowsWanted() >= MOST_KEPT_THREADS) return;
+    await extendList();
+    await reachUnread(nextCursor);
+  }
+
+  return {
+    refreshList,
+    extendList,
+    reachUnread,
+    refreshThread,
+    fillHistory,
 
     loadOlder: partnerId =>
       tasks.run(TASKS.older(partnerId), async () => {
