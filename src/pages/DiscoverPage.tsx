@@ -37,7 +37,7 @@ export default function DiscoverPage(): ReactNode {
         }
       >
         {underReview && <ReviewBanner />}
-        {premium === 'trial' && <PremiumStatus />}
+        {premium !== 'paymentFailed' && <PremiumStatus />}
         {leading}
       </Discover>
       <MatchCelebration />

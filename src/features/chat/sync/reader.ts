@@ -155,22 +155,23 @@ export function createReader({call, threads, writing, live}: ChatPorts, tasks: T
 
   function extendList() {
     return tasks.run(TASKS.moreOfList, async () => {
-        const {nextCursor: cursor, isFresh} = threads.get().list ?? {};
-        if (!isFresh) return extendByRefresh();
-        if (!cursor) return;
-        const {data, error} = await loadList(cursor);
-        if (error) return error;
-        // After a refresh, this page would no longer follow the last one shown.
-        if (threads.get().list?.nextCursor !== cursor) return extendByRefresh();
-        threads.actions.listExtended(data);
-        for (const {partner} of data.items) reconcile(partner.userId);
-      });
+      const {nextCursor: cursor, isFresh} = threads.get().list ?? {};
+      if (!isFresh) return extendByRefresh();
+      if (!cursor) return;
+      const {data, error} = await loadList(cursor);
+      if (error) return error;
+      // After a refresh, this page would no longer follow the last one shown.
+      if (threads.get().list?.nextCursor !== cursor) return extendByRefresh();
+      threads.actions.listExtended(data);
+      for (const {partner} of data.items) reconcile(partner.userId);
+    });
   }
 
   async function reachUnread(reached?: string): Promise<void> {
     const {nextCursor, unreadPartnerIds = []} = threads.get().list ?? {};
     const isAtHand = unreadPartnerIds.every(partnerId => threadOf(partnerId)?.listed);
-    if (isAtHand || !nextCursor || nextCursor === reached || rowsWanted() >= MOST_KEPT_THREADS) return;
+    if (isAtHand || !nextCursor || nextCursor === reached || rowsWanted() >= MOST_KEPT_THREADS)
+      return;
     await extendList();
     await reachUnread(nextCursor);
   }
