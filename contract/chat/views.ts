@@ -35,6 +35,7 @@ whenUnknown(messageView, (message, text) => ({
   text,
   dateId: null,
   warning: null,
+  folded: undefined,
 }));
 export type Message = z.infer<typeof messageView>;
 
@@ -52,7 +53,7 @@ export const conversationView = z.object({
   /** Only for a request's sender: how many more entries they can write. */
   entriesLeft: z.number().nullish(),
   /** Only for a request's recipient, and only of a sender who can be seen. */
-  sender: memberCard.nullish(),
+  sender: memberCard.pick({age: true, city: true, score: true}).nullish(),
   /** The caller's own side, which the partner never sees. */
   archived: z.boolean().optional(),
   muted: z.boolean().optional(),

@@ -1,6 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useState, type ReactNode} from 'react';
-import {Banner, Button, Column, Row} from '../../components';
+import {Banner, Button, Column, Row, space} from '../../components';
 import {useNavigate, useTexts} from '../../hooks';
 
 interface FoldedProps {
@@ -17,7 +17,7 @@ export function Folded({senderId, conversationId, children}: FoldedProps): React
   return (
     <Column gap="xs">
       <Banner icon={EyeOff} message={t('mayOffend')}>
-        <Row wrap>
+        <Row wrap style={{marginTop: space.sm}}>
           <Button
             compact
             variant="secondary"

@@ -1,14 +1,13 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Conversation} from '#contract/chat/views';
-import type {MemberCard} from '#contract/members/views';
 import {Badge, Card, Column, Row, Text, Touchable} from '../../components';
 import {useNavigate, useTexts} from '../../hooks';
 import {MemberAvatar, useInCommon, useMemberName} from '../members';
 import {Folded} from './Folded';
 import {RequestAnswers} from './RequestAnswers';
 
-function Facts({sender}: {sender: MemberCard}) {
+function Facts({sender}: {sender: NonNullable<Conversation['sender']>}) {
   const inCommon = useInCommon(sender);
   return (
     <Text variant="caption" color="muted">

@@ -11,7 +11,8 @@ const about = sql<string>`waiting_news.about_id`;
 /** Kinds whose own records show that they were dealt with, or taken back. */
 const OPEN: Partial<Record<NotificationKind, RawBuilder<unknown>>> = {
   messages: sql`select from conversation_sides side
-    where side.user_id = ${reader} and partner_id = ${about} and unread > 0
+    where side.user_id = ${reader} and partner_id = ${about}
+      and unread > 0 and not archived and not muted
       and waiting_news.requested_at >= (
         select sent_at from messages
         where conversation_id = side.id and seq > side.read_seq and sender_id = ${about}
