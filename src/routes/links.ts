@@ -2,7 +2,7 @@ import {getStateFromPath, type LinkingOptions, type ParamListBase} from '@react-
 import {useCallback, useEffect, useState} from 'react';
 import {Linking} from 'react-native';
 import {apiOrigin} from '../services/device';
-import {screens, tabs} from './catalogue';
+import {listBeside, screens, tabs} from './catalogue';
 import type {Admission} from './guards';
 
 const APP_SCHEME = 'datingservice://';
@@ -21,17 +21,24 @@ export function linkingFor({audiences, home}: Admission): LinkingOptions<ParamLi
   };
 }
 
+type LinkedState = ReturnType<typeof getStateFromPath>;
+
+/** Back from a linked conversation leads to the inbox, and not to the first tab. */
+function overItsList(state: LinkedState): LinkedState {
+  const [home, opened] = state?.routes ?? [];
+  const list = opened && listBeside(opened.name);
+  if (!state || !home || !list) return state;
+  return {...state, routes: [{...home, state: {routes: [{name: list.name}]}}, opened]};
+}
+
 /** The navigation state that a link leads to, if this account can open it. */
-export function stateOfLink(
-  url: string,
-  admission: Admission,
-): ReturnType<typeof getStateFromPath> {
+export function stateOfLink(url: string, admission: Admission): LinkedState {
   const path = url
     .replace(APP_SCHEME, '/')
     .replace(/^https?:\/\/[^/]+/, '')
     .replace(/#.*/, '');
   try {
-    return getStateFromPath(path, linkingFor(admission).config);
+    return overItsList(getStateFromPath(path, linkingFor(admission).config));
   } catch {
     // Broken percent-encoding.
     return undefined;

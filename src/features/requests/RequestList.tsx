@@ -22,7 +22,7 @@ export function RequestList(): ReactNode {
   return (
     <Screen title={t('title')} actions={settings} scroll={false}>
       <PagedList
-        shape="cards"
+        shape="textCards"
         list={useList(listConversations, {query: {folder: 'requests'}}, {keep: 2})}
         keyOf={({id}) => id}
         renderItem={renderRequest}

@@ -15,7 +15,7 @@ import {
   FieldError,
   Row,
   Select,
-  Sheet,
+  SidePanel,
 } from '../../../components';
 import {useFormats, useSay, useTexts} from '../../../hooks';
 import {InterestPicker} from '../../profile';
@@ -130,34 +130,12 @@ function FoldedFilters({label, fields}: {label: string; fields: readonly ChoiceF
   );
 }
 
-/** Every change applies at once. `count` is how many members the filters find. */
-export function FilterSheet({count, onClose}: {count?: number; onClose: () => void}): ReactNode {
+function Fields() {
   const t = useTexts('search');
-  const formats = useFormats();
   const {optionsOf} = useFilterWording();
   const filters = useFilters();
-  const result = count
-    ? t('show', {count, number: formats.number(count)})
-    : t(count === 0 ? 'none' : 'showResults');
-
   return (
-    <Sheet
-      visible
-      title={t('filters')}
-      onClose={onClose}
-      footer={
-        <Row wrap justify="center">
-          <Button
-            variant="quiet"
-            compact
-            label={t('clear')}
-            disabled={activeFilters(filters).length === 0}
-            onPress={() => cleared()}
-          />
-          <Button label={result} onPress={onClose} style={{flexGrow: 1}} />
-        </Row>
-      }
-    >
+    <>
       <PlaceFilter />
       <CountryFilter />
       <AgeFilter />
@@ -189,6 +167,44 @@ export function FilterSheet({count, onClose}: {count?: number; onClose: () => vo
       </Column>
       <FoldedFilters label={t('more')} fields={VIEWS_AND_PLANS} />
       <FoldedFilters label={t('facts')} fields={FACTS} />
-    </Sheet>
+    </>
+  );
+}
+
+interface FiltersProps {
+  /** How many members the filters find. */
+  count?: number;
+  /** On a phone, where they are a sheet. */
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Every change applies at once. */
+export function Filters({count, isOpen, onClose}: FiltersProps): ReactNode {
+  const t = useTexts('search');
+  const formats = useFormats();
+  const isClear = activeFilters(useFilters()).length === 0;
+  const result = count
+    ? t('show', {count, number: formats.number(count)})
+    : t(count === 0 ? 'none' : 'showResults');
+  const clear = (
+    <Button
+      variant="quiet"
+      compact
+      label={t('clear')}
+      disabled={isClear}
+      onPress={() => cleared()}
+    />
+  );
+  const footer = (
+    <Row wrap justify="center">
+      {clear}
+      <Button label={result} onPress={onClose} style={{flexGrow: 1}} />
+    </Row>
+  );
+  return (
+    <SidePanel title={t('filters')} action={clear} sheet={{visible: isOpen, onClose, footer}}>
+      <Fields />
+    </SidePanel>
   );
 }

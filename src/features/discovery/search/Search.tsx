@@ -16,11 +16,20 @@ import {
   Screen,
   StatusText,
   Text,
+  WithSidePanel,
 } from '../../../components';
-import {useDebounced, useFormats, useNavigate, useQuery, useSay, useTexts} from '../../../hooks';
+import {
+  useDebounced,
+  useFormats,
+  useIsWide,
+  useNavigate,
+  useQuery,
+  useSay,
+  useTexts,
+} from '../../../hooks';
 import {MemberList} from '../discover/MemberList';
 import {criteria, filtersOf, type Criteria} from './criteria';
-import {FilterSheet} from './FilterSheet';
+import {Filters} from './FilterSheet';
 import {NoResults} from './NoResults';
 import {SaveSearchButton} from './SaveSearchButton';
 import {readOptions, useResults} from './useResults';
@@ -112,6 +121,7 @@ export function Search({savedId}: {savedId?: string}): ReactNode {
   const t = useTexts('search');
   const {open} = useNavigate();
   const [filtering, setFiltering] = useState(false);
+  const wide = useIsWide();
   useLinkedSearch(savedId);
 
   const current = criteria.useValue(state => state);
@@ -124,6 +134,7 @@ export function Search({savedId}: {savedId?: string}): ReactNode {
     <Screen
       title={t('title')}
       scroll={false}
+      wide
       actions={
         <Row wrap>
           <IconButton
@@ -132,16 +143,23 @@ export function Search({savedId}: {savedId?: string}): ReactNode {
             label={t('saved')}
             onPress={() => open('SavedSearches')}
           />
-          <Chip
-            icon={SlidersHorizontal}
-            label={active > 0 ? t('filtersWithCount', {number: active}) : t('filters')}
-            onPress={() => setFiltering(true)}
-          />
+          {!wide && (
+            <Chip
+              icon={SlidersHorizontal}
+              label={active > 0 ? t('filtersWithCount', {number: active}) : t('filters')}
+              onPress={() => setFiltering(true)}
+            />
+          )}
         </Row>
       }
     >
-      <Results body={body} saved={settled.saved} tally={tally} recount={recount} />
-      {filtering && <FilterSheet count={tally?.count} onClose={() => setFiltering(false)} />}
+      <WithSidePanel
+        panel={
+          <Filters count={tally?.count} isOpen={filtering} onClose={() => setFiltering(false)} />
+        }
+      >
+        <Results body={body} saved={settled.saved} tally={tally} recount={recount} />
+      </WithSidePanel>
     </Screen>
   );
 }
