@@ -324,3 +324,23 @@ test('unsaved text and a photo that never left survive a restart, and Back close
   await page.goto('/profile/edit');
   await expect(bio).toHaveValue('Not saved yet');
 });
+
+test('a photo is cropped by keyboard and by mouse, and its card follows', async ({
+  world,
+  openAs,
+}) => {
+  const ola = await world.account();
+  await world.approve(await world.submit(ola, 'Ola', {photoIds: [(await upload(ola)).id]}));
+  const page = await openAs(ola, {path: '/profile/edit?part=photos'});
+  await button(page, 'Photo 1, Main').click();
+  await button(page, 'Crop for the card').click();
+  const frame = page.getByTestId('crop-frame');
+  await expect(frame.locator('img[src*="/full"]')).toHaveJSProperty('naturalWidth', 240);
+
+  await page.getByRole('button', {name: /^Increase.*Zoom/}).press('Enter');
+  await frame.dragTo(frame, {sourcePosition: {x: 50, y: 200}, targetPosition: {x: 150, y: 100}});
+  await expectUsable(page);
+  await button(page, 'Use this crop').click();
+
+  await expect(button(page, 'Photo 1, Main').locator('img[src*="crop=0-100-105"]')).toBeVisible();
+});

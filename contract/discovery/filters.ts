@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {GENDERS, INTERESTS, VALUES} from '../catalogue/ids.ts';
+import {COUNTRIES, GENDERS, INTERESTS, VALUES} from '../catalogue/ids.ts';
 import {obeys} from '../common/schemas.ts';
 import {REST_AFTER_DAYS} from '../members/rest.ts';
 import {age} from '../profile/endpoints.ts';
@@ -21,8 +21,8 @@ export const searchFilters = z
     cityId: z.string().max(20),
     /** From `cityId`, else from the search's `origin`, else from the member's own town. */
     distanceKm: z.int().min(DISTANCE_KM.min).max(DISTANCE_KM.max),
-    /** Where the member's town is, as an ISO 3166 code. */
-    country: z.string().regex(/^[A-Z]{2}$/),
+    /** Where the member's town is. */
+    country: z.enum(COUNTRIES),
     values: someOf(VALUES),
     interests: someOf(INTERESTS),
     ...choiceFilters,

@@ -1,11 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import {INTERESTS, PROMPTS} from '#contract/catalogue/ids';
+import {INTERESTS, PROMPTS, SPOKEN_LANGUAGES} from '#contract/catalogue/ids';
 import {MESSAGE_LENGTH} from '#contract/chat/rules';
 import {NOTE_LENGTH, PLACE_LENGTH} from '#contract/dates/rules';
 import {saveSearch, SEARCH_NAME_LENGTH} from '#contract/discovery/savedSearches';
 import {sanctionCase} from '#contract/moderation/queue';
 import {
   BIO_LENGTH,
+  FACT_LENGTH,
+  LANGUAGE_COUNT,
   INTEREST_COUNT,
   NAME_LENGTH,
   PROMPT_ANSWER_LENGTH,
@@ -48,6 +50,12 @@ const LONGEST: Facts = {
   religion: 'other_christian',
   maritalStatus: 'annulled',
   faithPractice: 'central',
+  occupation: filling(FACT_LENGTH),
+  hometown: filling(FACT_LENGTH),
+  heightCm: 199,
+  languages: SPOKEN_LANGUAGES.slice(-LANGUAGE_COUNT.max),
+  education: 'bachelor',
+  settleIn: 'US',
 };
 
 /** People with something on every page, all of it as long as the limits allow. */

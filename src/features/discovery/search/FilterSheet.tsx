@@ -1,7 +1,13 @@
 import range from 'lodash/range';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState, type ReactNode} from 'react';
-import {BACKGROUND_FIELDS, INTERESTS, LIFE_PLAN_FIELDS, VALUES} from '#contract/catalogue/ids';
+import {
+  BACKGROUND_FIELDS,
+  COUNTRIES,
+  INTERESTS,
+  LIFE_PLAN_FIELDS,
+  VALUES,
+} from '#contract/catalogue/ids';
 import type {ChoiceField} from '#contract/discovery/choices';
 import {activeFilters} from '#contract/discovery/filters';
 import {REST_AFTER_DAYS} from '#contract/members/rest';
@@ -90,12 +96,12 @@ function ActivityFilter() {
 
 function CountryFilter() {
   const t = useTexts('search');
-  const {countries} = useFilterWording();
+  const {optionsOf} = useFilterWording();
   return (
     <Select
       label={t('country')}
       placeholder={t('anyCountry')}
-      options={countries}
+      options={optionsOf('settleIn', COUNTRIES)}
       value={useFilters().country ?? null}
       onChange={country => changed({country: country ?? undefined})}
     />

@@ -1,4 +1,3 @@
-import {COUNTRIES} from '#contract/catalogue/ids';
 import type {TextKey} from '#contract/common/wording';
 import {CHOICES, type ChoiceField} from '#contract/discovery/choices';
 import {activeFilters, type FilterName} from '#contract/discovery/filters';
@@ -18,7 +17,6 @@ interface FilterWording {
   titleOf: (name: FilterName) => string;
   optionsOf: <Id extends string>(name: ListFilter, ids: readonly Id[]) => Option<Id>[];
   answersTo: (field: ChoiceField) => Option<string>[];
-  countries: Option<string>[];
   /** A filter with what it is set to, short enough for a chip. */
   summaryOf: (name: FilterName, criteria: Criteria) => string;
   summariesOf: (criteria: Criteria) => string[];
@@ -43,15 +41,10 @@ export function useFilterWording(): FilterWording {
   const optionsOf: FilterWording['optionsOf'] = (name, ids) =>
     ids.map(value => ({value, label: say(labelOf(name, value))}));
 
-  const countries = optionsOf<string>('settleIn', COUNTRIES);
-
   function summaryOf(name: FilterName, {filters, city, origin}: Criteria): string {
     if (name === 'hasPhotos' || name === 'verified') return t(name);
     if (name === 'activity') return t('activeWithin', {count: filters.activeWithinDays});
-    if (name === 'country') {
-      const {country = ''} = filters;
-      return countries.find(({value}) => value === country)?.label ?? country;
-    }
+    if (name === 'country') return say(labelOf('settleIn', filters.country ?? ''));
     if (name === 'age') {
       return t(filters.ageMax ? 'ages' : 'agesFrom', {
         from: filters.ageMin ?? AGE.min,
@@ -71,7 +64,6 @@ export function useFilterWording(): FilterWording {
 
   return {
     titleOf,
-    countries,
     optionsOf,
     summaryOf,
     summariesOf: criteria => activeFilters(criteria.filters).map(name => summaryOf(name, criteria)),
