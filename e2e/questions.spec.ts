@@ -36,7 +36,7 @@ test('two members compare their answers, then answer a question for two', async 
   await his.getByRole('textbox', {name: 'Your answer'}).fill('My niece');
   await press('Send my answer', his);
   for (const page of [his, hers]) {
-    await expect(page.getByText('You have both answered.')).toBeVisible();
+    await expect(page.getByText('You have both answered.', {exact: true})).toBeVisible();
     await expect(page.getByTestId('message')).toHaveText(['Penguins', 'My niece']);
   }
 });
