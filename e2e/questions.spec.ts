@@ -29,7 +29,8 @@ test('two members compare their answers, then answer a question for two', async 
   await press('Send my answer');
   await expect(hers.getByText('Your answer stays hidden')).toBeVisible();
 
-  const his = await openAs(jan, {path: `/messages/${ola.id}`});
+  const his = await openAs(jan, {path: '/messages'});
+  await his.getByText('A question for two: What always makes you laugh?', {exact: true}).click();
   await expect(his.getByText('An answer is waiting')).toBeVisible();
   await expect(his.getByText('Penguins')).toHaveCount(0);
   await his.getByRole('button', {name: 'Answer', exact: true}).click();

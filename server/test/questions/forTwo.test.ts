@@ -126,3 +126,18 @@ test('whatever refuses a message refuses an answer, which then unseals nothing',
   await jan.call(deleteMe);
   expect(await placesHolding(world.db, ['Penguins'])).toEqual([]);
 });
+
+test('an abusive answer in a request is asked about, and its offer is folded', async () => {
+  const {ola, jan} = await olaAndJan();
+  const body = {
+    recipientId: ola.id,
+    clientId: randomUUID(),
+    questionId: 'laughter',
+    text: 'You stupid bitch',
+  } as const;
+  await expect(
+    jan.call(answerForTwo, {body: {...body, askIfOffensive: true}}),
+  ).rejects.toMatchObject({code: 'may_offend'});
+  const {conversationId} = await jan.call(answerForTwo, {body});
+  expect(await historyOf(ola, conversationId)).toMatchObject([{folded: true}]);
+});

@@ -23,14 +23,19 @@ interface RequestCardProps {
 
 export function RequestCard({request, onAnswered}: RequestCardProps): ReactNode {
   const t = useTexts('chat');
+  const forTwo = useTexts('questionsForTwo');
   const {open} = useNavigate();
   const {id, partner, sender, unread, lastMessage} = request;
   const {content, folded} = lastMessage;
   const name = useMemberName()(partner);
   const ink = partner.displayName ? 'text' : 'muted';
   const summary = {date: 'dateProposal', closed: 'closedShort', reopened: 'reopenedShort'} as const;
-  const preview = lastMessage.kind === 'text' ? lastMessage.text : t(summary[lastMessage.kind]);
-  const hidesPreview = folded && content.kind === 'text';
+  const plain = lastMessage.kind === 'text' ? lastMessage.text : t(summary[lastMessage.kind]);
+  const preview =
+    content.kind === 'question'
+      ? forTwo('preview', {question: forTwo(`question.${content.questionId}`)})
+      : plain;
+  const hidesPreview = folded && lastMessage.kind === 'text';
 
   return (
     <Card testID="request">

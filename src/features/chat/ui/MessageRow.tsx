@@ -80,7 +80,7 @@ function NewHeading() {
 function AnswerTo({questionId, isOwn}: {questionId: OpenQuestion; isOwn: boolean}) {
   const t = useTexts('questionsForTwo');
   return (
-    <Text variant="caption" color="muted" style={[styles.asked, isOwn && styles.own]}>
+    <Text variant="tiny" color="muted" style={[styles.asked, isOwn && styles.own]}>
       {t(`question.${questionId}`)}
     </Text>
   );
@@ -103,6 +103,14 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   const isOwn = senderId !== partner.userId;
   const insert = [styles.insert, isOwn && styles.own];
 
+  const foldedAway = (line: ReactNode) => (
+    <View style={insert}>
+      <Folded key={message.id} senderId={senderId} conversationId={message.conversationId}>
+        {line}
+      </Folded>
+    </View>
+  );
+
   function body(): ReactElement {
     switch (content.kind) {
       case 'text':
@@ -111,17 +119,12 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
         const bubble = (
           <Bubble text={content.text} author={author} isOwn={isOwn} hasTail={endsRun} />
         );
-        if (!message.folded) return bubble;
-        return (
-          <View style={insert}>
-            <Folded key={message.id} senderId={senderId} conversationId={message.conversationId}>
-              {bubble}
-            </Folded>
-          </View>
-        );
+        return message.folded ? foldedAway(bubble) : bubble;
       }
-      case 'question':
-        return <View style={insert}>{inserts.question(content.questionId)}</View>;
+      case 'question': {
+        const card = inserts.question(content.questionId);
+        return message.folded ? foldedAway(card) : <View style={insert}>{card}</View>;
+      }
       case 'date':
         return <View style={insert}>{inserts.date(content.dateId)}</View>;
       default:
@@ -150,7 +153,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
 const styles = StyleSheet.create({
   day: {paddingTop: space.sm, paddingBottom: space.md},
   insert: {width: '88%', marginBottom: space.xs},
-  asked: {maxWidth: '84%', paddingBottom: space.xs},
+  asked: {maxWidth: '84%', paddingVertical: space.xs},
   stamp: {paddingBottom: space.md},
   own: {alignSelf: 'flex-end'},
   event: {paddingTop: space.md, paddingBottom: space.lg},
