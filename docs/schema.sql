@@ -12,18 +12,19 @@ CREATE TABLE acquaintances (
 );
 CREATE INDEX acquaintances_owner_id_idx ON acquaintances USING btree (owner_id);
 CREATE INDEX acquaintances_written_to ON acquaintances USING btree (owner_id, target_id) WHERE via = 'wrote'::text;
-CREATE TRIGGER log_answer_delete AFTER DELETE ON acquaintances FOR EACH ROW WHEN (old.via = 'wrote'::text) EXECUTE FUNCTION log_answer_change();
-CREATE TRIGGER log_answer_insert AFTER INSERT ON acquaintances FOR EACH ROW WHEN (new.via = 'wrote'::text) EXECUTE FUNCTION log_answer_change();
+CREATE TRIGGER note_answer_delete AFTER DELETE ON acquaintances FOR EACH ROW WHEN (old.via = 'wrote'::text) EXECUTE FUNCTION note_answer();
+CREATE TRIGGER note_answer_insert AFTER INSERT ON acquaintances FOR EACH ROW WHEN (new.via = 'wrote'::text) EXECUTE FUNCTION note_answer();
 CREATE TRIGGER present_owner_id AFTER INSERT OR UPDATE OF owner_id ON acquaintances FOR EACH ROW WHEN (has_left(new.owner_id)) EXECUTE FUNCTION refuse_late_write();
 CREATE TRIGGER present_target_id AFTER INSERT OR UPDATE OF target_id ON acquaintances FOR EACH ROW WHEN (has_left(new.target_id)) EXECUTE FUNCTION refuse_late_write();
 
-CREATE TABLE answer_changes (
+CREATE TABLE answered_profiles (
   owner_id uuid NOT NULL,
-  target_id uuid NOT NULL,
-  transaction_id xid8 NOT NULL DEFAULT pg_current_xact_id(),
-  marked boolean NOT NULL DEFAULT false
+  part smallint NOT NULL,
+  numbers integer[] NOT NULL,
+  PRIMARY KEY (owner_id, part),
+  FOREIGN KEY (owner_id) REFERENCES users(id) ON DELETE CASCADE
 );
-CREATE INDEX answer_changes_owner_id_transaction_id_idx ON answer_changes USING btree (owner_id, transaction_id);
+CREATE TRIGGER present_owner_id AFTER INSERT OR UPDATE OF owner_id ON answered_profiles FOR EACH ROW WHEN (has_left(new.owner_id)) EXECUTE FUNCTION refuse_late_write();
 
 CREATE TABLE answers_for_two (
   owner_id uuid NOT NULL,
@@ -148,7 +149,7 @@ CREATE INDEX choices_owner_id_chosen_at_target_id_idx ON choices USING btree (ow
 CREATE INDEX choices_target_id_idx ON choices USING btree (target_id);
 CREATE INDEX choices_unseen ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL AND NOT celebrated;
 CREATE INDEX choices_waiting ON choices USING btree (target_id, chosen_at, owner_id) WHERE waiting;
-CREATE TRIGGER log_answer AFTER INSERT OR DELETE ON choices FOR EACH ROW EXECUTE FUNCTION log_answer_change();
+CREATE TRIGGER note_answer AFTER INSERT OR DELETE ON choices FOR EACH ROW EXECUTE FUNCTION note_answer();
 CREATE TRIGGER present_owner_id AFTER INSERT OR UPDATE OF owner_id ON choices FOR EACH ROW WHEN (has_left(new.owner_id)) EXECUTE FUNCTION refuse_late_write();
 CREATE TRIGGER present_target_id AFTER INSERT OR UPDATE OF target_id ON choices FOR EACH ROW WHEN (has_left(new.target_id)) EXECUTE FUNCTION refuse_late_write();
 
@@ -589,6 +590,7 @@ CREATE TABLE profiles (
   verified_at timestamp with time zone,
   boosted_until timestamp with time zone,
   own_country_only boolean NOT NULL DEFAULT false,
+  number integer NOT NULL GENERATED ALWAYS AS IDENTITY,
   UNIQUE (approved_revision_id),
   UNIQUE (latest_revision_id),
   PRIMARY KEY (user_id),
@@ -938,16 +940,6 @@ AS $function$
       return not found;
     end $function$;
 
-CREATE OR REPLACE FUNCTION public.log_answer_change()
- RETURNS trigger
- LANGUAGE plpgsql
-AS $function$
-    begin
-      insert into answer_changes (owner_id, target_id)
-        values (coalesce(new.owner_id, old.owner_id), coalesce(new.target_id, old.target_id));
-      return null;
-    end $function$;
-
 CREATE OR REPLACE FUNCTION public.log_ranking_change()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -972,6 +964,30 @@ CREATE OR REPLACE FUNCTION public.name_key(name text)
  LANGUAGE sql
  IMMUTABLE PARALLEL SAFE
 RETURN lower(translate(regexp_replace(NORMALIZE(name, NFD), '[\u0300-\u036f]'::text, ''::text, 'g'::text), 'Łł'::text, 'll'::text));
+
+CREATE OR REPLACE FUNCTION public.note_answer()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+    declare
+      owner uuid := coalesce(new.owner_id, old.owner_id);
+      target uuid := coalesce(new.target_id, old.target_id);
+      profile integer := (select number from profiles join users on id = user_id
+        where user_id = target and exists (select from users where id = owner));
+    begin
+      if profile is null then return null; end if;
+      if exists (select from choices where owner_id = owner and target_id = target) or exists (
+        select from acquaintances where owner_id = owner and target_id = target and via = 'wrote')
+      then
+        insert into answered_profiles as known values (owner, profile % 64, array[profile])
+          on conflict (owner_id, part)
+          do update set numbers = array_remove(known.numbers, profile) || profile;
+      else
+        update answered_profiles set numbers = array_remove(numbers, profile)
+          where owner_id = owner and part = profile % 64;
+      end if;
+      return null;
+    end $function$;
 
 CREATE OR REPLACE FUNCTION public.note_match_talking()
  RETURNS trigger

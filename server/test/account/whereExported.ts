@@ -4,7 +4,7 @@
  */
 export const WHERE_EXPORTED: Record<string, string> = {
   acquaintances: 'leftOut.technical',
-  answer_changes: 'leftOut.technical',
+  answered_profiles: 'leftOut.technical',
   answers_for_two: 'sealedAnswers[0].partnerName',
   appeals: 'notices[0].appeal',
   audit_log: 'moderationDecisions[0]',

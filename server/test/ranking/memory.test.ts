@@ -15,7 +15,6 @@ import {
 } from '../../src/features/ranking/index.ts';
 import {ageAt, birthSpan} from '../../src/features/ranking/memory/ages.ts';
 import {Batch} from '../../src/features/ranking/memory/batch.ts';
-import {MemberSet} from '../../src/features/ranking/memory/memberSet.ts';
 import {kmBetween, townNumber} from '../../src/features/ranking/memory/places.ts';
 import {scoreColumnsOf, scoreAt} from '../../src/features/ranking/memory/scorer.ts';
 import {ColumnTable} from '../../src/features/ranking/memory/columnTable.ts';
@@ -37,6 +36,7 @@ const plain = {
   openToFriendship: true,
   incognito: false,
   joinedAt: 0,
+  number: 0,
   boostedUntil: null,
 };
 
@@ -250,10 +250,10 @@ test('the members counted as refused are those that saving the deal-breakers wou
 });
 
 test('answered members stay out while they move, and whoever takes their slots is shown', async () => {
-  const [owner, ...members] = await someMembers(200, 3);
+  const [owner, ...members] = (await someMembers(200, 3)).map((one, number) => ({...one, number}));
   const index = indexOf(members.slice(0, 150));
   const left = members.filter((_, place) => place % 2 === 0);
-  const answered = left.reduce((set, {userId}) => set.with(userId), MemberSet.ofSorted(''));
+  const answered = [left.map(member => member.number)];
   const viewer = {...asViewer(owner), answered};
   const window = {order: 'best', boostsAt: null, after: null, limit: 200} as const;
   const shown = () => rank(index, viewer, friendCriteria(viewer, today), window);

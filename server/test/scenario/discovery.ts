@@ -54,8 +54,5 @@ export const scenario: Scenario = {
 
   keeps: {
     'ranking_changes.member_id': 'Tells every server to forget the member, for 20 minutes.',
-    'answer_changes.owner_id':
-      'Tells every server that a like, pass or message is gone, for 20 minutes.',
-    'answer_changes.target_id': 'The other end of the same entry.',
   },
 };

@@ -15,11 +15,11 @@ export interface Bookmark {
 
 const trims = sql`coalesce((select trims from ranking_trims), 0)`;
 const databaseStart = sql`pg_postmaster_start_time()::text`;
-export const bookmarkColumns = sql`
+const bookmarkColumns = sql`
   pg_current_snapshot()::text as snapshot, ${trims} as trims, ${databaseStart} as database_start`;
 
 // The upper bound leaves out rows restored from another cluster, whose ids mean nothing here.
-export function isLoggedSince({snapshot}: Bookmark): RawBuilder<boolean> {
+function isLoggedSince({snapshot}: Bookmark): RawBuilder<boolean> {
   return sql`transaction_id >= pg_snapshot_xmin(${snapshot})
     and transaction_id < pg_snapshot_xmax(pg_current_snapshot())
     and not pg_visible_in_snapshot(transaction_id, ${snapshot})`;
@@ -30,8 +30,8 @@ function changesSince(bookmark: Bookmark) {
     select member_id from ranking_changes where ${isLoggedSince(bookmark)} order by transaction_id`;
 }
 
-/** Whether the logs still hold all that happened between two bookmarks. */
-export function isUnbroken(from: Bookmark, to: Bookmark): boolean {
+/** Whether the log still holds all that happened between two bookmarks. */
+function isUnbroken(from: Bookmark, to: Bookmark): boolean {
   return to.trims <= from.trims + 1 && to.databaseStart === from.databaseStart;
 }
 
@@ -75,9 +75,7 @@ export const trimChangeLog: Job = {
     db.transaction().execute(async tx => {
       await sql`insert into ranking_trims (trims) values (1)
         on conflict (only_row) do update set trims = ranking_trims.trims + 1`.execute(tx);
-      for (const log of ['ranking_changes', 'answer_changes']) {
-        await sql`delete from ${sql.table(log)} where marked`.execute(tx);
-        await sql`update ${sql.table(log)} set marked = true`.execute(tx);
-      }
+      await sql`delete from ranking_changes where marked`.execute(tx);
+      await sql`update ranking_changes set marked = true`.execute(tx);
     }),
 };

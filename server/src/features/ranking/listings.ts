@@ -27,6 +27,7 @@ const matchable = {
 const listing: RawBuilder<Listing> = jsonBuildObject({
   ...matchable,
   ...columnRefs(eb, ['incognito', 'hiddenFromSearch', 'openToFriendship', 'hideLastActive']),
+  number: sql<number>`profiles.number`,
   activeOn: lastActiveOn,
   verified: sql<boolean>`verified_at is not null`,
   hasPhotos: hasShownPhoto,
@@ -68,7 +69,7 @@ export function withIds(userIds: readonly string[]): RawBuilder<boolean> {
   return sql`profiles.user_id = ${anyId(userIds)}`;
 }
 
-export function packed(ids: RawBuilder<unknown>): RawBuilder<PackedIds> {
+function packed(ids: RawBuilder<unknown>): RawBuilder<PackedIds> {
   return sql`(select coalesce(encode(string_agg(uuid_send(id), ''), 'base64'), '') from (${ids}) ids (id))`;
 }
 

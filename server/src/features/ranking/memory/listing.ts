@@ -23,6 +23,8 @@ export interface Matchable extends ChoiceAnswers, Home {
 
 /** A member whom others can find, by their approved revision. Times are Unix seconds. */
 export interface Listing extends Matchable {
+  /** Profiles are numbered as they are made, and no number is used twice. */
+  number: number;
   hasPhotos: boolean;
   verified: boolean;
   hiddenFromSearch: boolean;

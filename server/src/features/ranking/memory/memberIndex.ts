@@ -2,7 +2,6 @@ import {WORDS_PER_COLUMN} from './columns.ts';
 import {groupOf} from './groups.ts';
 import {idWords, type IdWords} from './ids.ts';
 import type {Listing} from './listing.ts';
-import {Moves} from './moves.ts';
 import {ROWS_PER_TABLE, ColumnTable} from './columnTable.ts';
 import {TRAIT_COUNT, traitOf, type Trait} from './traits.ts';
 
@@ -16,6 +15,8 @@ export interface Segment {
   groups: number[];
   /** For each row, the next slot whose id begins alike. */
   links: Int32Array;
+  /** For each row, its profile's number. */
+  numbers: Int32Array;
 }
 
 /** The words of one gender in one group. Their empty slots are filled before more are taken. */
@@ -40,19 +41,19 @@ function keyOf(gender: Trait, group: number): number {
 /** Every listed member. A slot numbers the rows of all segments in turn. */
 export class MemberIndex {
   readonly segments: Segment[] = [];
-  readonly moves = new Moves();
   readonly #spaces = new Map<number, GroupSpace>();
   /** The first slot for each beginning of an id. A Map of ids would take ten times the memory. */
   readonly #firstSlots = new Int32Array(2 ** ID_START_BITS).fill(NONE);
+  #slotByNumber = new Int32Array(0);
 
   /** The member must not be in the index. */
   add(member: Listing): void {
     const slot = this.#takeSlot(traitOf('gender', member.gender), groupOf(member));
     const {segment, row} = this.locate(slot);
     segment.table.put(row, member);
-    const id = segment.table.id(row);
-    this.moves.note(id);
-    const start = startOf(id);
+    this.#noteNumber(member.number, slot);
+    segment.numbers[row] = member.number;
+    const start = startOf(segment.table.id(row));
     segment.links[row] = this.#firstSlots[start]!;
     this.#firstSlots[start] = slot;
   }
@@ -71,7 +72,7 @@ export class MemberIndex {
     }
     links[link] = segment.links[row]!;
     segment.table.clear(row);
-    this.moves.note(id);
+    this.#slotByNumber[segment.numbers[row]!] = NONE;
     this.#spaces.get(keyOf(segment.gender, segment.groups[row >> 5]!))!.vacancies.push(slot);
   }
 
@@ -86,6 +87,18 @@ export class MemberIndex {
     return slot;
   }
 
+  /** A bit for each slot, set for the profiles with these numbers. */
+  slotBitsOf(lists: readonly (readonly number[])[]): Int32Array {
+    const bits = new Int32Array(this.segments.length * WORDS_PER_COLUMN);
+    for (const numbers of lists) {
+      for (const number of numbers) {
+        const slot = this.#slotByNumber[number] ?? NONE;
+        if (slot !== NONE) bits[slot >> 5]! |= 1 << slot;
+      }
+    }
+    return bits;
+  }
+
   /** The Unix second of a member's first approval; null if they are not here. */
   joinedAt(userId: string): number | null {
     const slot = this.slotOf(idWords(userId));
@@ -96,6 +109,15 @@ export class MemberIndex {
 
   locate(slot: number): {segment: Segment; row: number} {
     return {segment: this.segments[Math.floor(slot / ROWS_PER_TABLE)]!, row: slot % ROWS_PER_TABLE};
+  }
+
+  #noteNumber(number: number, slot: number): void {
+    const known = this.#slotByNumber;
+    if (number >= known.length) {
+      this.#slotByNumber = new Int32Array(Math.ceil((number + 1) * 1.25)).fill(NONE);
+      this.#slotByNumber.set(known);
+    }
+    this.#slotByNumber[number] = slot;
   }
 
   #takeSlot(gender: Trait, group: number): number {
@@ -120,8 +142,8 @@ export class MemberIndex {
     );
     if (open) return open;
     const firstSlot = segments.length * ROWS_PER_TABLE;
-    const links = new Int32Array(ROWS_PER_TABLE);
-    segments.push({table: new ColumnTable(), gender, firstSlot, groups: [], links});
+    const [links, numbers] = [new Int32Array(ROWS_PER_TABLE), new Int32Array(ROWS_PER_TABLE)];
+    segments.push({table: new ColumnTable(), gender, firstSlot, groups: [], links, numbers});
     return segments.at(-1)!;
   }
 }

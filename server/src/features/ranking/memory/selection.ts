@@ -31,7 +31,7 @@ export class Selection {
     this.#criteria = criteria;
     this.#filter = new ColumnFilter(criteria);
     this.#reach = reachOf(criteria.area, criteria.country);
-    this.#answered = viewer.answered?.bitsIn(index) ?? null;
+    this.#answered = viewer.answered?.length ? index.slotBitsOf(viewer.answered) : null;
     for (const id of [idWords(viewer.userId), ...unpackIds(viewer.blocked)]) {
       const slot = index.slotOf(id);
       if (slot >= 0) this.hidden.add(slot);
