@@ -150,6 +150,8 @@ test('life plans are invited and reviewed, and then explain the match', async ({
   const jan = await world.approvedMember('Jan', {childrenWanted: 'no', marriageTiming: 'no_hurry'});
   const [hers, his] = await Promise.all([openAs(ola), openAs(jan, {path: `/members/${ola.id}`})]);
 
+  // Deal-breakers are offered first.
+  await button(hers, 'Not now').click();
   await button(hers, 'Add life plans').click();
   await hers.getByRole('combobox', {name: 'Hoping to marry'}).selectOption('Within two years');
   await button(hers, 'Choose a sentence').click();
