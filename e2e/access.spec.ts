@@ -4,6 +4,8 @@ import {gatherCrowd} from '../bench/app/crowd.ts';
 import {button} from './support/screens.ts';
 import {expect, expectAccessible, test} from './support/test.ts';
 
+const MOST_STOPS_BETWEEN_CARDS = 8;
+
 /** The names of what the Tab key reaches next. */
 async function tabThrough(page: Page, stops: number) {
   const names = [];
@@ -44,7 +46,7 @@ test('the focus follows the reading order, into a page or a sheet and back; noth
   await button(page, 'Save').focus();
   await page.keyboard.press('Tab');
   await expect(page.getByRole('dialog').locator(':focus'), 'kept in the sheet').toHaveCount(1);
-  await page.getByRole('switch').press('Space');
+  await page.getByRole('switch', {name: 'Only people near me'}).press('Space');
   expect(await tabThrough(page, 1)).toEqual(['Decrease: Distance']);
   await expectAccessible(page);
   await page.keyboard.press('Escape');
@@ -57,10 +59,17 @@ test('the Tab key passes every card of a long list in turn, and messages are rea
   openAs,
 }) => {
   const {ola, jan} = await gatherCrowd(world, {cards: 15, messages: 60});
-  // An invitation with buttons of its own follows the first card.
-  const names = (await ola.call(discover)).items.slice(1).map(card => card.displayName);
+  const names = (await ola.call(discover)).items.map(card => card.displayName);
   const page = await openAs(ola);
-  const card = (name: string) => page.getByTestId('member-card').filter({hasText: `${name},`});
+  const cards = page.getByTestId('member-card');
+  const card = (name: string) => cards.filter({hasText: `${name},`});
+  // Each card's own buttons, and an invitation after the first row, lie between two cards.
+  async function toNextCard(key: string) {
+    for (let stop = 0; stop < MOST_STOPS_BETWEEN_CARDS; stop++) {
+      await page.keyboard.press(key);
+      if (await cards.and(page.locator(':focus')).count()) return;
+    }
+  }
 
   await card(names[0]!).focus();
   for (const [key, ahead] of [
@@ -69,7 +78,7 @@ test('the Tab key passes every card of a long list in turn, and messages are rea
   ] as const) {
     for (const name of ahead) {
       await card(name).waitFor();
-      await page.keyboard.press(key);
+      await toNextCard(key);
       await expect(card(name)).toBeFocused();
     }
   }

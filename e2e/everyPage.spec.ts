@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {commonErrors} from '#contract/common/errors';
 import {say} from '../server/src/services/say.ts';
-import {expectAccessibleInBothSchemes} from './support/checks.ts';
+import {expectAccessibleInBothSchemes, expectSoundWhenWide} from './support/checks.ts';
 import {gatherLongest} from './support/longest.ts';
 import {listedPages, navigate} from './support/pages.ts';
 import {button} from './support/screens.ts';
@@ -103,7 +103,7 @@ test('no page is left out', () => {
   );
 });
 
-test('every page is accessible, light and dark, and holds the longest content in large Polish', async ({
+test('every page is accessible, light and dark, and holds the longest content in large Polish at every width', async ({
   world,
   visit,
 }) => {
@@ -120,6 +120,7 @@ test('every page is accessible, light and dark, and holds the longest content in
 
         await expectAccessibleInBothSchemes(page);
         await expectNothingClipped(page);
+        await expectSoundWhenWide(page);
       });
     }
   }

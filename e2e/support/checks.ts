@@ -1,5 +1,6 @@
 import {AxeBuilder} from '@axe-core/playwright';
-import {expect, type Page} from '@playwright/test';
+import {expect, type Page, type ViewportSize} from '@playwright/test';
+import {LAPTOP, TABLET} from './browser.ts';
 
 const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
 
@@ -13,17 +14,21 @@ export async function expectAccessible(page: Page, onlyRules?: string[]): Promis
   const found = violations.flatMap(({id, nodes}) =>
     nodes.map(({html}) => `${id}: ${html.slice(0, 200)}`),
   );
-  expect.soft(found, `axe on ${page.url()}`).toEqual([]);
+  expect.soft(found, `axe on ${page.url()} at ${page.viewportSize()!.width}`).toEqual([]);
+}
+
+async function switchScheme(page: Page, colorScheme: 'dark' | 'light') {
+  const ink = () =>
+    page.getByRole('heading', {level: 1}).evaluate(title => getComputedStyle(title).color);
+  const before = await ink();
+  await page.emulateMedia({colorScheme});
+  await expect.poll(ink, {intervals: [20]}).not.toBe(before);
 }
 
 /** The schemes differ only in their colours, so the dark one gets only axe's rules about colour. */
 export async function expectAccessibleInBothSchemes(page: Page): Promise<void> {
-  const ink = () =>
-    page.getByRole('heading', {level: 1}).evaluate(title => getComputedStyle(title).color);
   for (const colorScheme of ['dark', 'light'] as const) {
-    const before = await ink();
-    await page.emulateMedia({colorScheme});
-    await expect.poll(ink, {intervals: [20]}).not.toBe(before);
+    await switchScheme(page, colorScheme);
     await expectAccessible(page, colorScheme === 'dark' ? COLOUR_RULES : undefined);
   }
 }
@@ -72,24 +77,53 @@ function crampedAreas(): string[] {
     .map(box => `${box.clientHeight} points to scroll in`);
 }
 
-/** Narrows the window to 320 points and doubles the text, checks, and restores both. */
-export async function expectNothingClipped(page: Page): Promise<void> {
-  const viewport = page.viewportSize()!;
-  const setTextSize = (size: string) =>
-    page.evaluate(async fontSize => {
-      document.documentElement.style.fontSize = fontSize;
-      await new Promise(requestAnimationFrame);
-    }, size);
-  await page.setViewportSize({width: 320, height: 568});
-  await setTextSize('200%');
+async function setTextSize(page: Page, size: string) {
+  await page.evaluate(async fontSize => {
+    document.documentElement.style.fontSize = fontSize;
+    await new Promise(requestAnimationFrame);
+  }, size);
+}
+
+async function expectNothingClippedInLargeText(page: Page) {
+  await setTextSize(page, '200%');
   const faults = async () => [
     ...(await page.evaluate(clippedTexts)),
     ...(await page.evaluate(crampedAreas)),
   ];
-  await expect
-    .configure({soft: true})
-    .poll(faults, {message: `clipped on ${page.url()}`, timeout: 2_000})
-    .toEqual([]);
-  await setTextSize('');
-  await page.setViewportSize(viewport);
+  const message = `clipped on ${page.url()} at ${page.viewportSize()!.width}`;
+  await expect.configure({soft: true}).poll(faults, {message, timeout: 2_000}).toEqual([]);
+  await setTextSize(page, '');
+}
+
+/** Returns once the app has heard of the new size and drawn a frame. */
+export async function resize(page: Page, size: ViewportSize): Promise<void> {
+  await page.setViewportSize(size);
+  await page.evaluate(async ({width}) => {
+    do await new Promise(requestAnimationFrame);
+    while (innerWidth !== width);
+    await new Promise(requestAnimationFrame);
+  }, size);
+}
+
+/** Narrows the window to 320 points and doubles the text, checks, and restores both. */
+export async function expectNothingClipped(page: Page): Promise<void> {
+  const viewport = page.viewportSize()!;
+  await resize(page, {width: 320, height: 568});
+  await expectNothingClippedInLargeText(page);
+  await resize(page, viewport);
+}
+
+/** Both checks at a tablet's and a laptop's width, in one colour scheme each. Ends in the light one. */
+export async function expectSoundWhenWide(page: Page): Promise<void> {
+  const viewport = page.viewportSize()!;
+  for (const [size, colorScheme] of [
+    [TABLET, 'dark'],
+    [LAPTOP, 'light'],
+  ] as const) {
+    await resize(page, size);
+    await switchScheme(page, colorScheme);
+    await expectAccessible(page);
+    await expectNothingClippedInLargeText(page);
+  }
+  await resize(page, viewport);
 }
