@@ -5,6 +5,7 @@ import {COLUMN_WIDTH, makeStyles} from '../components';
 import {OverdueCheckIn} from '../features/dateSafety';
 import {useIsWide} from '../hooks';
 import {tabs} from './catalogue';
+import {useListWidth} from './listBeside';
 import {Tab} from './Tab';
 
 /** For the rail, which stands outside the tabs' navigator. */
@@ -13,6 +14,9 @@ export const pressTab = createRef<(name: string) => void>();
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const wide = useIsWide();
+  const listWidth = useListWidth();
+  // The list's pane must not cover an overdue check-in.
+  const paddingLeft = tabs[state.index]?.staysBeside ? listWidth : 0;
   function press(name: string) {
     const target = state.routes.find(route => route.name === name)?.key;
     navigation.emit({type: 'tabPress', target, canPreventDefault: true});
@@ -20,7 +24,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
   }
   useImperativeHandle(pressTab, () => press);
   return (
-    <View style={[!wide && styles.bar, {paddingBottom: insets.bottom}]}>
+    <View style={[!wide && styles.bar, {paddingLeft, paddingBottom: insets.bottom}]}>
       <OverdueCheckIn />
       {!wide && (
         <View role="tablist" style={styles.tabs}>

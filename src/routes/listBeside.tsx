@@ -24,6 +24,10 @@ import {listBeside, subjectOf, type tabs} from './catalogue';
 const LIST_WIDTH = {phone: 0, tablet: PANE_WIDTH, laptop: 380};
 const NO_PARAMS = {};
 
+export function useListWidth(): number {
+  return LIST_WIDTH[useWindowClass()];
+}
+
 const SharedPlace = createContext<RefObject<string | null> | null>(null);
 
 /** The list is a tab's page on a phone and a pane in a wide window. Both have one place. */
@@ -34,7 +38,7 @@ export function ListPlace({children}: {children: ReactNode}): ReactNode {
 /** Lies over the screens, so that its coming and going resizes none of the covered ones. */
 export function ListPane({list, alone}: {list: (typeof tabs)[number]; alone: boolean}): ReactNode {
   const styles = useStyles();
-  const width = LIST_WIDTH[useWindowClass()];
+  const width = useListWidth();
   return (
     <View id={LIST_PANE_ID} style={[styles.pane, {width}]}>
       <ListPaneContext value={alone ? 'alone' : 'besideScreen'}>
@@ -49,7 +53,7 @@ export function ListPane({list, alone}: {list: (typeof tabs)[number]; alone: boo
 /** Leaves the pane its room. */
 export function BesideList({children}: {children: ReactNode}): ReactNode {
   const styles = useStyles();
-  const width = LIST_WIDTH[useWindowClass()];
+  const width = useListWidth();
   return (
     <View style={[styles.fill, {paddingLeft: width}]}>
       <Room less={width}>{children}</Room>

@@ -1,5 +1,5 @@
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useRef, type ReactNode} from 'react';
+import {View, type ViewInstance} from 'react-native';
 import {useIsWide} from '../../hooks';
 import {Row} from '../layout';
 import {Sheet} from '../overlays/Sheet';
@@ -7,6 +7,7 @@ import {ScrollArea} from '../ScrollArea';
 import {Text} from '../Text';
 import {makeStyles, PANE_WIDTH, space, TOUCH_TARGET} from '../theme';
 import {Room} from './room';
+import {SkipLink} from './skipLink';
 
 interface WithSidePanelProps {
   panel: ReactNode;
@@ -16,12 +17,14 @@ interface WithSidePanelProps {
 /** Makes room for a `SidePanel` beside what it controls. For `<Screen wide scroll={false}>`. */
 export function WithSidePanel({panel, children}: WithSidePanelProps): ReactNode {
   const styles = useStyles();
-  const taken = useIsWide() ? PANE_WIDTH : 0;
+  const wide = useIsWide();
+  const results = useRef<ViewInstance>(null);
   return (
     <View style={styles.panes}>
+      {wide && <SkipLink to={results} />}
       {panel}
-      <View style={styles.fill}>
-        <Room less={taken}>{children}</Room>
+      <View ref={results} tabIndex={-1} style={styles.fill}>
+        <Room less={wide ? PANE_WIDTH : 0}>{children}</Room>
       </View>
     </View>
   );
