@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {INTERESTS, PROMPTS, SPOKEN_LANGUAGES} from '#contract/catalogue/ids';
+import {markRead} from '#contract/chat/endpoints';
 import {MESSAGE_LENGTH} from '#contract/chat/rules';
 import {NOTE_LENGTH, PLACE_LENGTH} from '#contract/dates/rules';
 import {saveSearch, SEARCH_NAME_LENGTH} from '#contract/discovery/savedSearches';
@@ -120,7 +121,9 @@ export async function gatherLongest(world: World) {
   await partner.call(answerForTwo, {
     body: {recipientId: member.id, clientId: randomUUID(), questionId: 'makingUp', text: 'Herbata'},
   });
-  await say(partner, member, 'Wyślesz mi kod BLIK?');
+  const {conversationId, seq} = await say(partner, member, 'Wyślesz mi kod BLIK?');
+  // A conversation opens at its first unread message, which is to be the one with a warning.
+  await member.call(markRead, {params: {id: conversationId}, body: {seq: seq - 1}});
 
   const waiting = await itemOf(world, 'profile', await world.member(named('Ewa'), LONGEST));
   return {
