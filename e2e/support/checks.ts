@@ -9,7 +9,11 @@ export async function expectAccessible(page: Page, onlyRules?: string[]): Promis
   await page.waitForFunction(() =>
     document.getAnimations().every(({effect}) => effect?.getTiming().iterations === Infinity),
   );
-  const axe = new AxeBuilder({page}).setLegacyMode().options({resultTypes: ['violations']});
+  // Left alone, every run sends axe's megabyte of source to the page again, twice.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const axe = new AxeBuilder({page, axeSource})
+    .setLegacyMode()
+    .options({resultTypes: ['violations']});
   const {violations} = await (onlyRules ? axe.withRules(onlyRules) : axe).analyze();
   const found = violations.flatMap(({id, nodes}) =>
     nodes.map(({html}) => `${id}: ${html.slice(0, 200)}`),
