@@ -11,6 +11,7 @@ import {
   proposeDate,
 } from '#contract/dates/endpoints';
 import {DATE_TABS, tabOf} from '#contract/dates/machine';
+import {discover} from '#contract/discovery/endpoints';
 import {blockMember, unblockMember} from '#contract/blocks/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
 import {remindOfDates} from '../../src/features/dates/reminders.ts';
@@ -197,6 +198,14 @@ test('whoever accepts a date stays visible to the proposer in incognito', async 
   await world.db.updateTable('profiles').set({incognito: true}).execute();
 
   expect((await jan.call(getDate, date)).partner).toMatchObject({displayName: 'Ola'});
+});
+
+test('accepting a date is not writing, so the proposer stays in Discover', async () => {
+  const {world, ola, jan} = await olaAndJan();
+  await acceptedDate(world, jan, ola);
+
+  const {items} = await ola.call(discover, {query: {}});
+  expect(items).toMatchObject([{userId: jan.id, wroteTo: false}]);
 });
 
 test.each([memberSuspended, profileTakenDown, memberDeleting])(

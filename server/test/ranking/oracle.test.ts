@@ -6,7 +6,7 @@ import {CARDS_PER_PAGE, countSearch} from '#contract/discovery/endpoints';
 import {likeMember, passMember, undoLike, undoPass} from '#contract/likes/endpoints';
 import {updateProfile} from '#contract/profile/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
-import {revealWriter} from '../../src/features/chat/writeMessage.ts';
+import {revealTo} from '../../src/features/chat/writeMessage.ts';
 import {trimChangeLog} from '../../src/features/ranking/changeLog.ts';
 import {later} from '../../src/services/clock.ts';
 import {startWorld, type World} from '../support/world.ts';
@@ -118,7 +118,7 @@ const ANSWERS = {
     await member.call(undoPass, {params: {userId}});
   },
   write: (member: Actor, userId: string, world: World) =>
-    world.db.transaction().execute(tx => revealWriter(tx, member.id, userId)),
+    world.db.transaction().execute(tx => revealTo(tx, member.id, userId, 'wrote')),
 };
 
 const round = fc.record({

@@ -10,4 +10,4 @@ export {loadMessages} from './readMessages.ts';
 export {sendText, sendWords} from './sendText.ts';
 export {tidyConversation} from './tidy.ts';
 export {announceTyping} from './typing.ts';
-export {revealWriter} from './writeMessage.ts';
+export {revealTo} from './writeMessage.ts';

@@ -69,17 +69,17 @@ export async function writeMessage(
     }))
     .where('id', '=', id)
     .execute();
-  if (isMessage) await revealWriter(tx, senderId, recipientId);
+  if (isMessage) await revealTo(tx, senderId, recipientId, 'wrote');
 
   await deps.use(delivery).dispatch(tx, message, recipientId);
   return message;
 }
 
-/** Whoever is written to can see the writer, even in incognito. */
-export async function revealWriter(tx: Tx, ownerId: string, targetId: string): Promise<void> {
+/** Whoever is written to, or has their date accepted, can see that member even in incognito. */
+export async function revealTo(tx: Tx, ownerId: string, targetId: string, via: 'wrote' | 'accepted'): Promise<void> {
   await tx
     .insertInto('acquaintances')
-    .values({ownerId, targetId, via: 'wrote'})
+    .values({ownerId, targetId, via})
     .onConflict(conflict => conflict.doNothing())
     .execute();
 }

@@ -8,7 +8,7 @@ import {anyId} from '../../services/database/anyId.ts';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
-import {appendDateNews, revealWriter} from '../chat/index.ts';
+import {appendDateNews, revealTo} from '../chat/index.ts';
 import {notifyOfDate, tellOfSevering} from './announce.ts';
 import {involves, lockDate, partnerIn, roleIn} from './parties.ts';
 import {reminderTime} from './reminders.ts';
@@ -69,8 +69,7 @@ export function answerDate(
   return deps.db.transaction().execute(async tx => {
     const date = await lockDate(tx, userId, id);
     if (await applyMove(tx, deps, [date], {action, userId, now: deps.clock.now()})) {
-      // Accepting answers the proposer as a message would.
-      if (action === 'accept') await revealWriter(tx, userId, date.proposerId);
+      if (action === 'accept') await revealTo(tx, userId, date.proposerId, 'accepted');
       const isWithdrawal =
         action === 'cancel' && date.status === 'proposed' && date.proposerId === userId;
       const {quiet} = await appendDateNews(tx, deps, {

@@ -72,7 +72,7 @@ declare module '../../services/database/database.ts' {
 
     blocks: {ownerId: string; targetId: string; createdAt: Date};
 
-    /** The owner wrote to, befriended or likes the target, who may therefore see them in incognito. */
-    acquaintances: {ownerId: string; targetId: string; via: 'wrote' | 'friend' | 'liked'};
+    /** What the owner did that lets the target see them in incognito. `accepted` is of a date. */
+    acquaintances: {ownerId: string; targetId: string; via: 'wrote' | 'friend' | 'liked' | 'accepted'};
   }
 }
