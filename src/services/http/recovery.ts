@@ -1,7 +1,7 @@
 import {AppState} from 'react-native';
 import {API_PREFIX} from '#contract/common/endpoint';
 import {onConnectivityChange, watchConnectivity} from '../connectivity';
-import {store} from '../store';
+import {persistor, store} from '../store';
 import {api} from './api';
 import {transmit} from './transport';
 
@@ -20,6 +20,8 @@ export function keepDataFresh(): () => void {
   const stopWatching = watchConnectivity(askHealth);
   const appState = AppState.addEventListener('change', state => {
     store.dispatch(state === 'active' ? onFocus() : onFocusLost());
+    // Saving waits for a timer, which a page that closes or a phone in a pocket never runs.
+    if (state !== 'active') void persistor.flush();
   });
   return () => {
     stopReloading();

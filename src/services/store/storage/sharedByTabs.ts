@@ -3,6 +3,14 @@ import type {ShelfStorage} from './types';
 type Fields = Record<string, unknown>;
 type Stored = Record<string, string | undefined>;
 
+interface ImmediateStorage {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+}
+
+const atOnce = (work: () => void) => new Promise<void>(resolve => resolve(work()));
+
 /** A state's fields and their entries, such as one partner's draft. What lies deeper is one value. */
 const MERGED_DEPTH = 2;
 
@@ -34,43 +42,39 @@ function mergeSlice(base?: string, own?: string, stored?: string): string | unde
   });
 }
 
-/** Each tab has a store of its own, so it writes only what it changed and leaves the rest. */
-export function sharedByTabs(
-  storage: ShelfStorage,
-  exclusively: (work: () => Promise<void>) => Promise<void>,
-): ShelfStorage {
+/**
+ * Keeps shelves in storage that is written at once, since a page that is closed or reloaded
+ * finishes nothing asynchronous. Each tab has a store of its own, so it writes only what it changed.
+ * A shelf that is still in the `earlier` storage moves over when it is read.
+ */
+export function sharedByTabs(local: ImmediateStorage, earlier: ShelfStorage): ShelfStorage {
   const bases = new Map<string, string | null>();
   const parse = (json: string | null | undefined) => JSON.parse(json ?? '{}') as Stored;
-  let last = Promise.resolve();
-
-  function inTurn(work: () => Promise<void>) {
-    const run = () => exclusively(work);
-    return (last = last.then(run, run));
-  }
 
   return {
     async getItem(key) {
-      const value = await storage.getItem(key);
+      const moved = local.getItem(key) === null && (await earlier.getItem(key));
+      if (moved) {
+        local.setItem(key, moved);
+        await earlier.removeItem(key);
+      }
+      const value = local.getItem(key);
       bases.set(key, value);
       return value;
     },
     setItem: (key, value) =>
-      inTurn(async () => {
-        const [base, own, stored] = [
-          parse(bases.get(key)),
-          parse(value),
-          parse(await storage.getItem(key)),
-        ];
+      atOnce(() => {
+        const [base, own, stored] = [parse(bases.get(key)), parse(value), parse(local.getItem(key))];
         const slices = keysOf(own, stored).map(name => [
           name,
           mergeSlice(base[name], own[name], stored[name]),
         ]);
-        await storage.setItem(key, JSON.stringify(Object.fromEntries(slices)));
+        local.setItem(key, JSON.stringify(Object.fromEntries(slices)));
         bases.set(key, value);
       }),
     removeItem: key =>
-      inTurn(async () => {
-        await storage.removeItem(key);
+      atOnce(() => {
+        local.removeItem(key);
         bases.delete(key);
       }),
   };
