@@ -8,7 +8,7 @@ CREATE TABLE acquaintances (
   PRIMARY KEY (target_id, owner_id, via),
   FOREIGN KEY (owner_id) REFERENCES users(id) ON DELETE CASCADE,
   FOREIGN KEY (target_id) REFERENCES users(id) ON DELETE CASCADE,
-  CHECK (via = ANY (ARRAY['wrote'::text, 'friend'::text, 'liked'::text]))
+  CHECK (via = ANY (ARRAY['wrote'::text, 'friend'::text, 'liked'::text, 'accepted'::text]))
 );
 CREATE INDEX acquaintances_owner_id_idx ON acquaintances USING btree (owner_id);
 CREATE INDEX acquaintances_written_to ON acquaintances USING btree (owner_id, target_id) WHERE via = 'wrote'::text;
@@ -142,6 +142,7 @@ CREATE TABLE choices (
   CHECK (kind = 'like'::text OR about_kind IS NULL AND matched_at IS NULL AND NOT held AND NOT waiting),
   CHECK (kind = ANY (ARRAY['like'::text, 'pass'::text]))
 );
+CREATE INDEX choices_fresh ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL AND (NOT talking OR NOT celebrated);
 CREATE INDEX choices_held ON choices USING btree (owner_id) WHERE held;
 CREATE INDEX choices_matched ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL;
 CREATE INDEX choices_new ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL AND NOT talking;

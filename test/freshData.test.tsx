@@ -1,7 +1,7 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 import {requestEmailChange} from '#contract/account/endpoints';
-import {getMe, meChanged} from '#contract/account/me';
+import {getBadges, getMe, meChanged} from '#contract/account/me';
 import {coinErrors} from '#contract/billing/errors';
 import {blockMember, listBlocks} from '#contract/blocks/endpoints';
 import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
@@ -29,6 +29,8 @@ import {sendEvent} from './support/socket';
 
 const press = async (name: string) => userEvent.press(await screen.findByRole('button', {name}));
 
+const NO_BADGES = {friendRequests: 0, unreadNotices: 0, awaitsCheckIn: false};
+
 async function openLongDiscover() {
   const reads = serve(discover, ({query}) => ({
     items: [query?.cursor ? cardOf({displayName: 'Marek', userId: 'marek'}) : cardOf()],
@@ -40,6 +42,21 @@ async function openLongDiscover() {
   reads.length = 0;
   return reads;
 }
+
+test('a socket that opens has only that read again which failed or may have missed an event', async () => {
+  const badges = serve(getBadges, NO_BADGES);
+  const blocks = serve(listBlocks, {items: [], nextCursor: null});
+  const failed = serve(listIntroductions, refuse(commonErrors.internal));
+  await openLongDiscover();
+  const reads = () => [badges.length, blocks.length, failed.length];
+  expect(reads()).toEqual([1, 0, 1]);
+
+  await happen(() => sendEvent(socketReady, {quietMs: HOUR_MS}));
+  await waitFor(() => expect(reads()).toEqual([1, 0, 2]));
+
+  await happen(() => sendEvent(socketReady, {quietMs: 0}));
+  await waitFor(() => expect(reads()).toEqual([2, 1, 3]));
+});
 
 test('a long Discover keeps its pages through a return, an outage and a block on another device', async () => {
   const reads = await openLongDiscover();
@@ -142,12 +159,12 @@ function noticeOf(facts: Partial<Notice>): Notice {
   };
 }
 
-test('the badge counts past one page of notices, and follows another device but not its own echo', async () => {
-  serve(listNotices, {items: [noticeOf({})], nextCursor: 'more', unread: 42});
+test('the badge follows another device but not its own echo', async () => {
+  serve(getBadges, {...NO_BADGES, unreadNotices: 40, friendRequests: 2});
   await renderApp();
   await screen.findByText('42');
 
-  const reads = serve(listNotices, {items: [], nextCursor: null, unread: 0});
+  const reads = serve(getBadges, NO_BADGES);
   const marked = {...ownWrite, changes: markNoticesRead.changes};
   await happen(() => sendEvent(marked, {origin: appInstance()}));
   expect(reads).toEqual([]);

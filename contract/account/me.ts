@@ -26,6 +26,21 @@ export const getMe = endpoint({
   response: meView,
 });
 
+export const getBadges = endpoint({
+  method: 'GET',
+  path: '/me/badges',
+  summary: 'What waits for the member, without the lists themselves',
+  access: 'activeAccount',
+  about: ['friends', 'notices', 'dates', 'people'],
+  response: z.object({
+    /** Counted up to 100. */
+    friendRequests: z.number(),
+    unreadNotices: z.number(),
+    /** Whether `GET /dates?awaiting=check_in` has any. */
+    awaitsCheckIn: z.boolean(),
+  }),
+});
+
 export const setLanguage = endpoint({
   method: 'PUT',
   path: '/me/language',

@@ -13,11 +13,15 @@ const match = memberCard.extend({
   sharedInterests: z.array(z.enum(INTERESTS)),
   /** Writing needs Premium, also in a match. */
   canWrite: z.object({you: z.boolean(), they: z.boolean()}),
+  /** Neither has written yet. */
+  isNew: z.boolean(),
+  /** Not yet celebrated for the caller. */
+  isUnseen: z.boolean(),
 });
 export type Match = z.infer<typeof match>;
 
-/** `new`: neither has written yet. `unseen`: not yet celebrated for the caller. */
-const matchFilter = z.enum(['new', 'unseen']);
+/** `fresh` is whatever is new or unseen. */
+const matchFilter = z.enum(['new', 'unseen', 'fresh']);
 export type MatchFilter = z.infer<typeof matchFilter>;
 
 export const listMatches = endpoint({

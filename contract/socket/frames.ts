@@ -20,8 +20,21 @@ export const clientFrame = z.discriminatedUnion('type', [
 ]);
 export type ClientFrame = z.infer<typeof clientFrame>;
 
+const ready = z.object({
+  /** The member has had no event for at least this long. */
+  quietMs: z.number().optional(),
+});
+export type SocketReady = z.infer<typeof ready>;
+
 /** Events flow from here on. Whatever happened earlier must be read from the API. */
-export const socketReady = serverEvent('socket.ready', z.object({}));
+export const socketReady = serverEvent('socket.ready', ready);
+
+/** Whether an event may have passed unheard since a read began, by the client's own clock. */
+export function mayHaveMissed({quietMs = 0}: SocketReady, readAt: number): boolean {
+  const age = Date.now() - readAt;
+  return age < 0 || age >= quietMs;
+}
+
 export const socketPong = serverEvent('socket.pong', z.object({}));
 
 /** The member made a write, perhaps on another device. The frame's `changes` are the write's. */

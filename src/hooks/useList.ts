@@ -43,7 +43,7 @@ function listRequestOf(endpoint: Endpoint, input: object | undefined): ListReque
 /** Reads an endpoint that answers `{items, nextCursor}`, page after page. */
 export function useList<E extends Endpoint>(
   endpoint: E,
-  ...[input, {keep, holdPrevious, pollMs} = {}]: ReadArgs<E>
+  ...[input, {keep, holdPrevious, pollMs, reuse} = {}]: ReadArgs<E>
 ): List<E> {
   const request = input === null ? null : listRequestOf(endpoint, input);
   const {ranked = false} = endpoint;
@@ -54,6 +54,7 @@ export function useList<E extends Endpoint>(
   const result = usePages(request ?? skipToken, {
     refetchOnFocus: ranked && !keepsPlace,
     refetchOnReconnect: !keepsPlace,
+    refetchOnMountOrArgChange: !reuse,
     pollingInterval: pollMs,
     skipPollingIfUnfocused: true,
   });

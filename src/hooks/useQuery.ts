@@ -13,6 +13,8 @@ export interface ReadOptions {
   keep?: number;
   /** Goes on showing the last answer while the one for a new input loads. */
   holdPrevious?: boolean;
+  /** Mounting asks nothing if the answer is at hand. For what events alone keep true. */
+  reuse?: boolean;
 }
 
 /** A null input holds the request back. */
@@ -32,11 +34,12 @@ export interface Query<Data> {
 /** Reads an endpoint, again on every mount, reconnection and return to the foreground. */
 export function useQuery<E extends Endpoint>(
   endpoint: E,
-  ...[input, {keep, holdPrevious, pollMs} = {}]: ReadArgs<E>
+  ...[input, {keep, holdPrevious, pollMs, reuse} = {}]: ReadArgs<E>
 ): Query<OutputOf<E>> {
   const request = input === null ? null : requestOf(endpoint, input);
   const result = api.useReadQuery(request ?? skipToken, {
     refetchOnFocus: true,
+    refetchOnMountOrArgChange: !reuse,
     pollingInterval: pollMs,
     skipPollingIfUnfocused: true,
   });

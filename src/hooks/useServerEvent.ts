@@ -1,5 +1,5 @@
-import {useEffect, useEffectEvent} from 'react';
-import {socketReady} from '#contract/socket/frames';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {mayHaveMissed, socketReady} from '#contract/socket/frames';
 import type {ServerEvent} from '#contract/common/event';
 import {socket} from '../services/socket';
 
@@ -12,7 +12,10 @@ export function useServerEvent<Data>(
   useEffect(() => socket.on(event, data => onEvent(data)), [event]);
 }
 
-/** Events are not replayed: this calls the handler each time the socket connects. */
+/** Events are not replayed: this calls the handler when one may have passed since the mount. */
 export function useCatchUp(handler: () => void): void {
-  useServerEvent(socketReady, handler);
+  const [mountedAt] = useState(Date.now);
+  useServerEvent(socketReady, ready => {
+    if (mayHaveMissed(ready, mountedAt)) handler();
+  });
 }

@@ -6,7 +6,7 @@ import {
   listSessions,
   requestEmailChange,
 } from '#contract/account/endpoints';
-import {getMe, setLanguage} from '#contract/account/me';
+import {getBadges, getMe, setLanguage} from '#contract/account/me';
 import {
   changeEmail,
   clearRefreshCookie,
@@ -15,6 +15,9 @@ import {
   signOutDevice,
 } from '../features/auth/index.ts';
 import {changeLanguage, deleteAccount, exportAccount, loadMe} from '../features/account/index.ts';
+import {datePage} from '../features/dates/index.ts';
+import {countFriendRequests} from '../features/friends/index.ts';
+import {countUnread} from '../features/moderationNotices/index.ts';
 import type {Feature} from '../services/feature.ts';
 import {handle, type Route} from '../services/http/route.ts';
 import {visitorAddress} from '../services/http/visitorAddress.ts';
@@ -23,6 +26,14 @@ import {onePage} from '../services/paging.ts';
 export function accountRoutes(features: Feature[]): Route[] {
   return [
     handle(getMe, ({deps, caller}) => loadMe(deps, caller.userId)),
+    handle(getBadges, async ({deps, caller: {userId}}) => {
+      const [friendRequests, unreadNotices, awaiting] = await Promise.all([
+        countFriendRequests(deps, userId),
+        countUnread(deps, userId),
+        datePage(deps, userId, {awaiting: 'check_in'}),
+      ]);
+      return {friendRequests, unreadNotices, awaitsCheckIn: awaiting.items.length > 0};
+    }),
     handle(setLanguage, ({deps, caller, body}) =>
       changeLanguage(deps, caller.userId, body.language),
     ),

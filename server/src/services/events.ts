@@ -2,6 +2,7 @@ import {EventEmitter} from 'node:events';
 import {deflateSync, inflateSync} from 'node:zlib';
 import {sql, type Expression} from 'kysely';
 import {jsonBuildObject} from 'kysely/helpers/postgres';
+import {LRUCache} from 'lru-cache';
 import type {EventFrame, ServerEvent} from '#contract/common/event';
 import type {Database, Db} from './database/database.ts';
 
@@ -10,6 +11,9 @@ const EVENT_CHANNEL = 'member_events';
 const PAYLOAD_BYTES = 8000;
 /** So many ids fit in one payload. */
 const RECIPIENTS_PER_PAYLOAD = 150;
+const RECIPIENTS_REMEMBERED = 10_000;
+/** Older answers are read again in any case, since the clock changes them without an event. */
+const MOST_QUIET_MS = 30_000;
 
 /** A query for members' ids. */
 type Audience = Expression<{id: string}>;
@@ -33,6 +37,8 @@ export interface Events {
     data: Data,
   ): Promise<void>;
   subscribe(userId: string, listener: (frame: EventFrame) => void): () => void;
+  /** For how long this server can vouch that the member has had no event. */
+  quietMs(userId: string): number;
   /** Called after the database connection came back; events in between were missed. */
   onGap(listener: () => void): void;
 }
@@ -80,15 +86,29 @@ async function publishToMany<Data>(
 export async function startEvents(database: Database): Promise<Events & {stop(): Promise<void>}> {
   const emitter = new EventEmitter().setMaxListeners(0);
   const gap = Symbol('gap');
+  // Of events before this moment, the server heard nothing or has forgotten whose they were.
+  let knownSince = Infinity;
+  const lastEventAt = new LRUCache<string, number>({
+    max: RECIPIENTS_REMEMBERED,
+    noDisposeOnSet: true,
+    dispose: at => void (knownSince = Math.max(knownSince, at)),
+  });
 
   const stop = await database.listen(
     EVENT_CHANNEL,
     payload => {
       const {to, frame} = JSON.parse(jsonOf(payload)) as {to: string[]; frame: EventFrame};
-      for (const userId of to) emitter.emit(userId, frame);
+      for (const userId of to) {
+        lastEventAt.set(userId, performance.now());
+        emitter.emit(userId, frame);
+      }
     },
-    () => emitter.emit(gap),
+    () => {
+      knownSince = performance.now();
+      emitter.emit(gap);
+    },
   );
+  knownSince = performance.now();
 
   return {
     stop,
@@ -98,6 +118,10 @@ export async function startEvents(database: Database): Promise<Events & {stop():
     subscribe(userId, listener) {
       emitter.on(userId, listener);
       return () => emitter.off(userId, listener);
+    },
+    quietMs(userId) {
+      const since = Math.max(knownSince, lastEventAt.peek(userId) ?? 0);
+      return Math.min(Math.floor(performance.now() - since), MOST_QUIET_MS);
     },
     onGap(listener) {
       emitter.on(gap, listener);

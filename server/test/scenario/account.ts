@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import * as account from '#contract/account/endpoints';
-import {getMe, setLanguage} from '#contract/account/me';
+import {getBadges, getMe, setLanguage} from '#contract/account/me';
 import {mailedCode} from '../support/codes.ts';
 import {sample, type Scenario} from '../support/scenario.ts';
 
@@ -9,6 +9,7 @@ const newAddress = () => `${randomUUID()}@example.test`;
 export const scenario: Scenario = {
   samples: [
     sample(getMe),
+    sample(getBadges),
     sample(setLanguage, () => ({body: {language: 'en' as const}})),
     sample(account.listSessions),
     sample(account.endSession, async ({hero}) => {

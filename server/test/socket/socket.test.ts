@@ -2,7 +2,7 @@ import {expect, test} from 'vitest';
 import {sessionEnded} from '#contract/account/me';
 import {closeConversation} from '#contract/chat/endpoints';
 import {messageAdded, partnerTyping} from '#contract/chat/events';
-import {CLOSE_CODES, MAX_FRAME_BYTES, socketPong} from '#contract/socket/frames';
+import {CLOSE_CODES, MAX_FRAME_BYTES, socketPong, socketReady} from '#contract/socket/frames';
 import {suspendMember} from '#contract/moderation/members';
 import {blockMember} from '#contract/blocks/endpoints';
 import {gateway} from '../../src/features/socket/index.ts';
@@ -39,6 +39,22 @@ test('a bad frame closes the socket with a code that says why', async () => {
   for (let count = 0; count < 20; count++) await openSocket(world, jan);
   expect(await codeAfter([auth(await jan.accessToken())])).toBe(CLOSE_CODES.rate_limited);
   expect(world.logs.join()).not.toContain(await jan.accessToken());
+});
+
+test('a new socket vouches for no time in which its member had an event', async () => {
+  const world = await startWorld();
+  const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+  const witness = await openSocket(world, ola);
+  const before = performance.now();
+  await say(jan, ola, 'Hello');
+  await witness.hears(messageAdded);
+
+  const {data} = await (await openSocket(world, ola)).hears(socketReady);
+
+  expect(socketReady.data.parse(data).quietMs).toBeLessThanOrEqual(performance.now() - before);
+  expect(world.deps.events.quietMs('someone else')).toBeGreaterThan(
+    world.deps.events.quietMs(ola.id),
+  );
 });
 
 test('a socket ends with silence, its token, its session or a suspension', async () => {

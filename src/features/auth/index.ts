@@ -2,4 +2,5 @@ export {AccountGate, useMe, useMeIfActive, useProfile, type Account} from './acc
 export {AddressProof, type MailedLink} from './AddressProof';
 export {SignIn} from './SignIn';
 export {openSession, useSignOut} from './signInOut';
+export {useBadges} from './useBadges';
 export {Welcome, WelcomeAddition} from './Welcome';

@@ -1,16 +1,14 @@
 import {useEffect} from 'react';
 import {useNow} from '../../hooks';
 import {refresh} from '../../services/http';
-import {useDates} from './dateCache';
+import {useDates, useDatesAhead} from './dateCache';
 import {progressOf} from './progress';
 
 /** Keeps dates current, and those still ahead on the device even if their tab was never opened. */
 export function DateUpdates(): null {
   // The server sends no event when only the clock moves a date to another tab.
   const now = useNow();
-  const overtaken = [useDates('upcoming'), useDates('pending')].some(({items}) =>
-    items?.some(date => progressOf(date, now).status !== date.status),
-  );
+  const overtaken = useDatesAhead().some(date => progressOf(date, now).status !== date.status);
   useEffect(() => {
     if (overtaken) refresh('dates');
   }, [overtaken, now]);

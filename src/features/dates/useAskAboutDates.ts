@@ -2,7 +2,7 @@ import {cancelDate, declineDate} from '#contract/dates/endpoints';
 import {useConfirm} from '../../components';
 import {useFormats, useNow, useTexts} from '../../hooks';
 import {call} from '../../services/http';
-import {useDates} from './dateCache';
+import {useDatesAhead} from './dateCache';
 import {progressOf} from './progress';
 import {useSettle} from './useSettle';
 
@@ -17,8 +17,7 @@ export function useAskAboutDates(conversationId: string | undefined): () => Prom
   const confirm = useConfirm();
   const settle = useSettle();
   const now = useNow();
-  const ahead = [useDates('upcoming'), useDates('pending')]
-    .flatMap(({items}) => items ?? [])
+  const ahead = useDatesAhead()
     .filter(date => date.conversationId === conversationId && progressOf(date, now).can('cancel'));
 
   return async () => {

@@ -5,14 +5,15 @@ import {FRIEND_LISTS, type FriendList, type FriendView} from '#contract/friends/
 import {EmptyState, ListRow, PagedList, RowGroup, Screen, SegmentedTabs} from '../../components';
 import {useNavigate, useOpeningTab, useTexts} from '../../hooks';
 import {FriendRow} from './FriendRow';
-import {useFriendRequestCount, useFriends} from './live';
+import {useFriends} from './live';
 
 export function Friends(): ReactNode {
   const t = useTexts('friends');
   const {open} = useNavigate();
-  const requests = useFriendRequestCount();
+  const received = useFriends('received');
+  const requests = received.items?.length ?? 0;
   const [list, setList] = useOpeningTab<FriendList>(requests > 0 ? 'received' : 'friends', {
-    isLoading: useFriends('received').isFetching,
+    isLoading: received.isFetching,
   });
   const options = FRIEND_LISTS.map(value => ({
     value,

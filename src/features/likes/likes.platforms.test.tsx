@@ -19,6 +19,8 @@ const match: Match = {
   about: null,
   sharedInterests: ['mountains'],
   canWrite: {you: true, they: true},
+  isNew: true,
+  isUnseen: true,
 };
 
 test('a pass marks the card, and its toast undoes it', async () => {

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import {listMatches} from '#contract/matches/endpoints';
 import {Section, space, Text, Touchable} from '../../components';
-import {useList, useNavigate, useTexts} from '../../hooks';
+import {useNavigate, useTexts} from '../../hooks';
 import {useConversationList} from '../chat';
 import {MemberAvatar} from '../members';
+import {useFreshMatches} from './unseenMatches';
 
 const AVATAR = 64;
 
@@ -12,10 +12,10 @@ const AVATAR = 64;
 export function NewMatches(): ReactNode {
   const t = useTexts('matches');
   const {open} = useNavigate();
-  const {items, loadMore} = useList(listMatches, {query: {only: 'new'}}, {keep: 1});
+  const {items, loadMore} = useFreshMatches();
   // A first message reaches the inbox at once, and this list only when it is next read.
   const talking = useConversationList().items;
-  const matches = items?.filter(({userId}) => !talking?.includes(userId));
+  const matches = items?.filter(({userId, isNew}) => isNew && !talking?.includes(userId));
   if (!matches?.length) return null;
   return (
     <Section title={t('new')}>

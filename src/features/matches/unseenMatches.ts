@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {listMatches, type Match} from '#contract/matches/endpoints';
-import {useList} from '../../hooks';
+import {useList, type List} from '../../hooks';
 import {addSlice} from '../../services/store';
 
 export const unseenMatches = addSlice(
@@ -22,11 +22,20 @@ export const unseenMatches = addSlice(
   {lifetime: 'memory'},
 );
 
-/** Reads the list once for the whole app, so that no page needs a request of its own. */
+/** One list for the whole app, so that no page needs a request of its own. */
+export function useFreshMatches(): List<typeof listMatches> {
+  return useList(listMatches, {query: {only: 'fresh'}}, {keep: 1, reuse: true});
+}
+
 export function UnseenMatchesWatch(): null {
-  const {items} = useList(listMatches, {query: {only: 'unseen'}});
+  const {items, error, isFetching, loadMore} = useFreshMatches();
+  // A kept copy may hold a match that another device has celebrated since.
+  const current = isFetching || error ? undefined : items;
+  const readOn = useEffectEvent(loadMore);
   useEffect(() => {
-    if (items) unseenMatches.actions.listed(items);
-  }, [items]);
+    if (!current) return;
+    unseenMatches.actions.listed(current.filter(match => match.isUnseen));
+    if (current.at(-1)?.isUnseen) readOn();
+  }, [current]);
   return null;
 }

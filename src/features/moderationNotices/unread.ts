@@ -1,6 +1,5 @@
-import {listNotices} from '#contract/moderationNotices/endpoints';
-import {useList} from '../../hooks';
+import {useBadges} from '../auth';
 
 export function useUnreadNotices(): number {
-  return useList(listNotices, {}, {keep: 1}).firstPage?.unread ?? 0;
+  return useBadges().data?.unreadNotices ?? 0;
 }

@@ -13,10 +13,15 @@ export interface ListRequest extends ApiRequest {
 /** Every answer has this tag, beside one for each subject. */
 export const ANY_ANSWER = 'any';
 
-const tagsOf = (subjects: readonly string[] = []) =>
+const tagsOf = (subjects: readonly string[]) =>
   subjects.map(id => ({type: 'subject' as const, id}));
 
-const providing = (about: ApiRequest['about']) => [ANY_ANSWER, ...tagsOf(about)] as const;
+/** A subject that only this request is about. */
+export const ownSubject = ({url, query, body}: ApiRequest): string =>
+  JSON.stringify([url, query, body]);
+
+const providing = (subjects: readonly string[]) => [ANY_ANSWER, ...tagsOf(subjects)] as const;
+const subjectsOf = (request: ApiRequest) => [...(request.about ?? []), ownSubject(request)];
 
 /** More than one page's worth, so the member may have a place in it to lose. */
 export const isLong = (pages: Page<unknown>[] | undefined): boolean => !!pages?.[0]?.nextCursor;
@@ -39,23 +44,22 @@ function readPage({
 export const api = createApi({
   baseQuery: fakeBaseQuery<ApiError>(),
   tagTypes: [ANY_ANSWER, 'subject'],
-  refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   endpoints: build => ({
     read: build.query<unknown, ApiRequest>({
       queryFn: request => send(request),
-      providesTags: (_data, _error, {about}) => providing(about),
+      providesTags: (_data, _error, request) => providing(subjectsOf(request)),
     }),
     list: build.infiniteQuery<Page<unknown>, ListRequest, string | null>({
       infiniteQueryOptions: paging,
       queryFn: readPage,
-      providesTags: (_data, _error, {about}) => providing(about),
+      providesTags: (_data, _error, request) => providing(subjectsOf(request)),
     }),
     // A long one gives way only to a new ranking, which makes its later pages worthless.
     rankedList: build.infiniteQuery<Page<unknown>, ListRequest, string | null>({
       infiniteQueryOptions: {...paging, refetchCachedPages: false},
       queryFn: readPage,
-      providesTags: (data, _error, {about}) => providing(isLong(data?.pages) ? ['ranking'] : about),
+      providesTags: (data, _error, request) => providing(isLong(data?.pages) ? ['ranking'] : subjectsOf(request)),
     }),
   }),
 });

@@ -1,11 +1,13 @@
 import type {ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import {QueryStatus} from '@reduxjs/toolkit/query';
 import type {Endpoint, OutputOf} from '#contract/common/endpoint';
 import type {Subject} from '#contract/common/subjects';
 import type {MemberCard} from '#contract/members/views';
 import {store} from '../store';
-import {ANY_ANSWER, api, invalidate, type ListRequest} from './api';
+import {ANY_ANSWER, api, invalidate, ownSubject, type ListRequest} from './api';
 import {routeOf} from './client';
 import {kept} from './kept';
+import type {ApiRequest} from './types';
 
 type ApiState = Parameters<typeof api.util.selectCachedArgsForQuery>[0];
 
@@ -28,6 +30,28 @@ export function applyChange(subjects: readonly string[], hiddenId?: string): voi
     );
   }
   invalidate(subjects);
+}
+
+/** No event tells of these, so they reload on return, if at all. */
+const WITHOUT_EVENTS: readonly string[] = ['ranking', 'people'] satisfies Subject[];
+
+interface Entry {
+  originalArgs: ApiRequest;
+  status: QueryStatus;
+  startedTimeStamp: number;
+  /** Set after a further page, whose time is then not the first page's. */
+  direction?: string;
+}
+
+/** Reloads the answers that failed, and those that an unheard event may have overtaken. */
+export function catchUp(mayHaveMissed: (readAt: number) => boolean): void {
+  const entries = Object.values(apiState()[api.reducerPath].queries) as unknown as Entry[];
+  const doubtful = entries.filter(
+    ({originalArgs: {about}, status, direction, startedTimeStamp}) =>
+      about?.some(subject => !WITHOUT_EVENTS.includes(subject)) &&
+      (status === QueryStatus.rejected || direction || mayHaveMissed(startedTimeStamp)),
+  );
+  invalidate(doubtful.map(({originalArgs}) => ownSubject(originalArgs)));
 }
 
 /** Reloads whatever is shown, and forgets all other answers and the device's copies of them. */

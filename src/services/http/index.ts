@@ -1,5 +1,6 @@
 export {
   applyChange,
+  catchUp,
   forgetAnswers,
   refresh,
   updateCards,

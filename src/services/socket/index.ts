@@ -1,10 +1,9 @@
 import {AppState} from 'react-native';
 import type {EventFrame} from '#contract/common/event';
-import {SUBJECTS} from '#contract/common/subjects';
-import {ownWrite, SOCKET_PATH, socketReady} from '#contract/socket/frames';
+import {mayHaveMissed, ownWrite, SOCKET_PATH, socketReady} from '#contract/socket/frames';
 import {getHealth} from '#contract/system/endpoints';
 import {isOnline, onConnectivityChange} from '../connectivity';
-import {accessToken, apiOrigin, appInstance, applyChange, call} from '../http';
+import {accessToken, apiOrigin, appInstance, applyChange, call, catchUp} from '../http';
 import {knownPartOf} from '../updates';
 import {createSocketConnection} from './connection';
 
@@ -18,11 +17,7 @@ export const socket = createSocketConnection({
   onTooOld: () => void call(getHealth),
 });
 
-/** Events are not replayed. Rankings and people are left out: they reload on return, if at all. */
-const MISSABLE = SUBJECTS.filter(subject => subject !== 'ranking' && subject !== 'people');
-
 function reloadWhatChanged({type, data, changes = []}: EventFrame) {
-  if (type === socketReady.type) return applyChange(MISSABLE);
   const write = type === ownWrite.type ? ownWrite.data.safeParse(data).data : undefined;
   if (!write || write.origin !== appInstance()) applyChange(changes, write?.hiddenId);
 }
@@ -37,10 +32,12 @@ export function keepSocketOpen(): () => void {
   const stopFollowingNetwork = onConnectivityChange(follow);
   const appState = AppState.addEventListener('change', follow);
   const stopReloading = socket.onFrame(reloadWhatChanged);
+  const stopCatchingUp = socket.on(socketReady, ready => catchUp(readAt => mayHaveMissed(ready, readAt)));
   follow();
   return () => {
     stopFollowingNetwork();
     stopReloading();
+    stopCatchingUp();
     appState.remove();
     socket.stop();
   };

@@ -1,2 +1,2 @@
-export {friendPage, friendshipWith} from './lists.ts';
+export {countFriendRequests, friendPage, friendshipWith} from './lists.ts';
 export {acceptRequest, askFriendship, declineRequest, withdrawOrRemove} from './requests.ts';

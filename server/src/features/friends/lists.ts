@@ -63,6 +63,12 @@ export async function friendPage(
   };
 }
 
+const REQUESTS_COUNTED = 100;
+
+export async function countFriendRequests({db}: Deps, userId: string): Promise<number> {
+  return (await friendEntries(db, userId, 'received').limit(REQUESTS_COUNTED).execute()).length;
+}
+
 export async function friendshipWith(
   {db}: Deps,
   userId: string,

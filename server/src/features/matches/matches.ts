@@ -10,19 +10,19 @@ import {hasPremiumSql} from '../billing/index.ts';
 import {partFinder} from '../likes/index.ts';
 import {loadCards, loadViewer, stateOf} from '../members/index.ts';
 
-const FILTERS = {new: sql<boolean>`not talking`, unseen: sql<boolean>`not celebrated`};
+const FILTERS = {new: sql<boolean>`not talking`, unseen: sql<boolean>`not celebrated`, fresh: sql<boolean>`(not talking or not celebrated)`};
 
 function matchesOf(db: Db, userId: string) {
   return db
     .selectFrom('choices')
-    .select(['targetId as id', 'matchedAt as at'])
+    .select(['targetId as id', 'matchedAt as at', 'talking', 'celebrated'])
     .where('ownerId', '=', userId)
     .where('matchedAt', 'is not', null)
     .where(sql<boolean>`${stateOf(userId, sql.ref('choices.targetId'))} = 'visible'`)
     .$narrowType<{at: Date}>();
 }
 
-async function presentMatches(deps: Deps, userId: string, rows: {id: string}[]): Promise<Match[]> {
+async function presentMatches(deps: Deps, userId: string, rows: {id: string; talking: boolean; celebrated: boolean}[]): Promise<Match[]> {
   if (rows.length === 0) return [];
   const {db, clock} = deps;
   const ids = rows.map(({id}) => id);
@@ -45,14 +45,17 @@ async function presentMatches(deps: Deps, userId: string, rows: {id: string}[]):
   ]);
   return cards.flatMap(card => {
     const theirs = theirLikes.find(({ownerId}) => ownerId === card.userId);
+    const own = rows.find(({id}) => id === card.userId);
     // The match may have ended between the two reads.
-    if (!theirs?.matchedAt) return [];
+    if (!own || !theirs?.matchedAt) return [];
     return {
       ...card,
       matchedAt: theirs.matchedAt.toISOString(),
       about: findPart(theirs),
       sharedInterests: sharedItems(viewer.interests, theirs.interests),
       canWrite: {you: theirs.you, they: theirs.they},
+      isNew: !own.talking,
+      isUnseen: !own.celebrated,
     };
   });
 }

@@ -111,7 +111,7 @@ export class Connection {
     this.#unsubscribe = this.#deps.events.subscribe(caller.userId, frame => this.#relay(frame));
     // The session may have ended between the first check and the subscription.
     await check();
-    this.#send({type: socketReady.type, data: {}});
+    this.#send({type: socketReady.type, data: {quietMs: this.#deps.events.quietMs(caller.userId)}});
   }
 
   #relay(frame: EventFrame): void {

@@ -5,7 +5,7 @@ import {
   messageAdded,
   partnerTyping,
 } from '#contract/chat/events';
-import {socketReady} from '#contract/socket/frames';
+import {mayHaveMissed, socketReady} from '#contract/socket/frames';
 import type {ApiError} from '../../../services/http/types';
 import {linkToTencent} from '../../../services/tencent/link';
 import type {TencentLink} from '../../../services/tencent/types';
@@ -46,6 +46,7 @@ export function createChat(ports: ChatPorts): Chat {
   const shown: string[] = [];
   const typingTimers = new Map<string, ReturnType<typeof setTimeout>>();
   let tencent: TencentLink | undefined;
+  let caughtUpAt = 0;
   let saidTyping = {partnerId: '', at: 0};
 
   function showTyping(partnerId: string, typing: boolean) {
@@ -72,6 +73,7 @@ export function createChat(ports: ChatPorts): Chat {
   }
 
   async function catchUp() {
+    caughtUpAt = Date.now();
     await Promise.all([reader.refreshList().then(() => reader.reachUnread()), ...shown.map(load)]);
   }
 
@@ -84,6 +86,7 @@ export function createChat(ports: ChatPorts): Chat {
     reclaimDelivery: () => tencent?.reconnect(),
 
     start() {
+      caughtUpAt = 0;
       writing.actions.interrupted();
       const link = linkToTencent({
         fetchDelivery: async () => (await call(getDelivery, {})).data,
@@ -94,7 +97,9 @@ export function createChat(ports: ChatPorts): Chat {
       });
       tencent = link;
       const subscriptions = [
-        socket.on(socketReady, () => void catchUp()),
+        socket.on(socketReady, ready => {
+ if (mayHaveMissed(ready, caughtUpAt)) void catchUp();
+}),
         socket.on(messageAdded, ({partnerId, message}) => reader.receive(partnerId, message)),
         socket.on(conversationRead, threads.actions.readAdvanced),
         socket.on(partnerTyping, ({partnerId}) => showTyping(partnerId, true)),

@@ -3,7 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {textLength} from '#contract/common/text';
 import {listSavedSearches, saveSearch, SEARCH_NAME_LENGTH} from '#contract/discovery/savedSearches';
 import {Button, useToast} from '../../../components';
-import {useMutation, useQuery, useTexts} from '../../../hooks';
+import {useMutation, useTexts} from '../../../hooks';
 import {criteria, filtersOf, isSameSearch} from './criteria';
 import {NameSheet, type Naming} from './NameSheet';
 import {useFilterWording} from './wording';
@@ -24,19 +24,20 @@ export function SaveSearchButton({findsNobody}: {findsNobody: boolean}): ReactNo
   const current = criteria.useValue(state => state);
   const filters = filtersOf(current);
   const saving = useMutation(saveSearch);
-  const stored = useQuery(listSavedSearches, {}, {keep: 1}).data?.items;
-  const same = stored?.find(saved => isSameSearch(saved.filters, filters));
-  const [initial, setInitial] = useState<Naming>();
+  const listing = useMutation(listSavedSearches);
+  const [initial, setInitial] = useState<Naming & {filters: typeof filters}>();
 
-  function start() {
+  async function start() {
+    const stored = (await listing.run()).data?.items;
+    const same = stored?.find(saved => isSameSearch(saved.filters, filters));
     const name = suggestedName(summariesOf({filters, city: current.city})) || t('everyone');
-    setInitial(same ?? {name, alert: findsNobody});
+    setInitial(same ?? {name, alert: findsNobody, filters});
   }
 
   async function save({name, alert}: Naming) {
     // A switch that was off and left alone says nothing, so an alert set elsewhere stays on.
     const choice = alert || initial?.alert ? {alert} : {};
-    const body = {name, filters: same?.filters ?? filters, ...choice};
+    const body = {name, filters: initial?.filters ?? filters, ...choice};
     const result = await saving.run({body});
     if (!result.error) toast(t('savedToast'));
     return result;
@@ -50,6 +51,7 @@ export function SaveSearchButton({findsNobody}: {findsNobody: boolean}): ReactNo
         icon={BookmarkPlus}
         label={t('saveShort')}
         aria-label={t('save')}
+        busy={listing.isRunning}
         onPress={start}
       />
       {initial && (
