@@ -1,9 +1,17 @@
 import ts from 'typescript';
 
+/** The checker sees this key in every file. Code that could say it would hide any unused text. */
+const DECOY = 'decoyThatNothingSays';
+
 function programOf(project: string): ts.Program {
   const host = {...ts.sys, onUnRecoverableConfigFileDiagnostic() {}};
   const config = ts.getParsedCommandLineOfConfigFile(`${project}/tsconfig.json`, {}, host)!;
-  return ts.createProgram(config.fileNames, config.options);
+  const compilerHost = ts.createCompilerHost(config.options);
+  compilerHost.readFile = file => {
+    const source = ts.sys.readFile(file);
+    return /locales\/en\/.*\.json$/.test(file) ? source?.replace('{', `{"${DECOY}": "",`) : source;
+  };
+  return ts.createProgram(config.fileNames, config.options, compilerHost);
 }
 
 function literalsOf(type: ts.Type): string[] {
@@ -13,7 +21,8 @@ function literalsOf(type: ts.Type): string[] {
 }
 
 /** Asks the type checker, so that a key built from an id counts for just the ids that exist. */
-export function keysUsedBy(projects: string[]): Set<string> {
+export function keysUsedBy(projects: string[]): {used: Set<string>; tooWide: string[]} {
+  const tooWide: string[] = [];
   const used = new Set<string>();
   const read = new Set<string>();
 
@@ -42,7 +51,9 @@ export function keysUsedBy(projects: string[]): Set<string> {
     }
 
     function visit(node: ts.Node): void {
-      for (const key of keysIn(node)) used.add(key);
+      const keys = keysIn(node);
+      if (keys.some(key => key.split(":")[1] === DECOY)) tooWide.push(node.getText());
+      else for (const key of keys) used.add(key);
       ts.forEachChild(node, visit);
     }
 
@@ -52,5 +63,5 @@ export function keysUsedBy(projects: string[]): Set<string> {
       visit(file);
     }
   }
-  return used;
+  return {used, tooWide};
 }

@@ -1,6 +1,6 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {legibleText} from '#contract/common/text';
-import {LOCALES, type KeyIn, type Language} from '#contract/common/wording';
+import {LOCALES, type Language, type TextKey} from '#contract/common/wording';
 import {endOf} from '#contract/dates/machine';
 import {checkInState, shareExpiry} from '#contract/dateSafety/endpoints';
 import type {Deps} from '../../services/deps.ts';
@@ -52,12 +52,12 @@ function describe(date: SharedDate, language: Language, now: Date): Html {
     at: format.format(checkedInAt ?? now),
     until: format.format(shareExpiry(startsAt)),
   };
-  const t = (key: KeyIn<'server/dateSafety'>) => say(`server/dateSafety:${key}`, language, values);
+  const t = (key: TextKey) => say(key, language, values);
   const [tone, heading, detail] = {
-    not_started: ['card', t('notStarted'), t('expected')],
-    awaited: ['card', t('awaited'), t('expected')],
-    safe: ['good', t('safe'), t('checkedIn')],
-    overdue: ['warning', t('overdue'), t('missed')],
+    not_started: ['card', t('server/dateSafety:notStarted'), t('server/dateSafety:expected')],
+    awaited: ['card', t('server/dateSafety:awaited'), t('server/dateSafety:expected')],
+    safe: ['good', t('server/dateSafety:safe'), t('server/dateSafety:checkedIn')],
+    overdue: ['warning', t('server/dateSafety:overdue'), t('server/dateSafety:missed')],
   }[checkInState(startsAt, checkedInAt !== null, now)];
 
   return html`<section class="${tone}" role="status">
@@ -66,13 +66,13 @@ function describe(date: SharedDate, language: Language, now: Date): Html {
     </section>
     <section class="card">
       <p>
-        <span class="muted">${t('when')}</span><br /><strong>${format.format(startsAt)}</strong>
+        <span class="muted">${t('server/dateSafety:when')}</span><br /><strong>${format.format(startsAt)}</strong>
       </p>
       <p>
-        <span class="muted">${t('where')}</span><br /><strong>${legibleText(date.place)}</strong>
+        <span class="muted">${t('server/dateSafety:where')}</span><br /><strong>${legibleText(date.place)}</strong>
       </p>
     </section>
-    <p class="muted">${t('about')}</p>`;
+    <p class="muted">${t('server/dateSafety:about')}</p>`;
 }
 
 export async function sendSharePage(

@@ -1,5 +1,5 @@
-import type {TextKey} from '#contract/common/wording';
-import {CHOICES, type ChoiceField} from '#contract/discovery/choices';
+import type {Gender, Goal, Interest, Value} from '#contract/catalogue/ids';
+import {CHOICES, type Choice, type ChoiceField} from '#contract/discovery/choices';
 import {activeFilters, type FilterName} from '#contract/discovery/filters';
 import {AGE} from '#contract/profile/limits';
 import type {Option} from '../../../components';
@@ -8,6 +8,13 @@ import {useProfile} from '../../auth';
 import type {Criteria} from './criteria';
 
 type ListFilter = ChoiceField | 'gender' | 'values' | 'interests';
+type AnswerField = Exclude<ChoiceField, 'goal'>;
+type Label =
+  | {[Field in AnswerField]: `answer.${Field}.${Choice<Field>}`}[AnswerField]
+  | `goal.${Goal}`
+  | `soughtGender.${Gender}`
+  | `value.${Value}`
+  | `interest.${Interest}`;
 
 const CATALOGUES = {goal: 'goal', gender: 'soughtGender', values: 'value', interests: 'interest'};
 
@@ -22,12 +29,12 @@ interface FilterWording {
   summariesOf: (criteria: Criteria) => string[];
 }
 
-function isAnswerField(name: string): name is Exclude<ChoiceField, 'goal'> {
+function isAnswerField(name: string): name is AnswerField {
   return name !== 'goal' && name in CHOICES;
 }
 
 function labelOf(name: ListFilter, id: string) {
-  return `catalogue:${isAnswerField(name) ? `answer.${name}` : CATALOGUES[name]}.${id}` as TextKey;
+  return `catalogue:${isAnswerField(name) ? `answer.${name}` : CATALOGUES[name]}.${id}` as `catalogue:${Label}`;
 }
 
 export function useFilterWording(): FilterWording {
