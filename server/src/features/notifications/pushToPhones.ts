@@ -3,7 +3,7 @@ import {DAY_MS} from '#contract/common/calendar';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {pushSender} from '../../services/firebase/index.ts';
-import {withName, type Request} from './request.ts';
+import {sentenceIn, type Request} from './request.ts';
 
 /** Older news is better left to mail than announced. */
 const LIFETIME_MS = DAY_MS;
@@ -39,7 +39,7 @@ export async function pushToPhones(
   const attempts = (await devicesOf(db, userId))
     .filter(({sessionId}) => !servedSessions.includes(sessionId))
     .map(async ({pushToken, sessionId, language}) => {
-      const body = withName(text[language], name);
+      const body = sentenceIn(language, text, name);
       // Ten messages from one person are one line on the phone.
       const topic = deps.signer.sign('push-topic', JSON.stringify([link, aboutId, body]));
       const outcome = await send(

@@ -22,6 +22,7 @@ export function sentencesOf({text, values}: Pick<Notification, 'text' | 'values'
   ) as Sentences;
 }
 
-export function withName(sentence: string, name: string): string {
-  return sentence.replaceAll(NAME, () => name);
+/** What was queued before a language was added is said in English. */
+export function sentenceIn(language: Language, sentences: Sentences, name: string): string {
+  return sentences[language in sentences ? language : 'en'].replaceAll(NAME, () => name);
 }

@@ -1,13 +1,10 @@
-import type {Language} from '#contract/common/wording';
+import memoize from 'lodash/memoize.js';
+import {LANGUAGES, type Language} from '#contract/common/wording';
 import {searchKey} from './searchKey.ts';
 import type {Town} from './towns.ts';
 
-const countryNames = {
-  en: new Intl.DisplayNames('en', {type: 'region'}),
-  pl: new Intl.DisplayNames('pl', {type: 'region'}),
-  uk: new Intl.DisplayNames('uk', {type: 'region'}),
-  ru: new Intl.DisplayNames('ru', {type: 'region'}),
-};
+const countryNamesIn = memoize((language: string) => new Intl.DisplayNames(language, {type: 'region'}));
+const SEARCHED_IN = [...LANGUAGES, 'uk', 'ru'];
 
 /** What people call a country, besides its official names. */
 const COUNTRY_NICKNAMES: Record<string, string> = {
@@ -50,7 +47,7 @@ export function regionWordsOf({country, region}: Town): string {
   let words = regions.get(region);
   if (words === undefined) {
     const state = country === 'US' ? STATES[region.slice(0, 2)] : '';
-    const official = Object.values(countryNames).map(names => names.of(country));
+    const official = SEARCHED_IN.map(language => countryNamesIn(language).of(country));
     const names = [region, state, country, COUNTRY_NICKNAMES[country], ...official];
     regions.set(region, (words = ` ${searchKey(names.join(' '))}`));
   }
@@ -60,5 +57,5 @@ export function regionWordsOf({country, region}: Town): string {
 /** What tells a town from its namesakes: the voivodeship at home, the country abroad. */
 export function regionLabel({country, region}: Town, language: Language): string {
   if (country === 'PL') return region;
-  return [region, countryNames[language].of(country)].filter(Boolean).join(', ');
+  return [region, countryNamesIn(language).of(country)].filter(Boolean).join(', ');
 }

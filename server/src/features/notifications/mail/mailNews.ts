@@ -3,7 +3,7 @@ import {NOTIFICATION_KINDS} from '#contract/notifications/kinds';
 import type {Deps, Job} from '../../../services/deps.ts';
 import {say} from '../../../services/say.ts';
 import {seenMember} from '../../members/index.ts';
-import {withName} from '../request.ts';
+import {sentenceIn} from '../request.ts';
 import {loadSubscriber, mailSubscriber, type Subscriber} from './send.ts';
 import {isStillNews} from './stillNews.ts';
 
@@ -36,7 +36,7 @@ async function linesOf({db}: Deps, {id, language, wants}: Subscriber, batchId: s
     .execute();
   return rows.map(({link, text, about}) => ({
     link,
-    sentence: withName(text[language], about?.displayName ?? ''),
+    sentence: sentenceIn(language, text, about?.displayName ?? ''),
   }));
 }
 
