@@ -39,6 +39,9 @@ test('a generated client has a name for each operation, body and answer', () => 
       .some(schema => schema && !schema.$ref),
   );
   expect(unnamed).toEqual([]);
+  const nested = [today.paths, ...Object.values(today.components.schemas).flatMap(Object.values)];
+  const withoutUploads = (key, part) => (key === 'multipart/form-data' ? undefined : part);
+  expect(JSON.stringify(nested, withoutUploads).match(/.{0,60}"(properties|enum)":/g)).toBeNull();
 
   const named = name => ({$ref: `#/components/schemas/${name}`});
   const {MemberCard, DiscoverResponse} = today.components.schemas;

@@ -1,4 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
+import mapValues from 'lodash/mapValues.js';
 import * as z from 'zod';
 import type {ContractExport} from './contractExports.ts';
 
@@ -32,6 +33,13 @@ const isIdList = (value: unknown): value is string[] =>
 const deservesName = ({properties, oneOf, enum: members}: JsonSchema) =>
   Boolean(properties ?? oneOf ?? members);
 
+const PLACES: Record<string, string | undefined> = {
+  items: 'Item',
+  oneOf: 'Kind',
+  propertyNames: 'Key',
+  additionalProperties: 'Value',
+};
+
 function shapesOf({name, value}: ContractExport): [name: string, schema: JsonSchema][] {
   if (isIdList(value)) return [[memberName(name), jsonSchema(z.enum(value), 'output')]];
   if (!(value instanceof z.ZodType)) return [];
@@ -43,7 +51,9 @@ function shapesOf({name, value}: ContractExport): [name: string, schema: JsonSch
 
 export interface NamedSchemas {
   /** The schema with references for its named parts. A whole that has no name takes `name`. */
-  refer(schema: JsonSchema, name?: string): JsonSchema;
+  refer(schema: JsonSchema, name: string): JsonSchema;
+  /** The same for a parameter, which stays inline if it is a plain string or number. */
+  referPart(schema: unknown, name: string): unknown;
   /** The schemas that were referred to, by name. */
   used: Record<string, JsonSchema>;
 }
@@ -63,19 +73,38 @@ export function namedSchemas(contract: ContractExport[]): NamedSchemas {
     }
   }
 
-  function withReferences(part: unknown): unknown {
-    if (Array.isArray(part)) return part.map(withReferences);
-    return typeof part === 'object' && part ? refer(part as JsonSchema) : part;
+  const shapesByOwnName = new Map<string, JsonSchema>();
+
+  /** `wanted`, numbered if another shape has it. */
+  function freeName(schema: JsonSchema, wanted: string, number = 1): string {
+    const name = number > 1 ? wanted + number : wanted;
+    const holder = known.get(name) ?? shapesByOwnName.get(name);
+    if (holder && !isDeepStrictEqual(holder, schema)) return freeName(schema, wanted, number + 1);
+    shapesByOwnName.set(name, schema);
+    return name;
   }
 
-  function refer(schema: JsonSchema, ownName?: string): JsonSchema {
-    const name = (deservesName(schema) && nameOf(schema)) || ownName;
-    const inner = () =>
-      Object.fromEntries(Object.entries(schema).map(([key, part]) => [key, withReferences(part)]));
-    if (!name) return inner();
-    used[name] ??= inner();
+  /** A part that the contract does not export is named after its place in the whole. */
+  function referPart(part: unknown, place: string): unknown {
+    if (Array.isArray(part)) return part.map(option => referPart(option, place));
+    if (typeof part !== 'object' || !part) return part;
+    const schema = part as JsonSchema;
+    return deservesName(schema) ? refer(schema, place) : withReferences(schema, place);
+  }
+
+  function withReferences(schema: JsonSchema, place: string): JsonSchema {
+    return mapValues(schema, (part, key) =>
+      key === 'properties'
+        ? mapValues(part as object, (field, name) => referPart(field, place + capitalised(name)))
+        : referPart(part, place + (PLACES[key] ?? '')),
+    ) as JsonSchema;
+  }
+
+  function refer(schema: JsonSchema, ownName: string): JsonSchema {
+    const name = (deservesName(schema) && nameOf(schema)) || freeName(schema, ownName);
+    used[name] ??= withReferences(schema, name);
     return {$ref: `#/components/schemas/${name}`};
   }
 
-  return {refer, used};
+  return {refer, referPart, used};
 }

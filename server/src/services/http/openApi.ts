@@ -7,7 +7,7 @@ import {
   capitalised,
   jsonSchema,
   namedSchemas,
-  type JsonSchema,
+ 
   type NamedSchemas,
 } from './namedSchemas.ts';
 
@@ -82,8 +82,8 @@ function operation(endpoint: Endpoint, operationId: string, schemas: NamedSchema
     'x-access': access,
     security: access === 'public' ? [] : [{bearer: []}],
     parameters: [
-      ...parameters(params, 'path', schemas),
-      ...parameters(query, 'query', schemas),
+      ...parameters(params, 'path', name, schemas),
+      ...parameters(query, 'query', name, schemas),
       ...(takesKey(ifLost) ? [RECEIPT_KEY] : []),
     ],
     requestBody: content && {required: true, content},
@@ -94,6 +94,7 @@ function operation(endpoint: Endpoint, operationId: string, schemas: NamedSchema
 function parameters(
   schema: z.ZodObject | undefined,
   place: 'path' | 'query',
+  operationName: string,
   schemas: NamedSchemas,
 ): object[] {
   const {properties = {}, required = []} = schema ? jsonSchema(schema, 'input') : {};
@@ -101,7 +102,7 @@ function parameters(
     name,
     in: place,
     required: required.includes(name),
-    schema: schemas.refer(property as JsonSchema),
+    schema: schemas.referPart(property, operationName + capitalised(name)),
   }));
 }
 
