@@ -9,7 +9,9 @@ const faults = LANGUAGES.flatMap(language =>
 );
 
 const {used, tooWide} = keysUsedBy(['server', '.', 'web']);
-faults.push(...tooWide.map(code => `${code} has the type of any key. Give it the type of those it can be`));
+faults.push(
+  ...tooWide.map(code => `${code} has the type of any key. Give it the type of those it can be`),
+);
 for (const key of english.keys()) if (!used.has(key)) faults.push(`${key} is not used`);
 
 console.log(faults.join('\n') || `${english.size} texts in ${LANGUAGES.length} languages`);

@@ -42,6 +42,8 @@ export interface Known<Value> {
   value: Value | undefined;
   /** False when something was left out or replaced. */
   isComplete: boolean;
+  /** The names of the lists that lost an item. */
+  shortened: string[];
 }
 
 /**
@@ -55,6 +57,7 @@ export function readKnown<Value>(
   notice: string,
 ): Known<Value> {
   let unknowns = 0;
+  const shortened: string[] = [];
 
   function unknown() {
     unknowns++;
@@ -95,7 +98,10 @@ export function readKnown<Value>(
         if (!isFields(value)) return value;
         const fields = Object.entries(value).map(([name, field]) => {
           const schema = def.shape[name];
-          return [name, schema ? read(schema, field) : field];
+          const known = schema ? read(schema, field) : field;
+          if (Array.isArray(known) && Array.isArray(field) && known.length < field.length)
+            shortened.push(name);
+          return [name, known];
         });
         return fields.some(([, field]) => field === UNKNOWN) ? UNKNOWN : Object.fromEntries(fields);
       }
@@ -113,5 +119,9 @@ export function readKnown<Value>(
   }
 
   const value = read(root, answer);
-  return {value: value === UNKNOWN ? undefined : (value as Value), isComplete: unknowns === 0};
+  return {
+    value: value === UNKNOWN ? undefined : (value as Value),
+    isComplete: unknowns === 0,
+    shortened,
+  };
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {endpoint} from '../common/endpoint.ts';
+import {allOrNothing} from '../common/unknown.ts';
 import {shapeOfChoices, someOf, type Choice, type ChoiceField} from '../discovery/choices.ts';
 
 function dealBreaker<Id extends string>(ids: readonly Id[]) {
@@ -12,6 +13,8 @@ export const dealBreakers = z.object(
     dealBreaker,
   ),
 );
+// They are saved whole, so an app that showed only a part would erase the rest.
+allOrNothing(dealBreakers);
 export type DealBreakers = z.infer<typeof dealBreakers>;
 
 export const getDealBreakers = endpoint({

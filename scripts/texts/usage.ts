@@ -52,7 +52,7 @@ export function keysUsedBy(projects: string[]): {used: Set<string>; tooWide: str
 
     function visit(node: ts.Node): void {
       const keys = keysIn(node);
-      if (keys.some(key => key.split(":")[1] === DECOY)) tooWide.push(node.getText());
+      if (keys.some(key => key.split(':')[1] === DECOY)) tooWide.push(node.getText());
       else for (const key of keys) used.add(key);
       ts.forEachChild(node, visit);
     }

@@ -2,6 +2,7 @@ import {useEffect, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Button, Dialogs, Loaded, makeStyles, space} from '../components';
 import {AccountGate, useSignOut, type Account} from '../features/auth';
+import {UpdateNeeded} from '../features/updates';
 import {tabs} from './catalogue';
 import {admissionOf} from './guards';
 import {usePendingLink} from './links';
@@ -12,10 +13,13 @@ function Starting({query}: Extract<Account, {state: 'loading'}>) {
   const {label, signOut} = useSignOut();
   // Most accounts lead to the first tab, whose code can load while the account does.
   useEffect(() => void tabs[0]?.preload().catch(() => {}), []);
+  const leave = <Button variant="quiet" label={label} onPress={signOut} />;
+  if (query.error?.code === 'not_understood')
+    return <UpdateNeeded appStoreUrl={query.error.appStoreUrl}>{leave}</UpdateNeeded>;
   return (
     <View style={styles.starting}>
       <Loaded query={query}>{() => null}</Loaded>
-      {query.error && <Button variant="quiet" label={label} onPress={signOut} />}
+      {query.error && leave}
     </View>
   );
 }

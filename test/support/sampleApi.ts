@@ -30,6 +30,7 @@ function sampleText(field: string, format?: string): string {
   if (format === 'date-time' || field.endsWith('At')) return '2099-03-01T10:00:00.000Z';
   if (format === 'date' || /(On|Date)$/.test(field)) return '1992-06-15';
   if (format === 'uuid' || /(^id|Id)$/.test(field)) return JAN_ID;
+  if (field === 'country') return 'PL';
   return field === 'blurhash' ? photo.blurhash : `Sample ${field}`;
 }
 

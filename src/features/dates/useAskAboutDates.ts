@@ -17,8 +17,9 @@ export function useAskAboutDates(conversationId: string | undefined): () => Prom
   const confirm = useConfirm();
   const settle = useSettle();
   const now = useNow();
-  const ahead = useDatesAhead()
-    .filter(date => date.conversationId === conversationId && progressOf(date, now).can('cancel'));
+  const ahead = useDatesAhead().filter(
+    date => date.conversationId === conversationId && progressOf(date, now).can('cancel'),
+  );
 
   return async () => {
     for (const date of ahead) {

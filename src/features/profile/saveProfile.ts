@@ -5,6 +5,8 @@ import type {OwnProfile} from '#contract/profile/views';
 import {useToast} from '../../components';
 import {useTexts} from '../../hooks';
 import {call, updateQueries, type Result} from '../../services/http';
+import {say} from '../../services/i18n';
+import {wouldDropUnknown} from '../../services/updates';
 
 /** Shows the server's answer on every screen, without waiting for another request. */
 export function adoptProfile(result: Result<OwnProfile>): Result<OwnProfile> {
@@ -14,6 +16,8 @@ export function adoptProfile(result: Result<OwnProfile>): Result<OwnProfile> {
 }
 
 export async function saveProfile(changes: ProfileChanges): Promise<Result<OwnProfile>> {
+  if (wouldDropUnknown(getMe.response, changes))
+    return {error: {status: 0, code: 'not_understood', message: say('updates:toChange')}};
   return adoptProfile(await call(updateProfile, {body: changes}));
 }
 

@@ -26,7 +26,13 @@ function useAskAgain() {
   }, [foreground]);
 }
 
-function UpdateNeeded({appStoreUrl}: {appStoreUrl?: string}) {
+export function UpdateNeeded({
+  appStoreUrl,
+  children,
+}: {
+  appStoreUrl?: string;
+  children?: ReactNode;
+}): ReactNode {
   const t = useTexts('updates');
   const styles = useStyles();
   const toast = useToast();
@@ -46,6 +52,7 @@ function UpdateNeeded({appStoreUrl}: {appStoreUrl?: string}) {
         <Column>
           <EmptyState icon={CircleArrowUp} level={1} title={t('title')} message={t('message')} />
           <Button label={t(reloadApp ? 'reload' : 'openStore')} busy={busy} onPress={update} />
+          {children}
         </Column>
       </ScrollView>
     </SafeAreaView>

@@ -1,1 +1,1 @@
-export {UpdateGate} from './UpdateGate';
+export {UpdateGate, UpdateNeeded} from './UpdateGate';

@@ -6,12 +6,20 @@ import {getThread, listConversations, listMessages} from '#contract/chat/endpoin
 import {messageAdded} from '#contract/chat/events';
 import type {Endpoint} from '#contract/common/endpoint';
 import type {ServerEvent} from '#contract/common/event';
+import {getDealBreakers} from '#contract/dealBreakers/endpoints';
 import {discover} from '#contract/discovery/endpoints';
 import {getMember} from '#contract/members/endpoints';
 import {getCase} from '#contract/moderation/queue';
 import {updateProfile} from '#contract/profile/endpoints';
 import {serve} from '../../../test/support/api';
-import {cardOf, JAN_ID, meOf, OLA_ID, sessionOf} from '../../../test/support/fixtures';
+import {
+  cardOf,
+  JAN_ID,
+  meOf,
+  OLA_ID,
+  ownProfileOf,
+  sessionOf,
+} from '../../../test/support/fixtures';
 import {renderApp} from '../../../test/support/render';
 import {
   endpoints,
@@ -20,6 +28,7 @@ import {
   laterSamplesOf,
   serveSamples,
 } from '../../../test/support/sampleApi';
+import {saveProfile} from '../profile';
 import {call} from '../../services/http';
 import {http} from '../../services/http/transport';
 import {socket} from '../../services/socket';
@@ -91,6 +100,25 @@ test('the app opens with any account but one whose own gender or goal it cannot 
   // Any other place that is listed here needs `whenUnknown` in the contract.
   const refused = await placesRefused(getMe);
   expect(refused.filter(at => !/\.(gender|goal)$/.test(at))).toEqual([]);
+});
+
+test('an account that cannot be shown leads to the store', async () => {
+  const shown = renderApp();
+  serveLater(getMe, meOf({profile: ownProfileOf({goal: LATER_ID as never})}));
+  await shown;
+  expect(await screen.findByRole('button', {name: 'Update the app'})).toBeOnTheScreen();
+});
+
+test('no list is saved without the ids that the app could not show', async () => {
+  await adoptSession(sessionOf(OLA_ID));
+  const saves = serve(updateProfile, ownProfileOf());
+  serveLater(getMe, meOf({profile: ownProfileOf({interests: ['books', LATER_ID as never]})}));
+  await call(getMe);
+
+  expect((await saveProfile({interests: ['cinema']})).error?.message).toMatch(/Update the app/);
+  await saveProfile({bio: 'Hello'});
+  expect(saves.map(({body}) => body)).toEqual([{bio: 'Hello'}]);
+  expect((await readingsOf(getDealBreakers)).filter(({error}) => !error)).toEqual([]);
 });
 
 test('no conversation or message is ever left out', async () => {

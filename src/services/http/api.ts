@@ -59,7 +59,8 @@ export const api = createApi({
     rankedList: build.infiniteQuery<Page<unknown>, ListRequest, string | null>({
       infiniteQueryOptions: {...paging, refetchCachedPages: false},
       queryFn: readPage,
-      providesTags: (data, _error, request) => providing(isLong(data?.pages) ? ['ranking'] : subjectsOf(request)),
+      providesTags: (data, _error, request) =>
+        providing(isLong(data?.pages) ? ['ranking'] : subjectsOf(request)),
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import axios, {isAxiosError, isCancel, type AxiosRequestConfig} from 'axios';
+import axios, {isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse} from 'axios';
 import {MINUTE_MS} from '#contract/common/calendar';
 import {HEADERS, type Endpoint} from '#contract/common/endpoint';
 import {commonErrors, errorBody, type ErrorBody} from '#contract/common/errors';
@@ -58,11 +58,14 @@ export function expectAnswers(route: string, {response}: Endpoint): void {
   answerSchemas.set(route, response);
 }
 
-function resultOf<Data>(route: string, answer: unknown): Result<Data> {
+function resultOf<Data>(route: string, response: AxiosResponse<Data>): Result<Data> {
   const schema = answerSchemas.get(route);
+  const answer = response.status === 204 ? undefined : response.data;
   if (!schema || answer === undefined) return {data: answer as Data};
   const data = knownPartOf(schema, answer);
-  return data === undefined ? {error: localError('not_understood')} : {data: data as Data};
+  if (data !== undefined) return {data: data as Data};
+  const appStoreUrl = response.headers[APP_STORE_HEADER] as string | undefined;
+  return {error: {...localError('not_understood'), appStoreUrl}};
 }
 
 function uploadOf({file, onProgress}: CallOptions): AxiosRequestConfig {
@@ -113,7 +116,7 @@ export async function transmit<Data>(
     });
     learnServerTime(response.headers[HEADERS.serverTime], sentAt);
     reportAnswered(true);
-    return resultOf(route, response.status === 204 ? undefined : response.data);
+    return resultOf(route, response);
   } catch (thrown) {
     const error = errorOf(thrown, sentAt);
     if (error.code !== 'cancelled') reportAnswered(error.code !== 'offline');

@@ -32,7 +32,9 @@ export function keepSocketOpen(): () => void {
   const stopFollowingNetwork = onConnectivityChange(follow);
   const appState = AppState.addEventListener('change', follow);
   const stopReloading = socket.onFrame(reloadWhatChanged);
-  const stopCatchingUp = socket.on(socketReady, ready => catchUp(readAt => mayHaveMissed(ready, readAt)));
+  const stopCatchingUp = socket.on(socketReady, ready =>
+    catchUp(readAt => mayHaveMissed(ready, readAt)),
+  );
   follow();
   return () => {
     stopFollowingNetwork();

@@ -27,9 +27,21 @@ const skippedBy = addSlice(
   {lifetime: 'session'},
 );
 
+const shortenedLists = new WeakMap<z.ZodType, string[]>();
+
+/** Whether saving these fields would drop ids that were left out of the last answer of this kind. */
+export function wouldDropUnknown(answer: z.ZodType, fields: object): boolean {
+  return !!shortenedLists.get(answer)?.some(name => name in fields);
+}
+
 /** What this release can show of an answer or event, or undefined if nothing. */
 export function knownPartOf<Data>(schema: z.ZodType<Data>, received: unknown): Data | undefined {
-  const {value, isComplete} = readKnown(schema, received, say('common:localErrors.not_understood'));
+  const {value, isComplete, shortened} = readKnown(
+    schema,
+    received,
+    say('common:localErrors.not_understood'),
+  );
+  shortenedLists.set(schema, shortened);
   if (!isComplete) skippedBy.actions.noted(RELEASE);
   return value;
 }

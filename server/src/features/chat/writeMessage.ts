@@ -76,7 +76,12 @@ export async function writeMessage(
 }
 
 /** Whoever is written to, or has their date accepted, can see that member even in incognito. */
-export async function revealTo(tx: Tx, ownerId: string, targetId: string, via: 'wrote' | 'accepted'): Promise<void> {
+export async function revealTo(
+  tx: Tx,
+  ownerId: string,
+  targetId: string,
+  via: 'wrote' | 'accepted',
+): Promise<void> {
   await tx
     .insertInto('acquaintances')
     .values({ownerId, targetId, via})

@@ -66,10 +66,14 @@ function describe(date: SharedDate, language: Language, now: Date): Html {
     </section>
     <section class="card">
       <p>
-        <span class="muted">${t('server/dateSafety:when')}</span><br /><strong>${format.format(startsAt)}</strong>
+        <span class="muted">${t('server/dateSafety:when')}</span><br /><strong
+          >${format.format(startsAt)}</strong
+        >
       </p>
       <p>
-        <span class="muted">${t('server/dateSafety:where')}</span><br /><strong>${legibleText(date.place)}</strong>
+        <span class="muted">${t('server/dateSafety:where')}</span><br /><strong
+          >${legibleText(date.place)}</strong
+        >
       </p>
     </section>
     <p class="muted">${t('server/dateSafety:about')}</p>`;

@@ -10,7 +10,11 @@ import {hasPremiumSql} from '../billing/index.ts';
 import {partFinder} from '../likes/index.ts';
 import {loadCards, loadViewer, stateOf} from '../members/index.ts';
 
-const FILTERS = {new: sql<boolean>`not talking`, unseen: sql<boolean>`not celebrated`, fresh: sql<boolean>`(not talking or not celebrated)`};
+const FILTERS = {
+  new: sql<boolean>`not talking`,
+  unseen: sql<boolean>`not celebrated`,
+  fresh: sql<boolean>`(not talking or not celebrated)`,
+};
 
 function matchesOf(db: Db, userId: string) {
   return db
@@ -22,7 +26,11 @@ function matchesOf(db: Db, userId: string) {
     .$narrowType<{at: Date}>();
 }
 
-async function presentMatches(deps: Deps, userId: string, rows: {id: string; talking: boolean; celebrated: boolean}[]): Promise<Match[]> {
+async function presentMatches(
+  deps: Deps,
+  userId: string,
+  rows: {id: string; talking: boolean; celebrated: boolean}[],
+): Promise<Match[]> {
   if (rows.length === 0) return [];
   const {db, clock} = deps;
   const ids = rows.map(({id}) => id);

@@ -73,6 +73,10 @@ declare module '../../services/database/database.ts' {
     blocks: {ownerId: string; targetId: string; createdAt: Date};
 
     /** What the owner did that lets the target see them in incognito. `accepted` is of a date. */
-    acquaintances: {ownerId: string; targetId: string; via: 'wrote' | 'friend' | 'liked' | 'accepted'};
+    acquaintances: {
+      ownerId: string;
+      targetId: string;
+      via: 'wrote' | 'friend' | 'liked' | 'accepted';
+    };
   }
 }

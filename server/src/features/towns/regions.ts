@@ -3,7 +3,9 @@ import {LANGUAGES, type Language} from '#contract/common/wording';
 import {searchKey} from './searchKey.ts';
 import type {Town} from './towns.ts';
 
-const countryNamesIn = memoize((language: string) => new Intl.DisplayNames(language, {type: 'region'}));
+const countryNamesIn = memoize(
+  (language: string) => new Intl.DisplayNames(language, {type: 'region'}),
+);
 const SEARCHED_IN = [...LANGUAGES, 'uk', 'ru'];
 
 /** What people call a country, besides its official names. */

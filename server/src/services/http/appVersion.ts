@@ -31,8 +31,10 @@ export function isAppTooOld(deps: Deps, release: unknown): boolean {
 }
 
 export function refuseOldApp(deps: Deps, request: FastifyRequest, reply: FastifyReply): void {
-  if (!isAppTooOld(deps, request.headers[APP_VERSION_HEADER])) return;
+  const release = request.headers[APP_VERSION_HEADER];
   const {APPLE_APP_ID} = deps.use(appVersionSettings);
-  if (APPLE_APP_ID) reply.header(APP_STORE_HEADER, `https://apps.apple.com/app/id${APPLE_APP_ID}`);
-  throw new Refusal(commonErrors.update_required);
+  // An app that is served may still meet an answer that it cannot show.
+  if (release && APPLE_APP_ID)
+    reply.header(APP_STORE_HEADER, `https://apps.apple.com/app/id${APPLE_APP_ID}`);
+  if (isAppTooOld(deps, release)) throw new Refusal(commonErrors.update_required);
 }

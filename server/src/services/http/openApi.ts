@@ -3,13 +3,7 @@ import {API_PREFIX, HEADERS, type Access, type Endpoint} from '#contract/common/
 import {commonErrors, errorBody, type ErrorKind} from '#contract/common/errors';
 import {say} from '../say.ts';
 import {contractExports, type ContractExport} from './contractExports.ts';
-import {
-  capitalised,
-  jsonSchema,
-  namedSchemas,
- 
-  type NamedSchemas,
-} from './namedSchemas.ts';
+import {capitalised, jsonSchema, namedSchemas, type NamedSchemas} from './namedSchemas.ts';
 
 const {unauthorized, suspended, forbidden, profile_required, invalid_input} = commonErrors;
 

@@ -98,8 +98,8 @@ export function createChat(ports: ChatPorts): Chat {
       tencent = link;
       const subscriptions = [
         socket.on(socketReady, ready => {
- if (mayHaveMissed(ready, caughtUpAt)) void catchUp();
-}),
+          if (mayHaveMissed(ready, caughtUpAt)) void catchUp();
+        }),
         socket.on(messageAdded, ({partnerId, message}) => reader.receive(partnerId, message)),
         socket.on(conversationRead, threads.actions.readAdvanced),
         socket.on(partnerTyping, ({partnerId}) => showTyping(partnerId, true)),

@@ -64,7 +64,11 @@ export function sharedByTabs(local: ImmediateStorage, earlier: ShelfStorage): Sh
     },
     setItem: (key, value) =>
       atOnce(() => {
-        const [base, own, stored] = [parse(bases.get(key)), parse(value), parse(local.getItem(key))];
+        const [base, own, stored] = [
+          parse(bases.get(key)),
+          parse(value),
+          parse(local.getItem(key)),
+        ];
         const slices = keysOf(own, stored).map(name => [
           name,
           mergeSlice(base[name], own[name], stored[name]),
