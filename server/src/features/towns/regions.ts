@@ -1,12 +1,13 @@
-import memoize from 'lodash/memoize.js';
 import {LANGUAGES, type Language} from '#contract/common/wording';
 import {searchKey} from './searchKey.ts';
 import type {Town} from './towns.ts';
 
-const countryNamesIn = memoize(
-  (language: string) => new Intl.DisplayNames(language, {type: 'region'}),
-);
-const SEARCHED_IN = [...LANGUAGES, 'uk', 'ru'];
+const countryNames = Object.fromEntries(
+  [...LANGUAGES, 'uk', 'ru'].map(language => [
+    language,
+    new Intl.DisplayNames(language, {type: 'region'}),
+  ]),
+) as Record<Language, Intl.DisplayNames>;
 
 /** What people call a country, besides its official names. */
 const COUNTRY_NICKNAMES: Record<string, string> = {
@@ -49,7 +50,7 @@ export function regionWordsOf({country, region}: Town): string {
   let words = regions.get(region);
   if (words === undefined) {
     const state = country === 'US' ? STATES[region.slice(0, 2)] : '';
-    const official = SEARCHED_IN.map(language => countryNamesIn(language).of(country));
+    const official = Object.values(countryNames).map(names => names.of(country));
     const names = [region, state, country, COUNTRY_NICKNAMES[country], ...official];
     regions.set(region, (words = ` ${searchKey(names.join(' '))}`));
   }
@@ -59,5 +60,5 @@ export function regionWordsOf({country, region}: Town): string {
 /** What tells a town from its namesakes: the voivodeship at home, the country abroad. */
 export function regionLabel({country, region}: Town, language: Language): string {
   if (country === 'PL') return region;
-  return [region, countryNamesIn(language).of(country)].filter(Boolean).join(', ');
+  return [region, countryNames[language].of(country)].filter(Boolean).join(', ');
 }

@@ -1,5 +1,4 @@
 import {isDeepStrictEqual} from 'node:util';
-import mapValues from 'lodash/mapValues.js';
 import * as z from 'zod';
 import type {ContractExport} from './contractExports.ts';
 
@@ -32,6 +31,9 @@ const isIdList = (value: unknown): value is string[] =>
 
 const deservesName = ({properties, oneOf, enum: members}: JsonSchema) =>
   Boolean(properties ?? oneOf ?? members);
+
+const mapValues = (fields: object, map: (value: unknown, key: string) => unknown) =>
+  Object.fromEntries(Object.entries(fields).map(([key, value]) => [key, map(value, key)]));
 
 const PLACES: Record<string, string | undefined> = {
   items: 'Item',
@@ -97,7 +99,7 @@ export function namedSchemas(contract: ContractExport[]): NamedSchemas {
       key === 'properties'
         ? mapValues(part as object, (field, name) => referPart(field, place + capitalised(name)))
         : referPart(part, place + (PLACES[key] ?? '')),
-    ) as JsonSchema;
+    );
   }
 
   function refer(schema: JsonSchema, ownName: string): JsonSchema {
