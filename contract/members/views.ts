@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {whenUnknown} from '../common/unknown.ts';
-import {GENDERS, GOALS, VALUES} from '../catalogue/ids.ts';
+import {GENDERS, GOALS, INTERESTS, PROMPTS, VALUES} from '../catalogue/ids.ts';
 import {photoView} from '../photos/views.ts';
 
 const choice = z.enum(['liked', 'passed', 'matched']);
@@ -17,6 +17,10 @@ export const memberCard = z.object({
   goal: z.enum(GOALS),
   score: z.number(),
   sharedValues: z.array(z.enum(VALUES)),
+  sharedInterests: z.array(z.enum(INTERESTS)).optional(),
+  bothWantChildren: z.boolean().optional(),
+  /** The member's first answer or, without a `prompt`, the start of their bio. */
+  quote: z.object({prompt: z.enum(PROMPTS).nullable(), text: z.string()}).nullish(),
   photo: photoView.nullable(),
   /** A Warsaw calendar day, `YYYY-MM-DD`; null when the member hides it. */
   lastActiveOn: z.string().nullable(),

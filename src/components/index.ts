@@ -30,7 +30,7 @@ export {ProgressBar} from './ProgressBar';
 export {RefreshButton} from './RefreshButton';
 export {BackButton} from './screen/Header';
 export {Screen} from './screen/Screen';
-export {useScrolling} from './ScrollArea';
+export {ScrollArea, useScrolling} from './ScrollArea';
 export {SegmentedTabs} from './SegmentedTabs';
 export {EmptyState, ErrorState, ListSkeleton, Loaded, Skeleton, Spinner} from './states';
 export {StatusText, Text} from './Text';

@@ -11,6 +11,7 @@ export const typography = StyleSheet.create({
   display: font('Fraunces-SemiBold', 34, 40, MAX_SCALE.display),
   title: font('Fraunces-SemiBold', 28, 34, MAX_SCALE.title),
   name: font('Fraunces-SemiBold', 21, 27, MAX_SCALE.name),
+  quote: font('Fraunces-SemiBold', 18, 23),
   heading: font('Inter-SemiBold', 17, 23),
   body: font('Inter-Regular', 16, 23),
   bodyStrong: font('Inter-SemiBold', 16, 23),

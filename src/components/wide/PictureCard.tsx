@@ -37,8 +37,8 @@ const styles = StyleSheet.create({
   button: {flexGrow: 1, borderRadius: radius.card, outlineOffset: -2},
   upright: {flexDirection: 'column-reverse'},
   sideways: {flexDirection: 'row-reverse'},
-  words: {flexGrow: 1, padding: space.lg},
-  wordsBeside: {flex: 1, gap: space.sm, paddingVertical: space.md},
+  words: {flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md},
+  wordsBeside: {flex: 1},
   pictureBeside: {
     width: 184,
     minHeight: 184,

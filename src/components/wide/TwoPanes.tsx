@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ScrollViewProps} from 'react-native';
 import {useIsWide} from '../../hooks';
 import {ScrollArea} from '../ScrollArea';
 import {READING_WIDTH, space} from '../theme';
 
-interface TwoPanesProps {
+interface TwoPanesProps extends Pick<ScrollViewProps, 'onScroll'> {
   /** Mounted afresh when the layout changes, so its state belongs to the caller. */
   first: ReactNode;
   children: ReactNode;
@@ -14,7 +14,7 @@ interface TwoPanesProps {
  * On a phone, `first` scrolls away above the rest. From tablet width it stays in view beside it.
  * For `<Screen wide scroll={false}>`.
  */
-export function TwoPanes({first, children}: TwoPanesProps): ReactNode {
+export function TwoPanes({first, children, ...scrolling}: TwoPanesProps): ReactNode {
   const wide = useIsWide();
   return (
     <View style={styles.panes}>
@@ -26,7 +26,7 @@ export function TwoPanes({first, children}: TwoPanesProps): ReactNode {
         </View>
       )}
       <View style={styles.rest}>
-        <ScrollArea contentContainerStyle={styles.content}>
+        <ScrollArea {...scrolling} contentContainerStyle={styles.content}>
           {!wide && first}
           {children}
         </ScrollArea>

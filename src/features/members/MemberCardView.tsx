@@ -1,20 +1,21 @@
+import Check from 'lucide-react-native/icons/check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {createElement, memo, use} from 'react';
 import {View} from 'react-native';
 import type {MemberCard} from '#contract/members/views';
-import {makeStyles, Photo, PictureCard, radius, Row, space, Tag, Text} from '../../components';
-import {useTexts, useTownName} from '../../hooks';
+import {Icon, makeStyles, Photo, PictureCard, radius, Row, space, Tag, Text} from '../../components';
+import {useSay, useTexts, useTownName} from '../../hooks';
 import {CardFooter} from './cardFooter';
 import {CardMarks} from './CardMarks';
 import {MemberHeading} from './MemberHeading';
 import {useOpenCard} from './openedCard';
-import {SharedValues} from './SharedValues';
+import {Quote} from './Quote';
 import {useActivity, useDistance, useInCommon} from './wording';
 
 interface MemberCardViewProps {
   card: MemberCard;
   isNew?: boolean;
-  /** Why this card leads its list: a tag on the photo, and a sentence. */
+  /** Why this card leads its list: a tag on the photo, and a sentence in place of the values. */
   label?: string;
   note?: string;
 }
@@ -33,6 +34,8 @@ export const MemberCardView = memo(function MemberCardView({
   const inCommon = useInCommon(card);
   const distance = useDistance(card);
   const activity = useActivity(card);
+  const say = useSay();
+  const shared = note ?? card.sharedValues.map(id => say(`catalogue:value.${id}`)).join(' · ');
   const footer = use(CardFooter);
   return (
     <PictureCard
@@ -55,13 +58,18 @@ export const MemberCardView = memo(function MemberCardView({
         </>
       }
     >
-      <MemberHeading member={card} facts={[townName(card.city), distance, activity]} />
-      <SharedValues member={card} />
-      {note && (
-        <Text variant="captionStrong" color="shared">
-          {note}
-        </Text>
+      <MemberHeading member={card} facts={[townName(card.city), distance, card.occupation, activity]} />
+      {!!shared && (
+        <Row gap="xs" align="flex-start">
+          <View style={styles.tick}>
+            <Icon icon={Check} size={16} color="shared" />
+          </View>
+          <Text variant="captionStrong" color="shared" style={styles.shared}>
+            {shared}
+          </Text>
+        </Row>
       )}
+      {card.quote && <Quote brief {...card.quote} gender={card.gender} />}
       <CardMarks card={card} />
     </PictureCard>
   );
@@ -69,6 +77,8 @@ export const MemberCardView = memo(function MemberCardView({
 
 const useStyles = makeStyles(colors => ({
   photo: {flex: 1},
+  tick: {paddingTop: 2},
+  shared: {flex: 1},
   overlay: {position: 'absolute', left: space.md, right: space.md, bottom: space.md},
   score: {
     maxWidth: '100%',

@@ -4,10 +4,11 @@ import {StyleSheet} from 'react-native';
 import type {MemberCard} from '#contract/members/views';
 import {Column, Icon, Row, Text} from '../../components';
 import {useTexts} from '../../hooks';
+import {nameAndAge} from './wording';
 
 interface MemberHeadingProps {
   member: Pick<MemberCard, 'displayName' | 'age' | 'verified'>;
-  facts: (string | null)[];
+  facts: (string | null | undefined)[];
   /** Makes the name a large heading of this level. */
   level?: 1 | 2;
 }
@@ -15,12 +16,12 @@ interface MemberHeadingProps {
 /** "Jan, 36" with the badge, over a line of facts. */
 export function MemberHeading({member, facts, level}: MemberHeadingProps): ReactNode {
   const t = useTexts('members');
-  const {displayName, age, verified} = member;
+  const {verified} = member;
   return (
     <Column gap="none">
       <Row>
         <Text variant={level ? 'title' : 'name'} level={level} style={styles.name}>
-          {age === null ? displayName : `${displayName}, ${age}`}
+          {nameAndAge(member)}
         </Text>
         {verified && <Icon icon={BadgeCheck} size={20} color="shared" label={t('verified')} />}
       </Row>

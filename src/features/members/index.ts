@@ -1,12 +1,12 @@
 export {CardFooter} from './cardFooter';
-export {PhotoCarousel} from './detail/carousel/PhotoCarousel';
 export {startersFor} from './detail/match/starters';
 export {MemberProfile} from './detail/MemberProfile';
-export {ProfileContent} from './detail/ProfileContent';
+export {ProfileView} from './detail/ProfileView';
 export {Tags} from './detail/Tags';
 export {MemberAvatar} from './MemberAvatar';
 export {MemberCardView} from './MemberCardView';
 export {MemberHeading} from './MemberHeading';
 export {useOpenCard} from './openedCard';
+export {useSharedSentence} from './sharedSentence';
 export {SharedValues} from './SharedValues';
-export {useActivity, useInCommon, useMemberName} from './wording';
+export {nameAndAge, useActivity, useInCommon, useMemberName} from './wording';

@@ -15,6 +15,16 @@ export function useMemberName(): (member: Pick<MemberRef, 'state' | 'displayName
   );
 }
 
+/** "Jan, 36", or the name alone where the age is hidden. */
+export function nameAndAge({displayName, age}: Pick<MemberCard, 'displayName' | 'age'>): string {
+  return age === null ? displayName : `${displayName}, ${age}`;
+}
+
+/** Lower case for the middle of a sentence, leaving "DIY" and "TV series" as they are. */
+export function midSentence(label: string): string {
+  return label.charAt(1) === label.charAt(1).toLowerCase() ? label.toLowerCase() : label;
+}
+
 /** "86% in common" */
 export function useInCommon({score}: Pick<MemberCard, 'score'>): string {
   return useTexts('members')('inCommon', {score});

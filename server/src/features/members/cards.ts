@@ -8,6 +8,7 @@ import type {Deps} from '../../services/deps.ts';
 import {presentPhoto} from '../photos/index.ts';
 import {distanceKm, type Point} from '../towns/index.ts';
 import {choiceOf, hasWrittenTo} from './choice.ts';
+import {quoteOf} from './quote.ts';
 import {isResting, lastActiveOn} from './resting.ts';
 import {mainPhoto} from './shownPhotos.ts';
 import {visibleTo} from './visibility.ts';
@@ -52,6 +53,8 @@ export async function loadCards(
     .select(['users.id', 'displayName', 'gender', 'city', 'lat', 'lng', 'verifiedAt', ...TASTES])
     .select([
       'occupation',
+      'bio',
+      'prompts',
       shownBirthDate.as('birthDate'),
       shownLastActiveOn.as('lastActiveOn'),
       isResting(deps.clock.now()).as('resting'),
@@ -78,6 +81,9 @@ export async function loadCards(
       goal: row.goal,
       score: scoreOf(overlapOf(viewer, row)),
       sharedValues: sharedItems(viewer.values, row.values),
+      sharedInterests: sharedItems(viewer.interests, row.interests),
+      bothWantChildren: viewer.childrenWanted === 'yes' && row.childrenWanted === 'yes',
+      quote: quoteOf(row),
       photo: row.photo && presentPhoto(deps, row.photo),
       lastActiveOn: row.lastActiveOn,
       verified: row.verifiedAt !== null,

@@ -1,31 +1,21 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import {memo, useDeferredValue, useMemo, useState, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {memo, useMemo, useState, type ReactNode} from 'react';
+import {View} from 'react-native';
 import type {LikedPart} from '#contract/likes/views';
 import type {MemberDetail} from '#contract/members/endpoints';
 import type {MemberCard} from '#contract/members/views';
-import {
-  BackButton,
-  Button,
-  Column,
-  makeStyles,
-  Row,
-  Screen,
-  space,
-  Spinner,
-} from '../../../components';
-import {useSay, useTexts, useTownName} from '../../../hooks';
-import {MemberHeading} from '../MemberHeading';
-import {useActivity} from '../wording';
+import {BackButton, Button, COLUMN_WIDTH, makeStyles, Row, Screen, space, Spinner} from '../../../components';
+import {useIsWide, useSay, useTexts, useTownName} from '../../../hooks';
 import {useProfile} from '../../auth';
-import {PhotoCarousel} from './carousel/PhotoCarousel';
+import {MemberHeading} from '../MemberHeading';
+import {useActivity, useDistance} from '../wording';
+import {AfterPaint} from './AfterPaint';
+import {InCommon} from './match/InCommon';
 import {PlanDifferences} from './match/PlanDifferences';
-import {ScoreCard} from './match/ScoreCard';
 import {StarterList} from './match/StarterList';
-import {ProfileContent} from './ProfileContent';
+import {ProfileView} from './ProfileView';
 import {useContact} from './useContact';
 
-export const PHOTO_FRAME = 0.9;
 /** Roughly where the photo has scrolled away and the buttons need a ground of their own. */
 const BAR_SOLID_FROM = 280;
 
@@ -48,112 +38,85 @@ interface DetailProps extends ProfileSlots {
   onUnavailable: () => void;
 }
 
-/** Mounts its children once the frame that it is in has been shown, so they cannot delay it. */
-function AfterPaint({children}: {children: ReactNode}) {
-  return useDeferredValue(true, false) && children;
-}
-
-export const Detail = memo(function Detail({
-  member,
-  whole,
-  onUnavailable,
-  actions,
-  footer,
-  compared,
-  besidePart,
-}: DetailProps): ReactNode {
+export const Detail = memo(function Detail({member, whole, onUnavailable, actions, footer, compared, besidePart}: DetailProps): ReactNode {
   const t = useTexts('memberDetail');
   const say = useSay();
   const townName = useTownName();
   const styles = useStyles();
   const viewer = useProfile();
-  const {displayName, photo, choice} = member;
+  const wide = useIsWide();
+  const {displayName, photo, choice, city, occupation, goal} = member;
   const activity = useActivity(member);
+  const distance = useDistance(member);
   const contact = useContact(member, onUnavailable);
   const photos = useMemo(() => whole?.photos ?? (photo ? [photo] : []), [whole, photo]);
-  const beside = whole && ((part: LikedPart) => besidePart(whole, part));
   const [scrolled, setScrolled] = useState(false);
+  const message = (
+    <Button
+      variant={choice === 'liked' || choice === 'matched' ? 'primary' : 'secondary'}
+      label={t('message')}
+      busy={contact.isChecking}
+      onPress={() => contact.write()}
+      style={styles.button}
+    />
+  );
   return (
     <Screen
+      wide
       title={displayName}
       header={null}
       scroll={false}
-      footer={footer(
-        member,
-        <Button
-          variant={choice === 'liked' || choice === 'matched' ? 'primary' : 'secondary'}
-          label={t('message')}
-          busy={contact.isChecking}
-          onPress={() => contact.write()}
-          style={styles.button}
-        />,
-      )}
+      footer={<View style={wide && styles.answers}>{footer(member, message)}</View>}
     >
-      <Row style={[styles.bar, scrolled && styles.solid]}>
+      <Row style={[styles.bar, !wide && styles.overPhoto, scrolled && styles.solid]}>
         <BackButton variant="raised" />
         <AfterPaint>
           <View style={styles.gap} />
           {actions(member)}
         </AfterPaint>
       </Row>
-      <ScrollView
-        scrollEventThrottle={64}
+      <ProfileView
+        bleeds
+        photos={photos}
+        profile={whole}
+        viewer={viewer}
+        beside={whole && (part => besidePart(whole, part))}
         onScroll={({nativeEvent}) => setScrolled(nativeEvent.contentOffset.y > BAR_SOLID_FROM)}
-      >
-        <View style={styles.photos}>
-          <PhotoCarousel photos={photos} beside={beside} />
-        </View>
-        <Column gap="edge" style={styles.body}>
+        heading={
           <MemberHeading
             level={1}
             member={member}
-            facts={[
-              townName(member.city),
-              whole ? say(`catalogue:goalPhrases.${whole.goal}`) : null,
-              activity,
-            ]}
+            facts={[townName(city), distance, occupation, say(`catalogue:goalPhrases.${goal}`), activity]}
           />
+        }
+        shared={
+          whole && (
+            <>
+              <InCommon member={whole} />
+              {compared(whole)}
+            </>
+          )
+        }
+      >
+        {whole ? (
           <AfterPaint>
-            {whole ? (
-              <>
-                <ScoreCard member={whole} />
-                {compared(whole)}
-                <ProfileContent profile={whole} viewer={viewer} beside={beside} />
-                <AfterPaint>
-                  <PlanDifferences member={whole} />
-                  <StarterList member={whole} onChoose={contact.write} />
-                </AfterPaint>
-              </>
-            ) : (
-              <Spinner />
-            )}
+            <PlanDifferences member={whole} />
+            <StarterList member={whole} onChoose={contact.write} />
           </AfterPaint>
-          <Button
-            variant="quiet"
-            icon={CalendarPlus}
-            label={t('proposeDate')}
-            onPress={contact.proposeDate}
-          />
-        </Column>
-      </ScrollView>
+        ) : (
+          <Spinner />
+        )}
+        <Button variant="quiet" icon={CalendarPlus} label={t('proposeDate')} onPress={contact.proposeDate} />
+      </ProfileView>
     </Screen>
   );
 });
 
 const useStyles = makeStyles(colors => ({
-  bar: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
-    paddingHorizontal: space.lg,
-    paddingVertical: 10,
-    pointerEvents: 'box-none',
-  },
+  bar: {paddingHorizontal: space.lg, paddingVertical: 10, pointerEvents: 'box-none'},
+  overPhoto: {position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1},
   solid: {backgroundColor: colors.background, pointerEvents: 'auto'},
   gap: {flex: 1, pointerEvents: 'none'},
-  photos: {aspectRatio: PHOTO_FRAME, backgroundColor: colors.neutralFill},
-  body: {padding: space.edge},
+  answers: {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'},
   button: {flexGrow: 1, minWidth: '35%'},
 }));

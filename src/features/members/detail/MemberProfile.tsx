@@ -5,7 +5,8 @@ import {getMember} from '#contract/members/endpoints';
 import {EmptyState, ErrorState, radius, Screen, Skeleton, Spinner} from '../../../components';
 import {useNavigate, useQuery, useTexts} from '../../../hooks';
 import {useOpenedCard} from '../openedCard';
-import {Detail, PHOTO_FRAME, type ProfileSlots} from './Detail';
+import {Detail, type ProfileSlots} from './Detail';
+import {PHOTO_FRAME} from './ProfileView';
 
 const PROFILES_KEPT = 30;
 

@@ -1,11 +1,11 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ageOn, warsawDate} from '#contract/common/calendar';
-import {PHOTO_ASPECT} from '#contract/photos/limits';
-import {Banner, radius, RowGroup, Screen, Section, SegmentedTabs} from '../../../components';
+import {withCaptions} from '#contract/profile/content';
+import {Banner, RowGroup, Screen, ScrollArea, Section, SegmentedTabs, space} from '../../../components';
 import {useSay, useTexts, useTownName} from '../../../hooks';
 import {serverNow} from '../../../services/clock';
-import {PhotoCarousel, ProfileContent, MemberHeading, useActivity} from '../../members';
+import {MemberHeading, ProfileView, useActivity} from '../../members';
 import {ConsentBanner} from '../ConsentCard';
 import {PrivacySwitches, ProfileSwitch} from '../PrivacySwitches';
 import {ReviewBanner} from '../ReviewBanner';
@@ -26,23 +26,15 @@ function Preview() {
   const photos = profile.photos.filter(({reviewStatus}) =>
     approved ? reviewStatus === 'approved' : reviewStatus !== 'rejected',
   );
+  const member = {displayName: shown.displayName, age: hideAge ? null : ageOn(shown.birthDate, today), verified};
+  const goal = say(`catalogue:goalPhrases.${shown.goal}`);
   return (
-    <>
-      {!approved && <Banner message={t('notVisible')} />}
-      <View style={styles.photos}>
-        <PhotoCarousel photos={photos} />
-      </View>
-      <MemberHeading
-        level={2}
-        member={{
-          displayName: shown.displayName,
-          age: hideAge ? null : ageOn(shown.birthDate, today),
-          verified,
-        }}
-        facts={[townName(shown.city), say(`catalogue:goalPhrases.${shown.goal}`), activity]}
-      />
-      <ProfileContent profile={shown} />
-    </>
+    <ProfileView
+      photos={withCaptions(photos, shown.captions)}
+      profile={shown}
+      notice={!approved && <Banner message={t('notVisible')} />}
+      heading={<MemberHeading level={2} member={member} facts={[townName(shown.city), shown.occupation, goal, activity]} />}
+    />
   );
 }
 
@@ -51,12 +43,12 @@ export function MyProfile(): ReactNode {
   const [view, setView] = useState<'mine' | 'preview'>('mine');
   const views = (['mine', 'preview'] as const).map(value => ({value, label: t(value)}));
   return (
-    <Screen title={t('title')}>
-      <SegmentedTabs options={views} value={view} onChange={setView} />
+    <Screen title={t('title')} scroll={false} wide={view === 'preview'}>
+<View style={styles.tabs}><SegmentedTabs options={views} value={view} onChange={setView} /></View>
       {view === 'preview' ? (
         <Preview />
       ) : (
-        <>
+        <ScrollArea contentContainerStyle={styles.mine}>
           <ReviewBanner />
           <ConsentBanner />
           <NextStep />
@@ -67,12 +59,13 @@ export function MyProfile(): ReactNode {
           <Section title={t('privacy')}>
             <PrivacySwitches />
           </Section>
-        </>
+        </ScrollArea>
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  photos: {aspectRatio: PHOTO_ASPECT, borderRadius: radius.card, overflow: 'hidden'},
+  tabs: {paddingHorizontal: space.edge, paddingTop: space.xs, paddingBottom: space.md},
+  mine: {padding: space.edge, paddingTop: space.xs, gap: space.edge},
 });

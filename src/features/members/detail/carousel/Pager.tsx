@@ -22,7 +22,8 @@ interface PagerProps {
   startAt?: number;
   /** Leaves drags to something else. */
   locked?: boolean;
-  onTurn?: () => void;
+  /** Hears of each photo that it turns to. */
+  onTurn?: (index: number) => void;
   /** Wraps the slides in whatever else they answer to. */
   children: (paging: Paging) => ReactNode;
 }
@@ -41,14 +42,15 @@ export function Pager({photos, fit, startAt = 0, locked, onTurn, children}: Page
 
   function show(next: number) {
     setIndex(next);
-    onTurn?.();
+    onTurn?.(next);
     carousel.current?.scrollTo({index: next, animated});
   }
 
   const settle = useCallback((settled: number) => {
     setMoving(false);
     setIndex(settled);
-  }, []);
+    onTurn?.(settled);
+  }, [onTurn]);
 
   const slides = frame && (
     <Slides

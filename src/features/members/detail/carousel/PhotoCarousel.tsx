@@ -10,19 +10,25 @@ import {PhotoViewer} from './PhotoViewer';
 /** Fills its parent. Swipe between the photos, or tap one to see all of it. */
 export const PhotoCarousel = memo(function PhotoCarousel({
   photos,
+  shown,
+  onTurn,
   beside,
 }: {
   photos: PhotoView[];
+  /** Where it starts when it is mounted. */
+  shown: number;
+  onTurn: (index: number) => void;
   /** A button for the photo that is showing. */
   beside?: (part: LikedPart) => ReactNode;
 }): ReactNode {
   const t = useTexts('memberDetail');
+  const [startAt] = useState(shown);
   const [enlarged, setEnlarged] = useState<number | null>(null);
   if (photos.length === 0)
     return <Photo photo={null} size="card" label={t('noPhoto')} style={StyleSheet.absoluteFill} />;
   return (
     <>
-      <Pager key={photos[0]!.id} photos={photos} fit="cover">
+      <Pager photos={photos} fit="cover" startAt={startAt} onTurn={onTurn}>
         {({slides, index, isMoving}) => (
           <>
             <Pressable

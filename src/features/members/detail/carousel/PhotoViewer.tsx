@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import {useState, type ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -20,6 +20,7 @@ interface PhotoViewerProps {
 /** Shows each photo whole, over everything else, and zooms into it. */
 export function PhotoViewer({photos, startAt, onClose}: PhotoViewerProps): ReactNode {
   const [zoomed, setZoomed] = useState(false);
+  const zoomOut = useCallback(() => setZoomed(false), []);
   const t = useTexts('memberDetail');
   const common = useTexts('common');
   const insets = useSafeAreaInsets();
@@ -49,7 +50,7 @@ export function PhotoViewer({photos, startAt, onClose}: PhotoViewerProps): React
             fit="contain"
             startAt={startAt}
             locked={zoomed}
-            onTurn={() => setZoomed(false)}
+            onTurn={zoomOut}
           >
             {({slides, frame, index}) => (
               <>

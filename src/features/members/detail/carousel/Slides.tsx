@@ -69,9 +69,9 @@ export function Slides(props: SlidesProps): ReactNode {
       renderItem={({item, index}) => (
         <Photo
           photo={item}
-          size="full"
+          size={fit === 'cover' && item.crop ? 'card' : 'full'}
           fit={fit}
-          cachedAs={fit === 'cover' && index === 0 ? 'card' : undefined}
+          cachedAs={fit === 'cover' && index === 0 && !item.crop ? 'card' : undefined}
           style={styles.slide}
         />
       )}

@@ -1,6 +1,7 @@
 import type {Goal, Interest, Value} from '#contract/catalogue/ids';
 import type {Wording} from '#contract/common/wording';
 import {sharedItems} from '#contract/members/score';
+import {midSentence} from '../../wording';
 
 interface Person {
   values: Value[];
@@ -10,11 +11,6 @@ interface Person {
 
 const STARTERS_MAX = 3;
 const STARTERS_MIN = 2;
-
-/** Lower case for the middle of a sentence, leaving "DIY" and "TV series" as they are. */
-function midSentence(label: string): string {
-  return label.charAt(1) === label.charAt(1).toLowerCase() ? label.toLowerCase() : label;
-}
 
 // The Polish leads all take the nominative, which is the case that the labels are in.
 type Lead = 'sharedValue' | 'sharedInterest' | 'anotherInterest' | 'theirs';
