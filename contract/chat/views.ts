@@ -63,6 +63,8 @@ export type Conversation = z.infer<typeof conversationView>;
 /** What a member should know before writing to someone. */
 export const threadView = z.object({
   partner: memberRef,
+  /** Who the partner is and what the two share, while the caller may see their profile. */
+  card: memberCard.nullish(),
   /** Null until one of the two writes. */
   conversation: conversationView.nullable(),
   /** False while the partner can read but not answer. Null when they cannot be reached at all. */

@@ -11,6 +11,8 @@ import {makeStyles} from './theme';
 const URL_FIELD = {thumb: 'thumbUrl', card: 'cardUrl', full: 'url'} as const;
 /** A blur holds no more detail than this, and it is decoded for every card that scrolls in. */
 const BLUR_SIZE = {width: 8, height: 8};
+/** Where a frame is lower than the photo, more is cut from below than from above. */
+const TOWARDS_FACE = {left: '50%', top: '30%'} as const;
 
 interface PhotoProps extends Pick<ViewProps, 'style'> {
   /** Null draws a placeholder. */
@@ -101,6 +103,7 @@ export function Photo({
           // A browser reports a placeholder's loading as the photo's own.
           placeholder={onSettled ? null : (!crop && standIn) || blur}
           contentFit={fit}
+          contentPosition={size === 'card' && fit === 'cover' ? TOWARDS_FACE : 'center'}
           placeholderContentFit={fit}
           cachePolicy="memory-disk"
           accessible={!!label}

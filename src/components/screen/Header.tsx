@@ -29,6 +29,7 @@ export function BackButton({onPress, variant}: BackButtonProps): ReactNode {
 interface HeaderProps {
   title: string;
   /** Without it this is a first screen, and its title is large. */
+  subtitle?: string;
   onBack?: () => void;
   leading?: ReactNode;
   actions?: ReactNode;
@@ -36,7 +37,7 @@ interface HeaderProps {
   level?: 1 | 2;
 }
 
-export function Header({title, onBack, leading, actions, level = 1}: HeaderProps): ReactNode {
+export function Header({title, subtitle, onBack, leading, actions, level = 1}: HeaderProps): ReactNode {
   return (
     <Row wrap={!onBack} style={[styles.header, onBack && styles.withBack]}>
       {onBack && <BackButton onPress={onBack} />}
@@ -49,6 +50,7 @@ export function Header({title, onBack, leading, actions, level = 1}: HeaderProps
         >
           {title}
         </Text>
+{!!subtitle && <Text variant="caption" color="muted" numberOfLines={1}>{subtitle}</Text>}
       </View>
       {actions}
     </Row>

@@ -17,6 +17,8 @@ const WIDEST = 1600;
 interface ScreenProps {
   /** Also names the browser's tab. */
   title: string;
+  /** One line under the title. */
+  subtitle?: string;
   /** Beside the title: something before it, and buttons after it. */
   leading?: ReactNode;
   actions?: ReactNode;
@@ -41,7 +43,7 @@ function InFront({title, frame}: {title: string; frame: RefObject<ViewInstance |
 
 /** The frame of every page: safe areas, header, offline banner, scrolling and the keyboard. */
 export function Screen(props: ScreenProps): ReactNode {
-  const {title, leading, actions, header, footer, scroll = true, wide, children} = props;
+  const {title, subtitle, leading, actions, header, footer, scroll = true, wide, children} = props;
   const styles = useStyles();
   const navigation = useNavigation();
   const {key} = useRoute();
@@ -69,7 +71,7 @@ export function Screen(props: ScreenProps): ReactNode {
         {!isAside && <InFront title={title} frame={frame} />}
         <View style={[styles.column, {maxWidth}]}>
           {header === undefined ? (
-            <Header {...{title, onBack, leading, actions}} level={isAside ? 2 : 1} />
+            <Header {...{title, subtitle, onBack, leading, actions}} level={isAside ? 2 : 1} />
           ) : (
             header
           )}

@@ -7,8 +7,9 @@ export const GRID_GAP = space.lg;
 
 /** A picture's width over its height, wherever the window is tall enough. */
 const PORTRAIT = 0.95;
-/** What a screen's title and a card's words and buttons need of the window's height. */
-const BESIDES_PICTURE = 390;
+/** What a screen's title, a banner, the tabs and a card's words and buttons need of its height. */
+const BESIDES_PICTURE = 540;
+const LOWEST_UPRIGHT_WINDOW = 670;
 const LOWEST_PICTURE = 280;
 const NARROWEST = {upright: 280, sideways: 500};
 
@@ -25,14 +26,13 @@ export function gridFor(
   const inner = room - 2 * space.edge + GRID_GAP;
   const fitting = (width: number) =>
     Math.floor(inner / (width * Math.max(1, fontScale) + GRID_GAP));
-  const tallest = height - BESIDES_PICTURE;
-  const isLow = tallest < LOWEST_PICTURE && room >= NARROWEST.sideways;
+  const isLow = height < LOWEST_UPRIGHT_WINDOW && room >= NARROWEST.sideways;
   if (isLow) return {columns: Math.max(1, fitting(NARROWEST.sideways)), cardShape: 'sideways'};
 
   const columns = Math.max(1, fitting(NARROWEST.upright));
-  if (columns === 1 && room < NARROWEST.sideways) return {columns, cardShape: PORTRAIT};
+  const tallest = Math.max(height - BESIDES_PICTURE, LOWEST_PICTURE);
   const width = inner / columns - GRID_GAP;
-  return {columns, cardShape: Math.max(PORTRAIT, width / Math.max(tallest, LOWEST_PICTURE))};
+  return {columns, cardShape: Math.max(PORTRAIT, width / tallest)};
 }
 
 export function useGrid(): ReturnType<typeof gridFor> {

@@ -84,8 +84,8 @@ export function useThread(partnerId: string): ThreadSummary | undefined {
   return threads.useValue(state => {
     const thread = state.byPartner[partnerId];
     if (!thread) return undefined;
-    const {partner, partnerCanReply, contactLimit, conversation} = thread;
-    return {partner, partnerCanReply, contactLimit, conversation};
+    const {partner, card, partnerCanReply, contactLimit, conversation} = thread;
+    return {partner, card, partnerCanReply, contactLimit, conversation};
   }, shallowEqual);
 }
 

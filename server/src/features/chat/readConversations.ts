@@ -139,7 +139,7 @@ export async function loadThread(
   partnerId: string,
 ): Promise<ThreadView> {
   const {db, clock} = deps;
-  const [row, {seen, profileStatus, premium, contactLimit}] = await Promise.all([
+  const [row, {seen, profileStatus, premium, contactLimit}, cards] = await Promise.all([
     withLastMessage(db, sidesOf(db, userId).where('partnerId', '=', partnerId)).executeTakeFirst(),
     db
       .selectNoFrom([
@@ -149,6 +149,7 @@ export async function loadThread(
         contactLimitFor(userId, partnerId).as('contactLimit'),
       ])
       .executeTakeFirstOrThrow(),
+    loadViewer(db, userId).then(viewer => loadCards(db, deps, viewer, [partnerId])),
   ]);
 
   const known = presentMemberRef(deps, partnerId, seen);
@@ -160,9 +161,8 @@ export async function loadThread(
       : {userId: partnerId, state: 'unavailable', displayName: null, gender: null, photo: null};
   return {
     partner,
-    conversation: row
-      ? presentConversation(row, partner, await sendersOf(deps, userId, [row]))
-      : null,
+    card: partner.state === 'visible' ? (cards[0] ?? null) : null,
+    conversation: row ? presentConversation(row, partner, row.requestedOf === userId ? cards : []) : null,
     contactLimit: reachable && !row ? contactLimit : null,
     partnerCanReply: reachable ? premium && profileStatus !== 'rejected' : null,
   };

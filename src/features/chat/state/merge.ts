@@ -39,6 +39,7 @@ export function mergePage(thread: Thread, page: Message[]): void {
 
 export function mergeConversation(thread: Thread, {partner, ...fresh}: Conversation): void {
   thread.partner = partner;
+  if (partner.state !== 'visible') thread.card = null;
   const known = thread.conversation ?? fresh;
   const {lastMessage, unread} = fresh.lastMessage.seq >= known.lastMessage.seq ? fresh : known;
   thread.conversation = {

@@ -6,6 +6,7 @@ import type {MemberRef} from '#contract/members/views';
 /** The part of a thread that stays the same while its history is paged through. */
 export interface ThreadSummary {
   partner: MemberRef;
+  card?: ThreadView['card'];
   partnerCanReply: boolean | null;
   contactLimit?: ThreadView['contactLimit'];
   conversation: Omit<Conversation, 'partner'> | null;

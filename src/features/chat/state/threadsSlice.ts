@@ -67,9 +67,9 @@ export const threadsSlice = createSlice({
       mergeListPage(state, payload);
     },
     threadLoaded(state, {payload}: PayloadAction<ThreadView>) {
-      const {partner, partnerCanReply, contactLimit, conversation} = payload;
+      const {partner, card, partnerCanReply, contactLimit, conversation} = payload;
       const thread = (state.byPartner[partner.userId] ??= emptyThread(partner));
-      Object.assign(thread, {partner, partnerCanReply, contactLimit});
+      Object.assign(thread, {partner, card, partnerCanReply, contactLimit});
       if (conversation) mergeConversation(thread, conversation);
     },
     pageLoaded(state, {payload: {partnerId, page}}: About<{page: Message[]}>) {

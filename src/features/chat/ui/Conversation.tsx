@@ -8,12 +8,12 @@ import {chat} from '../store';
 import {isReachable, type ThreadSummary} from '../state/thread';
 import {useOutbox, useThread, useThreadFailure} from '../hooks';
 import {BlockedNotice, useBlock} from '../../blocks';
-import {useMemberName} from '../../members';
 import {ScamSuspensionWarning} from '../../scams';
 import {Activity} from './Activity';
 import {Composer} from './Composer';
-import {Menu, Portrait} from './ConversationHeader';
+import {Menu, Portrait, useTitles} from './ConversationHeader';
 import {History} from './History';
+import {Introduction} from './Introduction';
 import type {Inserts} from './MessageRow';
 
 interface ConversationProps {
@@ -36,6 +36,7 @@ function Messages({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}) 
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.empty}
     >
+      {thread.card && <Introduction card={thread.card} />}
       {isReachable(thread.partner) && !thread.contactLimit && (
         <EmptyState icon={MessageCircle} title={t('firstTitle')} message={t('firstHint')} />
       )}
@@ -45,9 +46,9 @@ function Messages({thread, inserts}: {thread: ThreadSummary; inserts: Inserts}) 
 
 export function Conversation({userId, draft, inserts, urgent}: ConversationProps): ReactNode {
   const t = useTexts('chat');
-  const nameOf = useMemberName();
   const navigation = useNavigation<{setParams(params: {draft: undefined}): void}>();
   const thread = useThread(userId);
+  const titles = useTitles(thread);
   const error = useThreadFailure(userId);
   const blocks = useTexts('blocks');
   const {blocked} = useBlock(thread?.partner.state === 'unavailable' ? userId : null);
@@ -81,7 +82,7 @@ export function Conversation({userId, draft, inserts, urgent}: ConversationProps
   }
   return (
     <Screen
-      title={nameOf(thread.partner)}
+      {...titles}
       leading={<Portrait thread={thread} />}
       actions={<Menu thread={thread} />}
       footer={

@@ -1,10 +1,10 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type {ReactNode} from 'react';
 import {IconButton, Touchable} from '../../../components';
-import {useNavigate, useTexts} from '../../../hooks';
+import {useNavigate, useTexts, useTownName} from '../../../hooks';
 import {useMemberMenu} from '../../blocks';
 import {awaitsAnswer, closedBy, isReachable, type ThreadSummary} from '../state/thread';
-import {MemberAvatar} from '../../members';
+import {MemberAvatar, nameAndAge, useMemberName} from '../../members';
 import {useTidy} from '../../requests';
 import {chat} from '../store';
 import {useClosure} from './useClosure';
@@ -42,6 +42,19 @@ export function Menu({thread}: {thread: ThreadSummary}): ReactNode {
     onBlocked: () => navigate.openTab('Messages'),
   });
   return <IconButton icon={Ellipsis} label={t('more')} onPress={openMenu} />;
+}
+
+/** "Jan, 36" over "Kraków · 90% in common", or as much of that as may be shown. */
+export function useTitles(thread: ThreadSummary | undefined): {title: string; subtitle?: string} {
+  const t = useTexts('members');
+  const nameOf = useMemberName();
+  const townName = useTownName();
+  if (!thread?.card) return {title: thread ? nameOf(thread.partner) : ''};
+  const {card, partner} = thread;
+  return {
+    title: nameAndAge({displayName: nameOf(partner), age: card.age}),
+    subtitle: `${townName(card.city)} · ${t('inCommon', {score: card.score})}`,
+  };
 }
 
 export function Portrait({thread: {partner}}: {thread: ThreadSummary}): ReactNode {

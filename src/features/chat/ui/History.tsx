@@ -23,6 +23,7 @@ import {
   useUnreadCount,
 } from '../hooks';
 import {useMemberName} from '../../members';
+import {Introduction} from './Introduction';
 import {endsRun, isStored, keyOf, startsDay, typeOf, type Line} from './lines';
 import {MessageRow, type Inserts} from './MessageRow';
 import {OutgoingRow} from './OutgoingRow';
@@ -116,7 +117,7 @@ function Lines({thread, inserts, newFrom}: HistoryProps & {newFrom: number | und
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderItem}
-        ListHeaderComponent={oldestSeq({messages}) > 1 ? <Older partnerId={partnerId} /> : null}
+        ListHeaderComponent={oldestSeq({messages}) > 1 ? <Older partnerId={partnerId} /> : thread.card ? <Introduction card={thread.card} /> : null}
         maintainVisibleContentPosition={{startRenderingFromBottom: true}}
         initialScrollIndex={indexOf(newFrom)}
         onStartReached={() => setTimesAtStart(times => times + 1)}
