@@ -117,7 +117,10 @@ test('a drag that stops turns to the photo that is mostly in view', async ({worl
     path: `/members/${jan.id}`,
     hasTouch: true,
   });
-  const photo = (number: number) => button(page, /^Enlarge photo/).locator(`img[src*="${jan.photoIds[number - 1]}"]`).last();
+  const photo = (number: number) =>
+    button(page, /^Enlarge photo/)
+      .locator(`img[src*="${jan.photoIds[number - 1]}"]`)
+      .last();
   async function expectShown(number: number) {
     await expect(button(page, `Enlarge photo ${number} of 3`)).toBeVisible();
     await expect(photo(number)).toBeInViewport({ratio: 0.99});

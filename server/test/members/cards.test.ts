@@ -34,12 +34,20 @@ test('a long bio is cut between words, and never inside a letter', () => {
 test('a thread says who the partner is and what the two share, while they can be seen', async () => {
   const world = await startWorld();
   const ola = await world.approvedMember('Ola', {childrenWanted: 'yes'});
-  const jan = await world.approvedMember('Jan', {childrenWanted: 'yes', interests: ['jazz', 'cooking']});
+  const jan = await world.approvedMember('Jan', {
+    childrenWanted: 'yes',
+    interests: ['jazz', 'cooking'],
+  });
   const newcomer = await world.member('Adam');
-  const cardOf = async ({id}: {id: string}) => (await ola.call(getThread, {params: {userId: id}})).card;
+  const cardOf = async ({id}: {id: string}) =>
+    (await ola.call(getThread, {params: {userId: id}})).card;
   await say(jan, ola, 'Hello');
 
-  expect(await cardOf(jan)).toMatchObject({city: 'Kraków', sharedInterests: ['cooking'], bothWantChildren: true});
+  expect(await cardOf(jan)).toMatchObject({
+    city: 'Kraków',
+    sharedInterests: ['cooking'],
+    bothWantChildren: true,
+  });
   expect([await cardOf(newcomer), await cardOf(ola)]).toEqual([null, null]);
   await jan.call(blockMember, {params: {userId: ola.id}});
   expect(await cardOf(jan)).toBeNull();

@@ -37,7 +37,14 @@ interface HeaderProps {
   level?: 1 | 2;
 }
 
-export function Header({title, subtitle, onBack, leading, actions, level = 1}: HeaderProps): ReactNode {
+export function Header({
+  title,
+  subtitle,
+  onBack,
+  leading,
+  actions,
+  level = 1,
+}: HeaderProps): ReactNode {
   return (
     <Row wrap={!onBack} style={[styles.header, onBack && styles.withBack]}>
       {onBack && <BackButton onPress={onBack} />}
@@ -50,7 +57,11 @@ export function Header({title, subtitle, onBack, leading, actions, level = 1}: H
         >
           {title}
         </Text>
-{!!subtitle && <Text variant="caption" color="muted" numberOfLines={1}>{subtitle}</Text>}
+        {!!subtitle && (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {actions}
     </Row>

@@ -8,7 +8,7 @@ export const GRID_GAP = space.lg;
 /** A picture's width over its height, wherever the window is tall enough. */
 const PORTRAIT = 0.95;
 /** What a screen's title, a banner, the tabs and a card's words and buttons need of its height. */
-const BESIDES_PICTURE = 540;
+const BESIDES_PICTURE = 530;
 const LOWEST_UPRIGHT_WINDOW = 670;
 const LOWEST_PICTURE = 280;
 const NARROWEST = {upright: 280, sideways: 500};

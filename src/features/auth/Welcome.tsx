@@ -74,7 +74,7 @@ export function Welcome(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picture: {minHeight: 200},
+  picture: {minHeight: 240},
   language: {alignSelf: 'flex-end', marginRight: -space.md},
   couple: {flex: 1, width: '100%', height: undefined},
 });

@@ -6,12 +6,20 @@ import {ListRow, makeStyles, radius, Row, RowGroup, space} from '../../component
 import {useNavigate, useQuery, useTexts} from '../../hooks';
 import {MemberAvatar} from '../members';
 
+function useLikesSummary() {
+  return useQuery(getLikesSummary, {}, {keep: 1}).data;
+}
+
+export function useHasWaitingLikes(): boolean {
+  return !!useLikesSummary()?.waiting;
+}
+
 /** "2 people like you", or nothing while no like waits. */
 export function LikesYouEntry(): ReactNode {
   const t = useTexts('likes');
   const styles = useStyles();
   const {open} = useNavigate();
-  const {data} = useQuery(getLikesSummary, {}, {keep: 1});
+  const data = useLikesSummary();
   if (!data?.waiting) return null;
   const {waiting: count, faces} = data;
   return (

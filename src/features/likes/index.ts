@@ -2,5 +2,5 @@ export {ChoiceButtons, WithChoices} from './ChoiceButtons';
 export {WhatTheyLike} from './LikedPartView';
 export {LikePartButton} from './LikePartButton';
 export {LikesYou} from './LikesYou';
-export {LikesYouEntry} from './LikesYouEntry';
+export {LikesYouEntry, useHasWaitingLikes} from './LikesYouEntry';
 export {showChoice} from './useChoose';

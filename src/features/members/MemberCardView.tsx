@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {createElement, memo, use} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {MemberCard} from '#contract/members/views';
-import {Icon, makeStyles, Photo, PictureCard, radius, Row, space, Tag, Text} from '../../components';
+import {Icon, Photo, PictureCard, Row, space, Tag, Text} from '../../components';
 import {useSay, useTexts, useTownName} from '../../hooks';
 import {CardFooter} from './cardFooter';
 import {CardMarks} from './CardMarks';
@@ -29,7 +29,6 @@ export const MemberCardView = memo(function MemberCardView({
 }: MemberCardViewProps) {
   const t = useTexts('members');
   const townName = useTownName();
-  const styles = useStyles();
   const openCard = useOpenCard();
   const inCommon = useInCommon(card);
   const distance = useDistance(card);
@@ -45,12 +44,7 @@ export const MemberCardView = memo(function MemberCardView({
       picture={
         <>
           <Photo photo={card.photo} size="card" style={styles.photo} />
-          <Row wrap justify="space-between" style={styles.overlay}>
-            <View style={styles.score}>
-              <Text variant="captionStrong" color="shared">
-                {inCommon}
-              </Text>
-            </View>
+          <Row wrap style={styles.overlay}>
             {label && <Tag label={label} tone="accent" />}
             {(isNew || card.newcomer) && <Tag label={t('new')} tone="accent" />}
             {card.boosted && <Tag label={t('boosted')} tone="notice" icon={Sparkles} />}
@@ -58,7 +52,11 @@ export const MemberCardView = memo(function MemberCardView({
         </>
       }
     >
-      <MemberHeading member={card} facts={[townName(card.city), distance, card.occupation, activity]} />
+      <MemberHeading
+        member={card}
+        aside={inCommon}
+        facts={[townName(card.city), distance, card.occupation, activity]}
+      />
       {!!shared && (
         <Row gap="xs" align="flex-start">
           <View style={styles.tick}>
@@ -75,16 +73,9 @@ export const MemberCardView = memo(function MemberCardView({
   );
 });
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   photo: {flex: 1},
   tick: {paddingTop: 2},
   shared: {flex: 1},
-  overlay: {position: 'absolute', left: space.md, right: space.md, bottom: space.md},
-  score: {
-    maxWidth: '100%',
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
-  },
-}));
+  overlay: {position: 'absolute', left: space.md, right: space.md, top: space.md},
+});

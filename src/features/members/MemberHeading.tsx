@@ -9,21 +9,30 @@ import {nameAndAge} from './wording';
 interface MemberHeadingProps {
   member: Pick<MemberCard, 'displayName' | 'age' | 'verified'>;
   facts: (string | null | undefined)[];
+  /** Stands opposite the name. */
+  aside?: string;
   /** Makes the name a large heading of this level. */
   level?: 1 | 2;
 }
 
 /** "Jan, 36" with the badge, over a line of facts. */
-export function MemberHeading({member, facts, level}: MemberHeadingProps): ReactNode {
+export function MemberHeading({member, facts, aside, level}: MemberHeadingProps): ReactNode {
   const t = useTexts('members');
   const {verified} = member;
   return (
     <Column gap="none">
-      <Row>
-        <Text variant={level ? 'title' : 'name'} level={level} style={styles.name}>
-          {nameAndAge(member)}
-        </Text>
-        {verified && <Icon icon={BadgeCheck} size={20} color="shared" label={t('verified')} />}
+      <Row wrap gap="xs" justify="space-between">
+        <Row style={styles.name}>
+          <Text variant={level ? 'title' : 'name'} level={level} style={styles.name}>
+            {nameAndAge(member)}
+          </Text>
+          {verified && <Icon icon={BadgeCheck} size={20} color="shared" label={t('verified')} />}
+        </Row>
+        {!!aside && (
+          <Text variant="captionStrong" color="shared" style={styles.name}>
+            {aside}
+          </Text>
+        )}
       </Row>
       <Text variant="caption" color="muted">
         {facts.filter(Boolean).join(' · ')}

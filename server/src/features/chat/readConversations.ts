@@ -162,7 +162,9 @@ export async function loadThread(
   return {
     partner,
     card: partner.state === 'visible' ? (cards[0] ?? null) : null,
-    conversation: row ? presentConversation(row, partner, row.requestedOf === userId ? cards : []) : null,
+    conversation: row
+      ? presentConversation(row, partner, row.requestedOf === userId ? cards : [])
+      : null,
     contactLimit: reachable && !row ? contactLimit : null,
     partnerCanReply: reachable ? premium && profileStatus !== 'rejected' : null,
   };

@@ -15,7 +15,10 @@ function startOf(bio: string): string {
 }
 
 /** The member's own words for their card. */
-export function quoteOf({prompts: [first], bio}: Pick<PublicContent, 'prompts' | 'bio'>): MemberCard['quote'] {
+export function quoteOf({
+  prompts: [first],
+  bio,
+}: Pick<PublicContent, 'prompts' | 'bio'>): MemberCard['quote'] {
   if (first) return {prompt: first.prompt, text: first.answer};
   return bio ? {prompt: null, text: startOf(bio)} : null;
 }

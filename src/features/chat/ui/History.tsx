@@ -117,7 +117,13 @@ function Lines({thread, inserts, newFrom}: HistoryProps & {newFrom: number | und
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderItem}
-        ListHeaderComponent={oldestSeq({messages}) > 1 ? <Older partnerId={partnerId} /> : thread.card ? <Introduction card={thread.card} /> : null}
+        ListHeaderComponent={
+          oldestSeq({messages}) > 1 ? (
+            <Older partnerId={partnerId} />
+          ) : thread.card ? (
+            <Introduction card={thread.card} />
+          ) : null
+        }
         maintainVisibleContentPosition={{startRenderingFromBottom: true}}
         initialScrollIndex={indexOf(newFrom)}
         onStartReached={() => setTimesAtStart(times => times + 1)}

@@ -4,7 +4,16 @@ import {View} from 'react-native';
 import type {LikedPart} from '#contract/likes/views';
 import type {MemberDetail} from '#contract/members/endpoints';
 import type {MemberCard} from '#contract/members/views';
-import {BackButton, Button, COLUMN_WIDTH, makeStyles, Row, Screen, space, Spinner} from '../../../components';
+import {
+  BackButton,
+  Button,
+  COLUMN_WIDTH,
+  makeStyles,
+  Row,
+  Screen,
+  space,
+  Spinner,
+} from '../../../components';
 import {useIsWide, useSay, useTexts, useTownName} from '../../../hooks';
 import {useProfile} from '../../auth';
 import {MemberHeading} from '../MemberHeading';
@@ -38,7 +47,15 @@ interface DetailProps extends ProfileSlots {
   onUnavailable: () => void;
 }
 
-export const Detail = memo(function Detail({member, whole, onUnavailable, actions, footer, compared, besidePart}: DetailProps): ReactNode {
+export const Detail = memo(function Detail({
+  member,
+  whole,
+  onUnavailable,
+  actions,
+  footer,
+  compared,
+  besidePart,
+}: DetailProps): ReactNode {
   const t = useTexts('memberDetail');
   const say = useSay();
   const townName = useTownName();
@@ -86,7 +103,13 @@ export const Detail = memo(function Detail({member, whole, onUnavailable, action
           <MemberHeading
             level={1}
             member={member}
-            facts={[townName(city), distance, occupation, say(`catalogue:goalPhrases.${goal}`), activity]}
+            facts={[
+              townName(city),
+              distance,
+              occupation,
+              say(`catalogue:goalPhrases.${goal}`),
+              activity,
+            ]}
           />
         }
         shared={
@@ -106,7 +129,12 @@ export const Detail = memo(function Detail({member, whole, onUnavailable, action
         ) : (
           <Spinner />
         )}
-        <Button variant="quiet" icon={CalendarPlus} label={t('proposeDate')} onPress={contact.proposeDate} />
+        <Button
+          variant="quiet"
+          icon={CalendarPlus}
+          label={t('proposeDate')}
+          onPress={contact.proposeDate}
+        />
       </ProfileView>
     </Screen>
   );

@@ -54,14 +54,21 @@ export function Facts({profile, viewer}: FactsProps): ReactNode {
   const {occupation, hometown, heightCm: cm, languages} = profile;
   const answerTo = (field: AnswerField): Fact => {
     const answer = profile[field];
-    return {field, text: answer && say(answerLabel(field, answer)), same: viewer?.[field] === answer};
+    return {
+      field,
+      text: answer && say(answerLabel(field, answer)),
+      same: viewer?.[field] === answer,
+    };
   };
   const facts: Fact[] = [
     {field: 'occupation', text: occupation},
     answerTo('education'),
     {field: 'hometown', text: hometown},
     {field: 'heightCm', text: cm ? say({key: 'catalogue:centimetres', values: {cm}}) : null},
-    {field: 'languages', text: languages?.map(id => say(`catalogue:answer.languages.${id}`)).join(', ')},
+    {
+      field: 'languages',
+      text: languages?.map(id => say(`catalogue:answer.languages.${id}`)).join(', '),
+    },
   ];
   const views = ANSWER_FIELDS.filter(field => field !== 'education').map(answerTo);
   return (
@@ -74,6 +81,6 @@ export function Facts({profile, viewer}: FactsProps): ReactNode {
 
 const styles = StyleSheet.create({
   // Two to a row, until a word is too long for half of it.
-  fact: {flexGrow: 1, minWidth: '46%', maxWidth: '100%'},
+  fact: {minWidth: '47%', maxWidth: '100%'},
   text: {flexShrink: 1},
 });

@@ -22,7 +22,13 @@ export interface ProfileContentProps {
 }
 
 /** All that a member has written or chosen, with each photo after the first between two parts of it. */
-export function ProfileContent({profile, photos, viewer, beside, shared}: ProfileContentProps): ReactNode {
+export function ProfileContent({
+  profile,
+  photos,
+  viewer,
+  beside,
+  shared,
+}: ProfileContentProps): ReactNode {
   const t = useTexts('memberDetail');
   const {bio, gender, values, interests} = profile;
   const [firstAnswer, ...answers] = profile.prompts.map(({prompt, answer}) => (
@@ -52,7 +58,16 @@ export function ProfileContent({profile, photos, viewer, beside, shared}: Profil
   ];
   const photoAt = (index: number) => {
     const photo = photos[index];
-    return photo && <ProfilePhoto key={photo.id} photos={photos} index={index} button={beside?.({kind: 'photo', photo})} />;
+    return (
+      photo && (
+        <ProfilePhoto
+          key={photo.id}
+          photos={photos}
+          index={index}
+          button={beside?.({kind: 'photo', photo})}
+        />
+      )
+    );
   };
 
   return (

@@ -30,13 +30,18 @@ export function ProfilePhoto({photos, index, button}: ProfilePhotoProps): ReactN
   return (
     <Column gap="sm">
       <View>
-        <Touchable aria-label={t('openPhoto', {number: index + 1})} onPress={() => setEnlarged(true)}>
+        <Touchable
+          aria-label={t('openPhoto', {number: index + 1})}
+          onPress={() => setEnlarged(true)}
+        >
           <Photo photo={photo} size="card" style={styles.photo} />
         </Touchable>
         <View style={styles.button}>{button}</View>
       </View>
       <Caption text={photo.caption} />
-      {enlarged && <PhotoViewer photos={photos} startAt={index} onClose={() => setEnlarged(false)} />}
+      {enlarged && (
+        <PhotoViewer photos={photos} startAt={index} onClose={() => setEnlarged(false)} />
+      )}
     </Column>
   );
 }

@@ -14,7 +14,8 @@ export const PHOTO_FRAME = 0.9;
 const AROUND_PHOTO = 210;
 const LOWEST_PHOTO = 220;
 
-interface ProfileViewProps extends Omit<ProfileContentProps, 'profile'>, Pick<ScrollViewProps, 'onScroll'> {
+interface ProfileViewProps
+  extends Omit<ProfileContentProps, 'profile'>, Pick<ScrollViewProps, 'onScroll'> {
   /** Missing until it has arrived. */
   profile: PublicContent | undefined;
   heading: ReactNode;
@@ -34,7 +35,10 @@ export function ProfileView(props: ProfileViewProps): ReactNode {
   const {height} = useWindowDimensions();
   // By id, so that the place survives a change of layout, and of the photos.
   const [shownId, setShownId] = useState<string>();
-  const shown = Math.max(0, photos.findIndex(({id}) => id === shownId));
+  const shown = Math.max(
+    0,
+    photos.findIndex(({id}) => id === shownId),
+  );
   const frame = wide
     ? [styles.tall, {maxHeight: Math.max(LOWEST_PHOTO, height - AROUND_PHOTO)}]
     : bleeds

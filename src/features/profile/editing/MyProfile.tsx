@@ -2,7 +2,15 @@ import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ageOn, warsawDate} from '#contract/common/calendar';
 import {withCaptions} from '#contract/profile/content';
-import {Banner, RowGroup, Screen, ScrollArea, Section, SegmentedTabs, space} from '../../../components';
+import {
+  Banner,
+  RowGroup,
+  Screen,
+  ScrollArea,
+  Section,
+  SegmentedTabs,
+  space,
+} from '../../../components';
 import {useSay, useTexts, useTownName} from '../../../hooks';
 import {serverNow} from '../../../services/clock';
 import {MemberHeading, ProfileView, useActivity} from '../../members';
@@ -26,14 +34,24 @@ function Preview() {
   const photos = profile.photos.filter(({reviewStatus}) =>
     approved ? reviewStatus === 'approved' : reviewStatus !== 'rejected',
   );
-  const member = {displayName: shown.displayName, age: hideAge ? null : ageOn(shown.birthDate, today), verified};
+  const member = {
+    displayName: shown.displayName,
+    age: hideAge ? null : ageOn(shown.birthDate, today),
+    verified,
+  };
   const goal = say(`catalogue:goalPhrases.${shown.goal}`);
   return (
     <ProfileView
       photos={withCaptions(photos, shown.captions)}
       profile={shown}
       notice={!approved && <Banner message={t('notVisible')} />}
-      heading={<MemberHeading level={2} member={member} facts={[townName(shown.city), shown.occupation, goal, activity]} />}
+      heading={
+        <MemberHeading
+          level={2}
+          member={member}
+          facts={[townName(shown.city), shown.occupation, goal, activity]}
+        />
+      }
     />
   );
 }
@@ -44,7 +62,9 @@ export function MyProfile(): ReactNode {
   const views = (['mine', 'preview'] as const).map(value => ({value, label: t(value)}));
   return (
     <Screen title={t('title')} scroll={false} wide={view === 'preview'}>
-<View style={styles.tabs}><SegmentedTabs options={views} value={view} onChange={setView} /></View>
+      <View style={styles.tabs}>
+        <SegmentedTabs options={views} value={view} onChange={setView} />
+      </View>
       {view === 'preview' ? (
         <Preview />
       ) : (

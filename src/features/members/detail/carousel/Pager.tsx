@@ -46,11 +46,14 @@ export function Pager({photos, fit, startAt = 0, locked, onTurn, children}: Page
     carousel.current?.scrollTo({index: next, animated});
   }
 
-  const settle = useCallback((settled: number) => {
-    setMoving(false);
-    setIndex(settled);
-    onTurn?.(settled);
-  }, [onTurn]);
+  const settle = useCallback(
+    (settled: number) => {
+      setMoving(false);
+      setIndex(settled);
+      onTurn?.(settled);
+    },
+    [onTurn],
+  );
 
   const slides = frame && (
     <Slides

@@ -45,13 +45,7 @@ export function PhotoViewer({photos, startAt, onClose}: PhotoViewerProps): React
             onPress={onClose}
             style={styles.close}
           />
-          <Pager
-            photos={photos}
-            fit="contain"
-            startAt={startAt}
-            locked={zoomed}
-            onTurn={zoomOut}
-          >
+          <Pager photos={photos} fit="contain" startAt={startAt} locked={zoomed} onTurn={zoomOut}>
             {({slides, frame, index}) => (
               <>
                 <View

@@ -2,7 +2,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {MemberDetail} from '#contract/members/endpoints';
-import {Icon, makeStyles, radius, Sheet, space, Text, TOUCH_TARGET, Touchable} from '../../../../components';
+import {
+  Icon,
+  makeStyles,
+  radius,
+  Sheet,
+  space,
+  Text,
+  TOUCH_TARGET,
+  Touchable,
+} from '../../../../components';
 import {useTexts} from '../../../../hooks';
 import {useSharedSentence} from '../../sharedSentence';
 import {useInCommon} from '../../wording';
@@ -20,7 +29,7 @@ export function InCommon({member}: {member: MemberDetail}): ReactNode {
       <Text variant="captionStrong" color="shared" level={2}>
         {t('share')}
       </Text>
-      <Text variant="quote">{sentence}</Text>
+      <Text>{sentence}</Text>
       <Touchable onPress={() => setCounting(true)} style={styles.score}>
         <Text variant="captionStrong" color="shared" style={styles.label}>
           {score} · {t('howCounted')}

@@ -27,7 +27,11 @@ export function ScoreParts({member}: {member: MemberDetail}): ReactNode {
               </Text>
             </Row>
             {answered && (
-              <ProgressBar share={points / max} color="shared" label={t('points', {part: t(part), points, max})} />
+              <ProgressBar
+                share={points / max}
+                color="shared"
+                label={t('points', {part: t(part), points, max})}
+              />
             )}
           </Column>
         );
