@@ -29,7 +29,7 @@ import {
 } from '../../../hooks';
 import {MemberList} from '../discover/MemberList';
 import {criteria, filtersOf, type Criteria} from './criteria';
-import {Filters} from './FilterSheet';
+import {Filters} from './Filters';
 import {NoResults} from './NoResults';
 import {SaveSearchButton} from './SaveSearchButton';
 import {readOptions, useResults} from './useResults';
