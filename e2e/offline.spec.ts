@@ -99,4 +99,8 @@ test('a silent server means Offline after 10 s, and a draft outlives that and th
   await signIn(page, world, ola.email);
   await page.goto(`/messages/${jan.id}`);
   await expect(composerOf(page)).toHaveValue('Good morning');
+
+  await composerOf(page).fill('Good evening');
+  await page.reload();
+  await expect(composerOf(page), 'typed just before the reload').toHaveValue('Good evening');
 });
