@@ -3,6 +3,7 @@ import {useNavigation, useNavigationState, useRoute} from '@react-navigation/nat
 import {use, useRef, type ReactNode, type RefObject} from 'react';
 import {View, type ViewInstance} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsWide} from '../../hooks';
 import {Footer} from '../Footer';
 import {AboveKeyboard, useScreenFocus, useWindowTitle} from '../platform';
 import {ScrollArea} from '../ScrollArea';
@@ -64,24 +65,35 @@ export function Screen(props: ScreenProps): ReactNode {
 
   const frame = useRef<ViewInstance>(null);
   const maxWidth = wide ? WIDEST : READING_WIDTH;
+  const column = [styles.column, {maxWidth}];
+  // In a large window, a short form's button would otherwise be far below its last field.
+  const footerFollows = useIsWide() && !!footer;
 
   return (
     <AboveKeyboard>
       <View ref={frame} style={[styles.screen, safeArea]}>
         {!isAside && <InFront title={title} frame={frame} />}
-        <View style={[styles.column, {maxWidth}]}>
+        <View style={column}>
           {header === undefined ? (
             <Header {...{title, subtitle, onBack, leading, actions}} level={isAside ? 2 : 1} />
           ) : (
             header
           )}
-          {scroll ? (
-            <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
-          ) : (
-            <View style={styles.fill}>
-              <Room most={maxWidth}>{children}</Room>
-            </View>
-          )}
+        </View>
+        {scroll ? (
+          // As wide as the window, so that a wheel or a thumb beside the column scrolls it too.
+          <ScrollArea
+            style={footerFollows && styles.fitted}
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollArea>
+        ) : (
+          <View style={[column, styles.fill]}>
+            <Room most={maxWidth}>{children}</Room>
+          </View>
+        )}
+        <View style={column}>
           <Footer>{footer}</Footer>
         </View>
       </View>
@@ -91,7 +103,8 @@ export function Screen(props: ScreenProps): ReactNode {
 
 const useStyles = makeStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
-  column: {flex: 1, width: '100%', alignSelf: 'center'},
+  column: {width: '100%', alignSelf: 'center'},
+  fitted: {flexGrow: 0},
   fill: {flex: 1},
   content: {
     flexGrow: 1,
