@@ -16,6 +16,7 @@ import {blockMember, unblockMember} from '#contract/blocks/endpoints';
 import type {Actor} from '../../inProcess/actor.ts';
 import {remindOfDates} from '../../src/features/dates/reminders.ts';
 import {memberDeleting, memberSuspended, profileTakenDown} from '../../src/features/signals.ts';
+import {up as acceptingIsNotWriting} from '../../src/services/database/migrations/175_accepting_is_not_writing.ts';
 import {giveCoins} from '../support/coins.ts';
 import {acceptedDate, proposalTo, proposedDate, type Plan} from '../support/dating.ts';
 import {notificationLog} from '../support/notifications.ts';
@@ -206,6 +207,16 @@ test('accepting a date is not writing, so the proposer stays in Discover', async
 
   const {items} = await ola.call(discover, {query: {}});
   expect(items).toMatchObject([{userId: jan.id, wroteTo: false}]);
+});
+
+test('he is back in Discover after an upgrade from when accepting was stored as writing', async () => {
+  const {world, ola, jan} = await olaAndJan();
+  await acceptedDate(world, jan, ola);
+  await world.db.deleteFrom('acquaintances').where('ownerId', '=', ola.id).execute();
+  await world.db.insertInto('acquaintances').values({ownerId: ola.id, targetId: jan.id, via: 'wrote'}).execute();
+
+  await acceptingIsNotWriting(world.db);
+  expect((await ola.call(discover, {query: {}})).items).toMatchObject([{userId: jan.id}]);
 });
 
 test.each([memberSuspended, profileTakenDown, memberDeleting])(
