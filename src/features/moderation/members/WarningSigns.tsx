@@ -43,8 +43,9 @@ export function WarningSigns({member: {signals, photos}}: {member: MemberFile}):
               onPress={() => open('ModerationMember', {userId: otherUserId})}
               style={styles.pair}
             >
-              <Photo photo={photos[at] ?? null} size="card" style={styles.half} />
-              <Photo photo={otherPhoto} size="card" style={styles.half} />
+              {/* Whole, since a member could crop the likeness out of a card. */}
+              <Photo photo={photos[at] ?? null} size="full" fit="contain" style={styles.half} />
+              <Photo photo={otherPhoto} size="full" fit="contain" style={styles.half} />
             </Touchable>
           );
         })}
