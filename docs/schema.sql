@@ -33,6 +33,7 @@ CREATE TABLE answers_for_two (
   offered boolean NOT NULL,
   sealed_text text,
   warning text,
+  folded boolean NOT NULL DEFAULT false,
   PRIMARY KEY (owner_id, partner_id, question_id),
   FOREIGN KEY (owner_id) REFERENCES users(id) ON DELETE CASCADE,
   FOREIGN KEY (partner_id) REFERENCES users(id) ON DELETE CASCADE

@@ -16,16 +16,13 @@ import {
   saveAnswer,
 } from '../features/questions/index.ts';
 import {handle} from '../services/http/route.ts';
+import {onePage} from '../services/paging.ts';
 
 export const routes = [
-  handle(listQuestions, () => ({
-    items: QUESTION_IDS.map(id => ({id, topic: topicOf(id), options: [...optionsOf(id)]})),
-    nextCursor: null,
-  })),
-  handle(listAnswers, async ({deps, caller}) => ({
-    items: await loadAnswers(deps.db, caller.userId),
-    nextCursor: null,
-  })),
+  handle(listQuestions, () =>
+    onePage(QUESTION_IDS.map(id => ({id, topic: topicOf(id), options: [...optionsOf(id)]}))),
+  ),
+  handle(listAnswers, async ({deps, caller}) => onePage(await loadAnswers(deps.db, caller.userId))),
   handle(setAnswer, ({deps, caller, params, body}) =>
     saveAnswer(deps.db, caller.userId, params.questionId, body),
   ),
@@ -36,8 +33,7 @@ export const routes = [
     loadComparison(deps, caller.userId, params.userId),
   ),
   handle(answerForTwo, ({deps, caller, body}) => giveAnswerForTwo(deps, caller.userId, body)),
-  handle(listQuestionsForTwo, async ({deps, caller, params}) => ({
-    items: await loadQuestionsForTwo(deps.db, caller.userId, params.userId),
-    nextCursor: null,
-  })),
+  handle(listQuestionsForTwo, async ({deps, caller, params}) =>
+    onePage(await loadQuestionsForTwo(deps.db, caller.userId, params.userId)),
+  ),
 ];

@@ -213,7 +213,10 @@ test('he is back in Discover after an upgrade from when accepting was stored as 
   const {world, ola, jan} = await olaAndJan();
   await acceptedDate(world, jan, ola);
   await world.db.deleteFrom('acquaintances').where('ownerId', '=', ola.id).execute();
-  await world.db.insertInto('acquaintances').values({ownerId: ola.id, targetId: jan.id, via: 'wrote'}).execute();
+  await world.db
+    .insertInto('acquaintances')
+    .values({ownerId: ola.id, targetId: jan.id, via: 'wrote'})
+    .execute();
 
   await acceptingIsNotWriting(world.db);
   expect((await ola.call(discover, {query: {}})).items).toMatchObject([{userId: jan.id}]);

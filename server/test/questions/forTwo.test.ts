@@ -3,7 +3,7 @@ import {unzipSync} from 'fflate';
 import {expect, test} from 'vitest';
 import {deleteMe, exportMe} from '#contract/account/endpoints';
 import {blockMember} from '#contract/blocks/endpoints';
-import {closeConversation} from '#contract/chat/endpoints';
+import {changeConversation, closeConversation} from '#contract/chat/endpoints';
 import {answerForTwo, listQuestionsForTwo} from '#contract/questions/forTwo';
 import type {OpenQuestion} from '#contract/questions/openQuestions';
 import {reportMember} from '#contract/reports/endpoints';
@@ -45,11 +45,15 @@ test('his answer reaches her by no route until she gives hers, and then both are
   const clientId = randomUUID();
   const offer = await answer(jan, ola, secret, 'laughter', clientId);
   const {conversationId} = offer;
+  // Tencent and push are made from other tables.
+  expect(await placesHolding(world.db, ['Penguins'])).toEqual(['answers_for_two.sealed_text']);
   await report(ola, jan, conversationId);
   await eventsFromNowOn(world.deps, ola.id);
+  expect((await placesHolding(world.db, ['Penguins'])).sort()).toEqual([
+    'answers_for_two.sealed_text',
+    'evidence_messages.text',
+  ]);
 
-  // Tencent, push and evidence are all made from other tables.
-  expect(await placesHolding(world.db, ['Penguins'])).toEqual(['answers_for_two.sealed_text']);
   const before = await historyOf(ola, conversationId);
   expect(events.length).toBeGreaterThan(0);
   expect(
@@ -127,7 +131,7 @@ test('whatever refuses a message refuses an answer, which then unseals nothing',
   expect(await placesHolding(world.db, ['Penguins'])).toEqual([]);
 });
 
-test('an abusive answer in a request is asked about, and its offer is folded', async () => {
+test('an abusive answer in a request is asked about, and stays folded once it is opened', async () => {
   const {ola, jan} = await olaAndJan();
   const body = {
     recipientId: ola.id,
@@ -140,4 +144,15 @@ test('an abusive answer in a request is asked about, and its offer is folded', a
   ).rejects.toMatchObject({code: 'may_offend'});
   const {conversationId} = await jan.call(answerForTwo, {body});
   expect(await historyOf(ola, conversationId)).toMatchObject([{folded: true}]);
+
+  await answer(ola, jan, 'My niece');
+  expect((await historyOf(ola, conversationId))[1]).toMatchObject({text: body.text, folded: true});
+});
+
+test('her answer does not bring back a conversation that he archived and muted', async () => {
+  const {ola, jan} = await olaAndJan();
+  const {conversationId: id} = await answer(jan, ola, 'Penguins');
+  await jan.call(changeConversation, {params: {id}, body: {archived: true, muted: true}});
+  await answer(ola, jan, 'My niece');
+  expect(await conversationsOf(jan)).toMatchObject([{archived: true}]);
 });

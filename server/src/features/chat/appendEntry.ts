@@ -27,7 +27,7 @@ export interface Entry {
   /** `content` does not show the words yet, so a warning about them is left to the caller. */
   isSealed?: boolean;
   /** The recipient's sealed words, which go in just before this entry. */
-  unseals?: {content: MessageContent; warning: Message['warning']};
+  unseals?: {content: MessageContent; warning: Message['warning']; folded: boolean};
 }
 
 export interface Appended {
@@ -81,7 +81,12 @@ async function unseal(
   if (!entry.unseals) return conversation;
   const theirs = {...entry.unseals, senderId: entry.recipientId, recipientId: entry.senderId};
   // If it was a request, this entry has just accepted it.
-  const {seq, sentAt} = await writeMessage(tx, deps, {...conversation, requestedOf: null}, theirs);
+  const {seq, sentAt} = await writeMessage(
+    tx,
+    deps,
+    {...conversation, requestedOf: null},
+    {...theirs, wasSealed: true},
+  );
   return {...conversation, lastSeq: seq, lastMessageAt: sentAt};
 }
 

@@ -2,11 +2,13 @@ import {BASIC_KINDS, MESSAGE_KINDS, TRAITS} from '#contract/chat/content';
 import type {Message} from '#contract/chat/views';
 import type {Db} from '../../services/database/database.ts';
 import {pairOf} from './pair.ts';
+import type {StoredMessage} from './tables.ts';
 
 export interface ConversationRecord {
   conversationId: string;
   /** Oldest first. */
-  messages: Pick<Message, 'seq' | 'senderId' | 'kind' | 'text' | 'dateId' | 'sentAt'>[];
+  messages: (Pick<Message, 'kind'> &
+    Pick<StoredMessage, 'senderId' | 'text' | 'dateId' | 'questionId' | 'sentAt'>)[];
 }
 
 // News of a date holds nobody's words.
@@ -25,7 +27,7 @@ export async function conversationAsEvidence(
   const rows = await db
     .selectFrom('conversations')
     .innerJoin('messages', 'messages.conversationId', 'conversations.id')
-    .select(['conversationId', 'seq', 'senderId', 'kind', 'text', 'dateId', 'sentAt'])
+    .select(['conversationId', 'senderId', 'kind', 'text', 'dateId', 'questionId', 'sentAt'])
     .where('memberA', '=', memberA)
     .where('memberB', '=', memberB)
     .where('kind', 'in', KINDS_IN_EVIDENCE)
@@ -35,14 +37,7 @@ export async function conversationAsEvidence(
   if (!rows[0]) return null;
   return {
     conversationId: rows[0].conversationId,
-    messages: rows.toReversed().map(({seq, senderId, kind, text, dateId, sentAt}) => ({
-      seq,
-      senderId,
-      kind: TRAITS[kind].basicKind,
-      text,
-      dateId,
-      sentAt: sentAt.toISOString(),
-    })),
+    messages: rows.toReversed().map(row => ({...row, kind: TRAITS[row.kind].basicKind})),
   };
 }
 

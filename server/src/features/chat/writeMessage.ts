@@ -20,6 +20,8 @@ interface NewMessage extends Partial<Pick<StoredMessage, 'clientId' | 'warning' 
   senderId: string;
   recipientId: string;
   content: MessageContent;
+  /** Its sender wrote it earlier, and may have archived the conversation since. */
+  wasSealed?: boolean;
 }
 
 /** Stores the conversation's next line and has it delivered on commit. */
@@ -27,7 +29,7 @@ export async function writeMessage(
   tx: Tx,
   deps: Deps,
   {id, lastSeq, lastMessageAt, requestedOf}: LockedConversation,
-  {senderId, recipientId, content, clientId = randomUUID(), warning, folded}: NewMessage,
+  {senderId, recipientId, content, clientId = randomUUID(), warning, folded, wasSealed}: NewMessage,
 ): Promise<StoredMessage> {
   const {isMessage, closes} = TRAITS[content.kind];
   const seq = lastSeq + 1;
@@ -65,7 +67,7 @@ export async function writeMessage(
       unreadB: eb('unreadB', '+', unreadFor(senderId > recipientId)),
       requestEntries: eb('requestEntries', '+', Number(isMessage && isRequest)),
       [`archived${theirs}`]: sql`${sql.ref(`archived${theirs}`)} and ${staysArchived}`,
-      ...(isMessage && {[`archived${own}`]: false}),
+      ...(isMessage && !wasSealed && {[`archived${own}`]: false}),
     }))
     .where('id', '=', id)
     .execute();

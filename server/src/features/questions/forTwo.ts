@@ -9,6 +9,7 @@ import {
 } from '#contract/questions/forTwo';
 import type {OpenQuestion} from '#contract/questions/openQuestions';
 import type {Db, Tx} from '../../services/database/database.ts';
+import {eitherWay} from '../../services/database/eitherWay.ts';
 import type {Deps} from '../../services/deps.ts';
 import {Refusal} from '../../services/refusal.ts';
 import {say} from '../../services/say.ts';
@@ -19,9 +20,7 @@ const answersOfPair = (db: Db, one: string, other: string) =>
   db
     .selectFrom('answersForTwo')
     .selectAll()
-    .where(({or, and}) =>
-      or([and({ownerId: one, partnerId: other}), and({ownerId: other, partnerId: one})]),
-    );
+    .where(eitherWay(['ownerId', 'partnerId'], one, other));
 
 /** Its `text` is for a recipient whose app cannot draw the question. It holds nobody's answer. */
 async function offerOf(
@@ -65,20 +64,20 @@ export function giveAnswerForTwo(
       text: words,
     });
 
-    const {message, warning, repeated} = await sendWords(tx, deps, {
+    const {message, warning, folded, repeated} = await sendWords(tx, deps, {
       ...envelope,
       senderId,
       content: offered ? await offerOf(tx, questionId, recipientId) : answerOf(text),
       words: text,
       isSealed: offered,
       unseals: theirs?.sealedText
-        ? {content: answerOf(theirs.sealedText), warning: theirs.warning}
+        ? {content: answerOf(theirs.sealedText), warning: theirs.warning, folded: theirs.folded}
         : undefined,
     });
     if (repeated) return message;
     if (own) throw new Refusal(forTwoErrors.already_answered);
 
-    const seal = offered ? {sealedText: text, warning} : {};
+    const seal = offered ? {sealedText: text, warning, folded} : {};
     await tx
       .insertInto('answersForTwo')
       .values({ownerId: senderId, partnerId: recipientId, questionId, offered, ...seal})
@@ -86,7 +85,7 @@ export function giveAnswerForTwo(
     if (theirs) {
       await tx
         .updateTable('answersForTwo')
-        .set({sealedText: null, warning: null})
+        .set({sealedText: null, warning: null, folded: false})
         .where(({and}) => and({ownerId: recipientId, partnerId: senderId, questionId}))
         .execute();
     }
@@ -110,6 +109,15 @@ export async function loadQuestionsForTwo(
       ? {questionId, waitsFor: 'partner', sealedText}
       : {questionId, waitsFor: 'you', sealedText: null};
   });
+}
+
+/** For evidence alone: neither of the two may see the other's. */
+export function sealedAnswersBetween(
+  db: Db,
+  one: string,
+  other: string,
+): Promise<{questionId: OpenQuestion; sealedText: string | null}[]> {
+  return answersOfPair(db, one, other).where('sealedText', 'is not', null).execute();
 }
 
 /** The member's answers that are not among their messages yet. */

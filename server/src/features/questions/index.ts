@@ -1,3 +1,3 @@
 export {eraseAnswers, loadAnswers, saveAnswer} from './answers.ts';
 export {countAgreement, loadComparison} from './compare.ts';
-export {giveAnswerForTwo, loadQuestionsForTwo} from './forTwo.ts';
+export {giveAnswerForTwo, loadQuestionsForTwo, sealedAnswersBetween} from './forTwo.ts';

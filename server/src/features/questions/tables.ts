@@ -1,3 +1,4 @@
+import type {Generated} from 'kysely';
 import type {Message} from '#contract/chat/views';
 import type {OpenQuestion} from '#contract/questions/openQuestions';
 import type {OwnAnswer} from '#contract/questions/views';
@@ -15,6 +16,7 @@ declare module '../../services/database/database.ts' {
       /** Only until the partner answers, when both move into the conversation. */
       sealedText: string | null;
       warning: Message['warning'];
+      folded: Generated<boolean>;
     };
   }
 }

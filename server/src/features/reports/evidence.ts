@@ -10,6 +10,7 @@ import {notFound} from '../../services/refusal.ts';
 import {conversationAsEvidence} from '../chat/index.ts';
 import {isShownPhoto} from '../members/index.ts';
 import {holdPhotos} from '../photos/index.ts';
+import {sealedAnswersBetween} from '../questions/index.ts';
 
 type FrozenMessage = Omit<Tables['evidenceMessages'], 'reportId' | 'position'>;
 
@@ -63,16 +64,15 @@ export async function freezeConversation(
     .select(['id', 'place', 'note'])
     .where(sql<boolean>`id = ${anyId(dateIds)}`)
     .execute();
-  const wordsOfDate = new Map(
-    dates.map(({id, place, note}) => [id, [place, note].filter(Boolean).join('\n')]),
-  );
+  const sealed = await sealedAnswersBetween(tx, reporterId, userId);
 
-  return conversation.messages.map(({senderId, kind, text, dateId, sentAt}) => ({
-    fromReported: senderId === userId,
-    kind,
-    text: dateId ? (wordsOfDate.get(dateId) ?? null) : text,
-    sentAt: new Date(sentAt),
-  }));
+  return conversation.messages.map(({senderId, kind, text, dateId, questionId, sentAt}) => {
+    // A date's words and a sealed answer are kept outside the line that stands for them.
+    const date = dates.find(({id}) => id === dateId);
+    const answer = sealed.find(one => one.questionId === questionId);
+    const words = [text, date?.place, date?.note, answer?.sealedText].filter(Boolean).join('\n');
+    return {fromReported: senderId === userId, kind, text: words || null, sentAt};
+  });
 }
 
 type NewEvidence = Omit<Insertable<Tables['reports']>, 'profile' | 'photos' | 'createdAt'>;
