@@ -1,5 +1,6 @@
 import {createContext} from 'react';
 import {useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space} from '../theme';
 import {useRoom} from './room';
 
@@ -8,7 +9,7 @@ export const GRID_GAP = space.lg;
 /** A picture's width over its height, wherever the window is tall enough. */
 const PORTRAIT = 0.95;
 /** What a screen's title, a banner, the tabs and a card's words and buttons need of its height. */
-const BESIDES_PICTURE = 530;
+const BESIDES_PICTURE = 548;
 const LOWEST_UPRIGHT_WINDOW = 670;
 const LOWEST_PICTURE = 280;
 const NARROWEST = {upright: 280, sideways: 500};
@@ -36,5 +37,7 @@ export function gridFor(
 }
 
 export function useGrid(): ReturnType<typeof gridFor> {
-  return gridFor(useRoom(), useWindowDimensions());
+  const {height, fontScale} = useWindowDimensions();
+  const {top, bottom} = useSafeAreaInsets();
+  return gridFor(useRoom(), {height: height - top - bottom, fontScale});
 }

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {createElement, memo, use} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {MemberCard} from '#contract/members/views';
-import {Icon, Photo, PictureCard, Row, space, Tag, Text} from '../../components';
+import {Column, Icon, Photo, PictureCard, Row, space, Tag, Text} from '../../components';
 import {useSay, useTexts, useTownName} from '../../hooks';
 import {CardFooter} from './cardFooter';
 import {CardMarks} from './CardMarks';
@@ -15,7 +15,7 @@ import {useActivity, useDistance, useInCommon} from './wording';
 interface MemberCardViewProps {
   card: MemberCard;
   isNew?: boolean;
-  /** Why this card leads its list: a tag on the photo, and a sentence in place of the values. */
+  /** Why this card leads its list: a tag on the photo, and a sentence under the values. */
   label?: string;
   note?: string;
 }
@@ -34,7 +34,7 @@ export const MemberCardView = memo(function MemberCardView({
   const distance = useDistance(card);
   const activity = useActivity(card);
   const say = useSay();
-  const shared = note ?? card.sharedValues.map(id => say(`catalogue:value.${id}`)).join(' · ');
+  const values = card.sharedValues.map(id => say(`catalogue:value.${id}`)).join(' · ');
   const footer = use(CardFooter);
   return (
     <PictureCard
@@ -57,16 +57,15 @@ export const MemberCardView = memo(function MemberCardView({
         aside={inCommon}
         facts={[townName(card.city), distance, card.occupation, activity]}
       />
-      {!!shared && (
-        <Row gap="xs" align="flex-start">
-          <View style={styles.tick}>
+      <Column gap="none">
+        {!!values && (
+          <Row gap="xs">
             <Icon icon={Check} size={16} color="shared" />
-          </View>
-          <Text variant="captionStrong" color="shared" style={styles.shared}>
-            {shared}
-          </Text>
-        </Row>
-      )}
+            <Text variant="captionStrong" color="shared" style={styles.values}>{values}</Text>
+          </Row>
+        )}
+        {note && <Text variant="caption" color="shared">{note}</Text>}
+      </Column>
       {card.quote && <Quote brief {...card.quote} gender={card.gender} />}
       <CardMarks card={card} />
     </PictureCard>
@@ -75,7 +74,6 @@ export const MemberCardView = memo(function MemberCardView({
 
 const styles = StyleSheet.create({
   photo: {flex: 1},
-  tick: {paddingTop: 2},
-  shared: {flex: 1},
+  values: {flex: 1},
   overlay: {position: 'absolute', left: space.md, right: space.md, top: space.md},
 });

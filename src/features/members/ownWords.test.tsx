@@ -41,6 +41,7 @@ test('a card carries an answer, and the occupation among its facts', async () =>
   await renderApp({path: 'discover'});
   expect(await screen.findByText('A light left on.')).toBeOnTheScreen();
   expect(screen.getByText('To me, home means…')).toBeOnTheScreen();
+  expect(screen.getByText('Family · Honesty · Kindness')).toBeOnTheScreen();
   expect(screen.getByText('Kraków · carpenter')).toBeOnTheScreen();
 });
 
