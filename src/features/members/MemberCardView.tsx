@@ -61,10 +61,16 @@ export const MemberCardView = memo(function MemberCardView({
         {!!values && (
           <Row gap="xs">
             <Icon icon={Check} size={16} color="shared" />
-            <Text variant="captionStrong" color="shared" style={styles.values}>{values}</Text>
+            <Text variant="captionStrong" color="shared" style={styles.values}>
+              {values}
+            </Text>
           </Row>
         )}
-        {note && <Text variant="caption" color="shared">{note}</Text>}
+        {note && (
+          <Text variant="caption" color="shared">
+            {note}
+          </Text>
+        )}
       </Column>
       {card.quote && <Quote brief {...card.quote} gender={card.gender} />}
       <CardMarks card={card} />

@@ -1,6 +1,6 @@
 export {hasBlocked, type Id} from './blocked.ts';
 export {loadCards, loadViewer} from './cards.ts';
-export {choiceOf, hasWrittenTo} from './choice.ts';
+export {choiceOf} from './choice.ts';
 export {loadMemberRef, presentMemberRef, seenMember} from './memberRefs.ts';
 export {hasShownPhoto, isPhotoPublished, isPublishedPhoto, isShownPhoto} from './shownPhotos.ts';
 export {
