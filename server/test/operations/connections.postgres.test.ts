@@ -49,7 +49,7 @@ test('queries, jobs and events work through PgBouncer, with the settings of each
   const heard = new Promise(resolve => events.subscribe('ola', resolve));
   await queue.enqueue(database.db, job, {});
   await queue.startWorkers({});
-  expect(await heard).toEqual({type: meChanged.type, data: {}});
+  expect(await heard).toEqual({type: meChanged.type, data: {}, changes: ['me']});
 });
 
 test('jobs that release 0.1.0 stored as one bundle still run', async () => {
