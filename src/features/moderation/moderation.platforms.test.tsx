@@ -132,6 +132,22 @@ describe('the desk', () => {
     expect(await approveButton()).toBeEnabled();
   });
 
+  test('lookalike photos are compared whole, whatever their owners cropped', async () => {
+    const view = caseOf('Ola');
+    view.member!.photos = [{...photo, reviewStatus: 'approved', rejectReason: null}];
+    view.member!.signals = [
+      {kind: 'similar_photo', photoId: photo.id, otherUserId: 'Ewa', otherPhoto: photo},
+    ];
+    serve(getCase, view);
+    await openItem(0);
+
+    const pair = button('Open the account with a match for photo 1');
+    const shown = pair
+      .queryAll(({type}) => type === 'ExpoImage')
+      .map(({props}) => JSON.stringify(props.source));
+    expect(shown).toEqual([expect.stringContaining(photo.url), expect.stringContaining(photo.url)]);
+  });
+
   test('a note outlives an expired session, with the item that it is about', async () => {
     async function openNote(index: number) {
       await openItem(index);
