@@ -19,6 +19,8 @@ test.each([
   'ѕех tonight?',
   'dzi\u200bwka',
   'ＳＬＵＴ',
+  'How much for one night?',
+  'odpisz ty głupia pindo',
 ])('%s is abusive', text => expect(isAbusive(text)).toBe(true));
 
 test.each([
@@ -27,6 +29,8 @@ test.each([
   'Graduated cum laude, and still reading Moby Dick',
   'Piękna sukienka! Robię analizy w ruchach miejskich',
   'Pójdziemy na lody?',
+  'I read in my bed until two',
+  'Moja suka wabi się Luna',
   'I felt so stupid *laughs*',
 ])('%s is not', text => expect(isAbusive(text)).toBe(false));
 

@@ -32,11 +32,13 @@ function wholeWords(patterns: string[], flags = ''): RegExp {
   return new RegExp(`(?<!${LETTER})(?:${patterns.join('|')})(?!${LETTER})`, `u${flags}`);
 }
 
-const abusive = wholeWords(ABUSIVE.map(patternOf));
+const anyEntry = (entries: string[]) => `(?:${entries.map(patternOf).join('|')})`;
+const abusive = wholeWords(ABUSIVE.map(places => places.map(anyEntry).join(BETWEEN_WORDS)));
 const innocent = wholeWords(INNOCENT.map(patternOf), 'g');
 /** Spaced-out letters show no word boundaries, so these are looked for anywhere among them. */
 const insideRuns = new RegExp(
-  ABUSIVE.filter(entry => /^[a-z]{4,}~?$/.test(entry))
+  ABUSIVE.flatMap(places => (places.length === 1 ? places.flat() : []))
+    .filter(entry => /^[a-z]{4,}~?$/.test(entry))
     .map(entry => entry.replace('~', '[a-z]*'))
     .join('|'),
   'g',
