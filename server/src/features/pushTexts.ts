@@ -7,6 +7,7 @@ export const PUSH_TEXTS = [
   'server/dates:push.countered',
   'server/dates:push.accepted',
   'server/dates:push.declined',
+  'server/dates:push.withdrawn',
   'server/dates:push.cancelled',
   'server/dates:push.severed',
   'server/dates:push.explained',

@@ -73,6 +73,13 @@ export const PUSH_CAUSES: Record<PushText, PushCause> = {
     },
     shows: date('Declined'),
   },
+  'server/dates:push.withdrawn': {
+    async happen({world, ola, jan}) {
+      await say(ola, jan, 'Hello');
+      await jan.call(cancelDate, {params: {id: (await proposedDate(world, jan, ola)).id}});
+    },
+    shows: date('Cancelled'),
+  },
   'server/dates:push.cancelled': {
     happen: async ({world, ola, jan}) => jan.call(cancelDate, await acceptedDate(world, ola, jan)),
     shows: date('Cancelled'),

@@ -3,6 +3,7 @@ import type {Tx} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
 import {welcome} from './acceptance.ts';
 import {lockConversation} from './lockConversation.ts';
+import {hasMuted} from './tidy.ts';
 import {findByClientId, writeMessage} from './writeMessage.ts';
 
 interface News {
@@ -15,7 +16,8 @@ interface News {
 
 /**
  * Needs no Premium, and passes a closure or a block: nobody should travel to a date that is off.
- * It is `quiet` inside a request, which has notified its recipient once already.
+ * It is `quiet` inside a request, which has notified its recipient once already, and when it
+ * withdraws a proposal from someone who has muted its sender.
  */
 export async function appendDateNews(
   tx: Tx,
@@ -25,7 +27,9 @@ export async function appendDateNews(
   const {senderId, clientId} = news;
   const conversation = await lockConversation(tx, senderId, conversationId);
   const {partnerId, closedBy, requestedOf} = conversation;
-  const quiet = requestedOf === partnerId;
+  const quiet =
+    requestedOf === partnerId ||
+    (news.content.kind === 'date_withdrawn' && (await hasMuted(tx, partnerId, conversationId)));
   if (clientId && (await findByClientId(tx, senderId, clientId))) return {quiet};
 
   if (requestedOf === senderId && news.content.kind === 'date_accepted')

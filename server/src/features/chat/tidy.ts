@@ -24,6 +24,16 @@ export function tidyConversation(
   });
 }
 
+export async function hasMuted(db: Db, userId: string, id: string): Promise<boolean> {
+  const side = await db
+    .selectFrom('conversationSides')
+    .select('muted')
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return side.muted;
+}
+
 export function tidiedBy(db: Db, userId: string): Promise<object[]> {
   return db
     .selectFrom('conversationSides')

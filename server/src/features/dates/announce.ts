@@ -10,6 +10,7 @@ interface DatePush {
     | 'countered'
     | 'accepted'
     | 'declined'
+    | 'withdrawn'
     | 'cancelled'
     | 'severed'
     | 'explained'

@@ -72,14 +72,15 @@ export function answerDate(
       if (action === 'accept') await revealTo(tx, userId, date.proposerId, 'accepted');
       const isWithdrawal =
         action === 'cancel' && date.status === 'proposed' && date.proposerId === userId;
+      const news = isWithdrawal ? 'withdrawn' : NEWS_OF[action];
       const {quiet} = await appendDateNews(tx, deps, {
         conversationId: date.conversationId,
         senderId: userId,
-        content: {kind: isWithdrawal ? 'date_withdrawn' : `date_${NEWS_OF[action]}`, dateId: id},
+        content: {kind: `date_${news}`, dateId: id},
       });
       if (!quiet)
         await notifyOfDate(tx, deps, {
-          news: NEWS_OF[action],
+          news,
           dateId: id,
           userId: partnerIn(date, userId),
           aboutId: userId,
