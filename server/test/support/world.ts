@@ -25,6 +25,8 @@ export interface WorldOptions {
   webRoot?: string;
   /** Runs jobs by themselves, as a real server does. Otherwise they wait for `drainJobs`. */
   workers?: boolean;
+  /** As a new installation does. Otherwise nobody is introduced until a test runs the daily job. */
+  introducesAtOnce?: boolean;
   /** A PostgreSQL database of the caller's, which is left as it is afterwards. */
   databaseUrl?: string;
 }
@@ -58,6 +60,7 @@ export async function startWorld(options: WorldOptions = {}) {
   async function start(database: Database, port = 0): Promise<Server & {url: string}> {
     const {webRoot, extensions, workers} = options;
     const built = await buildServer({settings, database, clock, log, mailer, webRoot, extensions});
+    if (!options.introducesAtOnce) await database.db.deleteFrom('introductionProgress').where('roundsPlanned', '=', 0).execute();
     const url = await built.listen('127.0.0.1', port);
     if (workers) await built.deps.queue.startWorkers(built.deps);
     return {...built, url};

@@ -61,9 +61,15 @@ export const makeIntroductions: Job = {
   },
 };
 
-/** Makes up for a midnight at which no server was running. */
+/** Makes up for a midnight at which no server was running. A new installation's day begins now. */
 export async function catchUpOnToday({db, clock, queue}: Deps): Promise<void> {
   const progress = await db.selectFrom('introductionProgress').select('day').executeTakeFirst();
-  if (progress && progress.day < warsawDate(clock.now()))
-    await queue.enqueue(db, makeIntroductions, {});
+  const day = warsawDate(clock.now());
+  if (!progress) {
+    await db
+      .insertInto('introductionProgress')
+      .values({day, roundsPlanned: 0})
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  } else if (progress.day < day) await queue.enqueue(db, makeIntroductions, {});
 }

@@ -1,5 +1,5 @@
 import {warsawDate} from '#contract/common/calendar';
-import {introductionsChanged} from '#contract/introductions/endpoints';
+import {INTRODUCTIONS_PER_DAY, introductionsChanged} from '#contract/introductions/endpoints';
 import type {Tx} from '../../services/database/database.ts';
 import type {Deps, Job} from '../../services/deps.ts';
 import {
@@ -31,6 +31,8 @@ async function bestFor(deps: Deps, userId: string, today: number): Promise<strin
 export const welcomeNewcomer: Job<{userId: string}> = {
   name: 'introductions.welcome',
   async run(deps, {userId}) {
+    const had = introductionsOf(deps.db, userId).select('memberId').limit(INTRODUCTIONS_PER_DAY);
+    if ((await had.execute()).length === INTRODUCTIONS_PER_DAY) return;
     const now = deps.clock.now();
     const today = todayAt(now);
     const best = await bestFor(deps, userId, today);
