@@ -22,7 +22,10 @@ export const messageView = z.object({
   dateId: z.string().nullable(),
   /** Only the recipient receives it. */
   warning: z.enum(SCAM_WARNINGS).nullable(),
-  /** Part of a request that may offend, to be hidden until asked for. Only the recipient receives it. */
+  /**
+   * Part of a request that may offend, to be hidden until asked for. Only the recipient receives it.
+   * In `lastMessage` and in events its words are then only in `content`.
+   */
   folded: z.boolean().optional(),
   sentAt: instant,
   readAt: instant.nullable(),

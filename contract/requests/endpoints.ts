@@ -36,7 +36,7 @@ export const getRequestSettings = endpoint({
 export const changeRequestSettings = endpoint({
   method: 'PATCH',
   path: '/me/request-settings',
-  summary: 'Change either setting. They apply to what is written from now on',
+  summary: 'Change either setting. New words also fold the requests that wait',
   access: 'member',
   changes: ['requestSettings'],
   ifLost: 'repeat',

@@ -4,7 +4,7 @@ import {
   getRequestSettings,
 } from '#contract/requests/endpoints';
 import {acceptRequest} from '../features/chat/index.ts';
-import {loadRequestSettings, saveRequestSettings} from '../features/requests/index.ts';
+import {changeSettings, loadRequestSettings} from '../features/requests/index.ts';
 import {handle} from '../services/http/route.ts';
 
 export const routes = [
@@ -13,6 +13,6 @@ export const routes = [
   ),
   handle(getRequestSettings, ({deps, caller}) => loadRequestSettings(deps.db, caller.userId)),
   handle(changeRequestSettings, ({deps, caller, body}) =>
-    saveRequestSettings(deps.db, caller.userId, body),
+    changeSettings(deps, caller.userId, body),
   ),
 ];

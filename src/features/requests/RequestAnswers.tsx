@@ -12,10 +12,11 @@ type Answer = 'accepted' | 'declined' | 'undone';
 
 interface RequestAnswersProps {
   request: Pick<Conversation, 'id' | 'partner' | 'archived'>;
+  declineLabel?: string;
   onAnswered?: (answer: Answer) => void;
 }
 
-export function RequestAnswers({request, onAnswered}: RequestAnswersProps): ReactNode {
+export function RequestAnswers({request, declineLabel, onAnswered}: RequestAnswersProps): ReactNode {
   const t = useTexts('requests');
   const toast = useToast();
   const tidy = useTidy();
@@ -57,7 +58,7 @@ export function RequestAnswers({request, onAnswered}: RequestAnswersProps): Reac
         <Button
           compact
           variant="secondary"
-          label={t('decline')}
+          label={declineLabel ?? t('decline')}
           busy={passing.isRunning}
           disabled={!online || accepting.isRunning}
           onPress={decline}

@@ -30,7 +30,8 @@ export function RequestCard({request, onAnswered}: RequestCardProps): ReactNode 
   const name = useMemberName()(partner);
   const ink = partner.displayName ? 'text' : 'muted';
   const summary = {date: 'dateProposal', closed: 'closedShort', reopened: 'reopenedShort'} as const;
-  const plain = lastMessage.kind === 'text' ? lastMessage.text : t(summary[lastMessage.kind]);
+  const words = 'text' in content && content.text;
+  const plain = lastMessage.kind === 'text' ? words : t(summary[lastMessage.kind]);
   const preview =
     content.kind === 'question'
       ? forTwo('preview', {question: forTwo(`question.${content.questionId}`)})

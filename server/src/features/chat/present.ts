@@ -1,5 +1,7 @@
 import {messageContent, TRAITS} from '#contract/chat/content';
 import type {Message} from '#contract/chat/views';
+import type {Db} from '../../services/database/database.ts';
+import {say} from '../../services/say.ts';
 import type {StoredMessage} from './tables.ts';
 
 export function presentMessage(message: StoredMessage, viewerId: string): Message {
@@ -21,4 +23,16 @@ export function presentMessage(message: StoredMessage, viewerId: string): Messag
     sentAt: message.sentAt.toISOString(),
     readAt: message.readAt?.toISOString() ?? null,
   };
+}
+
+/** For what a list of conversations is drawn from. A client that reads only `text` cannot fold it. */
+export async function presentPreview(db: Db, stored: StoredMessage, viewerId: string): Promise<Message> {
+  const message = presentMessage(stored, viewerId);
+  if (!message.folded || message.text === null) return message;
+  const {language} = await db
+    .selectFrom('users')
+    .select('language')
+    .where('id', '=', viewerId)
+    .executeTakeFirstOrThrow();
+  return {...message, text: say('requests:hiddenPreview', language ?? 'en')};
 }

@@ -13,7 +13,7 @@ import {hasPremiumSql} from '../billing/index.ts';
 import {hasBlocked, loadCards, loadViewer, presentMemberRef, seenMember} from '../members/index.ts';
 import {contactLimitFor} from '../requests/index.ts';
 import {canBeReached, profileStatusOf} from './pair.ts';
-import {presentMessage} from './present.ts';
+import {presentPreview} from './present.ts';
 
 /** The badge says "99+" from here on. */
 const UNREAD_COUNTED = 100;
@@ -49,7 +49,7 @@ async function sendersOf(deps: Deps, userId: string, rows: Row[]): Promise<Membe
   return ids.length > 0 ? loadCards(deps.db, deps, await loadViewer(deps.db, userId), ids) : [];
 }
 
-function presentConversation(row: Row, partner: MemberRef, senders: MemberCard[]): Conversation {
+async function presentConversation(db: Db, row: Row, partner: MemberRef, senders: MemberCard[]): Promise<Conversation> {
   const {conversationId: id, userId, unread, readSeq, partnerReadSeq, archived, muted} = row;
   return {
     id,
@@ -59,7 +59,7 @@ function presentConversation(row: Row, partner: MemberRef, senders: MemberCard[]
     partnerReadSeq,
     archived,
     muted,
-    lastMessage: presentMessage(row, userId),
+    lastMessage: await presentPreview(db, row, userId),
     isRequest: row.requestedOf !== null,
     entriesLeft:
       row.requestedOf === row.partnerId ? ENTRIES_PER_REQUEST - row.requestEntries : null,
@@ -99,9 +99,9 @@ async function loadPage(
   ]);
   const senders = await sendersOf(deps, userId, items);
   return {
-    items: items.map(row =>
-      presentConversation(row, presentMemberRef(deps, row.partnerId, row.partner), senders),
-    ),
+    items: await Promise.all(items.map(row =>
+      presentConversation(db, row, presentMemberRef(deps, row.partnerId, row.partner), senders),
+    )),
     nextCursor,
   };
 }
@@ -163,7 +163,7 @@ export async function loadThread(
     partner,
     card: partner.state === 'visible' ? (cards[0] ?? null) : null,
     conversation: row
-      ? presentConversation(row, partner, row.requestedOf === userId ? cards : [])
+      ? await presentConversation(db, row, partner, row.requestedOf === userId ? cards : [])
       : null,
     contactLimit: reachable && !row ? contactLimit : null,
     partnerCanReply: reachable ? premium && profileStatus !== 'rejected' : null,

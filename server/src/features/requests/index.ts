@@ -1,3 +1,4 @@
 export {contactLimitFor, findDoor, type Door} from './door.ts';
 export {shouldFold} from './folding.ts';
-export {loadRequestSettings, saveRequestSettings} from './settings.ts';
+export {changeSettings} from './changeSettings.ts';
+export {loadRequestSettings} from './settings.ts';

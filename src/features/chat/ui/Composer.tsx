@@ -124,6 +124,7 @@ function Controls({thread}: {thread: ThreadSummary}) {
 /** Where a request stands, for either of its members. */
 function RequestState({thread}: {thread: ThreadSummary}) {
   const t = useTexts('requests');
+  const chatTexts = useTexts('chat');
   const navigate = useNavigate();
   const {partner, conversation} = thread;
   if (!conversation || !isReachable(partner) || closedBy(thread)) return null;
@@ -135,6 +136,8 @@ function RequestState({thread}: {thread: ThreadSummary}) {
       <Note>{t('unseen')}</Note>
       <RequestAnswers
         request={{...conversation, partner}}
+        // Inside a conversation, "No, thank you" is what the partner would read.
+        declineLabel={chatTexts('declineQuietly')}
         onAnswered={answer => {
           void chat.catchUp();
           if (answer === 'declined') navigate.back();

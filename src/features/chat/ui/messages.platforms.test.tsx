@@ -134,3 +134,32 @@ test("Tencent's SDK logs in when the server says so, and losing it disables the 
   expect(await composer()).toHaveDisplayValue('Kept');
   expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
 });
+
+const request = {...conversationEndingIn(1, 'Hello'), isRequest: true, entriesLeft: null};
+const free = () => meOf({entitlement: {tier: 'free', expiresAt: null, trialEndsAt: null, subscription: null}});
+
+test('a free member can tell the silent way to decline a request from the spoken one', async () => {
+  serveConversation(request);
+  await renderApp({path: `messages/${jan.userId}`, me: free()});
+  expect(await screen.findByRole('button', {name: 'Decline quietly'})).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', {name: /No, thank you/})).toHaveLength(1);
+});
+
+test('"Show" on a folded request shows its words, which only `content` holds', async () => {
+  const lastMessage = {...request.lastMessage, text: 'Hidden message', folded: true};
+  const requests = {items: [{...request, lastMessage}], total: 1};
+  serve(listConversations, {items: [], nextCursor: null, unreadPartnerIds: [], requests});
+  await renderApp({path: 'messages'});
+  await userEvent.press(await screen.findByRole('button', {name: 'Show'}));
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
+});
+
+test('a message already shown is folded once a new word of hers matches it', async () => {
+  serveConversation(request);
+  await renderApp({path: `messages/${jan.userId}`});
+  await screen.findByText('Hello');
+
+  serveConversation({...request, lastMessage: {...request.lastMessage, folded: true}});
+  await act(() => chat.catchUp());
+  expect(await screen.findByRole('button', {name: 'Show'})).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import {messageAdded} from '#contract/chat/events';
 import type {Deps} from '../../../services/deps.ts';
-import {presentMessage} from '../present.ts';
+import {presentPreview} from '../present.ts';
 import type {Delivery} from './port.ts';
 
 // Sockets need no queue, close with their session and hold no account.
@@ -8,15 +8,15 @@ const nothing = () => Promise.resolve();
 
 export function socketDelivery({events}: Deps): Delivery {
   return {
-    dispatch(tx, message, recipientId) {
-      const tell = (userId: string, partnerId: string) => ({
+    async dispatch(tx, message, recipientId) {
+      const tell = async (userId: string, partnerId: string) => ({
         to: [userId],
-        data: {partnerId, message: presentMessage(message, userId)},
+        data: {partnerId, message: await presentPreview(tx, message, userId)},
       });
       const {senderId} = message;
       return events.publishEach(tx, messageAdded, [
-        tell(recipientId, senderId),
-        tell(senderId, recipientId),
+        await tell(recipientId, senderId),
+        await tell(senderId, recipientId),
       ]);
     },
     describe: () => Promise.resolve({tencent: null}),
