@@ -5,6 +5,7 @@ import {story as dates} from './dates.ts';
 import {story as introductions} from './introductions.ts';
 import {story as likes} from './likes.ts';
 import {story as moderation} from './moderation.ts';
+import {story as newcomers} from './newcomers.ts';
 import {story as profile} from './profile.ts';
 import {story as requests} from './requests.ts';
 import {story as social} from './social.ts';
@@ -22,4 +23,5 @@ export const crowdStories: Story[] = [
   profile,
   requests,
   social,
+  newcomers,
 ];

@@ -7,6 +7,7 @@ import {submitProfile, updateProfile} from '#contract/profile/endpoints';
 import {appealNotice, listNotices} from '#contract/moderationNotices/endpoints';
 import {reportMember, reportWithoutAccount} from '#contract/reports/endpoints';
 import {drawPose, sendSelfie} from '#contract/verification/endpoints';
+import {sendText} from '../../src/features/chat/index.ts';
 import {openAccount} from '../../src/features/users/index.ts';
 import {acceptImage, readPhoto, storePhoto} from '../../src/features/photos/index.ts';
 import {createProfile} from '../../src/features/profile/index.ts';
@@ -40,6 +41,7 @@ async function join({deps}: Cast, number: number, fake?: {photo: Buffer; bio: st
     userId,
     submitProfile.body.parse({...profile, photoIds: photos.map(({id}) => id)}),
   );
+  return userId;
 }
 
 async function edit(member: Character) {
@@ -97,7 +99,10 @@ export const story: Story = async cast => {
   const robbed = cast.extra('woman');
   await cast.hoursAgo(9, () => join(cast, 0));
   await cast.hoursAgo(8, () => edit(cast.extra('woman')));
-  await cast.hoursAgo(7, () => join(cast, 1));
+  await cast.hoursAgo(7, async () => {
+    const hello = {recipientId: cast.jan.id, clientId: randomUUID(), text: 'Cześć! Dopiero zaczynam. Jak Ci się tu podoba?'};
+    await sendText(cast.deps, await join(cast, 1), hello);
+  });
   await cast.hoursAgo(6, async () =>
     join(cast, 2, {
       photo: await mainPhotoOf(cast, robbed),

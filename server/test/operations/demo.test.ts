@@ -47,6 +47,9 @@ test('the demo’s stories play through, and its one-tap members are as they are
 
   expect((await read('ola', '/discover')).items[0]).toMatchObject({displayName: 'Jan'});
   expect((await read('jan', '/discover')).items[0]).toMatchObject({displayName: 'Ola'});
+  expect((await read('ola', '/discover')).items.some(card => card.newcomer)).toBe(true);
+  const {items: jans} = await read('jan', '/conversations?folder=requests');
+  expect(jans.map(({partner}) => partner.state)).toContain('under_review');
   expect(await read('ola', '/me')).toMatchObject({entitlement: {tier: 'trial'}});
   expect(await read('ewa', '/me')).toMatchObject({entitlement: {tier: 'free'}});
   expect(await read('piotr', '/me')).toMatchObject({coins: 15});
