@@ -2,7 +2,8 @@ import {useState} from 'react';
 import {getThread} from '#contract/chat/endpoints';
 import type {MemberCard} from '#contract/members/views';
 import {barrierOf} from '#contract/requests/barrier';
-import {useNavigate} from '../../../hooks';
+import {useToast} from '../../../components';
+import {useNavigate, useTexts} from '../../../hooks';
 import {call} from '../../../services/http';
 import {usePremium} from '../../billing';
 
@@ -13,7 +14,9 @@ interface Contact {
 }
 
 /** Leads a Premium member on, and a free one to the Premium screen. */
-export function useContact({userId, choice}: MemberCard, onUnavailable: () => void): Contact {
+export function useContact({userId, choice, displayName}: MemberCard, onUnavailable: () => void): Contact {
+  const t = useTexts('chat');
+  const toast = useToast();
   const {open} = useNavigate();
   const {isPremium} = usePremium();
   const [isChecking, setChecking] = useState(false);
@@ -26,9 +29,11 @@ export function useContact({userId, choice}: MemberCard, onUnavailable: () => vo
     setChecking(true);
     const {data} = await call(getThread, {params: {userId}});
     setChecking(false);
-    if (data && data.partner.state !== 'visible') onUnavailable();
-    else if (data && barrierOf(data)) open('Conversation', {userId});
-    else open('Premium');
+    if (data && data.partner.state !== 'visible') return onUnavailable();
+    if (data && (barrierOf(data) || data.conversation?.lastMessage.kind === 'closed'))
+      return open('Conversation', {userId});
+    if (data?.partnerCanReply === false) toast(t('cannotReply', {name: displayName}));
+    open('Premium');
   }
 
   return {
