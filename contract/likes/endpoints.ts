@@ -4,6 +4,7 @@ import {commonErrors} from '../common/errors.ts';
 import {serverEvent} from '../common/event.ts';
 import {memberParams} from '../common/schemas.ts';
 import {memberErrors} from '../members/errors.ts';
+import {memberCard} from '../members/views.ts';
 import {likeErrors} from './errors.ts';
 import {likesSummary, likeSubject, receivedLike} from './views.ts';
 
@@ -73,3 +74,9 @@ export const getLikesSummary = endpoint({
 
 /** A like for this member came or went, or a match of theirs began or ended. */
 export const likesChanged = serverEvent('likes.changed', z.object({}), ['likes']);
+
+/** The member's own answer to someone changed, on this device or another. */
+export const choiceChanged = serverEvent(
+  'choice.changed',
+  memberCard.pick({userId: true, choice: true}),
+);

@@ -100,7 +100,11 @@ export const story: Story = async cast => {
   await cast.hoursAgo(9, () => join(cast, 0));
   await cast.hoursAgo(8, () => edit(cast.extra('woman')));
   await cast.hoursAgo(7, async () => {
-    const hello = {recipientId: cast.jan.id, clientId: randomUUID(), text: 'Cześć! Dopiero zaczynam. Jak Ci się tu podoba?'};
+    const hello = {
+      recipientId: cast.jan.id,
+      clientId: randomUUID(),
+      text: 'Cześć! Dopiero zaczynam. Jak Ci się tu podoba?',
+    };
     await sendText(cast.deps, await join(cast, 1), hello);
   });
   await cast.hoursAgo(6, async () =>

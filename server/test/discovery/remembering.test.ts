@@ -126,6 +126,27 @@ test('rest begins at a midnight and ends with a visit; the activity filter keeps
   expect(await namesIn(ola)).toEqual(['Jan', 'Marek']);
 });
 
+test('a member who hides their last active day is not marked as resting', async () => {
+  const {world, ola, men} = await olaAnd('Jan');
+  await men[0].call(updateProfile, {body: {hideLastActive: true}});
+  world.clock.advance({days: 32});
+  expect(await allPages(ola, {})).toMatchObject([{displayName: 'Jan', resting: false}]);
+});
+
+test('her other devices hear of each answer, and nobody else does', async () => {
+  const {world, ola, men} = await olaAnd('Jan');
+  const [jan] = men;
+  const [hers, his] = [await world.eventsOf(ola), await world.eventsOf(jan)];
+  await pass(ola, jan);
+  await ola.call(undoPass, at(jan));
+  await like(ola, jan);
+  await like(jan, ola);
+  await pass(ola, jan);
+  const heard = events => events.filter(e => e.type === 'choice.changed').map(e => e.data.choice);
+  await expect.poll(() => heard(hers)).toEqual(['passed', null, 'liked', 'passed']);
+  expect(heard(his)).toEqual(['matched']);
+});
+
 test('over 40 days a small community is shown everyone but the answered and the resting', async () => {
   const world = await startWorld();
   const people = [];

@@ -60,7 +60,8 @@ export async function startWorld(options: WorldOptions = {}) {
   async function start(database: Database, port = 0): Promise<Server & {url: string}> {
     const {webRoot, extensions, workers} = options;
     const built = await buildServer({settings, database, clock, log, mailer, webRoot, extensions});
-    if (!options.introducesAtOnce) await database.db.deleteFrom('introductionProgress').where('roundsPlanned', '=', 0).execute();
+    if (!options.introducesAtOnce)
+      await database.db.deleteFrom('introductionProgress').where('roundsPlanned', '=', 0).execute();
     const url = await built.listen('127.0.0.1', port);
     if (workers) await built.deps.queue.startWorkers(built.deps);
     return {...built, url};

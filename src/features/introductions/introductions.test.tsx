@@ -12,11 +12,21 @@ const {timeZone} = new Intl.DateTimeFormat().resolvedOptions();
 const daysAgo = (days: number) => calendarOf(timeZone)(new Date(+serverNow() - days * DAY_MS));
 const NOTHING = {goal: null, wantChildren: false, interests: [], sameTown: false};
 
-type Facts = Partial<{reason: Partial<Reason>; day: string; sharedValues: Value[]}>;
+type Facts = Partial<{
+  reason: Partial<Reason>;
+  day: string;
+  sharedValues: Value[];
+  boosted: boolean;
+}>;
 
-async function openWith({reason = {}, day = daysAgo(0), sharedValues = []}: Facts) {
+async function openWith({
+  reason = {},
+  day = daysAgo(0),
+  sharedValues = [],
+  boosted = false,
+}: Facts) {
   const jan = cardOf({sharedValues});
-  const marek = cardOf({displayName: 'Marek', userId: 'marek'});
+  const marek = cardOf({displayName: 'Marek', userId: 'marek', boosted});
   serve(discover, {items: [marek, jan], nextCursor: null, empty: null});
   const asked = serve(listIntroductions, {
     items: [{member: jan, day, reason: {...NOTHING, ...reason}}],
@@ -35,6 +45,13 @@ test('an introduction comes first in Discover, and only once', async () => {
   await screen.findByText('Introduced today');
   expect(names()).toEqual([expect.stringMatching(/^Jan/), expect.stringMatching(/^Marek/)]);
   expect(asked[0]?.query).toEqual({timeZone});
+});
+
+test('a boosted card stays at the very top', async () => {
+  await openWith({boosted: true});
+
+  await screen.findByText('Introduced today');
+  expect(names()).toEqual([expect.stringMatching(/^Marek/), expect.stringMatching(/^Jan/)]);
 });
 
 test('yesterday’s introduction is an ordinary card', async () => {

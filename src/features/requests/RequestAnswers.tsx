@@ -16,7 +16,11 @@ interface RequestAnswersProps {
   onAnswered?: (answer: Answer) => void;
 }
 
-export function RequestAnswers({request, declineLabel, onAnswered}: RequestAnswersProps): ReactNode {
+export function RequestAnswers({
+  request,
+  declineLabel,
+  onAnswered,
+}: RequestAnswersProps): ReactNode {
   const t = useTexts('requests');
   const toast = useToast();
   const tidy = useTidy();

@@ -26,7 +26,11 @@ export function presentMessage(message: StoredMessage, viewerId: string): Messag
 }
 
 /** For what a list of conversations is drawn from. A client that reads only `text` cannot fold it. */
-export async function presentPreview(db: Db, stored: StoredMessage, viewerId: string): Promise<Message> {
+export async function presentPreview(
+  db: Db,
+  stored: StoredMessage,
+  viewerId: string,
+): Promise<Message> {
   const message = presentMessage(stored, viewerId);
   if (!message.folded || message.text === null) return message;
   const {language} = await db

@@ -49,7 +49,12 @@ async function sendersOf(deps: Deps, userId: string, rows: Row[]): Promise<Membe
   return ids.length > 0 ? loadCards(deps.db, deps, await loadViewer(deps.db, userId), ids) : [];
 }
 
-async function presentConversation(db: Db, row: Row, partner: MemberRef, senders: MemberCard[]): Promise<Conversation> {
+async function presentConversation(
+  db: Db,
+  row: Row,
+  partner: MemberRef,
+  senders: MemberCard[],
+): Promise<Conversation> {
   const {conversationId: id, userId, unread, readSeq, partnerReadSeq, archived, muted} = row;
   return {
     id,
@@ -99,9 +104,11 @@ async function loadPage(
   ]);
   const senders = await sendersOf(deps, userId, items);
   return {
-    items: await Promise.all(items.map(row =>
-      presentConversation(db, row, presentMemberRef(deps, row.partnerId, row.partner), senders),
-    )),
+    items: await Promise.all(
+      items.map(row =>
+        presentConversation(db, row, presentMemberRef(deps, row.partnerId, row.partner), senders),
+      ),
+    ),
     nextCursor,
   };
 }

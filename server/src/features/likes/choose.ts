@@ -85,7 +85,7 @@ export async function like(
     .execute();
   // The target can see the liker, even in incognito, for as long as the like stands.
   await tx.insertInto('acquaintances').values({ownerId, targetId, via: 'liked'}).execute();
-  await settle(tx, deps, pair);
+  await settle(tx, deps, pair, matched ? 'matched' : 'liked');
   if (matched) await announceMatch(tx, deps, pair);
   else if (!held && !theirs) await announceLike(tx, deps, pair);
   return {matched};
@@ -98,7 +98,7 @@ async function replaceWithPass(tx: Tx, deps: Deps, pair: Pair): Promise<void> {
     .insertInto('choices')
     .values({ownerId, targetId, kind: 'pass', chosenAt: deps.clock.now()})
     .execute();
-  await settle(tx, deps, pair);
+  await settle(tx, deps, pair, 'passed');
   await deps.emit(tx, passChanged, {ownerId, targetId, passed: true});
 }
 
@@ -115,7 +115,7 @@ export async function undo(tx: Tx, deps: Deps, pair: Pair, kind: 'like' | 'pass'
   await lockMembers(tx, pair.ownerId, pair.targetId);
   if ((await findChoice(tx, pair))?.kind !== kind) return;
   await withdraw(tx, deps, pair);
-  await settle(tx, deps, pair);
+  await settle(tx, deps, pair, null);
 }
 
 /** With a pass, or else the other's like would be waiting for an answer again. */

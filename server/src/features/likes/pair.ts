@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
-import {likesChanged} from '#contract/likes/endpoints';
+import {choiceChanged, likesChanged} from '#contract/likes/endpoints';
+import type {Choice} from '#contract/members/views';
 import type {Db, Tx} from '../../services/database/database.ts';
 import {eitherWay} from '../../services/database/eitherWay.ts';
 import type {Deps} from '../../services/deps.ts';
@@ -21,8 +22,14 @@ export function findChoice(db: Db, {ownerId, targetId}: Pair) {
     .executeTakeFirst();
 }
 
-/** Works out what follows from the two members' choices: a like that waits, or a match. */
-export async function settle(tx: Tx, {clock}: Deps, {ownerId, targetId}: Pair): Promise<void> {
+/** Tells the owner's devices, and works out what follows from both choices: a like that waits, or a match. */
+export async function settle(
+  tx: Tx,
+  {clock, events}: Deps,
+  {ownerId, targetId}: Pair,
+  choice: Choice | null,
+): Promise<void> {
+  await events.publish(tx, [ownerId], choiceChanged, {userId: targetId, choice});
   const reply = sql`(select reply.kind from choices reply
     where reply.owner_id = choices.target_id and reply.target_id = choices.owner_id)`;
   await tx

@@ -90,7 +90,8 @@ export async function loadCards(
       boosted: false,
       distanceKm: Math.round(distanceKm(viewer, row)),
       childrenClash: childrenClash(viewer, row),
-      resting: row.resting,
+      // The mark would tell when someone who hides that was last here.
+      resting: row.resting && row.lastActiveOn !== null,
       wroteTo: row.wroteTo,
       choice: row.choice,
     };

@@ -23,11 +23,15 @@ export const foldWaitingRequests: Job<{userId: string}> = {
   name: 'requests.fold-waiting',
   async run({db, events}, {userId}) {
     const {hiddenWords} = await loadRequestSettings(db, userId);
-    for (const {id, partnerId, seq, dateId, text, place, note} of await unfoldedEntries(db, userId)) {
+    for (const {id, partnerId, seq, dateId, text, place, note} of await unfoldedEntries(
+      db,
+      userId,
+    )) {
       if (!containsAnyOf([text, place, note].join('\n'), hiddenWords)) continue;
       await db.transaction().execute(async tx => {
         // In the order in which an answer to the date locks them.
-        if (dateId) await tx.updateTable('dates').set({folded: true}).where('id', '=', dateId).execute();
+        if (dateId)
+          await tx.updateTable('dates').set({folded: true}).where('id', '=', dateId).execute();
         await tx
           .updateTable('messages')
           .set({folded: true})

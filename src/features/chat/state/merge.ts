@@ -27,7 +27,8 @@ function advanceSummary(thread: Thread, message: Message) {
 export function mergeMessage(thread: Thread, message: Message): void {
   thread.messages = joinRuns(held(thread), [message]) ?? thread.messages;
   // A word that the member has just added folds what is already here.
-  if (message.folded) thread.messages = held(thread).map(one => (one.seq === message.seq ? message : one));
+  if (message.folded)
+    thread.messages = held(thread).map(one => (one.seq === message.seq ? message : one));
   advanceSummary(thread, message);
 }
 

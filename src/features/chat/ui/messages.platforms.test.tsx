@@ -136,7 +136,8 @@ test("Tencent's SDK logs in when the server says so, and losing it disables the 
 });
 
 const request = {...conversationEndingIn(1, 'Hello'), isRequest: true, entriesLeft: null};
-const free = () => meOf({entitlement: {tier: 'free', expiresAt: null, trialEndsAt: null, subscription: null}});
+const free = () =>
+  meOf({entitlement: {tier: 'free', expiresAt: null, trialEndsAt: null, subscription: null}});
 
 test('a free member can tell the silent way to decline a request from the spoken one', async () => {
   serveConversation(request);

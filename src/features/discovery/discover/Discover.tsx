@@ -16,7 +16,7 @@ interface DiscoverProps {
   children: ReactNode;
   /** Follows the first card. */
   aside: ReactNode;
-  /** They come first, and only once. */
+  /** They come first after any boosted cards, and only once. */
   featured?: FeaturedCard[];
 }
 

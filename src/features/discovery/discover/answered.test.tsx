@@ -1,10 +1,13 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {messageAdded} from '#contract/chat/events';
+import {socketReady} from '#contract/socket/frames';
 import {getDealBreakers, setDealBreakers} from '#contract/dealBreakers/endpoints';
 import {countAnswered, discover, listAnswered} from '#contract/discovery/endpoints';
-import {passMember} from '#contract/likes/endpoints';
+import {choiceChanged, passMember} from '#contract/likes/endpoints';
 import {serve} from '../../../../test/support/api';
-import {cardOf, meOf, ownProfileOf} from '../../../../test/support/fixtures';
+import {cardOf, meOf, OLA_ID, ownProfileOf} from '../../../../test/support/fixtures';
 import {renderApp} from '../../../../test/support/render';
+import {sendEvent} from '../../../../test/support/socket';
 
 const jan = cardOf({displayName: 'Jan', distanceKm: 12, childrenClash: 'no', newcomer: true});
 const marek = cardOf({userId: '00000000-0000-4000-8000-000000000099', displayName: 'Marek'});
@@ -29,6 +32,30 @@ test('a passed card leaves a long list for the counted line, and the end says wh
   expect(screen.queryByText(/^Jan, /)).toBeNull();
   await userEvent.press(line);
   expect(await screen.findByText(/^Jan, /)).toBeOnTheScreen();
+});
+
+const proposal = {id: 'line', conversationId: 'talk', seq: 1, senderId: OLA_ID, clientId: 'sent', content: {kind: 'date', dateId: 'date'}, kind: 'date', dateId: 'date', text: null, warning: null, sentAt: '2027-03-01T10:00:00.000Z', readAt: null} as const;
+
+test.each<[string, () => void]>([
+  [
+    'passed on another device',
+    () => sendEvent(choiceChanged, {userId: jan.userId, choice: 'passed'}),
+  ],
+  ['proposed a date to', () => sendEvent(messageAdded, {partnerId: jan.userId, message: proposal})],
+  ['answered while this device was away', () => sendEvent(socketReady, {} as never)],
+])('a long list drops someone whom she has %s', async (_, happen) => {
+  serve(discover, ({query}) =>
+    query?.cursor
+      ? {items: [marek], nextCursor: null, empty: null}
+      : {items: [jan], nextCursor: 'next', empty: null},
+  );
+  serve(listAnswered, {items: [{...jan, choice: 'liked'}], nextCursor: null});
+  await renderApp();
+  await screen.findByText(/^Marek, /);
+
+  await act(happen);
+  await waitFor(() => expect(screen.queryByText(/^Jan, /)).toBeNull());
+  expect(screen.getByText(/^Marek, /)).toBeOnTheScreen();
 });
 
 test('deal-breakers are offered from her own answers, and only those that she ticks are set', async () => {

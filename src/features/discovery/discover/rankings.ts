@@ -1,8 +1,11 @@
 import {useEffect, useRef} from 'react';
 import {listBlocks} from '#contract/blocks/endpoints';
 import {ANSWER_FIELDS} from '#contract/catalogue/ids';
-import {useCatchUp} from '../../../hooks';
-import {applyChange, call, refresh} from '../../../services/http';
+import {TRAITS} from '#contract/chat/content';
+import {messageAdded} from '#contract/chat/events';
+import {choiceChanged} from '#contract/likes/endpoints';
+import {useCatchUp, useServerEvent} from '../../../hooks';
+import {applyChange, call, refresh, updateCards} from '../../../services/http';
 import {useProfile} from '../../auth';
 
 const RANKED_BY = [
@@ -28,7 +31,10 @@ async function dropBlocked() {
   for (const {member} of data?.items ?? []) applyChange([], member.userId);
 }
 
-/** Ranks again when the member changes anything that scores or filters are worked out from. */
+/**
+ * Ranks again when the member changes anything that scores or filters are worked out from, and marks
+ * the cards that they answer on any device.
+ */
 export function RankingUpdates(): null {
   const profile = useProfile();
   const basis = JSON.stringify(RANKED_BY.map(field => profile[field]));
@@ -39,5 +45,10 @@ export function RankingUpdates(): null {
     ranked.current = basis;
   }, [basis]);
   useCatchUp(() => void dropBlocked());
+  useServerEvent(choiceChanged, ({userId, choice}) => updateCards(userId, {choice}));
+  useServerEvent(messageAdded, ({partnerId, message: {senderId, content}}) => {
+    if (senderId !== partnerId && TRAITS[content.kind].isMessage)
+      updateCards(partnerId, {wroteTo: true});
+  });
   return null;
 }

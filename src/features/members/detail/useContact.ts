@@ -14,7 +14,10 @@ interface Contact {
 }
 
 /** Leads a Premium member on, and a free one to the Premium screen. */
-export function useContact({userId, choice, displayName}: MemberCard, onUnavailable: () => void): Contact {
+export function useContact(
+  {userId, choice, displayName}: MemberCard,
+  onUnavailable: () => void,
+): Contact {
   const t = useTexts('chat');
   const toast = useToast();
   const {open} = useNavigate();

@@ -6,7 +6,8 @@ const listed = (entries: string) => entries.trim().split(/\s*,\s*/);
 const each = (firsts: string, seconds: string) => [listed(firsts), listed(seconds)];
 
 const ENGLISH = [
-  [listed(`
+  [
+    listed(`
     fuck~, fuk, fck~, fcuk~, phuck~, motherfuck~, stfu, gtfo, kys, kill yourself, go die, piss off,
     bitch~, biatch~, slut~, whore~, hoe, skank~, cunt~, twat~, wank~, bastard~, asshole~, arsehole~,
     dumbass, dickhead~, douche~, moron~, retard, retarded, fag, faggot~, nigger~, nigga~, tranny,
@@ -26,7 +27,8 @@ const ENGLISH = [
     cleavage, thong, butt, jizz, netflix and chill, no strings, get laid, turn me on, turns me on,
     ride me, ride my, do you swallow, eat you out, go down on you, go down on me, on your knees,
     in the sheets, between your legs, inside you, under that dress, your breasts, your nipple~,
-    how much for a night, how much for one night, how much per hour, what are you wearing`)],
+    how much for a night, how much for one night, how much per hour, what are you wearing`),
+  ],
   each('bend, tie, feel', 'you over, u over, you up, u up'),
   each('lick, bang, spank, undress, choke, finger, screw, rail', 'you, u, your, ur'),
   each('make you, make u', 'moan, wet, scream, squirt'),
@@ -44,7 +46,8 @@ const ENGLISH = [
 ];
 
 const POLISH = [
-  [listed(`
+  [
+    listed(`
     kurw~, kurew~, qrw~, skurw~, chuj~, huj~, pizd~, jeb~, pierdol~, spierdal~, wypierdal~,
     popierdol~, pojeb~, zjeb~, wyjeb~, odpierdol~, pieprz sie, wal sie, cwel~, ciota, cioto,
     suka, suko, suke, sukinsyn~, dziwk~, dziwek, szmato, szmata, zdzir~, lafirynd~, wywlok~,
@@ -66,7 +69,8 @@ const POLISH = [
     analn~, oraln~, sperm~, wytrysk~, erekcj~, wzwod~, erotyczn~, pornol~, wibrator~, fetysz~, trojkacik~,
     cycat~, cyckach, biust, biuscik, stringi, stringach, majtki, majtkach, stanik~, wypnij sie, stoi mi,
     mi staje, ostro od tylu, cie od tylu, bez gumki, bez gumy, bez ubrania, bez ubran, ile bierzesz,
-    ile za noc, ile za godzine, szukam kochank~, szukam sponsor~, seksik~, seksualn~ przygod~`)],
+    ile za noc, ile za godzine, szukam kochank~, szukam sponsor~, seksik~, seksualn~ przygod~`),
+  ],
   each('chodz, pojdziesz, pojdziemy, wskakuj, ze mna', 'do lozka'),
   each('zrobie ci, zrob mi, zrobisz mi', 'dobrze'),
   each('wale, walic, zwale, zwal, zwalic', 'konia, gruche'),
