@@ -67,7 +67,7 @@ export type Conversation = z.infer<typeof conversationView>;
 export const threadView = z.object({
   partner: memberRef,
   /** Who the partner is and what the two share, while the caller may see their profile. */
-  card: memberCard.nullish(),
+  card: whenUnknown(memberCard.nullish(), () => null),
   /** Null until one of the two writes. */
   conversation: conversationView.nullable(),
   /** False while the partner can read but not answer. Null when they cannot be reached at all. */

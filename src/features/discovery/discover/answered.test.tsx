@@ -34,7 +34,20 @@ test('a passed card leaves a long list for the counted line, and the end says wh
   expect(await screen.findByText(/^Jan, /)).toBeOnTheScreen();
 });
 
-const proposal = {id: 'line', conversationId: 'talk', seq: 1, senderId: OLA_ID, clientId: 'sent', content: {kind: 'date', dateId: 'date'}, kind: 'date', dateId: 'date', text: null, warning: null, sentAt: '2027-03-01T10:00:00.000Z', readAt: null} as const;
+const proposal = {
+  id: 'line',
+  conversationId: 'talk',
+  seq: 1,
+  senderId: OLA_ID,
+  clientId: 'sent',
+  content: {kind: 'date', dateId: 'date'},
+  kind: 'date',
+  dateId: 'date',
+  text: null,
+  warning: null,
+  sentAt: '2027-03-01T10:00:00.000Z',
+  readAt: null,
+} as const;
 
 test.each<[string, () => void]>([
   [
@@ -42,7 +55,7 @@ test.each<[string, () => void]>([
     () => sendEvent(choiceChanged, {userId: jan.userId, choice: 'passed'}),
   ],
   ['proposed a date to', () => sendEvent(messageAdded, {partnerId: jan.userId, message: proposal})],
-  ['answered while this device was away', () => sendEvent(socketReady, {} as never)],
+  ['answered while this device was away', () => sendEvent(socketReady, {})],
 ])('a long list drops someone whom she has %s', async (_, happen) => {
   serve(discover, ({query}) =>
     query?.cursor

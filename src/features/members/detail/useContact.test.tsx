@@ -33,9 +33,18 @@ test('she is told before paying that he could not reply', async () => {
 
 test('Premium is not offered for a conversation that he has closed', async () => {
   const lastMessage = {
-    id: 'line', conversationId: 'talk', seq: 9, senderId: JAN_ID, clientId: null,
-    content: {kind: 'closed'}, kind: 'closed', dateId: null, text: null,
-    warning: null, sentAt: '2027-03-01T10:00:00.000Z', readAt: null,
+    id: 'line',
+    conversationId: 'talk',
+    seq: 9,
+    senderId: JAN_ID,
+    clientId: null,
+    content: {kind: 'closed'},
+    kind: 'closed',
+    dateId: null,
+    text: null,
+    warning: null,
+    sentAt: '2027-03-01T10:00:00.000Z',
+    readAt: null,
   };
   const conversation = {id: 'talk', partner, lastMessage, unread: 0, readSeq: 1, partnerReadSeq: 1};
   await pressMessageWithoutPremium({conversation});
