@@ -1,4 +1,4 @@
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {
   confirmEmailChange,
   endSession,
@@ -6,8 +6,9 @@ import {
   requestEmailChange,
 } from '#contract/account/endpoints';
 import {getMe} from '#contract/account/me';
-import {requestCode, signIn} from '#contract/auth/endpoints';
+import {requestCode, signIn, signOut} from '#contract/auth/endpoints';
 import {mailedCode} from '../support/codes.ts';
+import {eventsFromNowOn} from '../support/events.ts';
 import {startWorld} from '../support/world.ts';
 
 test('a member sees their devices and signs another one out', async () => {
@@ -25,6 +26,21 @@ test('a member sees their devices and signs another one out', async () => {
 
   await expect(tablet.call(getMe)).rejects.toMatchObject({status: 401});
   expect((await phone.call(listSessions)).items).toHaveLength(1);
+});
+
+test('an open list of devices hears of a sign-in and of a sign-out elsewhere', async () => {
+  const world = await startWorld();
+  const {id, email} = await world.account();
+  const frames = await eventsFromNowOn(world.deps, id);
+  const news = () => frames.filter(({changes}) => changes?.includes('sessions'));
+
+  await world.stranger.call(requestCode, {body: {email}});
+  const code = await mailedCode(world, email);
+  const {signOutToken} = await world.stranger.call(signIn, {body: {email, code}});
+  await vi.waitFor(() => expect(news()).toHaveLength(1));
+
+  await world.stranger.call(signOut, {body: {signOutToken}});
+  await vi.waitFor(() => expect(news()).toHaveLength(2));
 });
 
 test('an account moves to a proven address, and the previous one is told and set free', async () => {

@@ -1,6 +1,7 @@
 import {sessionEnded} from '#contract/account/me';
 import {DAY_MS} from '#contract/common/calendar';
 import {commonErrors} from '#contract/common/errors';
+import {ownWrite} from '#contract/socket/frames';
 import {later} from '../../services/clock.ts';
 import type {Db} from '../../services/database/database.ts';
 import type {Deps} from '../../services/deps.ts';
@@ -16,6 +17,11 @@ export interface Tokens {
   accessToken: string;
   refreshToken: string;
   signOutToken: string;
+}
+
+/** Signing in and out name no caller, so nothing else tells the member's other devices. */
+export async function announceSessions(db: Db, {events}: Deps, userId: string): Promise<void> {
+  await events.publish(db, [userId], {...ownWrite, changes: ['sessions']}, {});
 }
 
 export async function openSession(
@@ -82,8 +88,10 @@ export function signOutSession(deps: Deps, userId: string, sessionId: string): P
       .executeTakeFirst();
     const ended = numDeletedRows > 0n;
     await deps.events.publish(tx, [userId], sessionEnded, {sessionId, reason: 'signed_out'});
-    if (ended) await deps.emit(tx, deviceSignedOut, {userId});
-    return ended;
+    if (!ended) return false;
+    await announceSessions(tx, deps, userId);
+    await deps.emit(tx, deviceSignedOut, {userId});
+    return true;
   });
 }
 
