@@ -1,5 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Alert, Platform} from 'react-native';
+import {Footer} from '../../Footer';
+import {Text} from '../../Text';
 import {ConfirmDialog} from '../confirmDialog';
 import {Overlay} from '../Overlay';
 import {TapWatcher} from '.';
@@ -32,6 +34,24 @@ describe('a double tap', () => {
       await pass(500);
       expect(swallows(SPOT)).toBe(false);
     }
+  });
+
+  test('the button of the next step takes no second tap, but one that stays does', async () => {
+    const app = (step: string) => (
+      <TapWatcher>
+        <Footer key={step}>
+          <Text>{step}</Text>
+        </Footer>
+      </TapWatcher>
+    );
+    await render(app('Continue'));
+    await pass(2_000);
+    await tap();
+    await screen.rerender(app('Continue'));
+    expect(swallows(SPOT)).toBe(false);
+    await screen.rerender(app('Send for review'));
+    expect(swallows(SPOT)).toBe(true);
+    await pass(500);
   });
 
   test('the phone’s own dialog takes no second tap, and lets none through as it goes', async () => {

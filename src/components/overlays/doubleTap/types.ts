@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 
-/** Keeps the second tap of a double tap from whatever an overlay's coming or going put under it. */
+/** Keeps the second tap of a double tap from whatever the first one put under it. */
 export interface DoubleTapGuard {
   /** Goes around the whole app, and notes where it was last tapped. */
   TapWatcher: (props: {children: ReactNode}) => ReactNode;
