@@ -28,6 +28,11 @@ function show(update: (items: SavedSearch[]) => SavedSearch[]) {
   updateQueries(listSavedSearches, page => ({...page, items: update(page.items)}));
 }
 
+/** A switch that was left alone is not sent, since another device may have moved it meanwhile. */
+function changedSince(before: Naming, {name, alert}: Naming): Partial<Naming> {
+  return alert === before.alert ? {name} : {name, alert};
+}
+
 export function SavedSearchCard({saved}: {saved: SavedSearch}): ReactNode {
   const t = useTexts('search');
   const toast = useToast();
@@ -36,7 +41,7 @@ export function SavedSearchCard({saved}: {saved: SavedSearch}): ReactNode {
   const online = useOnline();
   const {openTab} = useNavigate();
   const {summariesOf} = useFilterWording();
-  const [renaming, setRenaming] = useState(false);
+  const [beforeRenaming, setBeforeRenaming] = useState<Naming>();
   const [sendingAlert, setSendingAlert] = useState<boolean>();
   const {id, name} = saved;
 
@@ -73,7 +78,7 @@ export function SavedSearchCard({saved}: {saved: SavedSearch}): ReactNode {
   }
 
   const actions = [
-    {label: t('rename'), onPress: () => setRenaming(true)},
+    {label: t('rename'), onPress: () => setBeforeRenaming(saved)},
     {label: t('delete'), onPress: remove, destructive: true},
   ];
   return (
@@ -101,12 +106,12 @@ export function SavedSearchCard({saved}: {saved: SavedSearch}): ReactNode {
           onChange={switchAlert}
         />
       </RowGroup>
-      {renaming && (
+      {beforeRenaming && (
         <NameSheet
           title={t('rename')}
-          initial={saved}
-          onSave={change}
-          onClose={() => setRenaming(false)}
+          initial={beforeRenaming}
+          onSave={naming => change(changedSince(beforeRenaming, naming))}
+          onClose={() => setBeforeRenaming(undefined)}
         />
       )}
     </>

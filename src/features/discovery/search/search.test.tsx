@@ -1,5 +1,6 @@
 import Geolocation from '@react-native-community/geolocation';
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {ActionSheetIOS} from 'react-native';
 import {check} from 'react-native-permissions';
 import {commonErrors} from '#contract/common/errors';
 import {countSearch, findFriends, search} from '#contract/discovery/endpoints';
@@ -88,6 +89,21 @@ test('an alert’s switch moves before the server answers, and goes back if it r
   expect(screen.getByRole('switch')).toBeChecked();
   await happen(answer);
   expect(screen.getByRole('switch')).not.toBeChecked();
+});
+
+test('renaming a search leaves alone its alert, which another device may have switched', async () => {
+  serve(listSavedSearches, {items: [saved], nextCursor: null});
+  const changes = serve(changeSavedSearch, {...saved, name: 'Close by', alert: true});
+  await renderApp({path: 'saved-searches'});
+
+  jest
+    .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+    .mockImplementationOnce(({options}, choose) => choose(options.indexOf('Rename')));
+  await press('Options: Near me');
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Close by');
+  await press('Save');
+
+  await waitFor(() => expect(changes.map(({body}) => body)).toEqual([{name: 'Close by'}]));
 });
 
 test.each([
