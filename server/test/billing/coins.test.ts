@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {getMe} from '#contract/account/me';
 import {getCoins} from '#contract/billing/endpoints';
 import {discover} from '#contract/discovery/endpoints';
+import {updateProfile} from '#contract/profile/endpoints';
 import {giveCoins} from '../support/coins.ts';
 import {startWorld} from '../support/world.ts';
 import {boost, coinsOf, startMarket, verify} from './market.ts';
@@ -50,6 +51,20 @@ test('a boost puts the member first in Discover nearby, labelled, for its hour',
   world.clock.advance({hours: 1});
   expect(await first()).toMatchObject({displayName: 'Piotr', boosted: false});
 });
+
+test.each([{paused: true}, {incognito: true}])(
+  'a running boost reaches nobody after a switch to %j',
+  async body => {
+    const world = await startWorld();
+    const [ola, jan] = [await world.approvedMember('Ola'), await world.approvedMember('Jan')];
+    await giveCoins(world, jan, 20);
+    await boost(jan);
+    expect((await ola.call(discover)).items).toMatchObject([{boosted: true}]);
+
+    await jan.call(updateProfile, {body});
+    expect((await ola.call(discover)).items).toEqual([]);
+  },
+);
 
 test('a profile that nobody sees is refused free of charge, after the balance is checked', async () => {
   const world = await startWorld();
