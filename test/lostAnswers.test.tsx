@@ -7,6 +7,7 @@ import {blockMember} from '#contract/blocks/endpoints';
 import {INTERESTS} from '#contract/catalogue/ids';
 import {HEADERS} from '#contract/common/endpoint';
 import {commonErrors} from '#contract/common/errors';
+import {practiceBuy} from '#contract/demo/practiceStore';
 import {approveCase} from '#contract/moderation/queue';
 import {listUnusedPhotos} from '#contract/photos/endpoints';
 import {submitProfile, updateProfile} from '#contract/profile/endpoints';
@@ -17,6 +18,7 @@ import {reportServerAnswered} from '../src/services/connectivity';
 import {call} from '../src/services/http';
 import {say} from '../src/services/i18n';
 import {adoptSession, session} from '../src/services/session';
+import {pay, practiceShop} from '../web/demo/practiceStore/shop';
 import {NO_RESPONSE, refuse, serve, type SeenRequest} from './support/api';
 import {JAN_ID, meOf, OLA_ID, ownProfileOf, sessionOf} from './support/fixtures';
 import {happen} from './support/phone';
@@ -132,4 +134,15 @@ test("edits made after the wizard's answer was lost reach the profile", async ()
 
   await screen.findByText(say('setup:lateEditsSaved'));
   expect(edits.map(({body}) => body)).toEqual([{bio: 'Better words'}]);
+});
+
+test('a practice payment that stays unconfirmed is awaited, and not called failed', async () => {
+  await adoptSession(sessionOf(OLA_ID));
+  serve(practiceBuy, NO_RESPONSE);
+  const heard = jest.fn();
+  const stop = practiceShop.listen(heard);
+
+  await pay('coins_50');
+  stop();
+  expect(heard.mock.calls).toEqual([[{type: 'pending'}]]);
 });
