@@ -3,6 +3,7 @@ export {useDebounced} from './useDebounced';
 export {useDownload} from './useDownload';
 export {useForeground} from './useForeground';
 export {useForm, type Form, type FormRules} from './useForm';
+export {inputId} from './useKeptInput';
 export {useList, type List, type ListState} from './useList';
 export {useMediaUrl} from './useMediaUrl';
 export {useMutation} from './useMutation';

@@ -1,8 +1,9 @@
+import {NavigationContext} from '@react-navigation/native';
 import {useFormik, yupToFormErrors, type FormikErrors, type FormikProps} from 'formik';
-import {useRef, useState} from 'react';
+import {use, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {mixed, object} from 'yup';
 import type {Wording} from '#contract/common/wording';
-import type {ApiError} from '../services/http';
+import {onLateOutcome, type ApiError} from '../services/http';
 import {keptInput, useKeptInput} from './useKeptInput';
 import {useReconnect} from './useReconnect';
 import {noteSubmitAttempt} from './useSubmitAttempt';
@@ -32,6 +33,7 @@ export function useForm<Values extends object>({
 }: FormOptions<Values>): Form<Values> {
   const say = useSay();
   const [kept] = useState(() => keptInput(keptAs, initialValues));
+  const unconfirmed = useRef<{writeKey?: string; values: Values}>(null);
 
   function validate(values: Values): FormikErrors<Values> {
     const fields = (Object.keys(rules) as (keyof Values)[]).map(name => [
@@ -58,8 +60,10 @@ export function useForm<Values extends object>({
     validateOnBlur: false,
     async onSubmit(values, {setErrors, setStatus}) {
       setStatus(undefined);
+      unconfirmed.current = null;
       const refusal = await onSubmit(values);
       if (!refusal) return;
+      if (refusal.unconfirmed) unconfirmed.current = {writeKey: refusal.writeKey, values};
       const byField = Object.entries(refusal.fields ?? {}).filter(([name]) => name in values);
       if (byField.length > 0) setErrors(Object.fromEntries(byField) as FormikErrors<Values>);
       else setStatus(refusal.message);
@@ -78,6 +82,16 @@ export function useForm<Values extends object>({
     attempt.current ??= form.submitForm().finally(() => (attempt.current = null));
     await attempt.current;
   };
+
+  // Sent again, a write that did arrive only fetches its answer, and the form goes on as usual.
+  const navigation = use(NavigationContext);
+  const settle = useEffectEvent((key: string, done: boolean) => {
+    if (unconfirmed.current?.writeKey !== key) return;
+    form.setStatus(undefined);
+    const isAsSent = unconfirmed.current.values === form.values;
+    if (done && isAsSent && navigation?.isFocused()) void submitForm();
+  });
+  useEffect(() => onLateOutcome((key, done) => settle(key, done)), []);
 
   return {...form, submitForm};
 }

@@ -2,6 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {FormikProps} from 'formik';
 import mapValues from 'lodash/mapValues';
 import {useEffect, useEffectEvent, useState} from 'react';
+import {randomId} from '../services/ids';
 import {watchInterruption} from '../services/session';
 import {addSlice} from '../services/store';
 
@@ -10,6 +11,8 @@ interface Input<Values = object> {
   /** What the form opened with, which tells what the member changed. */
   initialValues: Values;
   values: Values;
+  /** The `inputId` of those values. */
+  id?: string;
 }
 
 const FORMS_KEPT = 20;
@@ -30,6 +33,18 @@ const unsaved = addSlice(
   {lifetime: 'account'},
 );
 
+const ids = new WeakMap<object, string>();
+
+/**
+ * Names a form's values until one of them changes, also through a restart. As a write's `clientId`,
+ * it makes sending the same input again the same write.
+ */
+export function inputId(values: object): string {
+  const id = ids.get(values) ?? randomId();
+  ids.set(values, id);
+  return id;
+}
+
 /** What was left in this form, in the shape of `fresh`: storage turns a date into a string. */
 export function keptInput<Values extends object>(
   name: string | undefined,
@@ -45,7 +60,9 @@ export function keptInput<Values extends object>(
     mapValues({...added, ...stored}, (value: unknown, field) =>
       Reflect.get(fresh, field) instanceof Date ? new Date(value as string) : value,
     ) as Values;
-  return {initialValues: revived(input.initialValues), values: revived(input.values)};
+  const values = revived(input.values);
+  if (input.id) ids.set(values, input.id);
+  return {initialValues: revived(input.initialValues), values};
 }
 
 /** Gives the form the values that it resumes with, and stores its changes until it is left. */
@@ -62,7 +79,9 @@ export function useKeptInput<Values extends object>(
   }
 
   const store = useEffectEvent((as: string) =>
-    dirty ? unsaved.actions.kept({name: as, initialValues, values}) : unsaved.actions.forgotten(as),
+    dirty
+      ? unsaved.actions.kept({name: as, initialValues, values, id: inputId(values)})
+      : unsaved.actions.forgotten(as),
   );
   useEffect(() => void (name && store(name)), [name, values, dirty]);
 

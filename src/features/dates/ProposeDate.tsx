@@ -30,7 +30,7 @@ import {MemberAvatar, useMemberName} from '../members';
 import {usePremium} from '../billing';
 import {useMe} from '../auth';
 import {useDate, useDates} from './dateCache';
-import {useProposalForm} from './useProposalForm';
+import {hasClosed, useProposalForm} from './useProposalForm';
 
 interface FormProps {
   userId: string;
@@ -49,6 +49,9 @@ function Recipient({userId, countered}: FormProps) {
   const thread = useQuery(getThread, countered ? null : {params: {userId}});
   const partner = countered?.partner ?? thread.data?.partner;
   const barrier = thread.data && barrierOf(thread.data);
+  const now = useNow();
+  const closed = countered && hasClosed(countered, now);
+  const replaced = closed ? undefined : countered;
   const waiting = useDates('pending').items?.find(date => date.partner.userId === userId);
   return (
     <Column gap="sm">
@@ -57,7 +60,7 @@ function Recipient({userId, countered}: FormProps) {
           flush
           leading={<MemberAvatar member={partner} size={32} />}
           title={nameOf(partner)}
-          subtitle={countered && t('insteadOf', {when: dayAndTime(countered.startsAt)})}
+          subtitle={replaced && t('insteadOf', {when: dayAndTime(replaced.startsAt)})}
         />
       )}
       {!partner && !thread.error && <Skeleton width="40%" height={32} marginVertical={space.md} />}
@@ -68,6 +71,7 @@ function Recipient({userId, countered}: FormProps) {
           action={{label: common('retry'), onPress: thread.refetch}}
         />
       )}
+      {closed && <Banner message={t('closedMeanwhile')} />}
       {barrier && <Banner message={say(barrier)} />}
       {!isPremium && !barrier && (
         <Banner
@@ -76,7 +80,7 @@ function Recipient({userId, countered}: FormProps) {
           action={{label: t('seePremium'), onPress: () => open('Premium')}}
         />
       )}
-      {waiting && !countered && (
+      {waiting && !replaced && waiting.id !== countered?.id && (
         <Banner
           icon={Hourglass}
           message={say(dateErrors.date_open)}

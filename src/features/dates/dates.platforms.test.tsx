@@ -1,7 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {coinErrors} from '#contract/billing/errors';
 import {DAY_MS, HOUR_MS} from '#contract/common/calendar';
-import {acceptDate, listDates, proposeDate} from '#contract/dates/endpoints';
+import {acceptDate, getDate, listDates, proposeDate} from '#contract/dates/endpoints';
 import type {DateView} from '#contract/dates/views';
 import {makeDeviceFast, NO_RESPONSE, refuse, serve} from '../../../test/support/api';
 import {JAN_ID} from '../../../test/support/fixtures';
@@ -100,4 +100,21 @@ test('a device whose clock is 5 hours fast still offers Accept', async () => {
   await renderApp({path: 'dates'});
 
   expect(await screen.findByRole('button', {name: 'Accept'})).toBeOnTheScreen();
+});
+
+test('another time for a proposal that was withdrawn meanwhile goes as a new proposal', async () => {
+  let proposal = proposalAt('The tea room', DAY_MS);
+  serve(getDate, () => proposal);
+  const sent = serve(proposeDate, refuse(coinErrors.insufficient_coins));
+  await renderApp({path: `propose/${JAN_ID}?counterTo=one`});
+  await userEvent.paste(await screen.findByLabelText(/^Note/), 'Later suits me');
+
+  proposal = {...proposal, status: 'cancelled'};
+  await happen(() => refresh('dates'));
+  await screen.findByText(/no longer open/);
+  await userEvent.press(screen.getByRole('button', {name: 'Send proposal'}));
+
+  await screen.findByText('Not enough coins');
+  expect(sent[0]?.body).toMatchObject({note: 'Later suits me'});
+  expect(sent[0]?.body).not.toHaveProperty('counterTo');
 });

@@ -1,16 +1,16 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {coinErrors} from '#contract/billing/errors';
 import {commonErrors} from '#contract/common/errors';
 import {textRule} from '#contract/common/text';
 import {proposeDate} from '#contract/dates/endpoints';
 import {NOTE_LENGTH, PLACE_LENGTH, startRule} from '#contract/dates/rules';
 import type {DateView} from '#contract/dates/views';
-import {useForm, useNavigate, type Form} from '../../hooks';
+import {inputId, useForm, useNavigate, type Form} from '../../hooks';
 import {serverNow} from '../../services/clock';
 import {call} from '../../services/http';
-import {randomId} from '../../services/ids';
 import {useMe} from '../auth';
 import {useAskIfOffensive} from '../requests';
+import {progressOf} from './progress';
 
 const USUAL_HOUR = 18;
 
@@ -29,11 +29,15 @@ function firstSuggestion(countered: DateView | undefined): Proposal {
   return {startsAt, place: countered?.place ?? '', note: '', highlighted: false};
 }
 
+/** The proposal ended in another way than by her counter, which may be the one being sent. */
+export function hasClosed(countered: DateView, now: Date): boolean {
+  return countered.status !== 'countered' && !progressOf(countered, now).can('counter');
+}
+
 export function useProposalForm(recipientId: string, countered?: DateView): Form<Proposal> {
   const {open, backTo} = useNavigate();
   const sendAsking = useAskIfOffensive();
   const [initialValues] = useState(() => firstSuggestion(countered));
-  const attempt = useRef<{values: Proposal; clientId: string}>(undefined);
 
   const form = useForm({
     keptAs: `proposal:${countered?.id ?? recipientId}`,
@@ -45,10 +49,10 @@ export function useProposalForm(recipientId: string, countered?: DateView): Form
     },
     async onSubmit(values) {
       // Sending the same thing again after a timeout must not propose, or charge, twice.
-      if (attempt.current?.values !== values) attempt.current = {values, clientId: randomId()};
-      const {clientId} = attempt.current;
+      const clientId = inputId(values);
       const startsAt = values.startsAt.toISOString();
-      const body = {...values, startsAt, recipientId, clientId, counterTo: countered?.id};
+      const counterTo = countered && !hasClosed(countered, serverNow()) ? countered.id : undefined;
+      const body = {...values, startsAt, recipientId, clientId, counterTo};
       const sent = await sendAsking(askIfOffensive =>
         call(proposeDate, {body: {...body, askIfOffensive}}),
       );

@@ -17,9 +17,8 @@ import {
   TextInput,
   useDiscardGuard,
 } from '../../components';
-import {useAnnouncement, useForm, useNavigate, useSay, useTexts} from '../../hooks';
+import {inputId, useAnnouncement, useForm, useNavigate, useSay, useTexts} from '../../hooks';
 import {call} from '../../services/http';
-import {randomId} from '../../services/ids';
 import {useBlock, useBlocking} from '../blocks';
 
 export interface ReportProps {
@@ -31,7 +30,6 @@ function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () 
   const t = useTexts('reports');
   const common = useTexts('common');
   const say = useSay();
-  const [clientId] = useState(randomId);
   const form = useForm({
     keptAs: `report:${userId}`,
     initialValues: {reason: null as ReportReason | null, text: ''},
@@ -39,9 +37,10 @@ function ReportForm({userId, conversationId, onSent}: ReportProps & {onSent: () 
       reason: reasonRule,
       text: (text, values) => textRule(REPORT_TEXT_LENGTH)(text) ?? reportTextRule(values),
     },
-    async onSubmit({reason, text}) {
+    async onSubmit(values) {
+      const {reason, text} = values;
       const {error} = await call(reportMember, {
-        body: {userId, conversationId, clientId, reason: reason!, text},
+        body: {userId, conversationId, clientId: inputId(values), reason: reason!, text},
       });
       if (!error) onSent();
       return error;

@@ -74,7 +74,7 @@ export async function call<E extends Endpoint>(
   } else if (error.status >= 500 || TELLING_STATUSES.includes(error.status)) {
     applyChange(changes);
   }
-  return error && inDoubt && isUnknown(error)
-    ? {error: {...error, unconfirmed: true, message: say('common:lostAnswer.unconfirmed')}}
-    : result;
+  if (!error || !inDoubt || !isUnknown(error)) return result;
+  const message = say('common:lostAnswer.unconfirmed');
+  return {error: {...error, unconfirmed: true, writeKey: receipt?.key, message}};
 }

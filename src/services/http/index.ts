@@ -12,6 +12,13 @@ export {call} from './call';
 export {accessToken} from './client';
 export {download} from './download';
 export {apiOrigin} from '../device';
-export {appInstance, isDeletion, isUnattended, openWrites, tookEffect} from './receipts';
+export {
+  appInstance,
+  isDeletion,
+  isUnattended,
+  onLateOutcome,
+  openWrites,
+  tookEffect,
+} from './receipts';
 export {keepDataFresh} from './recovery';
 export type {ApiError, CallOptions, Input, InputArgs, Result} from './types';

@@ -50,18 +50,33 @@ export const isUnattended = ({awaitedBy}: OpenWrite): boolean => awaitedBy !== a
 
 export const isDeletion = ({route}: {route: string}): boolean => route === routeOf(deleteMe);
 
+let lastTries: {asked: string; url: string; file: CallOptions['file']; key: string; at: number}[] =
+  [];
+
+type OutcomeListener = (key: string, done: boolean) => void;
+const outcomeListeners = new Set<OutcomeListener>();
+
+/** Tells what became of each unconfirmed write, once that is known. Returns a way to stop. */
+export function onLateOutcome(listener: OutcomeListener): () => void {
+  outcomeListeners.add(listener);
+  return () => outcomeListeners.delete(listener);
+}
+
 /** Asks whether a write took effect, without sending it again. Undefined while nobody knows. */
 export async function tookEffect(write: OpenWrite): Promise<boolean | undefined> {
   const request = requestOf(findReceipt, {body: {key: write.key}});
   const {data} = await send<OutputOf<typeof findReceipt>>(request);
   if (!data || data.outcome === 'running') return undefined;
   openWrites.actions.closed(write.key);
-  if (data.outcome === 'done' && isDeletion(write)) await forgetAccount(write.userId);
-  return data.outcome === 'done';
+  const done = data.outcome === 'done';
+  // However long the outage was, the next try must get this write's answer and not run again.
+  lastTries = lastTries.map(tried =>
+    tried.key === write.key ? {...tried, at: Date.now()} : tried,
+  );
+  if (done && isDeletion(write)) await forgetAccount(write.userId);
+  outcomeListeners.forEach(listener => listener(write.key, done));
+  return done;
 }
-
-let lastTries: {asked: string; url: string; file: CallOptions['file']; key: string; at: number}[] =
-  [];
 
 interface Receipt {
   key: string;
@@ -81,7 +96,8 @@ export function openReceipt(
 ): Receipt {
   const {userId} = session.get();
   const asked = JSON.stringify([userId, route, url, body]);
-  lastTries = lastTries.filter(({at}) => Date.now() - at < SAME_WRITE_MS);
+  const isOpen = (key: string) => openWrites.get().writes.some(write => write.key === key);
+  lastTries = lastTries.filter(({key, at}) => Date.now() - at < SAME_WRITE_MS || isOpen(key));
   const earlier = lastTries.find(tried => tried.asked === asked && tried.file === file);
   const write = {key: earlier?.key ?? randomId(), route, userId};
   // An upload shows its own state, and a stranger needs the answer itself.

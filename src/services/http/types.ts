@@ -9,6 +9,8 @@ export interface ApiError extends ErrorBody {
   unconfirmed?: true;
   /** With `not_understood`: where an iPhone gets the update. */
   appStoreUrl?: string;
+  /** Names such a write for `onLateOutcome`. */
+  writeKey?: string;
 }
 
 /** Calls never throw: a refusal is an expected outcome. */
