@@ -190,7 +190,8 @@ test('a new kind of message asks for an update', async () => {
       /(Message|items\[])\.content\.kind$/.test(at),
     );
     const {items, ...answer} = later!.value as {items?: object[]};
-    serveLater(endpoint, {...answer, items: items?.slice(1)});
+    // The sample requests hold this same message as a kind that is known.
+    serveLater(endpoint, {...answer, items: items?.slice(1), requests: undefined});
   }
   await renderApp({path: `messages/${JAN_ID}`});
   expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
