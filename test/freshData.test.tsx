@@ -22,6 +22,7 @@ import {reportServerAnswered} from '../src/services/connectivity';
 import {appInstance, call} from '../src/services/http';
 import {formatsFor} from '../src/services/i18n';
 import {makeDeviceFast, NO_RESPONSE, refuse, serve} from './support/api';
+import {restoreClock} from './support/clock';
 import {cardOf, JAN_ID, meOf, ownProfileOf} from './support/fixtures';
 import {happen, leaveAndReturn} from './support/phone';
 import {renderApp} from './support/render';
@@ -204,7 +205,7 @@ test('a suspended member who waits on the notice sees her appeal answered', asyn
     await happen(() => jest.advanceTimersByTimeAsync(30_000));
     expect(screen.getByText('The decision stands.')).toBeOnTheScreen();
   } finally {
-    jest.useRealTimers();
+    await restoreClock();
   }
 });
 

@@ -7,6 +7,7 @@ import {request} from 'react-native-permissions';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
 import {getMe, type Me} from '#contract/account/me';
 import {commonErrors} from '#contract/common/errors';
+import {search} from '#contract/discovery/endpoints';
 import {refuse, serve} from '../../test/support/api';
 import {JAN_ID, meOf, OLA_ID, ownProfileOf} from '../../test/support/fixtures';
 import {happen, leaveAndReturn, pressAndroidBack} from '../../test/support/phone';
@@ -106,6 +107,8 @@ test('denied photo access is explained, with a way to the settings', async () =>
 
 test("with location denied, Search hides distance and uses the profile's town", async () => {
   jest.mocked(request).mockResolvedValueOnce('blocked');
+  // A card would give the distance between two towns, which needs no location.
+  serve(search, {items: [], nextCursor: null});
   await renderApp({path: 'search'});
 
   await userEvent.press(await screen.findByRole('button', {name: /^Filters/}));

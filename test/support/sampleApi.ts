@@ -26,9 +26,15 @@ export const events = exported.filter(isEvent);
 /** A cursor would page for ever, and credentials would start Tencent's real SDK. */
 const LEFT_NULL = ['nextCursor', 'tencent'];
 
+/** What a field's sample must have in place of the usual values. */
+const EXCEPTIONS: Record<string, object> = {
+  // A message never has the id of its conversation.
+  lastMessage: {id: '00000000-0000-4000-8000-0000000000aa'},
+};
+
 function sampleText(field: string, format?: string): string {
   if (format === 'date-time' || field.endsWith('At')) return '2099-03-01T10:00:00.000Z';
-  if (format === 'date' || /(On|Date)$/.test(field)) return '1992-06-15';
+  if (format === 'date' || /(On|Dates?)$/.test(field)) return '1992-06-15';
   if (format === 'uuid' || /(^id|Id)$/.test(field)) return JAN_ID;
   if (field === 'country') return 'PL';
   return field === 'blurhash' ? photo.blurhash : `Sample ${field}`;
@@ -47,14 +53,16 @@ function sampleOf(schema: Schema, field = ''): unknown {
       const names = Object.keys(schema.properties ?? {}).concat(schema.required ?? []);
       const schemaOf = (name: string) =>
         (schema.properties?.[name] ?? schema.additionalProperties) as Schema;
-      return Object.fromEntries(names.map(name => [name, sampleOf(schemaOf(name), name)]));
+      const fields = names.map(name => [name, sampleOf(schemaOf(name), name)]);
+      return {...Object.fromEntries(fields), ...EXCEPTIONS[field]};
     }
     case 'array':
       return [sampleOf(schema.items as Schema, field)];
     case 'string':
       return sampleText(field, schema.format).slice(0, schema.maxLength);
     case 'boolean':
-      return true;
+      // An unseen match would open its celebration over the page.
+      return field !== 'isUnseen';
     case 'null':
       return null;
     default:

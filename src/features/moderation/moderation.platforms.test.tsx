@@ -3,6 +3,7 @@ import {moderationErrors} from '#contract/moderation/errors';
 import {approveCase, claimCase, getCase, getQueue} from '#contract/moderation/queue';
 import type {CaseView, QueueItem} from '#contract/moderation/views';
 import {refuse, serve} from '../../../test/support/api';
+import {restoreClock} from '../../../test/support/clock';
 import {meOf, ownProfileOf, photo} from '../../../test/support/fixtures';
 import {renderApp} from '../../../test/support/render';
 import {endSession} from '../../services/session';
@@ -71,7 +72,7 @@ async function approveAfterAGlance() {
 
 describe('the desk', () => {
   // Inside the block, so that it runs before the shared clean-up, which waits for a frame.
-  afterEach(() => void jest.useRealTimers());
+  afterEach(restoreClock);
 
   test('a double tap does not approve the next item unseen', async () => {
     const approvals = serve(approveCase, undefined);
@@ -159,7 +160,7 @@ describe('the desk', () => {
       await act(() => endSession('expired'));
       await screen.unmount();
       await pass(1_000);
-      jest.useRealTimers();
+      await restoreClock();
     }
     await fireEvent.changeText(await openNote(0), 'Use your second photo');
     await expire();

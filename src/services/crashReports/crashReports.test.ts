@@ -1,9 +1,15 @@
-import * as Sentry from '@sentry/react-native';
-import {reportError, startCrashReports} from '.';
-import {buildSettings} from '../device/buildSettings';
+import type * as Sdk from '@sentry/react-native';
+import type * as Settings from '../device/buildSettings';
+import type {CrashReports} from './types';
 
 jest.unmock('@sentry/react-native');
 jest.unmock('@sentry/react');
+// The shared set-up has already loaded the service, with the SDK's stand-in.
+jest.resetModules();
+
+const Sentry = jest.requireActual<typeof Sdk>('@sentry/react-native');
+const {reportError, startCrashReports} = jest.requireActual<CrashReports>('.');
+const {buildSettings} = jest.requireActual<typeof Settings>('../device/buildSettings');
 
 const post = jest.fn<Promise<Response>, Parameters<typeof fetch>>();
 globalThis.fetch = post;

@@ -2,6 +2,7 @@ import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react
 import {commonErrors} from '#contract/common/errors';
 import {countSearch, discover, search} from '#contract/discovery/endpoints';
 import {NO_RESPONSE, refuse, serve} from '../../../../test/support/api';
+import {restoreClock} from '../../../../test/support/clock';
 import {cardOf} from '../../../../test/support/fixtures';
 import {renderApp} from '../../../../test/support/render';
 import {say} from '../../../services/i18n';
@@ -53,7 +54,7 @@ test("Search's native slider sets the distance, and quick changes make one reque
   jest.useFakeTimers();
   for (const km of [60, 70, 80]) await fireEvent(hostWith('maximumValue'), 'valueChange', km);
   await act(() => jest.advanceTimersByTimeAsync(1_000));
-  jest.useRealTimers();
+  await restoreClock();
 
   expect(counts.slice(2).map(({body}) => body)).toEqual([{cityId: '3094802', distanceKm: 80}]);
 });
