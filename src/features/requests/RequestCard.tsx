@@ -2,16 +2,17 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Conversation} from '#contract/chat/views';
 import {Badge, Card, Column, Row, Text, Touchable} from '../../components';
-import {useNavigate, useTexts} from '../../hooks';
+import {useNavigate, useTexts, useTownName} from '../../hooks';
 import {MemberAvatar, useInCommon, useMemberName} from '../members';
 import {Folded} from './Folded';
 import {RequestAnswers} from './RequestAnswers';
 
 function Facts({sender}: {sender: NonNullable<Conversation['sender']>}) {
+  const townName = useTownName();
   const inCommon = useInCommon(sender);
   return (
     <Text variant="caption" color="muted">
-      {`${sender.city} · ${inCommon}`}
+      {`${townName(sender.city)} · ${inCommon}`}
     </Text>
   );
 }

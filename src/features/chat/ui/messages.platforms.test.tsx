@@ -155,6 +155,14 @@ test('"Show" on a folded request shows its words, which only `content` holds', a
   expect(screen.getByText('Hello')).toBeOnTheScreen();
 });
 
+test("a request names its sender's town in the member's language", async () => {
+  const sender = {age: 36, city: 'London', score: 90};
+  const requests = {items: [{...request, sender}], total: 1};
+  serve(listConversations, {items: [], nextCursor: null, unreadPartnerIds: [], requests});
+  await renderApp({path: 'messages', me: meOf({language: 'pl'})});
+  expect(await screen.findByText(/^Londyn · /)).toBeOnTheScreen();
+});
+
 test('a message already shown is folded once a new word of hers matches it', async () => {
   serveConversation(request);
   await renderApp({path: `messages/${jan.userId}`});

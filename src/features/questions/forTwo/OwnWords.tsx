@@ -1,13 +1,12 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {MESSAGE_LENGTH} from '#contract/chat/rules';
 import {commonErrors} from '#contract/common/errors';
 import {textRule} from '#contract/common/text';
 import {answerForTwo} from '#contract/questions/forTwo';
 import type {OpenQuestion} from '#contract/questions/openQuestions';
 import {bind, Screen, SubmitButton, Text, TextInput, useDiscardGuard} from '../../../components';
-import {useForm, useNavigate, useTexts} from '../../../hooks';
+import {inputId, useForm, useNavigate, useTexts} from '../../../hooks';
 import {call} from '../../../services/http';
-import {randomId} from '../../../services/ids';
 import {useAskIfOffensive} from '../../requests';
 
 export function OwnWords({
@@ -20,16 +19,14 @@ export function OwnWords({
   const t = useTexts('questionsForTwo');
   const {open, backTo} = useNavigate();
   const sendAsking = useAskIfOffensive();
-  const [clientId] = useState(randomId);
   const form = useForm({
     initialValues: {text: ''},
     rules: {text: textRule(MESSAGE_LENGTH)},
     keptAs: `questionForTwo:${userId}:${questionId}`,
-    async onSubmit({text}) {
+    async onSubmit(values) {
+      const answer = {recipientId: userId, clientId: inputId(values), questionId, ...values};
       const sent = await sendAsking(askIfOffensive =>
-        call(answerForTwo, {
-          body: {recipientId: userId, clientId, questionId, text, askIfOffensive},
-        }),
+        call(answerForTwo, {body: {...answer, askIfOffensive}}),
       );
       if (!sent) return;
       const {error} = sent;
