@@ -17,14 +17,6 @@ export {useReconnect} from './useReconnect';
 export {useReducedMotion} from './useReducedMotion';
 export {useSettingsAction} from './useSettingsAction';
 export {useSubmitAttempt} from './useSubmitAttempt';
-export {
-  useFormats,
-  useLanguage,
-  useSay,
-  useTexts,
-  useTownName,
-  useTranslations,
-  type Say,
-} from './useTexts';
+export {useFormats, useLanguage, useSay, useTexts, useTownName, useTranslations} from './useTexts';
 export {useIsWide, useWindowClass, windowClass} from './useWindowClass';
 export {useCatchUp, useServerEvent} from './useServerEvent';

@@ -14,7 +14,7 @@ import {
 } from '#contract/common/wording';
 import {formatsFor, i18n, loadTexts, type Formats} from '../services/i18n';
 
-export type Say = (wording: Wording, values?: TextValues) => string;
+type Say = (wording: Wording, values?: TextValues) => string;
 type Translate<N extends Namespace> = (key: KeyIn<N>, values?: TextValues) => string;
 
 export function useLanguage(): Language {

@@ -6,9 +6,9 @@ import type {UseScreenFocus, UseWindowCount, UseWindowTitle, Wrapper} from './ty
 
 export const PlatformRoot: Wrapper = ({children}) => children;
 
-/** Browsers make room for the keyboard by themselves. */
 const styles = StyleSheet.create({frame: {flex: 1, pointerEvents: 'box-none'}});
 
+/** Browsers make room for the keyboard by themselves. */
 export const AboveKeyboard: Wrapper = ({children}) => <View style={styles.frame}>{children}</View>;
 
 // Hidden, a covered tab takes no focus. Its content is also skipped, or covering it would restyle it.

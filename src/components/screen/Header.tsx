@@ -28,8 +28,8 @@ export function BackButton({onPress, variant}: BackButtonProps): ReactNode {
 
 interface HeaderProps {
   title: string;
-  /** Without it this is a first screen, and its title is large. */
   subtitle?: string;
+  /** Without it this is a first screen, and its title is large. */
   onBack?: () => void;
   leading?: ReactNode;
   actions?: ReactNode;

@@ -6,11 +6,8 @@ import {Button, EmptyState, Loaded, Screen} from '../../components';
 import {useNavigate, useTexts, type RouteParams} from '../../hooks';
 import {useProfile} from '../auth';
 import {AnswerForm} from './AnswerForm';
-import {nextRound, unanswered} from './rounds';
+import {answerTo, nextRound, unanswered} from './rounds';
 import {useComparison, useOwnAnswers} from './useAnswers';
-
-const answerTo = (id: QuestionId, answers: OwnAnswer[]) =>
-  answers.find(({questionId}) => questionId === id);
 
 function Rounds({answers, among}: {answers: OwnAnswer[]; among: QuestionId[] | undefined}) {
   const t = useTexts('questions');

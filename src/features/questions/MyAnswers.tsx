@@ -21,7 +21,7 @@ import {
 } from '../../components';
 import {useNavigate, useTexts} from '../../hooks';
 import {useProfile} from '../auth';
-import {unanswered} from './rounds';
+import {answerTo, unanswered} from './rounds';
 import {useOwnAnswers} from './useAnswers';
 import {useQuestionWording} from './wording';
 
@@ -65,11 +65,7 @@ function Overview({answers}: {answers: OwnAnswer[]}) {
               />
             ) : (
               questionsOn(topic).map(id => (
-                <QuestionRow
-                  key={id}
-                  id={id}
-                  given={answers.find(({questionId}) => questionId === id)}
-                />
+                <QuestionRow key={id} id={id} given={answerTo(id, answers)} />
               ))
             )}
           </RowGroup>

@@ -26,9 +26,12 @@ export const skipped = addSlice(
   {lifetime: 'account'},
 );
 
+export function answerTo(id: QuestionId, answers: OwnAnswer[]): OwnAnswer | undefined {
+  return answers.find(({questionId}) => questionId === id);
+}
+
 export function unanswered(answers: OwnAnswer[], hasConsent: boolean): QuestionId[] {
-  const answered = new Set(answers.map(({questionId}) => questionId));
-  return QUESTION_IDS.filter(id => !answered.has(id) && (hasConsent || !needsConsent(id)));
+  return QUESTION_IDS.filter(id => !answerTo(id, answers) && (hasConsent || !needsConsent(id)));
 }
 
 const placeInTopic = (id: QuestionId) => questionsOn(topicOf(id)).indexOf(id);

@@ -23,12 +23,7 @@ export function refresh(...subjects: readonly Subject[]): void {
 
 /** Follows a write or a server event. A newer server may name subjects that this app lacks. */
 export function applyChange(subjects: readonly string[], hiddenId?: string): void {
-  if (hiddenId) {
-    editLists<{userId?: string}>(
-      ({about}) => !!about?.includes('people'),
-      cards => cards.filter(card => card.userId !== hiddenId),
-    );
-  }
+  if (hiddenId) editCards(cards => cards.filter(card => card.userId !== hiddenId));
   invalidate(subjects);
 }
 
@@ -81,10 +76,13 @@ export function updateLists<E extends Endpoint>(
 
 /** Changes one member's card in every cached list of people. */
 export function updateCards(userId: string, changes: Partial<MemberCard>): void {
-  editLists<{userId?: string}>(
-    ({about}) => !!about?.includes('people'),
-    cards => cards.map(card => (card.userId === userId ? {...card, ...changes} : card)),
-  );
+  editCards(cards => cards.map(card => (card.userId === userId ? {...card, ...changes} : card)));
+}
+
+type Card = {userId?: string};
+
+function editCards(update: (cards: Card[]) => Card[]) {
+  editLists(({about}) => !!about?.includes('people'), update);
 }
 
 function editLists<Item>(

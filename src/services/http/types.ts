@@ -7,10 +7,10 @@ export interface ApiError extends ErrorBody {
   status: number;
   /** A write that may or may not have taken effect. */
   unconfirmed?: true;
-  /** With `not_understood`: where an iPhone gets the update. */
-  appStoreUrl?: string;
   /** Names such a write for `onLateOutcome`. */
   writeKey?: string;
+  /** With `not_understood`: where an iPhone gets the update. */
+  appStoreUrl?: string;
 }
 
 /** Calls never throw: a refusal is an expected outcome. */

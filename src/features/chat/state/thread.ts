@@ -71,18 +71,26 @@ export function isToRead({partner}: ThreadSummary, {content, senderId}: Message)
   return awaitsReading(content.kind, senderId === partner.userId ? 'recipient' : 'sender');
 }
 
-/** How many of the messages at hand the partner wrote after this one. */
-export function receivedAfter(thread: Thread, seq: number): number {
+function toReadAfter(thread: Thread, seq: number): Message[] {
   return thread.messages
     .slice(Math.max(0, seq + 1 - oldestSeq(thread)))
-    .filter(message => isToRead(thread, message)).length;
+    .filter(message => isToRead(thread, message));
+}
+
+/** How many of the messages at hand the partner wrote after this one. */
+export function receivedAfter(thread: Thread, seq: number): number {
+  return toReadAfter(thread, seq).length;
+}
+
+function readUpTo({conversation, seenSeq}: Thread): number {
+  return Math.max(conversation?.readSeq ?? 0, seenSeq);
 }
 
 /** Counted here when every unread message is at hand, since the server's figure may be older. */
 export function unreadCount(thread: Thread): number {
-  const {conversation, seenSeq} = thread;
+  const {conversation} = thread;
   if (!conversation) return 0;
-  const readSeq = Math.max(conversation.readSeq, seenSeq);
+  const readSeq = readUpTo(thread);
   if (readSeq >= conversation.lastMessage.seq) return 0;
   if (isBehind(thread) || oldestSeq(thread) > readSeq + 1) return conversation.unread;
   return receivedAfter(thread, readSeq);
@@ -90,18 +98,14 @@ export function unreadCount(thread: Thread): number {
 
 /** Whether unread messages lie before those at hand. Marking any as read would mark them too. */
 export function lacksUnread(thread: Thread): boolean {
-  const {conversation, seenSeq} = thread;
-  const readSeq = Math.max(conversation?.readSeq ?? 0, seenSeq);
+  const readSeq = readUpTo(thread);
   return oldestSeq(thread) > readSeq + 1 && unreadCount(thread) > receivedAfter(thread, readSeq);
 }
 
 /** The first message that waits to be read, unless an earlier one is missing. */
 export function firstUnreadSeq(thread: Thread): number | undefined {
   if (!thread.conversation || lacksUnread(thread)) return undefined;
-  const readSeq = Math.max(thread.conversation.readSeq, thread.seenSeq);
-  return thread.messages
-    .slice(Math.max(0, readSeq + 1 - oldestSeq(thread)))
-    .find(message => isToRead(thread, message))?.seq;
+  return toReadAfter(thread, readUpTo(thread))[0]?.seq;
 }
 
 /** What stays at hand while a conversation is not shown: its newest page, and what is unread. */

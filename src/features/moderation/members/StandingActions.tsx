@@ -23,7 +23,7 @@ export function StandingActions({userId, displayName, standing, photos}: MemberF
   const deskTexts = useTexts('moderation');
   const confirm = useConfirm();
   const toast = useToast();
-  const look = {compact: true, disabled: !useOnline()};
+  const look = {compact: true, variant: 'secondary', disabled: !useOnline()} as const;
   const [asking, setAsking] = useState<'suspend' | 'take_down' | 'take_down_photo'>();
   const onClose = () => setAsking(undefined);
   const params = {userId};
@@ -46,42 +46,25 @@ export function StandingActions({userId, displayName, standing, photos}: MemberF
         const label = t('restorePhoto', {number: index + 1});
         return (
           reviewStatus === 'rejected' && (
-            <Button
-              key={id}
-              {...look}
-              variant="secondary"
-              label={label}
-              onPress={() => restorePhoto(id, label)}
-            />
+            <Button key={id} {...look} label={label} onPress={() => restorePhoto(id, label)} />
           )
         );
       })}
       {photos.some(isApproved) && (
         <Button
           {...look}
-          variant="secondary"
           label={deskTexts('take_down_photo')}
           onPress={() => setAsking('take_down_photo')}
         />
       )}
       {standing === 'approved' && (
-        <Button
-          {...look}
-          variant="secondary"
-          label={deskTexts('take_down')}
-          onPress={() => setAsking('take_down')}
-        />
+        <Button {...look} label={deskTexts('take_down')} onPress={() => setAsking('take_down')} />
       )}
       {standing === 'taken_down' && (
-        <Button
-          {...look}
-          variant="secondary"
-          label={t('restore')}
-          onPress={() => undo('restore')}
-        />
+        <Button {...look} label={t('restore')} onPress={() => undo('restore')} />
       )}
       {standing === 'suspended' ? (
-        <Button {...look} variant="secondary" label={t('lift')} onPress={() => undo('lift')} />
+        <Button {...look} label={t('lift')} onPress={() => undo('lift')} />
       ) : (
         <Button
           {...look}

@@ -42,11 +42,7 @@ function PartFields({part, form, uploads}: DraftForm & {part: ProfilePart}): Rea
     case 'tastes':
       return <TasteFields form={form} />;
     case 'seeking':
-      return (
-        <>
-          <SeekingFields form={form} />
-        </>
-      );
+      return <SeekingFields form={form} />;
     case 'views':
       return <AnswerFields form={form} fields={VIEW_FIELDS} />;
     case 'plans':
