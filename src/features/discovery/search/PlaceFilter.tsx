@@ -25,11 +25,10 @@ export function PlaceFilter(): ReactNode {
   const t = useTexts('search');
   const profile = useProfile();
   const settings = useSettingsAction();
-  const {filters, city, origin} = criteria.useValue(state => state);
+  const {filters, city, typedTown, origin} = criteria.useValue(state => state);
   const {cityId, distanceKm} = filters;
   const {placed, changed} = criteria.actions;
   const [locating, setLocating] = useLocating();
-  const [typing, setTyping] = useState(false);
   const lastChosen = useRef<Mode>(undefined);
 
   const denied = locating === 'denied';
@@ -41,7 +40,6 @@ export function PlaceFilter(): ReactNode {
   const radius = distanceKm ?? USUAL_DISTANCE_KM;
 
   function searchAround({id, name}: Town, km: number | undefined) {
-    setTyping(false);
     placed({cityId: id, city: name, distanceKm: km});
   }
 
@@ -87,8 +85,9 @@ export function PlaceFilter(): ReactNode {
       {mode === 'town' && (
         <TownField
           label={t('townLabel')}
-          value={typing ? null : town}
-          onChange={chosen => (chosen ? searchAround(chosen, distanceKm) : setTyping(true))}
+          value={typedTown === undefined ? town : null}
+          draft={[typedTown ?? '', criteria.actions.typedTown]}
+          onChange={chosen => chosen && searchAround(chosen, distanceKm)}
         />
       )}
       {mode === 'town' && !denied && (

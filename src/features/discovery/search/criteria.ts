@@ -16,6 +16,8 @@ export interface Criteria {
   filters: SearchFilters;
   /** The name of the town in `filters.cityId`. */
   city: string | null;
+  /** What is typed in place of that name, until a town is chosen. */
+  typedTown?: string;
   origin?: SearchRequest['origin'];
   /** The saved search that these came from, until any of them is changed. */
   saved?: Pick<SavedSearch, 'id' | 'name'>;
@@ -35,6 +37,9 @@ export const criteria = addSlice(
       changed(state, {payload}: PayloadAction<SearchFilters>) {
         Object.assign(state.filters, payload);
         delete state.saved;
+      },
+      typedTown(state, {payload}: PayloadAction<string>) {
+        state.typedTown = payload;
       },
       placed: (
         {filters},

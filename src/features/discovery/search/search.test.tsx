@@ -2,6 +2,7 @@ import Geolocation from '@react-native-community/geolocation';
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {ActionSheetIOS} from 'react-native';
 import {check} from 'react-native-permissions';
+import {findCities} from '#contract/catalogue/endpoints';
 import {commonErrors} from '#contract/common/errors';
 import {countSearch, findFriends, search} from '#contract/discovery/endpoints';
 import {
@@ -55,6 +56,17 @@ test('a position that arrives late does not replace the place chosen since', asy
   const [found] = jest.mocked(Geolocation.getCurrentPosition).mock.lastCall!;
   await happen(() => found({coords: {latitude: 54.4, longitude: 18.6}} as never));
   expect(screen.getByRole('radio', {name: 'Anywhere'})).toBeChecked();
+});
+
+test('a half-typed town outlives the filters’ sheet, which a turned tablet replaces', async () => {
+  serve(findCities, {items: [], nextCursor: null});
+  await openSearch();
+  await press('Filters');
+  await press('A town', 'radio');
+  await userEvent.paste(screen.getByLabelText('Town'), 'Gda');
+  await press('Close');
+  await press(/^Filters/);
+  expect(await screen.findByLabelText('Town')).toHaveDisplayValue('Gda');
 });
 
 test('a member who seeks one gender is offered no choice among genders', async () => {

@@ -21,6 +21,8 @@ interface TownFieldProps {
   value: Town | null;
   /** Gets null as soon as the text is no longer a chosen town. */
   onChange: (town: Town | null) => void;
+  /** Where the typed text is kept, if it must outlive the field. */
+  draft?: [text: string, setText: (text: string) => void];
   placeholder?: string;
   hint?: string;
   error?: string;
@@ -28,13 +30,14 @@ interface TownFieldProps {
 
 const TYPING_PAUSE_MS = 150;
 
-export function TownField({value, onChange, placeholder, ...field}: TownFieldProps): ReactNode {
+export function TownField({value, onChange, draft, placeholder, ...field}: TownFieldProps): ReactNode {
   const t = useTexts('profileFields');
   const common = useTexts('common');
   const townName = useTownName();
   const {bringToTop} = useScrolling();
   const frame = useRef<ViewInstance>(null);
-  const [typed, setTyped] = useState('');
+  const ownDraft = useState('');
+  const [typed, setTyped] = draft ?? ownDraft;
   const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
   const searching = !value && q !== '';
   const towns = useQuery(findCities, searching ? {query: {q}} : null, {holdPrevious: true});
