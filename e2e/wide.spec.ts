@@ -2,6 +2,7 @@ import type {Locator, Page} from '@playwright/test';
 import {accept, say} from '../server/test/support/chat.ts';
 import {LAPTOP, PHONE, TABLET} from './support/browser.ts';
 import {resize} from './support/checks.ts';
+import {LONGEST, named} from './support/longest.ts';
 import {button} from './support/screens.ts';
 import {expect, expectAccessible, test} from './support/test.ts';
 
@@ -69,6 +70,15 @@ test('cards fill a grid that keeps its place at any size, with the rail, filters
   );
   expect(y + height / 2).toBeCloseTo(LAPTOP.height / 2, -1);
   await expectAccessible(page);
+});
+
+test('at 175% zoom the longest card fits whole', async ({world, openAs}) => {
+  await world.approvedMember(named('Jan'), LONGEST);
+  const ola = await world.approvedMember('Ola', {language: 'pl', values: LONGEST.values});
+  const page = await openAs(ola, {viewport: ZOOMED_LAPTOP, locale: 'pl-PL'});
+  const card = page.getByTestId('member-card').locator('..');
+  await card.evaluate(element => element.scrollIntoView());
+  await expect(card).toBeInViewport({ratio: 0.99});
 });
 
 test('the inbox stands beside the conversation, through resizing, Back and a reload', async ({

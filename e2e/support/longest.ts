@@ -36,9 +36,9 @@ const filling = ({max}: {max: number}) =>
   'Konstantynopolitańczykowianeczka '.repeat(max).slice(0, max - 1) + '.';
 
 /** One word of the widest letter. */
-const named = (name: string) => name.padEnd(NAME_LENGTH.max, 'W');
+export const named = (name: string) => name.padEnd(NAME_LENGTH.max, 'W');
 
-const LONGEST: Facts = {
+export const LONGEST: Facts = {
   language: 'pl',
   cityId: allTowns().reduce((a, b) => (b.name.length > a.name.length ? b : a)).id,
   bio: filling(BIO_LENGTH),

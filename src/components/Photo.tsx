@@ -12,7 +12,8 @@ const URL_FIELD = {thumb: 'thumbUrl', card: 'cardUrl', full: 'url'} as const;
 /** A blur holds no more detail than this, and it is decoded for every card that scrolls in. */
 const BLUR_SIZE = {width: 8, height: 8};
 /** Where a frame is lower than the photo, more is cut from below than from above. */
-const TOWARDS_FACE = {left: '50%', top: '30%'} as const;
+export const FACE_HEIGHT = 0.3;
+const TOWARDS_FACE = {left: '50%', top: `${100 * FACE_HEIGHT}%`} as const;
 
 interface PhotoProps extends Pick<ViewProps, 'style'> {
   /** Null draws a placeholder. */

@@ -24,7 +24,7 @@ export {useToast} from './overlays/toast';
 export {PagedList, LIST_DEFAULTS} from './PagedList';
 export {DETACHES_COVERED_SCREENS, TabScene, useWindowCount} from './platform';
 export {useHardwareBack} from './platform/useBack';
-export {Photo} from './Photo';
+export {FACE_HEIGHT, Photo} from './Photo';
 export {forgetPhotos} from './photoCache';
 export {ProgressBar} from './ProgressBar';
 export {RefreshButton} from './RefreshButton';
@@ -49,6 +49,7 @@ export {
 } from './theme';
 export {Touchable} from './Touchable';
 export {UiProvider} from './UiProvider';
+export {useIsSideways} from './wide/grid';
 export {LIST_PANE_ID, ListPaneContext} from './wide/listPane';
 export {PictureCard} from './wide/PictureCard';
 export {Room} from './wide/room';

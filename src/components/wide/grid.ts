@@ -1,4 +1,4 @@
-import {createContext} from 'react';
+import {createContext, use} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space} from '../theme';
@@ -18,6 +18,10 @@ const NARROWEST = {upright: 280, sideways: 500};
 export type CardShape = number | 'sideways';
 
 export const CardShapeContext = createContext<CardShape>(PORTRAIT);
+
+export function useIsSideways(): boolean {
+  return use(CardShapeContext) === 'sideways';
+}
 
 /** As many columns as fit, of cards that each fit the window's height. */
 export function gridFor(

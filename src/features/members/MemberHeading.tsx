@@ -13,17 +13,19 @@ interface MemberHeadingProps {
   aside?: string;
   /** Makes the name a large heading of this level. */
   level?: 1 | 2;
+  /** The most lines for the name, and for the facts. */
+  lines?: number;
 }
 
 /** "Jan, 36" with the badge, over a line of facts. */
-export function MemberHeading({member, facts, aside, level}: MemberHeadingProps): ReactNode {
+export function MemberHeading({member, facts, aside, level, lines}: MemberHeadingProps): ReactNode {
   const t = useTexts('members');
   const {verified} = member;
   return (
     <Column gap="none">
       <Row wrap gap="xs" justify="space-between">
         <Row style={styles.name}>
-          <Text variant={level ? 'title' : 'name'} level={level} style={styles.name}>
+          <Text variant={level ? 'title' : 'name'} level={level} numberOfLines={lines} style={styles.name}>
             {nameAndAge(member)}
           </Text>
           {verified && <Icon icon={BadgeCheck} size={20} color="shared" label={t('verified')} />}
@@ -34,7 +36,7 @@ export function MemberHeading({member, facts, aside, level}: MemberHeadingProps)
           </Text>
         )}
       </Row>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" numberOfLines={lines}>
         {facts.filter(Boolean).join(' · ')}
       </Text>
     </Column>

@@ -7,21 +7,21 @@ interface QuoteProps {
   prompt: Prompt | null;
   text: string;
   gender: Gender;
-  /** Three lines in all, for a card. */
-  brief?: boolean;
+  /** For a card: how many lines it has, with the prompt's. */
+  lines?: number;
 }
 
 /** A member's own words, under the sentence that they finish. */
-export function Quote({prompt, text, gender, brief}: QuoteProps): ReactNode {
+export function Quote({prompt, text, gender, lines}: QuoteProps): ReactNode {
   const say = useSay(gender);
   return (
-    <Column gap={brief ? 'none' : 'xs'}>
+    <Column gap={lines ? 'none' : 'xs'}>
       {prompt && (
         <Text variant="captionStrong" color="accent">
           {say(`catalogue:prompt.${prompt}`)}…
         </Text>
       )}
-      <Text variant={brief ? 'quote' : 'name'} numberOfLines={brief ? (prompt ? 2 : 3) : undefined}>
+      <Text variant={lines ? 'quote' : 'name'} numberOfLines={lines && (prompt ? lines - 1 : lines)}>
         {text}
       </Text>
     </Column>

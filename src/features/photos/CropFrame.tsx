@@ -1,12 +1,15 @@
 import clamp from 'lodash/clamp';
 import {useRef, type ReactNode} from 'react';
-import {Platform, StyleSheet, View, type GestureResponderEvent, type ViewStyle} from 'react-native';
+import {Platform, View, type GestureResponderEvent, type ViewStyle} from 'react-native';
 import {CROP_POSITION, regionOf, type Crop, type Size} from '#contract/photos/crop';
 import {PHOTO_ASPECT} from '#contract/photos/limits';
 import type {PhotoView} from '#contract/photos/views';
-import {Photo, radius} from '../../components';
+import {FACE_HEIGHT, makeStyles, Photo, radius} from '../../components';
 
 const WIDTH = 224;
+/** On a common phone a card's picture is about this wide for its height, and loses the rest. */
+const CARD_ASPECT = 1.25;
+const CUT_OFF = WIDTH / PHOTO_ASPECT - WIDTH / CARD_ASPECT;
 
 /** The crop after its photo was dragged so many points. A side with nothing to spare stays put. */
 function dragged(crop: Crop, photo: Size, right: number, down: number): Crop {
@@ -35,6 +38,7 @@ interface CropFrameProps {
 
 /** The photo as a card would show it, which a finger or a mouse can drag. */
 export function CropFrame({photo, crop, onChange}: CropFrameProps): ReactNode {
+  const styles = useStyles();
   const size = useRef<Size>(null);
   const grip = useRef({pageX: 0, pageY: 0, crop});
 
@@ -65,13 +69,18 @@ export function CropFrame({photo, crop, onChange}: CropFrameProps): ReactNode {
         onMeasured={measured => (size.current = measured)}
         style={styles.photo}
       />
+      <View style={[styles.shade, styles.above]} />
+      <View style={[styles.shade, styles.below]} />
     </View>
   );
 }
 
 const DRAGGABLE = {touchAction: 'none', userSelect: 'none', cursor: 'pointer'} as ViewStyle;
 
-const styles = StyleSheet.create({
-  frame: {width: WIDTH, aspectRatio: PHOTO_ASPECT, alignSelf: 'center'},
-  photo: {flex: 1, borderRadius: radius.card, pointerEvents: 'none'},
-});
+const useStyles = makeStyles(colors => ({
+  frame: {width: WIDTH, aspectRatio: PHOTO_ASPECT, alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden'},
+  photo: {flex: 1, pointerEvents: 'none'},
+  shade: {position: 'absolute', left: 0, right: 0, backgroundColor: colors.scrim, pointerEvents: 'none'},
+  above: {top: 0, height: CUT_OFF * FACE_HEIGHT},
+  below: {bottom: 0, height: CUT_OFF * (1 - FACE_HEIGHT)},
+}));

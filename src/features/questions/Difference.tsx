@@ -38,7 +38,7 @@ export function Difference({item, name, onAsk}: DifferenceProps): ReactNode {
   const {text, starter, labelOf} = useQuestionWording(item.questionId);
   return (
     <Card style={styles.card}>
-      <Text variant="heading" level={3}>
+      <Text variant="quote" level={3}>
         {text}
       </Text>
       <Row wrap align="stretch">

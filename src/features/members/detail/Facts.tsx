@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {ANSWER_FIELDS, type AnswerField} from '#contract/catalogue/ids';
 import {answerLabel} from '#contract/catalogue/labels';
 import type {PublicContent} from '#contract/profile/views';
-import {Card, Column, Icon, Row, Section, Text} from '../../../components';
+import {Card, Column, Icon, Row, Section, space, Text} from '../../../components';
 import {useSay, useTexts} from '../../../hooks';
 
 interface Fact {
@@ -21,7 +21,7 @@ function FactList({title, facts}: {title: string; facts: Fact[]}) {
   return (
     <Section title={title}>
       <Card>
-        <Row wrap gap="md" align="flex-start">
+        <Row wrap gap="none" align="flex-start" style={styles.facts}>
           {given.map(({field, text, same}) => (
             <Column key={field} gap="none" accessible style={styles.fact}>
               <Text variant="caption" color="muted">
@@ -80,7 +80,8 @@ export function Facts({profile, viewer}: FactsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  facts: {rowGap: space.md, marginRight: -space.sm},
   // Two to a row, until a word is too long for half of it.
-  fact: {minWidth: '47%', maxWidth: '100%'},
+  fact: {minWidth: '50%', maxWidth: '100%', paddingRight: space.sm},
   text: {flexShrink: 1},
 });
