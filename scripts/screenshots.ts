@@ -5,7 +5,7 @@ import {tmpdir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {chromium, type BrowserContextOptions, type Page} from '@playwright/test';
 import sharp from 'sharp';
-import {CHROMIUM, PHONE} from '../e2e/support/browser.ts';
+import {CHROMIUM, LAPTOP, PHONE} from '../e2e/support/browser.ts';
 import {startDemo} from '../server/demo/demo.ts';
 
 const root = resolve(import.meta.dirname, '..');
@@ -26,7 +26,6 @@ cleanUp.defer(() => demo.stop());
 const browser = cleanUp.use(await chromium.launch(CHROMIUM));
 
 const press = (page: Page, name: RegExp) => page.getByRole('button', {name}).first().click();
-const openTab = (page: Page, name: RegExp) => page.getByRole('tab', {name}).click();
 
 async function enterAs(persona: RegExp, options: BrowserContextOptions = {}) {
   const page = await browser.newPage({
@@ -60,23 +59,19 @@ const ola = await enterAs(/^Ola/);
 await shoot(ola, 'discover');
 await ola.getByTestId('member-card').first().click();
 await shoot(ola, 'profile');
-await press(ola, /^Back$/);
-await openTab(ola, /^Search/);
-await press(ola, /^Filters/);
-await ola.getByRole('radio', {name: 'A town'}).click();
-await shoot(ola, 'search');
-await press(ola, /^Close$/);
-await openTab(ola, /^Dates/);
-await shoot(ola, 'dates');
-await openTab(ola, /^Messages/);
+await press(ola, /^You agree on/);
+await shoot(ola, 'answers');
+await ola.goto(`${demo.url}/messages`);
+await ola.getByText('New matches').waitFor();
+await shoot(ola, 'messages');
 await press(ola, /bakery/);
 await shoot(ola, 'conversation');
 
 await shoot(await enterAs(/^Jan/, {locale: 'pl-PL', colorScheme: 'dark'}), 'discover-dark-polish');
 
-const desk = await enterAs(/^Moderator/, {
-  viewport: {width: 1280, height: 800},
-  deviceScaleFactor: 1,
-});
+const laptop = {viewport: LAPTOP, deviceScaleFactor: 1};
+await shoot(await enterAs(/^Ola/, laptop), 'discover-laptop');
+
+const desk = await enterAs(/^Moderator/, laptop);
 await desk.getByTestId('queue-item').first().click();
 await shoot(desk, 'moderation');

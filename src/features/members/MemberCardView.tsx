@@ -3,7 +3,17 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import {createElement, memo, use} from 'react';
 import {StyleSheet} from 'react-native';
 import type {MemberCard} from '#contract/members/views';
-import {Column, Icon, Photo, PictureCard, Row, space, Tag, Text, useIsSideways} from '../../components';
+import {
+  Column,
+  Icon,
+  Photo,
+  PictureCard,
+  Row,
+  space,
+  Tag,
+  Text,
+  useIsSideways,
+} from '../../components';
 import {useSay, useTexts, useTownName} from '../../hooks';
 import {CardFooter} from './cardFooter';
 import {CardMarks} from './CardMarks';
@@ -65,7 +75,12 @@ export const MemberCardView = memo(function MemberCardView({
         {!!values && (
           <Row gap="xs">
             <Icon icon={Check} size={16} color="shared" />
-            <Text variant="captionStrong" color="shared" numberOfLines={lines} style={styles.values}>
+            <Text
+              variant="captionStrong"
+              color="shared"
+              numberOfLines={lines}
+              style={styles.values}
+            >
               {values}
             </Text>
           </Row>

@@ -25,7 +25,12 @@ export function MemberHeading({member, facts, aside, level, lines}: MemberHeadin
     <Column gap="none">
       <Row wrap gap="xs" justify="space-between">
         <Row style={styles.name}>
-          <Text variant={level ? 'title' : 'name'} level={level} numberOfLines={lines} style={styles.name}>
+          <Text
+            variant={level ? 'title' : 'name'}
+            level={level}
+            numberOfLines={lines}
+            style={styles.name}
+          >
             {nameAndAge(member)}
           </Text>
           {verified && <Icon icon={BadgeCheck} size={20} color="shared" label={t('verified')} />}

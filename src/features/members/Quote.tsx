@@ -21,7 +21,10 @@ export function Quote({prompt, text, gender, lines}: QuoteProps): ReactNode {
           {say(`catalogue:prompt.${prompt}`)}…
         </Text>
       )}
-      <Text variant={lines ? 'quote' : 'name'} numberOfLines={lines && (prompt ? lines - 1 : lines)}>
+      <Text
+        variant={lines ? 'quote' : 'name'}
+        numberOfLines={lines && (prompt ? lines - 1 : lines)}
+      >
         {text}
       </Text>
     </Column>

@@ -78,9 +78,21 @@ export function CropFrame({photo, crop, onChange}: CropFrameProps): ReactNode {
 const DRAGGABLE = {touchAction: 'none', userSelect: 'none', cursor: 'pointer'} as ViewStyle;
 
 const useStyles = makeStyles(colors => ({
-  frame: {width: WIDTH, aspectRatio: PHOTO_ASPECT, alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden'},
+  frame: {
+    width: WIDTH,
+    aspectRatio: PHOTO_ASPECT,
+    alignSelf: 'center',
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   photo: {flex: 1, pointerEvents: 'none'},
-  shade: {position: 'absolute', left: 0, right: 0, backgroundColor: colors.scrim, pointerEvents: 'none'},
+  shade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
   above: {top: 0, height: CUT_OFF * FACE_HEIGHT},
   below: {bottom: 0, height: CUT_OFF * (1 - FACE_HEIGHT)},
 }));

@@ -30,7 +30,13 @@ interface TownFieldProps {
 
 const TYPING_PAUSE_MS = 150;
 
-export function TownField({value, onChange, draft, placeholder, ...field}: TownFieldProps): ReactNode {
+export function TownField({
+  value,
+  onChange,
+  draft,
+  placeholder,
+  ...field
+}: TownFieldProps): ReactNode {
   const t = useTexts('profileFields');
   const common = useTexts('common');
   const townName = useTownName();
