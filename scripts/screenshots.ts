@@ -65,6 +65,11 @@ await ola.goto(`${demo.url}/messages`);
 await ola.getByText('New matches').waitFor();
 await shoot(ola, 'messages');
 await press(ola, /bakery/);
+// Once read, it has no line for new messages and fits the screen.
+await ola.getByText('New messages').waitFor();
+await ola.waitForTimeout(SETTLE_MS);
+await ola.reload();
+await ola.getByTestId('message').first().waitFor();
 await shoot(ola, 'conversation');
 
 await shoot(await enterAs(/^Jan/, {locale: 'pl-PL', colorScheme: 'dark'}), 'discover-dark-polish');
