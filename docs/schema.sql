@@ -10,7 +10,7 @@ CREATE TABLE acquaintances (
   FOREIGN KEY (target_id) REFERENCES users(id) ON DELETE CASCADE,
   CHECK (via = ANY (ARRAY['wrote'::text, 'friend'::text, 'liked'::text, 'accepted'::text]))
 );
-CREATE INDEX acquaintances_owner_id_idx ON acquaintances USING btree (owner_id);
+CREATE INDEX acquaintances_owner_id_target_id_idx ON acquaintances USING btree (owner_id, target_id);
 CREATE INDEX acquaintances_written_to ON acquaintances USING btree (owner_id, target_id) WHERE via = 'wrote'::text;
 CREATE TRIGGER note_answer_delete AFTER DELETE ON acquaintances FOR EACH ROW WHEN (old.via = 'wrote'::text) EXECUTE FUNCTION note_answer();
 CREATE TRIGGER note_answer_insert AFTER INSERT ON acquaintances FOR EACH ROW WHEN (new.via = 'wrote'::text) EXECUTE FUNCTION note_answer();
@@ -143,12 +143,12 @@ CREATE TABLE choices (
   CHECK (kind = 'like'::text OR about_kind IS NULL AND matched_at IS NULL AND NOT held AND NOT waiting),
   CHECK (kind = ANY (ARRAY['like'::text, 'pass'::text]))
 );
+CREATE INDEX choices_by_time ON choices USING btree (owner_id, chosen_at, target_id) WHERE isfinite(chosen_at);
 CREATE INDEX choices_fresh ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL AND (NOT talking OR NOT celebrated);
 CREATE INDEX choices_held ON choices USING btree (owner_id) WHERE held;
 CREATE INDEX choices_matched ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL;
 CREATE INDEX choices_new ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL AND NOT talking;
-CREATE INDEX choices_owner_id_chosen_at_target_id_idx ON choices USING btree (owner_id, chosen_at, target_id);
-CREATE INDEX choices_target_id_idx ON choices USING btree (target_id);
+CREATE INDEX choices_target_id_owner_id_idx ON choices USING btree (target_id, owner_id);
 CREATE INDEX choices_unseen ON choices USING btree (owner_id, matched_at, target_id) WHERE matched_at IS NOT NULL AND NOT celebrated;
 CREATE INDEX choices_waiting ON choices USING btree (target_id, chosen_at, owner_id) WHERE waiting;
 CREATE TRIGGER note_answer AFTER INSERT OR DELETE ON choices FOR EACH ROW EXECUTE FUNCTION note_answer();

@@ -23,6 +23,7 @@ async function answersAfter(db: Db, userId: string, after: Answer, limit: number
     select target_id, to_json(chosen_at) as chosen_at from (
       (select target_id, chosen_at from choices answer
         where owner_id = ${userId} and ${after.chosenAt !== null} and ${inSight}
+          and isfinite(chosen_at) -- as the index of choices by time requires
           and (chosen_at, target_id) < (${after.chosenAt ?? TOP.chosenAt}, ${after.targetId})
         order by chosen_at desc, target_id desc limit ${limit})
       union all

@@ -90,9 +90,10 @@ export class MemberIndex {
   /** A bit for each slot, set for the profiles with these numbers. */
   slotBitsOf(lists: readonly (readonly number[])[]): Int32Array {
     const bits = new Int32Array(this.segments.length * WORDS_PER_COLUMN);
+    const slots = this.#slotByNumber;
     for (const numbers of lists) {
-      for (const number of numbers) {
-        const slot = this.#slotByNumber[number] ?? NONE;
+      for (let place = 0; place < numbers.length; place++) {
+        const slot = slots[numbers[place]!] ?? NONE;
         if (slot !== NONE) bits[slot >> 5]! |= 1 << slot;
       }
     }

@@ -20,8 +20,9 @@ export function up(db: Db): Promise<void> {
       check ((about_kind is null) = (about_id is null)),
       check (kind = 'like' or (about_kind is null and matched_at is null and not held and not waiting))
     )`,
-    `create index on choices (target_id)`,
-    `create index on choices (owner_id, chosen_at, target_id)`,
+    `create index on choices (target_id, owner_id)`,
+    // Partial, or the planner takes it to find one pair, and reads all of a member's choices for each card.
+    `create index choices_by_time on choices (owner_id, chosen_at, target_id) where isfinite(chosen_at)`,
     `create index choices_held on choices (owner_id) where held`,
     `create index choices_waiting on choices (target_id, chosen_at, owner_id) where waiting`,
     `create index choices_matched on choices (owner_id, matched_at, target_id)

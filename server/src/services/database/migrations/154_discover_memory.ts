@@ -12,6 +12,8 @@ export function up(db: Db): Promise<void> {
     `create trigger log_ranking_activity after update of last_active_at on users
       for each row when (${dayOf('old')} <> ${dayOf('new')}) execute function log_ranking_change()`,
 
+    `drop index acquaintances_owner_id_idx`,
+    `create index on acquaintances (owner_id, target_id)`,
     `create index acquaintances_written_to on acquaintances (owner_id, target_id) where via = 'wrote'`,
     `alter table profiles add number integer generated always as identity`,
     // Thousands of answers are read from a few rows, and a new one rewrites only a small one.
