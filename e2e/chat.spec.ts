@@ -211,7 +211,12 @@ test('typed text outlives an overlong draft, a failure, a lost connection, a res
   await button(page, 'Try again').click();
   await expect(page.getByText(/ · Sent$/)).toBeVisible();
 
-  await page.route('**/api/**', route => route.abort('timedout'));
+  // The tunnel begins with the message: any earlier failure would disable Send.
+  let inTunnel = false;
+  await page.route('**/api/**', route => {
+    inTunnel ||= route.request().url().endsWith('/api/messages');
+    return inTunnel ? route.abort('timedout') : route.continue();
+  });
   await send(page, 'Into a tunnel');
   await expect(page.getByText('Offline', {exact: true})).toBeVisible();
   await expect(composer(page)).toHaveValue('Into a tunnel');

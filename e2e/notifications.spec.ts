@@ -45,5 +45,5 @@ test('in a browser, the tab counts what is unread, and mail has a switch and a w
 
   await page.goto(`${world.url}/messages/${jan.id}`);
   await expect(page.getByText('Dzień dobry').last()).toBeVisible();
-  await expect(page).toHaveTitle('Jan');
+  await expect(page).toHaveTitle('Jan, 34');
 });

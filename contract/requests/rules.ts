@@ -3,7 +3,7 @@ import type {Range} from '../common/text.ts';
 /** Texts and date proposals that a sender can write before the request is accepted. */
 export const ENTRIES_PER_REQUEST = 3;
 /** The rest are one tap away, so that requests never bury conversations. */
-export const REQUESTS_IN_INBOX = 3;
+export const REQUESTS_IN_INBOX = 1;
 /** The heading says "99+" from here on. */
 export const REQUESTS_COUNTED = 100;
 
