@@ -107,7 +107,7 @@ test('requests from those whom she does not seek arrive, and notify nobody', asy
   await say(await world.approvedMember('Leon'), ola, 'Hello');
   expect(heard()).toEqual([WROTE]);
   const {requests} = await folder('inbox');
-  expect([requests.total, requests.items.length]).toEqual([4, 3]);
+  expect([requests.total, requests.items.length]).toEqual([4, 1]);
 });
 
 test('a limit on first contact is told before writing, and before Premium', async () => {
