@@ -25,10 +25,12 @@ test('a rude request is questioned, folded and declined, and a kind one is accep
   await expect(hers.getByRole('heading', {name: 'Requests · 2'})).toBeVisible();
   await expect(hers.getByText('Send nudes')).toBeHidden();
   await expectAccessible(hers);
+  await button(hers, 'See all requests').click();
   await button(hers, 'Show').click();
   const rude = hers.getByTestId('request').filter({hasText: 'Send nudes'});
   await rude.getByRole('button', {name: 'No, thank you'}).click();
   await expect(rude).toBeHidden();
+  await button(hers, 'Back').click();
   await button(hers, 'Accept').click();
   await expect(button(hers, /^Adam .*Your turn/)).toBeVisible();
 

@@ -37,7 +37,7 @@ const listedPartnerIds = partnerIdsIn('inbox');
 const requestingPartnerIds = partnerIdsIn('requests');
 
 export interface Requests {
-  /** The senders of the newest few. */
+  /** The senders of those shown above the conversations. */
   partnerIds: string[];
   total: number;
 }
