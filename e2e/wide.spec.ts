@@ -99,7 +99,7 @@ test('the inbox stands beside the conversation, through resizing, Back and a rel
   await expectBeside(row('Jan'), page.getByText('No conversation is open'));
 
   await row('Jan').press('Enter');
-  await expect(title(page)).toHaveText('Jan');
+  await expect(title(page)).toHaveText('Jan, 34');
   await expect(title(page)).toBeFocused();
   await expect(row('Jan')).toHaveAttribute('aria-current', 'true');
   await expect(unread('Jan')).toBeHidden();
