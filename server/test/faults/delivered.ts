@@ -41,11 +41,23 @@ export function surpluses({site, regulars}: Scene): {kind: string; to: string; s
 }
 
 const mailAndPush: Invariant = {
-  name: 'Each rejection was mailed and each message pushed',
-  check: scene =>
-    surpluses(scene)
-      .filter(({surplus}) => surplus < 0)
-      .map(({kind, to, surplus}) => `${to} lacks ${-surplus} ${kind}`),
+  name: 'Each rejection that still stands was mailed, and each message pushed',
+  async check(scene) {
+    // A mail that an outage delayed is dropped once its rejection has been withdrawn.
+    const withdrawn = await scene.db
+      .selectFrom('notices')
+      .select('userId')
+      .where('kind', '=', 'profile_rejected')
+      .where('withdrawnAt', 'is not', null)
+      .execute();
+    const excused = (name: string) => {
+      const {id} = scene.regulars.find(one => one.name === name)!;
+      return withdrawn.filter(({userId}) => userId === id).length;
+    };
+    return surpluses(scene)
+      .filter(({kind, to, surplus}) => surplus + (kind === 'mails' ? excused(to) : 0) < 0)
+      .map(({kind, to, surplus}) => `${to} lacks ${-surplus} ${kind}`);
+  },
   sabotages: {'lost pushes': ({site}) => hide(site.firebase.delivered, () => true)},
 };
 
